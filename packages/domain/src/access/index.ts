@@ -1,0 +1,4 @@
+export * from './news';
+export * from './scope';
+export * from './users';
+export * from './views';

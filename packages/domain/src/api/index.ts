@@ -1,0 +1,4 @@
+export * from './commands';
+export * from './protocol';
+export * from './reports';
+export * from './routes';

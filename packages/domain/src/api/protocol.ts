@@ -1,0 +1,126 @@
+import type { Reason } from '../messages';
+import type {
+  Colleague,
+  Dashboard,
+  FactorySettings,
+  MaintenanceEntry,
+  Notification,
+  Person,
+  Profile,
+  Recipe,
+  Task,
+  Template,
+  Unit,
+  User
+} from '../model';
+
+export interface Page<T> {
+  items: T[];
+  nextCursor: string | null;
+}
+
+export interface Session {
+  token: string;
+  profile: Profile;
+}
+
+/** The reply to an invite or a reset. `mail` says what became of the email. */
+export interface Invitation extends User {
+  inviteCode: string;
+  mail: 'sent' | 'failed' | 'off';
+  mailError?: string;
+}
+
+export interface Blocker extends Reason {
+  message: string;
+  itemId?: string;
+}
+
+/** Every refusal. With `blockers` or `issues`, the code and message are those of the first. */
+export interface ErrorBody extends Reason {
+  message: string;
+  blockers?: Blocker[];
+  /** Bad input. `field` is the path in the body, such as `items[2].min`. */
+  issues?: (Reason & { field: string; message: string })[];
+  current?: unknown;
+  changedBy?: Person;
+}
+
+/** What a phone caches. `settings` and `dashboard` have one record each, whose id is the kind. */
+export interface Records {
+  unit: Unit;
+  task: Task;
+  template: Template;
+  recipe: Recipe;
+  maintenance: MaintenanceEntry;
+  notification: Notification;
+  colleague: Colleague;
+  settings: FactorySettings;
+  dashboard: Dashboard;
+}
+export type RecordKind = keyof Records;
+
+/**
+ * A record as its reader may see it, with the change counter's value when it was last written. A null record is a
+ * removal. Removing a unit removes its tasks and maintenance entries with it.
+ */
+export type Change = { [K in RecordKind]: { kind: K; id: string; seq: number; record: Records[K] | null } }[RecordKind];
+
+/**
+ * `GET /sync`. A task never comes without its unit, and a unit that changed comes with all its tasks in scope. With no
+ * cursor, finished units older than `LIMITS.recentDays` are left out. The dashboard comes with every last page.
+ */
+export interface Pull {
+  changes: Change[];
+  /** Opaque. */
+  cursor: string;
+  more: boolean;
+  /** The cursor was for another scope or epoch, or there was none: these changes start the cache afresh. */
+  reset: boolean;
+  epoch: string;
+  profile: Profile;
+}
+
+/**
+ * The reply to a queued write sent with `Prefer: return=changes`. `versions` are those that this very write produced,
+ * by record id, and never change. `changes` are the records in scope that it touched (the unit always comes with a
+ * task; the dashboard comes when a count moved). On a repeat they are read afresh.
+ */
+export interface Applied {
+  versions: Record<string, number>;
+  changes: Change[];
+}
+
+export const HEADERS = {
+  idempotencyKey: 'idempotency-key',
+  prefer: 'prefer',
+  /** The epoch that the phone last pulled. A write with another one is refused with 412 `restored`. */
+  epoch: 'x-epoch'
+} as const;
+export const PREFER_CHANGES = 'return=changes';
+
+/** `POST /sync/receipts`: which of the keys sent does the server hold a receipt for? Asked after a restore. */
+export interface KnownReceipts {
+  known: string[];
+}
+
+/** An image held by the phone's file store, sent as the multipart field `file`. */
+export interface UploadFile {
+  path: string;
+  name: string;
+}
+
+export interface ApiRequest {
+  method: 'GET' | 'POST' | 'PATCH' | 'PUT' | 'DELETE';
+  path: string;
+  query?: Record<string, string | number | undefined>;
+  /** JSON, or with `file` the other multipart fields. */
+  body?: object;
+  file?: UploadFile;
+  headers?: Record<string, string>;
+}
+
+export interface ApiReply {
+  status: number;
+  body: unknown;
+}

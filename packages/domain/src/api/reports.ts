@@ -1,0 +1,57 @@
+import type { Day, Instant, Person } from '../model';
+import type { Reason } from '../messages';
+
+export interface Yield {
+  tested: number;
+  passedFirstTime: number;
+}
+
+/** `GET /quality`. A check is one template key with its label; a week is its Monday. */
+export interface QualitySummary {
+  byWeek: (Yield & { week: Day })[];
+  byModel: (Yield & { model: string })[];
+  mostFailed: { key: string; label: string; failures: number }[];
+  /** The number checks that can be charted. */
+  readings: { key: string; label: string; unit: string | null }[];
+}
+
+/** A row of `GET /quality/attempts`: the tests behind a bar, or those made with an instrument. */
+export interface TestedUnit {
+  unitId: string;
+  serial: string;
+  model: string;
+  attempt: number;
+  result: 'pass' | 'fail';
+  by: Person;
+  at: Instant;
+}
+
+/** A row of `GET /quality/readings`, newest first. */
+export interface Reading extends TestedUnit {
+  value: string;
+  min: number | null;
+  max: number | null;
+  unit: string | null;
+  outOfRange: boolean;
+}
+
+/** `GET /deliveries/carriers`. */
+export interface CarrierDamage {
+  items: { carrier: string; inspected: number; damaged: number }[];
+}
+
+/** `POST /units/import`. Nothing is saved while `errors` has any, or in a preview. */
+export interface ImportReport {
+  saved: boolean;
+  created: number;
+  unchanged: number;
+  /** The first rows, as they would be saved. */
+  preview: { row: number; serial: string; model: string; customer: string; site: string; exists: boolean }[];
+  errors: (Reason & { row: number; message: string })[];
+}
+
+/** `GET /units/choices`: the values already in use. */
+export interface UnitChoices {
+  models: string[];
+  dealerIds: string[];
+}

@@ -1,0 +1,27 @@
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import type { Day, FactorySettings, Instant } from './model';
+
+const asDay = (date: Date): Day => formatISO(date, { representation: 'date' });
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+export function dayOf(instant: Instant, timeZone: string): Day {
+  const format =
+    formats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  formats.set(timeZone, format);
+  const [month, day, year] = format.format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** The Monday of a day's week. */
+export const weekOf = (day: Day): Day => asDay(startOfISOWeek(parseISO(day)));
+
+/** The last day on which the carrier may be told of damage. Business days are Monday to Friday. */
+export const claimDeadline = (deliveredAt: Instant, settings: FactorySettings): Day =>
+  asDay(addBusinessDays(parseISO(dayOf(deliveredAt, settings.timeZone)), settings.claimBusinessDays));
+
+export const daysBefore = (now: Instant, days: number): Instant =>
+  new Date(Date.parse(now) - days * 86_400_000).toISOString();

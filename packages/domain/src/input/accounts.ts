@@ -1,0 +1,72 @@
+import { utf8ToBytes } from '@noble/hashes/utils';
+import type { InferType } from 'yup';
+import { LIMITS } from '../limits';
+import { ROLES } from '../model';
+import {
+  because,
+  email,
+  exactText,
+  flag,
+  form,
+  keptText,
+  list,
+  optionalChoice,
+  optionalText,
+  reference,
+  REQUIRED,
+  requiredText,
+  text,
+  whole
+} from './fields';
+
+const anyPassword = () => exactText().required(REQUIRED);
+
+/** bcrypt reads no further than 72 bytes, so a longer password is refused rather than cut. */
+const newPassword = () =>
+  anyPassword()
+    .min(LIMITS.passwordMin, because('password_short', { min: LIMITS.passwordMin }))
+    .test({
+      message: because('password_long', { max: LIMITS.passwordBytes }),
+      test: (value) => utf8ToBytes(value ?? '').length <= LIMITS.passwordBytes
+    });
+
+export const loginSchema = form({ email: requiredText().lowercase(), password: anyPassword() });
+
+export const acceptInviteSchema = form({
+  email: email(),
+  code: requiredText(),
+  password: newPassword(),
+  name: optionalText()
+});
+
+export const setupSchema = acceptInviteSchema.shape({ name: requiredText() });
+export const changePasswordSchema = form({ currentPassword: anyPassword(), password: newPassword() });
+export const profileSchema = form({ name: keptText(), pushToken: optionalText(LIMITS.line) });
+
+const assignment = { role: optionalChoice(ROLES), dealerId: optionalText(LIMITS.code) };
+export const inviteSchema = form({ email: email(), name: optionalText(), ...assignment });
+export const editUserSchema = form({ name: keptText(), ...assignment, active: flag() });
+
+function isTimeZone(timeZone: string | undefined): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const settingsSchema = form({
+  companyName: text(),
+  claimBusinessDays: whole(1, 365),
+  timeZone: keptText(LIMITS.code).test({ message: because('invalid'), test: isTimeZone })
+});
+
+/** With no ids, the whole inbox is marked as read. */
+export const readNotificationsSchema = form({ ids: list(reference().required(REQUIRED), LIMITS.pageMax) });
+
+export const receiptsSchema = form({
+  keys: list(reference().required(REQUIRED), LIMITS.receiptKeys).required(REQUIRED)
+});
+
+export type InviteInput = InferType<typeof inviteSchema>;
+export type EditUserInput = InferType<typeof editUserSchema>;

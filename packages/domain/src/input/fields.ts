@@ -1,0 +1,101 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import * as yup from 'yup';
+import { ID_PATTERN } from '../ids';
+import { LIMITS } from '../limits';
+import type { Params, Reason, RefusalCode } from '../messages';
+import { parseDecimal, type Parsed } from './decimal';
+
+/** A yup message that is a code, so that the server and the app word it alike. */
+export const because = (code: RefusalCode, params?: Params) => (): Reason => ({ code, params });
+
+const WRONG_TYPE = because('wrong_type');
+export const REQUIRED = because('required');
+
+/** yup would turn 5 into "5" and "true" into true. These take only the type that they name. */
+const asSent = (_cast: unknown, sent: unknown) => sent;
+
+export const exactText = () => yup.string().transform(asSent).typeError(WRONG_TYPE);
+
+/** Trimmed text. With `.required(REQUIRED)`, text that is only spaces is missing. */
+export const text = (max: number = LIMITS.line) =>
+  exactText()
+    .transform((value: unknown) => (typeof value === 'string' ? value.trim() : value))
+    .max(max, because('too_long', { max }));
+
+export const requiredText = (max?: number) => text(max).required(REQUIRED);
+
+const blankToNull = (value: unknown) => (value === '' ? null : value);
+
+/** Text that may be left out. Blank becomes null. */
+export const optionalText = (max?: number) => text(max).transform(blankToNull).nullable();
+
+/** For a partial edit: may be left out, but not blanked. */
+export const keptText = (max?: number) => text(max).min(1, REQUIRED);
+
+export const id = () => exactText().matches(ID_PATTERN, { message: because('invalid') });
+export const reference = () => text(3 * LIMITS.code);
+export const flag = () => yup.boolean().transform(asSent).typeError(WRONG_TYPE);
+
+export const choice = <T extends string>(values: readonly T[]) =>
+  text()
+    .transform((value: unknown) => values.find((known) => known.toLowerCase() === String(value).toLowerCase()) ?? value)
+    .oneOf(values, because('not_one_of', { values: values.join(', ') }));
+
+export const optionalChoice = <T extends string>(values: readonly T[]) =>
+  choice(values).transform(blankToNull).nullable();
+
+/** Refuses what `parse` refuses, and otherwise gives its clean value. */
+export const parsedText = (parse: (typed: string) => Parsed<string>) =>
+  optionalText()
+    .transform((value: unknown) => (typeof value === 'number' ? String(value) : value))
+    .transform((value: unknown) => (typeof value === 'string' ? (parse(value).value ?? value) : value))
+    .test((value, context) => {
+      const problem = value ? parse(value).problem : undefined;
+      return !problem || context.createError({ message: () => problem });
+    });
+
+/** A JSON number, or one as typed in a form or a query. */
+export const decimal = (min = -1e12, max = 1e12) =>
+  yup
+    .number()
+    .transform((_cast: unknown, sent: unknown) => {
+      if (typeof sent !== 'string') return sent;
+      return sent.trim() ? Number(parseDecimal(sent, '').value) : null;
+    })
+    .typeError(({ originalValue }) => {
+      const problem = typeof originalValue === 'string' && parseDecimal(originalValue, '').problem;
+      return problem || WRONG_TYPE();
+    })
+    .min(min, because('too_small', { min }))
+    .max(max, because('too_big', { max }));
+
+export const whole = (min: number, max = 2 ** 31 - 1) => decimal(min, max).integer(because('invalid'));
+
+const isDate = (value: string) => isValid(parseISO(value));
+
+export const day = () =>
+  text().test({
+    message: because('not_a_day'),
+    test: (value) => value == null || (/^[12]\d{3}-\d\d-\d\d$/.test(value) && isDate(value))
+  });
+
+const INSTANT = /^[12]\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:?\d\d)$/;
+const isInstant = (value: unknown): value is string =>
+  typeof value === 'string' && INSTANT.test(value) && isDate(value);
+
+export const instant = () =>
+  text()
+    .transform((value: unknown) => (isInstant(value) ? parseISO(value).toISOString() : value))
+    .test({ message: because('invalid'), test: (value) => value == null || isInstant(value) });
+
+export const email = () => requiredText().lowercase().email(because('not_an_email'));
+
+export const list = <T>(item: yup.ISchema<T>, max: number) =>
+  yup.array(item).typeError(WRONG_TYPE).max(max, because('too_many', { max }));
+
+/** An object that is absent unless it was sent. */
+export const group = <S extends yup.ObjectShape>(shape: S) =>
+  yup.object(shape).typeError(WRONG_TYPE).default(undefined).optional();
+
+export const form = <S extends yup.ObjectShape>(shape: S) => group(shape).required(REQUIRED);

@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './decimal';
+export * from './queries';
+export * from './validate';
+export * from './writes';
+export * as fields from './fields';

@@ -1,0 +1,30 @@
+/** Every stated limit. Text limits count characters. */
+export const LIMITS = {
+  jsonBytes: 1024 * 1024,
+  fileBytes: 15 * 1024 * 1024,
+  filePixels: 64_000_000,
+  code: 64,
+  line: 200,
+  paragraph: 2_000,
+  notes: 10_000,
+  digits: 24,
+  passwordMin: 8,
+  passwordBytes: 72,
+  templateItems: 500,
+  answersPerEdit: 500,
+  photosPerTask: 600,
+  photosPerReport: 50,
+  findings: 50,
+  recipeSteps: 100,
+  importRows: 20_000,
+  labels: 200,
+  pageDefault: 50,
+  pageMax: 200,
+  receiptKeys: 1_000,
+  inviteDays: 7,
+  /** How long a phone keeps finished work. */
+  recentDays: 30,
+  /** How long a phone keeps what it sent, to offer it again after a restore. */
+  resendDays: 7,
+  requestSeconds: 15
+} as const;

@@ -1,0 +1,58 @@
+import { createInstance } from 'i18next';
+import type { Language } from '../model/vocabulary';
+import { en } from './en';
+import { es } from './es';
+
+export type Params = Record<string, string | number>;
+export type RefusalCode = keyof typeof en.refusal;
+export type HistoryCode = keyof typeof en.history;
+export type NoticeCode = keyof typeof en.notice;
+export type TermGroup = keyof typeof en.term;
+export type Term<G extends TermGroup> = keyof (typeof en.term)[G] & string;
+
+/** A refusal that can be put into words in any language. */
+export interface Reason {
+  code: RefusalCode;
+  params?: Params;
+}
+
+const catalogs = { en, es };
+const i18n = createInstance();
+void i18n.init({
+  resources: { en: { translation: en }, es: { translation: es } },
+  lng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false }
+});
+const translate = i18n.t as unknown as (key: string, options: object) => string;
+
+/** The product's word for a stage, a status, a field and so on. An unknown one stays as it is. */
+export function term<G extends TermGroup>(group: G, key: Term<G>, language: Language = 'en'): string {
+  const terms: Record<string, string> = catalogs[language].term[group];
+  return Object.hasOwn(terms, key) ? (terms[key] ?? key) : key;
+}
+
+const isGroup = (name: string): name is TermGroup => Object.hasOwn(en.term, name);
+
+/** A parameter named after a group of terms, such as `stage` or `field`, is translated too. */
+function compose(key: string, params: Params = {}, language: Language): string {
+  const replace = Object.fromEntries(
+    Object.entries(params).map(([name, value]) => [name, isGroup(name) ? term(name, value as never, language) : value])
+  );
+  return translate(key, { lng: language, replace });
+}
+
+export const isRefusalCode = (code: unknown): code is RefusalCode =>
+  typeof code === 'string' && Object.hasOwn(en.refusal, code);
+
+export const say = ({ code, params }: Reason, language: Language = 'en') =>
+  compose(`refusal.${code}`, params, language);
+
+export const sayHistory = ({ code, params }: { code: HistoryCode; params: Params }, language: Language = 'en') =>
+  compose(`history.${code}`, params, language);
+
+export const sayNotice = ({ code, params }: { code: NoticeCode; params: Params }, language: Language = 'en') =>
+  compose(`notice.${code}`, params, language);
+
+/** The words that a customer agrees to by signing. */
+export const declaration = (language: Language) => catalogs[language].declaration;

@@ -1,0 +1,93 @@
+import type { Day, Instant, Role, Stage, Stamp, Status } from './vocabulary';
+import type { HistoryCode, NoticeCode, Params } from '../messages';
+
+interface Versioned {
+  id: string;
+  createdBy: string;
+  updatedAt: Instant;
+  updatedBy: string;
+  updatedByName: string;
+  version: number;
+}
+
+export interface MaintenanceEntry extends Versioned {
+  unitId: string;
+  date: Day;
+  technicianId: string;
+  technicianName: string;
+  work: string;
+  parts: string;
+}
+
+export interface Recipe extends Versioned {
+  unitId: string | null;
+  model: string | null;
+  title: string;
+  tempC: number;
+  minutes: number;
+  steps: string[];
+}
+
+/** An active member of staff, as other staff see them when naming a technician or an assignee. */
+export interface Colleague {
+  id: string;
+  name: string;
+  role: Role;
+}
+
+export interface FactorySettings {
+  /** Printed on documents. */
+  companyName: string;
+  /** Business days after delivery within which the carrier must be told of damage. */
+  claimBusinessDays: number;
+  /** The IANA zone in which days and weeks are counted and documents print times. */
+  timeZone: string;
+}
+
+/** One line of a unit's history. */
+export interface HistoryEvent extends Stamp {
+  unitId: string;
+  code: HistoryCode;
+  params: Params;
+  /** Free text that goes with it. With a `stage`, only that stage's readers get it. */
+  detail: string | null;
+  stage: Stage | null;
+  /** `stage`: only those who open that stage. `staff`: all staff. `dealer`: staff and the dealer named. */
+  audience: 'stage' | 'staff' | 'dealer';
+  dealerId: string | null;
+}
+
+/** A line of history as one reader gets it. */
+export type HistoryLine = Omit<HistoryEvent, 'audience' | 'dealerId'> & { id: string; message: string };
+
+/** News that a write gives rise to, before it is addressed to people. */
+export interface Notice {
+  code: NoticeCode;
+  unitId: string;
+  serial: string;
+  stage: Stage | null;
+  detail: string | null;
+  roles: Role[];
+  userIds: string[];
+  /** The dealer whose users are told too. */
+  dealerId: string | null;
+}
+
+export interface Notification {
+  id: string;
+  code: NoticeCode;
+  params: Params;
+  message: string;
+  detail: string | null;
+  unitId: string;
+  /** Null for a reader outside the task's scope. */
+  taskId: string | null;
+  createdAt: Instant;
+  readAt: Instant | null;
+}
+
+export type StageCounts = { stage: Stage } & Record<Status, number>;
+
+export interface Dashboard {
+  stages: StageCounts[];
+}

@@ -1,0 +1,231 @@
+import type { ChecklistItem, TemplateRef } from './checklist';
+import type {
+  AttachmentPurpose,
+  Category,
+  CONDITIONS,
+  Day,
+  FINDING_KINDS,
+  Instant,
+  Language,
+  Person,
+  SEVERITIES,
+  Stage,
+  Stamp,
+  Status
+} from './vocabulary';
+
+export interface Attachment {
+  id: string;
+  taskId: string;
+  /** A path from the server's root. Add `?size=thumb` for a thumbnail. */
+  url: string;
+  itemId: string | null;
+  attempt: number;
+  purpose: AttachmentPurpose;
+  by: Person;
+  /** The dealer whose photo this is. */
+  dealerId: string | null;
+  doneAt: Instant;
+  uploadedAt: Instant;
+  /** Still on the phone. */
+  pending: boolean;
+  /** It arrived after the verdict. */
+  later: boolean;
+  /** The server found ink on it, so it can stand as a signature. */
+  inked: boolean;
+}
+
+export type DeliveryStatus = 'queued' | 'dispatched' | 'delivered' | 'verified';
+
+export interface Shipment {
+  taskId: string;
+  carrier: string;
+  trackingNo: string;
+  dispatchedAt: Instant | null;
+  deliveredAt: Instant | null;
+  deliveryStatus: DeliveryStatus;
+}
+
+export type PaymentStatus = 'pending' | 'verified' | 'rejected';
+
+export interface Payment {
+  taskId: string;
+  invoiceNo: string | null;
+  amount: string | null;
+  currency: string | null;
+  status: PaymentStatus;
+  note: string | null;
+  reviewedBy: string | null;
+  reviewedAt: Instant | null;
+}
+
+export interface Finding {
+  kind: (typeof FINDING_KINDS)[number];
+  place: string;
+  severity: (typeof SEVERITIES)[number];
+  attachmentIds: string[];
+}
+
+export interface Inspection {
+  id: string;
+  taskId: string;
+  dealerId: string | null;
+  condition: (typeof CONDITIONS)[number];
+  notes: string;
+  receiverName: string;
+  attachmentIds: string[];
+  photoUrls: string[];
+  signatureUrl: string | null;
+  items: ChecklistItem[];
+  findings: Finding[];
+  /** Null where the report does not say. */
+  crateOpened: boolean | null;
+  /** The receiver refused the delivery. */
+  refused: boolean;
+  scannedSerial: string | null;
+  /** Damage found after an earlier report or on uncrating. */
+  concealed: boolean;
+  /** Damage reported after the day by which the carrier had to be told. */
+  late: boolean;
+  /** Filed by the factory for the receiver. */
+  onBehalf: boolean;
+  by: Person;
+  doneAt: Instant;
+  submittedAt: Instant;
+}
+
+/** Exactly what the customer is shown before signing. */
+export interface Statement {
+  serial: string;
+  model: string;
+  customer: string;
+  site: string;
+  checklists: {
+    stage: Stage;
+    items: (Pick<ChecklistItem, 'label' | 'kind' | 'value'> & {
+      section: string | null;
+      unit: string | null;
+      min: number | null;
+      max: number | null;
+      comment: string | null;
+    })[];
+  }[];
+  openItems: string[];
+  trained: string | null;
+  language: Language;
+  declaration: string;
+}
+
+export interface Handover {
+  id: string;
+  taskId: string;
+  customerName: string;
+  customerRole: string | null;
+  signatureId: string;
+  signatureUrl: string;
+  /** The image is a photo of a signed paper form. */
+  onPaper: boolean;
+  statement: Statement;
+  /** SHA-256 of the statement as JSON with sorted keys. */
+  digest: string;
+  by: Person;
+  signedAt: Instant;
+  receivedAt: Instant;
+}
+
+/** What a stage records beside its checklist. */
+export interface StageRecords {
+  shipment?: Shipment;
+  inspections?: Inspection[];
+  payment?: Payment;
+  handover?: Handover | null;
+}
+
+export type Outcome = 'pass' | 'fail' | 'verified' | 'rejected' | 'stopped' | 'sent_back';
+
+/** A frozen copy of a task at a verdict, at the end of a visit, or when the unit was sent back. */
+export interface Attempt extends StageRecords, Stamp {
+  /** Visits to a site and reviews of a payment share the number of the attempt that they belong to. */
+  number: number;
+  outcome: Outcome;
+  result: 'pass' | 'fail' | null;
+  reason: string | null;
+  category: Category | null;
+  /** What was reworked before this attempt. */
+  rework: string | null;
+  template: TemplateRef | null;
+  items: ChecklistItem[];
+  failingItemIds: string[];
+  attachments: Attachment[];
+  notes: string;
+}
+
+/**
+ * Only `reached` tasks are in queues and counts. Installation and Commissioning are `ahead` from dispatch, so that
+ * technicians carry their checklists; a task is `withdrawn` while its unit is back in test.
+ */
+export type Reach = 'reached' | 'ahead' | 'withdrawn';
+
+export interface Task extends StageRecords {
+  id: string;
+  unitId: string;
+  serial: string;
+  stage: Stage;
+  reach: Reach;
+  status: Status;
+  result: 'pass' | 'fail' | null;
+  /** Why it stands rejected. */
+  reason: string | null;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  /** Whoever created the task by their action. */
+  authorId: string | null;
+  notes: string;
+  progress: number;
+  template: TemplateRef | null;
+  items: ChecklistItem[];
+  /** Those of the current attempt. Earlier ones are in `attempts`. */
+  attachments: Attachment[];
+  /** The number of the attempt in hand. */
+  attempt: number;
+  attempts: Attempt[];
+  rework: string | null;
+  /** Who closed the checklist: by a verdict, dispatch or Mark complete. */
+  sealed: Stamp | null;
+  /** The blank checklist of the delivery inspection, fixed at dispatch. */
+  inspectionItems?: ChecklistItem[];
+  /** Times when the work was ready and nobody signed. */
+  unsigned?: (Stamp & { category: Category | null; reason: string | null })[];
+  /** When it entered its queue. */
+  createdAt: Instant;
+  updatedAt: Instant;
+  updatedBy: string;
+  updatedByName: string;
+  version: number;
+}
+
+/** A task as one reader gets it. A Shipping task shows staff its payment's status alone. */
+export type TaskView = Omit<Task, 'payment'> & { payment?: Payment | Pick<Payment, 'status'> };
+
+/** A row of `GET /tasks`. */
+export type TaskRow = Pick<
+  Task,
+  | 'id'
+  | 'unitId'
+  | 'serial'
+  | 'stage'
+  | 'status'
+  | 'result'
+  | 'assigneeId'
+  | 'progress'
+  | 'createdAt'
+  | 'updatedAt'
+  | 'version'
+> & { held: boolean };
+
+/** The day by which the carrier must be told, and what was done about it. */
+export interface Claim {
+  tellCarrierBy: Day;
+  carrierToldOn: Day | null;
+  claimReference: string | null;
+}

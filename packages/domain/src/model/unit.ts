@@ -1,0 +1,84 @@
+import type { Claim, DeliveryStatus, Finding, Reach, Task } from './task';
+import type { DamageDecision, Fuel, Instant, Stage, Stamp, Status } from './vocabulary';
+
+/** Where one stage stands. Gates and queues read this, so neither needs another role's task. */
+export interface Standing {
+  reach: Reach;
+  status: Status;
+  /** The checklist is closed. While the status is in_progress, that means dispatched or awaiting handover. */
+  sealed: boolean;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  since: Instant;
+}
+
+export interface Hold extends Stamp {
+  id: string;
+  unitId: string;
+  reason: string;
+  source: 'staff' | 'damage' | 'late';
+  /** Photos on one of the unit's tasks. They open only for those who can open that task. */
+  attachmentIds: string[];
+  released: (Stamp & { note: string }) | null;
+}
+
+/** A damaged inspection and what came of it. Its id is the inspection's. */
+export interface DamageCase extends Claim, Stamp {
+  id: string;
+  dealerId: string | null;
+  holdId: string;
+  notes: string;
+  findings: Finding[];
+  attachmentIds: string[];
+  refused: boolean;
+  concealed: boolean;
+  late: boolean;
+  decision: (Stamp & { type: DamageDecision; note: string }) | null;
+  /** When an "ok" inspection followed a decision to repair. */
+  reinspectedAt: Instant | null;
+}
+
+/** A point left open at the site: an optional No, or one that the technician added. */
+export interface OpenItem extends Stamp {
+  id: string;
+  text: string;
+  /** The checklist item whose No opened it. */
+  itemId: string | null;
+  attachmentIds: string[];
+  closed: (Stamp & { note: string }) | null;
+}
+
+export interface Unit {
+  id: string;
+  serial: string;
+  model: string;
+  fuel: Fuel | null;
+  customer: string;
+  site: string;
+  contactName: string | null;
+  contactPhone: string | null;
+  dealerId: string | null;
+  stages: Partial<Record<Stage, Standing>>;
+  delivery: { status: DeliveryStatus; dispatchedAt: Instant | null; deliveredAt: Instant | null } | null;
+  /** The open holds. */
+  holds: Hold[];
+  releasedHolds: Hold[];
+  damageCases: DamageCase[];
+  openItems: OpenItem[];
+  /** It has had a verdict: it cannot be deleted, and its serial, model and fuel are locked. */
+  tested: boolean;
+  /** When nothing was left to do on it. Null while it has open work. */
+  finishedAt: Instant | null;
+  createdAt: Instant;
+  createdBy: string;
+  updatedAt: Instant;
+  updatedBy: string;
+  updatedByName: string;
+  version: number;
+}
+
+/** A unit with its tasks: all of them on the server, those in scope on a phone. */
+export interface UnitFile {
+  unit: Unit;
+  tasks: Partial<Record<Stage, Task>>;
+}

@@ -1,0 +1,49 @@
+import type { Blocker, ErrorBody } from './api/protocol';
+import { say, type Params, type Reason, type RefusalCode } from './messages';
+import type { Person } from './model';
+
+export type Obstacle = Reason & { itemId?: string };
+export type Issue = Reason & { field: string };
+
+const worded = <T extends Reason>(reason: T) => ({ ...reason, message: say(reason) });
+
+/** Why something was not done, with the HTTP status and the body that say so. */
+export class Refusal extends Error {
+  readonly body: ErrorBody;
+
+  constructor(
+    readonly status: number,
+    { code, params }: Reason,
+    extra: Partial<ErrorBody> = {}
+  ) {
+    super(say({ code, params }));
+    this.body = { code, params, message: this.message, ...extra };
+  }
+}
+
+export const refuse = (code: RefusalCode, params?: Params, status = 422) => new Refusal(status, { code, params });
+export const forbidden = () => refuse('forbidden', undefined, 403);
+export const notFound = () => refuse('not_found', undefined, 404);
+
+export const invalid = (first: Issue, ...rest: Issue[]) =>
+  new Refusal(422, first, { issues: [first, ...rest].map(worded) });
+
+export const invalidField = (field: string, code: RefusalCode, params?: Params) =>
+  invalid({ field, code, params: { field, ...params } });
+
+export function assertClear(obstacles: Obstacle[]): void {
+  const blockers: Blocker[] = obstacles.map(worded);
+  if (blockers[0]) throw new Refusal(422, blockers[0], { blockers });
+}
+
+interface Versioned {
+  version: number;
+  updatedBy: string;
+  updatedByName: string;
+}
+
+export function assertVersion(current: Versioned, version: number | undefined, shown: unknown = current): void {
+  if (version === undefined || version === current.version) return;
+  const changedBy: Person = { id: current.updatedBy, name: current.updatedByName };
+  throw new Refusal(409, { code: 'stale', params: { name: changedBy.name } }, { current: shown, changedBy });
+}

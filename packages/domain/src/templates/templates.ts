@@ -1,0 +1,120 @@
+import type { InferType } from 'yup';
+import {
+  because,
+  choice,
+  decimal,
+  flag,
+  form,
+  id,
+  list,
+  optionalChoice,
+  optionalText,
+  REQUIRED,
+  requiredText,
+  whole
+} from '../input/fields';
+import { LIMITS } from '../limits';
+import {
+  ITEM_KINDS,
+  ITEM_USES,
+  PHOTO_RULES,
+  type Fuel,
+  type Instant,
+  type Template,
+  type TemplateItem,
+  type TemplateStage
+} from '../model';
+import { invalid, refuse } from '../refusal';
+import { digestOf, identityKey, sameName } from '../text';
+
+export const templateItemSchema = form({
+  key: id().nullable(),
+  label: requiredText(LIMITS.line * 2),
+  kind: choice(ITEM_KINDS).required(REQUIRED),
+  required: flag().required(REQUIRED),
+  min: decimal()
+    .nullable()
+    .test((min, context) => {
+      const { max, label, kind } = context.parent as TemplateItem;
+      const wrong = kind === 'number' && min != null && max != null && min > max;
+      return !wrong || context.createError({ message: because('min_above_max', { label }) });
+    }),
+  max: decimal().nullable(),
+  section: optionalText(),
+  unit: optionalText(LIMITS.code),
+  help: optionalText(LIMITS.paragraph),
+  photo: optionalChoice(PHOTO_RULES),
+  use: optionalChoice(ITEM_USES)
+});
+
+/** `revision` is the one that the editor opened, so that two admins cannot overwrite each other unawares. */
+export const templateSchema = form({
+  name: optionalText(),
+  revision: whole(0),
+  items: list(templateItemSchema, LIMITS.templateItems).required(REQUIRED)
+});
+export type TemplateInput = InferType<typeof templateSchema>;
+
+export interface Variant {
+  stage: TemplateStage;
+  model?: string | null;
+  fuel?: Fuel | null;
+}
+
+export const templateIdOf = ({ stage, model, fuel }: Variant) =>
+  [stage, fuel ?? 'any', model && digestOf(identityKey(model)).slice(0, 16)].filter(Boolean).join('-');
+
+/** Model and fuel, else fuel, else model, else the default. Fuel outranks model so that no gas check is missed. */
+export function closestTemplate(templates: readonly Template[], { stage, model, fuel }: Variant): Template | undefined {
+  const rank = (template: Template) => (template.fuel ? 2 : 0) + (template.model ? 1 : 0);
+  return templates
+    .filter((t) => t.stage === stage && (!t.fuel || t.fuel === fuel) && (!t.model || sameName(t.model, model)))
+    .sort((a, b) => rank(b) - rank(a))[0];
+}
+
+/** A key that is not given comes from the label, so the same check has the same key in every variant and revision. */
+function keyed(items: TemplateInput['items']): TemplateItem[] {
+  const taken = new Set<string>();
+  items.forEach(({ key, label }, index) => {
+    if (key && taken.has(key))
+      throw invalid({ field: `items[${index}].key`, code: 'duplicate_key', params: { label } });
+    if (key) taken.add(key);
+  });
+  return items.map((item) => {
+    const base = digestOf(identityKey(item.label)).slice(0, 8);
+    let key = item.key ?? base;
+    for (let copy = 2; !item.key && taken.has(key); copy++) key = `${base}-${copy}`;
+    taken.add(key);
+    const limits = item.kind === 'number' ? {} : { min: null, max: null };
+    const set = Object.entries({ ...item, ...limits, key }).filter(([, value]) => value != null);
+    return Object.fromEntries(set) as unknown as TemplateItem;
+  });
+}
+
+/** The next revision of a variant. `previous` is its last one, even if the variant has been deleted since. */
+export function reviseTemplate(
+  previous: Template | undefined,
+  variant: Variant,
+  { name, items }: TemplateInput,
+  now: Instant
+): Template {
+  const { stage, model = null, fuel = null } = variant;
+  if ((stage === 'production' || stage === 'commissioning') && !items.some((item) => item.required)) {
+    throw invalid({ field: 'items', code: 'needs_required_item', params: { stage } });
+  }
+  return {
+    id: templateIdOf(variant),
+    stage,
+    model,
+    fuel,
+    name: name ?? previous?.name ?? [stage, model, fuel].filter(Boolean).join(', '),
+    revision: (previous?.revision ?? 0) + 1,
+    starter: false,
+    items: keyed(items),
+    updatedAt: now
+  };
+}
+
+export function assertDeletable({ model, fuel }: Variant): void {
+  if (!model && !fuel) throw refuse('default_template');
+}

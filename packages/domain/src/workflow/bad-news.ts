@@ -1,0 +1,52 @@
+import { stageIn, type Command } from '../api/commands';
+import { isFailing, parseAnswer, withValue } from '../checklist';
+import { term } from '../messages';
+import type { Stamp, Task } from '../model';
+import type { Refusal } from '../refusal';
+import { digestOf } from '../text';
+import type { Draft } from './draft';
+import { everHeld, placeHold } from './holds';
+
+/** The checklist has been closed in the oven's favour, so bad news can no longer be written on it. */
+export const isCleared = (task: Task) => task.sealed !== null && task.result !== 'fail';
+
+/** The Fail and the failing answers in an edit, quoted. Of several answers to one item, the last counts. */
+export function badNewsIn(task: Task, { answers = [], action }: Command<'editTask'>['body'], stamp: Stamp): string[] {
+  const last = new Map(answers.filter(({ value }) => value !== undefined).map(({ itemId, value }) => [itemId, value]));
+  const news = task.items.flatMap((item) => {
+    const { value } = parseAnswer(item, last.get(item.id) ?? null);
+    if (!value || !isFailing(withValue(item, value, stamp.by, stamp.doneAt))) return [];
+    return [`${item.label}: ${[term('answer', value as 'false'), item.unit].filter(Boolean).join(' ')}`];
+  });
+  const fails = action?.type === 'fail' && task.stage === 'production';
+  return fails && action.reason ? [`Fail: ${action.reason}`, ...news] : news;
+}
+
+function holdForLateNews(draft: Draft, task: Task, { body }: Command<'editTask'>): void {
+  const { by } = draft.stamp;
+  const sawIt = task.sealed?.by.id === by.id && body.version === task.version;
+  const news = isCleared(task) && !sawIt ? badNewsIn(task, body, draft.stamp) : [];
+  if (!news.length) return;
+  // The id comes from what was said, so sending it again raises no second hold.
+  const id = `late-${digestOf([task.id, task.attempt, by.id, news]).slice(0, 24)}`;
+  const reason = `${by.name} reported after ${term('stage', task.stage)} was closed: ${news.join('; ')}`;
+  if (!everHeld(draft.unit, id)) placeHold(draft, { id, reason, source: 'late', attachmentIds: [] });
+}
+
+const LEAVING_GATES = ['dispatch', 'complete'];
+
+/** What a refused edit leaves behind: a hold for bad news that came too late, or a record of a gate that held. */
+export function recordRefusal(draft: Draft, command: Command, refusal: Refusal): void {
+  const stage = stageIn(command);
+  const task = stage && draft.tasks[stage];
+  if (!stage || !task || (refusal.status !== 409 && refusal.status !== 422)) return;
+  if (command.type === 'editTask') holdForLateNews(draft, task, command);
+
+  const { blockers } = refusal.body;
+  const atGate =
+    command.type === 'handover' ||
+    (command.type === 'editTask' && LEAVING_GATES.includes(command.body.action?.type ?? ''));
+  if (!atGate || !blockers) return;
+  draft.log('gate_refused', { stage, detail: refusal.message });
+  if (blockers.some(({ code }) => code === 'on_hold')) draft.notify('gate_refused', { stage, roles: ['admin'] });
+}

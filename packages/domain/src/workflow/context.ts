@@ -1,0 +1,28 @@
+import type { Actor, Colleague, FactorySettings, Instant, Stamp, Template } from '../model';
+
+/** All that a rule may know beside the records that it is given. */
+export interface Context {
+  actor: Actor;
+  now: Instant;
+  templates: readonly Template[];
+  settings: FactorySettings;
+  colleague(id: string): Colleague | undefined;
+  /** For an upload: whether `imageHasInk`. */
+  inked?: boolean;
+  /** Set by a phone. Its photos are pending, and it may work on an installation whose oven is still on its way. */
+  provisional?: boolean;
+}
+
+export const stampOf = ({ actor, now }: Context, doneAt?: Instant): Stamp => ({
+  by: { id: actor.id, name: actor.name },
+  doneAt: doneAt ?? now,
+  at: now
+});
+
+/** The fields that say who last changed a versioned record. */
+export const revisedBy = ({ actor, now }: Context, version: number) => ({
+  version,
+  updatedAt: now,
+  updatedBy: actor.id,
+  updatedByName: actor.name
+});

@@ -1,0 +1,118 @@
+import { progressOf } from '../checklist';
+import type { HistoryCode, NoticeCode } from '../messages';
+import type { HistoryEvent, Instant, Notice, Stage, Stamp, Standing, Task, Unit, UnitFile } from '../model';
+import { notFound } from '../refusal';
+import { revisedBy, stampOf, type Context } from './context';
+
+export interface Effects {
+  /** Records that did not change are the same objects as before. Null once the unit is deleted. */
+  file: UnitFile | null;
+  events: HistoryEvent[];
+  notices: Notice[];
+}
+
+const standingOf = ({ reach, status, sealed, assigneeId, assigneeName, createdAt }: Task): Standing => ({
+  reach,
+  status,
+  sealed: sealed !== null,
+  assigneeId,
+  assigneeName,
+  since: createdAt
+});
+
+function deliveryOf({ reach, shipment }: Task): Unit['delivery'] {
+  if (reach !== 'reached' || !shipment) return null;
+  return { status: shipment.deliveryStatus, dispatchedAt: shipment.dispatchedAt, deliveredAt: shipment.deliveredAt };
+}
+
+const differs = <T extends object>(a: T | null | undefined, b: T | null) =>
+  a && b ? (Object.keys(b) as (keyof T)[]).some((key) => a[key] !== b[key]) : Boolean(a) !== Boolean(b);
+
+/** A unit's records while one command changes them. It keeps the unit's summary of its tasks true at every step. */
+export class Draft {
+  unit: Unit;
+  readonly tasks: UnitFile['tasks'];
+  readonly stamp: Stamp;
+  private readonly events: HistoryEvent[] = [];
+  private readonly notices: Notice[] = [];
+
+  constructor(
+    private readonly before: UnitFile,
+    readonly context: Context,
+    doneAt?: Instant
+  ) {
+    this.unit = before.unit;
+    this.tasks = { ...before.tasks };
+    this.stamp = stampOf(context, doneAt);
+  }
+
+  task(stage: Stage): Task {
+    const task = this.tasks[stage];
+    if (!task) throw notFound();
+    return task;
+  }
+
+  changeUnit(changes: Partial<Unit>): void {
+    this.unit = { ...this.unit, ...changes };
+  }
+
+  /** Changes a task and leaves its version, as photos and assignment do. */
+  annotate(stage: Stage, changes: Partial<Task>): void {
+    this.put({ ...this.task(stage), ...changes });
+  }
+
+  /** Changes a task and raises its version, once however often one command calls this. */
+  revise(stage: Stage, changes: Partial<Task>): void {
+    this.annotate(stage, { ...changes, ...revisedBy(this.context, (this.before.tasks[stage]?.version ?? 0) + 1) });
+  }
+
+  put(changed: Task): void {
+    const task = { ...changed, progress: progressOf(changed.items, changed.status === 'approved') };
+    this.tasks[task.stage] = task;
+    const standing = standingOf(task);
+    if (differs(this.unit.stages[task.stage], standing)) {
+      this.changeUnit({ stages: { ...this.unit.stages, [task.stage]: standing } });
+    }
+    if (task.stage === 'shipping' && differs(this.unit.delivery, deliveryOf(task))) {
+      this.changeUnit({ delivery: deliveryOf(task) });
+    }
+  }
+
+  log(code: HistoryCode, event: Partial<HistoryEvent> = {}): void {
+    const { stage = null, audience = 'staff' } = event;
+    this.events.push({
+      unitId: this.unit.id,
+      code,
+      detail: null,
+      dealerId: audience === 'dealer' ? this.unit.dealerId : null,
+      ...this.stamp,
+      ...event,
+      stage,
+      audience,
+      params: { ...(stage && { stage }), ...event.params }
+    });
+  }
+
+  notify(code: NoticeCode, notice: Partial<Notice>): void {
+    const { id: unitId, serial } = this.unit;
+    this.notices.push({
+      code,
+      unitId,
+      serial,
+      stage: null,
+      detail: null,
+      roles: [],
+      userIds: [],
+      dealerId: null,
+      ...notice
+    });
+  }
+
+  finish(): Effects {
+    const { stages, holds, openItems, finishedAt } = this.unit;
+    const finished =
+      stages.commissioning?.status === 'approved' && !holds.length && openItems.every((item) => item.closed);
+    if (finished !== (finishedAt !== null)) this.changeUnit({ finishedAt: finished ? this.stamp.at : null });
+    return { file: { unit: this.unit, tasks: this.tasks }, events: this.events, notices: this.notices };
+  }
+}

@@ -1,0 +1,157 @@
+import { addressNotice, canSeeAttachment, claimDeadline, myStages, viewEvent, viewFile } from '..';
+import { NOW, Oven, people } from '../../test/factory';
+
+function damaged(oven = new Oven().upTo('dispatch')) {
+  const attachmentIds = [oven.photo('dealer', 'shipping')];
+  expect(oven.inspect('dealer', { id: 'report', condition: 'damaged', attachmentIds })).toBeNull();
+  return oven;
+}
+const decide = (oven, decision) => oven.run('admin', 'decideDamage', { id: 'report' }, { decision, note: 'Decided' });
+
+describe('holds', () => {
+  it('block the gate for admins too, but not the recording of what happened', () => {
+    const oven = new Oven();
+    oven.hold();
+    expect(oven.fill('production', 'production')).toBeNull();
+    expect(oven.act('admin', 'production', 'pass').message).toBe('On hold: Smells of gas');
+    expect(oven.run('production', 'releaseHold', { id: 'h1' }, { note: 'x' }).status).toBe(403);
+    oven.release();
+    expect(oven.act('production', 'production', 'pass')).toBeNull();
+  });
+
+  it("keep a finished unit in the admin's queue", () => {
+    const oven = new Oven().upTo('signOff');
+    oven.hold();
+    expect([myStages(people.admin, oven.unit), oven.unit.finishedAt]).toEqual([['commissioning'], null]);
+  });
+});
+
+describe('bad news that comes too late', () => {
+  it('holds the unit once, quoting a Fail', () => {
+    const oven = new Oven().upTo('pass');
+    const late = { version: 1, action: { type: 'fail', reason: 'Gas leak' } };
+    expect(oven.edit('tester2', 'production', late).status).toBe(409);
+    expect(oven.edit('tester2', 'production', { action: late.action }).status).toBe(422);
+    expect(oven.unit.holds).toMatchObject([{ source: 'late', reason: expect.stringContaining('Gas leak') }]);
+    expect(oven.task('production').status).toBe('approved');
+  });
+
+  it('holds for a failing answer, but not for a good one or one since corrected', () => {
+    const oven = new Oven().upTo('pass');
+    const itemId = oven.item('production', 'Oven temperature').id;
+    const send = (...values) =>
+      oven.edit('tester2', 'production', { answers: values.map((value) => ({ itemId, value })) });
+    send('260');
+    send('300', '261');
+    expect(oven.unit.holds).toEqual([]);
+    send('300');
+    expect(oven.unit.holds[0].reason).toContain('300 °C');
+  });
+});
+
+describe('send back to test', () => {
+  it('freezes later work, leaves the payment, and makes every gate be passed again', () => {
+    const oven = new Oven().upTo('signOff');
+    oven.must('admin', 'sendBack', { id: 'u1' }, { note: 'Recall' });
+    expect(oven.task('production')).toMatchObject({ status: 'in_progress', attempt: 2, progress: 0 });
+    expect(oven.task('accounting').status).toBe('approved');
+    expect(oven.task('commissioning')).toMatchObject({ reach: 'withdrawn', handover: null });
+    expect(oven.task('commissioning').attempts[0].handover.customerName).toBe('Chef');
+    expect(oven.act('crating', 'crating', 'start').body.code).toBe('not_reached');
+    oven.upTo('confirm');
+    expect(oven.task('shipping')).toMatchObject({ status: 'pending', shipment: { deliveryStatus: 'queued' } });
+    expect(oven.task('shipping').attempts[0].shipment.trackingNo).toBe('TRK1234');
+  });
+});
+
+describe('delivery inspection', () => {
+  it('needs a photo when damaged, and is not ok after a required No, damage inside or a wrong label', () => {
+    const oven = new Oven().upTo('dispatch');
+    const no = (label) => [
+      { itemId: oven.task('shipping').inspectionItems.find((i) => i.label.includes(label)).id, value: 'false' }
+    ];
+    expect(oven.inspect('dealer', { condition: 'damaged' }).body.code).toBe('damage_needs_photo');
+    expect(oven.inspect('dealer', { answers: no('Crate is upright') }).body.code).toBe('not_ok');
+    expect(oven.inspect('dealer', { answers: no('Panels') }).body.code).toBe('not_ok');
+    expect(oven.inspect('dealer', { scannedSerial: 'SN-2' }).body.code).toBe('wrong_oven');
+    expect(oven.inspect('dealer', { scannedSerial: ' sn-1 ', answers: no('Tilt') })).toBeNull();
+    expect(oven.unit.delivery.status).toBe('verified');
+  });
+
+  it('holds a damaged oven, and a later ok releases nothing', () => {
+    const oven = damaged();
+    oven.inspect('dealer');
+    expect([oven.unit.holds.length, oven.task('shipping').inspections.length]).toEqual([1, 2]);
+  });
+
+  it('accept as is: releases, and shows the installer the damage', () => {
+    const oven = damaged();
+    const shown = () =>
+      canSeeAttachment(people.technician, oven.unit, oven.task('shipping'), oven.task('shipping').attachments[0]);
+    expect(shown()).toBe(false);
+    decide(oven, 'accept');
+    expect([oven.unit.holds, shown()]).toEqual([[], true]);
+  });
+
+  it('repair on site: stays held until a fresh inspection and a release', () => {
+    const oven = damaged();
+    decide(oven, 'repair');
+    const { id } = oven.unit.holds[0];
+    expect(oven.release(id).body.code).toBe('needs_reinspection');
+    oven.inspect('dealer');
+    expect(oven.unit.holds).toHaveLength(1);
+    expect(oven.release(id)).toBeNull();
+  });
+
+  it('return to factory: goes back to test, and the dealer still sees why', () => {
+    const oven = damaged();
+    decide(oven, 'return');
+    expect(oven.task('production').status).toBe('in_progress');
+    expect(viewFile(people.dealer, oven.file).unit.damageCases[0].decision).toMatchObject({
+      type: 'return',
+      note: 'Decided'
+    });
+  });
+
+  it('accepts and marks hidden damage reported after five business days', () => {
+    const oven = new Oven().upTo('dispatch');
+    oven.inspect('dealer');
+    oven.now = '2027-01-14T09:00:00.000Z';
+    expect(damaged(oven).unit.damageCases).toMatchObject([
+      { concealed: true, late: true, tellCarrierBy: '2027-01-13' }
+    ]);
+  });
+
+  it("counts the days in the factory's time zone", () => {
+    const settings = { claimBusinessDays: 5, timeZone: 'America/Los_Angeles' };
+    expect(claimDeadline('2027-01-07T02:00:00.000Z', settings)).toBe('2027-01-13');
+  });
+});
+
+describe('what a dealer is shown', () => {
+  const everythingFor = (actor, oven) =>
+    JSON.stringify([
+      viewFile(actor, oven.file),
+      oven.events.map((event) => viewEvent(actor, '1', event)),
+      oven.notices.map((notice) => addressNotice(notice, people.admin, actor, 'n', NOW))
+    ]);
+
+  it('has no amount, internal note or failed attempt', () => {
+    const oven = new Oven();
+    oven.act('production', 'production', 'fail', 'SECRET');
+    oven.act('production', 'production', 'retest', 'SECRET');
+    oven.upTo('dispatch').edit('shipping', 'shipping', { notes: 'SECRET' });
+    damaged(oven).run('admin', 'releaseHold', { id: oven.unit.holds[0].id }, { note: 'SECRET' });
+    oven.run('crating', 'hold', { id: 'u1' }, { reason: 'SECRET' });
+    oven.run('admin', 'sendBack', { id: 'u1' }, { note: 'SECRET' });
+    expect(everythingFor(people.admin, oven)).toMatch(/SECRET.*8450/);
+    expect(everythingFor(people.dealer, oven)).not.toMatch(/SECRET|8450|fail/i);
+  });
+
+  it("has nothing of the last dealer's once the unit moves", () => {
+    const oven = damaged();
+    oven.must('admin', 'editUnit', { id: 'u1' }, { dealerId: 'd-2' });
+    expect(everythingFor(people.dealer2, oven)).not.toMatch(/Receiver|photo\d|"dealer"/);
+    expect(oven.inspect('dealer').status).toBe(404);
+  });
+});

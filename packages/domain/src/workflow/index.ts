@@ -1,0 +1,13 @@
+export { ACTION_RULES, categoriesOf, isDispatched, takesAction } from './actions';
+export { badNewsIn, isCleared } from './bad-news';
+export { stampOf, type Context } from './context';
+export type { Effects } from './draft';
+export { acceptsAnswers, canBeAssigned, isWorkable } from './edit-task';
+export * from './execute';
+export { gateBlockers } from './gate';
+export { handoverBlockers, statementFor, tasksSignedWith } from './handover';
+export { awaitsReinspection, canSendBack } from './holds';
+export { signsOfDamage } from './inspections';
+export { canDetach } from './photos';
+export * from './standing';
+export { IDENTITY_FIELDS, serialTaken, UNIT_FIELDS } from './units';
