@@ -9,6 +9,7 @@ export * from './library/recipes';
 export * from './limits';
 export * from './messages';
 export * from './model';
+export * from './quality';
 export * from './refusal';
 export * from './templates/templates';
 export * from './text';

@@ -156,6 +156,8 @@ export interface Attempt extends StageRecords, Stamp {
   template: TemplateRef | null;
   items: ChecklistItem[];
   failingItemIds: string[];
+  /** Who had closed the checklist by then: the confirmation, dispatch or Mark complete. */
+  sealed?: Stamp | null;
   attachments: Attachment[];
   notes: string;
 }

@@ -110,6 +110,7 @@ export function freeze(
     reason: why.reason ?? null,
     category: why.category ?? null,
     failingItemIds: items.filter(isFailing).map((item) => item.id),
+    sealed: task.sealed,
     ...{ result, rework, template, items, attachments, notes, shipment, inspections, payment, handover },
     ...draft.stamp
   };

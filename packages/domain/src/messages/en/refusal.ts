@@ -86,6 +86,14 @@ export const refusal = {
   csv_unreadable: 'The file could not be read as CSV: {{detail}}',
   csv_encoding: 'The file is not UTF-8 text. Save it as “CSV UTF-8”',
   csv_header: 'No header row has these columns: {{columns}}',
+  csv_column_twice: 'Two columns are headed “{{field}}”. Remove one',
+  csv_no_rows: 'The file has a header row but no units under it',
+  csv_too_many_rows: 'One file can hold at most {{max}} units. Split it',
+  csv_extra_cells: '“{{value}}” is under no column heading. Text that holds the separator must be in quotes',
+  csv_scientific:
+    '{{field}} “{{value}}” was turned into a number by a spreadsheet. Format the column as text and type it again',
+  csv_lost_zeros:
+    'Serial number {{serial}} looks like {{existing}} without its leading zeros. Format the column as text',
   csv_repeated: 'Serial number {{serial}} is also on row {{row}}',
   csv_differs: 'Serial number {{serial}} already exists with another {{field}}'
 };

@@ -88,6 +88,15 @@ export const refusal: typeof english = {
   csv_unreadable: 'No se pudo leer el archivo como CSV: {{detail}}',
   csv_encoding: 'El archivo no es texto UTF-8. Guárdelo como «CSV UTF-8»',
   csv_header: 'Ninguna fila de encabezado tiene estas columnas: {{columns}}',
+  csv_column_twice: 'Hay dos columnas con el encabezado «{{field}}». Quite una',
+  csv_no_rows: 'El archivo tiene encabezado, pero ninguna unidad debajo',
+  csv_too_many_rows: 'Un archivo admite como máximo {{max}} unidades. Divídalo',
+  csv_extra_cells:
+    '«{{value}}» no está bajo ningún encabezado. El texto que contiene el separador debe ir entre comillas',
+  csv_scientific:
+    '{{field}}: una hoja de cálculo convirtió «{{value}}» en número. Dé formato de texto a la columna y escríbalo de nuevo',
+  csv_lost_zeros:
+    'El número de serie {{serial}} parece {{existing}} sin sus ceros iniciales. Dé formato de texto a la columna',
   csv_repeated: 'El número de serie {{serial}} también está en la fila {{row}}',
   csv_differs: 'El número de serie {{serial}} ya existe con otro valor en {{field}}'
 };
