@@ -3,8 +3,8 @@ import { bytesToHex } from '@noble/hashes/utils';
 import stringify from 'fast-json-stable-stringify';
 import removeAccents from 'remove-accents';
 
-/** The form in which serials, models, dealer IDs and emails are compared: trimmed, ignoring case. */
-export const identityKey = (text: string) => text.trim().normalize('NFC').toLowerCase();
+/** The form in which serials, models, dealer IDs and emails are compared: trimmed, ignoring case and the kind of space. */
+export const identityKey = (text: string) => text.trim().normalize('NFC').replace(/\s/g, ' ').toLowerCase();
 
 export const sameName = (a: string | null | undefined, b: string | null | undefined) =>
   identityKey(a ?? '') === identityKey(b ?? '');
