@@ -5,7 +5,7 @@ import type { Stamp, Task } from '../model';
 import type { Refusal } from '../refusal';
 import { digestOf } from '../text';
 import type { Draft } from './draft';
-import { everHeld, placeHold } from './holds';
+import { placeHold } from './holds';
 
 /** The checklist has been closed in the oven's favour, so bad news can no longer be written on it. */
 export const isCleared = (task: Task) => task.sealed !== null && task.result !== 'fail';
@@ -22,15 +22,28 @@ export function badNewsIn(task: Task, { answers = [], action }: Command<'editTas
   return fails && action.reason ? [`Fail: ${action.reason}`, ...news] : news;
 }
 
+/** What one person says of one attempt goes on one hold, and saying it again raises no other. */
 function holdForLateNews(draft: Draft, task: Task, { body }: Command<'editTask'>): void {
   const { by } = draft.stamp;
   const sawIt = task.sealed?.by.id === by.id && body.version === task.version;
-  const news = isCleared(task) && !sawIt ? badNewsIn(task, body, draft.stamp) : [];
-  if (!news.length) return;
-  // The id comes from what was said, so sending it again raises no second hold.
-  const id = `late-${digestOf([task.id, task.attempt, by.id, news]).slice(0, 24)}`;
-  const reason = `${by.name} reported after ${term('stage', task.stage)} was closed: ${news.join('; ')}`;
-  if (!everHeld(draft.unit, id)) placeHold(draft, { id, reason, source: 'late', attachmentIds: [] });
+  if (!isCleared(task) || sawIt) return;
+
+  const { holds, releasedHolds } = draft.unit;
+  const family = `late-${digestOf([task.id, task.attempt, by.id]).slice(0, 24)}`;
+  const earlier = [...holds, ...releasedHolds].filter(({ id }) => id.startsWith(family));
+  const isNew = (quote: string) => !earlier.some(({ reason }) => `${reason}; `.includes(`${quote}; `));
+  const news = badNewsIn(task, body, draft.stamp).filter(isNew).join('; ');
+  if (!news) return;
+
+  const open = earlier.find(({ released }) => !released);
+  if (open) {
+    draft.changeUnit({
+      holds: holds.map((hold) => (hold === open ? { ...open, reason: `${open.reason}; ${news}` } : hold))
+    });
+    return draft.log('held', { detail: news });
+  }
+  const reason = `${by.name} reported after ${term('stage', task.stage)} was closed: ${news}`;
+  placeHold(draft, { id: `${family}-${earlier.length}`, reason, source: 'late', attachmentIds: [] });
 }
 
 const LEAVING_GATES = ['dispatch', 'complete'];

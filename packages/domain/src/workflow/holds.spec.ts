@@ -45,7 +45,11 @@ describe('bad news that comes too late', () => {
     send('300', '261');
     expect(oven.unit.holds).toEqual([]);
     send('300');
-    expect(oven.unit.holds[0].reason).toContain('300 °C');
+    oven.act('tester2', 'production', 'fail', 'Overheats');
+    expect(oven.unit.holds).toMatchObject([{ reason: expect.stringMatching(/300 °C; Fail: Overheats$/) }]);
+    oven.release(oven.unit.holds[0].id);
+    send('300');
+    expect(oven.unit.holds).toEqual([]);
   });
 });
 

@@ -11,8 +11,7 @@ const rolesAtWork = ({ stages }: Unit): Role[] =>
     (stage) => ROLE_OF[stage]
   );
 
-export const everHeld = (unit: Unit, id: string) =>
-  [...unit.holds, ...unit.releasedHolds].some((hold) => hold.id === id);
+const everHeld = (unit: Unit, id: string) => [...unit.holds, ...unit.releasedHolds].some((hold) => hold.id === id);
 
 export function placeHold(draft: Draft, hold: Pick<Hold, 'id' | 'reason' | 'source' | 'attachmentIds'>): void {
   const { unit } = draft;
