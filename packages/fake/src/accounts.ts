@@ -1,0 +1,98 @@
+import {
+  acceptInviteSchema,
+  canAdminister,
+  changePasswordSchema,
+  editUser,
+  editUserSchema,
+  invalidField,
+  inviteSchema,
+  loginSchema,
+  notFound,
+  pageQuery,
+  parse,
+  profileSchema,
+  refuse,
+  scopeKeyOf,
+  type Invitation,
+  type Profile,
+  type Session,
+  type User
+} from '@ovens/domain';
+import { pageOf, type Handlers } from './route';
+import type { Account, Store } from './store';
+
+export const profileOf = ({ invited, password, code, ...profile }: Account): Profile => profile;
+const userOf = ({ pushToken, password, code, ...user }: Account): User => user;
+const byEmail = (store: Store, email: string) =>
+  [...store.accounts.values()].find((account) => account.email === email);
+
+export function openSession(store: Store, account: Account): Session {
+  const token = `token-${store.newId()}`;
+  store.sessions.set(token, account.id);
+  return { token, profile: profileOf(account) };
+}
+
+export function endSessions(store: Store, userId: string, except?: string): void {
+  for (const [token, id] of store.sessions) if (id === userId && token !== except) store.sessions.delete(token);
+}
+
+function invite(store: Store, account: Account): Invitation {
+  const code = `code-${store.newId()}`;
+  return { ...userOf(store.saveAccount({ ...account, code })), inviteCode: code, mail: 'off' };
+}
+
+function account(store: Store, id: string): Account {
+  const found = store.accounts.get(id);
+  if (!found) throw notFound();
+  return found;
+}
+
+export const accountRoutes: Handlers = {
+  'POST /auth/login': ({ store, body }) => {
+    const { email, password } = parse(loginSchema, body);
+    const found = byEmail(store, email);
+    if (!found?.active || found.password !== password) throw refuse('bad_credentials', undefined, 401);
+    return openSession(store, found);
+  },
+  'POST /auth/accept-invite': ({ store, body }) => {
+    const { email, code, password, name } = parse(acceptInviteSchema, body);
+    const found = byEmail(store, email);
+    if (!found?.active || found.code !== code) throw refuse('bad_code');
+    return openSession(
+      store,
+      store.saveAccount({ ...found, name: name ?? found.name, password, code: null, invited: false })
+    );
+  },
+  'POST /auth/logout': ({ store, actor, token = '' }) => {
+    store.sessions.delete(token);
+    store.saveAccount({ ...actor, pushToken: null });
+    return {};
+  },
+  'GET /me': ({ actor }) => profileOf(actor),
+  'PATCH /me': ({ store, actor, body }) => profileOf(store.saveAccount({ ...actor, ...parse(profileSchema, body) })),
+  'POST /me/password': ({ store, actor, body, token }) => {
+    const { currentPassword, password } = parse(changePasswordSchema, body);
+    if (currentPassword !== actor.password) throw invalidField('currentPassword', 'wrong_password');
+    endSessions(store, actor.id, token);
+    return profileOf(store.saveAccount({ ...actor, password }));
+  },
+  'GET /users': ({ store, query }) => pageOf([...store.accounts.values()].map(userOf), parse(pageQuery, query)),
+  'POST /users': ({ store, body }) => {
+    const { email, name, role = null, dealerId = null } = parse(inviteSchema, body);
+    if (byEmail(store, email)) throw invalidField('email', 'email_taken', { email });
+    const blank = { active: true, invited: true, pushToken: null, password: null, code: null };
+    return invite(store, editUser({ id: store.newId(), email, name: name ?? email, role, dealerId, ...blank }, {}, 0));
+  },
+  'PATCH /users/:id': ({ store, params, body }) => {
+    const before = account(store, params.id);
+    const otherAdmins = [...store.accounts.values()].filter((other) => other !== before && canAdminister(other)).length;
+    const after = store.saveAccount(editUser(before, parse(editUserSchema, body), otherAdmins));
+    if (!after.active) endSessions(store, after.id);
+    if (scopeKeyOf(before) !== scopeKeyOf(after)) store.withdrawNotifications((reader) => reader.id === after.id);
+    return userOf(after);
+  },
+  'POST /users/:id/reset': ({ store, params }) => {
+    endSessions(store, params.id);
+    return invite(store, account(store, params.id));
+  }
+};

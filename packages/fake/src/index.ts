@@ -1,0 +1,1 @@
+export { FakeServer, Unreachable, type Fault } from './server';

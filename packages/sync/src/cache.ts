@@ -1,0 +1,172 @@
+import {
+  STAGES,
+  taskIdOf,
+  type Change,
+  type Instant,
+  type RecordKind,
+  type Records,
+  type UnitFile
+} from '@ovens/domain';
+import type { Shelf } from './shelf';
+
+interface Entry<K extends RecordKind = RecordKind> {
+  seq: number;
+  /** Null is a removal, kept in memory so that a slow reply cannot bring the record back. */
+  record: Records[K] | null;
+}
+
+export interface Position {
+  scope: string;
+  epoch: string | null;
+  cursor: string | null;
+  /** Every page of the first pull has arrived. */
+  whole: boolean;
+  syncedAt: Instant | null;
+}
+
+const POSITION = 'position';
+/** Tasks are the bulk. They have their own prefix and are read only when their unit is opened. */
+const keyOf = (kind: RecordKind, id: string) => `${kind === 'task' ? 'lazy' : 'cache'}/${kind}/${id}`;
+const taskKeys = (unitId: string) => STAGES.map((stage) => keyOf('task', taskIdOf(unitId, stage)));
+const partsOf = (key: string) => key.split('/').slice(1) as [RecordKind, string];
+export const isCacheKey = (key: string) => /^(lazy|cache)\//.test(key);
+
+/** The records that the server has confirmed. Memory always takes them; storage does while it has room. */
+export class Cache {
+  position!: Position;
+  private readonly kinds = new Map<RecordKind, Map<string, Entry>>();
+  private readonly opened = new Set<string>();
+  /** Storage lacks something that memory has, so the cursor must not be stored: the next start pulls it again. */
+  private gappy = false;
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly onChange: (kind: RecordKind, id: string) => void
+  ) {}
+
+  async open(scope: string): Promise<void> {
+    const [position, entries] = await Promise.all([
+      this.shelf.get<Position>(POSITION),
+      this.shelf.all<Entry>('cache/')
+    ]);
+    this.position = position ?? { scope, epoch: null, cursor: null, whole: false, syncedAt: null };
+    if (this.position.scope !== scope) return this.clear(scope);
+    for (const [key, entry] of entries) this.table(partsOf(key)[0]).set(partsOf(key)[1], entry);
+  }
+
+  private table<K extends RecordKind>(kind: K): Map<string, Entry<K>> {
+    if (!this.kinds.has(kind)) this.kinds.set(kind, new Map());
+    return this.kinds.get(kind) as Map<string, Entry<K>>;
+  }
+
+  get<K extends RecordKind>(kind: K, id: string): Records[K] | undefined {
+    return this.table(kind).get(id)?.record ?? undefined;
+  }
+
+  list<K extends RecordKind>(kind: K): Records[K][] {
+    return [...this.table(kind).values()].flatMap(({ record }) => (record ? [record] : []));
+  }
+
+  file(unitId: string): UnitFile | null {
+    const unit = this.get('unit', unitId);
+    const tasks = STAGES.flatMap((stage) => this.get('task', taskIdOf(unitId, stage)) ?? []);
+    return unit ? { unit, tasks: Object.fromEntries(tasks.map((task) => [task.stage, task])) } : null;
+  }
+
+  isOpened = (unitId: string) => this.opened.has(unitId);
+
+  /** Reads these units' tasks into memory. */
+  async openUnits(unitIds: Iterable<string>): Promise<void> {
+    const fresh = [...new Set(unitIds)].filter((id) => !this.opened.has(id));
+    const stored = await this.shelf.getMany<Entry>(fresh.filter((id) => this.get('unit', id)).flatMap(taskKeys));
+    for (const [key, entry] of stored) this.take(...partsOf(key), entry);
+    for (const id of fresh) {
+      this.opened.add(id);
+      this.onChange('unit', id);
+    }
+  }
+
+  private take(kind: RecordKind, id: string, entry: Entry): boolean {
+    if ((this.table(kind).get(id)?.seq ?? -1) > entry.seq) return false;
+    this.table(kind).set(id, entry);
+    this.onChange(kind, id);
+    return true;
+  }
+
+  private drop(key: string): void {
+    const [kind, id] = partsOf(key);
+    if (this.table(kind).delete(id)) this.onChange(kind, id);
+  }
+
+  private keysUnder(unitId: string): string[] {
+    const entries = this.list('maintenance').filter((entry) => entry.unitId === unitId);
+    return [...taskKeys(unitId), ...entries.map(({ id }) => keyOf('maintenance', id))];
+  }
+
+  /** Keeps the higher of each record. */
+  async apply(changes: Change[]): Promise<void> {
+    const units = changes.filter(({ kind }) => kind === 'unit');
+    await this.openUnits(units.map(({ id }) => id));
+    const writes: [string, Entry][] = [];
+    const removals: string[] = [];
+    for (const { kind, id, seq, record } of [...units, ...changes.filter((change) => change.kind !== 'unit')]) {
+      const orphan = kind === 'task' && record && !this.get('unit', record.unitId);
+      if (orphan || !this.take(kind, id, { seq, record })) continue;
+      if (record) {
+        writes.push([keyOf(kind, id), { seq, record }]);
+        continue;
+      }
+      const under = kind === 'unit' ? this.keysUnder(id) : [];
+      under.forEach((key) => this.drop(key));
+      removals.push(...under, keyOf(kind, id));
+    }
+    await this.shelf.remove(removals);
+    await this.shelf.setMany(writes).catch(() => (this.gappy = true));
+  }
+
+  /** Call after `apply`: records first, then the cursor. */
+  async advance(position: Position): Promise<void> {
+    const stored = this.gappy ? { ...position, cursor: null, whole: false } : position;
+    await this.shelf.set(POSITION, stored).catch((error: unknown) => {
+      // Without its cursor the next start only pulls more. Without its epoch it could miss a restore.
+      if (position.epoch !== this.position.epoch) throw error;
+    });
+    this.position = position;
+  }
+
+  /** Empties the cache. The new scope is stored last, so that a clearing cut short is done again. */
+  async clear(scope: string): Promise<void> {
+    for (const [kind, table] of this.kinds) for (const id of [...table.keys()]) this.drop(keyOf(kind, id));
+    this.opened.clear();
+    await this.advance({ ...this.position, cursor: null, whole: false });
+    await this.shelf.remove([...(await this.shelf.keys('lazy/')), ...(await this.shelf.keys('cache/'))]);
+    this.gappy = false;
+    await this.advance({ ...this.position, scope });
+  }
+
+  /** Takes units off storage to make room. They stay in memory. */
+  async evict(unitIds: string[]): Promise<void> {
+    await this.openUnits(unitIds);
+    this.gappy = true;
+    await this.shelf.set(POSITION, { ...this.position, cursor: null, whole: false });
+    await this.shelf.remove(unitIds.flatMap((id) => [...taskKeys(id), keyOf('unit', id)]));
+  }
+
+  /** Lets go of records that are too old to carry. The server still has them. */
+  async forget(kind: RecordKind, ids: string[]): Promise<void> {
+    const keys = ids.flatMap((id) => [...(kind === 'unit' ? this.keysUnder(id) : []), keyOf(kind, id)]);
+    keys.forEach((key) => this.drop(key));
+    await this.shelf.remove(keys);
+  }
+
+  /** Takes in what another tab has stored. */
+  async reread(keys: string[]): Promise<void> {
+    if (keys.includes(POSITION)) this.position = (await this.shelf.get<Position>(POSITION)) ?? this.position;
+    const stored = await this.shelf.getMany<Entry>(keys.filter(isCacheKey));
+    for (const key of keys.filter(isCacheKey)) {
+      const entry = stored.get(key);
+      if (entry) this.take(...partsOf(key), entry);
+      else this.drop(key);
+    }
+  }
+}

@@ -1,0 +1,10 @@
+export { isVerdict, type Edit } from './edit';
+export { SyncEngine, type SyncStatus } from './engine';
+export * from './ports';
+export { isErrorBody, type Trouble } from './replies';
+export { Scheduler } from './scheduler';
+export type { Wait } from './sender';
+export type { NotApplied } from './setbacks';
+export { namespaceOf, NewerFormat } from './shelf';
+export type { Intent } from './submit';
+export type { Difference } from './values';

@@ -1,0 +1,47 @@
+import type { ApiReply, ApiRequest, Instant, Profile } from '@ovens/domain';
+
+/** The device's storage. Writing one key is atomic; writing several need not be. */
+export interface KeyValueStore {
+  keys(prefix: string): Promise<string[]>;
+  getMany(keys: string[]): Promise<(string | null)[]>;
+  setMany(entries: [key: string, value: string][]): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** Photos and signatures on the device, by relative path. */
+export interface FileStore {
+  exists(path: string): Promise<boolean>;
+  remove(path: string): Promise<void>;
+}
+
+/** Sends with the user's token. Any HTTP status resolves; no reply at all rejects, with `NoReply`. */
+export type Transport = (request: ApiRequest) => Promise<ApiReply>;
+
+export class NoReply extends Error {
+  constructor(readonly kind: 'offline' | 'timeout') {
+    super(kind);
+  }
+}
+
+/** Other browser tabs on the same storage. */
+export interface Siblings {
+  /** Runs while no other tab is sending. */
+  exclusive(work: () => Promise<void>): Promise<void>;
+  announce(keys: string[]): void;
+  listen(onAnnounce: (keys: string[]) => void): () => void;
+}
+
+export interface Device {
+  storage: KeyValueStore;
+  files: FileStore;
+  transport: Transport;
+  siblings?: Siblings;
+  newId(): string;
+  now(): Instant;
+}
+
+/** Cache, queue and drafts belong to one user on one server. */
+export interface Owner {
+  server: string;
+  profile: Profile;
+}

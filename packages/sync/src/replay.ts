@@ -1,0 +1,58 @@
+import {
+  execute,
+  executeMaintenance,
+  executeRecipe,
+  isMaintenanceCommand,
+  isUnitCommand,
+  parseTaskId,
+  Refusal,
+  type Command,
+  type Context,
+  type MaintenanceEntry,
+  type Recipe,
+  type UnitFile
+} from '@ovens/domain';
+import { subjectOf } from './edit';
+
+/** Everything in one lane that an edit can change. In `entries` and `recipe`, null is deleted. */
+export interface LaneState {
+  file: UnitFile | null;
+  entries: Readonly<Record<string, MaintenanceEntry | null>>;
+  recipe: Recipe | null;
+}
+
+export function versionIn({ file, entries, recipe }: LaneState, subject: string): number | undefined {
+  const stage = parseTaskId(subject)?.stage;
+  if (stage) return file?.tasks[stage]?.version;
+  return (entries[subject] ?? recipe ?? (file?.unit.id === subject ? file.unit : null))?.version;
+}
+
+export const carriesVersion = ({ type }: Pick<Command, 'type'>) => /^(edit|delete|handover)/.test(type);
+
+export const withVersion = (command: Command, version: number | undefined) =>
+  (carriesVersion(command) ? { ...command, body: { ...command.body, version } } : command) as Command;
+
+/** One command on top of a lane, through the rulebook. With a refusal, the state is what the refusal leaves behind. */
+export function step(
+  state: LaneState,
+  queued: Command,
+  context: Context
+): { state: LaneState; refusal: Refusal | null } {
+  const command = withVersion(queued, versionIn(state, subjectOf(queued)));
+  const at: Context = { ...context, now: command.body.doneAt ?? context.now };
+  if (isUnitCommand(command)) {
+    const inked = command.type === 'attach' && command.body.purpose === 'signature';
+    const { file, refusal } = execute(state.file, command, { ...at, inked });
+    return { state: { ...state, file }, refusal };
+  }
+  try {
+    if (!isMaintenanceCommand(command)) {
+      return { state: { ...state, recipe: executeRecipe(state.recipe, command, at) }, refusal: null };
+    }
+    const entry = executeMaintenance(state.entries[command.id] ?? null, command, at);
+    return { state: { ...state, entries: { ...state.entries, [command.id]: entry } }, refusal: null };
+  } catch (refusal) {
+    if (refusal instanceof Refusal) return { state, refusal };
+    throw refusal;
+  }
+}

@@ -1,0 +1,154 @@
+import { badNewsIn, isCleared, requestFor, stampOf, type Body, type Command, type ErrorBody } from '@ovens/domain';
+import { dependants, isPhoto, isVerdict, laneOf, type Edit, type Setback } from './edit';
+import { versionIn } from './replay';
+import type { Replica } from './replica';
+import { differences, type Difference } from './values';
+
+/** The phone's own word for a setback caused by a restore. */
+export const RESTORED = 412;
+
+/** A setback as the person is shown it. */
+export interface NotApplied extends Pick<Setback, 'id' | 'status' | 'error' | 'at'> {
+  title: string;
+  edits: Edit[];
+  /** The record has changed, so trying again means reapplying on top of it. */
+  conflict: boolean;
+  /** The person must be shown `differences` before reapplying. */
+  hasVerdict: boolean;
+  differences: Difference[];
+  /** The version that `differences` describes. A retry covers no later one. */
+  version: number;
+  /** The photo that was refused, if the rest could go without it. */
+  refusedPhoto: Edit | null;
+}
+
+export async function park(replica: Replica, editIds: string[], status: number, error: ErrorBody): Promise<void> {
+  const { outbox, cache, device } = replica;
+  const refused = outbox.editsOf({ editIds });
+  const [cause] = refused;
+  if (!cause) return;
+  const later = outbox.lane(laneOf(cause)).filter((edit) => edit.id > cause.id && !editIds.includes(edit.id));
+  const fallen = dependants(refused, later, (taskId) => cache.get('task', taskId)?.reach === 'reached');
+  const { current, ...kept } = error;
+  await outbox.park({
+    id: cause.subject,
+    status,
+    error: kept,
+    causeId: cause.id,
+    editIds: [...refused, ...fallen].map(({ id }) => id),
+    reportedIds: [],
+    at: device.now()
+  });
+}
+
+export function describe({ outbox, view }: Replica, setback: Setback): NotApplied {
+  const { id, status, error, at } = setback;
+  const edits = outbox.editsOf(setback);
+  const confirmed = view.confirmed(
+    edits[0] ? laneOf(edits[0]) : '',
+    edits.map(({ command }) => command)
+  );
+  const conflict = status === 409 || status === RESTORED;
+  const cause = outbox.get(setback.causeId);
+  return {
+    ...{ id, status, error, at, edits, conflict },
+    title: edits[0]?.title ?? '',
+    hasVerdict: edits.some(isVerdict),
+    differences: conflict ? differences(edits, id, confirmed) : [],
+    version: versionIn(confirmed, id) ?? 0,
+    refusedPhoto: cause && isPhoto(cause) && !conflict && edits.length > 1 ? cause : null
+  };
+}
+
+/** Puts a setback's edits back in the queue. After a conflict they move onto the version that the person was shown. */
+export async function retry({ outbox }: Replica, { id, version }: Pick<NotApplied, 'id' | 'version'>): Promise<void> {
+  const setback = outbox.setback(id);
+  if (!setback) return;
+  const conflict = setback.status === 409 || setback.status === RESTORED;
+  // A request is kept unless it is known not to have been applied: then it could only be refused again.
+  const answered = (edit: Edit) => [409, 413, 422].includes(setback.status) && edit.id === setback.causeId;
+  await outbox.put(
+    outbox.editsOf(setback).map((edit) => ({
+      ...edit,
+      base: conflict && edit.subject === id && edit.base !== null ? version : edit.base,
+      sent: answered(edit) ? undefined : edit.sent
+    }))
+  );
+  await outbox.unpark(id);
+}
+
+async function discard({ outbox, device }: Replica, edits: Edit[]): Promise<void> {
+  await outbox.remove(edits.map(({ id }) => id));
+  for (const { file } of edits) if (file) await device.files.remove(file.path);
+}
+
+export async function dismiss(replica: Replica, id: string): Promise<void> {
+  await discard(replica, replica.outbox.editsOf(replica.outbox.setback(id) ?? { editIds: [] }));
+  await replica.outbox.unpark(id);
+}
+
+function withoutPhoto(command: Command, photoId: string): Command {
+  if (command.type !== 'inspect') return command;
+  const strip = <T extends { attachmentIds?: string[] }>(part: T): T => ({
+    ...part,
+    attachmentIds: part.attachmentIds?.filter((id) => id !== photoId)
+  });
+  const { findings, signatureId } = command.body;
+  const body = {
+    ...strip(command.body),
+    findings: findings?.map(strip),
+    signatureId: signatureId === photoId ? null : signatureId
+  };
+  return { ...command, body };
+}
+
+/** Gives up a refused photo and sends the rest. */
+export async function retryWithoutPhoto(
+  replica: Replica,
+  { id, version, edits, refusedPhoto }: NotApplied
+): Promise<void> {
+  if (!refusedPhoto) return;
+  const rest = replica.outbox.editsOf({
+    editIds: edits.filter((edit) => edit.id !== refusedPhoto.id).map((edit) => edit.id)
+  });
+  await replica.outbox.put(
+    rest.map((edit) => ({ ...edit, command: withoutPhoto(edit.command, refusedPhoto.command.id) }))
+  );
+  await discard(replica, [refusedPhoto]);
+  await retry(replica, { id, version });
+}
+
+/**
+ * Requests that tell the server of a Fail or a failing answer that is stuck here while someone else has cleared the
+ * task. Version 0 is always stale, so they apply nothing; the server holds the unit.
+ */
+export function untoldBadNews(replica: Replica) {
+  const { outbox, cache } = replica;
+  return outbox.allSetbacks().flatMap((setback) => {
+    const edits = outbox.editsOf(setback);
+    return [...new Set(edits.map(({ subject }) => subject))].flatMap((taskId) => {
+      const task = cache.get('task', taskId);
+      const own = edits.filter((edit) => edit.subject === taskId);
+      if (!task || !isCleared(task) || own.every(({ id }) => setback.reportedIds.includes(id))) return [];
+      const bodies = own.flatMap(({ command }) => (command.type === 'editTask' ? [command.body] : []));
+      const last = new Map(
+        bodies
+          .flatMap(({ answers = [] }) => answers.filter((answer) => answer.value !== undefined))
+          .map((answer) => [answer.itemId, answer])
+      );
+      const body: Body<'editTask'> = {
+        version: 0,
+        answers: [...last.values()],
+        action: bodies.findLast(({ action }) => action?.type === 'fail')?.action
+      };
+      if (!badNewsIn(task, body, stampOf(replica.context())).length) return [];
+      const request = requestFor({ type: 'editTask', id: taskId, unitId: task.unitId, body });
+      return [{ setbackId: setback.id, editIds: own.map(({ id }) => id), request }];
+    });
+  });
+}
+
+export async function markTold({ outbox }: Replica, setbackId: string, editIds: string[]): Promise<void> {
+  const setback = outbox.setback(setbackId);
+  if (setback) await outbox.park({ ...setback, reportedIds: [...setback.reportedIds, ...editIds] });
+}

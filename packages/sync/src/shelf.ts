@@ -1,0 +1,75 @@
+import { digestOf } from '@ovens/domain';
+import type { Device, Owner } from './ports';
+
+/** The version of everything stored under a shelf. Raise it only together with a migration. */
+export const FORMAT = 1;
+
+export class NewerFormat extends Error {}
+
+export const namespaceOf = ({ server, profile }: Owner) => digestOf([server, profile.id]).slice(0, 16);
+
+/** One owner's part of the device's storage: JSON, one record a key. */
+export class Shelf {
+  private readonly prefix: string;
+
+  constructor(
+    private readonly device: Pick<Device, 'storage' | 'siblings'>,
+    owner: Owner
+  ) {
+    this.prefix = `${namespaceOf(owner)}/`;
+  }
+
+  /** Refuses what a later release has stored, rather than misread it. */
+  async checkFormat(): Promise<void> {
+    const format = await this.get<number>('format');
+    if (format !== undefined && format > FORMAT) throw new NewerFormat();
+    if (format === undefined) await this.set('format', FORMAT);
+  }
+
+  async keys(prefix: string): Promise<string[]> {
+    return (await this.device.storage.keys(this.prefix + prefix)).map((key) => key.slice(this.prefix.length));
+  }
+
+  async getMany<T>(keys: string[]): Promise<Map<string, T>> {
+    const values = keys.length ? await this.device.storage.getMany(keys.map((key) => this.prefix + key)) : [];
+    const found = new Map<string, T>();
+    keys.forEach((key, index) => {
+      const value = values[index];
+      if (value != null) found.set(key, JSON.parse(value) as T);
+    });
+    return found;
+  }
+
+  async get<T>(key: string): Promise<T | undefined> {
+    return (await this.getMany<T>([key])).get(key);
+  }
+
+  async all<T>(prefix: string): Promise<Map<string, T>> {
+    return this.getMany<T>(await this.keys(prefix));
+  }
+
+  async setMany(entries: [key: string, value: unknown][]): Promise<void> {
+    if (!entries.length) return;
+    const stored = entries.map(([key, value]): [string, string] => [this.prefix + key, JSON.stringify(value)]);
+    await this.device.storage.setMany(stored);
+    this.device.siblings?.announce(stored.map(([key]) => key));
+  }
+
+  set(key: string, value: unknown): Promise<void> {
+    return this.setMany([[key, value]]);
+  }
+
+  async remove(keys: string[]): Promise<void> {
+    if (!keys.length) return;
+    const stored = keys.map((key) => this.prefix + key);
+    await this.device.storage.removeMany(stored);
+    this.device.siblings?.announce(stored);
+  }
+
+  /** Hears of the keys that another tab has written. */
+  watch(onChange: (keys: string[]) => void): () => void {
+    const own = (keys: string[]) =>
+      keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
+    return this.device.siblings?.listen((keys) => onChange(own(keys))) ?? (() => undefined);
+  }
+}

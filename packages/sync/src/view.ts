@@ -1,0 +1,148 @@
+import {
+  countUnit,
+  isMaintenanceCommand,
+  isRecipeCommand,
+  parseTaskId,
+  stagesOf,
+  viewFile,
+  zeroCounts,
+  type Command,
+  type Context,
+  type RecordKind,
+  type Records,
+  type StageCounts,
+  type Task,
+  type Unit,
+  type UnitFile
+} from '@ovens/domain';
+import type { Cache } from './cache';
+import type { Outbox } from './outbox';
+import { step, type LaneState } from './replay';
+import { share } from './share';
+
+type Listed = Exclude<RecordKind, 'task' | 'dashboard'>;
+
+/**
+ * What the screens show: confirmed records with the queue replayed on top. Whatever has not changed is the same
+ * object from one call to the next.
+ */
+export class View {
+  private readonly lanes = new Map<string, LaneState>();
+  private readonly staleLanes = new Set<string>();
+  private readonly lists = new Map<RecordKind, unknown>();
+  private readonly staleLists = new Set<RecordKind>();
+
+  constructor(
+    private readonly cache: Cache,
+    private readonly outbox: Outbox,
+    private readonly context: () => Context
+  ) {}
+
+  laneChanged(lane: string): void {
+    if (this.lanes.has(lane)) this.staleLanes.add(lane);
+    for (const kind of ['unit', 'maintenance', 'recipe', 'dashboard'] as const) this.staleLists.add(kind);
+  }
+
+  recordChanged(kind: RecordKind, id: string): void {
+    this.staleLists.add(kind);
+    if (kind === 'unit' || kind === 'task' || kind === 'recipe') this.laneChanged(parseTaskId(id)?.unitId ?? id);
+    else if (kind === 'maintenance' || kind === 'template')
+      this.outbox.laneIds().forEach((lane) => this.laneChanged(lane));
+  }
+
+  confirmed(lane: string, commands: Command[]): LaneState {
+    const ids = commands.filter(isMaintenanceCommand).map(({ id }) => id);
+    return {
+      file: this.cache.file(lane),
+      entries: Object.fromEntries(ids.map((id) => [id, this.cache.get('maintenance', id) ?? null])),
+      recipe: this.cache.get('recipe', lane) ?? null
+    };
+  }
+
+  /** A command on top of a state, cut down to what this user may see. */
+  step(state: LaneState, command: Command) {
+    const context = this.context();
+    const next = step(
+      { ...state, entries: { ...this.confirmed('', [command]).entries, ...state.entries } },
+      command,
+      context
+    );
+    const { file } = next.state;
+    return { ...next, state: { ...next.state, file: file && viewFile(context.actor, file) } };
+  }
+
+  state(lane: string): LaneState {
+    const known = this.lanes.get(lane);
+    if (known && !this.staleLanes.delete(lane)) return known;
+    let state = this.confirmed(lane, []);
+    for (const { command } of this.outbox.lane(lane)) {
+      const next = this.step(state, command);
+      if (!next.refusal) state = next.state;
+    }
+    state = share(known, state);
+    this.lanes.set(lane, state);
+    return state;
+  }
+
+  /** Shows a new edit without replaying those before it. */
+  advance(lane: string, command: Command, next: LaneState): void {
+    const before = this.lanes.get(lane);
+    const state = share(before, next);
+    this.lanes.set(lane, state);
+    if (isRecipeCommand(command)) this.staleLists.add('recipe');
+    else if (isMaintenanceCommand(command)) this.staleLists.add('maintenance');
+    else if (state.file?.unit !== before?.file?.unit) this.staleLists.add('unit').add('dashboard');
+  }
+
+  file = (unitId: string): UnitFile | null => this.state(unitId).file;
+
+  unit = (unitId: string): Unit | undefined =>
+    this.outbox.lane(unitId).length || this.lanes.has(unitId)
+      ? this.file(unitId)?.unit
+      : this.cache.get('unit', unitId);
+
+  task(taskId: string): Task | undefined {
+    const named = parseTaskId(taskId);
+    return named ? this.file(named.unitId)?.tasks[named.stage] : undefined;
+  }
+
+  private memo<T>(kind: RecordKind, make: (old?: T) => T): T {
+    if (this.staleLists.delete(kind) || !this.lists.has(kind))
+      this.lists.set(kind, make(this.lists.get(kind) as T | undefined));
+    return this.lists.get(kind) as T;
+  }
+
+  private edited(kind: Listed): [id: string, record: unknown][] {
+    return this.outbox.laneIds().flatMap((lane): [string, unknown][] => {
+      if (kind === 'unit') return [[lane, this.file(lane)?.unit]];
+      if (kind === 'recipe') return [[lane, this.state(lane).recipe]];
+      return kind === 'maintenance' ? Object.entries(this.state(lane).entries) : [];
+    });
+  }
+
+  list<K extends Listed>(kind: K): Records[K][] {
+    return this.memo<Records[K][]>(kind, (old) => {
+      const records = new Map<string, unknown>(
+        this.cache.list(kind).map((record) => ['id' in record ? record.id : kind, record])
+      );
+      for (const [id, record] of this.edited(kind)) records.set(id, record);
+      const next = [...records.values()].filter(Boolean) as Records[K][];
+      return old?.length === next.length && old.every((record, index) => record === next[index]) ? old : next;
+    });
+  }
+
+  /** The server's counts, moved by the edits that it has not seen yet. */
+  counts(): StageCounts[] {
+    return this.memo<StageCounts[]>('dashboard', (old) => {
+      const confirmed = this.cache.get('dashboard', 'dashboard')?.stages ?? [];
+      const counts = stagesOf(this.context().actor).map((stage) => ({
+        ...(confirmed.find((row) => row.stage === stage) ?? zeroCounts(stage))
+      }));
+      for (const lane of this.outbox.laneIds()) {
+        countUnit(counts, this.cache.get('unit', lane), -1);
+        countUnit(counts, this.unit(lane), 1);
+      }
+      return share(old, counts);
+    });
+  }
+}

@@ -1,0 +1,120 @@
+import { NewerFormat } from '../src';
+import { factory, MemoryStorage, Phone, unitBody } from './phone';
+
+const everything = (storage) => [...storage.data.values()].join();
+
+describe('a shared phone', () => {
+  it("neither shows nor sends the last dealer's report, and sends it when they return", async () => {
+    const { phone, stored } = await factory({ dispatched: true });
+    const first = await phone('dealer', { dealerId: 'D-1' });
+    await first.inspect();
+    await first.engine.drafts.set('report', { notes: 'Mine' });
+    const second = await phone('dealer', { dealerId: 'D-2' }, first.storage);
+    expect([second.status.queued, second.engine.view.list('unit'), second.engine.drafts.get('report')]).toEqual([
+      0,
+      [],
+      undefined
+    ]);
+    expect(stored('shipping').inspections).toEqual([]);
+
+    await (await first.start()).sync();
+    expect([stored('shipping').inspections.length, first.engine.drafts.get('report')]).toEqual([1, { notes: 'Mine' }]);
+  });
+});
+
+describe('scope', () => {
+  it('drops a unit that moves to another dealer, and gets it whole when it returns', async () => {
+    const { admin, phone } = await factory({ dispatched: true });
+    const dealer = await phone('dealer', { dealerId: 'd-1' });
+    const move = async (dealerId) => {
+      await admin.engine.submit({ type: 'editUnit', id: 'u1', unitId: 'u1', body: { dealerId } });
+      await admin.sync();
+      await dealer.sync();
+    };
+    await move('D-2');
+    expect(everything(dealer.storage)).not.toContain('SN-1');
+    await move('D-1');
+    expect(dealer.task('shipping').shipment.trackingNo).toBe('TRK1');
+  });
+
+  it('replaces the cache on a change of role, and keeps the work', async () => {
+    const { server, admin, phone } = await factory();
+    const tester = await phone('production');
+    await tester.edit('production', { notes: 'Unsent' });
+    const change = { method: 'PATCH', path: `/users/${tester.session.profile.id}`, body: { role: 'crating' } };
+    await server.send(change, admin.session.token);
+    await tester.sync();
+    expect([tester.status.profile.role, tester.task('production'), tester.status.notApplied.length]).toEqual([
+      'crating',
+      undefined,
+      1
+    ]);
+    expect(everything(tester.storage)).not.toContain('Earth bond');
+  });
+});
+
+describe('storage', () => {
+  it('keeps 300 edits over a restart with 2,000 units, at 2 MB a key and 6 MB in all', async () => {
+    const { server, admin, phone } = await factory();
+    const file = server.store.file('u1');
+    for (let n = 2; n <= 2000; n++) {
+      const copy = JSON.parse(JSON.stringify(file).replaceAll('"u1', `"u${n}`).replaceAll('SN-1', `SN-${n}`));
+      server.store.put('unit', copy.unit.id, copy.unit);
+      server.store.put('task', copy.tasks.production.id, copy.tasks.production);
+    }
+    const storage = Object.assign(new MemoryStorage(), { maxBytes: 6e6, maxKeyBytes: 2e6 });
+    const tester = await phone('production', {}, storage);
+    expect(storage.size).toBeGreaterThan(5.9e6);
+    for (let n = 1; n <= 300; n++) await tester.edit('production', { notes: `Note ${n}` }, `u${n}`);
+
+    await tester.start();
+    expect(tester.status.queued).toBe(300);
+    await tester.sync();
+    expect(server.store.list('task').filter(({ notes }) => notes)).toHaveLength(300);
+    expect([tester.engine.view.list('unit').length, admin.status.queued]).toEqual([2000, 0]);
+  });
+
+  it('never shows a failed write as saved', async () => {
+    const tester = await (await factory()).phone('production');
+    tester.storage.maxBytes = 0;
+    await expect(tester.answer('production', 'Data plate', 'true')).rejects.toMatchObject({
+      body: { code: 'storage_full' }
+    });
+    expect([tester.status.queued, tester.item('production', 'Data plate').value]).toEqual([0, null]);
+  });
+
+  it('lets go of sent photos after a week, and of nothing that is unsent', async () => {
+    const tester = await (await factory()).phone('production');
+    await tester.photo('production');
+    await tester.sync();
+    const unsent = await tester.photo('production');
+    tester.now = () => new Date(Date.now() + 8 * 86_400_000).toISOString();
+    await tester.engine.tidy();
+    expect([[...tester.files], tester.status.queued]).toEqual([[unsent], 1]);
+  });
+
+  it("refuses a later release's data rather than misread it", async () => {
+    const tester = await (await factory()).phone('production');
+    const [key] = [...tester.storage.data.keys()].filter((name) => name.endsWith('/format'));
+    tester.storage.data.set(key, '2');
+    await expect(tester.start()).rejects.toBeInstanceOf(NewerFormat);
+  });
+});
+
+describe('two browser tabs', () => {
+  it('share one queue and send each edit once, even when neither has heard from the other', async () => {
+    const { server, admin } = await factory();
+    let turn = Promise.resolve();
+    const siblings = { exclusive: (work) => (turn = turn.then(work)), announce() {}, listen: () => () => {} };
+    const open = () => new Phone(server, admin.session, admin.storage, siblings).start();
+    const [left, right] = [await open(), await open()];
+    await Promise.all([left, right].map((tab) => tab.engine.openUnit('u1')));
+    await left.answer('production', 'Data plate', 'true');
+    await right.answer('production', 'Insulation', 'true');
+    await right.engine.submit({ type: 'createUnit', id: 'u2', unitId: 'u2', body: unitBody('SN-2') });
+    await Promise.all([left.sync(), right.sync()]);
+
+    expect(server.store.history.filter(({ code }) => code === 'answered')).toHaveLength(2);
+    expect([left.status, right.status]).toMatchObject(Array(2).fill({ queued: 0, notApplied: [] }));
+  });
+});
