@@ -13,6 +13,8 @@ import {
 } from '@ovens/domain';
 import { starterSettings, starterTemplates } from '@ovens/domain/starter';
 
+const STARTERS = starterTemplates(new Date(0).toISOString());
+
 export interface Account extends Profile {
   invited: boolean;
   password: string | null;
@@ -50,7 +52,7 @@ export class Store {
   private ids = 0;
 
   constructor(readonly now: () => string) {
-    for (const template of starterTemplates(now())) this.put('template', template.id, template);
+    for (const template of STARTERS) this.put('template', template.id, template);
     this.put('settings', 'settings', starterSettings('UTC'));
   }
 

@@ -1,0 +1,60 @@
+import { ACTIONS, COMMANDS, requestFor, reviseTemplate, ROLE_OF, STAGES } from '..';
+import { NOW, Oven, people } from '../../test/factory';
+import { breaches, dice, randomWork, SHORT_ITEMS } from '../../test/random';
+
+const SEEDS = 400;
+const COMMANDS_PER_SEED = 250;
+const templates = STAGES.map((stage) =>
+  reviseTemplate(undefined, { stage }, { items: stage === 'accounting' ? [] : SHORT_ITEMS }, NOW)
+);
+
+/** Sealed other than by a Fail, or signed: the task has just gone through a gate. */
+const wentThrough = (before, after) =>
+  after.stage !== 'accounting' &&
+  ((after.sealed && !before?.sealed && after.result !== 'fail') || (after.handover && !before?.handover));
+
+it('lets no unit through a gate that it should not pass, in 100,000 random commands from random roles', () => {
+  const passed = Object.fromEntries(STAGES.map((stage) => [stage, 0]));
+  for (let seed = 1; seed <= SEEDS; seed++) {
+    const random = dice(seed);
+    const oven = new Oven({}, templates);
+    for (let n = 0; n < COMMANDS_PER_SEED; n++) {
+      const before = oven.file;
+      const tasks = Object.values(before.tasks);
+      const open = tasks.filter(({ reach, status }) => reach === 'reached' && status !== 'approved');
+      const task = random.pick(open.length && random.chance(90) ? open : tasks);
+      const work = randomWork(random, before, task, `tag${n}`);
+      if (work.type === 'editTask' && random.chance(8)) work.body.action = { type: random.pick(ACTIONS), reason: 'x' };
+      const who = random.chance(15) ? random.pick(Object.keys(people)) : random.pick(['admin', ROLE_OF[task.stage]]);
+      const version = /Task|handover/.test(work.type) ? task.version - Number(random.chance(3)) : undefined;
+      const params = { id: COMMANDS[work.type].route.includes('/units') ? 'u1' : work.id };
+      const refusal = oven.run(who, work.type, params, { ...requestFor(work).body, version }, { inked: true });
+
+      const fail = (why) => {
+        throw new Error(`seed ${seed}, command ${n} (${JSON.stringify(work)} by ${who}): ${why}`);
+      };
+      for (const after of Object.values(oven.file.tasks)) {
+        const old = before.tasks[after.stage];
+        if (after === old) continue;
+        if (refusal) fail('a refused command changed a task');
+        if (after.version < (old?.version ?? 0)) fail('a version fell');
+        if (old?.sealed && after.sealed && after.items !== old.items) fail('a closed checklist changed');
+        if (after.reach === 'reached' && old?.reach !== 'reached') {
+          const previous = {
+            crating: 'production',
+            accounting: 'crating',
+            shipping: 'crating',
+            installation: 'shipping'
+          };
+          if (!oven.task(previous[after.stage] ?? 'installation').sealed) fail(`${after.stage} opened too early`);
+        }
+        if (!wentThrough(old, after)) continue;
+        if (![ROLE_OF[after.stage], 'admin'].includes(people[who].role)) fail('the wrong role got through');
+        const found = breaches(before.unit, after);
+        if (found.length) fail(found.join(', '));
+        passed[after.stage]++;
+      }
+    }
+  }
+  for (const stage of STAGES.filter((name) => name !== 'accounting')) expect(passed[stage]).toBeGreaterThan(100);
+});
