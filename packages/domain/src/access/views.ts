@@ -1,9 +1,15 @@
-import type { Actor, Attachment, Inspection, Task, TaskRow, TaskView, Unit, UnitFile } from '../model';
-import { canOpen, isOwnDealer, isStaff, seesPaymentStatus } from './scope';
+import type { Actor, Attachment, Inspection, Stage, Task, TaskRow, TaskView, Unit, UnitFile } from '../model';
+import { canOpen, canWork, isOwnDealer, isStaff, seesPaymentStatus } from './scope';
+
+/** Whether this reader gets every unit just as it is stored. */
+export const seesWholeUnit = seesPaymentStatus;
+
+/** Whether this reader opens every task of a stage, and `viewTaskWithPayment` gives it just as it is stored. */
+export const seesWholeTask = (actor: Actor, stage: Stage) => canWork(actor, stage) && stage !== 'shipping';
 
 /** A unit as this reader gets it. The caller has checked `canSeeUnit`. */
 export function viewUnit(actor: Actor, unit: Unit): Unit {
-  if (seesPaymentStatus(actor)) return unit;
+  if (seesWholeUnit(actor)) return unit;
   const { accounting, ...stages } = unit.stages;
   if (isStaff(actor)) return accounting ? { ...unit, stages } : unit;
   return {
