@@ -1,1 +1,12 @@
-module.exports = { ...require('../../jest.node'), displayName: 'server' };
+/** These ship as ES modules only, which Jest loads once they are turned into CommonJS. */
+const ES_ONLY = ['@nestjs', 'path-to-regexp', 'content-disposition'];
+
+module.exports = {
+  ...require('../../jest.node'),
+  displayName: 'server',
+  transform: {
+    '\\.ts$': ['@swc/jest', require('./swc.json')],
+    '/node_modules/.+\\.js$': ['@swc/jest', { jsc: { target: 'es2022' } }]
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ES_ONLY.join('|')})/)`]
+};

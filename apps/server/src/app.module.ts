@@ -1,0 +1,50 @@
+import { Module } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD } from '@nestjs/core';
+import { AttachmentsModule } from './attachments/attachments.module';
+import { AuthModule } from './auth/auth.module';
+import { CommandsModule } from './commands/commands.module';
+import { AccessGuard } from './common/access.guard';
+import { RefusalFilter } from './common/refusal.filter';
+import { ConnectModule } from './connect/connect.module';
+import { DashboardModule } from './dashboard/dashboard.module';
+import { EventsModule } from './events/events.module';
+import { HealthModule } from './health/health.module';
+import { InspectionsModule } from './inspections/inspections.module';
+import { MaintenanceModule } from './maintenance/maintenance.module';
+import { NotificationsModule } from './notifications/notifications.module';
+import { ProfileModule } from './profile/profile.module';
+import { RecipesModule } from './recipes/recipes.module';
+import { SettingsModule } from './settings/settings.module';
+import { SyncModule } from './sync/sync.module';
+import { TasksModule } from './tasks/tasks.module';
+import { TemplatesModule } from './templates/templates.module';
+import { UnitsModule } from './units/units.module';
+import { UsersModule } from './users/users.module';
+
+@Module({
+  imports: [
+    AttachmentsModule,
+    AuthModule,
+    CommandsModule,
+    ConnectModule,
+    DashboardModule,
+    EventsModule,
+    HealthModule,
+    InspectionsModule,
+    MaintenanceModule,
+    NotificationsModule,
+    ProfileModule,
+    RecipesModule,
+    SettingsModule,
+    SyncModule,
+    TasksModule,
+    TemplatesModule,
+    UnitsModule,
+    UsersModule
+  ],
+  providers: [
+    { provide: APP_GUARD, useClass: AccessGuard },
+    { provide: APP_FILTER, useClass: RefusalFilter }
+  ]
+})
+export class AppModule {}

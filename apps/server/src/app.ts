@@ -1,0 +1,38 @@
+import 'reflect-metadata';
+import { NestFactory } from '@nestjs/core';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module';
+import { configureHttp, httpAdapter } from './common/http';
+import type { Config } from './config/config';
+import { Database } from './shared/database/database';
+import { migrate } from './shared/database/migrate';
+import { Log } from './shared/log';
+import { SharedModule } from './shared/shared.module';
+import { serveWebApp } from './web/web-app';
+
+const CORS = {
+  // Tokens travel in a header, never in a cookie, so another origin gains nothing by being allowed.
+  origin: '*',
+  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: ['content-disposition', 'retry-after', 'x-request-id'],
+  maxAge: 7_200
+};
+
+/** The whole server on migrated data. It starts with `init` or `listen`, and `close` finishes what is in flight. */
+export async function createApp(config: Config): Promise<NestFastifyApplication> {
+  const database = await Database.open(config);
+  try {
+    await migrate(database.engine);
+    const root = { module: AppModule, imports: [SharedModule.over(config, database)] };
+    const options = { logger: false as const, bodyParser: false, abortOnError: false };
+    const app = await NestFactory.create<NestFastifyApplication>(root, httpAdapter(config), options);
+    const fastify = app.getHttpAdapter().getInstance();
+    app.enableCors(CORS);
+    configureHttp(fastify, app.get(Log));
+    serveWebApp(fastify, config.webDir);
+    return app;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,34 @@
+import type { AddressInfo } from 'node:net';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AuthService } from '../auth/auth.service';
+import { StartError, type Config } from '../config/config';
+
+/** A request that is still open this long after the signal is not waited for. */
+const GRACE_MS = 25_000;
+
+function stopOnSignal(app: NestFastifyApplication): void {
+  let stopping = false;
+  const stop = () => {
+    if (stopping) return;
+    stopping = true;
+    setTimeout(() => process.exit(1), GRACE_MS).unref();
+    void app.close().then(() => process.exit(0));
+  };
+  process.on('SIGTERM', stop).on('SIGINT', stop);
+}
+
+/** Listens until told to stop, and says where. */
+export async function serve(app: NestFastifyApplication, { host, port, publicUrl }: Config): Promise<void> {
+  await app.listen(port, host).catch(async (error: NodeJS.ErrnoException) => {
+    await app.close();
+    throw error.syscall ? new StartError(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`) : error;
+  });
+  stopOnSignal(app);
+
+  const name = host === '0.0.0.0' || host === '::' ? 'localhost' : host.includes(':') ? `[${host}]` : host;
+  const address = publicUrl ?? `http://${name}:${(app.getHttpServer().address() as AddressInfo).port}`;
+  const code = await app.get(AuthService).pendingSetupCode();
+  console.log(`Ready at ${address}/app/`);
+  console.log(`Connect a phone at ${address}/connect`);
+  if (code) console.log(`Set up the first admin, once, at ${address}/app/setup#code=${code}`);
+}

@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import {
+  authorize,
+  creates,
+  execute,
+  isUnitCommand,
+  Refusal,
+  type Actor,
+  type Applied,
+  type Command,
+  type ErrorBody
+} from '@ovens/domain';
+import type { Sender } from '../common/caller';
+import { Json, jsonChanges } from '../common/json';
+import { Clock } from '../shared/clock';
+import { Database, type Write } from '../shared/database/database';
+import { encode } from '../shared/database/docs';
+import { loadFile } from '../units/units.repository';
+import { contextFor } from './context';
+import { libraryTarget } from './library-target';
+import { assertEpoch, Receipts } from './receipts';
+import type { Target } from './target';
+import { unitTarget, type Upload } from './unit-target';
+import { UnitWriter } from './unit-writer';
+
+/** A phone's reply is read afresh on a repeat, so only a plain reply keeps its `result`. */
+type Receipt = { versions: Applied['versions']; result?: object } | { status: number; refused: ErrorBody };
+
+/** A create's id is in its body if the sender chose it, and otherwise differs between repeats. */
+const requestOf = ({ type, id, unitId, body }: Command, upload?: Upload) =>
+  creates(type) ? [type, type === 'createUnit' ? null : unitId, body, upload?.digest] : [type, unitId, id, body];
+
+/** The one write path: access, receipt, version and rules, rows, history, notifications, receipt, commit, pokes. */
+@Injectable()
+export class CommandsService {
+  constructor(
+    private readonly database: Database,
+    private readonly receipts: Receipts,
+    private readonly writer: UnitWriter,
+    private readonly clock: Clock
+  ) {}
+
+  async run(sender: Sender, command: Command, upload?: Upload): Promise<Json> {
+    const { actor, wantsChanges } = sender;
+    const ticket = this.receipts.ticketFor(sender, requestOf(command, upload));
+
+    // A refusal that leaves something behind is returned, not thrown, so that it commits.
+    const reply = await this.database.write(async (write): Promise<Json | Refusal> => {
+      assertEpoch(sender, write);
+      const now = this.clock.now();
+      const target = await (isUnitCommand(command)
+        ? unitTarget(write, this.writer, actor, command, now, upload)
+        : libraryTarget(write, actor, command, now));
+      authorize(actor, target.file, command);
+
+      const first = ticket && (await this.receipts.read(write, ticket));
+      if (first) return this.repeat(sender, JSON.parse(first), target);
+
+      const outcome = await target.apply();
+      if (outcome.refusal) {
+        const receipt: Receipt = { status: outcome.refusal.status, refused: outcome.refusal.body };
+        if (ticket) await this.receipts.save(write, ticket, JSON.stringify(receipt), false);
+        return outcome.refusal;
+      }
+      const { versions } = outcome;
+      const result = wantsChanges ? null : encode(outcome.result());
+      if (ticket)
+        await this.receipts.save(write, ticket, `{"versions":${JSON.stringify(versions)},"result":${result}}`);
+      return result === null ? jsonChanges<Applied>({ versions, changes: await outcome.changes() }) : new Json(result);
+    });
+    if (reply instanceof Refusal) throw reply;
+    return reply;
+  }
+
+  /** Makes many units within the caller's own write. The first refusal is thrown, which undoes them all. */
+  async createUnits(write: Write, actor: Actor, commands: Command<'createUnit'>[]): Promise<void> {
+    const context = await contextFor(write.db, actor, this.clock.now(), true);
+    for (const command of commands) {
+      const { refusal, ...effects } = execute(await loadFile(write.db, command.id), command, context);
+      if (refusal) throw refusal;
+      await this.writer.save(write, null, effects, context);
+    }
+  }
+
+  private async repeat({ wantsChanges }: Sender, receipt: Receipt, target: Target): Promise<Json | Refusal> {
+    if ('refused' in receipt) return new Refusal(receipt.status, receipt.refused, receipt.refused);
+    const current = target.current();
+    if (wantsChanges) return jsonChanges<Applied>({ versions: receipt.versions, changes: await current.changes() });
+    return new Json(encode(receipt.result ?? current.result()));
+  }
+}

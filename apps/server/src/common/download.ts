@@ -1,0 +1,17 @@
+import { Readable } from 'node:stream';
+import { StreamableFile } from '@nestjs/common';
+
+const TYPES = { pdf: 'application/pdf', csv: 'text/csv; charset=utf-8' };
+
+/** A streamed file. Its name may hold a user's text, of which only letters, digits and hyphens are kept. */
+export function download(name: string, extension: keyof typeof TYPES, content: AsyncIterable<string | Uint8Array>) {
+  const file = `${name
+    .normalize('NFC')
+    .replace(/[^\p{L}\p{N}]+/gu, '-')
+    .replace(/-$/, '')}.${extension}`;
+  const ascii = file.replace(/[^\w.-]/g, '_');
+  return new StreamableFile(Readable.from(content, { objectMode: false }), {
+    type: TYPES[extension],
+    disposition: `attachment; filename="${ascii}"; filename*=UTF-8''${encodeURIComponent(file)}`
+  });
+}

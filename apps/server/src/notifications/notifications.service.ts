@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import type { Actor } from '@ovens/domain';
+import { Receipts } from '../commands/receipts';
+import type { Sender } from '../common/caller';
+import { jsonPage, type Json } from '../common/json';
+import { pageOf, readCursor, type PageQuery } from '../common/paging';
+import { Clock } from '../shared/clock';
+import { Database } from '../shared/database/database';
+import { inboxOf, markRead } from './notifications.repository';
+
+@Injectable()
+export class NotificationsService {
+  constructor(
+    private readonly database: Database,
+    private readonly receipts: Receipts,
+    private readonly clock: Clock
+  ) {}
+
+  async list(actor: Actor, { cursor, limit }: PageQuery): Promise<Json> {
+    const [before] = readCursor(cursor, 'number') ?? [Number.MAX_SAFE_INTEGER];
+    const rows = await inboxOf(this.database.reader, actor.id, before, limit + 1);
+    const { items, nextCursor } = pageOf(rows, limit, ({ place }) => [place]);
+    return jsonPage(
+      items.map(({ doc }) => doc),
+      nextCursor
+    );
+  }
+
+  read(sender: Sender, ids?: string[]): Promise<object> {
+    return this.receipts.once(sender, ['readNotifications', ids], async (write) => {
+      await markRead(write, sender.actor.id, ids, this.clock.now());
+      return {};
+    });
+  }
+}

@@ -1,0 +1,40 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { FactorySettings } from '@ovens/domain';
+import { Receipts } from '../commands/receipts';
+import type { Sender } from '../common/caller';
+import { Clock } from '../shared/clock';
+import { Database } from '../shared/database/database';
+import { saveTemplate } from '../templates/templates.repository';
+import { readSettings, saveSettings, storedSettings } from './settings.repository';
+
+@Injectable()
+export class SettingsService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly receipts: Receipts,
+    private readonly clock: Clock
+  ) {}
+
+  /** A new factory starts with the starter checklists, in the machine's time zone. */
+  async onModuleInit(): Promise<void> {
+    if (await storedSettings(this.database.reader)) return;
+    const { starterSettings, starterTemplates } = await import('@ovens/domain/starter');
+    await this.database.write(async (write) => {
+      if (await storedSettings(write.db)) return;
+      await saveSettings(write, starterSettings(Intl.DateTimeFormat().resolvedOptions().timeZone));
+      for (const template of starterTemplates(this.clock.now())) await saveTemplate(write, template, null);
+    });
+  }
+
+  get(): Promise<FactorySettings> {
+    return readSettings(this.database.reader);
+  }
+
+  edit(sender: Sender, changes: Partial<FactorySettings>): Promise<FactorySettings> {
+    return this.receipts.once(sender, ['editSettings', changes], async (write) => {
+      const settings = { ...(await readSettings(write.db)), ...changes };
+      await saveSettings(write, settings);
+      return settings;
+    });
+  }
+}

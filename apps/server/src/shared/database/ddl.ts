@@ -1,0 +1,54 @@
+import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely } from 'kysely';
+import type { Engine } from './engine';
+
+/** Folding a name can lengthen it, so a `key` has room to spare. */
+const TYPES = {
+  word: sql`varchar(32)`,
+  id: sql`varchar(64)`,
+  key: sql`varchar(255)`,
+  number: sql`bigint`,
+  real: sql`double`,
+  text: sql`longtext`
+};
+
+/** With a question mark, the column may be null. */
+type Column = keyof typeof TYPES | `${keyof typeof TYPES}?`;
+
+export interface Table {
+  columns: Record<string, Column>;
+  primary: string[];
+  /** Narrow rows, which SQLite then stores in the order of their key, as MySQL does all rows. */
+  clustered?: boolean;
+  unique?: string[][];
+  indexes?: string[][];
+}
+
+/** What a migration is given. It describes tables once, for both databases. */
+export class Ddl {
+  constructor(
+    readonly db: Kysely<unknown>,
+    private readonly engine: Engine['name']
+  ) {}
+
+  async createTable(name: string, { columns, primary, clustered, unique = [], indexes = [] }: Table): Promise<void> {
+    let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name);
+    for (const [column, type] of Object.entries(columns)) {
+      const nullable = (definition: ColumnDefinitionBuilder) =>
+        type.endsWith('?') ? definition : definition.notNull();
+      table = table.addColumn(column, TYPES[type.replace('?', '') as keyof typeof TYPES], nullable);
+    }
+    table = table.addPrimaryKeyConstraint(`${name}_key`, primary);
+    // Text compares by code point, trailing spaces included, as in SQLite.
+    if (this.engine === 'mysql') table = table.modifyEnd(sql`character set utf8mb4 collate utf8mb4_0900_bin`);
+    else if (clustered) table = table.modifyEnd(sql`without rowid`);
+    await table.execute();
+
+    const index = (on: string[]) =>
+      this.db.schema
+        .createIndex([name, ...on].join('_'))
+        .on(name)
+        .columns(on);
+    for (const on of unique) await index(on).unique().execute();
+    for (const on of indexes) await index(on).execute();
+  }
+}

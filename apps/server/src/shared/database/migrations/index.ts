@@ -1,0 +1,7 @@
+import type { Ddl } from '../ddl';
+import { core } from './0001-core';
+
+/** In order. One that has been released never changes. */
+export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
+  '0001-core': core
+};

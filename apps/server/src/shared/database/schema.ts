@@ -1,0 +1,104 @@
+import type { Role, Stage, Status, TemplateStage, RecordKind } from '@ovens/domain';
+import type { Kysely } from 'kysely';
+
+/**
+ * A `doc` is a domain record as JSON. The columns beside it are what lists, scope and sync need of it. `seq` is the
+ * change counter's value when the row was last written, and no two rows share one. A `place` sorts a list and pages it.
+ * A `...Key` is text as the domain compares it. Flags are 0 or 1.
+ */
+export interface Schema {
+  /** One row. Every write locks it until it commits. */
+  state: { id: number; seq: number; epoch: string; secret: string };
+  settings: { id: number; seq: number; doc: string };
+  users: {
+    id: string;
+    email: string;
+    name: string;
+    role: Role | null;
+    dealerId: string | null;
+    active: number;
+    pushToken: string | null;
+    passwordHash: string | null;
+    codeHash: string | null;
+    codeExpiresAt: string | null;
+    seq: number;
+  };
+  sessions: { id: string; userId: string; expiresAt: string };
+  units: {
+    id: string;
+    serialKey: string;
+    modelKey: string;
+    dealerKey: string | null;
+    place: string;
+    finishedAt: string | null;
+    seq: number;
+    doc: string;
+  };
+  /** Every ending of every serial, so that any part of one is the start of a row. */
+  serialTails: {
+    tail: string;
+    unitId: string;
+    dealerKey: string | null;
+    /** A search shorter than this also matches earlier in the same serial, and finds the unit there. */
+    shortest: number;
+  };
+  tasks: {
+    id: string;
+    unitId: string;
+    stage: Stage;
+    /** Null while the task is in no queue. */
+    status: Status | null;
+    /** Set on the one task that the unit's dealer opens. */
+    dealerKey: string | null;
+    searchKey: string;
+    place: string;
+    seq: number;
+    /** The task's `TaskRow`, as JSON. */
+    summary: string;
+    doc: string;
+  };
+  /** The whole factory's counts have an empty `dealerKey`. */
+  counts: { dealerKey: string; stage: Stage; status: Status; total: number };
+  /** Holds, inspections and photos, which routes name without their unit. A photo has a stage and a file. */
+  parts: { id: string; unitId: string; stage: Stage | null; fileKey: string | null };
+  history: { unitId: string; seq: number; doc: string };
+  notifications: {
+    id: string;
+    userId: string;
+    unitId: string;
+    place: number;
+    unread: number;
+    seq: number;
+    doc: string;
+  };
+  receipts: {
+    userId: string;
+    keyHash: string;
+    fingerprint: string;
+    applied: number;
+    createdAt: string;
+    doc: string;
+  };
+  /** What has left the sight of those who listen to `topic`. */
+  removals: { topic: string; seq: number; kind: RecordKind; id: string };
+  /** Every revision. `live` marks the newest of a variant that has not been deleted. */
+  templates: {
+    id: string;
+    revision: number;
+    stage: TemplateStage;
+    live: number;
+    authorId: string | null;
+    seq: number;
+    doc: string;
+  };
+  recipes: { id: string; unitId: string | null; seq: number; doc: string };
+  maintenance: { id: string; unitId: string; place: string; seq: number; doc: string };
+}
+
+export type Db = Kysely<Schema>;
+
+/** A record with the change counter's value when it was last written. */
+export interface Stored<T> {
+  seq: number;
+  record: T;
+}

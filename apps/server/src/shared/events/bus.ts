@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable, Optional, type OnModuleInit } from '@nestjs/common';
+import { Database } from '../database/database';
+import { Redis } from '../redis';
+
+/** Null: pokes may have been missed, so everyone should look. */
+type Listener = (topics: string[] | null) => void;
+
+/** Carries the topics of each commit to this server's listeners, and through Redis to the other servers'. */
+@Injectable()
+export class Bus implements OnModuleInit {
+  private readonly origin = randomUUID();
+  private readonly listeners: Listener[] = [];
+
+  constructor(
+    private readonly database: Database,
+    @Optional() private readonly redis?: Redis
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    const { redis, origin } = this;
+    const channel = `${redis?.prefix}:pokes`;
+    this.database.onCommit((topics) => {
+      this.deliver(topics);
+      redis?.commands.publish(channel, JSON.stringify({ origin, topics })).catch(() => {});
+    });
+    if (!redis) return;
+
+    const receive = (text: string) => {
+      const message = JSON.parse(text) as { origin: string; topics: string[] };
+      if (message.origin !== origin) this.deliver(message.topics);
+    };
+    const subscribe = () => redis.subscriber.subscribe(channel, receive).catch(() => {});
+    redis.subscriber.on('ready', () => subscribe().then(() => this.deliver(null)));
+    if (redis.subscriber.isReady) await subscribe();
+  }
+
+  listen(listener: Listener): void {
+    this.listeners.push(listener);
+  }
+
+  private deliver(topics: string[] | null): void {
+    for (const listener of this.listeners) listener(topics);
+  }
+}

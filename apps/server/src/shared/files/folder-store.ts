@@ -1,0 +1,54 @@
+import { access, constants, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { FileStore } from './file-store';
+
+export const filesFolderIn = (dataDir: string) => join(dataDir, 'files');
+
+async function syncFolder(path: string): Promise<void> {
+  // Windows cannot open a folder, and journals renames by itself.
+  if (process.platform === 'win32') return;
+  const folder = await open(path, 'r');
+  await folder.sync().finally(() => folder.close());
+}
+
+export class FolderStore extends FileStore {
+  private constructor(private readonly root: string) {
+    super();
+  }
+
+  static async open(dataDir: string): Promise<FolderStore> {
+    const root = filesFolderIn(dataDir);
+    await mkdir(root, { recursive: true, mode: 0o700 });
+    return new FolderStore(root);
+  }
+
+  async put(key: string, bytes: Buffer): Promise<void> {
+    const path = this.pathOf(key);
+    const unfinished = `${path}.part`;
+    if (await mkdir(dirname(path), { recursive: true })) await syncFolder(this.root);
+    try {
+      await writeFile(unfinished, bytes, { flush: true });
+      await rename(unfinished, path);
+    } catch (error) {
+      await rm(unfinished, { force: true });
+      throw error;
+    }
+    await syncFolder(dirname(path));
+  }
+
+  get(key: string): Promise<Buffer> {
+    return readFile(this.pathOf(key));
+  }
+
+  remove(key: string): Promise<void> {
+    return rm(this.pathOf(key), { force: true });
+  }
+
+  check(): Promise<void> {
+    return access(this.root, constants.R_OK | constants.W_OK);
+  }
+
+  private pathOf(key: string): string {
+    return join(this.root, key.slice(0, 2), key);
+  }
+}

@@ -1,0 +1,42 @@
+import type { RedisClientType } from 'redis';
+import type { Log } from './log';
+
+const RETRY_MS = 500;
+
+/** Redis holds nothing that must last. While it is away, commands fail at once and the connection keeps trying. */
+export class Redis {
+  private constructor(
+    readonly commands: RedisClientType,
+    readonly subscriber: RedisClientType,
+    /** Keeps this factory's keys and channel apart from another's. */
+    readonly prefix: string
+  ) {}
+
+  static async open(url: string, prefix: string, log: Log): Promise<Redis> {
+    const { createClient } = await import('redis');
+    const connect = async () => {
+      const client: RedisClientType = createClient({
+        url,
+        disableOfflineQueue: true,
+        socket: { reconnectStrategy: RETRY_MS }
+      });
+      let reported = false;
+      client.on('ready', () => (reported = false));
+      client.on('error', (error: Error) => {
+        if (!reported) log.warn({ reason: error.message }, 'Redis cannot be reached');
+        reported = true;
+      });
+      await new Promise((settled) => {
+        client.once('error', settled).connect().then(settled, settled);
+        setTimeout(settled, 4 * RETRY_MS).unref();
+      });
+      return client;
+    };
+    const [commands, subscriber] = await Promise.all([connect(), connect()]);
+    return new Redis(commands, subscriber, prefix);
+  }
+
+  onApplicationShutdown(): void {
+    for (const client of [this.commands, this.subscriber]) if (client.isOpen) client.destroy();
+  }
+}

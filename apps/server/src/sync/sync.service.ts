@@ -1,0 +1,82 @@
+import { Injectable } from '@nestjs/common';
+import {
+  notFound,
+  recentSince,
+  scopeKeyOf,
+  type Change,
+  type KnownReceipts,
+  type Profile,
+  type Pull
+} from '@ovens/domain';
+import { Receipts } from '../commands/receipts';
+import { jsonChanges, type Json } from '../common/json';
+import { cursorOf, readCursor } from '../common/paging';
+import { Clock } from '../shared/clock';
+import { Database, readState } from '../shared/database/database';
+import type { Db } from '../shared/database/schema';
+import { dashboardChange, taskChanges, wholeUnitChanges } from './changes';
+import { readFeeds, type Window } from './feeds';
+
+type Position = Omit<Window, 'since'>;
+
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly database: Database,
+    private readonly receipts: Receipts,
+    private readonly clock: Clock
+  ) {}
+
+  async pull(profile: Profile, cursor?: string): Promise<Json> {
+    const { reader } = this.database;
+    const { seq, epoch } = await readState(reader);
+    const owner = `${epoch} ${profile.id} ${scopeKeyOf(profile)}`;
+    const [madeFor, after = 0, began = 0] = readCursor(cursor, 'string', 'number', 'number') ?? [];
+    const reset = madeFor !== owner || after > seq;
+    const from: Position = reset ? { after: 0, began: seq } : { after, began };
+
+    let page = { changes: [] as Change[], upTo: seq, more: false };
+    if (profile.role && from.after === seq) page.changes.push(await dashboardChange(reader, profile, seq));
+    else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, from));
+    const { changes, upTo, more } = page;
+    return jsonChanges<Pull>({ changes, cursor: cursorOf(owner, upTo, from.began), more, reset, epoch, profile });
+  }
+
+  async unit(profile: Profile, id: string): Promise<Json> {
+    const changes = await this.database.snapshot((db) => wholeUnitChanges(db, profile, [id]));
+    if (!changes.length) throw notFound();
+    return jsonChanges({ changes });
+  }
+
+  async knownReceipts(profile: Profile, keys: string[]): Promise<KnownReceipts> {
+    return { known: await this.receipts.known(profile.id, keys) };
+  }
+
+  /** Ends where the first full feed ends, so nothing before the new cursor is left out. */
+  private async page(db: Db, profile: Profile, from: Position) {
+    const { seq } = await readState(db);
+    const since = recentSince(this.clock.now());
+    const feeds = await readFeeds(db, profile, { ...from, since });
+    const upTo = Math.min(seq, ...feeds.map(({ entries, limit }) => entries[limit - 1]?.seq ?? seq));
+    const entries = feeds.flatMap((feed) => feed.entries).filter((entry) => entry.seq <= upTo);
+
+    const records = entries.flatMap((entry) => ('change' in entry && entry.change) || []);
+    const ofUnits = entries.filter((entry) => 'unitId' in entry);
+    // A phone may have let go of a unit finished long ago, so a change to one of its tasks brings all of it back.
+    const whole = new Set(
+      ofUnits
+        .filter(({ taskId, finishedAt }) => !taskId || (finishedAt && finishedAt < since))
+        .map(({ unitId }) => unitId)
+    );
+    const tasks = ofUnits.flatMap(({ taskId, unitId }) =>
+      taskId && !whole.has(unitId) ? [{ id: taskId, unitId }] : []
+    );
+    const changes = [
+      ...records.sort((a, b) => a.seq - b.seq),
+      ...(await wholeUnitChanges(db, profile, [...whole])),
+      ...(await taskChanges(db, profile, tasks)),
+      ...(upTo === seq ? [await dashboardChange(db, profile, seq)] : [])
+    ];
+    return { changes, upTo, more: upTo < seq };
+  }
+}

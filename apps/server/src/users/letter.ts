@@ -1,0 +1,20 @@
+import { LIMITS, type Invitation } from '@ovens/domain';
+
+export type Occasion = 'invite' | 'reset';
+
+const OPENINGS: Record<Occasion, { subject: string; line: string }> = {
+  invite: { subject: 'Your invite to the oven workflow app', line: 'You have been invited to the oven workflow app.' },
+  reset: { subject: 'Set a new password', line: 'An admin has reset your password for the oven workflow app.' }
+};
+
+/** The code is in no link, so that it reaches no browser history or proxy log. */
+export const letterFor = (occasion: Occasion, { email, inviteCode }: Invitation, address: string) => ({
+  to: email,
+  subject: OPENINGS[occasion].subject,
+  text: [
+    OPENINGS[occasion].line,
+    `Open ${address}/app/ and set your password with this email address and this code:`,
+    inviteCode,
+    `The code works once, for ${LIMITS.inviteDays} days.`
+  ].join('\n\n')
+});

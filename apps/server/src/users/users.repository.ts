@@ -1,0 +1,65 @@
+import { canAdminister, colleagueOf, type Profile, type User } from '@ovens/domain';
+import type { Write } from '../shared/database/database';
+import { prepared } from '../shared/database/prepared';
+import type { Db, Schema } from '../shared/database/schema';
+import { topic } from '../shared/events/topics';
+
+export type Account = Schema['users'];
+
+export const PROFILE_COLUMNS = ['users.id', 'email', 'name', 'role', 'dealerId', 'active', 'pushToken'] as const;
+
+export function profileOf({
+  id,
+  email,
+  name,
+  role,
+  dealerId,
+  active,
+  pushToken
+}: Pick<Account, keyof Profile>): Profile {
+  return { id, email, name, role, dealerId, active: active === 1, pushToken };
+}
+
+export function userOf(account: Account): User {
+  const { pushToken, ...user } = profileOf(account);
+  return { ...user, invited: account.passwordHash === null };
+}
+
+export const findAccount = (db: Db, id: string) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const findAccountByEmail = (db: Db, email: string) =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export const hasUsers = async (db: Db) =>
+  Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
+
+export const allUsers = async (db: Db) => (await db.selectFrom('users').selectAll().execute()).map(userOf);
+
+export const usersAfter = async (db: Db, email: string, limit: number) =>
+  (await db.selectFrom('users').selectAll().where('email', '>', email).orderBy('email').limit(limit).execute()).map(
+    userOf
+  );
+
+export const activeUsers = prepared((db) =>
+  db.selectFrom('users').select(['id', 'name', 'role', 'dealerId']).where('active', '=', 1)
+);
+
+export const countOtherAdmins = async (db: Db, id: string) =>
+  (await allUsers(db)).filter((user) => user.id !== id && canAdminister(user)).length;
+
+/** `seq` moves only when other staff would see a difference. */
+export async function saveAccount(
+  write: Write,
+  before: Account | undefined,
+  changed: Omit<Account, 'seq'>
+): Promise<Account> {
+  const asColleague = (account?: Omit<Account, 'seq'>) =>
+    JSON.stringify((account && colleagueOf(profileOf(account))) ?? null);
+  const shows = asColleague(before) !== asColleague(changed);
+  const account = { ...changed, seq: shows ? write.nextSeq() : (before?.seq ?? 0) };
+  if (before) await write.db.updateTable('users').set(account).where('id', '=', account.id).execute();
+  else await write.db.insertInto('users').values(account).execute();
+  write.poke(topic.account(account.id), ...(shows ? [topic.staff] : []));
+  return account;
+}

@@ -1,0 +1,4 @@
+export * from './client';
+export * from './images';
+export * from './oven';
+export * from './server';
