@@ -24,14 +24,16 @@ export async function recoverFromRestore(replica: Replica): Promise<Interruption
   }
 
   await replica.turn(async () => {
-    const parked = new Set(outbox.allSetbacks().flatMap(({ editIds }) => editIds));
-    for (const { id, sent } of outbox.all())
-      if (sent && known.has(sent.key) && !parked.has(id)) await outbox.remove(sent.editIds);
-
+    // A request that the server has a receipt for stays as it is: sent again, it gets the answer that it got then.
+    const answered = new Set(outbox.all().flatMap(({ sent }) => (sent && known.has(sent.key) ? sent.editIds : [])));
     const lost = delivered.filter(({ key }) => !known.has(key));
-    const edits = [...lost.flatMap((entry) => entry.edits), ...outbox.all()];
-    const offered = edits.map((edit): Edit => ({ ...edit, sent: undefined, base: edit.base === null ? null : 0 }));
-    const subjects = [...new Set(offered.map(({ subject }) => subject))];
+    const edits = [...lost.flatMap((entry) => entry.edits), ...outbox.all()].map((edit): Edit => ({
+      ...edit,
+      sent: answered.has(edit.id) ? edit.sent : undefined,
+      base: edit.base === null ? null : 0
+    }));
+    const offered = edits.filter(({ id }) => !answered.has(id));
+    const subjects = new Set(offered.map(({ subject }) => subject));
     for (const subject of subjects) {
       const editIds = offered
         .filter((edit) => edit.subject === subject)
@@ -40,8 +42,7 @@ export async function recoverFromRestore(replica: Replica): Promise<Interruption
       const reason = { status: RESTORED, error: refuse('restored').body, at: device.now() };
       await outbox.park({ id: subject, ...reason, causeId: editIds[0] ?? '', editIds, reportedIds: [] });
     }
-    await outbox.put(offered);
-    for (const { id } of outbox.allSetbacks()) if (!subjects.includes(id)) await outbox.unpark(id);
+    await outbox.put(edits);
     await outbox.forgetOwn(() => false);
     await outbox.forgetDelivered(lost);
   });

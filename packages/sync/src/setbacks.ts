@@ -39,6 +39,9 @@ export async function park(replica: Replica, editIds: string[], status: number, 
     reportedIds: [],
     at: device.now()
   });
+  // These come after the receipt is read, so the request was not applied, and a retry is a new one. After any other
+  // refusal an earlier try may have got through, so the request is kept.
+  if ([409, 413, 422].includes(status)) await outbox.put([{ ...cause, sent: undefined }]);
 }
 
 export function describe({ outbox, view }: Replica, setback: Setback): NotApplied {
@@ -65,13 +68,10 @@ export async function retry({ outbox }: Replica, { id, version }: Pick<NotApplie
   const setback = outbox.setback(id);
   if (!setback) return;
   const conflict = setback.status === 409 || setback.status === RESTORED;
-  // A request is kept unless it is known not to have been applied: then it could only be refused again.
-  const answered = (edit: Edit) => [409, 413, 422].includes(setback.status) && edit.id === setback.causeId;
   await outbox.put(
     outbox.editsOf(setback).map((edit) => ({
       ...edit,
-      base: conflict && edit.subject === id && edit.base !== null ? version : edit.base,
-      sent: answered(edit) ? undefined : edit.sent
+      base: conflict && edit.subject === id && edit.base !== null ? version : edit.base
     }))
   );
   await outbox.unpark(id);
