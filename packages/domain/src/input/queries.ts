@@ -28,3 +28,6 @@ export const labelsQuery = form({ ids: requiredText(LIMITS.labels * (LIMITS.code
 /** With `week` or `model`, first attempts only. `failedKey` is a check's key; `instrument` one whole instrument ID. */
 export const attemptsQuery = form({ ...page, week: day(), model: text(), failedKey: text(), instrument: text() });
 export const readingsQuery = form({ ...page, key: requiredText(), model: text() });
+
+/** Without a `key`, the readings of every check. */
+export const readingsExportQuery = form({ key: text(), model: text() });

@@ -1,5 +1,6 @@
 export const notice = {
   task_new: '{{serial}} is in the {{stage}} queue',
+  imported: '{{serial}} and other imported units are in the {{stage}} queue',
   task_assigned: '{{serial}}: {{stage}} is assigned to you',
   failed: '{{serial}} failed its production test',
   payment_verified: '{{serial}}: payment verified',

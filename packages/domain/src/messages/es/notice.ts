@@ -2,6 +2,7 @@ import type { notice as english } from '../en/notice';
 
 export const notice: typeof english = {
   task_new: '{{serial}} está en la cola de {{stage}}',
+  imported: '{{serial}} y otras unidades importadas están en la cola de {{stage}}',
   task_assigned: '{{serial}}: se le asignó {{stage}}',
   failed: '{{serial}} no pasó la prueba de producción',
   payment_verified: '{{serial}}: pago verificado',
