@@ -51,3 +51,12 @@ export async function preparePicture(bytes: Buffer, name: string): Promise<Pictu
     inked: imageHasInk(grey.data, grey.info.width)
   };
 }
+
+/** A stored image as a JPEG small enough for a document. */
+export async function forPrint(stored: Buffer, side: number): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  return onWhite(within(sharp(stored), side))
+    .jpeg({ quality: 80 })
+    .toBuffer();
+}

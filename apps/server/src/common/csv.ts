@@ -32,18 +32,19 @@ const lines = (rows: CsvCell[][]) =>
 /** Small enough that other requests, which get their turn between pages, hardly notice an export. */
 const PAGE_ROWS = 40;
 
-/** A whole list as a CSV file that Excel opens properly: UTF-8 with a byte-order mark, and CRLF. */
-export async function* csvFile<T>(
-  header: string[],
-  list: (query: PageQuery) => Promise<Page<T>>,
-  rowOf: (record: T) => CsvCell[]
-): AsyncGenerator<string> {
-  yield `\ufeff${lines([header])}`;
+/** Every page of a list. */
+export async function* pagesOf<T>(list: (query: PageQuery) => Promise<Page<T>>): AsyncGenerator<T[]> {
   let cursor: string | undefined;
   do {
     const page = await list({ cursor, limit: PAGE_ROWS });
-    if (page.items.length) yield lines(page.items.map(rowOf));
+    if (page.items.length) yield page.items;
     cursor = page.nextCursor ?? undefined;
     await setImmediate();
   } while (cursor);
+}
+
+/** A CSV file as Excel opens it properly: UTF-8 with a byte-order mark, and CRLF. */
+export async function* csvFile(header: string[], pages: AsyncIterable<CsvCell[][]>): AsyncGenerator<string> {
+  yield `\ufeff${lines([header])}`;
+  for await (const rows of pages) yield lines(rows);
 }

@@ -1,0 +1,34 @@
+import { Controller, Get, Param } from '@nestjs/common';
+import { labelsQuery, type Actor } from '@ovens/domain';
+import { ValidQuery, Who } from '../common/caller';
+import { DocumentsService } from './documents.service';
+
+@Controller()
+export class DocumentsController {
+  constructor(private readonly documents: DocumentsService) {}
+
+  @Get('units/labels.pdf')
+  labels(@Who() actor: Actor, @ValidQuery(labelsQuery) { ids }: { ids: string }) {
+    return this.documents.labels(actor, ids);
+  }
+
+  @Get('units/:id/test-record.pdf')
+  testRecord(@Who() actor: Actor, @Param('id') id: string) {
+    return this.documents.testRecord(actor, id);
+  }
+
+  @Get('units/:id/evidence.pdf')
+  evidencePack(@Who() actor: Actor, @Param('id') id: string) {
+    return this.documents.evidencePack(actor, id);
+  }
+
+  @Get('units/:id/certificate.pdf')
+  certificate(@Who() actor: Actor, @Param('id') id: string) {
+    return this.documents.certificate(actor, id);
+  }
+
+  @Get('inspections/:id/report.pdf')
+  inspectionReport(@Who() actor: Actor, @Param('id') id: string) {
+    return this.documents.inspectionReport(actor, id);
+  }
+}

@@ -1,0 +1,107 @@
+import { Injectable, type StreamableFile } from '@nestjs/common';
+import {
+  canOpen,
+  canSeeInspection,
+  canSeeUnit,
+  inspectionsOf,
+  invalidField,
+  LIMITS,
+  notFound,
+  type Actor,
+  type Stage,
+  type UnitFile
+} from '@ovens/domain';
+import { AttachmentsService } from '../attachments/attachments.service';
+import { forPrint } from '../attachments/images';
+import { download } from '../common/download';
+import { readSettings } from '../settings/settings.repository';
+import { Clock } from '../shared/clock';
+import { Database } from '../shared/database/database';
+import { Log } from '../shared/log';
+import { findPart } from '../units/parts.repository';
+import { findUnit, loadFile } from '../units/units.repository';
+import type { Content, ImageLoader, Report } from './content';
+import { certificate } from './layouts/certificate';
+import { evidencePack } from './layouts/evidence-pack';
+import { inspectionReport } from './layouts/inspection-report';
+import { unitLabels } from './layouts/labels';
+import { Printing } from './layouts/printing';
+import { testRecord } from './layouts/test-record';
+import { PdfRenderer } from './pdf-renderer';
+
+@Injectable()
+export class DocumentsService {
+  constructor(
+    private readonly database: Database,
+    private readonly attachments: AttachmentsService,
+    private readonly renderer: PdfRenderer,
+    private readonly clock: Clock,
+    private readonly log: Log
+  ) {}
+
+  testRecord(actor: Actor, unitId: string): Promise<StreamableFile> {
+    return this.report(actor, unitId, 'production', ({ unit, tasks }, printing) => {
+      if (!tasks.production) throw notFound();
+      return testRecord(unit, tasks.production, printing);
+    });
+  }
+
+  async inspectionReport(actor: Actor, id: string): Promise<StreamableFile> {
+    const part = await findPart(this.database.reader, id);
+    if (!part) throw notFound();
+    return this.report(actor, part.unitId, 'shipping', ({ unit, tasks: { shipping } }, printing) => {
+      const inspection = shipping && inspectionsOf(shipping).find((candidate) => candidate.id === id);
+      if (!shipping || !inspection || !canSeeInspection(actor, unit, inspection)) throw notFound();
+      return inspectionReport(actor, unit, shipping, inspection, printing);
+    });
+  }
+
+  evidencePack(actor: Actor, unitId: string): Promise<StreamableFile> {
+    return this.report(actor, unitId, 'shipping', evidencePack);
+  }
+
+  certificate(actor: Actor, unitId: string): Promise<StreamableFile> {
+    return this.report(actor, unitId, 'installation', certificate);
+  }
+
+  async labels(actor: Actor, listed: string): Promise<StreamableFile> {
+    const { reader } = this.database;
+    const ids = listed.split(',').flatMap((id) => id.trim() || []);
+    if (!ids.length) throw invalidField('ids', 'required');
+    if (ids.length > LIMITS.labels) throw invalidField('ids', 'too_many', { max: LIMITS.labels });
+    const units = [];
+    for (const id of ids) {
+      const unit = await findUnit(reader, id);
+      if (!unit || !canSeeUnit(actor, unit)) throw notFound();
+      units.push(unit);
+    }
+    return this.pdf('labels', unitLabels(units, await readSettings(reader)));
+  }
+
+  /** Everything that can be refused is settled here, before the first byte is sent. */
+  private async report(
+    actor: Actor,
+    unitId: string,
+    stage: Stage,
+    layout: (file: UnitFile, printing: Printing) => Report
+  ) {
+    const file = await this.database.snapshot((db) => loadFile(db, unitId));
+    if (!file || !canOpen(actor, file.unit, stage)) throw notFound();
+    const report = layout(file, new Printing(await readSettings(this.database.reader), this.clock.now()));
+    return this.pdf(`${report.title.toLowerCase()} ${report.serial}`, report);
+  }
+
+  private pdf(name: string, content: Content): StreamableFile {
+    return download(name, 'pdf', this.renderer.render(content, this.loadImage));
+  }
+
+  /** One lost photo must not cost the whole record, which says that it is missing. */
+  private readonly loadImage: ImageLoader = async (attachmentId, pixels) => {
+    try {
+      return await forPrint(await this.attachments.read(attachmentId), pixels);
+    } catch (error) {
+      this.log.error({ attachmentId, error: String(error) }, 'a photo could not be read for a PDF');
+      return null;
+    }
+  };
+}

@@ -1,0 +1,111 @@
+import { refuse, term, type Attachment, type Instant, type Unit, type UnitFile } from '@ovens/domain';
+import type { Block, Cell, Report, Styled } from '../content';
+import { arrivalParts, claimFacts, conditionOf, isSignatureOf, shipmentFacts } from './arrival';
+import { answersTable } from './checklist';
+import { journeysOf, type Journey, type Work } from './journeys';
+import { gallery } from './photos';
+import { fact, facts, heading, ovenFacts, type Part, type Printing } from './printing';
+
+interface Step {
+  title: string;
+  badge?: Styled;
+  by: string | undefined;
+  at: Instant | undefined;
+  parts: Part[];
+}
+
+/** Comments on the factory's own checklists are internal. */
+const checksOf = (work: Work | undefined) =>
+  answersTable((work?.items ?? []).filter(({ value }) => value !== null).map((item) => ({ ...item, comment: null })));
+
+/** The photos of a shipment that belong to no report: those taken before the oven left, and the rest. */
+function loosePhotos({ attachments, inspections = [], shipment }: Work): [Attachment[], Attachment[]] {
+  const loose = attachments.filter(
+    (photo) =>
+      photo.purpose !== 'signature' &&
+      !inspections.some((report) => report.attachmentIds.includes(photo.id) || isSignatureOf(report, photo))
+  );
+  const atFactory = (photo: Attachment) => photo.dealerId === null && photo.doneAt <= (shipment?.dispatchedAt ?? '');
+  return [loose.filter(atFactory), loose.filter((photo) => !atFactory(photo))];
+}
+
+function stepsOf({ release, work }: Journey, shipping: Work, unit: Unit, printing: Printing): Step[] {
+  const crating = work('crating');
+  const [atDispatch, afterwards] = loosePhotos(shipping);
+  const stamped = (title: string, verb: string, stamp: Work['sealed'], parts: Part[]): Step => ({
+    ...{ title, by: stamp?.by.name, at: stamp?.doneAt },
+    parts: [facts(fact(`${verb} by`, stamp?.by.name), fact('Time', stamp && printing.when(stamp))), ...parts]
+  });
+  const steps: Step[] = [
+    {
+      ...stamped('Released from final test', 'Passed', release, []),
+      badge: { text: term('outcome', 'pass'), tone: 'good' }
+    },
+    stamped('Crated', 'Confirmed', crating?.sealed, [
+      checksOf(crating),
+      gallery(crating?.attachments ?? [], printing, { items: crating?.items, large: true })
+    ]),
+    stamped('Handed to the carrier', 'Dispatched', shipping.sealed, [
+      facts(...shipmentFacts(shipping.shipment, printing).filter(({ label }) => label !== 'Dispatched')),
+      checksOf(shipping),
+      gallery(atDispatch, printing, { items: shipping.items, large: true })
+    ]),
+    ...(shipping.inspections ?? []).map((inspection) => {
+      const claim = unit.damageCases.find(({ id }) => id === inspection.id);
+      return {
+        title: inspection.concealed ? 'Hidden damage reported' : 'Inspected on arrival',
+        badge: conditionOf(inspection),
+        by: inspection.by.name,
+        at: inspection.doneAt,
+        parts: [
+          claim && facts(...claimFacts(claim)),
+          ...arrivalParts(inspection, unit.serial, shipping.attachments, printing)
+        ]
+      };
+    })
+  ];
+  const others = gallery(afterwards, printing, { large: true });
+  return others
+    ? [...steps, { title: 'Other photos after dispatch', by: undefined, at: undefined, parts: [others] }]
+    : steps;
+}
+
+function timeline(shipments: { title: string | null; steps: Step[] }[], { time }: Printing): Block {
+  const columns = [
+    { title: 'Time', share: 0.22 },
+    { title: 'Step', share: 0.36 },
+    { title: 'By', share: 0.27 },
+    { title: 'Result', share: 0.15 }
+  ];
+  const cells = ({ at, title, by, badge }: Step): Cell[] => [
+    [at && time(at)],
+    [title],
+    [by],
+    [badge && { ...badge, bold: true }]
+  ];
+  const sections = shipments.map(({ title, steps }) => ({
+    title,
+    rows: steps.map((step) => ({ cells: cells(step) }))
+  }));
+  return { kind: 'table', columns, sections };
+}
+
+/** For the carrier: how the oven left and how it arrived, on every shipment. */
+export function evidencePack(file: UnitFile, printing: Printing): Report {
+  const shipped = journeysOf(file).flatMap((journey) => {
+    const shipping = journey.work('shipping');
+    return shipping?.shipment?.dispatchedAt ? [stepsOf(journey, shipping, file.unit, printing)] : [];
+  });
+  if (!shipped.length) throw refuse('not_dispatched');
+  const shipments = shipped.map((steps, index) => ({
+    title: shipped.length > 1 ? `Shipment ${index + 1}` : null,
+    steps
+  }));
+  return printing.report('Freight evidence pack', file.unit.serial, undefined, [
+    facts(...ovenFacts(file.unit)),
+    timeline(shipments, printing),
+    ...shipments.flatMap(({ title, steps }) =>
+      steps.flatMap((step) => [heading(title ? `${title}: ${step.title}` : step.title, step.badge), ...step.parts])
+    )
+  ]);
+}

@@ -1,0 +1,34 @@
+import { term, type Attachment, type ChecklistItem } from '@ovens/domain';
+import type { Block, Cell } from '../content';
+import { muted, type Printing } from './printing';
+
+export interface Gallery {
+  /** The checklist whose labels caption the photos. */
+  items?: readonly ChecklistItem[];
+  /** Two abreast, where the photos are the evidence. */
+  large?: boolean;
+  /** Further lines of caption. */
+  remarks?(photo: Attachment): Cell;
+}
+
+const inTimeOrder = (photos: readonly Attachment[]) => photos.toSorted((a, b) => a.doneAt.localeCompare(b.doneAt));
+
+export function gallery(
+  photos: readonly Attachment[],
+  printing: Printing,
+  { items = [], large, remarks }: Gallery
+): Block | null {
+  if (!photos.length) return null;
+  return {
+    kind: 'photos',
+    perRow: large ? 2 : 3,
+    photos: inTimeOrder(photos).map((photo) => ({
+      attachmentId: photo.id,
+      caption: [
+        items.find(({ id }) => id === photo.itemId)?.label ?? term('purpose', photo.purpose),
+        ...(remarks?.(photo) ?? []),
+        muted(`${photo.by.name}, ${printing.when({ doneAt: photo.doneAt, at: photo.uploadedAt })}`)
+      ]
+    }))
+  };
+}
