@@ -7,14 +7,17 @@ import { AccessGuard } from './common/access.guard';
 import { RefusalFilter } from './common/refusal.filter';
 import { ConnectModule } from './connect/connect.module';
 import { DashboardModule } from './dashboard/dashboard.module';
+import { DocumentsModule } from './documents/documents.module';
 import { EventsModule } from './events/events.module';
 import { HealthModule } from './health/health.module';
 import { InspectionsModule } from './inspections/inspections.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { ProfileModule } from './profile/profile.module';
+import { QualityModule } from './quality/quality.module';
 import { RecipesModule } from './recipes/recipes.module';
 import { SettingsModule } from './settings/settings.module';
+import { SpreadsheetModule } from './spreadsheet/spreadsheet.module';
 import { SyncModule } from './sync/sync.module';
 import { TasksModule } from './tasks/tasks.module';
 import { TemplatesModule } from './templates/templates.module';
@@ -28,14 +31,17 @@ import { UsersModule } from './users/users.module';
     CommandsModule,
     ConnectModule,
     DashboardModule,
+    DocumentsModule,
     EventsModule,
     HealthModule,
     InspectionsModule,
     MaintenanceModule,
     NotificationsModule,
     ProfileModule,
+    QualityModule,
     RecipesModule,
     SettingsModule,
+    SpreadsheetModule,
     SyncModule,
     TasksModule,
     TemplatesModule,

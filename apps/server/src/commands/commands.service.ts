@@ -72,13 +72,19 @@ export class CommandsService {
     return reply;
   }
 
-  /** Makes many units within the caller's own write. The first refusal is thrown, which undoes them all. */
+  /**
+   * Makes many units within the caller's own write. The first refusal is thrown, which undoes them all. Several units
+   * give one notification between them, and reads get their turn meanwhile.
+   */
   async createUnits(write: Write, actor: Actor, commands: Command<'createUnit'>[]): Promise<void> {
     const context = await contextFor(write.db, actor, this.clock.now(), true);
-    for (const command of commands) {
+    for (const [index, command] of commands.entries()) {
       const { refusal, ...effects } = execute(await loadFile(write.db, command.id), command, context);
       if (refusal) throw refusal;
-      await this.writer.save(write, null, effects, context);
+      const code = commands.length > 1 ? 'imported' : undefined;
+      const notices = index > 0 ? [] : effects.notices.map((notice) => ({ ...notice, code: code ?? notice.code }));
+      await this.writer.save(write, null, { ...effects, notices }, context);
+      if (index % 10 === 9) await new Promise(setImmediate);
     }
   }
 

@@ -1,12 +1,13 @@
 import type { Role, Stage, Status, TemplateStage, RecordKind } from '@ovens/domain';
 import type { Kysely } from 'kysely';
+import type { QualityTables } from '../../quality/quality.tables';
 
 /**
  * A `doc` is a domain record as JSON. The columns beside it are what lists, scope and sync need of it. `seq` is the
  * change counter's value when the row was last written, and no two rows share one. A `place` sorts a list and pages it.
  * A `...Key` is text as the domain compares it. Flags are 0 or 1.
  */
-export interface Schema {
+export interface Schema extends QualityTables {
   /** One row. Every write locks it until it commits. */
   state: { id: number; seq: number; epoch: string; secret: string };
   settings: { id: number; seq: number; doc: string };

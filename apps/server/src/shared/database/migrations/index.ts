@@ -1,7 +1,9 @@
 import type { Ddl } from '../ddl';
 import { core } from './0001-core';
+import { quality } from './0002-quality';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
-  '0001-core': core
+  '0001-core': core,
+  '0002-quality': quality
 };

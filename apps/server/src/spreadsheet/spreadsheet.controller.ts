@@ -1,0 +1,27 @@
+import { Controller, Get, HttpCode, Post, Req } from '@nestjs/common';
+import { importQuery } from '@ovens/domain';
+import type { FastifyRequest } from 'fastify';
+import { readForm } from '../attachments/multipart';
+import { From, ValidQuery, type Sender } from '../common/caller';
+import { SpreadsheetService } from './spreadsheet.service';
+
+@Controller('units')
+export class SpreadsheetController {
+  constructor(private readonly spreadsheet: SpreadsheetService) {}
+
+  @Post('import')
+  @HttpCode(200)
+  async import(
+    @From() sender: Sender,
+    @ValidQuery(importQuery) { preview }: { preview?: string },
+    @Req() request: FastifyRequest
+  ) {
+    const { bytes } = (await readForm(request)).file;
+    return preview === 'true' ? this.spreadsheet.preview(bytes) : this.spreadsheet.import(sender, bytes);
+  }
+
+  @Get('export.csv')
+  export() {
+    return this.spreadsheet.export();
+  }
+}

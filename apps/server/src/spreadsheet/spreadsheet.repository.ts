@@ -1,0 +1,32 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Page, Unit } from '@ovens/domain';
+import { pageOf, readCursor, type PageQuery } from '../common/paging';
+import { prepared } from '../shared/database/prepared';
+import type { Db } from '../shared/database/schema';
+
+const KEYS_A_QUERY = 200;
+
+/** The units that have these serial keys, by key. Other requests get their turn between queries. */
+export async function unitsBySerialKey(db: Db, keys: string[]): Promise<Map<string, Unit>> {
+  const found = new Map<string, Unit>();
+  for (let start = 0; start < keys.length; start += KEYS_A_QUERY) {
+    const some = keys.slice(start, start + KEYS_A_QUERY);
+    const rows = await db.selectFrom('units').select(['serialKey', 'doc']).where('serialKey', 'in', some).execute();
+    for (const { serialKey, doc } of rows) found.set(serialKey, JSON.parse(doc) as Unit);
+    await setImmediate();
+  }
+  return found;
+}
+
+const selectAfter = prepared((db, { after, count }: { after: string; count: number }) =>
+  db.selectFrom('units').select(['place', 'doc']).where('place', '>', after).orderBy('place').limit(count)
+);
+
+/** Oldest first. A unit keeps its place when it is edited, so an export under way gives none twice. */
+export async function oldestUnits(db: Db, { cursor, limit }: PageQuery): Promise<Page<Unit>> {
+  const [after] = readCursor(cursor, 'string') ?? [''];
+  const { items, nextCursor } = pageOf(await selectAfter(db, { after, count: limit + 1 }), limit, ({ place }) => [
+    place
+  ]);
+  return { items: items.map(({ doc }) => JSON.parse(doc) as Unit), nextCursor };
+}
