@@ -1,4 +1,16 @@
-import type { Actor, Attachment, Inspection, Stage, Task, TaskRow, TaskView, Unit, UnitFile } from '../model';
+import type {
+  Actor,
+  Attachment,
+  DamageCase,
+  Inspection,
+  PaymentStatus,
+  Stage,
+  Task,
+  TaskRow,
+  TaskView,
+  Unit,
+  UnitFile
+} from '../model';
 import { canOpen, canWork, isOwnDealer, isStaff, seesPaymentStatus } from './scope';
 
 /** Whether this reader gets every unit just as it is stored. */
@@ -46,11 +58,12 @@ export function viewTask(actor: Actor, task: Task): Task {
 export function viewTaskWithPayment(actor: Actor, unit: Unit, task: Task): TaskView {
   const view = viewTask(actor, task);
   if (task.stage !== 'shipping' || !seesPaymentStatus(actor)) return view;
-  const status = unit.stages.accounting?.status;
-  return {
-    ...view,
-    payment: { status: status === 'approved' ? 'verified' : status === 'rejected' ? status : 'pending' }
-  };
+  return { ...view, payment: { status: paymentStatusOf(unit) } };
+}
+
+export function paymentStatusOf({ stages }: Unit): PaymentStatus {
+  const status = stages.accounting?.status;
+  return status === 'approved' ? 'verified' : status === 'rejected' ? status : 'pending';
 }
 
 export const tasksIn = (file: Pick<UnitFile, 'tasks'>): Task[] => Object.values(file.tasks);
@@ -82,15 +95,14 @@ export const attachmentsOf = (task: Task): Attachment[] => [
 export const inspectionsOf = (task: Task): Inspection[] =>
   [...task.attempts, task].flatMap((records) => records.inspections ?? []);
 
-/** Photos follow their task, but an installer is shown the damage that the factory decided to live with or repair. */
+/** An installer is shown the damage that the factory decided to live with or repair. */
+export const isDamageShownToInstaller = ({ decision }: DamageCase) => decision !== null && decision.type !== 'return';
+
+/** Photos follow their task, but for those of such damage. */
 export function canSeeAttachment(actor: Actor, unit: Unit, task: Pick<Task, 'stage'>, photo: Attachment): boolean {
   if (canOpen(actor, unit, task.stage)) return isStaff(actor) || isOwnDealer(actor, photo.dealerId);
-  return (
-    actor.role === 'technician' &&
-    unit.damageCases.some(
-      ({ decision, attachmentIds }) => decision && decision.type !== 'return' && attachmentIds.includes(photo.id)
-    )
-  );
+  const shown = unit.damageCases.filter(isDamageShownToInstaller);
+  return actor.role === 'technician' && shown.some(({ attachmentIds }) => attachmentIds.includes(photo.id));
 }
 
 export const canSeeInspection = (actor: Actor, unit: Unit, inspection: Pick<Inspection, 'dealerId'>) =>

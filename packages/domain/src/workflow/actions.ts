@@ -41,6 +41,8 @@ export function closed({ status }: Task): Obstacle | null {
   return status === 'rejected' ? { code: 'task_rejected' } : null;
 }
 
+export const isClosed = (task: Task) => closed(task) !== null;
+
 const notRejected = ({ status }: Task): Obstacle | null => (status === 'rejected' ? null : { code: 'not_rejected' });
 export const isDispatched = (unit: Unit) => unit.delivery !== null && unit.delivery.status !== 'queued';
 

@@ -1,4 +1,4 @@
-export { ACTION_RULES, categoriesOf, isDispatched, takesAction } from './actions';
+export { ACTION_RULES, categoriesOf, isClosed, isDispatched, takesAction } from './actions';
 export { badNewsIn, isCleared } from './bad-news';
 export { stampOf, type Context } from './context';
 export type { Effects } from './draft';

@@ -4,7 +4,7 @@ import { attachmentUrl } from '../ids';
 import { LIMITS } from '../limits';
 import type { Actor, Attachment, Stage, Task } from '../model';
 import { forbidden, invalidField, notFound, refuse } from '../refusal';
-import { closed } from './actions';
+import { isClosed } from './actions';
 import type { Draft } from './draft';
 import { assertWorkable } from './edit-task';
 
@@ -35,7 +35,7 @@ export function attach(draft: Draft, stage: Stage, { id, body }: Command<'attach
     doneAt: draft.stamp.doneAt,
     uploadedAt: draft.stamp.at,
     pending: provisional,
-    later: !current || closed(task) !== null
+    later: !current || isClosed(task)
   };
   const alsoFrozen = !current || (stage === 'production' && task.sealed);
   draft.annotate(stage, {
@@ -51,7 +51,7 @@ export function attach(draft: Draft, stage: Stage, { id, body }: Command<'attach
 export const canDetach = (actor: Actor, task: Task, photo: Attachment) =>
   (photo.by.id === actor.id || isAdmin(actor)) &&
   !task.sealed &&
-  !closed(task) &&
+  !isClosed(task) &&
   !task.attempts.some((attempt) => attempt.attachments.some(({ id }) => id === photo.id));
 
 export function detach(draft: Draft, { id }: Command<'detach'>): void {
