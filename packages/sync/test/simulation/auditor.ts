@@ -45,7 +45,11 @@ export class Auditor {
     for (const { command } of edits) this.edits.get(command.body.doneAt).dismissed = true;
   }
 
-  restored = () => this.judged.clear();
+  /** Gives a function that forgets the verdicts judged since, as a restore forgets that they were applied. */
+  backup() {
+    const judged = new Set(this.judged);
+    return () => (this.judged = judged);
+  }
 
   onReply(request, { status, body }, user) {
     assert.ok(status < 500, `the server answered ${status}`);
@@ -66,9 +70,14 @@ export class Auditor {
     const find = (kind, id) => body.changes.find((change) => change.kind === kind && change.id === id).record;
     const task = find('task', request.body.taskId ?? edit.intent.id);
     assert.deepEqual(breaches(find('unit', task.unitId), task), [], `a gate was passed on ${task.id}`);
-    for (const { id, value, doneBy } of task.items) {
-      if (doneBy && doneBy.id !== user.profile.id)
-        assert.equal(value, edit.seen[id], `a verdict covers an unseen answer: ${id}`);
+    const own = [...this.edits.values()]
+      .filter(({ phone }) => phone === edit.phone)
+      .flatMap(({ intent }) => intent.body.answers ?? []);
+    for (const { id, value } of task.items) {
+      const wrote = own.some(
+        (answer) => answer.itemId === id && (answer.value?.trim().replace(',', '.') || null) === value
+      );
+      if (!wrote) assert.equal(value, edit.seen[id], `a verdict covers an unseen answer: ${id}`);
     }
   }
 

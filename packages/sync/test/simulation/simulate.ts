@@ -8,7 +8,7 @@ import { BadNetwork } from './network';
 const PASSWORD = 'simulated-password';
 const STAFF = ['production', 'crating', 'accounting', 'shipping', 'technician', 'admin'];
 
-/** The stages are opened by people on one real shift, so those at work are chosen to meet on the same tasks. */
+/** Those at work in one run are chosen so that they meet on the same tasks. */
 const SHIFTS = [
   ['admin', 'production', 'production', 'crating'],
   ['admin', 'admin', 'accounting', 'shipping', 'dealer'],
@@ -21,6 +21,8 @@ class Simulation {
   auditor = new Auditor();
   phones = [];
   unitIds = [];
+  backups = [];
+  broken;
   private count = 0;
 
   constructor(
@@ -30,21 +32,16 @@ class Simulation {
     this.random = dice(seed);
     this.network = new BadNetwork(this.random, async (request, token, user) => {
       const reply = await (world.sendAsPhone ?? world.send)(request, token);
-      this.auditor.onReply(request, reply, user);
-      return reply;
-    });
-    // The phone takes whatever its transport throws for a lost connection, so a broken promise is kept here too.
-    const { onReply } = this.auditor;
-    this.auditor.onReply = (...seen) => {
       try {
-        onReply.apply(this.auditor, seen);
+        this.auditor.onReply(request, reply, user);
       } catch (error) {
+        // Thrown, the phone would take it for a lost connection.
         this.broken ??= error;
       }
-    };
+      return reply;
+    });
   }
 
-  broken;
   newId = () => `s${this.seed}-${++this.count}`;
 
   async api(method, path, body?, token = this.world.adminToken, extra = {}) {
@@ -157,17 +154,14 @@ class Simulation {
     else if (roll < 45) phone.online = !phone.online;
     else if (roll < 55) await world.send({ method: 'POST', path: '/auth/logout', body: {} }, phone.user.token);
     else if (roll < 65) for (const [edit] of phone.engine.waiting().slice(0, 1)) await phone.engine.setAside(edit);
-    else if (restores) {
-      if (roll > 85) this.backup?.restore();
-      if (roll > 85) this.auditor.restored();
-      this.backup = roll > 85 ? undefined : (this.backup ?? world.backup());
-    } else if (roll < 75) phone.failingWrites = 1 + random.below(3);
+    else if (restores && roll > 85) for (const restore of this.backups.splice(0)) restore();
+    else if (restores)
+      this.backups = this.backups.length ? this.backups : [world.backup().restore, this.auditor.backup()];
+    else if (roll < 75) phone.failingWrites = 1 + random.below(3);
     else if (roll < 85) phone.storage.maxBytes = phone.storage.size + random.below(2000);
     else if (roll < 90) await phone.engine.tidy();
     else await this.changeRole(phone);
   }
-
-  backup;
 
   async run(operations) {
     const restores = this.world.backup && this.random.chance(20);
@@ -183,7 +177,6 @@ class Simulation {
         else await this.misfortune(phone, restores);
       } catch (error) {
         if (error.message !== 'storage' && error.body?.code !== 'storage_full') throw error;
-        if (error.message === 'storage' && !phone.engine) phone.dead = true;
       }
     }
   }
