@@ -75,6 +75,9 @@ export class Cache {
 
   isOpened = (unitId: string) => this.opened.has(unitId);
 
+  isKept = (unitId: string) =>
+    this.position.whole && !this.gappy && Object.keys(this.file(unitId)?.tasks ?? {}).length > 0;
+
   /** Reads these units' tasks into memory. */
   async openUnits(unitIds: Iterable<string>): Promise<void> {
     const fresh = [...new Set(unitIds)].filter((id) => !this.opened.has(id));

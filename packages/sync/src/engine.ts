@@ -103,6 +103,8 @@ export class SyncEngine {
   /** Reads a unit's tasks from storage. Until then the view has the unit without them. */
   openUnit = (unitId: string) => this.replica.turn(() => this.replica.cache.openUnits([unitId]));
   isOpened = (unitId: string) => this.replica.cache.isOpened(unitId);
+  /** An opened unit's tasks, and the recipes and templates, are all in storage. */
+  isReadyOffline = (unitId: string) => this.replica.cache.isKept(unitId);
   fetchUnit = (unitId: string) => fetchUnit(this.replica, unitId);
   tidy = () => this.replica.turn(() => tidy(this.replica));
 

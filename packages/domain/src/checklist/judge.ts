@@ -74,7 +74,7 @@ export function withValue(item: ChecklistItem, value: string | null, by: Person,
   return next;
 }
 
-type Photo = Pick<Attachment, 'itemId' | 'purpose'>;
+type Photo = Partial<Pick<Attachment, 'itemId' | 'purpose'>>;
 
 /** What is still missing from a checklist: required answers and required photos. */
 export function gapsIn(item: ChecklistItem, photos: readonly Photo[]): Obstacle[] {

@@ -11,7 +11,7 @@ import { changeShipment, deliver, isDispatched } from './actions';
 import type { Draft } from './draft';
 import { awaitsReinspection, canSendBack, changeDamageCase, liftHold, placeHold, sendBack } from './holds';
 
-type Seen = Pick<Body<'inspect'>, 'findings' | 'refused' | 'scannedSerial'>;
+type Seen = Pick<Body<'inspect'>, 'refused' | 'scannedSerial'> & { findings?: readonly unknown[] };
 
 /** Whatever in a report rules out "ok". */
 export function signsOfDamage(serial: string, items: readonly ChecklistItem[], seen: Seen): Obstacle[] {

@@ -7,6 +7,9 @@ import { STAGES, type Actor, type Instant, type Stage, type StageCounts, type St
 /** A status in the words of its stage. */
 export type State = Term<'state'>;
 
+export const stateFor = (stage: Stage, status: Status): State =>
+  stage === 'crating' && status === 'approved' ? 'confirmed' : status;
+
 export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): State {
   const standing = unit.stages[stage];
   if (standing?.reach === 'ahead' && stage === 'installation' && standing.status === 'pending') return 'incoming';
@@ -14,11 +17,12 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
     return 'not_reached';
   }
   const { status, sealed } = standing;
-  if (stage === 'crating' && status === 'approved') return 'confirmed';
   if (stage === 'shipping' && unit.delivery?.status === 'dispatched') return 'dispatched';
   if (stage === 'shipping' && unit.delivery?.status === 'delivered') return 'awaiting_inspection';
   if (stage === 'installation' && status === 'in_progress' && sealed) return 'awaiting_handover';
-  return status === 'rejected' && (stage === 'installation' || stage === 'commissioning') ? 'stopped' : status;
+  return status === 'rejected' && (stage === 'installation' || stage === 'commissioning')
+    ? 'stopped'
+    : stateFor(stage, status);
 }
 
 /** The status under which a unit is queued and counted in a stage, or null if it is not there. */

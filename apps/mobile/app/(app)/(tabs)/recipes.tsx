@@ -1,0 +1,1 @@
+export { RecipesScreen as default } from '@/components/recipe/RecipesScreen';

@@ -1,0 +1,36 @@
+import { isAdmin, mayCall } from '@ovens/domain';
+import { Stack } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { AwaitingApproval } from '@/components/auth/AuthScreens';
+import { usePush } from '@/hooks/usePush';
+import { useLink, useProfile } from '@/hooks/useRecords';
+
+const screens = (...names: string[]) => names.map((name) => <Stack.Screen key={name} name={name} />);
+
+export default function AppStack() {
+  const profile = useProfile();
+  const { credentials } = useLink();
+  usePush();
+  if (!profile.role) return <AwaitingApproval />;
+  // A new user finds the tablet on the same screen, drawn afresh, with nothing left that the last one typed.
+  const screenLayout = ({ children }: { children: ReactElement }) => (
+    <Fragment key={credentials.token}>{children}</Fragment>
+  );
+  return (
+    <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={isAdmin(profile)}>
+        {screens(
+          'users',
+          'templates/index',
+          'templates/[stage]',
+          'unit/new',
+          'unit/import',
+          'unit/[id]/edit',
+          'recipe/[id]'
+        )}
+      </Stack.Protected>
+      <Stack.Protected guard={mayCall(profile.role, 'GET /quality')}>{screens('tests', 'readings')}</Stack.Protected>
+    </Stack>
+  );
+}

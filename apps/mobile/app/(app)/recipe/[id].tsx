@@ -1,0 +1,1 @@
+export { RecipeFormScreen as default } from '@/components/recipe/RecipeFormScreen';

@@ -1,0 +1,1 @@
+export { SwitchUserScreen as default } from '@/components/auth/AuthScreens';

@@ -1,0 +1,1 @@
+export { TemplateEditorScreen as default } from '@/components/template/TemplateEditorScreen';

@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+
+export default function AuthStack() {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="sign-in" />
+    </Stack>
+  );
+}

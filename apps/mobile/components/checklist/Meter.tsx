@@ -1,0 +1,48 @@
+import { gapsIn, isFailing, progressOf, tally, type Attachment, type ChecklistItem } from '@ovens/domain';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Bar, Button, dotted, Fill, Mono, Row } from '@/components/common';
+import { useAnchors } from '@/components/navigation';
+import { SPACE, TARGET } from '@/constants/theme';
+import { useWords } from '@/hooks/useWords';
+
+/** Live progress, and a jump to the next thing missing. */
+export function Meter({ items, photos }: { items: readonly ChecklistItem[]; photos: readonly Attachment[] }) {
+  const { t } = useWords();
+  const anchors = useAnchors();
+  const progress = progressOf(items);
+  const { answered, required } = tally(items);
+  const failing = items.filter(isFailing).length;
+  const next = items.find((item) => gapsIn(item, photos).length > 0);
+  return (
+    <Row gap="m" style={styles.meter}>
+      <Fill
+        role="progressbar"
+        aria-label={t('checklist.progress')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={progress}
+        style={styles.figure}
+      >
+        <Row wrap>
+          <Mono>{`${progress}%`}</Mono>
+          <Text variant="bodyMedium">
+            {dotted(
+              required ? t('checklist.answered', { answered, required }) : t('checklist.noneRequired'),
+              failing > 0 && t('checklist.failing', { count: failing })
+            )}
+          </Text>
+        </Row>
+        <Bar share={progress / 100} tone={failing ? 'bad' : required && !next ? 'good' : 'info'} height={8} />
+      </Fill>
+      {next && (
+        <Button mode="text" icon="arrow-down" label={t('checklist.next')} onPress={() => anchors.reveal(next.id)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { minHeight: TARGET.least, paddingLeft: SPACE.xs },
+  figure: { gap: SPACE.xs }
+});

@@ -1,0 +1,75 @@
+import { bySection, isFailing, isOpenPoint, wasCorrected, type ChecklistItem, type Statement } from '@ovens/domain';
+import { StyleSheet } from 'react-native';
+import { Divider, Text } from 'react-native-paper';
+import { Card, dotted, Fill, Mono, Muted, Row, Stack, Tag } from '@/components/common';
+import { PhotoStrip } from '@/components/photos';
+import { useWords } from '@/hooks/useWords';
+import type { ItemPhoto } from './types';
+
+type StatedItem = Statement['checklists'][number]['items'][number];
+
+function Recorded({ item, photos }: { item: ChecklistItem | StatedItem; photos: readonly ItemPhoto[] }) {
+  const { t, answer, range, time } = useWords();
+  const full = 'id' in item ? item : null;
+  const limits = range(item);
+  const who = full?.doneAt && dotted(full.doneBy?.name, time(full.doneAt));
+  return (
+    <Stack gap="xs">
+      <Row gap="m" style={styles.line}>
+        <Fill>
+          <Text variant="bodyLarge">{item.label}</Text>
+          {item.kind === 'text' && item.value && <Text variant="titleMedium">{item.value}</Text>}
+          {limits && <Muted>{t('checklist.limits', { limits })}</Muted>}
+          {who && <Muted>{who}</Muted>}
+        </Fill>
+        {(item.kind !== 'text' || !item.value) && <Mono size={17}>{answer(item)}</Mono>}
+      </Row>
+      {full && isFailing(full) && (
+        <Tag tone="bad" icon="alert-octagon">
+          {t(full.outOfRange ? 'checklist.outOfRange' : 'checklist.failed')}
+        </Tag>
+      )}
+      {full && isOpenPoint(full) && (
+        <Tag tone="warn" icon="flag-outline">
+          {t('checklist.openPoint')}
+        </Tag>
+      )}
+      {full && wasCorrected(full) && (
+        <Tag tone="warn" icon="history">
+          {t('checklist.corrected', {
+            values: full.replaced?.map(({ value }) => answer({ ...item, value })).join(', ')
+          })}
+        </Tag>
+      )}
+      {item.comment && <Muted>“{item.comment}”</Muted>}
+      <PhotoStrip photos={photos.filter((photo) => full && photo.itemId === full.id)} />
+    </Stack>
+  );
+}
+
+/** A checklist that can no longer change. */
+export function RecordedItems({
+  items,
+  photos = []
+}: {
+  items: readonly (ChecklistItem | StatedItem)[];
+  photos?: readonly ItemPhoto[];
+}) {
+  return bySection(items).map((section, index) => (
+    <Card key={index}>
+      {section.title && (
+        <Text variant="titleSmall" style={styles.title}>
+          {section.title}
+        </Text>
+      )}
+      {section.items.map((item, position) => (
+        <Stack key={position}>
+          {position > 0 && <Divider />}
+          <Recorded {...{ item, photos }} />
+        </Stack>
+      ))}
+    </Card>
+  ));
+}
+
+const styles = StyleSheet.create({ line: { alignItems: 'flex-start' }, title: { fontWeight: '700' } });

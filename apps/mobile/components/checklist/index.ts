@@ -1,0 +1,5 @@
+export * from './Checklist';
+export * from './Meter';
+export * from './RecordedItems';
+export * from './types';
+export * from './useBlockers';

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_WIDTH, SPACE, useAppTheme } from '@/constants/theme';
+import { useToast } from '@/store/toast';
+
+const LEAST_MS = 3_000;
+const MS_A_LETTER = 50;
+const ABOVE_FOOTER = 96;
+
+/** Taps pass through it, so it never gets between a thumb and a button. A sheet covers the app's, so it has its own. */
+export function Toast({ overSheet = false }: { overSheet?: boolean }) {
+  const { message, shownAt } = useToast();
+  const [mountedAt] = useState(Date.now);
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!message || overSheet) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(() => useToast.setState({ message: null }), LEAST_MS + message.length * MS_A_LETTER);
+    return () => clearTimeout(timer);
+  }, [message, shownAt, overSheet]);
+
+  return (
+    <View role="status" style={[styles.place, { bottom: insets.bottom + ABOVE_FOOTER }]}>
+      {message && shownAt >= mountedAt && (
+        <Text
+          variant="bodyLarge"
+          style={[styles.toast, { backgroundColor: colors.inverseSurface, color: colors.inverseOnSurface }]}
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: SPACE.l, right: SPACE.l, alignItems: 'center', pointerEvents: 'none' },
+  toast: { maxWidth: PAGE_WIDTH, width: '100%', borderRadius: SPACE.s, padding: SPACE.m, overflow: 'hidden' }
+});

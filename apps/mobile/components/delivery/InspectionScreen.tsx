@@ -1,0 +1,193 @@
+import {
+  applyAnswers,
+  claimDeadline,
+  CONDITIONS,
+  gapsIn,
+  isDispatched,
+  isStaff,
+  parse,
+  inspectSchema,
+  refuse,
+  signsOfDamage,
+  taskIdOf,
+  type Stamp,
+  type Task,
+  type Unit
+} from '@ovens/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
+import { Checklist, GuardedFooter, type AnswerSink } from '@/components/checklist';
+import { Button, Callout, Card, dotted, Fact, Section } from '@/components/common';
+import { Choices, Input, Toggle, TypingScope } from '@/components/form';
+import { goBack, MissingScreen, Place, Screen } from '@/components/navigation';
+import { attachIntents, isSigned, SignaturePad, type Pad } from '@/components/photos';
+import { SerialCheck } from '@/components/scan';
+import { Setbacks } from '@/components/sync';
+import { useUnitLine } from '@/components/unit';
+import { useDraft } from '@/hooks/useDraft';
+import { useEngine, useOpenedUnit, useProfile, useRecords, useTask, useUnit } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { toast } from '@/store/toast';
+import { DamageDetail, removalFrom, ReportPhotos, type ReportProps } from './DamageDetail';
+import { blankReport, bodyOf, itemsOf, type Report } from './report';
+
+function useReportSink(task: Task, stamp: Stamp, update: ReportProps['update']): AnswerSink {
+  const { id, attempt, inspectionItems } = task;
+  return useMemo(
+    () => ({
+      draftKey: `report/${id}/${attempt}/typed`,
+      async answer(answer) {
+        const item = applyAnswers(inspectionItems ?? [], [answer], stamp).find(
+          (candidate) => candidate.id === answer.itemId
+        );
+        await update((now) => ({
+          ...now,
+          answers: [...now.answers, answer],
+          crateOpened: now.crateOpened || item?.use === 'damage'
+        }));
+      },
+      attach: (photo, item) => update((now) => ({ ...now, photos: [...now.photos, { ...photo, itemId: item.id }] })),
+      removal: removalFrom(update)
+    }),
+    [attempt, id, inspectionItems, stamp, update]
+  );
+}
+
+function Inspection({ unit, task }: { unit: Unit; task: Task }) {
+  const { t, term, reason } = useWords();
+  const engine = useEngine();
+  const profile = useProfile();
+  const line = useUnitLine();
+  const settings = useRecords((view) => view.list('settings')[0]);
+  const { value: report, latest, update, discard } = useDraft(`report/${task.id}/${task.attempt}`, blankReport);
+  const [stamp] = useState<Stamp>(() => ({
+    by: profile,
+    doneAt: new Date().toISOString(),
+    at: new Date().toISOString()
+  }));
+  const [atDelivery] = useState(!task.inspections?.length);
+  const [signing, setSigning] = useState(report.strokes.length > 0);
+  const pad = useRef<Pad>(null);
+  const sink = useReportSink(task, stamp, update);
+  const { inspectionItems } = task;
+  const items = useMemo(
+    () => itemsOf({ inspectionItems }, report.answers, stamp),
+    [inspectionItems, report.answers, stamp]
+  );
+  const set = (changes: Partial<Report>) => void update((now) => ({ ...now, ...changes }));
+  const [sign] = signsOfDamage(unit.serial, items, report);
+  const damaged = report.condition === 'damaged';
+
+  const submit = async () => {
+    const final = latest();
+    // A second report is about what was found since, so the dock's questions are not asked again.
+    const gaps = atDelivery ? itemsOf(task, final.answers, stamp).flatMap((item) => gapsIn(item, final.photos)) : [];
+    if (gaps.length) return gaps;
+    const body = parse(inspectSchema, bodyOf(task, final, stamp));
+    if (final.strokes.length && !isSigned(final.strokes)) throw refuse('no_ink');
+
+    if (!task.inspections?.some(({ id }) => id === final.id)) {
+      const signature = final.strokes.length ? await pad.current?.capture() : undefined;
+      const photos = signature ? [...final.photos, { ...signature, purpose: 'signature' as const }] : final.photos;
+      await engine.submit(...attachIntents(task, photos), {
+        type: 'inspect',
+        id: final.id,
+        unitId: unit.id,
+        body: { ...body, signatureId: signature?.id }
+      });
+    }
+    await discard();
+    toast(t('inspection.saved', { serial: unit.serial }));
+    goBack();
+  };
+
+  return (
+    <Screen
+      mono
+      title={unit.serial}
+      subtitle={t('inspection.title')}
+      footer={<GuardedFooter label={t('inspection.submit')} onSubmit={submit} />}
+    >
+      <Setbacks lane={unit.id} />
+      {isStaff(profile) && <Callout tone="info" title={t('inspection.filingFor')} />}
+      {!atDelivery && <Callout tone="info" title={t('inspection.second')} />}
+      <Card>
+        <Fact label={line(unit)}>{dotted(task.shipment?.carrier, task.shipment?.trackingNo)}</Fact>
+        <SerialCheck
+          label={t('inspection.scan')}
+          serial={unit.serial}
+          scanned={report.scannedSerial}
+          onScan={(scannedSerial) => set({ scannedSerial })}
+        />
+      </Card>
+      <Checklist items={items} photos={report.photos} sink={sink} />
+      <Place id="condition">
+        <Section title={term('field', 'condition')}>
+          <Card>
+            <Choices
+              look="bare"
+              label={term('field', 'condition')}
+              options={CONDITIONS.map(
+                (value) => ({ value, label: term('condition', value), tone: value === 'ok' ? 'good' : 'bad' }) as const
+              )}
+              value={report.condition ?? undefined}
+              onChange={(condition) => set({ condition })}
+              error={sign && !damaged ? reason(sign) : undefined}
+            />
+            <Toggle
+              label={t('inspection.opened')}
+              hint={t(report.crateOpened ? 'inspection.openedHint' : 'inspection.notOpenedHint')}
+              value={report.crateOpened}
+              onChange={(crateOpened) => set({ crateOpened })}
+            />
+          </Card>
+        </Section>
+      </Place>
+      {settings &&
+        (damaged || report.refused || report.findings.length > 0 || report.photos.some(({ purpose }) => purpose)) && (
+          <DamageDetail
+            {...{ report, update, atDelivery }}
+            deadline={claimDeadline(unit.delivery?.deliveredAt ?? stamp.at, settings)}
+          />
+        )}
+      <Place id="receiverName">
+        <Section title={t('inspection.receiver')}>
+          <Card>
+            <Input
+              label={term('field', 'receiverName')}
+              autoComplete="name"
+              value={report.receiverName}
+              onChangeText={(receiverName) => set({ receiverName })}
+            />
+            <Input
+              multiline
+              label={term('field', 'notes')}
+              value={report.notes}
+              onChangeText={(notes) => set({ notes })}
+            />
+            <ReportPhotos {...{ report, update }} filing={{}} />
+            {signing ? (
+              <SignaturePad ref={pad} strokes={report.strokes} onChange={(strokes) => set({ strokes })} />
+            ) : (
+              <Button icon="draw-pen" label={t('inspection.addSignature')} onPress={() => setSigning(true)} />
+            )}
+          </Card>
+        </Section>
+      </Place>
+    </Screen>
+  );
+}
+
+export function InspectionScreen() {
+  const { t } = useWords();
+  const { unitId } = useLocalSearchParams<{ unitId: string }>();
+  const { searching } = useOpenedUnit(unitId, (view) => view.task(taskIdOf(unitId, 'shipping')) !== undefined);
+  const [unit, task] = [useUnit(unitId), useTask(unitId, 'shipping')];
+  if (!unit || !task || !isDispatched(unit))
+    return <MissingScreen title={t('inspection.title')} searching={searching} />;
+  return (
+    <TypingScope key={`${task.id}/${task.attempt}`}>
+      <Inspection {...{ unit, task }} />
+    </TypingScope>
+  );
+}

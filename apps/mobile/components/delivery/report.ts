@@ -1,0 +1,58 @@
+import {
+  applyAnswers,
+  type Answer,
+  type Body,
+  type Finding,
+  type Inspection,
+  type Stamp,
+  type Task
+} from '@ovens/domain';
+import type { Filing, Strokes } from '@/components/photos';
+import { newId } from '@/platform/ids';
+import type { KeptPhoto } from '@/service/photos';
+
+export type ReportPhoto = KeptPhoto & Filing & { findingId?: string };
+export type ReportFinding = Omit<Finding, 'attachmentIds'> & { id: string };
+
+/** A delivery report while it is being written. Nothing of it leaves the phone until it is submitted. */
+export interface Report {
+  id: string;
+  answers: Answer[];
+  condition: Inspection['condition'] | null;
+  crateOpened: boolean;
+  refused: boolean;
+  scannedSerial: string | null;
+  findings: ReportFinding[];
+  photos: ReportPhoto[];
+  notes: string;
+  receiverName: string;
+  strokes: Strokes;
+}
+
+export const blankReport = (): Report => ({
+  ...{ id: newId(), answers: [], findings: [], photos: [], strokes: [] },
+  ...{ condition: null, crateOpened: false, refused: false, scannedSerial: null, notes: '', receiverName: '' }
+});
+
+/** The checklist with the report's answers. An answer to an item that has gone since is left out. */
+export function itemsOf({ inspectionItems = [] }: Pick<Task, 'inspectionItems'>, answers: Answer[], stamp: Stamp) {
+  const asked = answers.filter(({ itemId }) => inspectionItems.some(({ id }) => id === itemId));
+  return applyAnswers(inspectionItems, asked, stamp);
+}
+
+export function bodyOf(task: Task, report: Report, stamp: Stamp): Body<'inspect'> {
+  const { condition, crateOpened, refused, scannedSerial, notes, receiverName, photos } = report;
+  const idsOf = (some: ReportPhoto[]) => some.map(({ id }) => id);
+  return {
+    ...{ taskId: task.id, crateOpened, refused, scannedSerial, notes, receiverName },
+    condition: condition as Inspection['condition'],
+    attachmentIds: idsOf(photos),
+    findings: report.findings.map(({ id, ...finding }) => ({
+      ...finding,
+      attachmentIds: idsOf(photos.filter(({ findingId }) => findingId === id))
+    })),
+    answers: itemsOf(task, report.answers, stamp)
+      .filter(({ value, comment }) => value !== null || comment)
+      .map(({ id, value, comment }) => ({ itemId: id, value, comment }))
+  };
+}

@@ -1,0 +1,112 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Fill, Icon, Muted, Row, Stack, Touch } from '@/components/common';
+import { SPACE, useAppTheme, type Tone } from '@/constants/theme';
+import { FieldNote } from './Input';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  tone?: Tone;
+}
+
+export interface ChoicesProps<T> {
+  label: string;
+  options: readonly Option<T>[];
+  value: T | undefined;
+  onChange(value: T): void;
+  error?: string | null;
+  /** `filter`: one unlabelled line that scrolls. `bare`: no label on screen. */
+  look?: 'field' | 'filter' | 'bare';
+}
+
+/** One of a few. All are on show, so a choice is one tap. */
+export function Choices<T extends string | null>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  look = 'field'
+}: ChoicesProps<T>) {
+  const { tones, colors, card } = useAppTheme();
+  const chips = (
+    <Row role="radiogroup" aria-label={label} wrap={look !== 'filter'}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const { strong, onStrong } = tones[option.tone ?? 'info'];
+        const ground = { backgroundColor: chosen ? strong : card, borderColor: chosen ? strong : colors.outline };
+        return (
+          <Touch
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, ground]}
+          >
+            {chosen && <Icon name="check" size={18} color={onStrong} />}
+            <Text variant="labelLarge" style={[styles.label, { color: chosen ? onStrong : colors.onSurface }]}>
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </Row>
+  );
+  if (look === 'filter') {
+    return (
+      <View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+          {chips}
+        </ScrollView>
+      </View>
+    );
+  }
+  return (
+    <Stack gap="xs">
+      {look === 'field' && <Muted>{label}</Muted>}
+      {chips}
+      <FieldNote error={error} />
+    </Stack>
+  );
+}
+
+interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The whole row is the switch. */
+export function Toggle({ label, hint, value, onChange }: ToggleProps) {
+  const { colors } = useAppTheme();
+  return (
+    <Touch role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)} style={styles.toggle}>
+      <Fill>
+        <Text variant="bodyLarge">{label}</Text>
+        {hint && <Muted>{hint}</Muted>}
+      </Fill>
+      <Icon
+        name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
+        size={52}
+        color={value ? colors.primary : colors.outline}
+      />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.m,
+    borderWidth: 1,
+    borderRadius: SPACE.s,
+    maxWidth: '100%'
+  },
+  label: { flexShrink: 1, fontSize: 15 },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m }
+});

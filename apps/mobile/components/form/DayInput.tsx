@@ -1,0 +1,32 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Button, Muted, Stack } from '@/components/common';
+import { useWords } from '@/hooks/useWords';
+import { FieldNote } from './Input';
+import type { DayInputProps } from './types';
+
+export function DayInput({ label, value, error, onChange }: DayInputProps) {
+  const { t, day } = useWords();
+  const [open, setOpen] = useState(false);
+  const pick = (date?: Date) => {
+    setOpen(false);
+    if (date) onChange(formatISO(date, { representation: 'date' }));
+  };
+  return (
+    <Stack gap="xs">
+      <Muted>{label}</Muted>
+      <Button icon="calendar" label={value ? day(value) : t('common.pickDay')} onPress={() => setOpen(!open)} />
+      {open && (
+        <DateTimePicker
+          value={value ? parseISO(value) : new Date()}
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          onChange={(event, date) => pick(event.type === 'set' ? date : undefined)}
+        />
+      )}
+      <FieldNote error={error} />
+    </Stack>
+  );
+}

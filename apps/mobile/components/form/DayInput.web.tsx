@@ -1,0 +1,25 @@
+import { Muted, Stack } from '@/components/common';
+import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
+import { FieldNote } from './Input';
+import type { DayInputProps } from './types';
+
+export function DayInput({ label, value, error, onChange }: DayInputProps) {
+  const { card, colors, dark } = useAppTheme();
+  const style = {
+    font: '16px system-ui',
+    height: TARGET.main,
+    padding: `0 ${SPACE.l}px`,
+    border: `1px solid ${error ? colors.error : colors.outline}`,
+    borderRadius: SPACE.s,
+    background: card,
+    color: colors.onSurface,
+    colorScheme: dark ? 'dark' : 'light'
+  };
+  return (
+    <Stack gap="xs">
+      <Muted>{label}</Muted>
+      <input type="date" aria-label={label} {...{ value, style }} onChange={(event) => onChange(event.target.value)} />
+      <FieldNote error={error} />
+    </Stack>
+  );
+}

@@ -1,0 +1,92 @@
+import { matches, sameName, type Term } from '@ovens/domain';
+import { useField, useFormikContext } from 'formik';
+import { useState } from 'react';
+import { Fill, IconButton, Row, Stack } from '@/components/common';
+import { useWords } from '@/hooks/useWords';
+import { Choices, Toggle, type ChoicesProps } from './Choices';
+import { DayInput } from './DayInput';
+import { Input, VERBATIM, type InputProps } from './Input';
+
+const MOST_SUGGESTIONS = 8;
+
+/** A field is labelled with the word that refusals use for it, unless it is given another. */
+function useFormField<T>(name: string, label?: string) {
+  const { term } = useWords();
+  const { submitCount } = useFormikContext();
+  const [{ value }, { error }, { setValue }] = useField<T>(name);
+  return {
+    value,
+    label: label ?? term('field', name as Term<'field'>),
+    error: submitCount > 0 ? error : undefined,
+    onChange: (next: T) => void setValue(next)
+  };
+}
+
+type FieldProps = { name: string; label?: string; /** Enter submits the form. */ last?: boolean } & Omit<
+  InputProps,
+  'label'
+>;
+
+export function Field({ name, label, last, ...props }: FieldProps) {
+  const { onChange, ...field } = useFormField<string>(name, label);
+  const { submitForm } = useFormikContext();
+  return (
+    <Input {...props} {...field} onChangeText={onChange} onSubmitEditing={last ? () => void submitForm() : undefined} />
+  );
+}
+
+export function PasswordField(props: FieldProps) {
+  const { t } = useWords();
+  const [shown, setShown] = useState(false);
+  return (
+    <Row gap="xs">
+      <Fill>
+        <Field {...VERBATIM} {...props} secureTextEntry={!shown} />
+      </Fill>
+      <IconButton
+        icon={shown ? 'eye-off-outline' : 'eye-outline'}
+        label={t(shown ? 'auth.hide' : 'auth.show')}
+        onPress={() => setShown(!shown)}
+      />
+    </Row>
+  );
+}
+
+/** Picks one of the values already in use, or adds one by typing it. */
+export function KnownValueField({ name, known, ...props }: FieldProps & { known: readonly string[] }) {
+  const { t } = useWords();
+  const { value, label, onChange } = useFormField<string>(name, props.label);
+  const offered = known.filter((candidate) => matches(candidate, value)).slice(0, MOST_SUGGESTIONS);
+  const chosen = known.find((candidate) => sameName(candidate, value));
+  const isNew = value.trim() !== '' && chosen === undefined && known.length > 0;
+  return (
+    <Stack gap="s">
+      <Field {...VERBATIM} name={name} hint={isNew ? t('common.newValue') : undefined} {...props} />
+      {offered.length > 0 && (
+        <Choices
+          look="filter"
+          label={t('common.known', { label })}
+          options={offered.map((label) => ({ label, value: label }))}
+          value={chosen}
+          onChange={onChange}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function ChoiceField<T extends string | null>({
+  name,
+  label,
+  options
+}: { name: string; label?: string } & Pick<ChoicesProps<T>, 'options'>) {
+  return <Choices {...useFormField<T>(name, label)} options={options} />;
+}
+
+export function ToggleField({ name, label, hint }: { name: string; label: string; hint?: string }) {
+  return <Toggle {...useFormField<boolean>(name, label)} hint={hint} />;
+}
+
+export function DayField({ name }: { name: string }) {
+  return <DayInput {...useFormField<string>(name)} />;
+}

@@ -1,0 +1,47 @@
+import { noteSchema } from '@ovens/domain';
+import type { ComponentProps, ReactNode } from 'react';
+import type { AnySchema } from 'yup';
+import { Muted, Sheet } from '@/components/common';
+import type { Tone } from '@/constants/theme';
+import { Field } from './Fields';
+import { Form, FormProblem, SubmitButton } from './Form';
+
+interface Frame {
+  title: string;
+  intro?: string;
+  action: string;
+  tone?: Tone;
+  caption?: string;
+  onClose(): void;
+}
+
+type FormSheetProps<V extends Record<string, unknown>, S extends AnySchema> = Frame &
+  ComponentProps<typeof Form<V, S>> & { after?: ReactNode };
+
+/** A short form in a bottom sheet, which closes once it has been submitted. */
+export function FormSheet<V extends Record<string, unknown>, S extends AnySchema>(props: FormSheetProps<V, S>) {
+  const { title, intro, action, tone, caption, onClose, onSubmit, children, after, ...form } = props;
+  return (
+    <Sheet {...{ title, onClose }}>
+      <Form {...form} onSubmit={(...submitted) => onSubmit(...submitted).then(onClose)}>
+        {intro && <Muted>{intro}</Muted>}
+        {children}
+        <FormProblem />
+        <SubmitButton label={action} {...{ tone, caption }} />
+      </Form>
+      {after}
+    </Sheet>
+  );
+}
+
+/** Asks for the note that must go with a decision. */
+export function NoteSheet({
+  onSubmit,
+  ...frame
+}: Frame & { draftKey: string; onSubmit(note: string): Promise<unknown> }) {
+  return (
+    <FormSheet {...frame} schema={noteSchema} initial={{ note: '' }} onSubmit={({ note }) => onSubmit(note)}>
+      <Field name="note" multiline />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,9 @@
+import type { Day } from '@ovens/domain';
+
+export interface DayInputProps {
+  label: string;
+  /** Empty when no day is chosen. */
+  value: Day;
+  error?: string;
+  onChange(value: Day): void;
+}

@@ -1,0 +1,2 @@
+export * from './JobCard';
+export * from './JobRecords';

@@ -1,0 +1,102 @@
+import { canChangeEntry, createMaintenanceSchema, type Body, type MaintenanceEntry } from '@ovens/domain';
+import { formatISO } from 'date-fns/formatISO';
+import { Button, Card, DangerButton, dotted, Entry, Muted, Section, useSheet } from '@/components/common';
+import { changedOnly, ChoiceField, DayField, Field, FormSheet } from '@/components/form';
+import { byTime } from '@/components/navigation';
+import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { newId } from '@/platform/ids';
+
+function EntrySheet({ unitId, entry, onClose }: { unitId: string; entry?: MaintenanceEntry; onClose(): void }) {
+  const { t } = useWords();
+  const engine = useEngine();
+  const profile = useProfile();
+  const technicians = useRecords((view) => view.list('colleague').filter(({ role }) => role === 'technician'));
+  const people = [profile, ...technicians, ...(entry ? [{ id: entry.technicianId, name: entry.technicianName }] : [])];
+  const options = [...new Map(people.map(({ id, name }) => [id, { value: id, label: name }])).values()];
+  const initial = {
+    unitId,
+    date: entry?.date ?? formatISO(new Date(), { representation: 'date' }),
+    technicianId: entry?.technicianId ?? profile.id,
+    work: entry?.work ?? '',
+    parts: entry?.parts ?? '',
+    version: entry?.version
+  };
+
+  const submit = (body: Body<'createMaintenance'>, form: Record<'values' | 'opened', typeof initial>) =>
+    engine.submit(
+      entry
+        ? {
+            type: 'editMaintenance',
+            id: entry.id,
+            unitId,
+            body: changedOnly(body, form),
+            openedAt: form.opened.version
+          }
+        : { type: 'createMaintenance', id: newId(), unitId, body }
+    );
+  const remove = (id: string) => engine.submit({ type: 'deleteMaintenance', id, unitId, body: {} }).then(onClose);
+
+  return (
+    <FormSheet
+      title={t(entry ? 'maintenance.edit' : 'maintenance.add')}
+      action={t('common.save')}
+      schema={createMaintenanceSchema}
+      initial={initial}
+      draftKey={`maintenance/${entry?.id ?? unitId}`}
+      onSubmit={submit}
+      onClose={onClose}
+      after={
+        entry && (
+          <DangerButton
+            label={t('maintenance.delete')}
+            title={t('maintenance.deleteTitle')}
+            body={t('common.cannotUndo')}
+            onConfirm={() => remove(entry.id)}
+          />
+        )
+      }
+    >
+      <DayField name="date" />
+      <ChoiceField name="technicianId" options={options} />
+      <Field name="work" multiline />
+      <Field name="parts" />
+    </FormSheet>
+  );
+}
+
+export function MaintenanceLog({ unitId }: { unitId: string }) {
+  const { t, term, day } = useWords();
+  const profile = useProfile();
+  const sheet = useSheet<{ entry?: MaintenanceEntry }>();
+  const entries = useRecords((view) =>
+    view
+      .list('maintenance')
+      .filter((entry) => entry.unitId === unitId)
+      .sort(byTime(({ date }) => date))
+      .reverse()
+  );
+  return (
+    <Section title={t('maintenance.title')}>
+      {entries.map((entry) => (
+        <Entry
+          key={entry.id}
+          title={entry.work}
+          detail={dotted(
+            day(entry.date),
+            entry.technicianName,
+            entry.parts && `${term('field', 'parts')}: ${entry.parts}`
+          )}
+          onPress={canChangeEntry(profile, entry) ? () => sheet.show({ entry }) : undefined}
+        />
+      ))}
+      {!entries.length && (
+        <Card>
+          <Muted>{t('maintenance.none')}</Muted>
+        </Card>
+      )}
+      <Button icon="plus" label={t('maintenance.add')} onPress={() => sheet.show({})} />
+      {sheet.shown && <EntrySheet unitId={unitId} entry={sheet.shown.entry} onClose={sheet.close} />}
+    </Section>
+  );
+}

@@ -1,0 +1,151 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Appbar, Text } from 'react-native-paper';
+import { Fill, Icon, IconButton, Row, Touch } from '@/components/common';
+import type { IconName } from '@/constants/states';
+import { MONO, SPACE, useAppTheme, type Tone } from '@/constants/theme';
+import { useRecords } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { isOffline, useQueue } from '@/store/queue';
+
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface CountedProps {
+  icon: IconName;
+  label: string;
+  count: number | string;
+  tone: Tone;
+  onPress(): void;
+}
+
+function Counted({ icon, label, count, tone, onPress }: CountedProps) {
+  const { strong, onStrong } = useAppTheme().tones[tone];
+  return (
+    <Touch aria-label={label} onPress={onPress} style={styles.counted}>
+      <Icon name={icon} />
+      {count !== 0 && (
+        <Text
+          variant="labelMedium"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.badge, { backgroundColor: strong, color: onStrong }]}
+        >
+          {count}
+        </Text>
+      )}
+    </Touch>
+  );
+}
+
+function SyncBadge() {
+  const { t } = useWords();
+  const count = useQueue((queue) => queue.queued);
+  const refused = useQueue((queue) => queue.notApplied.length > 0);
+  const offline = useQueue(isOffline);
+  const waiting = count ? t('sync.badge', { count }) : t('sync.clear');
+  return (
+    <Counted
+      icon={
+        refused ? 'cloud-alert' : offline ? 'cloud-off-outline' : count ? 'cloud-upload-outline' : 'cloud-check-outline'
+      }
+      label={refused && !count ? t('sync.badgeRefused') : waiting}
+      count={count || (refused ? '!' : 0)}
+      tone={refused ? 'bad' : 'warn'}
+      onPress={() => router.navigate('/sync')}
+    />
+  );
+}
+
+function InboxBell() {
+  const { t } = useWords();
+  const count = useRecords((view) => view.list('notification').filter(({ readAt }) => !readAt).length);
+  const label = count ? t('inbox.unread', { count }) : t('inbox.title');
+  return <Counted icon="bell-outline" {...{ label, count }} tone="info" onPress={() => router.navigate('/inbox')} />;
+}
+
+function OfflineBanner() {
+  const { t, clock, time } = useWords();
+  const { soft, onSoft } = useAppTheme().tones.warn;
+  const offline = useQueue(isOffline);
+  const syncedAt = useQueue((queue) => (offline ? queue.syncedAt : null));
+  if (!offline) return null;
+  const today = syncedAt && new Date(syncedAt).toDateString() === new Date().toDateString();
+  return (
+    <Row role="status" style={[styles.banner, { backgroundColor: soft }]}>
+      <Icon name="wifi-off" size={18} color={onSoft} />
+      <Text variant="labelLarge" style={{ color: onSoft }}>
+        {t('sync.offline')}
+      </Text>
+      <Text variant="bodyMedium" style={{ color: onSoft }}>
+        {syncedAt ? t('sync.lastSynced', { time: today ? clock(syncedAt) : time(syncedAt) }) : t('sync.never')}
+      </Text>
+    </Row>
+  );
+}
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** The title is a serial number. */
+  mono?: boolean;
+  /** A tab: it has the inbox, and no way back. */
+  root?: boolean;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, mono, root, actions }: HeaderProps) {
+  const { t } = useWords();
+  const { colors } = useAppTheme();
+  return (
+    <>
+      <Appbar.Header style={{ backgroundColor: colors.background }}>
+        {!root && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+        <Fill style={root && styles.indent}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="titleLarge"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={mono ? styles.mono : styles.title}
+          >
+            {title}
+          </Text>
+          {subtitle && (
+            <Text
+              variant="bodyMedium"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={{ color: colors.onSurfaceVariant }}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </Fill>
+        {actions}
+        {root && <InboxBell />}
+        <SyncBadge />
+      </Appbar.Header>
+      <OfflineBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  indent: { paddingLeft: SPACE.m },
+  title: { fontWeight: '600' },
+  mono: { fontFamily: MONO, fontSize: 20 },
+  counted: { alignItems: 'center', justifyContent: 'center' },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    right: 0,
+    minWidth: 20,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 2,
+    borderRadius: 10,
+    textAlign: 'center',
+    overflow: 'hidden'
+  },
+  banner: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, flexWrap: 'wrap' }
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Heading, Muted } from '@/components/common';
+
+/** A line of a list that has headings and several kinds of row. */
+export interface Line {
+  key: string;
+  draw(): ReactNode;
+}
+
+/** A heading with its count and its rows, or nothing if there are none. */
+export function section<T extends { id: string }>(
+  title: string,
+  records: readonly T[],
+  draw: (record: T) => ReactNode
+): Line[] {
+  if (!records.length) return [];
+  return [
+    { key: title, draw: () => <Heading aside={<Muted>{records.length}</Muted>}>{title}</Heading> },
+    ...records.map((record) => ({ key: `${title}/${record.id}`, draw: () => draw(record) }))
+  ];
+}
+
+/** `ListScreen`'s props for such a list. */
+export const linesOf = (lines: Line[]) => ({
+  items: lines,
+  keyOf: ({ key }: Line) => key,
+  renderItem: ({ item }: { item: Line }) => <>{item.draw()}</>
+});
+
+/** Oldest first, by an ISO time. */
+export const byTime =
+  <T,>(timeOf: (record: T) => string | null | undefined) =>
+  (a: T, b: T) => {
+    const [first, second] = [timeOf(a) ?? '', timeOf(b) ?? ''];
+    return first < second ? -1 : Number(first > second);
+  };

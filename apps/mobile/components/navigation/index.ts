@@ -1,0 +1,5 @@
+export * from './anchors';
+export * from './Header';
+export * from './Screen';
+export * from './TabBar';
+export * from './Sections';

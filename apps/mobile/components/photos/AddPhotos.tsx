@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { Linking, Platform } from 'react-native';
+import { Button, Callout, dotted, Row, Stack } from '@/components/common';
+import { useLink } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { keepPhoto, pickImages, type KeptPhoto, type PhotoSource } from '@/service/photos';
+
+export function CameraDenied({ body }: { body: string }) {
+  const { t } = useWords();
+  const web = Platform.OS === 'web';
+  return (
+    <Callout
+      tone="warn"
+      icon="camera-off-outline"
+      title={t('photos.denied')}
+      body={`${t(web ? 'photos.enableInBrowser' : 'photos.enableInSettings')} ${body}`}
+    >
+      {!web && <Button tone="neutral" label={t('photos.openSettings')} onPress={() => Linking.openSettings()} />}
+    </Callout>
+  );
+}
+
+interface AddPhotosProps {
+  /** Called for each photo, once it is safely on the phone. */
+  onPhoto(photo: KeptPhoto): Promise<unknown>;
+  single?: boolean;
+}
+
+/** Camera or library. A file that is refused is named, and the others are kept. */
+export function AddPhotos({ onPhoto, single }: AddPhotosProps) {
+  const { t, failure } = useWords();
+  const { folder } = useLink();
+  const [denied, setDenied] = useState(false);
+  const [problems, setProblems] = useState<string[]>([]);
+
+  const add = (source: PhotoSource) => async () => {
+    setProblems([]);
+    const picked = await pickImages(source, !single);
+    setDenied(picked === null);
+    for (const asset of picked ?? []) {
+      await keepPhoto(folder, asset)
+        .then(onPhoto)
+        .catch((error: unknown) => setProblems((earlier) => [...earlier, failure(error)]));
+    }
+  };
+  return (
+    <Stack gap="s">
+      <Row wrap>
+        <Button grow icon="camera" label={t('photos.camera')} onPress={add('camera')} />
+        <Button grow icon="image-multiple-outline" label={t('photos.library')} onPress={add('library')} />
+      </Row>
+      {denied && <CameraDenied body={t('photos.orLibrary')} />}
+      {problems.length > 0 && <Callout tone="bad" title={dotted(...problems)} />}
+    </Stack>
+  );
+}

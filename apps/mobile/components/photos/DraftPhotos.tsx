@@ -1,0 +1,45 @@
+import type { Body, Task } from '@ovens/domain';
+import type { Intent } from '@ovens/sync';
+import { useField } from 'formik';
+import { useEffect, useRef } from 'react';
+import { photoFiles } from '@/platform/photo-files';
+import type { KeptPhoto } from '@/service/photos';
+import { AddPhotos } from './AddPhotos';
+import { PhotoStrip } from './PhotoStrip';
+
+export type Filing = Pick<Body<'attach'>, 'itemId' | 'purpose'>;
+
+export function attachIntent(
+  task: Pick<Task, 'id' | 'unitId' | 'attempt'>,
+  { id, path, name, itemId, purpose }: KeptPhoto & Filing
+): Intent {
+  return {
+    type: 'attach',
+    id,
+    unitId: task.unitId,
+    body: { taskId: task.id, attempt: task.attempt, itemId, purpose },
+    file: { path, name }
+  };
+}
+
+/** The uploads that a draft needs. Those that an interrupted submit has already queued are left out. */
+export const attachIntents = (task: Task, photos: readonly (KeptPhoto & Filing)[]) =>
+  photos
+    .filter(({ id }) => !task.attachments.some((photo) => photo.id === id))
+    .map((photo) => attachIntent(task, photo));
+
+/** Photos that are part of a form, and go nowhere until it is submitted. */
+export function PhotosField({ name }: { name: string }) {
+  const [{ value }, , { setValue }] = useField<KeptPhoto[]>(name);
+  const latest = useRef(value);
+  useEffect(() => void (latest.current = value), [value]);
+  const change = (photos: KeptPhoto[]) => setValue((latest.current = photos));
+  const remove = (photo: KeptPhoto) => () =>
+    change(value.filter((other) => other !== photo)).then(() => photoFiles.remove(photo.path));
+  return (
+    <>
+      <PhotoStrip photos={value} removal={remove} />
+      <AddPhotos onPhoto={(photo) => change([...latest.current, photo])} />
+    </>
+  );
+}

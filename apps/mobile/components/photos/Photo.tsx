@@ -1,0 +1,46 @@
+import { attachmentUrl } from '@ovens/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Image, StyleSheet, View, type ImageStyle, type StyleProp } from 'react-native';
+import { Icon } from '@/components/common';
+import { useLink } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { photoFiles } from '@/platform/photo-files';
+import { bearer } from '@/service/http';
+import { pathOf } from '@/service/photos';
+import { isOffline, useQueue } from '@/store/queue';
+
+/** The phone's own copy if it has one, or else the server's. */
+export function Photo({ id, thumb, style }: { id: string; thumb?: boolean; style: StyleProp<ImageStyle> }) {
+  const { credentials, folder } = useLink();
+  const { t } = useWords();
+  const offline = useQueue(isOffline);
+  const [failed, setFailed] = useState<unknown>(null);
+  const { data: source } = useQuery({
+    queryKey: ['photo', id, thumb],
+    staleTime: Infinity,
+    refetchInterval: ({ state }) => (state.error && !offline ? 10_000 : false),
+    async queryFn() {
+      const uri = await photoFiles.uriOf(pathOf(folder, id));
+      const url = `${credentials.server}${attachmentUrl(id)}${thumb ? '?size=thumb' : ''}`;
+      return uri ? { uri } : photoFiles.remote(url, bearer(credentials));
+    }
+  });
+  if (source && failed !== offline) {
+    return (
+      <Image
+        accessibilityLabel={t('photos.photo')}
+        {...{ source, style }}
+        resizeMode={thumb ? 'cover' : 'contain'}
+        onError={() => setFailed(offline)}
+      />
+    );
+  }
+  return (
+    <View style={[style, styles.absent]}>
+      <Icon name={offline ? 'cloud-off-outline' : 'image-outline'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ absent: { alignItems: 'center', justifyContent: 'center' } });

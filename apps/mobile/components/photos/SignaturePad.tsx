@@ -1,0 +1,119 @@
+import { strokesHaveInk, type Point } from '@ovens/domain';
+import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+import { captureRef } from 'react-native-view-shot';
+import { Button, Row, Stack } from '@/components/common';
+import { RADIUS, SIGNATURE, SPACE } from '@/constants/theme';
+import { useLink } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { keepImage, type KeptPhoto } from '@/service/photos';
+
+/** Strokes are kept in these units, so that they fit any pad after a rotation or a restart. */
+const [WIDTH, HEIGHT] = [600, 300];
+
+export type Strokes = Point[][];
+export const isSigned = (strokes: Strokes) => strokesHaveInk(strokes, WIDTH);
+
+/** A curve through the midpoints, which is smooth however few points a slow phone reports. */
+function pathThrough(stroke: Point[]): string {
+  const bends = stroke.map(({ x, y }, index) => {
+    const next = stroke[index + 1] ?? { x, y };
+    return `${index ? '' : `M${x} ${y}`}Q${x} ${y} ${(x + next.x) / 2} ${(y + next.y) / 2}`;
+  });
+  return bends.join('');
+}
+
+export interface Pad {
+  /** Turns what is drawn into an image on the phone. */
+  capture(): Promise<KeptPhoto>;
+}
+
+export function SignaturePad({
+  strokes,
+  onChange,
+  ref
+}: {
+  strokes: Strokes;
+  onChange(strokes: Strokes): void;
+  ref: Ref<Pad>;
+}) {
+  const { t } = useWords();
+  const { folder } = useLink();
+  const paper = useRef<View>(null);
+  const [scale, setScale] = useState(1);
+  const [drawing, setDrawing] = useState<Point[]>([]);
+  const stroke = useRef<Point[]>([]);
+
+  useImperativeHandle(ref, () => ({
+    async capture() {
+      const uri = await captureRef(paper, { format: 'png', result: Platform.OS === 'web' ? 'data-uri' : 'tmpfile' });
+      return (await keepImage(folder, /^\w+:/.test(uri) ? uri : `file://${uri}`, 'signature.png')).photo;
+    }
+  }));
+
+  const pen = useMemo(() => {
+    const within = (value: number, most: number) => Math.round(Math.min(most, Math.max(0, value * scale)));
+    const draw = ({ x, y }: Point) =>
+      setDrawing((stroke.current = [...stroke.current, { x: within(x, WIDTH), y: within(y, HEIGHT) }]));
+    const lift = () => {
+      if (stroke.current.length) onChange([...strokes, stroke.current]);
+      setDrawing((stroke.current = []));
+    };
+    // With no least distance the pen takes the touch before the page can scroll.
+    return Gesture.Pan().runOnJS(true).minDistance(0).maxPointers(1).onBegin(draw).onUpdate(draw).onFinalize(lift);
+  }, [onChange, scale, strokes]);
+
+  return (
+    <Stack gap="xs">
+      <GestureDetector gesture={pen}>
+        <View role="img" aria-label={t('signature.pad')} collapsable={false} style={styles.frame}>
+          <View
+            ref={paper}
+            collapsable={false}
+            style={styles.paper}
+            onLayout={({ nativeEvent }) => setScale(WIDTH / (nativeEvent.layout.width || WIDTH))}
+          >
+            <Svg
+              width={WIDTH / scale}
+              height={HEIGHT / scale}
+              viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+              style={StyleSheet.absoluteFill}
+            >
+              <Path
+                d={[...strokes, drawing].map(pathThrough).join('')}
+                fill="none"
+                stroke={SIGNATURE.ink}
+                strokeWidth={4}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+          {/* The rule lies over the paper, not on it, so that it is not taken for ink. */}
+          <View style={styles.rule} />
+        </View>
+      </GestureDetector>
+      <Row style={styles.tools}>
+        <Button mode="text" icon="undo" label={t('signature.undo')} onPress={() => onChange(strokes.slice(0, -1))} />
+        <Button mode="text" icon="eraser" label={t('common.clear')} onPress={() => onChange([])} />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderWidth: 1, borderColor: SIGNATURE.rule, borderRadius: RADIUS, overflow: 'hidden' },
+  paper: { aspectRatio: WIDTH / HEIGHT, backgroundColor: SIGNATURE.paper },
+  rule: {
+    position: 'absolute',
+    left: SPACE.xl,
+    right: SPACE.xl,
+    bottom: '22%',
+    height: 1,
+    backgroundColor: SIGNATURE.rule,
+    pointerEvents: 'none'
+  },
+  tools: { justifyContent: 'flex-end' }
+});

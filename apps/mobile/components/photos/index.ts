@@ -1,0 +1,5 @@
+export * from './AddPhotos';
+export * from './DraftPhotos';
+export * from './Photo';
+export * from './PhotoStrip';
+export * from './SignaturePad';

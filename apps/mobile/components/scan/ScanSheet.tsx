@@ -1,0 +1,43 @@
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Sheet, type SheetProps } from '@/components/common';
+import { Input, VERBATIM } from '@/components/form';
+import { CameraDenied } from '@/components/photos';
+import { RADIUS } from '@/constants/theme';
+import { useWords } from '@/hooks/useWords';
+
+interface ScanProps extends SheetProps {
+  label: string;
+  onScan(text: string): unknown;
+}
+
+/** Reads a QR code or a barcode with the camera. Typing, or a keyboard-style scanner, is always there too. */
+export function ScanSheet({ label, onScan, ...sheet }: ScanProps) {
+  const { t } = useWords();
+  const [permission] = useCameraPermissions({ request: true });
+  const [typed, setTyped] = useState('');
+  const done = useRef(false);
+  const finish = (text: string) => {
+    if (done.current || !text.trim()) return;
+    done.current = true;
+    sheet.onClose();
+    onScan(text.trim());
+  };
+  return (
+    <Sheet {...sheet}>
+      {permission?.granted && (
+        <CameraView
+          style={styles.camera}
+          barcodeScannerSettings={{ barcodeTypes: ['qr', 'code128', 'code39', 'datamatrix'] }}
+          onBarcodeScanned={({ data }) => finish(data)}
+        />
+      )}
+      {permission?.status === 'denied' && <CameraDenied body={t('scan.orType')} />}
+      <Input {...VERBATIM} label={label} value={typed} onChangeText={setTyped} onSubmitEditing={() => finish(typed)} />
+      <Button mode="filled" label={t('scan.use')} onPress={() => finish(typed)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ camera: { height: 260, borderRadius: RADIUS, overflow: 'hidden' } });

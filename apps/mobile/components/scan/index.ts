@@ -1,0 +1,3 @@
+export * from './ScanSheet';
+export * from './SerialCheck';
+export * from './useScanToOpen';

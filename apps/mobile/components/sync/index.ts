@@ -1,0 +1,2 @@
+export * from './Setbacks';
+export * from './WaitingTag';

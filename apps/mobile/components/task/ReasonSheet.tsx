@@ -1,0 +1,72 @@
+import {
+  ACTION_RULES,
+  categoriesOf,
+  fields,
+  isFailing,
+  LIMITS,
+  taskIdOf,
+  type Action,
+  type ActionType,
+  type Category
+} from '@ovens/domain';
+import { Callout } from '@/components/common';
+import { ChoiceField, Field, FormSheet } from '@/components/form';
+import { useEngine, useProfile } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import type { TaskProps } from './useTaskEdits';
+
+export const ASKS_WHY = ['fail', 'retest', 'reject', 'reopen', 'stop', 'unsigned'] as const satisfies ActionType[];
+export type AskingAction = (typeof ASKS_WHY)[number];
+
+const schema = fields.form({ reason: fields.optionalText(LIMITS.notes) });
+
+/** Asks why. In the field, picking one of the usual reasons is reason enough. */
+export function ReasonSheet({
+  unitId,
+  stage,
+  type,
+  onAct,
+  onClose
+}: TaskProps & { type: AskingAction; onAct(action: Action): Promise<unknown>; onClose(): void }) {
+  const { t, term, answer } = useWords();
+  const { name } = useProfile();
+  const { view } = useEngine();
+  const failing = type === 'fail' ? (view.task(taskIdOf(unitId, stage))?.items.filter(isFailing) ?? []) : [];
+  const categories = categoriesOf(type);
+  const { needs } = ACTION_RULES[type];
+
+  const submit = (typed: string | null | undefined, category: Category | null) => {
+    const picked = category && type !== 'fail' ? term('category', category) : null;
+    return onAct({ type, category, reason: typed ?? picked });
+  };
+  return (
+    <FormSheet
+      title={t(`actions.${type}`)}
+      intro={t(`why.${type}`)}
+      action={t(`submits.${type}`)}
+      caption={type === 'fail' ? name : undefined}
+      tone={type === 'retest' || type === 'reopen' ? 'info' : 'bad'}
+      schema={schema}
+      initial={{ reason: '', category: null as Category | null }}
+      draftKey={`why/${taskIdOf(unitId, stage)}/${type}`}
+      onSubmit={({ reason }, { values }) => submit(reason, values.category)}
+      onClose={onClose}
+    >
+      {failing.length > 0 && (
+        <Callout
+          tone="warn"
+          title={t('task.failingAttached')}
+          body={failing.map((item) => `${item.label}: ${answer(item)}`).join('\n')}
+        />
+      )}
+      {categories.length > 0 && (
+        <ChoiceField
+          name="category"
+          label={t(type === 'fail' ? 'task.defect' : 'task.whatHappened')}
+          options={categories.map((value) => ({ value, label: term('category', value) }))}
+        />
+      )}
+      <Field name="reason" multiline label={needs ? term('field', needs) : t('task.rework')} />
+    </FormSheet>
+  );
+}

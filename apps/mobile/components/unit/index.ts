@@ -1,0 +1,4 @@
+export * from './DamageCases';
+export * from './Holds';
+export * from './OpenItems';
+export * from './UnitRow';

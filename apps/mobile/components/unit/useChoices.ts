@@ -1,0 +1,21 @@
+import { identityKey, type UnitChoices } from '@ovens/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useUnits } from '@/hooks/useRecords';
+import { unitService } from '@/service/resources';
+
+const distinct = (names: (string | null)[]) =>
+  [...new Map(names.flatMap((name) => (name ? [[identityKey(name), name] as const] : []))).values()].sort();
+
+/** The models and dealer IDs in use: those on the phone and, with a connection, all the rest. */
+export function useChoices(): UnitChoices {
+  const units = useUnits();
+  const { data } = useQuery({ queryKey: ['choices'], queryFn: unitService.choices });
+  return useMemo(
+    () => ({
+      models: distinct([...units.map(({ model }) => model), ...(data?.models ?? [])]),
+      dealerIds: distinct([...units.map(({ dealerId }) => dealerId), ...(data?.dealerIds ?? [])])
+    }),
+    [data, units]
+  );
+}

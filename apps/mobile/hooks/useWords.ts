@@ -1,0 +1,81 @@
+import {
+  isRefusalCode,
+  rangeText,
+  Refusal,
+  say,
+  term,
+  type ChecklistItem,
+  type Day,
+  type Instant,
+  type Language,
+  type Reason,
+  type TemplateItem,
+  type Term,
+  type TermGroup
+} from '@ovens/domain';
+import { NewerFormat, NoReply } from '@ovens/sync';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { getLocales } from 'expo-localization';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+const DATE_LOCALES = { en: enUS, es };
+
+function wordsFor(t: TFunction, language: Language) {
+  const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+  const format = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options);
+  const [dateTime, date] = [
+    format({ dateStyle: 'medium', timeStyle: 'short' }),
+    format({ dateStyle: 'medium', timeZone: 'UTC' })
+  ];
+  const clock = format({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+  const separator = (1.5).toLocaleString(locale).charAt(1);
+  /** Keeps every digit of a decimal string. */
+  const decimal = (value: string | number) => String(value).replace('.', separator);
+  const reason = (given: Reason & { message?: string }) =>
+    isRefusalCode(given.code) ? say(given, language) : (given.message ?? '');
+
+  return {
+    t,
+    language,
+    decimal,
+    reason,
+    term: <G extends TermGroup>(group: G, key: Term<G>) => term(group, key, language),
+    count: (value: number) => value.toLocaleString(locale),
+    time: (at: Instant) => dateTime.format(new Date(at)),
+    clock: (at: Instant) => clock.format(new Date(at)),
+    day: (day: Day) => date.format(new Date(`${day}T00:00:00Z`)),
+    age: (since: Instant) =>
+      Date.now() - Date.parse(since) < 60_000
+        ? t('common.justNow')
+        : formatDistanceStrict(since, Date.now(), { locale: DATE_LOCALES[language] }),
+    range: (item: Pick<TemplateItem, 'min' | 'max' | 'unit'>) => {
+      const range = rangeText(item, decimal);
+      return range && [range, item.unit].filter(Boolean).join(' ');
+    },
+    answer({ kind, value, unit }: Pick<ChecklistItem, 'kind' | 'value' | 'unit'>): string {
+      if (value === null) return '—';
+      if (kind === 'bool') return term('answer', value as 'true', language);
+      return kind === 'number' ? [decimal(value), unit].filter(Boolean).join(' ') : value;
+    },
+    /** Any failure, in words that say what to do. */
+    failure(error: unknown): string {
+      if (error instanceof Refusal) return reason(error.body);
+      if (error instanceof NoReply) return t('common.unreachable');
+      return error instanceof NewerFormat ? t('common.newerFormat') : t('common.unexpected', { detail: String(error) });
+    }
+  };
+}
+
+export type Words = ReturnType<typeof wordsFor>;
+const known = new Map<Language, Words>();
+
+/** Strings, terms, dates and numbers in the chosen language. */
+export function useWords(): Words {
+  const { i18n } = useTranslation();
+  const language = i18n.language as Language;
+  if (!known.has(language)) known.set(language, wordsFor(i18n.getFixedT(language), language));
+  return known.get(language) as Words;
+}

@@ -1,0 +1,86 @@
+export const common = {
+  common: {
+    all: 'All',
+    back: 'Back',
+    cancel: 'Cancel',
+    cannotUndo: 'This cannot be undone.',
+    clear: 'Clear',
+    close: 'Close',
+    continue: 'Continue',
+    crashed: 'The app hit a fault',
+    done: 'Done',
+    justNow: 'just now',
+    known: '{{label}}: values in use',
+    loading: 'Loading',
+    more: 'More',
+    newValue: 'Not in use yet: it will be added.',
+    newerFormat: 'The work on this device was saved by a newer version. Update the app.',
+    none: 'None',
+    notFound: 'This is not here. It may have been deleted, or belong to another role.',
+    notOnPhone: 'This is not on your phone. It will load when you have a signal.',
+    pickDay: 'Pick a date',
+    retry: 'Try again',
+    save: 'Save',
+    share: 'Share',
+    showMore: 'Show more',
+    unexpected: 'Something went wrong ({{detail}}).',
+    unreachable: 'Cannot reach the server. This needs a connection: check it and try again.'
+  },
+  tabs: {
+    index: 'Dashboard',
+    quality: 'Quality',
+    deliveries: 'Deliveries',
+    jobs: 'Jobs',
+    units: 'Units',
+    recipes: 'Recipes',
+    admin: 'Admin',
+    settings: 'Settings'
+  },
+  dashboard: {
+    myQueue: 'My queue',
+    noDealer: 'Your account has no dealer ID yet. Ask the factory to add it.'
+  },
+  queue: {
+    title: 'Queue',
+    none: 'No tasks in this queue',
+    older: 'Show older tasks',
+    search: 'Search serial or customer',
+    status: 'Status'
+  },
+  scan: {
+    title: 'Scan a label',
+    orType: 'You can type it instead.',
+    right: 'Right oven: {{serial}}',
+    unknown: 'No unit has serial number {{serial}}',
+    use: 'Use this'
+  },
+  photos: {
+    photo: 'Photo',
+    camera: 'Camera',
+    library: 'Library',
+    denied: 'Camera access is off',
+    enableInBrowser: 'Allow the camera in this site’s settings, beside the address bar.',
+    enableInSettings: 'Open Settings and allow the camera for this app.',
+    openSettings: 'Open Settings',
+    orLibrary: 'You can choose from the library instead. Nothing you entered is lost.',
+    later: 'added later',
+    pending: 'Waiting to upload',
+    uploaded: 'Uploaded',
+    position: 'Photo {{number}} of {{total}}',
+    next: 'Next photo',
+    previous: 'Previous photo',
+    remove: 'Remove photo',
+    removeTitle: 'Remove this photo?'
+  },
+  signature: {
+    pad: 'Signature pad',
+    undo: 'Undo'
+  },
+  documents: {
+    testRecord: 'Test record (PDF)',
+    report: 'Report (PDF)',
+    evidence: 'Evidence pack (PDF)',
+    certificate: 'Handover certificate (PDF)',
+    label: 'QR label (PDF)'
+  }
+};

@@ -1,0 +1,45 @@
+export const installation = {
+  jobs: {
+    title: 'My jobs',
+    mine: 'Mine',
+    awaiting_handover: 'Awaiting handover',
+    stopped: 'Stopped',
+    unassigned: 'Unassigned',
+    incoming: 'Incoming',
+    others: 'With others',
+    none: 'No jobs. An oven shows here once it is dispatched.',
+    ready: 'Ready offline'
+  },
+  job: {
+    openMaps: 'Open in maps',
+    contact: 'Site contact',
+    take: 'Take this job',
+    scanPlate: 'Scan the data plate',
+    damageFound: 'Damage found on uncrating',
+    testBake: 'Recipes for the test bake'
+  },
+  openItems: {
+    title: 'Open items',
+    none: 'None',
+    add: 'Add an open item',
+    intro: 'It is printed on the handover, and stays on the unit until someone closes it.',
+    answeredNo: 'No: {{label}}',
+    close: 'Close this item',
+    closedBy: 'Closed by {{name}}: {{note}}'
+  },
+  handover: {
+    turn: 'Turn the screen to the customer',
+    both: 'One signature closes both the installation and the commissioning.',
+    checked: '{{stage}}: what was checked',
+    agreement: 'What you agree to',
+    trained: 'People trained',
+    how: 'How it is signed',
+    screen: 'Sign here',
+    paper: 'Signed on paper',
+    submit: 'Submit handover',
+    submitSignOff: 'Submit sign-off',
+    saved: '{{serial}}: signed',
+    signedBy: 'Signed by',
+    digest: 'Digest of what was shown (SHA-256)'
+  }
+};

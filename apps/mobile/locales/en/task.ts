@@ -1,0 +1,110 @@
+export const task = {
+  task: {
+    title: 'Task',
+    blocked: '{{action}} is blocked',
+    saved: '{{serial}}: saved ({{action}})',
+    assignee: 'Assigned to',
+    unassigned: 'Nobody',
+    notesAndPhotos: 'Notes and photos',
+    laterPhotos: 'A photo added now is marked as added later.',
+    defect: 'Defect category (optional)',
+    whatHappened: 'What happened',
+    failingAttached: 'These go on the record',
+    failingItems: 'Failing items',
+    rework: 'What was reworked',
+    showAnswers: 'Show answers',
+    hideAnswers: 'Hide answers',
+    withdrawn: 'This unit was sent back to test. The task opens again when the unit reaches it.',
+    ahead: 'The oven is on its way. You can work ahead: your work is sent once the delivery is recorded.',
+    afterInstallation: 'Commissioning opens when the installation is marked complete.'
+  },
+  actions: {
+    pass: 'Pass',
+    fail: 'Fail',
+    retest: 'Retest',
+    start: 'Start',
+    confirm: 'Confirm',
+    verify: 'Verify',
+    reject: 'Reject',
+    reopen: 'Reopen',
+    dispatch: 'Confirm dispatch',
+    deliver: 'Mark delivered',
+    inspect: 'File inspection',
+    complete: 'Mark complete',
+    stop: 'Cannot proceed',
+    resume: 'Resume',
+    unsigned: 'No signature today',
+    handover: 'Handover',
+    signOff: 'Sign-off',
+    commission: 'Go to commissioning'
+  },
+  why: {
+    fail: 'The oven stays in Production until it passes a retest.',
+    retest: 'The checklist starts blank, with the last readings alongside.',
+    reject: 'The oven cannot be dispatched until the payment is verified.',
+    reopen: 'The payment goes back to pending.',
+    stop: 'Admins are told. Your answers are kept for the next visit.',
+    unsigned: 'This is recorded, and the job stays open.'
+  },
+  submits: {
+    fail: 'Submit Fail',
+    retest: 'Start retest',
+    reject: 'Reject payment',
+    reopen: 'Reopen payment',
+    stop: 'Stop the job',
+    unsigned: 'Record it'
+  },
+  records: {
+    test: 'Test record',
+    testNumber: 'Attempt {{number}}',
+    visit: 'Earlier visits',
+    visitNumber: 'Visit {{number}}',
+    other: 'On record',
+    otherNumber: 'Record {{number}}'
+  },
+  checklist: {
+    progress: 'Progress',
+    answered: '{{answered}} of {{required}} required',
+    noneRequired: 'Nothing is required',
+    failing_one: '{{count}} failing',
+    failing_other: '{{count}} failing',
+    next: 'Next',
+    optional: 'Optional',
+    limits: 'Limits: {{limits}}',
+    inRange: 'In range',
+    outOfRange: 'Out of range',
+    failed: 'Failed',
+    openPoint: 'Open item',
+    sign: 'Plus or minus',
+    last: 'Last time: {{value}}',
+    lastFailed: 'Failed last time: {{value}}',
+    corrected: 'Changed from {{values}}',
+    addDetail: 'Add a comment or photo',
+    askFailing: 'This fails. Say what you saw and add a photo.',
+    askOpen: 'This goes on the record. Say what you saw.',
+    photoRequired: 'Photo required',
+    clear: 'Clear the answer'
+  },
+  shipment: {
+    title: 'Shipment',
+    to: 'Deliver to',
+    dispatched: 'Dispatched',
+    delivered: 'Delivered'
+  },
+  payment: {
+    title: 'Payment',
+    review: 'Payment review',
+    pending: 'Payment pending',
+    verified: 'Payment verified',
+    rejected: 'Payment rejected',
+    reviewed: 'Reviewed'
+  },
+  holds: {
+    held: 'On hold',
+    reason: 'On hold: {{reason}}',
+    add: 'Put on hold',
+    intro: 'The oven passes no gate until an admin releases it.',
+    release: 'Release hold',
+    adminReleases: 'Only an admin can release it'
+  }
+};

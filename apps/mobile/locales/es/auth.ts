@@ -1,0 +1,66 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  auth: {
+    product: 'Oven Production',
+    tagline: 'Del banco de pruebas a la entrega firmada.',
+    signIn: 'Iniciar sesión',
+    signOut: 'Cerrar sesión',
+    signOutAnyway: 'Cerrar sesión igualmente',
+    show: 'Mostrar contraseña',
+    hide: 'Ocultar contraseña',
+    forgot: '¿Olvidó su contraseña? Pida un código a un administrador.',
+    haveCode: 'Tengo un código de invitación',
+    toSignIn: 'Volver al inicio de sesión',
+    newPassword: 'Nueva contraseña',
+    server: 'Servidor: {{server}}',
+    serverHint: 'Escríbala o escanee el código que le muestre su administrador.',
+    scanServer: 'Escanear el código del servidor',
+    inviteTitle: 'Elija su contraseña',
+    inviteIntro: 'Use el código que le dio un administrador. Solo sirve una vez.',
+    inviteAction: 'Guardar contraseña',
+    setupTitle: 'Configure su fábrica',
+    setupIntro: 'Cree el primer administrador. El código está en el enlace que mostró el servidor.',
+    setupAction: 'Crear administrador',
+    awaiting: 'Esperando la aprobación del administrador.',
+    awaitingIntro: '{{email}} aún no tiene función. La aplicación se abrirá sola cuando le asignen una.',
+    checkAgain: 'Comprobar de nuevo',
+    switch: 'Cambiar de usuario',
+    signedInAs: '{{name}} sigue en la sesión hasta que entre la siguiente persona.',
+    unsent_one: 'Hay {{count}} cambio sin enviar',
+    unsent_other: 'Hay {{count}} cambios sin enviar',
+    unsentBody: 'Lo no enviado queda en este dispositivo y se envía cuando su autor vuelva a iniciar sesión aquí.'
+  },
+  settings: {
+    profile: 'Perfil',
+    changePassword: 'Cambiar contraseña',
+    passwordIntro: 'Esto cierra su sesión en los demás dispositivos.',
+    passwordChanged: 'Contraseña cambiada',
+    notifications: 'Notificaciones',
+    notificationsHint: 'Se muestran con la aplicación abierta. La bandeja las guarda todas.',
+    appearance: 'Apariencia',
+    theme: 'Tema',
+    accent: 'Color',
+    language: 'Idioma',
+    translated: 'El español está traducido por un modelo.',
+    device: 'Este dispositivo'
+  },
+  options: {
+    system: 'Sistema',
+    light: 'Claro',
+    dark: 'Oscuro',
+    flame: 'Llama',
+    steel: 'Acero',
+    copper: 'Cobre',
+    violet: 'Violeta',
+    en: 'English',
+    es: 'Español'
+  },
+  inbox: {
+    title: 'Bandeja',
+    unread_one: 'Bandeja, {{count}} sin leer',
+    unread_other: 'Bandeja, {{count}} sin leer',
+    new: 'Nuevo',
+    none: 'Aún no hay nada. Aquí verá tareas nuevas, rechazos y retenciones.'
+  }
+};

@@ -1,0 +1,11 @@
+import { admin } from './admin';
+import { auth } from './auth';
+import { common } from './common';
+import { delivery } from './delivery';
+import { installation } from './installation';
+import { sync } from './sync';
+import { task } from './task';
+import { units } from './units';
+
+/** Model-translated from the English. */
+export const es = { ...admin, ...auth, ...common, ...delivery, ...installation, ...sync, ...task, ...units };

@@ -1,0 +1,47 @@
+import type { installation as english } from '../en/installation';
+
+export const installation: typeof english = {
+  jobs: {
+    title: 'Mis trabajos',
+    mine: 'Míos',
+    awaiting_handover: 'Por entregar',
+    stopped: 'Detenidos',
+    unassigned: 'Sin asignar',
+    incoming: 'En camino',
+    others: 'De otras personas',
+    none: 'No hay trabajos. Un horno aparece aquí al despacharse.',
+    ready: 'Listo sin conexión'
+  },
+  job: {
+    openMaps: 'Abrir en mapas',
+    contact: 'Contacto en el sitio',
+    take: 'Tomar este trabajo',
+    scanPlate: 'Escanear la placa',
+    damageFound: 'Daños al desembalar',
+    testBake: 'Recetas para la prueba de horneado'
+  },
+  openItems: {
+    title: 'Pendientes',
+    none: 'Ninguno',
+    add: 'Añadir un pendiente',
+    intro: 'Se imprime en el acta y queda en la unidad hasta que alguien lo cierre.',
+    answeredNo: 'No: {{label}}',
+    close: 'Cerrar este pendiente',
+    closedBy: 'Cerrado por {{name}}: {{note}}'
+  },
+  handover: {
+    turn: 'Muestre la pantalla al cliente',
+    both: 'Una sola firma cierra la instalación y la puesta en marcha.',
+    checked: '{{stage}}: lo comprobado',
+    agreement: 'Lo que usted acepta',
+    trained: 'Personas formadas',
+    how: 'Forma de firma',
+    screen: 'Firmar aquí',
+    paper: 'Firmado en papel',
+    submit: 'Enviar la entrega',
+    submitSignOff: 'Enviar la firma final',
+    saved: '{{serial}}: firmado',
+    signedBy: 'Firmado por',
+    digest: 'Huella de lo mostrado (SHA-256)'
+  }
+};

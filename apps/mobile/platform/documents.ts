@@ -1,0 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Documents } from './types';
+
+export const documents: Documents = {
+  async share(name, mimeType, bytes) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    await file.write(new Uint8Array(bytes));
+    await shareAsync(file.uri, { mimeType });
+  },
+  async pickTable() {
+    const [picked] = (await getDocumentAsync()).assets ?? [];
+    if (!picked) return null;
+    return { name: picked.name, part: { uri: picked.uri, name: picked.name, type: 'text/csv' } as unknown as Blob };
+  }
+};

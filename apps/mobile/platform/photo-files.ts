@@ -1,0 +1,23 @@
+import { File, Paths } from 'expo-file-system';
+import type { PhotoFiles } from './types';
+
+/** iOS moves the documents folder at each update, so only the relative path is ever stored. */
+const fileAt = (path: string) => new File(Paths.document, 'photos', path);
+
+export const photoFiles: PhotoFiles = {
+  exists: async (path) => fileAt(path).exists,
+  async remove(path) {
+    if (fileAt(path).exists) fileAt(path).delete();
+  },
+  async keep(path, uri) {
+    const bytes = await new File(uri).bytes();
+    const file = fileAt(path);
+    file.create({ intermediates: true, overwrite: true });
+    await file.write(bytes);
+    return bytes.length;
+  },
+  uriOf: async (path) => (fileAt(path).exists ? fileAt(path).uri : null),
+  // React Native's XMLHttpRequest streams a part of this shape from the file.
+  part: async (path, name) => ({ uri: fileAt(path).uri, name, type: 'image/jpeg' }) as unknown as Blob,
+  remote: async (uri, headers) => ({ uri, headers })
+};

@@ -1,0 +1,25 @@
+import { database, write } from './database';
+import type { PhotoFiles } from './types';
+
+const read = async (path: string) => (await (await database()).get('photos', path)) as ArrayBuffer | undefined;
+
+/** The picker's `blob:` addresses die with the page, so the bytes are stored. */
+export const photoFiles: PhotoFiles = {
+  exists: async (path) => (await (await database()).count('photos', path)) > 0,
+  remove: (path) => write('photos', (store) => [store.delete(path)]),
+  async keep(path, uri) {
+    const bytes = await (await fetch(uri)).arrayBuffer();
+    await write('photos', (store) => [store.put(bytes, path)]);
+    return bytes.byteLength;
+  },
+  async uriOf(path) {
+    const bytes = await read(path);
+    return bytes ? URL.createObjectURL(new Blob([bytes])) : null;
+  },
+  part: async (path, name) => new File([(await read(path)) ?? ''], name),
+  async remote(url, headers) {
+    const reply = await fetch(url, { headers });
+    if (!reply.ok) throw new Error(`Photo refused: ${reply.status}`);
+    return { uri: URL.createObjectURL(await reply.blob()) };
+  }
+};

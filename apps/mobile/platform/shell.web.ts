@@ -1,0 +1,39 @@
+import { prepareZXingModule } from 'barcode-detector/ponyfill';
+import type { Shell } from './types';
+
+/** A scanner types far faster than this; a person does not. */
+const SCAN_GAP_MS = 100;
+
+export const shell: Shell = {
+  origin: location.origin,
+  start() {
+    prepareZXingModule({ overrides: { locateFile: (file: string) => `/app/${file}` } });
+    // Browsers offer these two only on HTTPS and localhost.
+    if (!__DEV__) navigator.serviceWorker?.register('/app/sw.js').catch(console.warn);
+    void navigator.storage?.persist();
+  },
+  setLanguage: (language) => void (document.documentElement.lang = language),
+  onKeyboardScan(listener) {
+    let typed = '';
+    let lastAt = 0;
+    const onKey = (event: KeyboardEvent) => {
+      if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) return;
+      if (event.timeStamp - lastAt > SCAN_GAP_MS) typed = '';
+      lastAt = event.timeStamp;
+      if (event.key.length === 1) typed += event.key;
+      if (event.key !== 'Enter' || !typed) return;
+      event.preventDefault();
+      event.stopPropagation();
+      listener(typed);
+    };
+    addEventListener('keydown', onKey, true);
+    return () => removeEventListener('keydown', onKey, true);
+  },
+  mapsUrl(address) {
+    const query = encodeURIComponent(address);
+    if (/Android/.test(navigator.userAgent)) return `geo:0,0?q=${query}`;
+    return /iPhone|iPad|Mac/.test(navigator.userAgent)
+      ? `maps:?q=${query}`
+      : `https://www.openstreetmap.org/search?query=${query}`;
+  }
+};

@@ -1,0 +1,14 @@
+import type { KeyValueStore, Siblings } from '@ovens/sync';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const storage: KeyValueStore = {
+  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  async getMany(keys) {
+    const found = new Map(await AsyncStorage.multiGet(keys));
+    return keys.map((key) => found.get(key) ?? null);
+  },
+  setMany: (entries) => AsyncStorage.multiSet(entries),
+  removeMany: (keys) => AsyncStorage.multiRemove(keys)
+};
+
+export const siblings: Siblings | undefined = undefined;

@@ -1,0 +1,26 @@
+import type { KeyValueStore, Siblings } from '@ovens/sync';
+import { database, write } from './database';
+
+export const storage: KeyValueStore = {
+  keys: async (prefix) =>
+    (await database()).getAllKeys('records', IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<string[]>,
+  async getMany(keys) {
+    const { store } = (await database()).transaction('records');
+    return Promise.all(keys.map(async (key) => ((await store.get(key)) as string | undefined) ?? null));
+  },
+  setMany: (entries) => write('records', (store) => entries.map(([key, value]) => store.put(value, key))),
+  removeMany: (keys) => write('records', (store) => keys.map((key) => store.delete(key)))
+};
+
+const channel = new BroadcastChannel('oven-production');
+
+export const siblings: Siblings | undefined = {
+  // Browsers offer locks only on HTTPS and localhost.
+  exclusive: async (work) => void (await (navigator.locks ? navigator.locks.request('oven-production', work) : work())),
+  announce: (keys) => channel.postMessage(keys),
+  listen(onAnnounce) {
+    const listener = ({ data }: MessageEvent<string[]>) => onAnnounce(data);
+    channel.addEventListener('message', listener);
+    return () => channel.removeEventListener('message', listener);
+  }
+};

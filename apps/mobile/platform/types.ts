@@ -1,0 +1,36 @@
+import type { FileStore } from '@ovens/sync';
+import type { ImageURISource } from 'react-native';
+
+/** What each `.web.ts` twin in this folder must match. */
+
+export interface Secrets {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string | null): Promise<void>;
+}
+
+export interface PhotoFiles extends FileStore {
+  /** Copies an image to a path under the app's documents, and resolves with its size in bytes. */
+  keep(path: string, uri: string): Promise<number>;
+  /** An address that `Image` can show, or null if the file is gone. */
+  uriOf(path: string): Promise<string | null>;
+  /** The file as a multipart field. */
+  part(path: string, name: string): Promise<Blob>;
+  /** An image on the server, which needs the token. */
+  remote(url: string, headers: Record<string, string>): Promise<ImageURISource>;
+}
+
+export interface Documents {
+  share(name: string, type: string, bytes: ArrayBuffer): Promise<void>;
+  /** Lets the person choose a CSV file, and gives it as a multipart field. */
+  pickTable(): Promise<{ name: string; part: Blob } | null>;
+}
+
+export interface Shell {
+  /** The server's address, where the app was served by it. */
+  origin: string | null;
+  start(): void;
+  setLanguage(language: string): void;
+  /** Hears serials from a keyboard-style scanner while no field has the focus. */
+  onKeyboardScan(listener: (serial: string) => void): () => void;
+  mapsUrl(address: string): string;
+}

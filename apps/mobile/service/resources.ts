@@ -1,0 +1,81 @@
+import {
+  LIMITS,
+  type CarrierDamage,
+  type HistoryLine,
+  type ImportReport,
+  type Invitation,
+  type Page,
+  type QualitySummary,
+  type Reading,
+  type TaskRow,
+  type Template,
+  type TestedUnit,
+  type Unit,
+  type UnitChoices,
+  type User,
+  type Variant
+} from '@ovens/domain';
+import { documents } from '@/platform/documents';
+import { api, get } from './api';
+import type { HttpRequest } from './http';
+
+type Query = NonNullable<HttpRequest['query']>;
+const at = encodeURIComponent;
+
+export const accountService = {
+  update: (body: object) => api({ method: 'PATCH', path: '/me', body }),
+  changePassword: (body: object) => api({ method: 'POST', path: '/me/password', body }),
+  readInbox: () => api({ method: 'POST', path: '/notifications/read', body: {} })
+};
+
+export const userService = {
+  list: (cursor?: string) => get<Page<User>>('/users', { cursor, limit: LIMITS.pageMax }),
+  invite: (body: object) => api<Invitation>({ method: 'POST', path: '/users', body }),
+  update: (id: string, body: object) => api<User>({ method: 'PATCH', path: `/users/${at(id)}`, body }),
+  reset: (id: string) => api<Invitation>({ method: 'POST', path: `/users/${at(id)}/reset`, body: {} })
+};
+
+export const unitService = {
+  search: (serial: string, cursor?: string) => get<Page<Unit>>('/units', { serial, cursor }),
+  choices: () => get<UnitChoices>('/units/choices'),
+  history: (id: string, cursor?: string) => get<Page<HistoryLine>>(`/units/${at(id)}/history`, { cursor }),
+  importTable: (part: Blob, preview: boolean) =>
+    api<ImportReport>({ method: 'POST', path: '/units/import', query: { preview: String(preview) }, part })
+};
+
+export const taskService = { list: (query: Query) => get<Page<TaskRow>>('/tasks', query) };
+
+const variantAt = ({ stage, model, fuel }: Variant) => ({
+  path: `/templates/${stage}`,
+  query: { model: model ?? undefined, fuel: fuel ?? undefined }
+});
+
+export const templateService = {
+  save: (variant: Variant, body: object) => api<Template>({ method: 'PUT', ...variantAt(variant), body }),
+  remove: (variant: Variant) => api({ method: 'DELETE', ...variantAt(variant) })
+};
+
+export const settingsService = { update: (body: object) => api({ method: 'PATCH', path: '/settings', body }) };
+
+export const reportService = {
+  quality: () => get<QualitySummary>('/quality'),
+  attempts: (query: Query) => get<Page<TestedUnit>>('/quality/attempts', query),
+  readings: (query: Query) => get<Page<Reading>>('/quality/readings', query),
+  carriers: () => get<CarrierDamage>('/deliveries/carriers')
+};
+
+async function share(path: string, title: string, query?: Query): Promise<void> {
+  const bytes = await api<ArrayBuffer>({ method: 'GET', path, query, binary: true });
+  const name = `${title.replace(/[^\w.-]+/g, '_')}${title && '-'}${path.split('/').at(-1)}`;
+  await documents.share(name, name.endsWith('.pdf') ? 'application/pdf' : 'text/csv', bytes);
+}
+
+export const documentService = {
+  testRecord: (unit: Unit) => share(`/units/${unit.id}/test-record.pdf`, unit.serial),
+  evidence: (unit: Unit) => share(`/units/${unit.id}/evidence.pdf`, unit.serial),
+  certificate: (unit: Unit) => share(`/units/${unit.id}/certificate.pdf`, unit.serial),
+  report: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/report.pdf`, unit.serial),
+  labels: (units: Unit[]) => share('/units/labels.pdf', '', { ids: units.map(({ id }) => id).join() }),
+  units: () => share('/units/export.csv', 'units'),
+  readings: () => share('/quality/readings.csv', '')
+};
