@@ -4,6 +4,7 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
 import { configureHttp, httpAdapter } from './common/http';
 import type { Config } from './config/config';
+import { serveOpenApi } from './openapi/openapi';
 import { Database } from './shared/database/database';
 import { migrate } from './shared/database/migrate';
 import { Log } from './shared/log';
@@ -30,6 +31,7 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
     app.enableCors(CORS);
     configureHttp(fastify, app.get(Log));
     serveWebApp(fastify, config.webDir);
+    serveOpenApi(app);
     return app;
   } catch (error) {
     await database.close();

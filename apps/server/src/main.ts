@@ -15,6 +15,10 @@ const SUBCOMMANDS: Record<string, Subcommand> = {
       const [{ createApp }, { serve }] = await Promise.all([import('./app'), import('./cli/serve')]);
       await serve(await createApp(config), config);
     }
+  },
+  demo: {
+    summary: 'Serve a made-up factory from a folder of its own',
+    run: async (env) => (await import('./cli/demo')).demo(env)
   }
 };
 
