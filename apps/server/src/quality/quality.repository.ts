@@ -46,13 +46,22 @@ export function findReadings(
   modelKey: string | undefined,
   { before = Number.MAX_SAFE_INTEGER, count }: Slice
 ) {
-  const readings = db
+  // The page is found first, from an index alone. Otherwise SQLite reads every model's readings to find a rare one's.
+  const page = db
     .selectFrom('readings')
-    .innerJoin('tests', 'tests.seq', 'readings.seq')
-    .select(['readings.seq', 'doc', 'value', 'min', 'max', 'unit', 'outOfRange'])
+    .select(['checkKey', 'seq'])
     .where('checkKey', '=', key)
-    .where('readings.seq', '<', before)
-    .orderBy('readings.seq', 'desc')
+    .$if(Boolean(modelKey), (query) => query.where('modelKey', '=', modelKey ?? ''))
+    .where('seq', '<', before)
+    .orderBy('seq', 'desc')
     .limit(count);
-  return (modelKey ? readings.where('modelKey', '=', modelKey) : readings).execute();
+  return db
+    .selectFrom(page.as('page'))
+    .innerJoin('readings', (join) =>
+      join.onRef('readings.checkKey', '=', 'page.checkKey').onRef('readings.seq', '=', 'page.seq')
+    )
+    .innerJoin('tests', 'tests.seq', 'page.seq')
+    .select(['page.seq', 'doc', 'value', 'min', 'max', 'unit', 'outOfRange'])
+    .orderBy('page.seq', 'desc')
+    .execute();
 }

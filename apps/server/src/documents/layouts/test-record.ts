@@ -41,9 +41,10 @@ function holdNote({ reason, by, doneAt, released }: Hold, { time }: Printing): B
   return note('plain', 'Hold, since released', reason, placed, released.note, lifted);
 }
 
-function attemptParts(test: Test, printing: Printing): Part[] {
+function attemptParts(test: Test, previous: Test | undefined, printing: Printing): Part[] {
   const { verdict, items, attachments } = test;
   const failed = verdict?.result === 'fail';
+  const sentBack = previous?.verdict?.result === 'pass';
   return [
     heading(`Attempt ${test.number}`, resultOf(test)),
     facts(
@@ -51,7 +52,7 @@ function attemptParts(test: Test, printing: Printing): Part[] {
       fact('Verdict by', verdict?.by.name),
       fact('Verdict at', verdict && printing.when(verdict))
     ),
-    test.rework && note('plain', 'Rework before this attempt', test.rework),
+    test.rework && note('plain', sentBack ? 'Why it was sent back to test' : 'Rework before this attempt', test.rework),
     verdict?.reason &&
       note(
         failed ? 'bad' : 'plain',
@@ -75,7 +76,7 @@ export function testRecord(unit: Unit, task: Task, printing: Printing): Report {
     facts(...ovenFacts(unit)),
     ...unit.holds.map((hold) => holdNote(hold, printing)),
     summary(tests, printing),
-    ...tests.flatMap((test) => attemptParts(test, printing)),
+    ...tests.flatMap((test, index) => attemptParts(test, tests[index - 1], printing)),
     unit.releasedHolds.length > 0 && heading('Earlier holds'),
     ...unit.releasedHolds.map((hold) => holdNote(hold, printing))
   ]);
