@@ -10,6 +10,7 @@ import {
   form,
   keptText,
   list,
+  lowerCaseText,
   optionalChoice,
   optionalText,
   reference,
@@ -30,7 +31,7 @@ const newPassword = () =>
       test: (value) => utf8ToBytes(value ?? '').length <= LIMITS.passwordBytes
     });
 
-export const loginSchema = form({ email: requiredText().lowercase(), password: anyPassword() });
+export const loginSchema = form({ email: lowerCaseText(), password: anyPassword() });
 
 export const acceptInviteSchema = form({
   email: email(),

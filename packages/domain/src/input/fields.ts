@@ -12,10 +12,10 @@ export const because = (code: RefusalCode, params?: Params) => (): Reason => ({ 
 const WRONG_TYPE = because('wrong_type');
 export const REQUIRED = because('required');
 
-/** yup would turn 5 into "5" and "true" into true. These take only the type that they name. */
-const asSent = (_cast: unknown, sent: unknown) => sent;
+/** yup would turn 5 into "5" and "true" into true, and throws on some objects. These take only the type that they name. */
+const asSent = <S extends yup.Schema>(schema: S): S => Object.assign(schema, { transforms: [] });
 
-export const exactText = () => yup.string().transform(asSent).typeError(WRONG_TYPE);
+export const exactText = () => asSent(yup.string()).typeError(WRONG_TYPE);
 
 /** Trimmed text. With `.required(REQUIRED)`, text that is only spaces is missing. */
 export const text = (max: number = LIMITS.line) =>
@@ -25,6 +25,7 @@ export const text = (max: number = LIMITS.line) =>
 
 export const requiredText = (max?: number) => text(max).required(REQUIRED);
 
+const lowered = (value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value);
 const blankToNull = (value: unknown) => (value === '' ? null : value);
 
 /** Text that may be left out. Blank becomes null. */
@@ -35,11 +36,11 @@ export const keptText = (max?: number) => text(max).min(1, REQUIRED);
 
 export const id = () => exactText().matches(ID_PATTERN, { message: because('invalid') });
 export const reference = () => text(3 * LIMITS.code);
-export const flag = () => yup.boolean().transform(asSent).typeError(WRONG_TYPE);
+export const flag = () => asSent(yup.boolean()).typeError(WRONG_TYPE);
 
 export const choice = <T extends string>(values: readonly T[]) =>
   text()
-    .transform((value: unknown) => values.find((known) => known.toLowerCase() === String(value).toLowerCase()) ?? value)
+    .transform((value: unknown) => values.find((known) => known.toLowerCase() === lowered(value)) ?? value)
     .oneOf(values, because('not_one_of', { values: values.join(', ') }));
 
 export const optionalChoice = <T extends string>(values: readonly T[]) =>
@@ -57,9 +58,8 @@ export const parsedText = (parse: (typed: string) => Parsed<string>) =>
 
 /** A JSON number, or one as typed in a form or a query. */
 export const decimal = (min = -1e12, max = 1e12) =>
-  yup
-    .number()
-    .transform((_cast: unknown, sent: unknown) => {
+  asSent(yup.number())
+    .transform((sent: unknown) => {
       if (typeof sent !== 'string') return sent;
       return sent.trim() ? Number(parseDecimal(sent, '').value) : null;
     })
@@ -89,13 +89,21 @@ export const instant = () =>
     .transform((value: unknown) => (isInstant(value) ? parseISO(value).toISOString() : value))
     .test({ message: because('invalid'), test: (value) => value == null || isInstant(value) });
 
-export const email = () => requiredText().lowercase().email(because('not_an_email'));
+export const lowerCaseText = () => requiredText().transform(lowered);
+export const email = () => lowerCaseText().email(because('not_an_email'));
 
 export const list = <T>(item: yup.ISchema<T>, max: number) =>
   yup.array(item).typeError(WRONG_TYPE).max(max, because('too_many', { max }));
 
+/** yup would take a key such as `constructor` for one of its own fields. */
+function withoutInherited(value: unknown): unknown {
+  const isInherited = (key: string) => key in Object.prototype;
+  if (!value || typeof value !== 'object' || !Object.keys(value).some(isInherited)) return value;
+  return Object.fromEntries(Object.entries(value).filter(([key]) => !isInherited(key)));
+}
+
 /** An object that is absent unless it was sent. */
 export const group = <S extends yup.ObjectShape>(shape: S) =>
-  yup.object(shape).typeError(WRONG_TYPE).default(undefined).optional();
+  yup.object(shape).transform(withoutInherited).typeError(WRONG_TYPE).default(undefined).optional();
 
 export const form = <S extends yup.ObjectShape>(shape: S) => group(shape).required(REQUIRED);
