@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { acceptInviteSchema, check } from '@ovens/domain';
 
@@ -52,6 +53,10 @@ function faultsIn(env: Env): string[] {
   }
   if (env.PORT && !(/^\d+$/.test(env.PORT) && Number(env.PORT) < 65_536)) {
     faults.push('PORT must be a number from 0 to 65535');
+  }
+  const proxies = proxiesIn(env.TRUST_PROXY);
+  if (typeof proxies === 'string' && !proxies.split(',').every((range) => isIP(range.trim().replace(/\/\d+$/, '')))) {
+    faults.push('TRUST_PROXY must be true, the number of proxies, or their addresses separated by commas');
   }
   if (env.ADMIN_EMAIL && env.ADMIN_PASSWORD) {
     const admin = { email: env.ADMIN_EMAIL, password: env.ADMIN_PASSWORD };

@@ -13,7 +13,9 @@ export const letterFor = (occasion: Occasion, { email, inviteCode }: Invitation,
   subject: OPENINGS[occasion].subject,
   text: [
     OPENINGS[occasion].line,
-    `Open ${address}/app/ and set your password with this email address and this code:`,
+    'Open the app:',
+    `${address}/app/`,
+    'Then set your password with this email address and this code:',
     inviteCode,
     `The code works once, for ${LIMITS.inviteDays} days.`
   ].join('\n\n')

@@ -1,0 +1,89 @@
+import { ok, startServer } from './support';
+
+let server;
+beforeAll(async () => {
+  server = await startServer();
+  const items = [
+    { label: 'Manifold pressure', kind: 'number', required: true, min: 3.2, max: 3.8 },
+    { label: 'Leaks found', kind: 'number', required: true, min: 0, max: 0 }
+  ];
+  await ok(server.admin.put('/templates/production?model=Field', { items }));
+});
+afterAll(() => server.stop());
+
+const itemIn = (task, label) => task.items.find((item) => item.label.includes(label));
+
+test('a decimal comma is read as a point, and one that could be either is refused', async () => {
+  const oven = await server.oven({ model: 'Field' });
+  expect(itemIn(await ok(oven.answer('production', 'Manifold', '3,5')), 'Manifold')).toMatchObject({
+    value: '3.5',
+    outOfRange: false
+  });
+  expect((await oven.answer('production', 'Manifold', '1,250')).body.code).toBe('ambiguous_number');
+  const crated = await server.oven({}, 'confirm');
+  expect((await ok(crated.edit('accounting', { payment: { amount: '8450,75' } }))).payment.amount).toBe('8450.75');
+});
+
+test('with limits of 0 to 0, 0 is an answer in range and -1 blocks Pass', async () => {
+  const oven = await server.oven({ model: 'Field' });
+  await ok(oven.answer('production', 'Manifold', '3.2'));
+  const task = await ok(oven.answer('production', 'Leaks', '0'));
+  expect([task.progress, itemIn(task, 'Leaks').outOfRange]).toEqual([100, false]);
+  await ok(oven.answer('production', 'Leaks', '-1'));
+  expect((await oven.act('production', 'pass')).body.code).toBe('item_out_of_range');
+});
+
+test('a reading out of range that is replaced by spaces is no answer', async () => {
+  const oven = await server.oven();
+  await oven.fill('production');
+  await ok(oven.answer('production', 'Oven temperature', '300'));
+  const task = await ok(oven.answer('production', 'Oven temperature', '   '));
+  expect([task.progress, itemIn(task, 'Oven temperature').outOfRange]).toEqual([83, false]);
+  expect((await oven.act('production', 'pass')).body.code).toBe('item_unanswered');
+});
+
+test('Fail, retest and Pass in quick succession keep both attempts and make one Crating task', async () => {
+  const oven = await server.oven();
+  await ok(oven.act('production', 'fail', 'Cold'));
+  await ok(oven.act('production', 'retest'));
+  const task = await (await oven.upTo('pass')).task('production');
+  expect([task.result, task.attempts.map(({ result }) => result)]).toEqual(['pass', ['fail', 'pass']]);
+  expect(await server.admin.all(`/tasks?stage=crating&unitId=${oven.id}`)).toHaveLength(1);
+});
+
+test('a serial in another case, with spaces around it, is a duplicate and finds the first', async () => {
+  const { id } = await server.oven({ serial: 'SN-2006' });
+  const twin = await server.admin.post('/units', { serial: ' sn-2006 ', model: 'M', customer: 'C', site: 'S' });
+  expect(twin.body).toMatchObject({ code: 'serial_taken', issues: [{ field: 'serial' }] });
+  expect((await server.admin.patch(`/units/${(await server.oven()).id}`, { serial: 'sn-2006' })).body.code).toBe(
+    'serial_taken'
+  );
+  expect(await server.admin.all('/units?serial=%20sn-2006%20')).toMatchObject([{ id }]);
+});
+
+test('an inspection that is sent again because its reply was slow is filed once', async () => {
+  const oven = await server.oven({}, 'dispatch');
+  const dealer = await server.as('dealer');
+  const report = { taskId: oven.taskId('shipping'), condition: 'ok', receiverName: 'Receiver' };
+  for (let copy = 0; copy < 2; copy++) await ok(dealer.post('/inspections', report, { 'idempotency-key': 'slow' }));
+  expect((await oven.task('shipping')).inspections).toHaveLength(1);
+  expect(await server.admin.all(`/tasks?stage=installation&unitId=${oven.id}`)).toHaveLength(1);
+});
+
+test('248 is sent twice, then 251, then 248 once more: the server ends at 251', async () => {
+  const oven = await server.oven();
+  const { id: itemId, taskId } = itemIn(await oven.task('production'), 'Oven temperature');
+  const send = (version, value) =>
+    ok(server.admin.patch(`/tasks/${taskId}`, { version, answers: [{ itemId, value }] }, { 'idempotency-key': value }));
+  await send(1, '248');
+  await send((await send(1, '248')).version, '251');
+  await send(1, '248');
+  expect(itemIn(await oven.task('production'), 'Oven temperature').value).toBe('251');
+});
+
+test('names in any script, and serials that look like numbers, come back as typed', async () => {
+  for (const serial of ['000417', '417', '12E3']) {
+    const fields = { serial, customer: 'Łódź Пекарня 北京烤坊 🔥', site: 'Café Núñez, Ltd' };
+    expect(await (await server.oven(fields)).unit()).toMatchObject(fields);
+  }
+});
