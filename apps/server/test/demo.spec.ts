@@ -1,0 +1,37 @@
+import { stateOf, STAGES } from '@ovens/domain';
+import { emailOf, PEOPLE } from '../src/demo/cast';
+import { seedDemo } from '../src/demo/seed';
+import { ok, startServer } from './support';
+
+test('the demo factory has a login for every role, and ovens in every state', async () => {
+  const server = await startServer({ ADMIN_EMAIL: '', ADMIN_PASSWORD: '' });
+  try {
+    await seedDemo(server.app, 'demo-password');
+    const clients = await Promise.all(
+      Object.keys(PEOPLE).map((login) => server.signIn(emailOf(login), 'demo-password'))
+    );
+    expect(new Set(clients.map(({ profile }) => profile.role)).size).toBe(8);
+
+    const admin = clients.find(({ profile }) => profile.role === 'admin');
+    const units = await admin.all('/units');
+    const states = new Set(units.flatMap((unit) => STAGES.map((stage) => `${stage} ${stateOf(unit, stage)}`)));
+    expect(units.length).toBeGreaterThan(55);
+    expect([...states]).toEqual(
+      expect.arrayContaining([
+        ...STAGES.map((stage) => `${stage} pending`),
+        ...['production rejected', 'crating in_progress', 'accounting rejected', 'shipping dispatched'],
+        ...[
+          'shipping awaiting_inspection',
+          'installation stopped',
+          'installation awaiting_handover',
+          'commissioning approved'
+        ]
+      ])
+    );
+    expect(units.flatMap(({ holds }) => holds.map(({ source }) => source)).sort()).toEqual(['damage', 'staff']);
+    expect(units.every(({ updatedAt }) => updatedAt < new Date().toISOString())).toBe(true);
+    expect((await ok(admin.get('/recipes?q=neapol'))).items).toMatchObject([{ title: 'Neapolitan bake' }]);
+  } finally {
+    await server.stop();
+  }
+}, 180_000);

@@ -1,0 +1,49 @@
+import Sqlite from 'better-sqlite3';
+import { sqliteFileIn } from '../src/shared/database/sqlite';
+import { ok, startServer } from './support';
+
+const GROWING = /^(units|tasks|serialTails|history|notifications|receipts|removals|parts|maintenance)$/;
+
+/** Cost is read from the plan, not from a clock: no scan of a table that grows, and no sort of a whole list. */
+test('queues, search, tasks, the dashboard, answers and pulls each use an index', async () => {
+  const prepare = jest.spyOn(Sqlite.prototype, 'prepare');
+  const server = await startServer({ DATABASE_URL: '', DATABASE_CA_FILE: '', REDIS_URL: '' });
+  const oven = await server.oven();
+  for (const who of ['admin', 'shipping', 'dealer']) {
+    const client = await server.as(who);
+    const { cursor } = await client.pull();
+    await oven.upTo(who === 'admin' ? 'dispatch' : 'signOff');
+    await client.pull(cursor);
+    const lists = [
+      '/tasks',
+      '/tasks?stage=shipping&status=pending',
+      '/tasks?q=sn',
+      '/units',
+      '/units?serial=sn',
+      '/notifications'
+    ];
+    for (const path of [...lists, '/dashboard', `/tasks/${oven.taskId('shipping')}`, `/units/${oven.id}/history`])
+      await ok(client.get(path));
+  }
+  const queries = [...new Set(prepare.mock.calls.map(([text]) => text))].filter((text) =>
+    /^(select|update|delete)/.test(text)
+  );
+  prepare.mockRestore();
+
+  const database = new Sqlite(sqliteFileIn(server.env.DATA_DIR), { readonly: true });
+  const faults = queries.flatMap((text) => {
+    const values = Array(text.split('?').length - 1).fill(1);
+    const steps = database
+      .prepare(`explain query plan ${text}`)
+      .all(values)
+      .map(({ detail }) => detail);
+    const scans = steps.filter((step) => GROWING.test(/^SCAN (\w+)/.exec(step)?.[1]));
+    const sortsList =
+      / limit /.test(text) && !/removals|settings/.test(text) && steps.some((step) => step.includes('TEMP B-TREE'));
+    return scans.length || sortsList ? [[text, steps]] : [];
+  });
+  database.close();
+  await server.stop();
+  expect(queries.length).toBeGreaterThan(30);
+  expect(faults).toEqual([]);
+});
