@@ -8,7 +8,13 @@ export abstract class Log {
   abstract error: pino.LogFn;
 }
 
-export const openLog = ({ logLevel }: Config): Log =>
-  logLevel === 'silent'
-    ? pino({ enabled: false }, { write() {} })
-    : pino({ level: logLevel, timestamp: pino.stdTimeFunctions.isoTime }, pino.destination({ sync: false }));
+const MOST_UNWRITTEN_BYTES = 2 ** 24;
+
+export function openLog({ logLevel }: Config): Log {
+  if (logLevel === 'silent') return pino({ enabled: false }, { write() {} });
+  // A log that cannot be written, as on a full disk, loses lines. It neither stops the server nor, by retrying
+  // for ever on exit, keeps it from stopping.
+  const output = pino.destination({ sync: false, maxLength: MOST_UNWRITTEN_BYTES });
+  output.on('error', () => (output.flushSync = () => {}));
+  return pino({ level: logLevel, timestamp: pino.stdTimeFunctions.isoTime }, output);
+}

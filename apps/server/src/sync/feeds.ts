@@ -106,7 +106,8 @@ async function recordFeeds(db: Db, actor: Actor, { after, began, since }: Window
     recipes.map((row) => ready(docChange('recipe', row))),
     notifications.map((row) => {
       const change = docChange('notification', row);
-      return { seq: row.seq, change: (change.record as Notification).createdAt >= since ? change : null };
+      const due = row.seq > began || (change.record as Notification).createdAt >= since;
+      return { seq: row.seq, change: due ? change : null };
     }),
     users.map(({ id, seq, ...account }) => {
       const record = colleagueOf(profileOf({ id, ...account }));
