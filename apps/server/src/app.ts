@@ -2,11 +2,11 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
+import { upgrade } from './backup/upgrade';
 import { configureHttp, httpAdapter } from './common/http';
 import type { Config } from './config/config';
 import { serveOpenApi } from './openapi/openapi';
 import { Database } from './shared/database/database';
-import { migrate } from './shared/database/migrate';
 import { Log } from './shared/log';
 import { SharedModule } from './shared/shared.module';
 import { serveWebApp } from './web/web-app';
@@ -23,7 +23,7 @@ const CORS = {
 export async function createApp(config: Config): Promise<NestFastifyApplication> {
   const database = await Database.open(config);
   try {
-    await migrate(database.engine);
+    await upgrade(database, config);
     const root = { module: AppModule, imports: [SharedModule.over(config, database)] };
     const options = { logger: false as const, bodyParser: false, abortOnError: false };
     const app = await NestFactory.create<NestFastifyApplication>(root, httpAdapter(config), options);

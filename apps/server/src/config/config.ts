@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import { resolve } from 'node:path';
+import { join, resolve, sep } from 'node:path';
 import { acceptInviteSchema, check } from '@ovens/domain';
 
 export type Env = Record<string, string | undefined>;
@@ -54,6 +54,11 @@ function faultsIn(env: Env): string[] {
   if (env.PORT && !(/^\d+$/.test(env.PORT) && Number(env.PORT) < 65_536)) {
     faults.push('PORT must be a number from 0 to 65535');
   }
+  if (!env.DATA_DIR && process.cwd().split(sep).includes('node_modules')) {
+    faults.push(
+      'DATA_DIR must be set here: by default it would be inside node_modules, which the next install deletes'
+    );
+  }
   const proxies = proxiesIn(env.TRUST_PROXY);
   if (typeof proxies === 'string' && !proxies.split(',').every((range) => isIP(range.trim().replace(/\/\d+$/, '')))) {
     faults.push('TRUST_PROXY must be true, the number of proxies, or their addresses separated by commas');
@@ -78,6 +83,7 @@ export class Config {
   readonly host: string;
   readonly port: number;
   readonly dataDir: string;
+  readonly backupDir: string;
   readonly webDir: string;
   readonly publicUrl?: string;
   readonly trustProxy: boolean | number | string;
@@ -97,6 +103,7 @@ export class Config {
     this.host = env.HOST ?? '127.0.0.1';
     this.port = Number(env.PORT ?? 8000);
     this.dataDir = resolve(env.DATA_DIR ?? 'data');
+    this.backupDir = resolve(env.BACKUP_DIR ?? join(this.dataDir, 'backups'));
     this.webDir = resolve(env.WEB_DIR ?? 'dist/web');
     this.publicUrl = env.PUBLIC_URL?.replace(/\/+$/, '');
     this.trustProxy = proxiesIn(env.TRUST_PROXY);

@@ -3,8 +3,10 @@ import { dirname, join } from 'node:path';
 import { FileStore } from './file-store';
 
 export const filesFolderIn = (dataDir: string) => join(dataDir, 'files');
+const pathIn = (root: string, key: string) => join(root, key.slice(0, 2), key);
+export const filePathIn = (dataDir: string, key: string) => pathIn(filesFolderIn(dataDir), key);
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder, and journals renames by itself.
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
@@ -49,6 +51,6 @@ export class FolderStore extends FileStore {
   }
 
   private pathOf(key: string): string {
-    return join(this.root, key.slice(0, 2), key);
+    return pathIn(this.root, key);
   }
 }

@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import { sql } from 'kysely';
+import { StartError, type Config } from '../config/config';
+import { Database } from '../shared/database/database';
+import { sqliteFileIn, sqliteIsOpen } from '../shared/database/sqlite';
+import type { FileStore } from '../shared/files/file-store';
+import { openFileStore } from '../shared/files/open';
+
+/** Where a factory is kept. With only a `dataDir`, that is SQLite and a folder, which is also what a backup is. */
+export type Place = Pick<Config, 'dataDir' | 'mysql' | 's3'>;
+
+export interface Storage {
+  database: Database;
+  files: FileStore;
+}
+
+export async function withStorage<T>(place: Place, work: (storage: Storage) => Promise<T>): Promise<T> {
+  const database = await Database.open(place);
+  try {
+    return await work({ database, files: await openFileStore(place) });
+  } finally {
+    await database.close();
+  }
+}
+
+/** Opening SQLite would make an empty factory out of a mistyped DATA_DIR. */
+export function assertExists({ mysql, dataDir }: Place): void {
+  if (!mysql && !existsSync(sqliteFileIn(dataDir))) {
+    throw new StartError(`There is no data in ${dataDir}. Run this with the same settings as the server`);
+  }
+}
+
+/** MySQL shows an account only its own connections, so a server that signs in as another is not seen. */
+async function mysqlIsOpen(place: Place): Promise<boolean> {
+  const others = sql`select id from information_schema.processlist where db = database() and id != connection_id()`;
+  return withStorage(place, async ({ database }) => (await others.execute(database.reader)).rows.length > 0);
+}
+
+export async function assertStopped(place: Place): Promise<void> {
+  if (place.mysql ? await mysqlIsOpen(place) : sqliteIsOpen(place.dataDir)) {
+    const name = place.mysql ? 'The MySQL database' : `The database in ${place.dataDir}`;
+    throw new StartError(`${name} is in use. Stop every server, and anything else that has it open, first`);
+  }
+}

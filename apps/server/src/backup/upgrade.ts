@@ -1,0 +1,18 @@
+import { StartError, type Config } from '../config/config';
+import type { Database } from '../shared/database/database';
+import { migrate, migrationState } from '../shared/database/migrate';
+import { openFileStore } from '../shared/files/open';
+
+/** Brings the data up to this release. Data that an earlier release wrote is backed up first, or left alone. */
+export async function upgrade(database: Database, config: Pick<Config, 's3' | 'dataDir' | 'backupDir'>): Promise<void> {
+  const { done, pending } = await migrationState(database.engine);
+  if (done.length && pending.length) {
+    const { takeBackup } = await import('./backup');
+    const source = { database, files: await openFileStore(config) };
+    const { folder } = await takeBackup(source, config.backupDir, '-before-upgrade').catch((error: Error) => {
+      throw new StartError(`The data was not upgraded, because no backup could be put in BACKUP_DIR: ${error.message}`);
+    });
+    console.log(`Upgrading the data. A backup of it is in ${folder}`);
+  }
+  await migrate(database.engine);
+}
