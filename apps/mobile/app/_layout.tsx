@@ -1,5 +1,5 @@
 import '@/locales/i18n';
-import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import { AtkinsonHyperlegibleMono_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-mono/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
 import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
@@ -18,7 +18,9 @@ void SplashScreen.preventAutoHideAsync();
 /** Everything here is on the device: opening the app never waits for the network. */
 async function start(): Promise<void> {
   shell.start();
-  const fonts = loadAsync({ [MONO]: SpaceMono_700Bold, ...MaterialCommunityIcons.font }).catch(console.warn);
+  const fonts = loadAsync({ [MONO]: AtkinsonHyperlegibleMono_700Bold, ...MaterialCommunityIcons.font }).catch(
+    console.warn
+  );
   await Promise.all([fonts, usePreferences.persist.rehydrate(), useSession.getState().resume()]);
 }
 

@@ -17,11 +17,13 @@ export const RADIUS = 12;
 export const TARGET = { least: 48, main: 56 } as const;
 export const PAGE_WIDTH = 720;
 /** Serials and readings are set in this, so that 0 and O, 1 and l cannot be confused. */
-export const MONO = 'SpaceMono';
+export const MONO = 'AtkinsonMono';
 /** A signature is dark ink on white in either theme. */
 export const SIGNATURE = { paper: '#ffffff', ink: '#101828', rule: '#667085' } as const;
 
-function palette(hex: string, chroma?: number) {
+type Palette = (tone: number) => string;
+
+function palette(hex: string, chroma?: number): Palette {
   const colour = Hct.fromInt(argbFromHex(hex));
   const tones = TonalPalette.fromHueAndChroma(colour.hue, chroma ?? colour.chroma);
   return (tone: number) => hexFromArgb(tones.tone(tone));
@@ -30,10 +32,10 @@ function palette(hex: string, chroma?: number) {
 export function buildTheme(accent: Accent, dark: boolean): AppTheme {
   const base = dark ? MD3DarkTheme : MD3LightTheme;
   const pick = (light: number, night: number) => (dark ? night : light);
-  const toneOf = (tone: (value: number) => string): ToneColors => ({
+  const toneOf = (tone: Palette, ground = tone): ToneColors => ({
     strong: tone(pick(38, 80)),
     onStrong: tone(pick(100, 15)),
-    soft: tone(pick(92, 24)),
+    soft: ground(pick(92, 24)),
     onSoft: tone(pick(12, 92))
   });
   const grey = palette(ACCENTS[accent], 5);
@@ -42,7 +44,7 @@ export function buildTheme(accent: Accent, dark: boolean): AppTheme {
   const tones = {
     neutral: toneOf(grey),
     info: primary,
-    good: toneOf(palette('#1b7a3d')),
+    good: toneOf(palette('#1b7a3d'), palette('#1b7a3d', 22)),
     warn: toneOf(palette('#b07800')),
     bad: toneOf(palette('#c4281c'))
   };

@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { prepareZXingModule } from 'barcode-detector/ponyfill';
 import type { Shell } from './types';
 
@@ -8,6 +9,8 @@ export const shell: Shell = {
   origin: location.origin,
   start() {
     prepareZXingModule({ overrides: { locateFile: (file: string) => `/app/${file}` } });
+    // In Chromium NetInfo listens only for a change in the kind of connection.
+    for (const event of ['online', 'offline']) addEventListener(event, () => void NetInfo.refresh());
     // Browsers offer these two only on HTTPS and localhost.
     if (!__DEV__) navigator.serviceWorker?.register('/app/sw.js').catch(console.warn);
     void navigator.storage?.persist();

@@ -13,7 +13,6 @@ interface EntryProps {
   mono?: boolean;
   detail?: string | null;
   icon?: IconName;
-  aside?: string;
   /** Beside the title, and under it if there is no room. */
   trailing?: ReactNode;
   /** Tags, under the words. */
@@ -22,7 +21,7 @@ interface EntryProps {
 }
 
 /** A row of a list. With `onPress` it leads somewhere. */
-export function Entry({ title, mono, detail, icon, aside, trailing, children, onPress }: EntryProps) {
+export function Entry({ title, mono, detail, icon, trailing, children, onPress }: EntryProps) {
   const { card, colors } = useAppTheme();
   const style = [styles.entry, { backgroundColor: card }];
   const content = (
@@ -33,17 +32,13 @@ export function Entry({ title, mono, detail, icon, aside, trailing, children, on
           <Fill style={trailing ? styles.whole : null}>
             {mono ? <Mono>{title}</Mono> : <Text variant="titleMedium">{title}</Text>}
           </Fill>
-          {aside && <Muted>{aside}</Muted>}
+
           {trailing}
         </Row>
         {detail ? <Muted>{detail}</Muted> : null}
-        {children ? (
-          <Row wrap style={styles.tags}>
-            {children}
-          </Row>
-        ) : null}
+        {children ? <Row wrap>{children}</Row> : null}
       </Fill>
-      {onPress && <Icon name="chevron-right" />}
+      {onPress && !mono && <Icon name="chevron-right" />}
     </>
   );
   return onPress ? (
@@ -66,7 +61,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.m,
     borderRadius: RADIUS
   },
-  words: { gap: 2 },
-  whole: { flexGrow: 1, flexShrink: 0, flexBasis: 'auto', maxWidth: '100%' },
-  tags: { marginTop: SPACE.xs }
+  words: { gap: SPACE.xs },
+  whole: { flexGrow: 1, flexShrink: 0, flexBasis: 'auto', maxWidth: '100%' }
 });

@@ -11,7 +11,7 @@ function StageChart({ counts }: { counts: StageCounts }) {
   const { term, count } = useWords();
   const { colors } = useAppTheme();
   const { stage } = counts;
-  // Years of approved work would flatten the open work that the chart is for, so that bar stops at the edge.
+  // Years of approved work would flatten the open work that the chart is for, so that bar is cut short.
   const scale = Math.max(1, counts.pending, counts.in_progress, counts.rejected, Math.min(counts.approved, 10));
   const bars = STATUSES.map((status) => ({
     status,
@@ -38,7 +38,7 @@ function StageChart({ counts }: { counts: StageCounts }) {
               {label}
             </Text>
             <Fill>
-              <Bar share={Math.min(1, value / scale)} tone={STATE_LOOK[status].tone} height={14} />
+              <Bar share={value / scale} tone={STATE_LOOK[status].tone} height={14} />
             </Fill>
             <Row style={styles.figure}>
               <Mono size={16}>{count(value)}</Mono>

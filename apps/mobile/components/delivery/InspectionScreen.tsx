@@ -29,7 +29,7 @@ import { useEngine, useOpenedUnit, useProfile, useRecords, useTask, useUnit } fr
 import { useWords } from '@/hooks/useWords';
 import { toast } from '@/store/toast';
 import { DamageDetail, removalFrom, ReportPhotos, type ReportProps } from './DamageDetail';
-import { blankReport, bodyOf, itemsOf, type Report } from './report';
+import { blankReport, bodyOf, itemsOf, splitAtDock, type Report } from './report';
 
 function useReportSink(task: Task, stamp: Stamp, update: ReportProps['update']): AnswerSink {
   const { id, attempt, inspectionItems } = task;
@@ -67,6 +67,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   }));
   const [atDelivery] = useState(!task.inspections?.length);
   const [signing, setSigning] = useState(report.strokes.length > 0);
+  const [unfolded, setUnfolded] = useState(false);
   const pad = useRef<Pad>(null);
   const sink = useReportSink(task, stamp, update);
   const { inspectionItems } = task;
@@ -77,6 +78,9 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const set = (changes: Partial<Report>) => void update((now) => ({ ...now, ...changes }));
   const [sign] = signsOfDamage(unit.serial, items, report);
   const damaged = report.condition === 'damaged';
+
+  const [dockItems, further] = useMemo(() => splitAtDock(items, atDelivery), [atDelivery, items]);
+  const furtherShown = unfolded || damaged || report.crateOpened || further.some(({ value }) => value !== null);
 
   const submit = async () => {
     const final = latest();
@@ -120,7 +124,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
           onScan={(scannedSerial) => set({ scannedSerial })}
         />
       </Card>
-      <Checklist items={items} photos={report.photos} sink={sink} />
+      <Checklist items={dockItems} photos={report.photos} sink={sink} />
       <Place id="condition">
         <Section title={term('field', 'condition')}>
           <Card>
@@ -143,6 +147,13 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
           </Card>
         </Section>
       </Place>
+      {furtherShown ? (
+        <Checklist items={further} photos={report.photos} sink={sink} />
+      ) : (
+        further.length > 0 && (
+          <Button icon="chevron-down" label={t('inspection.moreChecks')} onPress={() => setUnfolded(true)} />
+        )
+      )}
       {settings &&
         (damaged || report.refused || report.findings.length > 0 || report.photos.some(({ purpose }) => purpose)) && (
           <DamageDetail

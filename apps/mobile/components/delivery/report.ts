@@ -1,5 +1,7 @@
 import {
   applyAnswers,
+  bySection,
+  type ChecklistItem,
   type Answer,
   type Body,
   type Finding,
@@ -38,6 +40,18 @@ export const blankReport = (): Report => ({
 export function itemsOf({ inspectionItems = [] }: Pick<Task, 'inspectionItems'>, answers: Answer[], stamp: Stamp) {
   const asked = answers.filter(({ itemId }) => inspectionItems.some(({ id }) => id === itemId));
   return applyAnswers(inspectionItems, asked, stamp);
+}
+
+/** What must be asked while the driver waits, and the sections that can stay folded. A later report needs none of it. */
+export function splitAtDock(items: ChecklistItem[], atDelivery: boolean): [ChecklistItem[], ChecklistItem[]] {
+  const demands = (section: { items: ChecklistItem[] }) =>
+    section.items.some(({ required, photo }) => required || photo === 'required');
+  const first = atDelivery
+    ? bySection(items)
+        .filter(demands)
+        .flatMap((section) => section.items)
+    : [];
+  return [first, items.filter((item) => !first.includes(item))];
 }
 
 export function bodyOf(task: Task, report: Report, stamp: Stamp): Body<'inspect'> {

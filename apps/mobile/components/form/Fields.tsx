@@ -1,7 +1,9 @@
 import { matches, sameName, type Term } from '@ovens/domain';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
-import { Fill, IconButton, Row, Stack } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Stack } from '@/components/common';
+import { SPACE, TARGET } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { Choices, Toggle, type ChoicesProps } from './Choices';
 import { DayInput } from './DayInput';
@@ -39,16 +41,16 @@ export function PasswordField(props: FieldProps) {
   const { t } = useWords();
   const [shown, setShown] = useState(false);
   return (
-    <Row gap="xs">
-      <Fill>
-        <Field {...VERBATIM} {...props} secureTextEntry={!shown} />
-      </Fill>
-      <IconButton
-        icon={shown ? 'eye-off-outline' : 'eye-outline'}
-        label={t(shown ? 'auth.hide' : 'auth.show')}
-        onPress={() => setShown(!shown)}
-      />
-    </Row>
+    <View>
+      <Field {...VERBATIM} {...props} secureTextEntry={!shown} contentStyle={styles.password} />
+      <View style={styles.eye}>
+        <IconButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          label={t(shown ? 'auth.hide' : 'auth.show')}
+          onPress={() => setShown(!shown)}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -56,8 +58,10 @@ export function PasswordField(props: FieldProps) {
 export function KnownValueField({ name, known, ...props }: FieldProps & { known: readonly string[] }) {
   const { t } = useWords();
   const { value, label, onChange } = useFormField<string>(name, props.label);
-  const offered = known.filter((candidate) => matches(candidate, value)).slice(0, MOST_SUGGESTIONS);
   const chosen = known.find((candidate) => sameName(candidate, value));
+  const fitting =
+    chosen && known.length <= MOST_SUGGESTIONS ? known : known.filter((candidate) => matches(candidate, value));
+  const offered = fitting.slice(0, MOST_SUGGESTIONS);
   const isNew = value.trim() !== '' && chosen === undefined && known.length > 0;
   return (
     <Stack gap="s">
@@ -90,3 +94,8 @@ export function ToggleField({ name, label, hint }: { name: string; label: string
 export function DayField({ name }: { name: string }) {
   return <DayInput {...useFormField<string>(name)} />;
 }
+
+const styles = StyleSheet.create({
+  password: { paddingRight: TARGET.main },
+  eye: { position: 'absolute', top: SPACE.s, right: SPACE.xs }
+});

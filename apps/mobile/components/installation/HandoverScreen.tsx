@@ -9,7 +9,7 @@ import {
   type Task,
   type UnitFile
 } from '@ovens/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import { Button, Callout, Card, Section, useSheet } from '@/components/common';
 import { Choices, Input } from '@/components/form';
@@ -70,6 +70,10 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
   const onPaper = signing.how === 'paper';
   const [blocker] = handoverBlockers(file, task, true);
 
+  const leave = () => {
+    if (router.canDismiss()) router.dismiss();
+    returnToQueue(stage);
+  };
   const submit = async () => {
     const { customerName, customerRole } = signing;
     const missing: Obstacle[] = [];
@@ -85,9 +89,9 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
     await engine.submit(...uploads, { type: 'handover', id: newId(), unitId, body });
     await discard();
     toast(t('handover.saved', { serial: file.unit.serial }));
-    returnToQueue(stage);
+    leave();
   };
-  const leaveUnsigned = (action: Action) => edit({ action }).then(() => returnToQueue(stage));
+  const leaveUnsigned = (action: Action) => edit({ action }).then(leave);
 
   const title = t(stage === 'installation' ? 'actions.handover' : 'actions.signOff');
   return (

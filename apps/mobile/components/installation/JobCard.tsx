@@ -1,7 +1,7 @@
 import { canBeAssigned, isClosed, isWorkable, type Stage, type Unit } from '@ovens/domain';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { Button, Card, dotted, Entry, Stack, useSheet } from '@/components/common';
+import { Button, Entry, Stack, useSheet } from '@/components/common';
 import { SerialCheck } from '@/components/scan';
 import { useAssign } from '@/components/task/TaskMenu';
 import { HoldSheet } from '@/components/unit';
@@ -31,14 +31,14 @@ export function JobCard({ unit, stage }: { unit: Unit; stage: Stage }) {
       {(contactName || contactPhone) && (
         <Entry
           icon="phone-outline"
-          title={dotted(contactName, contactPhone)}
-          detail={t('job.contact')}
+          title={contactName ?? t('job.contact')}
+          detail={contactPhone}
           onPress={contactPhone ? open(`tel:${dialable(contactPhone)}`) : undefined}
         />
       )}
       {takeable && <Button icon="account-check-outline" label={t('job.take')} onPress={() => assign(id)} />}
       {atWork && stage === 'installation' && (
-        <Card>
+        <>
           <SerialCheck label={t('job.scanPlate')} serial={unit.serial} scanned={scanned} onScan={setScanned} />
           <Button
             icon="image-broken-variant"
@@ -46,7 +46,7 @@ export function JobCard({ unit, stage }: { unit: Unit; stage: Stage }) {
             label={t('job.damageFound')}
             onPress={() => damage.show(true)}
           />
-        </Card>
+        </>
       )}
       {damage.shown && <HoldSheet unitId={unit.id} stage={stage} title={t('job.damageFound')} onClose={damage.close} />}
     </Stack>

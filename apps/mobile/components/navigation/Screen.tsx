@@ -115,6 +115,7 @@ export function ListScreen<T>({
       <FlashList
         data={items}
         keyExtractor={keyOf}
+        contentContainerStyle={styles.list}
         renderItem={(row) => <View style={[styles.page, styles.row]}>{renderItem(row)}</View>}
         ListHeaderComponent={children ? <Stack style={[styles.page, styles.row]}>{children}</Stack> : null}
         ListEmptyComponent={<View style={styles.page}>{waiting ? <Loading /> : empty}</View>}
@@ -147,8 +148,9 @@ export function MissingScreen({ title, searching = false }: { title: string; sea
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { alignSelf: 'center', width: '100%', maxWidth: PAGE_WIDTH, paddingHorizontal: SPACE.m },
-  pinned: { paddingBottom: SPACE.s },
+  pinned: { paddingVertical: SPACE.xs },
   content: { gap: SPACE.m, paddingTop: SPACE.s },
+  list: { paddingTop: SPACE.xs },
   row: { paddingBottom: SPACE.s },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
   buttons: { paddingVertical: SPACE.s, alignItems: 'stretch' }

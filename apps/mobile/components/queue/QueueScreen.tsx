@@ -28,8 +28,13 @@ import { isOffline, useQueue } from '@/store/queue';
 function OlderRow({ row }: { row: TaskRow }) {
   const { age } = useWords();
   return (
-    <Entry mono title={row.serial} aside={age(row.createdAt)} onPress={() => router.push(`/task/${row.id}`)}>
-      <StateTag state={stateFor(row.stage, row.status)} />
+    <Entry
+      mono
+      title={row.serial}
+      trailing={<StateTag state={stateFor(row.stage, row.status)} />}
+      detail={age(row.createdAt)}
+      onPress={() => router.push(`/task/${row.id}`)}
+    >
       {row.held && <HeldTag />}
     </Entry>
   );

@@ -79,7 +79,7 @@ export function ImportScreen() {
               key={row}
               mono
               title={serial}
-              aside={t('import.row', { row })}
+              trailing={<Muted>{t('import.row', { row })}</Muted>}
               detail={dotted(exists && t('import.exists'), model, customer, site)}
             />
           ))}

@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { dotted, Entry, StateTag, Tag } from '@/components/common';
 import { WaitingTag } from '@/components/sync';
+import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 
 export function HeldTag() {
@@ -37,16 +38,17 @@ export function UnitRow({ unit, stage, named = !stage, plain, since, to, childre
   const line = useUnitLine();
   const shown = stage ?? STAGES.findLast((candidate) => unit.stages[candidate]?.reach === 'reached');
   const standing = shown && unit.stages[shown];
+  const { id: userId } = useProfile();
+  const assignee = standing?.assigneeId !== userId && standing?.assigneeName;
   const from = since ?? standing?.since;
   return (
     <Entry
       mono
       title={unit.serial}
-      aside={from && age(from)}
-      detail={dotted(named && shown && term('stage', shown), line(unit), stage && standing?.assigneeName)}
+      trailing={shown && !plain && <StateTag state={stateOf(unit, shown)} />}
+      detail={dotted(from && age(from), named && shown && term('stage', shown), line(unit), stage && assignee)}
       onPress={() => router.push(to ?? (stage ? `/task/${taskIdOf(unit.id, stage)}` : `/unit/${unit.id}`))}
     >
-      {shown && !plain && <StateTag state={stateOf(unit, shown)} />}
       {unit.holds.length > 0 && <HeldTag />}
       <WaitingTag lane={unit.id} />
       {children}

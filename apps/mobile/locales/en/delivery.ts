@@ -9,6 +9,7 @@ export const delivery = {
     damagedOf: '{{damaged}} of {{inspected}}'
   },
   inspection: {
+    moreChecks: 'More checks (optional)',
     title: 'Delivery inspection',
     reports: 'Inspection reports',
     scan: 'Scan the crate label',

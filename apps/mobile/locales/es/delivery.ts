@@ -11,6 +11,7 @@ export const delivery: typeof english = {
     damagedOf: '{{damaged}} de {{inspected}}'
   },
   inspection: {
+    moreChecks: 'Más comprobaciones (opcional)',
     title: 'Inspección de entrega',
     reports: 'Informes de inspección',
     scan: 'Escanear la etiqueta del embalaje',

@@ -19,6 +19,7 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
   const { status, sealed } = standing;
   if (stage === 'shipping' && unit.delivery?.status === 'dispatched') return 'dispatched';
   if (stage === 'shipping' && unit.delivery?.status === 'delivered') return 'awaiting_inspection';
+  if (stage === 'shipping' && unit.delivery?.status === 'verified') return 'inspected';
   if (stage === 'installation' && status === 'in_progress' && sealed) return 'awaiting_handover';
   return status === 'rejected' && (stage === 'installation' || stage === 'commissioning')
     ? 'stopped'

@@ -25,6 +25,7 @@ export const term = {
     confirmed: 'Confirmed',
     dispatched: 'Dispatched',
     awaiting_inspection: 'Awaiting inspection',
+    inspected: 'Inspected',
     awaiting_handover: 'Awaiting handover',
     incoming: 'Incoming',
     stopped: 'Stopped',

@@ -27,6 +27,7 @@ export const term: typeof english = {
     confirmed: 'Confirmado',
     dispatched: 'Despachado',
     awaiting_inspection: 'Por inspeccionar',
+    inspected: 'Inspeccionado',
     awaiting_handover: 'Por entregar',
     incoming: 'En camino',
     stopped: 'Detenido',
