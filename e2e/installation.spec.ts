@@ -1,0 +1,173 @@
+import { readPdf } from '../apps/server/test/support/pdf';
+import { ok, photo, signature, until, useFactory } from './support';
+
+const factory = useFactory();
+const STAGES = ['installation', 'commissioning'];
+const statuses = (oven) => Promise.all(STAGES.map(async (stage) => (await oven.task(stage)).status));
+
+/** Both checklists, ten photos and one signature, with no signal, on an oven that is still only dispatched. */
+async function dayInTheBasement() {
+  const oven = await factory.server.oven({ serial: 'SN-1', customer: 'Łódź Пекарня 北京烤坊' }, 'dispatch');
+  const technician = await factory.phoneOf('technician');
+  await technician.tab('Jobs');
+  await technician.seesButton(/^SN-1 Incoming.*Ready offline/);
+  await technician.goOffline();
+  await technician.tap(/^SN-1/);
+  await technician.tap('Take this job');
+
+  for (const stage of STAGES) {
+    const { items } = await oven.task(stage);
+    await technician.fill(items.slice(0, 5));
+    await technician.tap('Add a comment or photo', technician.item(items[0].label));
+    await technician.addPhotos(technician.item(items[0].label), 5);
+    await technician.page.reload();
+    await technician.fill(items.slice(5));
+    if (stage === 'commissioning') break;
+    await technician.answer('Protective film', 'No');
+    await technician.tap('Mark complete');
+    await technician.tap('Go to commissioning');
+  }
+  await technician.tap('Sign-off');
+  await technician.sees('One signature closes both the installation and the commissioning.');
+  await technician.sees(/^1\. .*Protective film/);
+  await technician.type('Customer’s name', '王 Иванова');
+  await technician.draw();
+  await technician.tap('Submit sign-off');
+  await technician.seesButton(/^SN-1 Approved.*Waiting to sync/);
+  return { oven, technician };
+}
+
+it('brings a whole day with no signal in, once, when the delivery has been recorded', async () => {
+  const { oven, technician } = await dayInTheBasement();
+  await ok(oven.inspect());
+  await technician.goOnline();
+  await technician.synced();
+
+  for (const stage of STAGES) {
+    const { status, progress, attachments } = await oven.task(stage);
+    expect([status, progress, attachments.filter(({ purpose }) => purpose === 'photo').length]).toEqual([
+      'approved',
+      100,
+      5
+    ]);
+  }
+  const history = await factory.server.admin.all(`/units/${oven.id}/history`);
+  expect(history.filter(({ code }) => code === 'signed')).toHaveLength(2);
+  await technician.tap(/^SN-1 Approved/);
+  const { text } = await readPdf(await technician.download('Handover certificate (PDF)'));
+  for (const words of ['Łódź', 'Пекарня', '北京烤坊', 'Иванова', '250']) expect(text).toContain(words);
+});
+
+it('approves nothing if the unit was held meanwhile, keeps the work, and sends it with one tap after release', async () => {
+  const { oven, technician } = await dayInTheBasement();
+  await ok(oven.inspect());
+  const hold = await oven.hold('Recall');
+  await technician.goOnline();
+  await technician.sees('On hold: Recall');
+  await technician.seesButton('Some edits were not applied');
+  expect(await statuses(oven)).toEqual(['in_progress', 'pending']);
+  expect((await factory.server.admin.all('/notifications')).map(({ code }) => code)).toContain('gate_refused');
+
+  await technician.page.reload();
+  await ok(factory.server.admin.post(`/holds/${hold.id}/release`, { note: 'Not affected' }));
+  await technician.tap('Try again');
+  await technician.synced();
+  expect(await statuses(oven)).toEqual(['approved', 'approved']);
+});
+
+it("gives the second of two technicians the conflict notice, and Reapply loses neither's answers", async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' }, 'deliver');
+  const [first, second] = [await factory.phoneOf('technician'), await factory.phoneOf('technician2')];
+  for (const phone of [first, second]) await phone.openTask('Installation', 'SN-1');
+  await second.goOffline();
+  await second.answer('Oven is level', 'Yes');
+  await first.answer('Serial number matches', 'Yes');
+  await until(async () => (await oven.task('installation')).progress > 0);
+  await second.goOnline();
+  await second.sees('Changed by technician; your edit not applied');
+  await second.tap('Reapply');
+  for (const phone of [first, second]) await phone.sees('2 of 12 required');
+  expect((await oven.task('installation')).items.filter(({ value }) => value)).toHaveLength(2);
+});
+
+describe('the signature', () => {
+  async function handover() {
+    const oven = await factory.server.oven({ serial: 'SN-1' }, 'complete');
+    const technician = await factory.phoneOf('technician');
+    await technician.openTask('Installation', 'SN-1');
+    await technician.tap('Handover');
+    await technician.type('Customer’s name', 'Chef');
+    const refused = async () => {
+      await technician.tap('Submit handover');
+      await technician.tap(/^The signature is empty/);
+    };
+    return { oven, technician, refused };
+  }
+
+  it('is refused when cleared, twice, as a single tap, and once the record has changed', async () => {
+    const { oven, technician, refused } = await handover();
+    await technician.draw();
+    await technician.tap('Clear');
+    await refused();
+    await refused();
+    await technician.draw([[0.5, 0.5]]);
+    await refused();
+
+    await technician.draw();
+    await ok(factory.server.admin.post(`/units/${oven.id}/open-items`, { text: 'Hood filter missing' }));
+    await technician.sees(/^The record changed/);
+    await refused();
+    expect((await oven.task('installation')).handover).toBeNull();
+  });
+
+  it('can be a photo of a signed paper form, but not of a blank one', async () => {
+    const { oven, technician } = await handover();
+    const submit = async (buffer) => {
+      await technician.choose('Signed on paper');
+      await technician.pickFiles('Library', { name: 'form.png', mimeType: 'image/png', buffer });
+      await technician.seesButton('Photo 1 of 1');
+      await technician.tap('Submit handover');
+    };
+    await submit(await photo('#ffffff', 600, 400));
+    await technician.sees(/^The signature is empty/);
+    await technician.tap(/^SN-1 Awaiting handover/);
+    await technician.tap('Handover');
+    await technician.type('Customer’s name', 'Chef');
+    await submit(await signature());
+    await until(async () => (await oven.task('installation')).status === 'approved');
+    expect((await oven.task('installation')).handover.onPaper).toBe(true);
+  });
+
+  it('that nobody gives is recorded, and the job stays open', async () => {
+    const { oven, technician } = await handover();
+    await technician.tap('No signature today');
+    await technician.choose('Nobody to sign');
+    await technician.tap('Record it');
+    await technician.seesButton(/^SN-1 Awaiting handover/);
+    await technician.synced();
+    expect((await oven.task('installation')).unsigned).toMatchObject([{ category: 'nobody_to_sign' }]);
+  });
+});
+
+it('stops a job with a reason, resumes it with its answers, and holds the oven for damage found on uncrating', async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' }, 'deliver');
+  const technician = await factory.phoneOf('technician');
+  await technician.openTask('Installation', 'SN-1');
+  await technician.answer('Serial number matches', 'Yes');
+  await technician.tap('Cannot proceed');
+  await technician.choose('Site not ready');
+  await technician.tap('Stop the job');
+  await technician.tap(/^SN-1 Stopped/);
+  await technician.tap('Resume');
+  await technician.sees('1 of 12 required');
+  await technician.sees('Visit 1');
+
+  await technician.tap('Damage found on uncrating');
+  await technician.type('Reason', 'Cracked stone');
+  await technician.addPhotos(technician.page.getByRole('dialog'));
+  await technician.tap('Put on hold');
+  await technician.sees('On hold: Cracked stone');
+  await technician.synced();
+  const [{ attachmentIds }] = (await oven.unit()).holds;
+  expect((await oven.task('installation')).attachments.map(({ id }) => id)).toEqual(attachmentIds);
+});

@@ -1,0 +1,122 @@
+import { readPdf } from '../apps/server/test/support/pdf';
+import { ok, until, useFactory } from './support';
+
+const factory = useFactory();
+
+async function bench(fields = {}) {
+  const oven = await factory.server.oven({ serial: 'SN-1', ...fields });
+  const tester = await factory.phoneOf('production');
+  await tester.openTask('Production', 'SN-1');
+  return { oven, tester, items: (await oven.task('production')).items };
+}
+
+it('fails a gas oven on a reading with a photo, retests and passes it offline, and prints both attempts', async () => {
+  const { oven, tester, items } = await bench({ fuel: 'natural' });
+  await tester.goOffline();
+  await tester.reading('Manifold pressure', '4,2');
+  await tester.sees('Out of range');
+  await tester.type('Comment', 'Regulator sticks', tester.item('Manifold pressure'));
+  await tester.addPhotos(tester.item('Manifold pressure'));
+  await tester.tap('Fail');
+  await tester.choose('Gas');
+  await tester.type('Reason', 'Manifold too high');
+  await tester.tap(/^Submit Fail/);
+
+  await tester.tap(/^SN-1 Rejected.*Waiting to sync/);
+  await tester.tap('Retest');
+  await tester.type('What was reworked', 'New regulator');
+  await tester.tap('Start retest');
+  await tester.sees(/^Failed last time: 4.2/);
+  await tester.fill(items);
+  await tester.tap('Pass production');
+  await tester.seesButton(/^SN-1 Approved/);
+  expect((await oven.task('production')).attempts).toEqual([]);
+
+  await tester.goOnline();
+  await tester.synced();
+  await tester.tap(/^SN-1 Approved/);
+  const { text, imageWidths } = await readPdf(await tester.download('Test record (PDF)'));
+  for (const words of ['Attempt 1', 'Attempt 2', '4.2', 'Regulator sticks', 'Manifold too high', 'New regulator']) {
+    expect(text).toContain(words);
+  }
+  expect(imageWidths).toHaveLength(2);
+});
+
+it('keeps a refused value in its field with the reason, through a reload, and does not pass over it', async () => {
+  const { oven, tester, items } = await bench();
+  await tester.fill(items);
+  await tester.reading('Oven temperature', '1,250');
+  await tester.sees(/could be 1250 or 1.250/);
+  await tester.page.reload();
+  expect(await tester.valueOf(/^Oven temperature/)).toBe('1,250');
+  await tester.tap(/^Pass/);
+  await tester.sees('Pass is blocked');
+  expect((await oven.task('production')).status).toBe('in_progress');
+});
+
+it('counts a reading that is still being typed when Pass is tapped', async () => {
+  const { oven, tester, items } = await bench();
+  await tester.fill(items);
+  await tester.type(/^Oven temperature/, '300');
+  await tester.tap(/^Pass/);
+  await tester.seesButton(/^Out of range: Oven temperature/);
+  await until(async () => (await oven.task('production')).items.some(({ outOfRange }) => outOfRange));
+});
+
+it("switches user on the same task, and the verdict carries the new tester's name", async () => {
+  const { oven, tester, items } = await bench();
+  await factory.server.as('tester2');
+  await tester.fill(items);
+  await tester.synced();
+  await tester.tap('Switch user');
+  await tester.signIn('tester2@test.example');
+  await tester.tap('Pass tester2');
+  await until(async () => (await oven.task('production')).status === 'approved');
+  expect((await oven.task('production')).attempts[0].by.name).toBe('tester2');
+});
+
+it('opens a serial from a keyboard-style scanner, with or without the search field in use', async () => {
+  const { tester } = await bench();
+  await factory.server.oven({ serial: '000417' });
+  await tester.tap('Back');
+  await tester.seesButton(/^000417/);
+  await tester.page.keyboard.type('000417\n');
+  await tester.page.getByRole('heading', { name: '000417' }).waitFor();
+  await tester.tap('Back');
+  await tester.type('Search serial or customer', ' sn-1 ');
+  await tester.page.keyboard.press('Enter');
+  await tester.page.getByRole('heading', { name: 'SN-1' }).waitFor();
+  expect(tester.page.url()).toContain('production');
+});
+
+it('holds the unit when a Fail made offline arrives after someone else has passed it', async () => {
+  const { oven, tester } = await bench();
+  await tester.goOffline();
+  await tester.answer('Data plate', 'Yes');
+  await tester.tap('Fail');
+  await tester.type('Reason', 'Gas leak');
+  await tester.tap(/^Submit Fail/);
+  await oven.fill('production');
+  await ok(oven.act('production', 'pass', undefined, 'tester2'));
+  await tester.goOnline();
+  await tester.sees('Changed by tester2; your edit not applied');
+  await tester.seesButton(/^SN-1 Approved.*On hold/);
+  expect((await oven.unit()).holds).toMatchObject([{ reason: expect.stringContaining('Gas leak') }]);
+});
+
+it('leads from a quality chart and an instrument to the ovens behind them', async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' });
+  await ok(oven.answer('production', 'Oven temperature', '300'));
+  await ok(oven.answer('production', 'instrument', 'HT-01, T-17'));
+  await ok(oven.act('production', 'fail', 'Hot'));
+  const tester = await factory.phoneOf('production');
+  await tester.tab('Quality');
+  await tester.tap('Oven temperature when set to 260 °C 1');
+  await tester.seesButton(/^SN-1.*Fail/);
+  await tester.tap('Back');
+  await tester.type('Instrument ID', 't-17');
+  await tester.tap('Find ovens');
+  await tester.seesButton(/^SN-1.*Fail/);
+  await tester.tap('Back');
+  expect(String(await tester.download('Export all readings (CSV)'))).toMatch(/SN-1.*300/);
+});

@@ -1,0 +1,134 @@
+import { goodValue, PASSWORD, photo, until } from '../../apps/server/test/support';
+
+const named = (name) => (typeof name === 'string' ? { name, exact: true } : { name });
+export const starting = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+
+/** One person with a phone. Everything is found as they would find it, by role and by words. */
+export class Phone {
+  taps = 0;
+  /** Uncaught errors in the page, and requests to any host but the server. */
+  faults = [];
+
+  constructor(
+    public page,
+    private server
+  ) {
+    page.setDefaultTimeout(20_000);
+    page.on('pageerror', (error) => this.faults.push(error.stack));
+    page.on('request', (request) => {
+      if (/^https?:/.test(request.url()) && !request.url().startsWith(server.url)) this.faults.push(request.url());
+    });
+  }
+
+  /** Looks in the open sheet if there is one, or else on the page. */
+  find = (role, name, within = this.page.locator('[role=dialog], body:not(:has([role=dialog]))')) =>
+    within.getByRole(role, named(name)).first();
+
+  async press(role, name, within?) {
+    this.taps++;
+    await this.find(role, name, within).tap();
+  }
+
+  tap = (name, within?) => this.press('button', name, within);
+  choose = (name, within?) => this.press('radio', name, within);
+  tab = (name) => this.press('tab', name);
+  item = (label) => this.page.getByRole('group', named(starting(label))).first();
+  answer = (label, word) => this.choose(word, this.item(label));
+
+  async type(label, text, within?) {
+    const field = this.find('textbox', label, within);
+    await this.press('textbox', label, within);
+    await field.fill(text);
+  }
+
+  async reading(label, text) {
+    await this.type(starting(label), text, this.item(label));
+    await this.page.keyboard.press('Enter');
+  }
+
+  valueOf = (label) => this.find('textbox', label).inputValue();
+
+  /** Text on the screen in front: those behind it are hidden. */
+  text = (words) => this.page.getByText(words).filter({ visible: true }).first();
+  sees = (words) => this.text(words).waitFor();
+  seesNo = (words) => this.text(words).waitFor({ state: 'detached' });
+  seesButton = (name) => this.find('button', name).waitFor();
+  synced = () => this.page.getByRole('button', named('Everything is synced')).waitFor({ timeout: 60_000 });
+
+  go = (path) => this.page.goto(`${this.server.url}/app${path}`);
+
+  async signIn(email) {
+    await this.type('Email', email);
+    await this.type('Password', PASSWORD);
+    await this.tap('Sign in');
+  }
+
+  async openQueue(stage) {
+    await this.tap(starting(`${stage}:`));
+  }
+
+  async openTask(stage, serial) {
+    await this.openQueue(stage);
+    await this.tap(starting(serial));
+  }
+
+  /** Leaves once the app's files are kept for opening offline. */
+  async goOffline() {
+    await this.page.evaluate(() => navigator.serviceWorker.ready);
+    await until(() => this.page.evaluate(() => navigator.serviceWorker.controller !== null));
+    await this.page.context().setOffline(true);
+  }
+
+  goOnline = () => this.page.context().setOffline(false);
+
+  async pickFiles(button, files, within?) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button, within)]);
+    await chooser.setFiles(files);
+  }
+
+  async addPhotos(within, count = 1) {
+    const shown = () => within.getByRole('button', named(/^Photo \d+ of/)).count();
+    const before = await shown();
+    const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await photo('#aa7744', 640, 480) };
+    await this.pickFiles('Library', Array(count).fill(file), within);
+    await until(async () => (await shown()) === before + count, 'the photos');
+  }
+
+  /** Answers every required item well, with the photos that they need. */
+  async fill(items) {
+    for (const item of items.filter(({ required }) => required)) {
+      await (item.kind === 'bool' ? this.answer(item.label, 'Yes') : this.reading(item.label, goodValue(item)));
+      if (item.photo === 'required') await this.addPhotos(this.item(item.label));
+    }
+  }
+
+  /** Draws on the pad with a finger, through these points, given as shares of its size. */
+  async draw(
+    points = [
+      [0.1, 0.6],
+      [0.25, 0.25],
+      [0.35, 0.7],
+      [0.5, 0.35],
+      [0.65, 0.65],
+      [0.9, 0.4]
+    ]
+  ) {
+    const pad = this.page.getByRole('img', named('Signature pad'));
+    await pad.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    const { x, y, width, height } = await pad.boundingBox();
+    const input = await this.page.context().newCDPSession(this.page);
+    for (const [index, [across, down]] of points.entries()) {
+      const touchPoints = [{ x: x + across * width, y: y + down * height }];
+      await input.send('Input.dispatchTouchEvent', { type: index ? 'touchMove' : 'touchStart', touchPoints });
+    }
+    // Lifted at speed, the finger would fling, and Chromium spends the next tap on stopping a fling.
+    await this.page.waitForTimeout(200);
+    await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    expect((await pad.boundingBox()).y).toBe(y);
+  }
+
+  async download(button) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(button)]);
+    return Buffer.concat(await (await download.createReadStream()).toArray());
+  }
+}
