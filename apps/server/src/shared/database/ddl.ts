@@ -23,7 +23,14 @@ export interface Table {
   indexes?: string[][];
 }
 
-/** What a migration is given. It describes tables once, for both databases. */
+const unlessThere = (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'ER_DUP_KEYNAME') throw error;
+};
+
+/**
+ * What a migration is given. It describes tables once, for both databases. MySQL cannot undo half a migration, so
+ * each step must be safe to run again.
+ */
 export class Ddl {
   constructor(
     readonly db: Kysely<unknown>,
@@ -31,7 +38,7 @@ export class Ddl {
   ) {}
 
   async createTable(name: string, { columns, primary, clustered, unique = [], indexes = [] }: Table): Promise<void> {
-    let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name);
+    let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name).ifNotExists();
     for (const [column, type] of Object.entries(columns)) {
       const nullable = (definition: ColumnDefinitionBuilder) =>
         type.endsWith('?') ? definition : definition.notNull();
@@ -48,7 +55,7 @@ export class Ddl {
         .createIndex([name, ...on].join('_'))
         .on(name)
         .columns(on);
-    for (const on of unique) await index(on).unique().execute();
-    for (const on of indexes) await index(on).execute();
+    for (const on of unique) await index(on).unique().execute().catch(unlessThere);
+    for (const on of indexes) await index(on).execute().catch(unlessThere);
   }
 }

@@ -126,6 +126,7 @@ const TABLES: Record<string, Table> = {
 
 export async function core(ddl: Ddl): Promise<void> {
   for (const [name, table] of Object.entries(TABLES)) await ddl.createTable(name, table);
+  if ((await sql`select id from state`.execute(ddl.db)).rows.length) return;
   const secret = randomBytes(32).toString('base64url');
   await sql`insert into state (id, seq, epoch, secret) values (1, 0, ${randomUUID()}, ${secret})`.execute(ddl.db);
 }
