@@ -4,6 +4,7 @@ const ES_ONLY = ['@nestjs', 'path-to-regexp', 'content-disposition'];
 module.exports = {
   ...require('../../jest.node'),
   displayName: 'server',
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(process|slow|services|package)/'],
   moduleNameMapper: { '^\\./worker-file$': '<rootDir>/test/support/pdf-worker.ts' },
   transform: {
     '\\.ts$': ['@swc/jest', require('./swc.json')],

@@ -47,8 +47,7 @@ export async function bundle(entries, outdir) {
 }
 
 /** `main.js`, and beside it one file for each `*.worker.ts`. */
-export function buildServer() {
-  const output = join(ROOT, 'dist/server');
+export function buildServer(output = join(ROOT, 'dist/server')) {
   return buildIfStale(output, ['apps/server', 'packages/domain', 'scripts/lib'], () => {
     console.log('Building the server.');
     const workers = filesIn(join(SERVER, 'src')).filter((file) => file.endsWith('.worker.ts'));

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { withStorage } from '../../src/backup/storage';
+import { Config } from '../../src/config/config';
+import { MIGRATIONS } from '../../src/shared/database/migrations';
+import { ok, photo } from '../support';
+import { expectWhole } from '../support/audit';
+import { ownStorage, startProcess } from '../support/process';
+import { freePort } from '../support/services';
+
+const inDatabase = (env, work) => withStorage(new Config(env), ({ database }) => work(database.engine.writer));
+
+test('when MySQL drops every connection, the server finds it again by itself', async () => {
+  const server = await startProcess(await ownStorage());
+  const oven = await server.oven({}, 'pass');
+  await inDatabase(server.env, async (db) => {
+    const others = sql`select id from information_schema.processlist where db = database() and id != connection_id()`;
+    const { rows } = await others.execute(db);
+    expect(rows.length).toBeGreaterThan(1);
+    for (const { id } of rows) await sql.raw(`kill ${id}`).execute(db);
+  });
+  await oven.upTo('confirm');
+  await expectWhole(server);
+});
+
+test('without its file store a server refuses uploads, says why, and takes answers', async () => {
+  const server = await startProcess({ ...(await ownStorage()), S3_ENDPOINT: `http://127.0.0.1:${await freePort()}` });
+  const oven = await server.oven();
+  const away = { status: 503, body: { code: 'unavailable', params: { part: 'file store' } } };
+  expect(await server.admin.upload({ taskId: oven.taskId('production') }, await photo())).toMatchObject(away);
+  expect(await server.anonymous.get('/health')).toMatchObject(away);
+  expect(await ok(oven.edit('production', { notes: 'Saved' }))).toMatchObject({ notes: 'Saved', attachments: [] });
+});
+
+test('a migration that was cut short, which MySQL cannot undo, is finished by the next start', async () => {
+  const env = await ownStorage();
+  await (await startProcess(env)).stop();
+  await inDatabase(env, async (db) => {
+    await sql`delete from kysely_migration`.execute(db);
+    await sql`drop table tallies`.execute(db);
+    await sql`drop index users_seq on users`.execute(db);
+  });
+  const server = await startProcess(env);
+  await server.oven({}, 'pass');
+  const { rows } = await inDatabase(env, (db) => sql`select name from kysely_migration order by name`.execute(db));
+  expect(rows.map(({ name }) => name)).toEqual(Object.keys(MIGRATIONS));
+});
