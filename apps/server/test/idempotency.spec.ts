@@ -131,3 +131,14 @@ test('a write from before a restore is refused', async () => {
     expect(await reply).toMatchObject({ status: 412, body: { code: 'restored' } });
   }
 });
+
+it('never applies a delayed copy of a request that it refused, once the reason has gone', async () => {
+  const oven = await server.oven();
+  await oven.fill('production');
+  const hold = await oven.hold();
+  const pass = () => oven.edit('production', { action: { type: 'pass' } }, 'production', keyed('late-copy'));
+  expect((await pass()).body.code).toBe('on_hold');
+  await ok(server.admin.post(`/holds/${hold.id}/release`, { note: 'Fine' }));
+  expect((await pass()).body.code).toBe('on_hold');
+  expect((await oven.task('production')).status).toBe('in_progress');
+});

@@ -21,6 +21,9 @@ export class Refusal extends Error {
   }
 }
 
+/** The write was judged on its merits, after its receipt was looked for. Under its key it will never be applied. */
+export const isJudged = (status: number) => status === 409 || status === 422;
+
 export const refuse = (code: RefusalCode, params?: Params, status = 422) => new Refusal(status, { code, params });
 export const forbidden = () => refuse('forbidden', undefined, 403);
 export const notFound = () => refuse('not_found', undefined, 404);

@@ -47,6 +47,9 @@ function account(store: Store, id: string): Account {
   return found;
 }
 
+const otherAdmins = (store: Store, user: Account) =>
+  [...store.accounts.values()].filter((other) => other !== user && canAdminister(other)).length;
+
 export const accountRoutes: Handlers = {
   'POST /auth/login': ({ store, body }) => {
     const { email, password } = parse(loginSchema, body);
@@ -85,14 +88,15 @@ export const accountRoutes: Handlers = {
   },
   'PATCH /users/:id': ({ store, params, body }) => {
     const before = account(store, params.id);
-    const otherAdmins = [...store.accounts.values()].filter((other) => other !== before && canAdminister(other)).length;
-    const after = store.saveAccount(editUser(before, parse(editUserSchema, body), otherAdmins));
+    const after = store.saveAccount(editUser(before, parse(editUserSchema, body), otherAdmins(store, before)));
     if (!after.active) endSessions(store, after.id);
     if (scopeKeyOf(before) !== scopeKeyOf(after)) store.withdrawNotifications((reader) => reader.id === after.id);
     return userOf(after);
   },
   'POST /users/:id/reset': ({ store, params }) => {
-    endSessions(store, params.id);
-    return invite(store, account(store, params.id));
+    const before = account(store, params.id);
+    if (canAdminister(before) && !otherAdmins(store, before)) throw refuse('last_admin');
+    endSessions(store, before.id);
+    return invite(store, { ...before, password: null, invited: true });
   }
 };

@@ -81,7 +81,7 @@ export const syncRoutes: Handlers = {
     return { changes, cursor: stamp + store.seq, more: false, reset, epoch: store.epoch, profile: profileOf(actor) };
   },
   'POST /sync/receipts': ({ store, actor, body }) => ({
-    known: parse(receiptsSchema, body).keys.filter((key) => store.receipts.has(`${actor.id}/${key}`))
+    known: parse(receiptsSchema, body).keys.filter((key) => store.receipts.get(`${actor.id}/${key}`)?.versions)
   }),
   'GET /units/:id/changes': ({ store, actor, params }) => {
     const changes = unitChanges(store, actor, params.id);

@@ -53,7 +53,10 @@ export const readRoutes: Handlers = {
   'GET /health': () => ({ status: 'ok' }),
   'GET /units': ({ store, actor, query }) => {
     const { serial = '', ...page } = parse(unitsQuery, query);
-    const units = store.unitsFor(actor).filter((unit) => matches(unit.serial, serial));
+    const units = store
+      .unitsFor(actor)
+      .filter((unit) => matches(unit.serial, serial))
+      .reverse();
     return pageOf(
       units.map((unit) => viewUnit(actor, unit)),
       page

@@ -40,6 +40,8 @@ export class Unreachable extends Error {
   }
 }
 
+const MAKES_NOTHING = /^\/(auth|me|sync|notifications)\//;
+
 const asWire = <T>(value: T): T => (value === undefined ? value : (JSON.parse(JSON.stringify(value)) as T));
 const replyOf = ({ status, body }: Refusal): ApiReply => ({ status, body });
 
@@ -95,7 +97,7 @@ export class FakeServer {
       if ((headers[HEADERS.epoch] ?? store.epoch) !== store.epoch) throw refuse('restored', undefined, 412);
       const params = { ...pattern?.exec(`${method} ${path}`)?.groups } as Call['params'];
       const result = HANDLERS[route]?.({ store, actor, token, params, query, body, file, headers });
-      return { status: method === 'POST' ? 201 : 200, body: result };
+      return { status: method === 'POST' && !MAKES_NOTHING.test(path) ? 201 : 200, body: result };
     } catch (error) {
       if (error instanceof Refusal) return replyOf(error);
       throw error;

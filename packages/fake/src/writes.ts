@@ -9,6 +9,7 @@ import {
   executeRecipe,
   HEADERS,
   invalidField,
+  isJudged,
   isMaintenanceCommand,
   isUnitCommand,
   notFound,
@@ -60,6 +61,8 @@ function save(
   }
   for (const entry of file ? [] : store.list('maintenance'))
     if (entry.unitId === unitId) store.put('maintenance', entry.id, null);
+  for (const recipe of file ? [] : store.list('recipe'))
+    if (recipe.unitId === unitId) store.put('recipe', recipe.id, null);
   store.history.push(...events);
   for (const notice of notices) {
     for (const reader of store.accounts.values()) {
@@ -76,9 +79,8 @@ function runOnUnit(call: Call, unitId: string, command: UnitCommand, context: Co
   const serial = effects.file?.unit.serial ?? '';
   if (store.list('unit').some((other) => other.id !== unitId && sameName(other.serial, serial)))
     throw serialTaken(serial);
-  if (refusal && !effects.events.length) throw refusal;
   save(call, unitId, before, effects);
-  if (refusal) return { status: refusal.status, body: refusal.body };
+  if (refusal) throw refusal;
   return { status: 200, body: resultOf(actor, effects.file, command), versions: versionsMade(before, effects.file) };
 }
 
@@ -106,6 +108,15 @@ function run(call: Call, unitId: string, command: Command): Outcome {
   return { status: 200, body: record ?? { id }, versions: record ? { [id]: record.version } : {} };
 }
 
+function judge(call: Call, unitId: string, command: Command): Outcome {
+  try {
+    return run(call, unitId, command);
+  } catch (error) {
+    if (error instanceof Refusal && isJudged(error.status)) return { status: error.status, body: error.body };
+    throw error;
+  }
+}
+
 /** Access, then the receipt, then version and rules. */
 function write(type: CommandType, call: Call): unknown {
   const { store, actor, params, headers } = call;
@@ -116,7 +127,7 @@ function write(type: CommandType, call: Call): unknown {
 
   const key = headers[HEADERS.idempotencyKey];
   const fingerprint = digestOf([type, params, sent]);
-  const receipt = store.receipts.get(`${actor.id}/${key}`) ?? { ...run(call, unitId, command), fingerprint };
+  const receipt = store.receipts.get(`${actor.id}/${key}`) ?? { ...judge(call, unitId, command), fingerprint };
   if (receipt.fingerprint !== fingerprint) throw refuse('key_reused');
   if (key) store.receipts.set(`${actor.id}/${key}`, receipt);
 

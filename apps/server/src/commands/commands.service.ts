@@ -3,6 +3,7 @@ import {
   authorize,
   creates,
   execute,
+  isJudged,
   isUnitCommand,
   Refusal,
   type Actor,
@@ -45,28 +46,37 @@ export class CommandsService {
     const ticket = this.receipts.ticketFor(sender, requestOf(command, upload));
 
     // A refusal that leaves something behind is returned, not thrown, so that it commits.
-    const reply = await this.database.write(async (write): Promise<Json | Refusal> => {
-      assertEpoch(sender, write);
-      const now = this.clock.now();
-      const target = await (isUnitCommand(command)
-        ? unitTarget(write, this.writer, actor, command, now, upload)
-        : libraryTarget(write, actor, command, now));
-      authorize(actor, target.file, command);
+    const attempt = (refusal?: Refusal) =>
+      this.database.write(async (write): Promise<Json | Refusal> => {
+        assertEpoch(sender, write);
+        const now = this.clock.now();
+        const target = await (isUnitCommand(command)
+          ? unitTarget(write, this.writer, actor, command, now, upload)
+          : libraryTarget(write, actor, command, now));
+        authorize(actor, target.file, command);
 
-      const first = ticket && (await this.receipts.read(write, ticket));
-      if (first) return this.repeat(sender, JSON.parse(first), target);
+        const first = ticket && (await this.receipts.read(write, ticket));
+        if (first) return this.repeat(sender, JSON.parse(first), target);
 
-      const outcome = await target.apply();
-      if (outcome.refusal) {
-        const receipt: Receipt = { status: outcome.refusal.status, refused: outcome.refusal.body };
-        if (ticket) await this.receipts.save(write, ticket, JSON.stringify(receipt), false);
-        return outcome.refusal;
-      }
-      const { versions } = outcome;
-      const result = wantsChanges ? null : encode(outcome.result());
-      if (ticket)
-        await this.receipts.save(write, ticket, `{"versions":${JSON.stringify(versions)},"result":${result}}`);
-      return result === null ? jsonChanges<Applied>({ versions, changes: await outcome.changes() }) : new Json(result);
+        const outcome = refusal ? { refusal } : await target.apply();
+        if (outcome.refusal) {
+          const receipt: Receipt = { status: outcome.refusal.status, refused: outcome.refusal.body };
+          if (ticket) await this.receipts.save(write, ticket, JSON.stringify(receipt), false);
+          return outcome.refusal;
+        }
+        const { versions } = outcome;
+        const result = wantsChanges ? null : encode(outcome.result());
+        if (ticket)
+          await this.receipts.save(write, ticket, `{"versions":${JSON.stringify(versions)},"result":${result}}`);
+        return result === null
+          ? jsonChanges<Applied>({ versions, changes: await outcome.changes() })
+          : new Json(result);
+      });
+    // Any other is rolled back, then gets its receipt too: the phone retries under a new key, so a delayed copy of
+    // this request must never be applied.
+    const reply = await attempt().catch((error: unknown) => {
+      if (ticket && error instanceof Refusal && isJudged(error.status)) return attempt(error);
+      throw error;
     });
     if (reply instanceof Refusal) throw reply;
     return reply;

@@ -2,7 +2,7 @@ import { stageIn, type Command } from '../api/commands';
 import { isFailing, parseAnswer, withValue } from '../checklist';
 import { term } from '../messages';
 import type { Stamp, Task } from '../model';
-import type { Refusal } from '../refusal';
+import { isJudged, type Refusal } from '../refusal';
 import { digestOf } from '../text';
 import type { Draft } from './draft';
 import { placeHold } from './holds';
@@ -52,7 +52,7 @@ const LEAVING_GATES = ['dispatch', 'complete'];
 export function recordRefusal(draft: Draft, command: Command, refusal: Refusal): void {
   const stage = stageIn(command);
   const task = stage && draft.tasks[stage];
-  if (!stage || !task || (refusal.status !== 409 && refusal.status !== 422)) return;
+  if (!stage || !task || !isJudged(refusal.status)) return;
   if (command.type === 'editTask') holdForLateNews(draft, task, command);
 
   const { blockers } = refusal.body;
