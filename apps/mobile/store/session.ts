@@ -1,16 +1,23 @@
-import type { Profile, Session } from '@ovens/domain';
+import { scopeKeyOf, type Profile, type Session } from '@ovens/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { secrets } from '@/platform/secrets';
 import { authService } from '@/service/auth';
 import { openLink, type Link } from '@/service/link';
 import { useQueue } from './queue';
+import { useToast } from './toast';
 
 const KEY = 'session';
 type Stored = Session & { server: string };
 
-/** What the server is asked for directly, such as history and reports. It is emptied whenever the user changes. */
+/** What the server is asked for directly, such as history and reports. */
 export const remoteData = new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } });
+
+/** Nothing that one user was shown stays for the next. */
+function forgetScreens(): void {
+  remoteData.clear();
+  useToast.setState({ message: null });
+}
 
 interface SessionState {
   signedIn: boolean;
@@ -36,11 +43,12 @@ export const useSession = create<SessionState>((set, get) => {
       useQueue.setState(queue);
       if (signedOut) return void get().expire(link);
       if (profile === get().profile) return;
+      if (scopeKeyOf(profile) !== scopeKeyOf(get().profile ?? profile)) void remoteData.resetQueries();
       set({ profile });
       void store({ ...stored, profile });
     };
     get().link?.close();
-    remoteData.clear();
+    forgetScreens();
     set({ signedIn: true, link, profile: link.engine.status.profile });
     link.engine.subscribe(follow);
     follow();
@@ -73,7 +81,7 @@ export const useSession = create<SessionState>((set, get) => {
       link.close();
       await store(null);
       set({ signedIn: false });
-      remoteData.clear();
+      forgetScreens();
     }
   };
 });

@@ -32,17 +32,22 @@ export const carriesVersion = ({ type }: Pick<Command, 'type'>) => /^(edit|delet
 export const withVersion = (command: Command, version: number | undefined) =>
   (carriesVersion(command) ? { ...command, body: { ...command.body, version } } : command) as Command;
 
-/** One command on top of a lane, through the rulebook. With a refusal, the state is what the refusal leaves behind. */
-export function step(
-  state: LaneState,
-  queued: Command,
-  context: Context
-): { state: LaneState; refusal: Refusal | null } {
+export interface Step {
+  state: LaneState;
+  /** With a refusal the state is as it was. */
+  refusal: Refusal | null;
+  /** It is bad news that comes too late: the server will refuse it, and hold the unit for it. */
+  tooLate?: boolean;
+}
+
+/** One command on top of a lane, through the rulebook. */
+export function step(state: LaneState, queued: Command, context: Context): Step {
   const command = withVersion(queued, versionIn(state, subjectOf(queued)));
   const at: Context = { ...context, now: command.body.doneAt ?? context.now };
   if (isUnitCommand(command)) {
     const inked = command.type === 'attach' && command.body.purpose === 'signature';
-    const { file, refusal } = execute(state.file, command, { ...at, inked });
+    const { file, refusal, events } = execute(state.file, command, { ...at, inked });
+    if (refusal) return { state, refusal, tooLate: events.some(({ code }) => code === 'held') };
     return { state: { ...state, file }, refusal };
   }
   try {

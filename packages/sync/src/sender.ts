@@ -111,8 +111,10 @@ export class Sender {
     const { outbox, device } = this.replica;
     await this.replica.absorb(changes);
     await outbox.recordOwn(versions);
-    // The server has these edits. A phone too full to log them must still be able to empty its queue.
-    await outbox.logDelivered({ key, edits: outbox.editsOf({ editIds }), at: device.now() }).catch(() => undefined);
+    const edits = outbox.editsOf({ editIds });
+    // With some already gone, this is a repeat and they are logged. A phone too full to log must still empty its queue.
+    if (edits.length === editIds.length)
+      await outbox.logDelivered({ key, edits, at: device.now() }).catch(() => undefined);
     await outbox.remove(editIds);
   }
 

@@ -1,4 +1,13 @@
-import { badNewsIn, isCleared, requestFor, stampOf, type Body, type Command, type ErrorBody } from '@ovens/domain';
+import {
+  badNewsIn,
+  isCleared,
+  isJudged,
+  requestFor,
+  stampOf,
+  type Body,
+  type Command,
+  type ErrorBody
+} from '@ovens/domain';
 import { dependants, isPhoto, isVerdict, laneOf, type Edit, type Setback } from './edit';
 import { versionIn } from './replay';
 import type { Replica } from './replica';
@@ -39,9 +48,8 @@ export async function park(replica: Replica, editIds: string[], status: number, 
     reportedIds: [],
     at: device.now()
   });
-  // These come after the receipt is read, so the request was not applied, and a retry is a new one. After any other
-  // refusal an earlier try may have got through, so the request is kept.
-  if ([409, 413, 422].includes(status)) await outbox.put([{ ...cause, sent: undefined }]);
+  // After any other refusal an earlier try may have got through, so the request is kept for a retry.
+  if (isJudged(status)) await outbox.put([{ ...cause, sent: undefined }]);
 }
 
 export function describe({ outbox, view }: Replica, setback: Setback): NotApplied {

@@ -95,10 +95,8 @@ export async function submit(replica: Replica, intents: Intent[]): Promise<strin
     assertSerialFree(replica, command);
     const shown = state;
     const next = view.step(shown, command);
-    // Bad news that comes too late is refused, but it must still reach the server, which holds the unit for it.
-    const holds = (lane: LaneState) => lane.file?.unit.holds;
-    if (next.refusal && holds(next.state) === holds(shown)) throw next.refusal;
-    if (!next.refusal) state = next.state;
+    if (next.refusal && !next.tooLate) throw next.refusal;
+    state = next.state;
     return { intent, command, shown, after: state };
   });
 

@@ -75,10 +75,7 @@ export class View {
     const known = this.lanes.get(lane);
     if (known && !this.staleLanes.delete(lane)) return known;
     let state = this.confirmed(lane, []);
-    for (const { command } of this.outbox.lane(lane)) {
-      const next = this.step(state, command);
-      if (!next.refusal) state = next.state;
-    }
+    for (const { command } of this.outbox.lane(lane)) state = this.step(state, command).state;
     state = share(known, state);
     this.lanes.set(lane, state);
     return state;

@@ -24,6 +24,12 @@ describe('the queue', () => {
     expect(tester.status.queued).toBe(0);
   });
 
+  it("refuses a dealer's damage report that has no photo, as the server would", async () => {
+    const dealer = await (await factory({ dispatched: true })).phone('dealer', { dealerId: 'D-1' });
+    await expect(dealer.inspect({ condition: 'damaged' })).rejects.toThrow('needs at least one photo');
+    expect(dealer.status.queued).toBe(0);
+  });
+
   it('sends neighbouring answers together, and leaves the rows that did not change as they were', async () => {
     const tester = await (await factory()).phone('production');
     await tester.fill('production');
