@@ -1,0 +1,233 @@
+import { ROUTES } from '@ovens/domain';
+import { FakeServer } from '@ovens/fake';
+import { goodValue, ok, PASSWORD, startServer } from './support';
+import { sendTo } from './support/transport';
+
+const BACKENDS = {
+  async fake() {
+    const server = new FakeServer();
+    const { token } = server.addUser({ email: 'admin@test.example', role: 'admin' });
+    return { send: (request, as) => server.send(request, as), token, stop() {} };
+  },
+  async server() {
+    const server = await startServer();
+    return { send: sendTo(server), token: server.admin.token, stop: () => server.stop() };
+  }
+};
+
+describe.each(Object.keys(BACKENDS))('the %s', (name) => {
+  let backend, admin, tester, dealer;
+  let serials = 0;
+
+  const clientOf =
+    (token?) =>
+    (line, body?, extra = {}) => {
+      const [method, path, search] = line.split(/[ ?]/);
+      return backend.send(
+        { method, path, query: Object.fromEntries(new URLSearchParams(search)), body, ...extra },
+        token
+      );
+    };
+  async function hire(role, dealerId?) {
+    const email = `${role}${++serials}@test.example`;
+    const { inviteCode: code, id } = await ok(admin('POST /users', { email, name: String(role), role, dealerId }));
+    const { token } = await ok(clientOf()('POST /auth/accept-invite', { email, code, password: PASSWORD }));
+    return Object.assign(clientOf(token), { id, email });
+  }
+  const newUnit = (fields = {}) =>
+    ok(
+      admin('POST /units', {
+        serial: `SN-${++serials}`,
+        model: 'Deck 2',
+        customer: 'Café',
+        site: 'Dock St',
+        dealerId: 'D-1',
+        ...fields
+      })
+    );
+  const task = (unit, stage) => ok(admin(`GET /tasks/${unit.id}~${stage}`));
+  const edit = async (unit, stage, body, as = admin) =>
+    as(`PATCH /tasks/${unit.id}~${stage}`, { version: (await task(unit, stage)).version, ...body });
+  const upload = (as, taskId, name = 'photo.png', fields = {}) =>
+    as('POST /attachments', { taskId, ...fields }, { file: { path: name, name } });
+  const refusal = async (request) => {
+    const { status, body } = await request;
+    return `${status} ${body.code}`;
+  };
+
+  async function finish(unit, stage, body) {
+    const { items } = await task(unit, stage);
+    const answers = items
+      .filter(({ required }) => required)
+      .map((item) => ({ itemId: item.id, value: goodValue(item) }));
+    return ok(edit(unit, stage, { answers, ...body }));
+  }
+  async function dispatched() {
+    const unit = await newUnit();
+    await finish(unit, 'production', { action: { type: 'pass' } });
+    for (const type of ['start', 'confirm']) await finish(unit, 'crating', { action: { type } });
+    const dispatch = { shipment: { carrier: 'Freight', trackingNo: 'trk-1' }, action: { type: 'dispatch' } };
+    expect((await edit(unit, 'shipping', dispatch)).body.message).toBe('Payment not verified');
+    await finish(unit, 'accounting', {
+      payment: { invoiceNo: 'I', amount: '8450,75', currency: 'usd' },
+      action: { type: 'verify' }
+    });
+    await finish(unit, 'shipping', dispatch);
+    return unit;
+  }
+
+  beforeAll(async () => {
+    backend = await BACKENDS[name]();
+    admin = clientOf(backend.token);
+    [tester, dealer] = [await hire('production'), await hire('dealer', 'd-1')];
+  });
+  afterAll(() => backend.stop());
+
+  it('signs in, out and never tells who has an account', async () => {
+    const login = (email, password) => clientOf()('POST /auth/login', { email, password });
+    expect(await login(tester.email, 'wrong')).toEqual(await login('stranger@test.example', 'wrong'));
+    const { status, body } = await login(` ${tester.email.toUpperCase()} `, PASSWORD);
+    expect([status, body.profile]).toEqual([
+      200,
+      {
+        id: tester.id,
+        email: tester.email,
+        name: 'production',
+        role: 'production',
+        dealerId: null,
+        active: true,
+        pushToken: null
+      }
+    ]);
+    const phone = clientOf(body.token);
+    expect(await ok(phone('PATCH /me', { pushToken: 'abc', role: 'admin' }))).toMatchObject({
+      pushToken: 'abc',
+      role: 'production'
+    });
+    await ok(phone('POST /auth/logout', {}));
+    expect([await refusal(phone('GET /me')), (await ok(tester('GET /me'))).pushToken]).toEqual([
+      '401 unauthorized',
+      null
+    ]);
+  });
+
+  it('makes a unit with its Production task, and refuses bad input by field', async () => {
+    const unit = await newUnit({ serial: 'Été-1' });
+    expect((await ok(tester(`GET /tasks?unitId=${unit.id}`))).items).toMatchObject([
+      { serial: 'Été-1', stage: 'production', status: 'pending' }
+    ]);
+    expect((await ok(tester('GET /units?serial=ete'))).items).toEqual([unit]);
+    expect((await ok(tester('GET /notifications'))).items[0].message).toBe('Été-1 is in the Production queue');
+    const body = { serial: ' éTÉ-1 ', model: 'M', customer: 'C', site: 'S' };
+    expect(await refusal(admin('POST /units', body))).toBe('422 serial_taken');
+    expect((await admin('POST /units', { ...body, site: ' ' })).body.issues).toMatchObject([
+      { field: 'site', message: 'Site is required' }
+    ]);
+    expect(await refusal(tester('POST /units', body))).toBe('403 forbidden');
+    await ok(admin(`DELETE /units/${unit.id}`));
+    expect(await refusal(admin(`GET /units/${unit.id}`))).toBe('404 not_found');
+  });
+
+  it('answers a stale version with the winner, and a repeated key with its first reply', async () => {
+    const unit = await newUnit();
+    const send = (notes, key) =>
+      tester(`PATCH /tasks/${unit.id}~production`, { version: 1, notes }, { headers: { 'idempotency-key': key } });
+    const first = await send('One', 'a');
+    expect(await send('One', 'a')).toEqual(first);
+    expect(await refusal(send('Two', 'a'))).toBe('422 key_reused');
+    expect(await send('Two', 'b')).toMatchObject({
+      status: 409,
+      body: { current: { notes: 'One', version: 2 }, changedBy: { id: tester.id } }
+    });
+  });
+
+  it('holds the gate, and holds the unit for a late Fail', async () => {
+    const unit = await newUnit();
+    expect((await edit(unit, 'production', { action: { type: 'pass' } })).body.blockers).toHaveLength(6);
+    await finish(unit, 'production', { action: { type: 'pass' } });
+    expect(
+      await refusal(edit(unit, 'production', { version: 1, action: { type: 'fail', reason: 'Leak' } }, tester))
+    ).toBe('409 stale');
+    const [hold] = (await ok(admin(`GET /units/${unit.id}`))).holds;
+    expect(await ok(admin(`POST /holds/${hold.id}/release`, { note: 'Retested' }))).toMatchObject({
+      released: { note: 'Retested' }
+    });
+    expect((await ok(tester(`GET /units/${unit.id}/history?limit=2`))).items.map(({ code }) => code)).toEqual([
+      'released',
+      'held'
+    ]);
+  });
+
+  it('takes an oven through inspection to sign-off', async () => {
+    const unit = await dispatched();
+    const taskId = `${unit.id}~shipping`;
+    const { id, url } = await ok(upload(dealer, taskId));
+    expect(url).toBe(`/attachments/${id}`);
+    const report = await ok(
+      dealer('POST /inspections', { taskId, condition: 'damaged', receiverName: 'R', attachmentIds: [id] })
+    );
+    expect(report.photoUrls).toEqual([url]);
+    await ok(admin(`POST /inspections/${report.id}/decision`, { decision: 'accept', note: 'Small' }));
+    await finish(unit, 'installation', { action: { type: 'complete' } });
+    const { id: signed, version } = await finish(unit, 'commissioning', {});
+    const sign = async (file) =>
+      admin('POST /handovers', { taskId: signed, version, signatureId: (await ok(upload(admin, signed, file))).id });
+    expect(await refusal(sign('blank.png'))).toBe('422 no_ink');
+    expect((await ok(sign('signed.png'))).customerName).toBe('Café');
+    expect((await ok(admin('GET /dashboard'))).stages.at(-1)).toEqual({
+      stage: 'commissioning',
+      pending: 0,
+      in_progress: 0,
+      approved: 1,
+      rejected: 0
+    });
+  });
+
+  it("pulls a dealer's scope, and a removal when a unit leaves it", async () => {
+    const unit = await dispatched();
+    const first = await ok(dealer('GET /sync'));
+    const about = ({ changes }) =>
+      changes.filter(({ id }) => id.startsWith(unit.id)).map(({ kind, record }) => `${kind} ${record && 'kept'}`);
+    expect([first.reset, about(first)]).toEqual([true, ['unit kept', 'task kept']]);
+    expect(JSON.stringify(first)).not.toContain('8450');
+    await ok(admin(`PATCH /units/${unit.id}`, { dealerId: 'D-2' }));
+    const next = await ok(dealer(`GET /sync?cursor=${encodeURIComponent(first.cursor)}`));
+    expect([next.reset, about(next)]).toEqual([false, ['unit null']]);
+    expect(await refusal(dealer(`GET /tasks/${unit.id}~shipping`))).toBe('404 not_found');
+  });
+
+  it('keeps maintenance for its author, and finds recipes by title, model or serial', async () => {
+    const unit = await newUnit({ model: 'Dome', serial: 'DOME-9' });
+    const entry = await ok(admin('POST /maintenance', { unitId: unit.id, date: '2027-01-31', work: 'Greased' }));
+    expect(await refusal(tester(`DELETE /maintenance/${entry.id}`))).toBe('403 forbidden');
+    expect(await refusal(admin(`PATCH /maintenance/${entry.id}`, { version: 7, work: 'X' }))).toBe('409 stale');
+    expect((await ok(tester(`GET /maintenance?unitId=${unit.id}`))).items).toEqual([entry]);
+    const recipe = await ok(
+      admin('POST /recipes', { title: 'Neapolitan bake', model: 'dome', tempC: 450, minutes: 1.5 })
+    );
+    for (const query of ['q=neapol', 'q=DOME', 'q=me-9', `unitId=${unit.id}`])
+      expect((await ok(tester(`GET /recipes?${query}`))).items).toEqual([recipe]);
+  });
+
+  it('gives new tasks the closest template, and shows an account with no role nothing', async () => {
+    const items = [{ label: 'Only', kind: 'bool', required: true }];
+    expect(await ok(admin('PUT /templates/production?model=Mini&fuel=electric', { items }))).toMatchObject({
+      revision: 1
+    });
+    expect((await task(await newUnit({ model: 'MINI', fuel: 'electric' }), 'production')).items).toMatchObject(items);
+    const nobody = await hire(null);
+    expect([await refusal(nobody('GET /units')), (await ok(nobody('GET /sync'))).changes]).toEqual([
+      '403 forbidden',
+      []
+    ]);
+  });
+
+  it('serves every route that the app needs to work offline', async () => {
+    const serverOnly = /\.(pdf|csv)$|\/(quality|deliveries|events|connect|auth\/setup|units\/import)/;
+    const guarded = Object.entries(ROUTES).filter(
+      ([route, audience]) => audience !== 'public' && !serverOnly.test(route)
+    );
+    for (const [route] of guarded)
+      expect([route, await refusal(clientOf()(route.replace(/:\w+/g, 'x')))]).toEqual([route, '401 unauthorized']);
+  });
+});
