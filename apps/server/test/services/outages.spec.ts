@@ -3,23 +3,27 @@ import { withStorage } from '../../src/backup/storage';
 import { Config } from '../../src/config/config';
 import { MIGRATIONS } from '../../src/shared/database/migrations';
 import { ok, photo } from '../support';
-import { expectWhole } from '../support/audit';
+import { expectExactly } from '../support/audit';
+import { Crew } from '../support/crew';
 import { ownStorage, startProcess } from '../support/process';
 import { freePort } from '../support/services';
 
 const inDatabase = (env, work) => withStorage(new Config(env), ({ database }) => work(database.engine.writer));
+const alreadyGone = (error) => expect(error.code).toBe('ER_NO_SUCH_THREAD');
 
-test('when MySQL drops every connection, the server finds it again by itself', async () => {
+test('when MySQL drops every connection under load, nothing is lost and the server finds it again', async () => {
   const server = await startProcess(await ownStorage());
-  const oven = await server.oven({}, 'pass');
-  await inDatabase(server.env, async (db) => {
-    const others = sql`select id from information_schema.processlist where db = database() and id != connection_id()`;
-    const { rows } = await others.execute(db);
-    expect(rows.length).toBeGreaterThan(1);
-    for (const { id } of rows) await sql.raw(`kill ${id}`).execute(db);
-  });
-  await oven.upTo('confirm');
-  await expectWhole(server);
+  const crew = await Crew.start([server], 8);
+  const others = sql`select id from information_schema.processlist where db = database() and id != connection_id()`;
+  for (let outage = 0; outage < 10; outage++) {
+    await crew.writes(15);
+    await inDatabase(server.env, async (db) => {
+      for (const { id } of (await others.execute(db)).rows) await sql.raw(`kill ${id}`).execute(db).catch(alreadyGone);
+    });
+  }
+  await crew.stop();
+  expect(crew.cutOff).toBeGreaterThan(0);
+  await expectExactly(server, crew);
 });
 
 test('without its file store a server refuses uploads, says why, and takes answers', async () => {

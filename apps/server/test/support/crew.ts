@@ -15,15 +15,14 @@ class Phone extends Client {
   }
 
   override async send(method, path, body?) {
-    const key = randomUUID();
-    const headers = method === 'GET' ? {} : { 'idempotency-key': key };
+    const headers = method === 'GET' ? {} : { 'idempotency-key': randomUUID() };
     for (; ; await sleep(10)) {
       const server = await this.crew.nextServer();
       const reply = await new Client(server, this.token).send(method, path, body, headers).catch(() => undefined);
-      if (method === 'GET' && reply) return reply;
-      if (reply?.status < 300) this.crew.acknowledged.push({ role: this.profile.role, key, path, record: reply.body });
-      if (reply) return reply;
-      if (method !== 'GET') this.crew.cutOff++;
+      const answered = reply && reply.status !== 503;
+      if (method !== 'GET' && !answered) this.crew.cutOff++;
+      if (method !== 'GET' && reply?.status < 300) this.crew.acknowledged.push({ path, record: reply.body });
+      if (answered) return reply;
     }
   }
 }
@@ -31,7 +30,7 @@ class Phone extends Client {
 /** People who keep making ovens and taking each some way, with photos and signatures, until told to stop. */
 export class Crew {
   readonly acknowledged = [];
-  /** How many writes got no answer and were sent again. */
+  /** How many writes got no answer, or “try again”, and were sent again. */
   cutOff = 0;
   private readonly phones: Record<string, Phone> = {};
   private workers: Promise<void>[];

@@ -96,6 +96,11 @@ export class ServerProcess extends TestServer {
     this.url = address();
   }
 
+  override async restart() {
+    await this.stop();
+    await this.start();
+  }
+
   override async stop(signal: NodeJS.Signals = 'SIGTERM') {
     this.url = undefined;
     return this.running.signal(signal);
