@@ -1,0 +1,53 @@
+// Stand-ins for what only a phone has. They show that our side copes, not that the calls are right on a device.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('expo-camera', () => ({ CameraView: () => null, useCameraPermissions: () => [{ granted: true }] }));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: async () => ({
+    assets: [{ uri: 'cache/shot.heic', fileName: 'shot.heic', width: 4000, height: 3000 }]
+  })
+}));
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key)
+  };
+});
+
+jest.mock('expo-file-system', () => {
+  const disk = new Map();
+  class File {
+    uri;
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return disk.has(this.uri);
+    }
+    create = () => disk.set(this.uri, new Uint8Array());
+    write = (bytes) => disk.set(this.uri, bytes);
+    bytes = async () => disk.get(this.uri);
+    delete = () => disk.delete(this.uri);
+  }
+  return { File, Paths: { document: 'documents', cache: 'cache' }, disk };
+});
+
+jest.mock('expo-image-manipulator', () => {
+  const saveAsync = async ({ compress }) => {
+    require('expo-file-system').disk.set('cache/shrunk.jpg', new Uint8Array(compress * 700_000));
+    return { uri: 'cache/shrunk.jpg' };
+  };
+  const context = { resize: () => context, renderAsync: async () => ({ saveAsync }) };
+  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
+});
+
+jest.mock('@/service/events', () => ({ listenForPokes: () => ({ reconnect() {}, stop() {} }) }));
