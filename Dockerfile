@@ -4,7 +4,8 @@ WORKDIR /source
 COPY . .
 RUN mkdir /opt/ovens && npm pack --pack-destination /opt/ovens
 WORKDIR /opt/ovens
-RUN npm init --yes && npm install --no-audit --no-fund ./oven-production-*.tgz && rm ./*.tgz
+RUN echo '{ "allowScripts": { "better-sqlite3": true, "bcrypt": true, "@scarf/scarf": false } }' > package.json \
+  && npm install --no-audit --no-fund ./oven-production-*.tgz && rm ./*.tgz
 
 FROM node:20-bookworm-slim
 COPY --from=build /opt/ovens /opt/ovens

@@ -60,7 +60,8 @@ async function main([name = 'serve', ...args]: string[]): Promise<void> {
   const subcommand = Object.hasOwn(SUBCOMMANDS, name) ? SUBCOMMANDS[name] : undefined;
   if (!subcommand) throw new StartError(`There is no command “${name}”.\n${usage()}`);
   if (!fits(subcommand, args)) throw new StartError(`“${name}” takes ${subcommand.takes ?? 'nothing'}.\n${usage()}`);
-  await subcommand.run({ WEB_DIR: fileURLToPath(new URL('../web', import.meta.url)), ...process.env }, args[0]);
+  const WEB_DIR = process.env.WEB_DIR || fileURLToPath(new URL('../web', import.meta.url));
+  await subcommand.run({ ...process.env, WEB_DIR }, args[0]);
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {

@@ -14,7 +14,8 @@ let server;
 beforeAll(async () => {
   npm(ROOT, 'pack', '--pack-destination', home);
   const [tarball] = readdirSync(home);
-  writeFileSync(join(home, 'package.json'), '{ "private": true }');
+  const allowScripts = { 'better-sqlite3': true, bcrypt: true, '@scarf/scarf': false };
+  writeFileSync(join(home, 'package.json'), JSON.stringify({ allowScripts }));
   npm(home, 'install', '--no-audit', '--no-fund', `./${tarball}`);
   server = await startProcess({}, [program], home);
 }, 1_200_000);
