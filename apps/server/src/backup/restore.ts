@@ -5,13 +5,14 @@ import { join } from 'node:path';
 import { StartError, type Config } from '../config/config';
 import { readState } from '../shared/database/database';
 import { migrate, migrationState, NewerData } from '../shared/database/migrate';
-import { isSqliteDamage, sqliteFileIn } from '../shared/database/sqlite';
+import { sqliteFileIn } from '../shared/database/sqlite';
 import { FolderStore } from '../shared/files/folder-store';
 import { ACCOUNT_TABLES, endSessionsAndCodes, followsOn, withdrawOutgrownNotices } from './accounts';
 import { stampOf, takeBackup } from './backup';
 import { copyFiles } from './files';
 import { verifyBackup, type Manifest } from './manifest';
 import { copyRows, tablesOf } from './rows';
+import { sqliteIsDamaged } from './sqlite-file';
 import { assertStopped, withStorage, type Storage } from './storage';
 
 /** What became of the data that was there: a backup, or a database file that could only be moved. */
@@ -38,6 +39,7 @@ async function setAside(dataDir: string): Promise<Replaced> {
 }
 
 async function keepPresent(config: Config): Promise<Replaced | undefined> {
+  if (!config.mysql && sqliteIsDamaged(config.dataDir)) return setAside(config.dataDir);
   try {
     return await withStorage(config, async (present) => {
       if (!(await migrationState(present.database.engine)).done.length) return undefined;
@@ -45,7 +47,7 @@ async function keepPresent(config: Config): Promise<Replaced | undefined> {
       return { folder, as: 'backup', seq };
     });
   } catch (error) {
-    if (!(error instanceof NewerData || isSqliteDamage(error))) throw error;
+    if (!(error instanceof NewerData)) throw error;
     if (!config.mysql) return setAside(config.dataDir);
     throw new StartError('A newer release wrote this database. Point DATABASE_URL at a new, empty one to restore into');
   }

@@ -2,9 +2,10 @@ import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
 import { StartError, type Config } from '../config/config';
 import { Database } from '../shared/database/database';
-import { sqliteFileIn, sqliteIsOpen } from '../shared/database/sqlite';
+import { sqliteFileIn } from '../shared/database/sqlite';
 import type { FileStore } from '../shared/files/file-store';
 import { openFileStore } from '../shared/files/open';
+import { sqliteIsOpen } from './sqlite-file';
 
 /** Where a factory is kept. With only a `dataDir`, that is SQLite and a folder, which is also what a backup is. */
 export type Place = Pick<Config, 'dataDir' | 'mysql' | 's3'>;

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { join, resolve, sep } from 'node:path';
 import { acceptInviteSchema, check } from '@ovens/domain';
@@ -53,6 +54,9 @@ function faultsIn(env: Env): string[] {
   }
   if (env.PORT && !(/^\d+$/.test(env.PORT) && Number(env.PORT) < 65_536)) {
     faults.push('PORT must be a number from 0 to 65535');
+  }
+  if (env.DATABASE_CA_FILE && !existsSync(env.DATABASE_CA_FILE)) {
+    faults.push(`DATABASE_CA_FILE names ${env.DATABASE_CA_FILE}, which is not there`);
   }
   if (!env.DATA_DIR && process.cwd().split(sep).includes('node_modules')) {
     faults.push(

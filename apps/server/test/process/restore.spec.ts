@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { HEADERS } from '@ovens/domain';
+import Sqlite from 'better-sqlite3';
 import { ok, PASSWORD } from '../support';
 import { everythingIn } from '../support/audit';
 import { backUp, command, folderStorage, ownStorage, refusal, startProcess, succeed } from '../support/process';
@@ -63,18 +64,31 @@ describe('restoring over a factory that went on working', () => {
   });
 });
 
-test('a database file that is no longer one is moved aside, and the backup’s unused codes are void', async () => {
+/** Its rows can all still be read. */
+function withBrokenIndex(file) {
+  const database = new Sqlite(file);
+  const page = database.prepare("select rootpage from sqlite_master where name = 'units_place'").pluck().get();
+  const size = database.pragma('page_size', { simple: true });
+  database.close();
+  return readFileSync(file).fill(0, (page - 1) * size, page * size);
+}
+
+test.each([
+  ['is no longer one', () => Buffer.from('not a database'.repeat(1_000))],
+  ['has a broken index', withBrokenIndex]
+])('a database file that %s is moved aside, and the backup’s unused codes are void', async (_, wreckOf) => {
   const server = await startProcess(folderStorage());
   await (await server.oven()).photo('production');
   const email = 'invited@test.example';
   const { inviteCode: code } = await ok(server.admin.post('/users', { email, role: 'admin' }));
   const [backup, before] = [await backUp(server.env), await everythingIn(server)];
   await server.stop();
-  const wreck = 'not a database'.repeat(1_000);
-  writeFileSync(join(server.env.DATA_DIR, 'ovens.db'), wreck);
+  const file = join(server.env.DATA_DIR, 'ovens.db');
+  const wreck = wreckOf(file);
+  writeFileSync(file, wreck);
 
   const [, aside] = /damaged or newer, is in (.+)/.exec(await succeed(server.env, 'restore', backup));
-  expect(readFileSync(join(aside, 'ovens.db'), 'utf8')).toBe(wreck);
+  expect(readFileSync(join(aside, 'ovens.db')).equals(wreck)).toBe(true);
   const restored = await startProcess(server.env);
   expect(await everythingIn(restored)).toEqual(before);
   const accepted = await restored.anonymous.post('/auth/accept-invite', { email, code, password: PASSWORD });

@@ -12,7 +12,7 @@ export async function migrationState({ writer }: Engine): Promise<{ done: string
     .execute(writer)
     .catch((error: Error & { code?: string }) => {
       if (error.code === 'ER_NO_SUCH_TABLE' || error.message.startsWith('no such table')) return { rows: [] };
-      throw new StartError(`The database cannot be read: ${error.message || error.code}`, { cause: error });
+      throw new StartError(`The database cannot be read: ${error.message || error.code}`);
     });
   const done = rows.map(({ name }) => name);
   const unknown = done.filter((name) => !(name in MIGRATIONS));

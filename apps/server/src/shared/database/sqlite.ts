@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
@@ -38,27 +38,6 @@ function connect(file: string, ...pragmas: string[]): Db {
   const connection = new Sqlite(file);
   for (const pragma of pragmas) connection.pragma(pragma);
   return new Kysely({ dialect: new Dialect({ database: withStatementCache(connection) }) });
-}
-
-export function isSqliteDamage(error: unknown): boolean {
-  const { code = '', cause } = error as NodeJS.ErrnoException;
-  return /^SQLITE_(CORRUPT|NOTADB)/.test(code) || (cause !== undefined && isSqliteDamage(cause));
-}
-
-/** In WAL mode every connection holds a shared lock for as long as it is open, and the system frees it on a crash. */
-export function sqliteIsOpen(dataDir: string): boolean {
-  if (!existsSync(sqliteFileIn(dataDir))) return false;
-  const connection = new Sqlite(sqliteFileIn(dataDir), { timeout: 0 });
-  try {
-    connection.exec('pragma locking_mode = exclusive; begin exclusive; commit');
-    return false;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'SQLITE_BUSY') return true;
-    if (isSqliteDamage(error)) return false;
-    throw error;
-  } finally {
-    connection.close();
-  }
 }
 
 /** Readers have a connection of their own, so that they never see a write before it commits. */
