@@ -1,6 +1,6 @@
-import { ok, starting, until, useFactory } from './support';
+import { ok, starting, until, withFactory } from './support';
 
-const factory = useFactory();
+const factory = withFactory();
 const oven = (step?, fields = {}) => factory.server.oven({ serial: 'SN-1001', ...fields }, step);
 const becomes = (unit, stage, status) =>
   until(async () => (await unit.task(stage)).status === status, `${stage} ${status}`);

@@ -1,7 +1,7 @@
 import axe from 'axe-core';
-import { ok, useFactory } from './support';
+import { ok, withFactory } from './support';
 
-const factory = useFactory();
+const factory = withFactory();
 
 /** An oven in each state that has a screen of its own. */
 async function stock(server) {

@@ -1,7 +1,7 @@
 import { readPdf } from '../apps/server/test/support/pdf';
-import { ok, until, useFactory } from './support';
+import { ok, until, withFactory } from './support';
 
-const factory = useFactory();
+const factory = withFactory();
 
 it('edits a template into a new variant, refusing min above max, and leaves existing tasks alone', async () => {
   const before = await factory.server.oven({ fuel: 'propane' });

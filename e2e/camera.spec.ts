@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import bwip from 'bwip-js/node';
 import sharp from 'sharp';
-import { useFactory } from './support';
+import { withFactory } from './support';
 
 const folder = mkdtempSync(join(tmpdir(), 'camera-'));
 const film = join(folder, 'label.mjpeg');
-const factory = useFactory({
+const factory = withFactory({
   args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`]
 });
 const WITH_CAMERA = { permissions: ['camera'] };

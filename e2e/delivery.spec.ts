@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { readPdf } from '../apps/server/test/support/pdf';
-import { ok, until, useFactory } from './support';
+import { ok, until, withFactory } from './support';
 
-const factory = useFactory();
+const factory = withFactory();
 const DOCK_CHECKS = ['Serial number matches', 'Every piece', 'Crate is upright'];
 
 async function dock() {

@@ -1,6 +1,6 @@
-import { ok, Phone, until, useFactory } from './support';
+import { ok, Phone, until, withFactory } from './support';
 
-const factory = useFactory();
+const factory = withFactory();
 
 it('shares one queue between two tabs, and sends each edit once', async () => {
   const oven = await factory.server.oven({ serial: 'SN-1' });

@@ -1,7 +1,7 @@
 import { readPdf } from '../apps/server/test/support/pdf';
-import { ok, photo, signature, until, useFactory } from './support';
+import { ok, photo, signature, until, withFactory } from './support';
 
-const factory = useFactory();
+const factory = withFactory();
 const STAGES = ['installation', 'commissioning'];
 const statuses = (oven) => Promise.all(STAGES.map(async (stage) => (await oven.task(stage)).status));
 

@@ -1,7 +1,7 @@
 import { readPdf } from '../apps/server/test/support/pdf';
-import { ok, until, useFactory } from './support';
+import { ok, until, withFactory } from './support';
 
-const factory = useFactory();
+const factory = withFactory();
 
 async function bench(fields = {}) {
   const oven = await factory.server.oven({ serial: 'SN-1', ...fields });

@@ -10,7 +10,7 @@ export const WEB_DIR = process.env.WEB_DIR ?? resolve(__dirname, '../../dist/web
 export const PHONE = { viewport: { width: 390, height: 800 }, hasTouch: true, locale: 'en-US' };
 
 /** Gives each test of a file an empty factory, and phones for it. */
-export function useFactory({ env = {}, args = [] } = {}) {
+export function withFactory({ env = {}, args = [] } = {}) {
   let browser;
   let phones = [];
   const factory = {

@@ -3,6 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const storage: KeyValueStore = {
   keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  async entries(prefix) {
+    const pairs = await AsyncStorage.multiGet(await storage.keys(prefix));
+    return pairs.flatMap(([key, value]) => (value === null ? [] : [[key, value]]));
+  },
   async getMany(keys) {
     const found = new Map(await AsyncStorage.multiGet(keys));
     return keys.map((key) => found.get(key) ?? null);

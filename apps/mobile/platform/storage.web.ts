@@ -1,9 +1,15 @@
 import type { KeyValueStore, Siblings } from '@ovens/sync';
 import { database, write } from './database';
 
+const under = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+
 export const storage: KeyValueStore = {
-  keys: async (prefix) =>
-    (await database()).getAllKeys('records', IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<string[]>,
+  keys: async (prefix) => (await database()).getAllKeys('records', under(prefix)) as Promise<string[]>,
+  async entries(prefix) {
+    const { store } = (await database()).transaction('records');
+    const [keys, values] = await Promise.all([store.getAllKeys(under(prefix)), store.getAll(under(prefix))]);
+    return keys.map((key, index) => [key as string, values[index] as string]);
+  },
   async getMany(keys) {
     const { store } = (await database()).transaction('records');
     return Promise.all(keys.map(async (key) => ((await store.get(key)) as string | undefined) ?? null));

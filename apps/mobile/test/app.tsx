@@ -8,7 +8,7 @@ import { useSession } from '@/store/session';
 const SERVER = 'https://factory.test';
 
 /** Gives each test an empty phone, and the fake in the server's place. */
-export function useFake() {
+export function withFake() {
   const world = {
     server: null,
     uploads: [],

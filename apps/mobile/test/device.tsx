@@ -1,12 +1,16 @@
 // Stand-ins for what only a phone has. They show that our side copes, not that the calls are right on a device.
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 jest.mock('expo-camera', () => ({ CameraView: () => null, useCameraPermissions: () => [{ granted: true }] }));
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes)
+}));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: async () => ({
@@ -43,7 +47,7 @@ jest.mock('expo-file-system', () => {
 
 jest.mock('expo-image-manipulator', () => {
   const saveAsync = async ({ compress }) => {
-    require('expo-file-system').disk.set('cache/shrunk.jpg', new Uint8Array(compress * 700_000));
+    jest.requireMock('expo-file-system').disk.set('cache/shrunk.jpg', new Uint8Array(compress * 700_000));
     return { uri: 'cache/shrunk.jpg' };
   };
   const context = { resize: () => context, renderAsync: async () => ({ saveAsync }) };

@@ -4,9 +4,9 @@ import { LocalPushGateway } from '@/service/push';
 import { useSession } from '@/store/session';
 import { useToast } from '@/store/toast';
 import '@/locales/i18n';
-import { useFake } from './app';
+import { withFake } from './app';
 
-const world = useFake();
+const world = withFake();
 
 async function registerWith(gateway) {
   const session = world.server.addUser({ email: 'crater@test.example', role: 'crating', pushToken: 'old' });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { dispatch, useFake } from './app';
+import { dispatch, withFake } from './app';
 
-const world = useFake();
+const world = withFake();
 
 it('asks for the server, signs in, and opens the Dashboard', async () => {
   world.server.addUser({ email: 'tester@test.example', role: 'production' });

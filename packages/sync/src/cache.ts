@@ -51,7 +51,10 @@ export class Cache {
     ]);
     this.position = position ?? { scope, epoch: null, cursor: null, whole: false, syncedAt: null };
     if (this.position.scope !== scope) return this.clear(scope);
-    for (const [key, entry] of entries) this.table(partsOf(key)[0]).set(partsOf(key)[1], entry);
+    for (const [key, entry] of entries) {
+      const [kind, id] = partsOf(key);
+      this.table(kind).set(id, entry);
+    }
   }
 
   private table<K extends RecordKind>(kind: K): Map<string, Entry<K>> {

@@ -3,6 +3,7 @@ import type { ApiReply, ApiRequest, Instant, Profile } from '@ovens/domain';
 /** The device's storage. Writing one key is atomic; writing several need not be. */
 export interface KeyValueStore {
   keys(prefix: string): Promise<string[]>;
+  entries(prefix: string): Promise<[key: string, value: string][]>;
   getMany(keys: string[]): Promise<(string | null)[]>;
   setMany(entries: [key: string, value: string][]): Promise<void>;
   removeMany(keys: string[]): Promise<void>;

@@ -45,7 +45,8 @@ export class Shelf {
   }
 
   async all<T>(prefix: string): Promise<Map<string, T>> {
-    return this.getMany<T>(await this.keys(prefix));
+    const entries = await this.device.storage.entries(this.prefix + prefix);
+    return new Map(entries.map(([key, value]) => [key.slice(this.prefix.length), JSON.parse(value) as T]));
   }
 
   async setMany(entries: [key: string, value: unknown][]): Promise<void> {

@@ -11,6 +11,7 @@ export class MemoryStorage {
   beforeWrite = () => {};
 
   keys = async (prefix) => [...this.data.keys()].filter((key) => key.startsWith(prefix));
+  entries = async (prefix) => [...this.data].filter(([key]) => key.startsWith(prefix));
   getMany = async (keys) => keys.map((key) => this.data.get(key) ?? null);
 
   setMany = async (entries) => {

@@ -1,5 +1,6 @@
 import { bySection, tally, type ChecklistItem } from '@ovens/domain';
 import { memo, useMemo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { Heading, Muted, Stack } from '@/components/common';
 import { ItemRow } from './ItemRow';
 import type { AnswerSink, ItemPhoto } from './types';
@@ -14,13 +15,28 @@ interface ChecklistProps {
   sink: AnswerSink;
 }
 
-const SectionHeading = memo(function SectionHeading({
-  title,
-  answered,
-  required
-}: { title: string } & ReturnType<typeof tally>) {
-  return <Heading aside={required > 0 && <Muted>{`${answered} / ${required}`}</Muted>}>{title}</Heading>;
-});
+interface SectionProps {
+  title: string | null;
+  items: readonly ChecklistItem[];
+  last: Map<string, ChecklistItem>;
+  photosOf: Map<string | null | undefined, ItemPhoto[]>;
+  sink: AnswerSink;
+}
+
+const unchanged = ({ items: before, ...old }: SectionProps, { items, ...next }: SectionProps) =>
+  shallow(old, next) && shallow(before, items);
+
+const ChecklistSection = memo(function ChecklistSection({ title, items, last, photosOf, sink }: SectionProps) {
+  const { answered, required } = tally(items);
+  return (
+    <Stack gap="s">
+      {title && <Heading aside={required > 0 && <Muted>{`${answered} / ${required}`}</Muted>}>{title}</Heading>}
+      {items.map((item) => (
+        <ItemRow key={item.id} {...{ item, sink }} last={last.get(item.key)} photos={photosOf.get(item.id) ?? NONE} />
+      ))}
+    </Stack>
+  );
+}, unchanged);
 
 /** The one checklist: at the bench, on the dock and in the kitchen. An answer redraws its own row alone. */
 export function Checklist({ items, photos = NONE, lastItems, sink }: ChecklistProps) {
@@ -32,11 +48,6 @@ export function Checklist({ items, photos = NONE, lastItems, sink }: ChecklistPr
   }, [photos]);
 
   return bySection(items).map((section) => (
-    <Stack key={section.items[0]?.id} gap="s">
-      {section.title && <SectionHeading title={section.title} {...tally(section.items)} />}
-      {section.items.map((item) => (
-        <ItemRow key={item.id} {...{ item, sink }} last={last.get(item.key)} photos={photosOf.get(item.id) ?? NONE} />
-      ))}
-    </Stack>
+    <ChecklistSection key={section.items[0]?.id} {...section} {...{ last, photosOf, sink }} />
   ));
 }

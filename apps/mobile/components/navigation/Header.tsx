@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Appbar, Text } from 'react-native-paper';
 import { Fill, Icon, IconButton, Row, Touch } from '@/components/common';
 import type { IconName } from '@/constants/states';
 import { MONO, SPACE, useAppTheme, type Tone } from '@/constants/theme';
 import { useRecords } from '@/hooks/useRecords';
+import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { isOffline, useQueue } from '@/store/queue';
+
+/** A request that takes this long shows a spinner. */
+const SLOW_MS = 700;
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
@@ -16,14 +20,15 @@ interface CountedProps {
   label: string;
   count: number | string;
   tone: Tone;
+  busy?: boolean;
   onPress(): void;
 }
 
-function Counted({ icon, label, count, tone, onPress }: CountedProps) {
+function Counted({ icon, label, count, tone, busy, onPress }: CountedProps) {
   const { strong, onStrong } = useAppTheme().tones[tone];
   return (
     <Touch aria-label={label} onPress={onPress} style={styles.counted}>
-      <Icon name={icon} />
+      {busy ? <ActivityIndicator aria-hidden color={strong} /> : <Icon name={icon} />}
       {count !== 0 && (
         <Text
           variant="labelMedium"
@@ -42,6 +47,8 @@ function SyncBadge() {
   const count = useQueue((queue) => queue.queued);
   const refused = useQueue((queue) => queue.notApplied.length > 0);
   const offline = useQueue(isOffline);
+  const sending = useQueue((queue) => queue.syncing && queue.queued > 0);
+  const slow = useSettled(sending, SLOW_MS) && sending;
   const waiting = count ? t('sync.badge', { count }) : t('sync.clear');
   return (
     <Counted
@@ -51,6 +58,7 @@ function SyncBadge() {
       label={refused && !count ? t('sync.badgeRefused') : waiting}
       count={count || (refused ? '!' : 0)}
       tone={refused ? 'bad' : 'warn'}
+      busy={slow}
       onPress={() => router.navigate('/sync')}
     />
   );

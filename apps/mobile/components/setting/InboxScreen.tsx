@@ -1,6 +1,6 @@
 import { sayNotice } from '@ovens/domain';
-import { router } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { Empty, Entry, Tag } from '@/components/common';
 import { byTime, ListScreen } from '@/components/navigation';
 import { useRecords } from '@/hooks/useRecords';
@@ -15,7 +15,7 @@ export function InboxScreen() {
   const items = useMemo(() => [...inbox].sort(byTime(({ createdAt }) => createdAt)).reverse(), [inbox]);
   const unread = inbox.some(({ readAt }) => !readAt);
   // Offline they simply stay unread.
-  useEffect(() => () => void (unread && accountService.readInbox().catch(() => undefined)), [unread]);
+  useFocusEffect(useCallback(() => void (unread && accountService.readInbox().catch(() => undefined)), [unread]));
   return (
     <ListScreen
       title={t('inbox.title')}
@@ -25,9 +25,7 @@ export function InboxScreen() {
         <Entry
           title={sayNotice(item, language)}
           detail={[item.detail, time(item.createdAt)].filter(Boolean).join('\n')}
-          onPress={() =>
-            router.push(item.taskId ? `/task/${item.taskId}` : item.unitId ? `/unit/${item.unitId}` : '/units')
-          }
+          onPress={() => router.push(item.taskId ? `/task/${item.taskId}` : `/unit/${item.unitId}`)}
         >
           {!readBefore.has(item.id) && (
             <Tag tone="info" icon="circle-medium">

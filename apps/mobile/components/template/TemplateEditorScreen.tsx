@@ -11,68 +11,18 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
-import {
-  Button,
-  Callout,
-  Card,
-  DangerButton,
-  dotted,
-  Fill,
-  Heading,
-  IconButton,
-  Muted,
-  Row,
-  Stack,
-  Touch,
-  useSheet
-} from '@/components/common';
+import { Button, Callout, DangerButton, dotted, Fill, Row, useSheet } from '@/components/common';
 import { Choices, Input } from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
-import { SPACE } from '@/constants/theme';
 import { useDraft } from '@/hooks/useDraft';
 import { useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { templateService } from '@/service/resources';
 import { toast } from '@/store/toast';
+import { ItemList } from './ItemList';
 import { ItemSheet, type EditedItem } from './ItemSheet';
 import { Preview } from './Preview';
 import { useVariantName } from './TemplatesScreen';
-
-/** An item moved past the edge of its section first changes section, then place. */
-function moved(items: EditedItem[], index: number, by: 1 | -1): EditedItem[] {
-  const [item, neighbour] = [items[index], items[index + by]];
-  if (!item || !neighbour) return items;
-  const crossing = (item.section ?? null) !== (neighbour.section ?? null);
-  const changes = crossing
-    ? { [index]: { ...item, section: neighbour.section } }
-    : { [index]: neighbour, [index + by]: item };
-  return Object.assign([...items], changes);
-}
-
-function ItemCard({ item, onEdit, onMove }: { item: EditedItem; onEdit(): void; onMove(by: 1 | -1): unknown }) {
-  const { t, range } = useWords();
-  const { label, kind, required, photo } = item;
-  return (
-    <Card style={styles.item}>
-      <Fill>
-        <Touch onPress={onEdit} style={styles.words}>
-          <Text variant="titleMedium">{label}</Text>
-          <Muted>
-            {dotted(
-              t(`kinds.${kind}`),
-              kind === 'number' && range(item),
-              t(required ? 'templates.required' : 'checklist.optional'),
-              photo === 'required' && t('checklist.photoRequired')
-            )}
-          </Muted>
-        </Touch>
-      </Fill>
-      <IconButton icon="arrow-up" label={t('templates.up', { label })} onPress={() => onMove(-1)} />
-      <IconButton icon="arrow-down" label={t('templates.down', { label })} onPress={() => onMove(1)} />
-    </Card>
-  );
-}
 
 function Editor({ variant, saved, basis }: { variant: Variant; saved?: Template; basis: Template }) {
   const { t, term, failure } = useWords();
@@ -147,16 +97,7 @@ function Editor({ variant, saved, basis }: { variant: Variant; saved?: Template;
             value={draft.name}
             onChangeText={(name) => void update((now) => ({ ...now, name }))}
           />
-          {items.map((item, position) => (
-            <Stack key={position} gap="s">
-              {item.section && item.section !== items[position - 1]?.section && <Heading>{item.section}</Heading>}
-              <ItemCard
-                item={item}
-                onEdit={() => sheet.show({ index: position })}
-                onMove={(by) => change((all) => moved(all, position, by))}
-              />
-            </Stack>
-          ))}
+          <ItemList items={items} onEdit={(index) => sheet.show({ index })} onChange={change} />
           <DangerButton
             label={t('templates.discard')}
             title={t('templates.discardTitle')}
@@ -220,8 +161,4 @@ export function TemplateEditorScreen() {
   return <Editor key={id} {...{ variant, basis }} saved={basis.id === id ? basis : undefined} />;
 }
 
-const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
-  words: { padding: SPACE.m },
-  problem: { flexBasis: '100%' }
-});
+const styles = StyleSheet.create({ problem: { flexBasis: '100%' } });
