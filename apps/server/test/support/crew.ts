@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client, ok, until } from './client';
 import { Oven, STEPS } from './oven';
+import { finallyDo } from './process';
 
 const ROLES = ['admin', 'production', 'crating', 'accounting', 'shipping', 'technician'];
 
@@ -36,6 +37,7 @@ export class Crew {
   private workers: Promise<void>[];
   private failure;
   private stopping = false;
+  private abandoned = false;
   private turn = 0;
   private made = 0;
 
@@ -43,6 +45,8 @@ export class Crew {
 
   static async start(servers, size: number) {
     const crew = new Crew(servers);
+    // After a failed test, they would otherwise resend for ever.
+    finallyDo(() => (crew.abandoned = true));
     for (const role of ROLES) crew.phones[role] = new Phone(crew, await servers[0].as(role));
     crew.workers = Array.from({ length: size }, () => crew.work().catch((error) => void (crew.failure ??= error)));
     return crew;
@@ -50,7 +54,8 @@ export class Crew {
 
   async nextServer() {
     const up = () => this.servers.filter(({ url }) => url);
-    while (!up().length) await until(() => up().length, 'a server');
+    while (!up().length && !this.abandoned) await sleep(10);
+    if (this.abandoned) throw new Error('The test is over');
     return { url: up()[this.turn++ % up().length].url };
   }
 
