@@ -70,6 +70,7 @@ export class SyncEngine {
   }
 
   close(): void {
+    this.replica.closed = true;
     this.unwatch?.();
     this.listeners.clear();
   }

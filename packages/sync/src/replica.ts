@@ -25,6 +25,8 @@ const UNKNOWN_SETTINGS: FactorySettings = { companyName: '', claimBusinessDays: 
 /** One user's copy of the factory on this device: cache, outbox and the view over both. */
 export class Replica {
   profile: Profile;
+  /** Its user has left. Nothing more is sent, because a new engine may have opened the same queue. */
+  closed = false;
   readonly shelf: Shelf;
   readonly cache: Cache;
   readonly outbox: Outbox;

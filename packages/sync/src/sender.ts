@@ -133,7 +133,7 @@ export class Sender {
     let trouble: Interruption | null = null;
     for (;;) {
       const next = await replica.turn(async () => {
-        const head = this.next(tried);
+        const head = replica.closed ? undefined : this.next(tried);
         return head && { head, sent: head.sent ?? (await this.seal(head)) };
       });
       if (!next) return trouble;
@@ -149,6 +149,7 @@ export class Sender {
         this.lastLost = head.id;
         return reply;
       }
+      if (replica.closed) return null;
       this.failures.delete(head.id);
       await replica.turn(() =>
         reply.is === 'ok' ? this.settle(sent, reply.body) : park(replica, sent.editIds, reply.status, reply.error)

@@ -22,6 +22,18 @@ describe('a shared phone', () => {
   });
 });
 
+it('leaves the queue to the next engine when it is closed in the middle of sending', async () => {
+  const { phone, stored } = await factory();
+  const tester = await phone('production');
+  for (const notes of ['One', 'Two']) await tester.edit('production', { notes });
+  const sending = tester.sync();
+  tester.engine.close();
+  await sending;
+  expect(stored('production').version).toBe(1);
+  await (await tester.start()).sync();
+  expect(stored('production')).toMatchObject({ version: 3, notes: 'Two' });
+});
+
 describe('scope', () => {
   it('drops a unit that moves to another dealer, and gets it whole when it returns', async () => {
     const { admin, phone } = await factory({ dispatched: true });
