@@ -65,7 +65,7 @@ export function StageCard({ charts }: { charts: StageCounts[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 300, paddingVertical: SPACE.m },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 300, paddingVertical: SPACE.m },
   chart: { gap: SPACE.s },
   title: { flex: 1, fontWeight: '700' },
   label: { width: '32%' },

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Fill, Icon, Muted, Row, Stack, Touch } from '@/components/common';
-import { SPACE, useAppTheme, type Tone } from '@/constants/theme';
+import { SPACE, TARGET, useAppTheme, type Tone } from '@/constants/theme';
 import { FieldNote } from './Input';
 
 export interface Option<T> {
@@ -16,7 +16,7 @@ export interface ChoicesProps<T> {
   value: T | undefined;
   onChange(value: T): void;
   error?: string | null;
-  /** `filter`: one unlabelled line that scrolls. `bare`: no label on screen. */
+  /** `filter`: one unlabelled line that scrolls. `bare`: large, with no label on screen. */
   look?: 'field' | 'filter' | 'bare';
 }
 
@@ -42,7 +42,7 @@ export function Choices<T extends string | null>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, ground]}
+            style={[styles.chip, ground, look === 'bare' && styles.wide]}
           >
             {chosen && <Icon name="check" size={18} color={onStrong} />}
             <Text variant="labelLarge" style={[styles.label, { color: chosen ? onStrong : colors.onSurface }]}>
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: SPACE.s,
     maxWidth: '100%'
   },
+  wide: { flexGrow: 1, minHeight: TARGET.main },
   label: { flexShrink: 1, fontSize: 15 },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m }
 });

@@ -104,6 +104,8 @@ export interface HeaderProps {
 export function Header({ title, subtitle, mono, root, actions }: HeaderProps) {
   const { t } = useWords();
   const { colors } = useAppTheme();
+  // Serials differ in their last characters, so one is never cut short.
+  const longSerial = mono && title.length > 9;
   return (
     <>
       <Appbar.Header style={{ backgroundColor: colors.background }}>
@@ -113,9 +115,9 @@ export function Header({ title, subtitle, mono, root, actions }: HeaderProps) {
             role="heading"
             aria-level={1}
             variant="titleLarge"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={mono ? styles.mono : styles.title}
+            numberOfLines={longSerial ? 2 : 1}
+            maxFontSizeMultiplier={longSerial ? 1 : 1.3}
+            style={[mono ? styles.mono : styles.title, longSerial && styles.small]}
           >
             {title}
           </Text>
@@ -142,7 +144,8 @@ export function Header({ title, subtitle, mono, root, actions }: HeaderProps) {
 const styles = StyleSheet.create({
   indent: { paddingLeft: SPACE.m },
   title: { fontWeight: '600' },
-  mono: { fontFamily: MONO, fontSize: 20 },
+  mono: { fontFamily: MONO, fontSize: 19 },
+  small: { fontSize: 14, lineHeight: 17 },
   counted: { alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
