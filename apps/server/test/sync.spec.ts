@@ -185,3 +185,31 @@ test('reading a notification reaches the reader’s other phone, and nobody else
   await ok(tester.post('/notifications/read'));
   expect((await tester.all('/notifications?limit=1')).map(({ readAt }) => readAt !== null)).toEqual([true, true]);
 });
+
+test('phones that pull the same edit each get their own view of it, and the next edit after it', async () => {
+  const oven = await server.oven({}, 'verify');
+  await ok(oven.edit('shipping', { notes: 'Claimed' }));
+  const phones = [await server.as('shipping'), await server.as('dealer'), server.admin];
+  const cursors = [];
+  for (const phone of phones) cursors.push((await phone.pull()).cursor);
+
+  for (const notes of ['Mind the step', 'Use the ramp']) {
+    await ok(oven.edit('shipping', { notes }));
+    const seen = [];
+    for (const [at, phone] of phones.entries()) seen.push(named(await phone.pull(cursors[at]), 'task'));
+    expect(seen.map((tasks) => tasks.map(({ record }) => record.notes))).toEqual([[notes], [''], [notes]]);
+  }
+});
+
+test('a first pull leaves out old notifications and keeps those that follow them', async () => {
+  const tester = await server.as('production');
+  const clock = server.app.get(Clock);
+  const { now } = clock;
+  clock.now = () => daysBefore(now(), 45);
+  const { id } = await server.oven();
+  clock.now = now;
+  const recent = await server.oven();
+  const notified = named(await tester.pull(), 'notification').map(({ record }) => record.unitId);
+  expect(notified).toEqual([recent.id]);
+  expect((await ok(tester.get('/notifications'))).items.map(({ unitId }) => unitId)).toEqual([recent.id, id]);
+});

@@ -1,5 +1,8 @@
 import { imageHasInk, invalidField, LIMITS } from '@ovens/domain';
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
+
+// Each image is read once, so keeping it would only cost memory.
+sharp.cache(false);
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 /** The longer side, in pixels, of what is kept. */
@@ -19,8 +22,6 @@ const onWhite = (image: Sharp) => image.flatten({ background: '#ffffff' });
 
 /** Decodes an upload and makes it anew: upright, and without the metadata that says where it was taken. */
 export async function preparePicture(bytes: Buffer, name: string): Promise<Picture> {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
   const notAnImage = () => invalidField('file', 'not_an_image', { name });
   const refuse = () => Promise.reject(notAnImage());
   if (!bytes.length) throw notAnImage();
@@ -53,9 +54,7 @@ export async function preparePicture(bytes: Buffer, name: string): Promise<Pictu
 }
 
 /** A stored image as a JPEG small enough for a document. */
-export async function forPrint(stored: Buffer, side: number): Promise<Buffer> {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
+export function forPrint(stored: Buffer, side: number): Promise<Buffer> {
   return onWhite(within(sharp(stored), side))
     .jpeg({ quality: 80 })
     .toBuffer();

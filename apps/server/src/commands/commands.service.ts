@@ -16,7 +16,6 @@ import { Json, jsonChanges } from '../common/json';
 import { Clock } from '../shared/clock';
 import { Database, type Write } from '../shared/database/database';
 import { encode } from '../shared/database/docs';
-import { loadFile } from '../units/units.repository';
 import { contextFor } from './context';
 import { libraryTarget } from './library-target';
 import { assertEpoch, Receipts } from './receipts';
@@ -83,13 +82,13 @@ export class CommandsService {
   }
 
   /**
-   * Makes many units within the caller's own write. The first refusal is thrown, which undoes them all. Several units
+   * Makes many units, under new ids, within the caller's own write. The first refusal is thrown, which undoes them all. Several units
    * give one notification between them, and reads get their turn meanwhile.
    */
   async createUnits(write: Write, actor: Actor, commands: Command<'createUnit'>[]): Promise<void> {
     const context = await contextFor(write.db, actor, this.clock.now(), true);
     for (const [index, command] of commands.entries()) {
-      const { refusal, ...effects } = execute(await loadFile(write.db, command.id), command, context);
+      const { refusal, ...effects } = execute(null, command, context);
       if (refusal) throw refusal;
       const code = commands.length > 1 ? 'imported' : undefined;
       const notices = index > 0 ? [] : effects.notices.map((notice) => ({ ...notice, code: code ?? notice.code }));

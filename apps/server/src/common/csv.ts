@@ -30,7 +30,7 @@ const lines = (rows: CsvCell[][]) =>
   );
 
 /** Small enough that other requests, which get their turn between pages, hardly notice an export. */
-const PAGE_ROWS = 40;
+const PAGE_ROWS = 20;
 
 /** Every page of a list. */
 export async function* pagesOf<T>(list: (query: PageQuery) => Promise<Page<T>>): AsyncGenerator<T[]> {

@@ -46,7 +46,7 @@ function readBodies(fastify: FastifyInstance): void {
 
 function compressLargeReplies(fastify: FastifyInstance): void {
   fastify.addHook('onSend', (request, reply, payload, done) => {
-    const large = typeof payload === 'string' && payload.length >= LEAST_COMPRESSED;
+    const large = (typeof payload === 'string' || Buffer.isBuffer(payload)) && payload.length >= LEAST_COMPRESSED;
     if (!large || !/\bgzip\b(?!;q=0(?!\.\d*[1-9]))/.test(request.headers['accept-encoding']?.toString() ?? '')) {
       return done(null, payload);
     }
@@ -57,7 +57,8 @@ function compressLargeReplies(fastify: FastifyInstance): void {
 
 export function configureHttp(fastify: FastifyInstance, log: Log): void {
   fastify.decorateRequest('signedIn');
-  fastify.setReplySerializer(serialize);
+  // Fastify sends bytes from a serializer too, though its types name only text.
+  fastify.setReplySerializer(serialize as (reply: unknown) => string);
   readBodies(fastify);
   compressLargeReplies(fastify);
 

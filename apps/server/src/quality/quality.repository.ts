@@ -1,3 +1,4 @@
+import { prepared } from '../shared/database/prepared';
 import type { Db } from '../shared/database/schema';
 import type { QualityTables } from './quality.tables';
 
@@ -40,28 +41,40 @@ export function findTests(
     .execute();
 }
 
-export function findReadings(
+const selectReadings = prepared(
+  (
+    db,
+    {
+      key,
+      narrow,
+      modelKey,
+      before,
+      count
+    }: { key: string; narrow: boolean; modelKey: string; before: number; count: number }
+  ) => {
+    // The page is found first, from an index alone. Otherwise SQLite reads every model's readings to find a rare one's.
+    const page = db
+      .selectFrom('readings')
+      .select(['checkKey', 'seq'])
+      .where('checkKey', '=', key)
+      .$if(narrow, (query) => query.where('modelKey', '=', modelKey))
+      .where('seq', '<', before)
+      .orderBy('seq', 'desc')
+      .limit(count);
+    return db
+      .selectFrom(page.as('page'))
+      .innerJoin('readings', (join) =>
+        join.onRef('readings.checkKey', '=', 'page.checkKey').onRef('readings.seq', '=', 'page.seq')
+      )
+      .innerJoin('tests', 'tests.seq', 'page.seq')
+      .select(['page.seq', 'doc', 'value', 'min', 'max', 'unit', 'outOfRange'])
+      .orderBy('page.seq', 'desc');
+  }
+);
+
+export const findReadings = (
   db: Db,
   key: string,
   modelKey: string | undefined,
   { before = Number.MAX_SAFE_INTEGER, count }: Slice
-) {
-  // The page is found first, from an index alone. Otherwise SQLite reads every model's readings to find a rare one's.
-  const page = db
-    .selectFrom('readings')
-    .select(['checkKey', 'seq'])
-    .where('checkKey', '=', key)
-    .$if(Boolean(modelKey), (query) => query.where('modelKey', '=', modelKey ?? ''))
-    .where('seq', '<', before)
-    .orderBy('seq', 'desc')
-    .limit(count);
-  return db
-    .selectFrom(page.as('page'))
-    .innerJoin('readings', (join) =>
-      join.onRef('readings.checkKey', '=', 'page.checkKey').onRef('readings.seq', '=', 'page.seq')
-    )
-    .innerJoin('tests', 'tests.seq', 'page.seq')
-    .select(['page.seq', 'doc', 'value', 'min', 'max', 'unit', 'outOfRange'])
-    .orderBy('page.seq', 'desc')
-    .execute();
-}
+) => selectReadings(db, { key, narrow: Boolean(modelKey), modelKey: modelKey ?? '', before, count });

@@ -1,26 +1,22 @@
 import { Injectable } from '@nestjs/common';
-import {
-  notFound,
-  recentSince,
-  scopeKeyOf,
-  type Change,
-  type KnownReceipts,
-  type Profile,
-  type Pull
-} from '@ovens/domain';
+import { notFound, recentSince, scopeKeyOf, type KnownReceipts, type Profile, type Pull } from '@ovens/domain';
 import { Receipts } from '../commands/receipts';
-import { jsonChanges, type Json } from '../common/json';
+import { jsonChanges, type Json, type SentChange } from '../common/json';
 import { cursorOf, readCursor } from '../common/paging';
 import { Clock } from '../shared/clock';
 import { Database, readState } from '../shared/database/database';
 import type { Db } from '../shared/database/schema';
-import { dashboardChange, taskChanges, wholeUnitChanges } from './changes';
-import { readFeeds, type Window } from './feeds';
+import { dashboardChange, wholeUnitChanges } from './changes';
+import { readFeeds } from './feeds';
+import type { Window } from './feeds.repository';
+import { SentTasks } from './sent-tasks';
 
 type Position = Omit<Window, 'since'>;
 
 @Injectable()
 export class SyncService {
+  private readonly sentTasks = new SentTasks();
+
   constructor(
     private readonly database: Database,
     private readonly receipts: Receipts,
@@ -35,9 +31,9 @@ export class SyncService {
     const reset = madeFor !== owner || after > seq;
     const from: Position = reset ? { after: 0, began: seq } : { after, began };
 
-    let page = { changes: [] as Change[], upTo: seq, more: false };
+    let page = { changes: [] as SentChange[], upTo: seq, more: false };
     if (profile.role && from.after === seq) page.changes.push(await dashboardChange(reader, profile, seq));
-    else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, from));
+    else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, epoch, from));
     const { changes, upTo, more } = page;
     return jsonChanges<Pull>({ changes, cursor: cursorOf(owner, upTo, from.began), more, reset, epoch, profile });
   }
@@ -53,10 +49,9 @@ export class SyncService {
   }
 
   /** Ends where the first full feed ends, so nothing before the new cursor is left out. */
-  private async page(db: Db, profile: Profile, from: Position) {
-    const { seq } = await readState(db);
+  private async page(db: Db, profile: Profile, epoch: string, from: Position) {
     const since = recentSince(this.clock.now());
-    const feeds = await readFeeds(db, profile, { ...from, since });
+    const { seq, feeds } = await readFeeds(db, profile, { ...from, since });
     const upTo = Math.min(seq, ...feeds.map(({ entries, limit }) => entries[limit - 1]?.seq ?? seq));
     const entries = feeds.flatMap((feed) => feed.entries).filter((entry) => entry.seq <= upTo);
 
@@ -65,16 +60,14 @@ export class SyncService {
     // A phone may have let go of a unit finished long ago, so a change to one of its tasks brings all of it back.
     const whole = new Set(
       ofUnits
-        .filter(({ taskId, finishedAt }) => !taskId || (finishedAt && finishedAt < since))
+        .filter((entry) => !('taskId' in entry) || (entry.finishedAt && entry.finishedAt < since))
         .map(({ unitId }) => unitId)
     );
-    const tasks = ofUnits.flatMap(({ taskId, unitId }) =>
-      taskId && !whole.has(unitId) ? [{ id: taskId, unitId }] : []
-    );
+    const tasks = ofUnits.filter((entry) => 'taskId' in entry).filter(({ unitId }) => !whole.has(unitId));
     const changes = [
       ...records.sort((a, b) => a.seq - b.seq),
       ...(await wholeUnitChanges(db, profile, [...whole])),
-      ...(await taskChanges(db, profile, tasks)),
+      ...(await this.sentTasks.changes(db, profile, epoch, tasks)),
       ...(upTo === seq ? [await dashboardChange(db, profile, seq)] : [])
     ];
     return { changes, upTo, more: upTo < seq };
