@@ -16,7 +16,7 @@ export const LIMITS = {
   photosPerReport: 50,
   findings: 50,
   recipeSteps: 100,
-  importRows: 20_000,
+  importRows: 2_000,
   labels: 200,
   pageDefault: 50,
   pageMax: 200,

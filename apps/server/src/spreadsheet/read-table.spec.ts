@@ -48,5 +48,5 @@ it.each([
   ['a column twice', `${HEADER},Serial no\n${ROW},1`, 'Two columns are headed “Serial number”'],
   ['only a header', HEADER, 'no units under it'],
   ['an open quote', `${HEADER}\nA,B,"C,D\nE,F,G,H`, 'Quote Not Closed'],
-  ['too many rows', `${HEADER}\n${'A,B,C,D\n'.repeat(LIMITS.importRows + 1)}`, 'at most 20000']
+  ['too many rows', `${HEADER}\n${'A,B,C,D\n'.repeat(LIMITS.importRows + 1)}`, 'at most 2000']
 ])('names the cause for a file with %s', (_kind, text, cause) => expect(read(text)).rejects.toThrow(cause));

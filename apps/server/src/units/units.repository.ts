@@ -35,7 +35,7 @@ const selectWithTask = prepared((db, { id, stage }: { id: string; stage: Stage }
     .where('units.id', '=', id)
 );
 
-export function fileOf(unitRow: { seq: number; doc: string }, taskRows: { seq: number; doc: string }[]): StoredFile {
+function fileOf(unitRow: { seq: number; doc: string }, taskRows: { seq: number; doc: string }[]): StoredFile {
   const unit = decode<Unit>(unitRow.doc);
   const file: StoredFile = { unit, tasks: {}, seqs: { [unit.id]: unitRow.seq } };
   const tasks = taskRows.map(({ seq, doc }) => ({ seq, task: decode<Task>(doc) }));
@@ -81,19 +81,26 @@ const insertRow = prepared((db, row: Schema['units']) => db.insertInto('units').
 const updateRow = prepared((db, { id, place, ...row }: Schema['units']) =>
   db.updateTable('units').set(row).where('id', '=', id)
 );
-const insertTail = prepared((db, row: Schema['serialTails']) => db.insertInto('serialTails').values(row));
-const deleteTail = prepared((db, { tail, unitId }: Schema['serialTails']) =>
-  db.deleteFrom('serialTails').where('tail', '=', tail).where('unitId', '=', unitId)
+
+/** One unit's rows of `serialTails`. */
+type Tails = Pick<Schema['serialTails'], 'unitId' | 'dealerKey'> & { tails: string[]; shortest: number[] };
+
+const insertTails = prepared((db, { tails, shortest, ...unit }: Tails) =>
+  db.insertInto('serialTails').values(tails.map((tail, at) => ({ tail, shortest: shortest[at] ?? 0, ...unit })))
+);
+const deleteTails = prepared((db, { tails, unitId }: Tails) =>
+  db.deleteFrom('serialTails').where('tail', 'in', tails).where('unitId', '=', unitId)
 );
 
-function tailsOf(unit: Unit): Schema['serialTails'][] {
+function tailsOf(unit: Unit): Tails {
   const key = searchKey(unit.serial);
-  return [...key.matchAll(/./gsu)].map(({ index }) => {
-    const tail = key.slice(index);
-    let shortest = 1;
-    while (shortest <= tail.length && key.indexOf(tail.slice(0, shortest)) < index) shortest++;
-    return { tail, unitId: unit.id, dealerKey: dealerKeyOf(unit), shortest };
+  const tails = [...key.matchAll(/./gsu)].map(({ index }) => key.slice(index));
+  const shortest = tails.map((tail) => {
+    let length = 1;
+    while (length <= tail.length && key.indexOf(tail.slice(0, length)) < key.length - tail.length) length++;
+    return length;
   });
+  return { tails, shortest, unitId: unit.id, dealerKey: dealerKeyOf(unit) };
 }
 
 /** Gives the unit's new `seq`. */
@@ -111,13 +118,13 @@ export async function saveUnit(write: Write, before: Unit | undefined, unit: Uni
     doc: encode(unit)
   });
   if (before?.serial === unit.serial && before.dealerId === unit.dealerId) return seq;
-  for (const tail of before ? tailsOf(before) : []) await deleteTail(db, tail);
-  for (const tail of tailsOf(unit)) await insertTail(db, tail);
+  if (before) await deleteTails(db, tailsOf(before));
+  await insertTails(db, tailsOf(unit));
   return seq;
 }
 
 export async function deleteUnit(db: Db, unit: Unit): Promise<void> {
-  for (const tail of tailsOf(unit)) await deleteTail(db, tail);
+  await deleteTails(db, tailsOf(unit));
   for (const table of ['tasks', 'parts', 'history', 'maintenance'] as const) {
     await db.deleteFrom(table).where('unitId', '=', unit.id).execute();
   }
