@@ -55,6 +55,9 @@ export interface Setback {
 
 export const isPhoto = (edit: Edit) => edit.command.type === 'attach';
 
+export const isSiteWork = ({ command }: Edit) =>
+  command.type.endsWith('OpenItem') || stageIn(command) === 'installation' || stageIn(command) === 'commissioning';
+
 /** Edits in one lane go in order. */
 export const laneOf = ({ command }: Edit) => command.unitId ?? command.id;
 
@@ -63,7 +66,7 @@ export const isVerdict = ({ command }: Pick<Edit, 'command'>) =>
 
 export function isAnswersOnly({ command }: Edit): boolean {
   if (command.type !== 'editTask') return false;
-  const { answers, doneAt, version, ...others } = command.body;
+  const { answers, doneAt, version, attempt, ...others } = command.body;
   return answers !== undefined && Object.keys(others).length === 0;
 }
 
@@ -71,13 +74,13 @@ export const subjectOf = (command: Command) => taskIdIn(command) ?? command.id;
 
 /**
  * The later edits that cannot go without these: those of the same record, of tasks that they would have opened, and
- * those that need them. A photo holds back only what needs it.
+ * those that need them. A photo brings down only what needs it, and taking a job brings down nothing.
  */
 export function dependants(refused: Edit[], later: Edit[], isReached: (taskId: string) => boolean): Edit[] {
   const fallen = [...refused];
   const bringsDown = (cause: Edit, edit: Edit) => {
     if (edit.needs.includes(cause.id)) return true;
-    if (isPhoto(cause)) return false;
+    if (isPhoto(cause) || cause.command.type === 'assign') return false;
     if (cause.command.type === 'createUnit' || cause.subject === edit.subject) return true;
     const [from, to] = [parseTaskId(cause.subject)?.stage, stageIn(edit.command)];
     if (!from || !to || STAGES.indexOf(to) < STAGES.indexOf(from)) return false;

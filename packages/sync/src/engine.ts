@@ -1,4 +1,5 @@
 import { refuse, type Instant, type Profile } from '@ovens/domain';
+import { markTold, untoldBadNews } from './bad-news';
 import { Drafts } from './drafts';
 import type { Edit } from './edit';
 import { Outbox } from './outbox';
@@ -120,6 +121,7 @@ export class SyncEngine {
   retry = (shown: setbacks.NotApplied) => this.replica.turn(() => setbacks.retry(this.replica, shown));
   retryWithoutPhoto = (shown: setbacks.NotApplied) =>
     this.replica.turn(() => setbacks.retryWithoutPhoto(this.replica, shown));
+  sendTheRest = (shown: setbacks.NotApplied) => this.replica.turn(() => setbacks.sendTheRest(this.replica, shown));
   dismiss = (id: string) => this.replica.turn(() => setbacks.dismiss(this.replica, id));
 
   /** Moves an edit that will not go, and what depends on it, to "Not applied", so that the rest can. */
@@ -182,12 +184,12 @@ export class SyncEngine {
 
   private async tellBadNews(): Promise<Interruption | null> {
     const { replica } = this;
-    const untold = setbacks.untoldBadNews(replica);
+    const untold = untoldBadNews(replica);
     for (const { setbackId, editIds, request } of untold) {
       const headers = headersFor(replica, replica.device.newId());
       const reply = await ask(replica.device.transport, { ...request, headers }, isApplied);
       if (reply.is !== 'refused' && reply.is !== 'ok') return reply;
-      await replica.turn(() => setbacks.markTold(replica, setbackId, editIds));
+      await replica.turn(() => markTold(replica, setbackId, editIds));
     }
     return untold.length ? pull(replica) : null;
   }

@@ -121,9 +121,12 @@ export class Outbox {
   /** Takes edits off the queue. A record has one setback, which gathers all that it was refused. */
   async park(setback: Setback): Promise<void> {
     const earlier = this.editsOf(this.setbacks.get(setback.id) ?? { editIds: [] }).map(({ id }) => id);
-    const merged = { ...setback, editIds: [...new Set([...earlier, ...setback.editIds])] };
-    await this.write([[SETBACK + setback.id, merged]]);
-    this.setbacks.set(setback.id, merged);
+    await this.replace({ ...setback, editIds: [...new Set([...earlier, ...setback.editIds])] });
+  }
+
+  async replace(setback: Setback): Promise<void> {
+    await this.write([[SETBACK + setback.id, setback]]);
+    this.setbacks.set(setback.id, setback);
     this.index();
   }
 

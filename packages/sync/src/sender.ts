@@ -7,7 +7,7 @@ import {
   type Applied,
   type Command
 } from '@ovens/domain';
-import { isAnswersOnly, isPhoto, laneOf, type Edit, type Sent } from './edit';
+import { isAnswersOnly, isPhoto, isSiteWork, laneOf, type Edit, type Sent } from './edit';
 import { withVersion } from './replay';
 import type { Replica } from './replica';
 import { ask, isApplied, type Trouble, type Verdict } from './replies';
@@ -43,22 +43,24 @@ export class Sender {
 
   /**
    * Each edit of a lane with what it waits for. An edit that waits holds back the later ones, unless it is a photo or
-   * they are holds.
+   * they are holds. Waiting for the delivery holds back only work at the site, since the delivery may be behind it.
    */
   waits(lane: string, failed: (edit: Edit) => boolean = ({ id }) => this.failures.has(id)): [Edit, Wait][] {
     const { outbox } = this.replica;
     const stuck = new Set<string>();
     let blocked = false;
+    let ahead = false;
     return outbox.lane(lane).map((edit) => {
       const failure = failed(edit) && this.failures.get(edit.id);
       let wait: Wait = { for: 'turn' };
       if (failure) wait = { for: 'retry', ...failure };
-      else if (this.awaitsDelivery(edit)) wait = { for: 'delivery' };
+      else if (this.awaitsDelivery(edit) || (ahead && isSiteWork(edit))) wait = { for: 'delivery' };
       else if (blocked && edit.command.type !== 'hold') wait = { for: 'earlier' };
       else if (edit.needs.some((id) => stuck.has(id)))
         wait = { for: edit.command.type === 'hold' ? 'earlier' : 'photo' };
       if (wait.for !== 'turn') stuck.add(edit.id);
-      blocked ||= wait.for !== 'turn' && !isPhoto(edit);
+      ahead ||= wait.for === 'delivery';
+      blocked ||= wait.for !== 'turn' && wait.for !== 'delivery' && !isPhoto(edit);
       return [edit, wait];
     });
   }

@@ -1,15 +1,6 @@
-import {
-  badNewsIn,
-  isCleared,
-  isJudged,
-  requestFor,
-  stampOf,
-  type Body,
-  type Command,
-  type ErrorBody
-} from '@ovens/domain';
-import { dependants, isPhoto, isVerdict, laneOf, type Edit, type Setback } from './edit';
-import { versionIn } from './replay';
+import { isJudged, type Command, type ErrorBody } from '@ovens/domain';
+import { dependants, isAnswersOnly, isPhoto, isVerdict, laneOf, type Edit, type Setback } from './edit';
+import { versionIn, type LaneState } from './replay';
 import type { Replica } from './replica';
 import { differences, type Difference } from './values';
 
@@ -29,6 +20,8 @@ export interface NotApplied extends Pick<Setback, 'id' | 'status' | 'error' | 'a
   version: number;
   /** The photo that was refused, if the rest could go without it. */
   refusedPhoto: Edit | null;
+  /** The edits that could go without the one that was refused, because it has been done already or never can be. */
+  stillApplying: string[];
 }
 
 export async function park(replica: Replica, editIds: string[], status: number, error: ErrorBody): Promise<void> {
@@ -52,7 +45,26 @@ export async function park(replica: Replica, editIds: string[], status: number, 
   if (isJudged(status)) await outbox.put([{ ...cause, sent: undefined }]);
 }
 
-export function describe({ outbox, view }: Replica, setback: Setback): NotApplied {
+/** Those of these edits that the rulebook takes as things stand. No verdict goes without its own attempt's answers. */
+function applying({ view }: Replica, edits: Edit[], confirmed: LaneState): string[] {
+  const workOf = ({ subject, command }: Edit) => `${subject}/${'attempt' in command.body ? command.body.attempt : ''}`;
+  const incomplete = new Set<string>();
+  let state = confirmed;
+  return edits.flatMap((edit) => {
+    if (
+      isVerdict(edit) &&
+      (incomplete.has(workOf(edit)) || (edit.command.type === 'handover' && incomplete.has(edit.subject)))
+    )
+      return [];
+    const next = view.step(state, edit.command);
+    state = next.state;
+    if (next.refusal && isAnswersOnly(edit)) incomplete.add(workOf(edit)).add(edit.subject);
+    return next.refusal ? [] : [edit.id];
+  });
+}
+
+export function describe(replica: Replica, setback: Setback): NotApplied {
+  const { outbox, view } = replica;
   const { id, status, error, at } = setback;
   const edits = outbox.editsOf(setback);
   const confirmed = view.confirmed(
@@ -61,8 +73,10 @@ export function describe({ outbox, view }: Replica, setback: Setback): NotApplie
   );
   const conflict = status === 409 || status === RESTORED;
   const cause = outbox.get(setback.causeId);
+  const rest = status === 422 && error.code !== 'on_hold' ? applying(replica, edits, confirmed) : [];
   return {
     ...{ id, status, error, at, edits, conflict },
+    stillApplying: rest.includes(setback.causeId) ? [] : rest,
     title: edits[0]?.title ?? '',
     hasVerdict: edits.some(isVerdict),
     differences: conflict ? differences(edits, id, confirmed) : [],
@@ -83,6 +97,13 @@ export async function retry({ outbox }: Replica, { id, version }: Pick<NotApplie
     }))
   );
   await outbox.unpark(id);
+}
+
+/** Puts back in the queue what still applies. What does not stays on show. */
+export async function sendTheRest({ outbox }: Replica, { id, stillApplying }: NotApplied): Promise<void> {
+  const setback = outbox.setback(id);
+  if (setback)
+    await outbox.replace({ ...setback, editIds: setback.editIds.filter((editId) => !stillApplying.includes(editId)) });
 }
 
 async function discard({ outbox, device }: Replica, edits: Edit[]): Promise<void> {
@@ -124,39 +145,4 @@ export async function retryWithoutPhoto(
   );
   await discard(replica, [refusedPhoto]);
   await retry(replica, { id, version });
-}
-
-/**
- * Requests that tell the server of a Fail or a failing answer that is stuck here while someone else has cleared the
- * task. Version 0 is always stale, so they apply nothing; the server holds the unit.
- */
-export function untoldBadNews(replica: Replica) {
-  const { outbox, cache } = replica;
-  return outbox.allSetbacks().flatMap((setback) => {
-    const edits = outbox.editsOf(setback);
-    return [...new Set(edits.map(({ subject }) => subject))].flatMap((taskId) => {
-      const task = cache.get('task', taskId);
-      const own = edits.filter((edit) => edit.subject === taskId);
-      if (!task || !isCleared(task) || own.every(({ id }) => setback.reportedIds.includes(id))) return [];
-      const bodies = own.flatMap(({ command }) => (command.type === 'editTask' ? [command.body] : []));
-      const last = new Map(
-        bodies
-          .flatMap(({ answers = [] }) => answers.filter((answer) => answer.value !== undefined))
-          .map((answer) => [answer.itemId, answer])
-      );
-      const body: Body<'editTask'> = {
-        version: 0,
-        answers: [...last.values()],
-        action: bodies.findLast(({ action }) => action?.type === 'fail')?.action
-      };
-      if (!badNewsIn(task, body, stampOf(replica.context())).length) return [];
-      const request = requestFor({ type: 'editTask', id: taskId, unitId: task.unitId, body });
-      return [{ setbackId: setback.id, editIds: own.map(({ id }) => id), request }];
-    });
-  });
-}
-
-export async function markTold({ outbox }: Replica, setbackId: string, editIds: string[]): Promise<void> {
-  const setback = outbox.setback(setbackId);
-  if (setback) await outbox.park({ ...setback, reportedIds: [...setback.reportedIds, ...editIds] });
 }

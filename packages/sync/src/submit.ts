@@ -27,8 +27,10 @@ export type Intent = {
   };
 }[CommandType];
 
-function read({ type, id, unitId, body }: Intent, now: string): Command {
-  const sent = withVersion({ type, id, unitId, body: { doneAt: now, ...body } } as Command, 0);
+/** An edit names the attempt on show, so that no retry can carry old readings onto a reworked oven. */
+function read({ type, id, unitId, body }: Intent, now: string, { file }: LaneState): Command {
+  const attempt = Object.values(file?.tasks ?? {}).find((task) => task.id === id)?.attempt;
+  const sent = withVersion({ type, id, unitId, body: { doneAt: now, attempt, ...body } } as Command, 0);
   return { ...sent, body: parse(COMMANDS[type].schema, JSON.parse(JSON.stringify(sent.body))) } as Command;
 }
 
@@ -91,7 +93,7 @@ export async function submit(replica: Replica, intents: Intent[]): Promise<strin
 
   let state = view.state(lane);
   const steps = intents.map((intent) => {
-    const command = read(intent, device.now());
+    const command = read(intent, device.now(), state);
     assertSerialFree(replica, command);
     const shown = state;
     const next = view.step(shown, command);

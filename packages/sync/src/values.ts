@@ -1,4 +1,4 @@
-import { type ChecklistItem, type Command, type Task } from '@ovens/domain';
+import { type ChecklistItem, type Command, type Task, type Unit } from '@ovens/domain';
 import { isVerdict, type Edit } from './edit';
 import type { LaneState } from './replay';
 
@@ -10,10 +10,19 @@ const flatten = (record: object | null | undefined): Values =>
 
 const COMMENT = '#comment';
 
-function taskValues({ items, notes, shipment, payment }: Task): Values {
+function taskValues({ attempt, items, notes, shipment, payment }: Task, { customer, dealerId }: Unit): Values {
   const { carrier, trackingNo } = shipment ?? {};
   const { invoiceNo, amount, currency } = payment ?? {};
-  const values = flatten({ notes, carrier, trackingNo, invoiceNo, amount, currency });
+  const values = flatten({
+    attempt,
+    notes,
+    carrier,
+    trackingNo,
+    invoiceNo,
+    amount,
+    currency,
+    ...(payment && { customer, dealerId })
+  });
   for (const { id, value, comment } of items) Object.assign(values, { [id]: value, [id + COMMENT]: comment ?? null });
   return values;
 }
@@ -21,7 +30,9 @@ function taskValues({ items, notes, shipment, payment }: Task): Values {
 /** What a person can read on a task or another record, by item id or field name. */
 function valuesOf(state: LaneState, subject: string): Values {
   const task = Object.values(state.file?.tasks ?? {}).find(({ id }) => id === subject);
-  return task ? taskValues(task) : flatten(state.entries[subject] ?? state.recipe ?? state.file?.unit);
+  return task && state.file
+    ? taskValues(task, state.file.unit)
+    : flatten(state.entries[subject] ?? state.recipe ?? state.file?.unit);
 }
 
 /** The values that a command writes. */

@@ -1,4 +1,4 @@
-import { taskIdOf } from '@ovens/domain';
+import { digestOf, statementFor, taskIdOf } from '@ovens/domain';
 import { FakeServer, Unreachable } from '@ovens/fake';
 import { NoReply, SyncEngine } from '../src';
 
@@ -107,7 +107,8 @@ export class Phone {
 
   async sign(stage) {
     const signatureId = await this.photo(stage, { purpose: 'signature' });
-    const body = { taskId: taskIdOf('u1', stage), customerName: 'Chef', signatureId };
+    const digest = digestOf(statementFor(this.engine.view.file('u1'), stage, 'en'));
+    const body = { taskId: taskIdOf('u1', stage), customerName: 'Chef', signatureId, digest };
     await this.engine.submit({ type: 'handover', id: newId(), unitId: 'u1', body });
   }
 

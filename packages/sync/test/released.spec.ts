@@ -15,7 +15,7 @@ it.each(readdirSync(FIXTURES))('opens %s whole, and sends its work', async (name
 
   expect(phone.status).toMatchObject({ queued: 3, notApplied: [{ error: { code: 'forbidden' } }] });
   expect(phone.task('production')).toMatchObject({ status: 'rejected', attachments: [{ pending: true }] });
-  expect(phone.engine.drafts.get('task/u1~production/1/notes')).toBe('Half a thought');
+  expect(phone.engine.drafts.get('task/u1~production/1/notes')).toEqual({ text: 'Half a thought', over: '' });
 
   await phone.sync();
   expect(phone.status).toMatchObject({

@@ -47,6 +47,60 @@ describe('a conflict', () => {
   });
 });
 
+describe('Reapply', () => {
+  const reapply = async (phone) => {
+    await phone.engine.retry(phone.status.notApplied[0]);
+    await phone.sync();
+  };
+
+  it('never passes a reworked oven on readings from before its Fail', async () => {
+    const { phone, stored } = await factory();
+    const [early, other] = [await phone('production'), await phone('production')];
+    await early.fill('production');
+    await early.act('production', 'pass');
+    await other.act('production', 'fail', 'Gas leak');
+    await other.act('production', 'retest');
+    await other.sync();
+    await early.sync();
+    expect(early.status.notApplied[0].differences).toMatchObject([{ about: 'attempt', mine: '1', theirs: '2' }]);
+    await reapply(early);
+    expect(early.status.notApplied).toMatchObject([{ error: { code: 'other_attempt' }, stillApplying: [] }]);
+    expect(stored('production')).toMatchObject({ status: 'in_progress', progress: 0 });
+  });
+
+  it('shows accounting that the payer has changed', async () => {
+    const { admin, phone } = await factory();
+    await admin.fill('production');
+    await admin.act('production', 'pass');
+    for (const type of ['start', 'confirm']) await admin.act('crating', type);
+    await admin.sync();
+    const accountant = await phone('accounting');
+    await accountant.edit('accounting', {
+      payment: { invoiceNo: 'I', amount: '1', currency: 'USD' },
+      action: { type: 'verify' }
+    });
+    await admin.engine.submit({ type: 'editUnit', id: 'u1', unitId: 'u1', body: { customer: 'Other' } });
+    await admin.sync();
+    await accountant.sync();
+    expect(accountant.status.notApplied[0].differences).toMatchObject([{ about: 'customer', theirs: 'Other' }]);
+  });
+
+  it('can send the rest when a step has been taken by someone else', async () => {
+    const { admin, phone, stored } = await factory();
+    await admin.act('production', 'fail', 'Dent');
+    await admin.sync();
+    const tester = await phone('production');
+    for (const one of [tester, admin]) await one.act('production', 'retest');
+    await tester.fill('production');
+    await admin.sync();
+    await tester.sync();
+    await reapply(tester);
+    await tester.engine.sendTheRest(tester.status.notApplied[0]);
+    await tester.sync();
+    expect([stored('production').progress, tester.status.notApplied[0].edits.length]).toEqual([100, 1]);
+  });
+});
+
 describe('bad news', () => {
   it('holds the unit although it was stuck behind a conflict', async () => {
     const { server, phone } = await factory();
@@ -56,11 +110,23 @@ describe('bad news', () => {
     await quick.fill('production');
     await quick.sync();
     await late.sync();
+    expect(server.store.get('unit', 'u1').holds).toMatchObject([{ reason: expect.stringContaining('Gas leak') }]);
+    await late.engine.retry(late.status.notApplied[0]);
+    await late.sync();
+    expect(server.store.get('unit', 'u1')).toMatchObject({ holds: [], stages: { production: { status: 'rejected' } } });
+  });
+
+  it('holds the unit when it is passed over a failing answer that was never reapplied', async () => {
+    const { server, phone } = await factory();
+    const [late, quick] = [await phone('production'), await phone('production')];
+    await late.answer('production', 'Insulation', 'false');
+    await quick.fill('production');
+    await quick.sync();
+    await late.sync();
     await quick.act('production', 'pass');
     await quick.sync();
     await late.sync();
-    await late.sync();
-    expect(server.store.get('unit', 'u1').holds).toMatchObject([{ reason: expect.stringContaining('Gas leak') }]);
+    expect(server.store.get('unit', 'u1').holds).toMatchObject([{ reason: expect.stringContaining('Insulation') }]);
   });
 
   it('is sent even when the phone already knows of the Pass', async () => {
@@ -76,13 +142,22 @@ describe('bad news', () => {
 });
 
 describe('a day with no signal', () => {
-  async function day() {
+  async function day(before?) {
     const made = await factory({ dispatched: true, fuel: 'natural' });
     const technician = await made.phone('technician');
+    await technician.engine.submit({
+      type: 'assign',
+      id: 'u1~installation',
+      unitId: 'u1',
+      body: { assigneeId: technician.session.profile.id }
+    });
+    await before?.(made);
     await technician.fill('installation');
     await technician.act('installation', 'complete');
     await technician.start();
     await technician.fill('commissioning');
+    await technician.answer('commissioning', 'Test bake', 'false');
+    await technician.engine.submit({ type: 'addOpenItem', id: 'filter', unitId: 'u1', body: { text: 'Hood filter' } });
     await technician.sign('commissioning');
     await technician.sync();
     expect(technician.engine.waiting()[0][1]).toEqual({ for: 'delivery' });
@@ -100,6 +175,26 @@ describe('a day with no signal', () => {
     await technician.sync();
     expect(statuses()).toEqual(['approved', 'approved']);
     expect(technician.status).toMatchObject({ queued: 0, notApplied: [] });
+  });
+
+  it('arrives although someone else had taken the job', async () => {
+    const { admin, technician, statuses } = await day(async (made) => {
+      const body = { assigneeId: made.admin.session.profile.id };
+      await made.admin.engine.submit({ type: 'assign', id: 'u1~installation', unitId: 'u1', body });
+      await made.admin.sync();
+    });
+    await admin.sync();
+    await technician.sync();
+    expect(statuses()).toEqual(['approved', 'approved']);
+    expect(technician.status.notApplied).toMatchObject([{ error: { code: 'already_taken' }, edits: [{}] }]);
+  });
+
+  it('does not hold back the delivery that it waits for', async () => {
+    const { admin, stored } = await factory({ dispatched: true });
+    await admin.edit('installation', { notes: 'Ring first' });
+    await admin.act('shipping', 'deliver');
+    await admin.sync();
+    expect([admin.status.queued, stored('installation').notes]).toEqual([0, 'Ring first']);
   });
 
   it('stays on the phone while the unit is held, and goes with one retry after', async () => {

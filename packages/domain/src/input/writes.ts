@@ -86,6 +86,8 @@ const answers = list(answer, LIMITS.answersPerEdit);
 export const editTaskSchema = form({
   ...write,
   version: whole(0).required(REQUIRED),
+  /** The attempt that the edit was made for. It is refused on any other, whatever its version. */
+  attempt: whole(1),
   answers,
   notes: text(LIMITS.notes),
   shipment: shipmentSchema,

@@ -1,16 +1,28 @@
-import { stageIn, type Command } from '../api/commands';
+import { stageIn, type Action, type Command } from '../api/commands';
 import { isFailing, parseAnswer, withValue } from '../checklist';
 import { term } from '../messages';
 import type { Stamp, Task } from '../model';
 import { isJudged, type Refusal } from '../refusal';
 import { digestOf } from '../text';
+import { ACTION_RULES, isClosed } from './actions';
 import type { Draft } from './draft';
-import { placeHold } from './holds';
+import { liftHold, placeHold } from './holds';
 
 /** The checklist has been closed in the oven's favour, so bad news can no longer be written on it. */
-export const isCleared = (task: Task) => task.sealed !== null && task.result !== 'fail';
+const isCleared = (task: Task) => task.sealed !== null && task.result !== 'fail';
 
-/** The Fail and the failing answers in an edit, quoted. Of several answers to one item, the last counts. */
+/** A Fail, or its like at the site: Cannot proceed. */
+export const condemns = ({ stage }: Task, action?: Action) =>
+  (action?.type === 'fail' || action?.type === 'stop') && ACTION_RULES[action.type].stages.includes(stage);
+
+/**
+ * Whether refusing an edit would drop bad news that nothing else makes up for: the task is cleared, or it is still open
+ * and someone could clear it unaware of a verdict against it.
+ */
+export const needsHold = (task: Task, action?: Action) =>
+  isCleared(task) || (condemns(task, action) && task.reach === 'reached' && !isClosed(task));
+
+/** The verdict and the failing answers in an edit, quoted. Of several answers to one item, the last counts. */
 export function badNewsIn(task: Task, { answers = [], action }: Command<'editTask'>['body'], stamp: Stamp): string[] {
   const last = new Map(answers.filter(({ value }) => value !== undefined).map(({ itemId, value }) => [itemId, value]));
   const news = task.items.flatMap((item) => {
@@ -18,18 +30,28 @@ export function badNewsIn(task: Task, { answers = [], action }: Command<'editTas
     if (!value || !isFailing(withValue(item, value, stamp.by, stamp.doneAt))) return [];
     return [`${item.label}: ${[term('answer', value as 'false'), item.unit].filter(Boolean).join(' ')}`];
   });
-  const fails = action?.type === 'fail' && task.stage === 'production';
-  return fails && action.reason ? [`Fail: ${action.reason}`, ...news] : news;
+  if (!action?.reason || !condemns(task, action)) return news;
+  return [`${term('outcome', action.type === 'fail' ? 'fail' : 'stopped')}: ${action.reason}`, ...news];
+}
+
+const familyOf = ({ stamp }: Draft, task: Task) =>
+  `late-${digestOf([task.id, task.attempt, stamp.by.id]).slice(0, 24)}`;
+
+/** A verdict's hold stood in for it. Once its author has reapplied it, the rejected task stops the oven instead. */
+export function liftOwnLateHold(draft: Draft, task: Task): void {
+  const hold = task.sealed ? undefined : draft.unit.holds.find(({ id }) => id.startsWith(familyOf(draft, task)));
+  if (hold) liftHold(draft, hold.id, 'The verdict is now on the task');
 }
 
 /** What one person says of one attempt goes on one hold, and saying it again raises no other. */
 function holdForLateNews(draft: Draft, task: Task, { body }: Command<'editTask'>): void {
   const { by } = draft.stamp;
-  const sawIt = task.sealed?.by.id === by.id && body.version === task.version;
-  if (!isCleared(task) || sawIt) return;
+  const stale = body.version !== task.version;
+  const unaware = stale || (task.sealed !== null && task.sealed.by.id !== by.id);
+  if (!unaware || !needsHold(task, body.action)) return;
 
   const { holds, releasedHolds } = draft.unit;
-  const family = `late-${digestOf([task.id, task.attempt, by.id]).slice(0, 24)}`;
+  const family = familyOf(draft, task);
   const earlier = [...holds, ...releasedHolds].filter(({ id }) => id.startsWith(family));
   const isNew = (quote: string) => !earlier.some(({ reason }) => `${reason}; `.includes(`${quote}; `));
   const news = badNewsIn(task, body, draft.stamp).filter(isNew).join('; ');
@@ -42,7 +64,7 @@ function holdForLateNews(draft: Draft, task: Task, { body }: Command<'editTask'>
     });
     return draft.log('held', { detail: news });
   }
-  const reason = `${by.name} reported after ${term('stage', task.stage)} was closed: ${news}`;
+  const reason = `${by.name} reported this in ${term('stage', task.stage)}, but it was not applied: ${news}`;
   placeHold(draft, { id: `${family}-${earlier.length}`, reason, source: 'late', attachmentIds: [] });
 }
 

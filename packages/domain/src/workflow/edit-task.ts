@@ -4,6 +4,7 @@ import { applyAnswers } from '../checklist';
 import type { ChecklistItem, Stage, Task, Unit } from '../model';
 import { assertClear, assertVersion, forbidden, refuse } from '../refusal';
 import { act, changePayment, changeShipment, closed } from './actions';
+import { condemns, liftOwnLateHold } from './bad-news';
 import type { Draft } from './draft';
 import { shipmentGaps } from './gate';
 import { claim } from './lifecycle';
@@ -66,6 +67,7 @@ export function editTask(draft: Draft, stage: Stage, { body }: Command<'editTask
   const { answers = [], notes, shipment, payment, action } = body;
   const task = draft.task(stage);
   assertCurrent(draft, task, body.version);
+  if (body.attempt !== undefined && body.attempt !== task.attempt) throw refuse('other_attempt');
 
   const editsFields = answers.length > 0 || notes !== undefined || shipment || payment;
   const readOnly = closed(task);
@@ -81,6 +83,7 @@ export function editTask(draft: Draft, stage: Stage, { body }: Command<'editTask
   if (shipment) editShipment(draft, stage, shipment);
   if (payment) editPayment(draft, stage, payment);
   if (action) act(draft, stage, action);
+  if (condemns(task, action)) liftOwnLateHold(draft, task);
 }
 
 export const canBeAssigned = (unit: Unit, stage: Stage) =>

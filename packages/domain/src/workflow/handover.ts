@@ -29,7 +29,11 @@ export function statementFor(file: UnitFile, stage: Stage, language: Language): 
           ...{ label, kind, value, section, unit, min, max, comment }
         }))
     })),
-    openItems: openItems.filter((item) => !item.closed).map((item) => item.text),
+    // Sorted, because they may reach the server in another order than they were made in.
+    openItems: openItems
+      .filter((item) => !item.closed)
+      .map((item) => item.text)
+      .sort(),
     trained: trained?.value ?? null,
     declaration: declaration(language)
   };

@@ -53,6 +53,26 @@ describe('bad news that comes too late', () => {
   });
 });
 
+describe('a verdict against an oven that loses a conflict', () => {
+  it('holds the unit, so that nobody passes it unawares, until its author reapplies it', () => {
+    const oven = new Oven();
+    oven.fill('production', 'production');
+    const action = { type: 'fail', reason: 'Gas leak' };
+    expect(oven.edit('tester2', 'production', { version: 1, action }).status).toBe(409);
+    expect(oven.act('production', 'production', 'pass').message).toContain('Gas leak');
+    expect(oven.edit('tester2', 'production', { action })).toBeNull();
+    expect([oven.task('production').status, oven.unit.holds]).toEqual(['rejected', []]);
+    oven.edit('production', 'production', { version: 1, action });
+    expect(oven.unit.holds).toEqual([]);
+  });
+
+  it('holds a unit that was signed off while a colleague found it unsafe', () => {
+    const oven = new Oven().upTo('signOff');
+    oven.edit('admin', 'commissioning', { version: 1, action: { type: 'stop', reason: 'Gas smell' } });
+    expect(oven.unit.holds[0].reason).toContain('Could not proceed: Gas smell');
+  });
+});
+
 describe('send back to test', () => {
   it('freezes later work, leaves the payment, and makes every gate be passed again', () => {
     const oven = new Oven().upTo('signOff');

@@ -67,12 +67,11 @@ export function sendBack(draft: Draft, note: string): void {
   for (const stage of ['crating', 'shipping', 'installation', 'commissioning'] as const) {
     const task = draft.tasks[stage];
     if (!task || task.reach === 'withdrawn') continue;
-    const worked = task.reach === 'reached';
-    if (worked) freeze(draft, stage, 'sent_back', { reason: note });
+    if (task.reach === 'reached') freeze(draft, stage, 'sent_back', { reason: note });
     draft.revise(stage, {
       ...blankWork(task.unitId, stage),
       reach: 'withdrawn',
-      attempt: task.attempt + (worked ? 1 : 0)
+      attempt: task.attempt + 1
     });
   }
   reopenTest(draft, note);

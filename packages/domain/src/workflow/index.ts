@@ -1,5 +1,5 @@
 export { ACTION_RULES, categoriesOf, isClosed, isDispatched, takesAction } from './actions';
-export { badNewsIn, isCleared } from './bad-news';
+export { badNewsIn, condemns, needsHold } from './bad-news';
 export { stampOf, type Context } from './context';
 export type { Effects } from './draft';
 export { acceptsAnswers, canBeAssigned, isWorkable } from './edit-task';

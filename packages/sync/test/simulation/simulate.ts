@@ -136,7 +136,8 @@ class Simulation {
     const [shown] = phone.engine.status.notApplied;
     const dismisses = this.random.chance(15);
     if (shown) this.auditor[dismisses ? 'dismissed' : 'shown'](shown);
-    if (shown) await (dismisses ? phone.engine.dismiss(shown.id) : phone.engine.retry(shown));
+    if (shown?.stillApplying.length && !dismisses) await phone.engine.sendTheRest(shown);
+    else if (shown) await (dismisses ? phone.engine.dismiss(shown.id) : phone.engine.retry(shown));
   }
 
   async changeRole({ user }) {

@@ -59,6 +59,7 @@ export const refusal = {
   not_reviewed: 'This payment is still open',
   checklist_locked: 'The checklist is locked',
   unknown_item: 'That item is not on this checklist',
+  other_attempt: 'The oven has been failed or sent back since this was entered, so it must be checked afresh',
   unknown_attempt: 'That attempt does not exist',
   unknown_person: 'That person cannot take this work',
   already_taken: '{{name}} has already taken this task',

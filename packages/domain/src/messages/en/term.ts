@@ -116,6 +116,7 @@ export const term = {
     amount: 'Amount',
     currency: 'Currency',
     condition: 'Condition',
+    attempt: 'Attempt',
     decision: 'Decision',
     kind: 'Kind',
     severity: 'Severity',

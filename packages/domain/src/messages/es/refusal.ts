@@ -61,6 +61,7 @@ export const refusal: typeof english = {
   not_reviewed: 'Este pago sigue abierto',
   checklist_locked: 'La lista está cerrada',
   unknown_item: 'Ese punto no está en esta lista',
+  other_attempt: 'El horno se rechazó o se devolvió a pruebas después de anotar esto: hay que comprobarlo de nuevo',
   unknown_attempt: 'Ese intento no existe',
   unknown_person: 'Esa persona no puede encargarse de este trabajo',
   already_taken: '{{name}} ya tomó esta tarea',

@@ -118,6 +118,7 @@ export const term: typeof english = {
     amount: 'Importe',
     currency: 'Moneda',
     condition: 'Estado',
+    attempt: 'Intento',
     decision: 'Decisión',
     kind: 'Tipo',
     severity: 'Gravedad',
