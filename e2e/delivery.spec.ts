@@ -53,11 +53,16 @@ it('delivers one damaged report with three photos through a reload offline and a
   await dealer.tap('Add a signature (optional)');
   await dealer.draw();
   await dealer.tap('Submit report');
+  await dealer.seesButton(/^SN-1.*Waiting to sync/);
   await dealer.seesButton('5 edits waiting to sync');
   await dealer.page.reload();
   let failed = 0;
-  await dealer.page.context().route('**/attachments', (route) => (failed++ ? route.continue() : route.abort()));
+  let online = false;
+  await dealer.page
+    .context()
+    .route('**/attachments', (route) => (online && failed++ ? route.fallback() : route.abort()));
   await dealer.goOnline();
+  online = true;
   await dealer.synced();
 
   const [report, ...others] = await reports();

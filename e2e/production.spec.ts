@@ -63,6 +63,19 @@ it('counts a reading that is still being typed when Pass is tapped', async () =>
   await until(async () => (await oven.task('production')).items.some(({ outOfRange }) => outOfRange));
 });
 
+it("does not write half-typed text over a colleague's failing reading unseen", async () => {
+  const { oven, tester, items } = await bench();
+  await tester.fill(items);
+  await tester.synced();
+  await tester.type(/^Oven temperature/, '261');
+  await ok(oven.answer('production', 'Oven temperature', '300', 'tester2'));
+  await tester.sees('Someone changed this to “300” while you were typing');
+  await tester.tap(/^Pass/);
+  await tester.tap(/^Someone changed this/);
+  await tester.tap('Use theirs');
+  expect(await tester.valueOf(/^Oven temperature/)).toBe('300');
+});
+
 it("switches user on the same task, and the verdict carries the new tester's name", async () => {
   const { oven, tester, items } = await bench();
   await factory.server.as('tester2');

@@ -1,5 +1,6 @@
 import { goodValue, PASSWORD, photo, until } from '../../apps/server/test/support';
 
+const isData = ({ pathname }) => !pathname.startsWith('/app/');
 const named = (name) => (typeof name === 'string' ? { name, exact: true } : { name });
 export const starting = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
@@ -76,10 +77,15 @@ export class Phone {
   async goOffline() {
     await this.page.evaluate(() => navigator.serviceWorker.ready);
     await until(() => this.page.evaluate(() => navigator.serviceWorker.controller !== null));
+    // Chromium's offline mode alone lets a few requests through just after a reload.
+    await this.page.context().route(isData, (route) => route.abort('internetdisconnected'));
     await this.page.context().setOffline(true);
   }
 
-  goOnline = () => this.page.context().setOffline(false);
+  async goOnline() {
+    await this.page.context().unroute(isData);
+    await this.page.context().setOffline(false);
+  }
 
   async pickFiles(button, files, within?) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button, within)]);

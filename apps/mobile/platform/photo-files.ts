@@ -19,5 +19,6 @@ export const photoFiles: PhotoFiles = {
   uriOf: async (path) => (fileAt(path).exists ? fileAt(path).uri : null),
   // React Native's XMLHttpRequest streams a part of this shape from the file.
   part: async (path, name) => ({ uri: fileAt(path).uri, name, type: 'image/jpeg' }) as unknown as Blob,
-  remote: async (uri, headers) => ({ uri, headers })
+  // Android's `Image` sends headers only for a source that is a list.
+  remote: async (uri, headers) => [{ uri, headers }]
 };

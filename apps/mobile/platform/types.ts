@@ -1,5 +1,5 @@
 import type { FileStore } from '@ovens/sync';
-import type { ImageURISource } from 'react-native';
+import type { ImageSourcePropType } from 'react-native';
 
 /** What each `.web.ts` twin in this folder must match. */
 
@@ -16,7 +16,7 @@ export interface PhotoFiles extends FileStore {
   /** The file as a multipart field. */
   part(path: string, name: string): Promise<Blob>;
   /** An image on the server, which needs the token. */
-  remote(url: string, headers: Record<string, string>): Promise<ImageURISource>;
+  remote(url: string, headers: Record<string, string>): Promise<ImageSourcePropType>;
 }
 
 export interface Documents {

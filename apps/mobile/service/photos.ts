@@ -31,6 +31,12 @@ export async function pickImages(
   return (await launch({ mediaTypes: 'images', allowsMultipleSelection, selectionLimit: 20 })).assets ?? [];
 }
 
+/** Android may kill the app while the camera is open. This is what the camera then gave, once. */
+export async function interruptedImages(): Promise<ImagePicker.ImagePickerAsset[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets ?? []) : [];
+}
+
 export async function keepImage(folder: string, uri: string, name: string, id = newId()) {
   const path = pathOf(folder, id);
   const bytes = await photoFiles.keep(path, uri).catch(() => {

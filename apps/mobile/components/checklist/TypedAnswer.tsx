@@ -11,13 +11,20 @@ import type { AnswerSink } from './types';
 export function TypedAnswer({ item, sink }: { item: ChecklistItem; sink: AnswerSink }) {
   const { t, decimal, range } = useWords();
   const { id, label, kind, value, unit, min } = item;
-  const { error, ...typed } = useTyped({
+  const { error, clash, ...typed } = useTyped({
     id,
     draftKey: `${sink.draftKey}/${item.key}`,
     saved: kind === 'number' ? decimal(value ?? '') : (value ?? ''),
     onSave: (text) => sink.answer({ itemId: id, value: text })
   });
-  if (kind === 'text') return <Input bare {...{ label, error }} {...typed} enterKeyHint="done" />;
+  if (kind === 'text') {
+    return (
+      <>
+        <Input bare {...{ label, error }} {...typed} enterKeyHint="done" />
+        {clash}
+      </>
+    );
+  }
 
   const limits = range(item);
   const reading = typed.value === decimal(value ?? '') ? value : parseAnswer(item, typed.value).value;
@@ -50,6 +57,7 @@ export function TypedAnswer({ item, sink }: { item: ChecklistItem; sink: AnswerS
         )}
       </Row>
       <FieldNote error={error} />
+      {clash}
       {limits && (
         <Row wrap aria-live="polite" style={styles.judgement}>
           <Muted>{t('checklist.limits', { limits })}</Muted>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { PAGE_WIDTH, SPACE, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { Button, IconButton } from './Button';
 import { Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Toast } from './Toast';
 
 export interface SheetProps {
@@ -21,7 +22,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           aria-hidden
@@ -42,7 +43,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         </View>
       </KeyboardAvoidingView>
       <Toast overSheet />
-    </Modal>
+    </Overlay>
   );
 }
 

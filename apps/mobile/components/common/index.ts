@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Entry';
 export * from './Icon';
 export * from './Layout';
+export * from './Overlay';
 export * from './Placeholders';
 export * from './Sheet';
 export * from './Status';

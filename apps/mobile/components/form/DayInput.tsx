@@ -15,10 +15,15 @@ export function DayInput({ label, value, error, onChange }: DayInputProps) {
     setOpen(false);
     if (date) onChange(formatISO(date, { representation: 'date' }));
   };
+  const toggle = () => {
+    // The iPhone's calendar opens on today, and says nothing when today is tapped.
+    if (!value && Platform.OS === 'ios') pick(new Date());
+    setOpen(!open);
+  };
   return (
     <Stack gap="xs">
       <Muted>{label}</Muted>
-      <Button icon="calendar" label={value ? day(value) : t('common.pickDay')} onPress={() => setOpen(!open)} />
+      <Button icon="calendar" label={value ? day(value) : t('common.pickDay')} onPress={toggle} />
       {open && (
         <DateTimePicker
           value={value ? parseISO(value) : new Date()}

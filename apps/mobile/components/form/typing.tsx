@@ -1,4 +1,15 @@
-import { createContext, useCallback, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode
+} from 'react';
+import { Button, Callout, Row } from '@/components/common';
+import { SPACE } from '@/constants/theme';
 import { Place } from '@/components/navigation/anchors';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useEngine } from '@/hooks/useRecords';
@@ -44,35 +55,57 @@ export interface Typed {
   onSave(text: string): Promise<unknown>;
 }
 
+/** `over` is the saved text that the person was looking at when they began. */
+interface Typing {
+  text: string;
+  over: string;
+}
+
+/** Someone else has saved other text since. Saving now would write over what this person never saw. */
+const overtaken = (typing: Typing | undefined, saved: string) =>
+  typing !== undefined && saved !== typing.over && saved !== typing.text;
+
 /** Typing is a draft, kept on the device. It is saved on leaving the field or the screen, and before any action. */
 export function useTyped({ id, draftKey, saved, onSave }: Typed) {
   const { drafts } = useEngine();
-  const { failure } = useWords();
+  const { t, failure } = useWords();
   const attempt = useAttempt();
   const savers = useContext(SaversContext);
-  const [draft, setDraft] = useState(() => drafts.get<string>(draftKey));
+  const [draft, setDraft] = useState(() => drafts.get<Typing>(draftKey));
+  const [saving, setSaving] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const current = useRef({ saved, onSave });
   const turn = useRef<Promise<string | null>>(Promise.resolve(null));
-  useEffect(() => void (current.current = { saved, onSave }));
+  useLayoutEffect(() => void (current.current = { saved, onSave }));
+
+  const keep = useCallback(
+    (typing: Typing | undefined) => {
+      setDraft(typing);
+      return attempt(() => drafts.set(draftKey, typing));
+    },
+    [attempt, drafts, draftKey]
+  );
 
   const save = useCallback(() => {
     const commit = async () => {
-      const text = drafts.get<string>(draftKey);
-      if (text === undefined) return null;
+      const typing = drafts.get<Typing>(draftKey);
+      if (!typing) return null;
+      if (overtaken(typing, current.current.saved)) return t('common.overtaken', { theirs: current.current.saved });
+      setSaving(true);
       try {
-        if (text !== current.current.saved) await current.current.onSave(text);
-        if (drafts.get(draftKey) !== text) return null;
-        setDraft(undefined);
-        await drafts.set(draftKey, undefined);
+        if (typing.text !== current.current.saved) await current.current.onSave(typing.text);
+        const { text } = drafts.get<Typing>(draftKey) ?? typing;
+        await keep(text === typing.text ? undefined : { text, over: current.current.saved });
         return null;
       } catch (refusal) {
         setError(failure(refusal));
         return failure(refusal);
+      } finally {
+        setSaving(false);
       }
     };
     return (turn.current = turn.current.then(commit));
-  }, [drafts, draftKey, failure]);
+  }, [drafts, draftKey, failure, keep, t]);
 
   useEffect(() => {
     savers.set(id, save);
@@ -83,18 +116,31 @@ export function useTyped({ id, draftKey, saved, onSave }: Typed) {
   }, [id, save, savers]);
 
   const onChangeText = (text: string) => {
-    setDraft(text);
     setError(null);
-    void attempt(() => drafts.set(draftKey, text));
+    void keep({ text, over: drafts.get<Typing>(draftKey)?.over ?? saved });
   };
-  return { value: draft ?? saved, error, onChangeText, onBlur: () => void save() };
+  const clash = draft && !saving && overtaken(draft, saved) && (
+    <Callout tone="bad" title={t('common.overtaken', { theirs: saved })}>
+      <Row wrap>
+        <Button grow tone="bad" label={t('common.useTheirs')} onPress={() => keep(undefined)} />
+        <Button
+          grow
+          tone="bad"
+          label={t('common.keepMine')}
+          onPress={() => keep({ ...draft, over: saved }).then(save)}
+        />
+      </Row>
+    </Callout>
+  );
+  return { clash, value: draft?.text ?? saved, error, onChangeText, onBlur: () => void save() };
 }
 
 export function TypedInput({ id, draftKey, saved, onSave, ...input }: Typed & InputProps) {
-  const typed = useTyped({ id, draftKey, saved, onSave });
+  const { clash, ...typed } = useTyped({ id, draftKey, saved, onSave });
   return (
-    <Place id={id}>
+    <Place id={id} style={{ gap: SPACE.s }}>
       <Input {...input} {...typed} />
+      {clash}
     </Place>
   );
 }

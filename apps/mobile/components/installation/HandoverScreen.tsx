@@ -91,7 +91,7 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
     toast(t('handover.saved', { serial: file.unit.serial }));
     leave();
   };
-  const leaveUnsigned = (action: Action) => edit({ action }).then(leave);
+  const leaveUnsigned = (action: Action) => edit({ action }).then(discard).then(leave);
 
   const title = t(stage === 'installation' ? 'actions.handover' : 'actions.signOff');
   return (

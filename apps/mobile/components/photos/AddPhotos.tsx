@@ -1,9 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ImagePickerAsset } from 'expo-image-picker';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button, Callout, dotted, Row, Stack } from '@/components/common';
 import { useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import { keepPhoto, pickImages, type KeptPhoto, type PhotoSource } from '@/service/photos';
+import { interruptedImages, keepPhoto, pickImages, type KeptPhoto, type PhotoSource } from '@/service/photos';
+import { remoteData } from '@/store/session';
 
 export function CameraDenied({ body }: { body: string }) {
   const { t } = useWords();
@@ -20,6 +23,8 @@ export function CameraDenied({ body }: { body: string }) {
   );
 }
 
+const INTERRUPTED = { queryKey: ['interrupted'], queryFn: interruptedImages, staleTime: Infinity, gcTime: Infinity };
+
 interface AddPhotosProps {
   /** Called for each photo, once it is safely on the phone. */
   onPhoto(photo: KeptPhoto): Promise<unknown>;
@@ -33,22 +38,29 @@ export function AddPhotos({ onPhoto, single }: AddPhotosProps) {
   const [denied, setDenied] = useState(false);
   const [problems, setProblems] = useState<string[]>([]);
 
-  const add = (source: PhotoSource) => async () => {
+  const { data: interrupted = [] } = useQuery(INTERRUPTED);
+
+  const keep = async (assets: ImagePickerAsset[]) => {
     setProblems([]);
-    const picked = await pickImages(source, !single);
-    setDenied(picked === null);
-    for (const asset of picked ?? []) {
+    for (const asset of assets) {
       await keepPhoto(folder, asset)
         .then(onPhoto)
         .catch((error: unknown) => setProblems((earlier) => [...earlier, failure(error)]));
     }
   };
+  const add = (source: PhotoSource) => async () => {
+    const picked = await pickImages(source, !single);
+    setDenied(picked === null);
+    await keep(picked ?? []);
+  };
+  const recover = () => keep(interrupted).then(() => remoteData.setQueryData(INTERRUPTED.queryKey, []));
   return (
     <Stack gap="s">
       <Row wrap>
         <Button grow icon="camera" label={t('photos.camera')} onPress={add('camera')} />
         <Button grow icon="image-multiple-outline" label={t('photos.library')} onPress={add('library')} />
       </Row>
+      {interrupted.length > 0 && <Button icon="image-refresh-outline" label={t('photos.recover')} onPress={recover} />}
       {denied && <CameraDenied body={t('photos.orLibrary')} />}
       {problems.length > 0 && <Callout tone="bad" title={dotted(...problems)} />}
     </Stack>

@@ -1,9 +1,9 @@
 import type { Attachment } from '@ovens/domain';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { DangerButton, dotted, Fill, Icon, IconButton, Muted, Row, Touch } from '@/components/common';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DangerButton, dotted, Fill, Icon, IconButton, Muted, Overlay, Row, Touch } from '@/components/common';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { Photo } from './Photo';
@@ -26,14 +26,15 @@ function Viewer<T extends Shown>({
 }: StripProps<T> & { index: number; onShow(index: number | null): void }) {
   const { t, term, time } = useWords();
   const { colors } = useAppTheme();
+  const { top, bottom } = useSafeAreaInsets();
   const photo = photos[index];
   if (!photo) return null;
   const remove = removal?.(photo);
   const title = t('photos.position', { number: index + 1, total: photos.length });
   const step = (by: number) => () => onShow((index + by + photos.length) % photos.length);
   return (
-    <Modal aria-label={title} onRequestClose={() => onShow(null)}>
-      <SafeAreaView style={[styles.viewer, { backgroundColor: colors.background }]}>
+    <Overlay label={title} onClose={() => onShow(null)}>
+      <View style={[styles.viewer, { backgroundColor: colors.background, paddingTop: top, paddingBottom: bottom }]}>
         <Row>
           <Fill style={styles.caption}>
             <Text variant="titleMedium">
@@ -63,8 +64,8 @@ function Viewer<T extends Shown>({
           )}
           <IconButton icon="chevron-right" label={t('photos.next')} onPress={step(1)} />
         </Row>
-      </SafeAreaView>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }
 

@@ -12,8 +12,7 @@ interface ScanProps extends SheetProps {
   onScan(text: string): unknown;
 }
 
-/** Reads a QR code or a barcode with the camera. Typing, or a keyboard-style scanner, is always there too. */
-export function ScanSheet({ label, onScan, ...sheet }: ScanProps) {
+function Scanner({ label, onScan, onClose }: ScanProps) {
   const { t } = useWords();
   const [permission] = useCameraPermissions({ request: true });
   const [typed, setTyped] = useState('');
@@ -21,11 +20,11 @@ export function ScanSheet({ label, onScan, ...sheet }: ScanProps) {
   const finish = (text: string) => {
     if (done.current || !text.trim()) return;
     done.current = true;
-    sheet.onClose();
+    onClose();
     onScan(text.trim());
   };
   return (
-    <Sheet {...sheet}>
+    <>
       {permission?.granted && (
         <CameraView
           style={styles.camera}
@@ -36,8 +35,15 @@ export function ScanSheet({ label, onScan, ...sheet }: ScanProps) {
       {permission?.status === 'denied' && <CameraDenied body={t('scan.orType')} />}
       <Input {...VERBATIM} label={label} value={typed} onChangeText={setTyped} onSubmitEditing={() => finish(typed)} />
       <Button mode="filled" label={t('scan.use')} onPress={() => finish(typed)} />
-    </Sheet>
+    </>
   );
 }
+
+/** Reads a QR code or a barcode with the camera. Typing, or a keyboard-style scanner, is always there too. */
+export const ScanSheet = (props: ScanProps) => (
+  <Sheet title={props.title} onClose={props.onClose}>
+    <Scanner {...props} />
+  </Sheet>
+);
 
 const styles = StyleSheet.create({ camera: { height: 260, borderRadius: RADIUS, overflow: 'hidden' } });

@@ -73,6 +73,13 @@ export function SetbackCard({ setback, named }: { setback: NotApplied; named?: b
         <Button grow mode="filled" tone="bad" label={t(conflict ? 'sync.reapply' : 'common.retry')} onPress={reapply} />
         <Button grow tone="bad" label={t(listed ? 'sync.hide' : 'sync.show')} onPress={() => setListed(!listed)} />
       </Row>
+      {setback.stillApplying.length > 0 && (
+        <Button
+          tone="bad"
+          label={t('sync.sendTheRest', { count: setback.stillApplying.length })}
+          onPress={() => retry(setback, engine.sendTheRest)}
+        />
+      )}
       {refusedPhoto && (
         <Button tone="bad" label={t('sync.withoutPhoto')} onPress={() => retry(setback, engine.retryWithoutPhoto)} />
       )}

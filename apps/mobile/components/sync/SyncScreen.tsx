@@ -24,7 +24,9 @@ function Waiting({ edit, wait }: { edit: Edit; wait: Wait }) {
       <Text variant="titleMedium">{where(edit)}</Text>
       <Text variant="bodyLarge">{what(edit)}</Text>
       <Muted>{trouble?.error ? reason(trouble.error) : why}</Muted>
-      {trouble && !offline && <Button label={t('sync.setAside')} onPress={() => engine.setAside(edit)} />}
+      {((trouble && !offline) || wait.for === 'delivery') && (
+        <Button label={t('sync.setAside')} onPress={() => engine.setAside(edit)} />
+      )}
     </Card>
   );
 }

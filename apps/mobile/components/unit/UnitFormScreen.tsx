@@ -1,4 +1,4 @@
-import { createUnitSchema, FUELS, type Body, type Fuel, type Unit } from '@ovens/domain';
+import { createUnitSchema, FUELS, IDENTITY_FIELDS, type Body, type Fuel, type Unit } from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Callout, DangerButton, Fact } from '@/components/common';
 import {
@@ -47,12 +47,16 @@ export function UnitForm({ unit }: { unit?: Unit }) {
   const save = useSave();
   const { models, dealerIds } = useChoices();
 
+  // A draft may date from before the unit was tested, and hold changes to fields that are no longer on the form.
+  const editable = (changes: Partial<Body<'createUnit'>>) =>
+    unit?.tested ? { ...changes, ...Object.fromEntries(IDENTITY_FIELDS.map((field) => [field, undefined])) } : changes;
+
   const submit = async (body: Body<'createUnit'>, form: { values: Values; opened: Values }) => {
     const id = unit?.id ?? newId();
     const about = { id, unitId: id };
     await save(
       unit
-        ? { type: 'editUnit', ...about, body: changedOnly(body, form), openedAt: form.opened.version }
+        ? { type: 'editUnit', ...about, body: editable(changedOnly(body, form)), openedAt: form.opened.version }
         : { type: 'createUnit', ...about, body }
     );
     toast(t('units.saved', { serial: body.serial }));

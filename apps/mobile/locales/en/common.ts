@@ -1,5 +1,8 @@
 export const common = {
   common: {
+    keepMine: 'Keep mine',
+    useTheirs: 'Use theirs',
+    overtaken: 'Someone changed this to “{{theirs}}” while you were typing',
     all: 'All',
     back: 'Back',
     cancel: 'Cancel',
@@ -55,6 +58,7 @@ export const common = {
     use: 'Use this'
   },
   photos: {
+    recover: 'Add the photo that you just took',
     photo: 'Photo',
     camera: 'Camera',
     library: 'Library',

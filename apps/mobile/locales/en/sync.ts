@@ -1,5 +1,7 @@
 export const sync = {
   sync: {
+    sendTheRest_one: 'Send the edit that still applies',
+    sendTheRest_other: 'Send the {{count}} edits that still apply',
     title: 'Sync',
     badge_one: '{{count}} edit waiting to sync',
     badge_other: '{{count}} edits waiting to sync',

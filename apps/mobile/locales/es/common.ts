@@ -2,6 +2,9 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   common: {
+    keepMine: 'Usar el mío',
+    useTheirs: 'Usar ese',
+    overtaken: 'Alguien lo cambió a «{{theirs}}» mientras usted escribía',
     all: 'Todo',
     back: 'Atrás',
     cancel: 'Cancelar',
@@ -57,6 +60,7 @@ export const common: typeof english = {
     use: 'Usar'
   },
   photos: {
+    recover: 'Añadir la foto que acaba de hacer',
     photo: 'Foto',
     camera: 'Cámara',
     library: 'Galería',

@@ -2,6 +2,8 @@ import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
   sync: {
+    sendTheRest_one: 'Enviar el cambio que aún vale',
+    sendTheRest_other: 'Enviar los {{count}} cambios que aún valen',
     title: 'Sincronización',
     badge_one: '{{count}} cambio por sincronizar',
     badge_other: '{{count}} cambios por sincronizar',
