@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import multipart from '@fastify/multipart';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { LIMITS } from '@ovens/domain';
@@ -11,6 +11,9 @@ import { refusalFor } from './refusal.filter';
 
 /** Below this, compressing saves less than a packet or two. */
 const LEAST_COMPRESSED = 2_048;
+/** Up to this, handing a reply to another thread and back takes longer than compressing it. */
+const MOST_COMPRESSED_IN_LINE = 131_072;
+const GZIP = { level: 2 };
 
 export const httpAdapter = ({ trustProxy }: Config) =>
   new FastifyAdapter({
@@ -51,7 +54,8 @@ function compressLargeReplies(fastify: FastifyInstance): void {
       return done(null, payload);
     }
     reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-    gzip(payload, { level: 4 }, (error, bytes) => (error ? done(error) : done(null, bytes)));
+    if (payload.length <= MOST_COMPRESSED_IN_LINE) return done(null, gzipSync(payload, GZIP));
+    gzip(payload, GZIP, (error, bytes) => (error ? done(error) : done(null, bytes)));
   });
 }
 
