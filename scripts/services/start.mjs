@@ -19,7 +19,9 @@ export async function startMysql(programs) {
 
   const password = randomUUID();
   const listen = [`--bind-address=${HOST}`, `--port=${port}`, `--socket=${data}.sock`, '--mysqlx=OFF'];
-  await programs.start('mysqld', [...common, ...listen, '--skip-log-bin', '--max-connections=500'], async () => {
+  // Each test file makes its own tables, and no test cuts MySQL's power, so it need not wait for the disk.
+  const tuning = ['--skip-log-bin', '--innodb-flush-method=nosync', '--max-connections=500'];
+  await programs.start('mysqld', [...common, ...listen, ...tuning], async () => {
     const connection = await createConnection({ host: HOST, port, user: 'root', ssl: { ca: readFileSync(caFile) } });
     await connection.query('alter user current_user() identified by ?', [password]).finally(() => connection.end());
   });

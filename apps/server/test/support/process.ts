@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { until } from './client';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ADMIN, TestServer } from './server';
 import { emptyStorage } from './storage';
 
@@ -91,7 +91,8 @@ export class ServerProcess extends TestServer {
   override async start() {
     const running = (this.running = launch(this.program, this.env, this.cwd));
     const address = () => /Ready at (\S+)\/app\//.exec(running.output)?.[1];
-    await until(() => address() || running.over, 'the server to start');
+    // Making tables on a busy MySQL can take long, so only the test's own timeout bounds this.
+    while (!address() && !running.over) await sleep(10);
     if (!address()) throw new Error(`The server did not start:\n${running.output}`);
     this.url = address();
   }
