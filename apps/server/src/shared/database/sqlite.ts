@@ -46,7 +46,7 @@ export function openSqlite(dataDir: string): Engine {
   const file = sqliteFileIn(dataDir);
   return {
     name: 'sqlite',
-    writer: connect(file, 'journal_mode = WAL', 'synchronous = FULL', 'temp_store = MEMORY'),
+    writer: connect(file, 'journal_mode = WAL', 'synchronous = FULL'),
     reader: connect(file, 'query_only = ON'),
     begin: 'begin immediate',
     lockState: 'select seq, epoch from state'
