@@ -1,12 +1,14 @@
 import { createHash } from 'node:crypto';
 import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { appFolder, expo, resolve } from './expo.mjs';
 
 const out = join(appFolder, 'dist');
 expo(['export', '--platform', 'web', '--output-dir', 'dist']);
 // The barcode reader would otherwise fetch this from a CDN.
-copyFileSync(resolve('zxing-wasm/reader/zxing_reader.wasm'), join(out, 'zxing_reader.wasm'));
+const reader = createRequire(resolve('barcode-detector'));
+copyFileSync(reader.resolve('zxing-wasm/reader/zxing_reader.wasm'), join(out, 'zxing_reader.wasm'));
 
 const names = readdirSync(out, { recursive: true })
   .filter((name) => statSync(join(out, name)).isFile() && name !== 'metadata.json')

@@ -12,9 +12,9 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Button, Empty, Entry, IconButton, RemoteState, StateTag } from '@/components/common';
-import { Choices, SearchField } from '@/components/form';
+import { Choices } from '@/components/form';
 import { byTime, ListScreen, MissingScreen } from '@/components/navigation';
-import { useScanToOpen } from '@/components/scan';
+import { SerialSearch } from '@/components/scan';
 import { Setbacks } from '@/components/sync';
 import { HeldTag, UnitRow } from '@/components/unit';
 import { usePaged } from '@/hooks/usePaged';
@@ -59,7 +59,6 @@ function Queue({ stage }: { stage: Stage }) {
   const { t, term } = useWords();
   const units = useUnits();
   const offline = useQueue(isOffline);
-  const scanner = useScanToOpen(stage);
   const [status, setStatus] = useState<Status | null>(null);
   const [query, setQuery] = useState('');
   const [wantsOlder, setWantsOlder] = useState(false);
@@ -101,13 +100,7 @@ function Queue({ stage }: { stage: Stage }) {
       }
       pinned={
         <>
-          <SearchField
-            label={t('queue.search')}
-            value={query}
-            onChange={setQuery}
-            onScan={scanner.scan}
-            onSubmit={() => void scanner.openTyped(query, () => setQuery(''))}
-          />
+          <SerialSearch label={t('queue.search')} stage={stage} value={query} onChange={setQuery} />
           <Choices<Status | null>
             look="filter"
             label={t('queue.status')}
@@ -117,7 +110,6 @@ function Queue({ stage }: { stage: Stage }) {
           />
         </>
       }
-      footer={scanner.sheet}
       items={rows}
       keyOf={({ id }) => id}
       renderItem={({ item }) => ('stages' in item ? <UnitRow unit={item} stage={stage} /> : <OlderRow row={item} />)}

@@ -1,3 +1,4 @@
 export * from './ScanSheet';
 export * from './SerialCheck';
+export * from './SerialSearch';
 export * from './useScanToOpen';

@@ -44,12 +44,7 @@ export function useScanToOpen(stage?: Stage) {
   useFocusEffect(useCallback(() => shell.onKeyboardScan((serial) => void open(serial)), [open]));
 
   return {
-    /** Enter in a search field, where a keyboard-style scanner types: a whole serial opens, and the field is cleared for the next. */
-    async openTyped(typed: string, onOpen: () => void) {
-      if (!engine.view.list('unit').some((unit) => sameName(unit.serial, typed))) return;
-      onOpen();
-      await open(typed);
-    },
+    open,
     scan: () => sheet.show(true),
     sheet: sheet.shown && (
       <ScanSheet title={t('scan.title')} label={term('field', 'serial')} onScan={open} onClose={sheet.close} />

@@ -2,9 +2,8 @@ import { isAdmin, LIMITS, matches } from '@ovens/domain';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Button, Empty, Entry, IconButton, RemoteState, Sheet, useSheet } from '@/components/common';
-import { SearchField } from '@/components/form';
 import { byTime, Footer, ListScreen } from '@/components/navigation';
-import { useScanToOpen } from '@/components/scan';
+import { SerialSearch } from '@/components/scan';
 import { usePaged } from '@/hooks/usePaged';
 import { useProfile, useUnits } from '@/hooks/useRecords';
 import { useSettled } from '@/hooks/useSettled';
@@ -19,7 +18,6 @@ export function UnitsScreen() {
   const admin = isAdmin(useProfile());
   const carried = useUnits();
   const offline = useQueue(isOffline);
-  const scanner = useScanToOpen();
   const menu = useSheet();
   const [query, setQuery] = useState('');
   const [atEnd, setAtEnd] = useState(false);
@@ -46,15 +44,7 @@ export function UnitsScreen() {
       root
       title={t('tabs.units')}
       actions={admin && <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => menu.show(true)} />}
-      pinned={
-        <SearchField
-          label={t('units.search')}
-          value={query}
-          onChange={setQuery}
-          onScan={scanner.scan}
-          onSubmit={() => void scanner.openTyped(query, () => setQuery(''))}
-        />
-      }
+      pinned={<SerialSearch label={t('units.search')} value={query} onChange={setQuery} />}
       items={units}
       keyOf={({ id }) => id}
       renderItem={({ item }) => <UnitRow unit={item} since={item.createdAt} />}
@@ -72,7 +62,6 @@ export function UnitsScreen() {
               <Button grow mode="filled" icon="plus" label={t('units.new')} onPress={() => router.push('/unit/new')} />
             </Footer>
           )}
-          {scanner.sheet}
           {menu.shown && (
             <Sheet title={t('tabs.units')} onClose={menu.close}>
               <Entry icon="file-import-outline" title={t('import.title')} onPress={toImport} />
