@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Empty, Loading, Row, Stack } from '@/components/common';
@@ -54,6 +54,11 @@ export function Footer({ children, inTab }: { children: ReactNode; inTab?: boole
   );
 }
 
+/** As nested flex boxes, a browser lays a long checklist out whole at every answer. As blocks, only what changed. */
+const scrollStyles = Platform.select<Record<'frame' | 'content', object>>({
+  web: { frame: { display: 'block', contain: 'strict' }, content: { display: 'block' } }
+});
+
 /** A page that scrolls, and keeps the field in use above the keyboard. */
 export function Screen({ children, ...frame }: FrameProps) {
   const [anchors] = useState(() => new Anchors());
@@ -66,7 +71,8 @@ export function Screen({ children, ...frame }: FrameProps) {
           bottomOffset={SPACE.xl * 2}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
-          style={styles.fill}
+          style={[styles.fill, scrollStyles?.frame]}
+          contentContainerStyle={scrollStyles?.content}
         >
           <View
             ref={(content) => void (anchors.content = content)}
@@ -147,7 +153,13 @@ export function MissingScreen({ title, searching = false }: { title: string; sea
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { alignSelf: 'center', width: '100%', maxWidth: PAGE_WIDTH, paddingHorizontal: SPACE.m },
+  page: {
+    alignSelf: 'center',
+    marginHorizontal: 'auto',
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    paddingHorizontal: SPACE.m
+  },
   pinned: { paddingVertical: SPACE.xs },
   content: { gap: SPACE.m, paddingTop: SPACE.s },
   list: { paddingTop: SPACE.xs },
