@@ -19,6 +19,8 @@
       body {
         overflow: hidden;
         overscroll-behavior: none;
+        /* The splash: it shows until the app has drawn over it. */
+        background: #14325c url(/app/icon-192.png) center / 160px no-repeat;
       }
       #root {
         display: flex;
