@@ -1,4 +1,5 @@
 import {
+  isSiteStage,
   parseTaskId,
   STAGES,
   stageIn,
@@ -55,11 +56,10 @@ export interface Setback {
 
 export const isPhoto = (edit: Edit) => edit.command.type === 'attach';
 
-export const isSiteWork = ({ command }: Edit) =>
-  command.type.endsWith('OpenItem') || stageIn(command) === 'installation' || stageIn(command) === 'commissioning';
+export const isSiteWork = ({ command }: Edit) => command.type.endsWith('OpenItem') || isSiteStage(stageIn(command));
 
 /** Edits in one lane go in order. */
-export const laneOf = ({ command }: Edit) => command.unitId ?? command.id;
+export const laneOf = ({ command }: Pick<Edit, 'command'>) => command.unitId ?? command.id;
 
 export const isVerdict = ({ command }: Pick<Edit, 'command'>) =>
   command.type === 'handover' || (command.type === 'editTask' && command.body.action !== undefined);

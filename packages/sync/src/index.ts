@@ -1,4 +1,4 @@
-export { isVerdict, type Edit } from './edit';
+export { laneOf, type Edit } from './edit';
 export { SyncEngine, type SyncStatus } from './engine';
 export * from './ports';
 export { isErrorBody, type Trouble } from './replies';

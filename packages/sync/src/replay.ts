@@ -10,6 +10,7 @@ import {
   type Context,
   type MaintenanceEntry,
   type Recipe,
+  type Task,
   type UnitFile
 } from '@ovens/domain';
 import { subjectOf } from './edit';
@@ -21,9 +22,14 @@ export interface LaneState {
   recipe: Recipe | null;
 }
 
-export function versionIn({ file, entries, recipe }: LaneState, subject: string): number | undefined {
-  const stage = parseTaskId(subject)?.stage;
-  if (stage) return file?.tasks[stage]?.version;
+export function taskIn({ file }: LaneState, taskId: string): Task | undefined {
+  const stage = parseTaskId(taskId)?.stage;
+  return stage && file?.tasks[stage];
+}
+
+export function versionIn(state: LaneState, subject: string): number | undefined {
+  const { file, entries, recipe } = state;
+  if (parseTaskId(subject)) return taskIn(state, subject)?.version;
   return (entries[subject] ?? recipe ?? (file?.unit.id === subject ? file.unit : null))?.version;
 }
 

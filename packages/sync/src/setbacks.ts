@@ -7,6 +7,8 @@ import { differences, type Difference } from './values';
 /** The phone's own word for a setback caused by a restore. */
 export const RESTORED = 412;
 
+const isConflict = ({ status }: Setback) => status === 409 || status === RESTORED;
+
 /** A setback as the person is shown it. */
 export interface NotApplied extends Pick<Setback, 'id' | 'status' | 'error' | 'at'> {
   title: string;
@@ -71,7 +73,7 @@ export function describe(replica: Replica, setback: Setback): NotApplied {
     edits[0] ? laneOf(edits[0]) : '',
     edits.map(({ command }) => command)
   );
-  const conflict = status === 409 || status === RESTORED;
+  const conflict = isConflict(setback);
   const cause = outbox.get(setback.causeId);
   const rest = status === 422 && error.code !== 'on_hold' ? applying(replica, edits, confirmed) : [];
   return {
@@ -89,7 +91,7 @@ export function describe(replica: Replica, setback: Setback): NotApplied {
 export async function retry({ outbox }: Replica, { id, version }: Pick<NotApplied, 'id' | 'version'>): Promise<void> {
   const setback = outbox.setback(id);
   if (!setback) return;
-  const conflict = setback.status === 409 || setback.status === RESTORED;
+  const conflict = isConflict(setback);
   await outbox.put(
     outbox.editsOf(setback).map((edit) => ({
       ...edit,

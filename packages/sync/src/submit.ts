@@ -1,7 +1,7 @@
 import {
   COMMANDS,
   parse,
-  parseTaskId,
+  photoIdsIn,
   sameName,
   serialTaken,
   type Body,
@@ -9,8 +9,8 @@ import {
   type CommandType,
   type UploadFile
 } from '@ovens/domain';
-import { isPhoto, isVerdict, subjectOf, type Edit } from './edit';
-import { carriesVersion, versionIn, withVersion, type LaneState } from './replay';
+import { laneOf, isPhoto, isVerdict, subjectOf, type Edit } from './edit';
+import { taskIn, carriesVersion, versionIn, withVersion, type LaneState } from './replay';
 import type { Replica } from './replica';
 import { seenBy } from './values';
 
@@ -28,21 +28,17 @@ export type Intent = {
 }[CommandType];
 
 /** An edit names the attempt on show, so that no retry can carry old readings onto a reworked oven. */
-function read({ type, id, unitId, body }: Intent, now: string, { file }: LaneState): Command {
-  const attempt = Object.values(file?.tasks ?? {}).find((task) => task.id === id)?.attempt;
+function read({ type, id, unitId, body }: Intent, now: string, shown: LaneState): Command {
+  const attempt = taskIn(shown, id)?.attempt;
   const sent = withVersion({ type, id, unitId, body: { doneAt: now, attempt, ...body } } as Command, 0);
   return { ...sent, body: parse(COMMANDS[type].schema, JSON.parse(JSON.stringify(sent.body))) } as Command;
 }
 
 /** The ids of the photos that a command cannot do without. */
-function photosNeeded(command: Command, { file }: LaneState): string[] {
+function photosNeeded(command: Command, shown: LaneState): string[] {
   if (command.type === 'detach') return [command.id];
-  if (command.type === 'inspect') {
-    const { signatureId, findings = [] } = command.body;
-    return [...[command.body, ...findings].flatMap((part) => part.attachmentIds ?? []), signatureId ?? ''];
-  }
-  const stage = parseTaskId(subjectOf(command))?.stage;
-  const task = stage && isVerdict({ command }) ? file?.tasks[stage] : undefined;
+  if (command.type === 'inspect') return [...photoIdsIn(command.body), command.body.signatureId ?? ''];
+  const task = isVerdict({ command }) ? taskIn(shown, subjectOf(command)) : undefined;
   const required = new Set(task?.items.filter((item) => item.photo === 'required').map((item) => item.id));
   const ids = task?.attachments.filter((photo) => required.has(photo.itemId ?? '')).map((photo) => photo.id) ?? [];
   return command.type === 'handover' ? [...ids, command.body.signatureId] : ids;
@@ -55,7 +51,7 @@ function editFor(
   shown: LaneState,
   after: LaneState
 ): Edit {
-  const lane = command.unitId ?? command.id;
+  const lane = laneOf({ command });
   const subject = subjectOf(command);
   const queued = outbox.lane(lane);
   const confirmed = versionIn(view.confirmed(lane, [command]), subject) ?? 0;
@@ -95,7 +91,7 @@ export async function submit(replica: Replica, intents: Intent[]): Promise<strin
   const steps = intents.map((intent) => {
     const command = read(intent, device.now(), state);
     assertSerialFree(replica, command);
-    const shown = state;
+    const shown = view.including(state, command);
     const next = view.step(shown, command);
     if (next.refusal && !next.tooLate) throw next.refusal;
     state = next.state;
@@ -104,13 +100,7 @@ export async function submit(replica: Replica, intents: Intent[]): Promise<strin
 
   const ids: string[] = [];
   for (const { intent, command, shown, after } of steps) {
-    const edit = editFor(
-      replica,
-      intent,
-      command,
-      { ...shown, entries: { ...view.confirmed('', [command]).entries, ...shown.entries } },
-      after
-    );
+    const edit = editFor(replica, intent, command, shown, after);
     await outbox.add(edit);
     view.advance(lane, command, after);
     ids.push(edit.id);

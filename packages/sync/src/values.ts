@@ -1,6 +1,6 @@
 import { type ChecklistItem, type Command, type Task, type Unit } from '@ovens/domain';
 import { isVerdict, type Edit } from './edit';
-import type { LaneState } from './replay';
+import { taskIn, type LaneState } from './replay';
 
 type Values = Record<string, string | null>;
 
@@ -29,7 +29,7 @@ function taskValues({ attempt, items, notes, shipment, payment }: Task, { custom
 
 /** What a person can read on a task or another record, by item id or field name. */
 function valuesOf(state: LaneState, subject: string): Values {
-  const task = Object.values(state.file?.tasks ?? {}).find(({ id }) => id === subject);
+  const task = taskIn(state, subject);
   return task && state.file
     ? taskValues(task, state.file.unit)
     : flatten(state.entries[subject] ?? state.recipe ?? state.file?.unit);
@@ -73,7 +73,7 @@ export function differences(edits: Edit[], subject: string, confirmed: LaneState
   const own = edits.filter((edit) => edit.subject === subject);
   const seen: Values = Object.assign({}, ...own.map((edit) => edit.seen).reverse());
   const written: Values = Object.assign({}, ...own.map((edit) => valuesIn(edit.command)));
-  const items = Object.values(confirmed.file?.tasks ?? {}).flatMap((task) => task.items);
+  const items = taskIn(confirmed, subject)?.items ?? [];
   return Object.entries(valuesOf(confirmed, subject)).flatMap(([key, theirs]) => {
     const clash = key in written;
     const mine = (clash ? written[key] : seen[key]) ?? null;

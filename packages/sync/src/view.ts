@@ -59,14 +59,16 @@ export class View {
     };
   }
 
+  /** The state with the maintenance entry that a command is about, if the lane has not touched it yet. */
+  including(state: LaneState, command: Command): LaneState {
+    if (!isMaintenanceCommand(command) || Object.hasOwn(state.entries, command.id)) return state;
+    return { ...state, entries: { ...state.entries, [command.id]: this.cache.get('maintenance', command.id) ?? null } };
+  }
+
   /** A command on top of a state, cut down to what this user may see. */
   step(state: LaneState, command: Command) {
     const context = this.context();
-    const next = step(
-      { ...state, entries: { ...this.confirmed('', [command]).entries, ...state.entries } },
-      command,
-      context
-    );
+    const next = step(this.including(state, command), command, context);
     const { file } = next.state;
     return { ...next, state: { ...next.state, file: file && viewFile(context.actor, file) } };
   }

@@ -1,3 +1,4 @@
+import { laneOf } from '@ovens/sync';
 import { useShallow } from 'zustand/react/shallow';
 import { useQueue } from '@/store/queue';
 import { SetbackCard } from './SetbackCard';
@@ -6,7 +7,7 @@ import { SetbackCard } from './SetbackCard';
 export function Setbacks({ lane }: { lane?: string }) {
   const setbacks = useQueue(
     useShallow(({ notApplied }) =>
-      notApplied.filter(({ edits }) => !lane || edits.some(({ command }) => (command.unitId ?? command.id) === lane))
+      notApplied.filter(({ edits }) => !lane || edits.some((edit) => laneOf(edit) === lane))
     )
   );
   return setbacks.map((setback) => <SetbackCard key={setback.id} setback={setback} named={!lane} />);

@@ -1,4 +1,4 @@
-import type { Attempt } from '@ovens/domain';
+import { isSiteStage, type Attempt } from '@ovens/domain';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { RecordedItems } from '@/components/checklist';
@@ -54,8 +54,7 @@ export function Attempts({ unitId, stage }: TaskProps) {
   const { t } = useWords();
   const attempts = useTaskPart(unitId, stage, (task) => task.attempts) ?? [];
   if (!attempts.length) return null;
-  const kind =
-    stage === 'production' ? 'test' : stage === 'installation' || stage === 'commissioning' ? 'visit' : 'other';
+  const kind = stage === 'production' ? 'test' : isSiteStage(stage) ? 'visit' : 'other';
   return (
     <Section title={t(`records.${kind}`)}>
       {attempts

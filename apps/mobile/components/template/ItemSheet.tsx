@@ -1,4 +1,5 @@
 import {
+  isSiteStage,
   ITEM_KINDS,
   PHOTO_RULES,
   templateItemSchema,
@@ -20,11 +21,7 @@ export type EditedItem = TemplateInput['items'][number];
 function usesOf(stage: TemplateStage, kind: ItemKind): ItemUse[] {
   if (stage === 'inspection') return kind === 'bool' ? ['damage'] : [];
   if (kind !== 'text') return [];
-  return stage === 'production'
-    ? ['instruments']
-    : stage === 'commissioning' || stage === 'installation'
-      ? ['trained']
-      : [];
+  return stage === 'production' ? ['instruments'] : isSiteStage(stage) ? ['trained'] : [];
 }
 
 function KindFields({ stage }: { stage: TemplateStage }) {

@@ -5,6 +5,10 @@ export type Role = (typeof ROLES)[number];
 export const STAGES = ['production', 'crating', 'accounting', 'shipping', 'installation', 'commissioning'] as const;
 export type Stage = (typeof STAGES)[number];
 
+/** The stages that are worked at the customer's site. */
+export const SITE_STAGES = ['installation', 'commissioning'] as const;
+export const isSiteStage = (stage: string | null) => SITE_STAGES.some((site) => site === stage);
+
 /** `inspection` is the dealer's report on the Shipping task: it has a checklist but no task. */
 export const TEMPLATE_STAGES = [...STAGES, 'inspection'] as const;
 export type TemplateStage = (typeof TEMPLATE_STAGES)[number];

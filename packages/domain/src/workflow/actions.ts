@@ -2,6 +2,7 @@ import type { Action } from '../api/commands';
 import { blankItems } from '../checklist';
 import type { NoticeCode } from '../messages';
 import {
+  SITE_STAGES,
   ACTION_CATEGORIES,
   type ActionType,
   type Category,
@@ -78,8 +79,6 @@ export function deliver(draft: Draft): void {
   approve(draft, 'shipping');
   reach(draft, 'installation');
 }
-
-const FIELD_STAGES = ['installation', 'commissioning'] as const;
 
 export const ACTION_RULES: Record<ActionType, ActionRule> = {
   pass: {
@@ -164,7 +163,7 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
       const inspectionItems = blankItems(`${task.id}~report`, task.id, templateFor(draft, 'inspection')?.items ?? []);
       changeShipment(draft, { deliveryStatus: 'dispatched', dispatchedAt: draft.stamp.doneAt });
       draft.revise('shipping', { status: 'in_progress', sealed: draft.stamp, inspectionItems });
-      for (const stage of FIELD_STAGES) prepare(draft, stage);
+      for (const stage of SITE_STAGES) prepare(draft, stage);
       draft.notify('dispatched', { stage: 'shipping', dealerId: draft.unit.dealerId });
     }
   },
@@ -185,7 +184,7 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
     }
   },
   stop: {
-    stages: FIELD_STAGES,
+    stages: SITE_STAGES,
     unavailable: closed,
     needs: 'reason',
     apply(draft, task, why) {
@@ -194,12 +193,12 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
     }
   },
   resume: {
-    stages: FIELD_STAGES,
+    stages: SITE_STAGES,
     unavailable: notRejected,
     apply: (draft, { stage }) => draft.revise(stage, { status: 'in_progress', reason: null })
   },
   unsigned: {
-    stages: FIELD_STAGES,
+    stages: SITE_STAGES,
     unavailable: (task) =>
       closed(task) ?? (task.stage === 'installation' && !task.sealed ? { code: 'not_complete' } : null),
     needs: 'reason',

@@ -1,6 +1,14 @@
 import type { Command } from '../api/commands';
 import { declaration } from '../messages';
-import type { Handover, Language, Stage, Statement, Task, UnitFile } from '../model';
+import {
+  isSiteStage,
+  type Handover,
+  type Language,
+  type Stage,
+  type Statement,
+  type Task,
+  type UnitFile
+} from '../model';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import { digestOf } from '../text';
 import { closed } from './actions';
@@ -48,7 +56,7 @@ export function handoverBlockers({ unit }: UnitFile, task: Task, provisional = f
 }
 
 export function handover(draft: Draft, stage: Stage, { id, body }: Command<'handover'>): void {
-  if (stage !== 'installation' && stage !== 'commissioning') throw refuse('wrong_stage', { stage });
+  if (!isSiteStage(stage)) throw refuse('wrong_stage', { stage });
   const task = draft.task(stage);
   assertCurrent(draft, task, body.version);
   assertClear(handoverBlockers(draft, task, draft.context.provisional));

@@ -7,7 +7,7 @@ export * from './execute';
 export { gateBlockers } from './gate';
 export { handoverBlockers, statementFor, tasksSignedWith } from './handover';
 export { awaitsReinspection, canSendBack } from './holds';
-export { signsOfDamage } from './inspections';
+export { photoIdsIn, signsOfDamage } from './inspections';
 export { canDetach } from './photos';
 export * from './standing';
 export { IDENTITY_FIELDS, serialTaken, UNIT_FIELDS } from './units';

@@ -24,6 +24,11 @@ export function signsOfDamage(serial: string, items: readonly ChecklistItem[], s
   return seen.refused || seen.findings?.length ? [...signs, { code: 'not_ok_findings' }] : signs;
 }
 
+/** The photos that a report cites, itself or in its findings. */
+export const photoIdsIn = (report: Body<'inspect'>) => [
+  ...new Set([report, ...(report.findings ?? [])].flatMap((part) => part.attachmentIds ?? []))
+];
+
 function describeDamage({ findings, notes }: Inspection): string {
   const listed = findings.map(({ kind, place }) => [term('finding', kind), place].filter(Boolean).join(': '));
   return ['Damaged on delivery', ...listed, notes].filter(Boolean).join('. ');
@@ -50,7 +55,7 @@ export function inspect(draft: Draft, { id, body }: Command<'inspect'>): void {
   if (inspectionsOf(task).some((earlier) => earlier.id === id)) throw refuse('id_taken');
 
   const findings = (body.findings ?? []).map((finding) => ({ place: '', attachmentIds: [], ...finding }));
-  const attachmentIds = [...new Set([body, ...findings].flatMap((part) => part.attachmentIds ?? []))];
+  const attachmentIds = photoIdsIn(body);
   const own = new Map(viewTask(actor, task).attachments.map((photo) => [photo.id, photo]));
   if (attachmentIds.some((photoId) => !own.has(photoId))) throw invalidField('attachmentIds', 'unknown_photo');
   if (body.signatureId && !own.get(body.signatureId)?.inked) throw invalidField('signatureId', 'no_ink');

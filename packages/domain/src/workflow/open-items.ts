@@ -1,12 +1,12 @@
 import type { Command } from '../api/commands';
 import { isOpenPoint } from '../checklist';
-import type { ChecklistItem, OpenItem, Stage } from '../model';
+import { isSiteStage, type ChecklistItem, type OpenItem, type Stage } from '../model';
 import { notFound, refuse } from '../refusal';
 import type { Draft } from './draft';
 
 /** At the site, an optional No is an open item for as long as it is No. */
 export function trackOpenPoint(draft: Draft, stage: Stage, item: ChecklistItem): void {
-  if (stage !== 'installation' && stage !== 'commissioning') return;
+  if (!isSiteStage(stage)) return;
   const { openItems } = draft.unit;
   const others = openItems.filter((open) => open.closed || open.itemId !== item.id);
   if (isOpenPoint(item)) {

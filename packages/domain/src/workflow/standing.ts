@@ -2,7 +2,16 @@ import { canWork, isAdmin } from '../access';
 import { daysBefore } from '../calendar';
 import { LIMITS } from '../limits';
 import type { Term } from '../messages';
-import { STAGES, type Actor, type Instant, type Stage, type StageCounts, type Status, type Unit } from '../model';
+import {
+  isSiteStage,
+  STAGES,
+  type Actor,
+  type Instant,
+  type Stage,
+  type StageCounts,
+  type Status,
+  type Unit
+} from '../model';
 
 /** A status in the words of its stage. */
 export type State = Term<'state'>;
@@ -21,9 +30,7 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
   if (stage === 'shipping' && unit.delivery?.status === 'delivered') return 'awaiting_inspection';
   if (stage === 'shipping' && unit.delivery?.status === 'verified') return 'inspected';
   if (stage === 'installation' && status === 'in_progress' && sealed) return 'awaiting_handover';
-  return status === 'rejected' && (stage === 'installation' || stage === 'commissioning')
-    ? 'stopped'
-    : stateFor(stage, status);
+  return status === 'rejected' && isSiteStage(stage) ? 'stopped' : stateFor(stage, status);
 }
 
 /** The status under which a unit is queued and counted in a stage, or null if it is not there. */

@@ -1,15 +1,22 @@
-import { refuse, term, type Attachment, type Handover, type OpenItem, type Stage, type UnitFile } from '@ovens/domain';
+import {
+  SITE_STAGES,
+  refuse,
+  term,
+  type Attachment,
+  type Handover,
+  type OpenItem,
+  type Stage,
+  type UnitFile
+} from '@ovens/domain';
 import type { Block, Report } from '../content';
 import { answersTable } from './checklist';
 import { journeysOf, type Journey } from './journeys';
 import { gallery } from './photos';
 import { fact, facts, heading, muted, note, ovenFacts, subheading, type Part, type Printing } from './printing';
 
-const FIELD_STAGES = ['installation', 'commissioning'] as const;
-
 /** One signature may close both stages, and is then on both. */
 function handoversOf({ work }: Journey): Handover[] {
-  const signed = FIELD_STAGES.flatMap((stage) => work(stage)?.handover ?? []);
+  const signed = SITE_STAGES.flatMap((stage) => work(stage)?.handover ?? []);
   return [...new Map(signed.map((handover) => [handover.id, handover])).values()];
 }
 
@@ -100,6 +107,6 @@ export function certificate(file: UnitFile, printing: Printing): Report {
       fact('Commissioned', dayOf(commissioned) ?? { text: 'Not yet signed off', tone: 'warn' })
     ),
     ...handovers.flatMap((handover) => signedParts(handover, file.unit.openItems, printing)),
-    ...FIELD_STAGES.flatMap((stage) => photoParts(journey, stage, handovers, file.unit.openItems, printing))
+    ...SITE_STAGES.flatMap((stage) => photoParts(journey, stage, handovers, file.unit.openItems, printing))
   ]);
 }
