@@ -14,7 +14,7 @@ import { Icon, Toast } from './common';
 
 const paperSettings = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
-    <Icon name={name as IconName} {...{ size, color }} />
+    <Icon name={name as IconName} size={size} color={color} />
   )
 };
 

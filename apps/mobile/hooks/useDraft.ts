@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
-import { useAttempt } from './useAttempt';
+import { useToastOnFailure } from './useToastOnFailure';
 import { useEngine } from './useRecords';
 
 /** State that survives a restart. The key must not change while the component is mounted. */
 export function useDraft<T>(key: string, blank: () => T) {
   const { drafts } = useEngine();
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   const [first] = useState(() => drafts.get<T>(key) ?? blank());
   const [value, setValue] = useState(first);
 
@@ -15,9 +15,9 @@ export function useDraft<T>(key: string, blank: () => T) {
     (change: (current: T) => T) => {
       const next = change(latest());
       setValue(next);
-      return attempt(() => drafts.set(key, next));
+      return toastOnFailure(() => drafts.set(key, next));
     },
-    [attempt, drafts, key, latest]
+    [toastOnFailure, drafts, key, latest]
   );
   const discard = useCallback(() => drafts.set(key, undefined), [drafts, key]);
   return { value, latest, update, discard };

@@ -1,5 +1,6 @@
 import {
   isRefusalCode,
+  LANGUAGES,
   rangeText,
   Refusal,
   say,
@@ -57,7 +58,7 @@ function wordsFor(t: TFunction, language: Language) {
     },
     answer({ kind, value, unit }: Pick<ChecklistItem, 'kind' | 'value' | 'unit'>): string {
       if (value === null) return '—';
-      if (kind === 'bool') return term('answer', value as 'true', language);
+      if (kind === 'bool') return term('answer', value === 'true' ? 'true' : 'false', language);
       return kind === 'number' ? [decimal(value), unit].filter(Boolean).join(' ') : value;
     },
     /** Any failure, in words that say what to do. */
@@ -75,7 +76,8 @@ const known = new Map<Language, Words>();
 /** Strings, terms, dates and numbers in the chosen language. */
 export function useWords(): Words {
   const { i18n } = useTranslation();
-  const language = i18n.language as Language;
-  if (!known.has(language)) known.set(language, wordsFor(i18n.getFixedT(language), language));
-  return known.get(language) as Words;
+  const language = LANGUAGES.find((candidate) => candidate === i18n.language) ?? 'en';
+  const words = known.get(language) ?? wordsFor(i18n.getFixedT(language), language);
+  known.set(language, words);
+  return words;
 }

@@ -67,7 +67,7 @@ export function UsersScreen() {
           />
           {sheet.shown &&
             (user ? (
-              <EditUserSheet {...{ user, onDone }} onClose={sheet.close} />
+              <EditUserSheet user={user} onDone={onDone} onClose={sheet.close} />
             ) : (
               <InviteSheet onDone={onDone} onClose={sheet.close} />
             ))}

@@ -59,7 +59,7 @@ interface AuthFormProps {
   children: ReactNode;
 }
 
-/** A form that ends in a session. */
+/** A form that signs its person in when it succeeds. */
 export function AuthForm({ schema, initial, action, send, onAccepted, children }: AuthFormProps) {
   const known = usePreferences((preferences) => preferences.server);
   const withServer = useMemo(

@@ -62,7 +62,8 @@ function CodeForm({ kind }: { kind: 'invite' | 'setup' }) {
   return (
     <AuthLayout title={t(`auth.${kind}Title`)} intro={t(`auth.${kind}Intro`)}>
       <AuthForm
-        {...{ schema, send }}
+        schema={schema}
+        send={send}
         initial={{ email: '', code, name: '', password: '' }}
         action={t(`auth.${kind}Action`)}
       >

@@ -32,13 +32,19 @@ const ChecklistSection = memo(function ChecklistSection({ title, items, last, ph
     <Stack gap="s">
       {title && <Heading aside={required > 0 && <Muted>{`${answered} / ${required}`}</Muted>}>{title}</Heading>}
       {items.map((item) => (
-        <ItemRow key={item.id} {...{ item, sink }} last={last.get(item.key)} photos={photosOf.get(item.id) ?? NONE} />
+        <ItemRow
+          key={item.id}
+          item={item}
+          sink={sink}
+          last={last.get(item.key)}
+          photos={photosOf.get(item.id) ?? NONE}
+        />
       ))}
     </Stack>
   );
 }, unchanged);
 
-/** The one checklist: at the bench, on the dock and in the kitchen. An answer redraws its own row alone. */
+/** The checklist of every stage. An answer redraws only its own row, so that a long checklist stays fast. */
 export function Checklist({ items, photos = NONE, lastItems, sink }: ChecklistProps) {
   const last = useMemo(() => new Map(lastItems?.map((item) => [item.key, item])), [lastItems]);
   const photosOf = useMemo(() => {
@@ -48,6 +54,6 @@ export function Checklist({ items, photos = NONE, lastItems, sink }: ChecklistPr
   }, [photos]);
 
   return bySection(items).map((section) => (
-    <ChecklistSection key={section.items[0]?.id} {...section} {...{ last, photosOf, sink }} />
+    <ChecklistSection key={section.items[0]?.id} {...section} last={last} photosOf={photosOf} sink={sink} />
   ));
 }

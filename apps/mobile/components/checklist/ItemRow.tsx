@@ -60,7 +60,7 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
             {t(isFailing(last) ? 'checklist.lastFailed' : 'checklist.last', { value: answer(last) })}
           </Tag>
         )}
-        {item.kind === 'bool' ? <YesNo {...{ item, sink }} /> : <TypedAnswer {...{ item, sink }} />}
+        {item.kind === 'bool' ? <YesNo item={item} sink={sink} /> : <TypedAnswer item={item} sink={sink} />}
         {wasCorrected(item) && (
           <Muted>
             {t('checklist.corrected', {

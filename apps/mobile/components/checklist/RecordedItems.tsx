@@ -65,7 +65,7 @@ export function RecordedItems({
       {section.items.map((item, position) => (
         <Stack key={position}>
           {position > 0 && <Divider />}
-          <Recorded {...{ item, photos }} />
+          <Recorded item={item} photos={photos} />
         </Stack>
       ))}
     </Card>

@@ -20,7 +20,7 @@ export function TypedAnswer({ item, sink }: { item: ChecklistItem; sink: AnswerS
   if (kind === 'text') {
     return (
       <>
-        <Input bare {...{ label, error }} {...typed} enterKeyHint="done" />
+        <Input bare label={label} error={error} {...typed} enterKeyHint="done" />
         {clash}
       </>
     );

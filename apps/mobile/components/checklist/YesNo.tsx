@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Icon, Row, Touch } from '@/components/common';
 import { RADIUS, SPACE, useAppTheme } from '@/constants/theme';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useWords } from '@/hooks/useWords';
 import type { AnswerSink } from './types';
 
@@ -11,7 +11,7 @@ import type { AnswerSink } from './types';
 export function YesNo({ item, sink }: { item: ChecklistItem; sink: AnswerSink }) {
   const { term } = useWords();
   const { tones, colors } = useAppTheme();
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   return (
     <Row role="radiogroup" aria-label={item.label}>
       {(['true', 'false'] as const).map((value) => {
@@ -23,7 +23,7 @@ export function YesNo({ item, sink }: { item: ChecklistItem; sink: AnswerSink })
             key={value}
             role="radio"
             aria-checked={chosen}
-            onPress={() => void (chosen || attempt(() => sink.answer({ itemId: item.id, value })))}
+            onPress={() => void (chosen || toastOnFailure(() => sink.answer({ itemId: item.id, value })))}
             style={[
               styles.button,
               { borderColor: chosen ? strong : colors.outline },

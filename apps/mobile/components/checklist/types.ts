@@ -6,7 +6,7 @@ export type ItemPhoto = Shown & { itemId?: string | null };
 
 /** Where a checklist's answers go: a task, a report's draft or a preview. Keep it the same object between draws. */
 export interface AnswerSink {
-  /** Starts the keys of the drafts of typed answers. */
+  /** The prefix of the keys under which unsaved typing in this checklist is kept. */
   draftKey: string;
   answer(answer: Answer): Promise<unknown>;
   /** Left out where a checklist takes no comments or photos. */

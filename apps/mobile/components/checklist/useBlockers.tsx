@@ -22,7 +22,7 @@ export function useBlockers() {
     sheet.show({ action, blockers });
   };
 
-  /** Saves what is typed, then runs the work. It may give its blockers, or throw them in a refusal. */
+  /** Saves what is typed, then runs the work. Blocked work either returns its blockers or throws a refusal. */
   async function guard(action: string, work: Guarded, despiteTyping = false) {
     const refused = await saveTyping();
     if (refused.length && !despiteTyping) return block(action, refused);

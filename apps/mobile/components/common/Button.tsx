@@ -11,7 +11,7 @@ import {
 import { Text } from 'react-native-paper';
 import type { IconName } from '@/constants/states';
 import { RADIUS, SPACE, TARGET, useAppTheme, type Tone } from '@/constants/theme';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { Icon } from './Icon';
 
 /** Whatever can be tapped: large enough for a glove, and dimmed while pressed. */
@@ -21,14 +21,14 @@ export const Touch = ({ style, ...props }: Omit<PressableProps, 'style'> & { sty
 
 /** Runs a tap's work once at a time, and shows its failure. */
 function useTap(onPress: () => unknown) {
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const press = async () => {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    await attempt(async () => onPress());
+    await toastOnFailure(async () => onPress());
     running.current = false;
     setBusy(false);
   };

@@ -86,7 +86,9 @@ export function DangerButton({
   return (
     <>
       <Button tone="bad" label={label} onPress={() => sheet.show(true)} />
-      {sheet.shown && <ConfirmSheet {...{ title, body, onConfirm }} action={label} onClose={sheet.close} />}
+      {sheet.shown && (
+        <ConfirmSheet title={title} body={body} onConfirm={onConfirm} action={label} onClose={sheet.close} />
+      )}
     </>
   );
 }

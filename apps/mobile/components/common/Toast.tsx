@@ -9,7 +9,10 @@ const LEAST_MS = 3_000;
 const MS_A_LETTER = 50;
 const ABOVE_FOOTER = 96;
 
-/** Taps pass through it, so it never gets between a thumb and a button. A sheet covers the app's, so it has its own. */
+/**
+ * A short message that lets taps through, so that it never blocks a button.
+ * An open sheet covers the app's toast, so each sheet draws one of its own.
+ */
 export function Toast({ overSheet = false }: { overSheet?: boolean }) {
   const { message, shownAt } = useToast();
   const [mountedAt] = useState(Date.now);

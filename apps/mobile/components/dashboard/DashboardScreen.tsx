@@ -16,7 +16,7 @@ function myQueue(title: string, profile: Profile, units: readonly Unit[]): Line[
   );
   tasks.sort(byTime(({ unit, stage }) => unit.stages[stage]?.since));
   return section(title, tasks, ({ unit, stage }) => (
-    <UnitRow {...{ unit, stage }} named={stagesOf(profile).length > 1} />
+    <UnitRow unit={unit} stage={stage} named={stagesOf(profile).length > 1} />
   ));
 }
 

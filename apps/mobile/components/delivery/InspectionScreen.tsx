@@ -157,7 +157,9 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
       {settings &&
         (damaged || report.refused || report.findings.length > 0 || report.photos.some(({ purpose }) => purpose)) && (
           <DamageDetail
-            {...{ report, update, atDelivery }}
+            report={report}
+            update={update}
+            atDelivery={atDelivery}
             deadline={claimDeadline(unit.delivery?.deliveredAt ?? stamp.at, settings)}
           />
         )}
@@ -176,7 +178,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
               value={report.notes}
               onChangeText={(notes) => set({ notes })}
             />
-            <ReportPhotos {...{ report, update }} filing={{}} />
+            <ReportPhotos report={report} update={update} filing={{}} />
             {signing ? (
               <SignaturePad ref={pad} strokes={report.strokes} onChange={(strokes) => set({ strokes })} />
             ) : (
@@ -198,7 +200,7 @@ export function InspectionScreen() {
     return <MissingScreen title={t('inspection.title')} searching={searching} />;
   return (
     <TypingScope key={`${task.id}/${task.attempt}`}>
-      <Inspection {...{ unit, task }} />
+      <Inspection unit={unit} task={task} />
     </TypingScope>
   );
 }

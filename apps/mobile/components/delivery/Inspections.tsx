@@ -63,7 +63,7 @@ export function Inspections({ unit }: { unit: Unit }) {
   return (
     <Section title={t('inspection.reports')}>
       {inspections.map((inspection) => (
-        <Report key={inspection.id} {...{ unit, inspection }} />
+        <Report key={inspection.id} unit={unit} inspection={inspection} />
       ))}
       {earlier.map(({ id }) => (
         <Button

@@ -3,7 +3,6 @@ import {
   bySection,
   type ChecklistItem,
   type Answer,
-  type Body,
   type Finding,
   type Inspection,
   type Stamp,
@@ -32,8 +31,17 @@ export interface Report {
 }
 
 export const blankReport = (): Report => ({
-  ...{ id: newId(), answers: [], findings: [], photos: [], strokes: [] },
-  ...{ condition: null, crateOpened: false, refused: false, scannedSerial: null, notes: '', receiverName: '' }
+  id: newId(),
+  answers: [],
+  findings: [],
+  photos: [],
+  strokes: [],
+  condition: null,
+  crateOpened: false,
+  refused: false,
+  scannedSerial: null,
+  notes: '',
+  receiverName: ''
 });
 
 /** The checklist with the report's answers. An answer to an item that has gone since is left out. */
@@ -42,7 +50,10 @@ export function itemsOf({ inspectionItems = [] }: Pick<Task, 'inspectionItems'>,
   return applyAnswers(inspectionItems, asked, stamp);
 }
 
-/** What must be asked while the driver waits, and the sections that can stay folded. A later report needs none of it. */
+/**
+ * Splits the checklist into what must be asked while the driver waits, and the sections that can stay folded.
+ * In a report made after the delivery, every section can stay folded.
+ */
 export function splitAtDock(items: ChecklistItem[], atDelivery: boolean): [ChecklistItem[], ChecklistItem[]] {
   const demands = (section: { items: ChecklistItem[] }) =>
     section.items.some(({ required, photo }) => required || photo === 'required');
@@ -54,12 +65,18 @@ export function splitAtDock(items: ChecklistItem[], atDelivery: boolean): [Check
   return [first, items.filter((item) => !first.includes(item))];
 }
 
-export function bodyOf(task: Task, report: Report, stamp: Stamp): Body<'inspect'> {
+/** The report as the inspection's schema reads it. The schema refuses one that has no condition yet. */
+export function bodyOf(task: Task, report: Report, stamp: Stamp) {
   const { condition, crateOpened, refused, scannedSerial, notes, receiverName, photos } = report;
   const idsOf = (some: ReportPhoto[]) => some.map(({ id }) => id);
   return {
-    ...{ taskId: task.id, crateOpened, refused, scannedSerial, notes, receiverName },
-    condition: condition as Inspection['condition'],
+    taskId: task.id,
+    crateOpened,
+    refused,
+    scannedSerial,
+    notes,
+    receiverName,
+    condition,
     attachmentIds: idsOf(photos),
     findings: report.findings.map(({ id, ...finding }) => ({
       ...finding,

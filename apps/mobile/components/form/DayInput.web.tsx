@@ -18,7 +18,13 @@ export function DayInput({ label, value, error, onChange }: DayInputProps) {
   return (
     <Stack gap="xs">
       <Muted>{label}</Muted>
-      <input type="date" aria-label={label} {...{ value, style }} onChange={(event) => onChange(event.target.value)} />
+      <input
+        type="date"
+        aria-label={label}
+        value={value}
+        style={style}
+        onChange={(event) => onChange(event.target.value)}
+      />
       <FieldNote error={error} />
     </Stack>
   );

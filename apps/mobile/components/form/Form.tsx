@@ -3,7 +3,7 @@ import { FormikProvider, useFormik, useFormikContext } from 'formik';
 import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import type { AnySchema, InferType } from 'yup';
 import { Button, Callout } from '@/components/common';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useWords } from '@/hooks/useWords';
 import { useSession } from '@/store/session';
 
@@ -34,7 +34,7 @@ export function Form<V extends Values, S extends AnySchema>({
   children
 }: FormProps<V, S>) {
   const { reason, failure } = useWords();
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   const drafts = useSession((session) => session.link?.engine.drafts);
   const [start] = useState(
     () => (draftKey && drafts?.get<{ values: V; opened: V }>(draftKey)) || { values: initial, opened: initial }
@@ -67,8 +67,8 @@ export function Form<V extends Values, S extends AnySchema>({
   useEffect(() => {
     if (!draftKey || !drafts || values === submitted.current) return;
     const untouched = JSON.stringify(values) === JSON.stringify(start.opened);
-    void attempt(() => drafts.set(draftKey, untouched ? undefined : { values, opened: start.opened }));
-  }, [attempt, draftKey, drafts, start, values]);
+    void toastOnFailure(() => drafts.set(draftKey, untouched ? undefined : { values, opened: start.opened }));
+  }, [toastOnFailure, draftKey, drafts, start, values]);
 
   return <FormikProvider value={formik}>{children}</FormikProvider>;
 }

@@ -22,12 +22,12 @@ type FormSheetProps<V extends Record<string, unknown>, S extends AnySchema> = Fr
 export function FormSheet<V extends Record<string, unknown>, S extends AnySchema>(props: FormSheetProps<V, S>) {
   const { title, intro, action, tone, caption, onClose, onSubmit, children, after, ...form } = props;
   return (
-    <Sheet {...{ title, onClose }}>
+    <Sheet title={title} onClose={onClose}>
       <Form {...form} onSubmit={(...submitted) => onSubmit(...submitted).then(onClose)}>
         {intro && <Muted>{intro}</Muted>}
         {children}
         <FormProblem />
-        <SubmitButton label={action} {...{ tone, caption }} />
+        <SubmitButton label={action} tone={tone} caption={caption} />
       </Form>
       {after}
     </Sheet>

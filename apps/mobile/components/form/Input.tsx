@@ -44,7 +44,7 @@ export function Input({ label, bare, error, hint, style, ...props }: InputProps)
         {...props}
         style={[{ backgroundColor: card }, style]}
       />
-      <FieldNote {...{ error, hint }} />
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }
@@ -67,7 +67,8 @@ export function SearchField({ label, value, onChange, onSubmit, onScan }: Search
         <Input
           bare
           {...VERBATIM}
-          {...{ label, value }}
+          label={label}
+          value={value}
           placeholder={label}
           enterKeyHint="search"
           outlineStyle={styles.none}

@@ -11,7 +11,7 @@ import {
 import { Button, Callout, Row } from '@/components/common';
 import { SPACE } from '@/constants/theme';
 import { Place } from '@/components/navigation/anchors';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useEngine } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { toast } from '@/store/toast';
@@ -69,7 +69,7 @@ const overtaken = (typing: Typing | undefined, saved: string) =>
 export function useTyped({ id, draftKey, saved, onSave }: Typed) {
   const { drafts } = useEngine();
   const { t, failure } = useWords();
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   const savers = useContext(SaversContext);
   const [draft, setDraft] = useState(() => drafts.get<Typing>(draftKey));
   const [saving, setSaving] = useState(false);
@@ -81,9 +81,9 @@ export function useTyped({ id, draftKey, saved, onSave }: Typed) {
   const keep = useCallback(
     (typing: Typing | undefined) => {
       setDraft(typing);
-      return attempt(() => drafts.set(draftKey, typing));
+      return toastOnFailure(() => drafts.set(draftKey, typing));
     },
-    [attempt, drafts, draftKey]
+    [toastOnFailure, drafts, draftKey]
   );
 
   const save = useCallback(() => {

@@ -39,7 +39,7 @@ interface Signing {
   customerName: string;
   customerRole: string;
   how: 'screen' | 'paper';
-  /** The statement that was on screen when the mark was made. A mark counts for that one alone. */
+  /** The statement that was on screen at signing. If the statement changes, the customer must sign again. */
   mark: { digest: string; strokes: Strokes; paper: KeptPhoto | null } | null;
 }
 
@@ -148,7 +148,7 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
       </Place>
       <Button icon="pen-off" label={t('actions.unsigned')} onPress={() => unsigned.show(true)} />
       {unsigned.shown && (
-        <ReasonSheet {...{ unitId, stage }} type="unsigned" onAct={leaveUnsigned} onClose={unsigned.close} />
+        <ReasonSheet unitId={unitId} stage={stage} type="unsigned" onAct={leaveUnsigned} onClose={unsigned.close} />
       )}
     </Screen>
   );
@@ -163,5 +163,5 @@ export function HandoverScreen() {
   const file = useRecords((view) => view.file(unitId));
   const task = file?.tasks[stage];
   if (!file || !task) return <MissingScreen title={t('actions.handover')} searching={searching} />;
-  return <Handover key={`${id}/${task.attempt}`} {...{ file, task, stage }} />;
+  return <Handover key={`${id}/${task.attempt}`} file={file} task={task} stage={stage} />;
 }

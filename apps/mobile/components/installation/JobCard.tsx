@@ -5,7 +5,7 @@ import { Button, Entry, Stack, useSheet } from '@/components/common';
 import { SerialCheck } from '@/components/scan';
 import { useAssign } from '@/components/task/TaskMenu';
 import { HoldSheet } from '@/components/unit';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useProfile, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { shell } from '@/platform/shell';
@@ -17,13 +17,13 @@ const dialable = (phone: string) => (/\+?\d[\d\s().-]*/.exec(phone)?.[0] ?? '').
 export function JobCard({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { t } = useWords();
   const { id } = useProfile();
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   const assign = useAssign(unit.id, stage);
   const damage = useSheet();
   const [scanned, setScanned] = useState<string | null>(null);
   const atWork = useTaskPart(unit.id, stage, (task) => isWorkable(task, true) && !isClosed(task) && !task.sealed);
   const { site, contactName, contactPhone } = unit;
-  const open = (url: string) => () => void attempt(() => Linking.openURL(url));
+  const open = (url: string) => () => void toastOnFailure(() => Linking.openURL(url));
   const takeable = canBeAssigned(unit, stage) && !unit.stages[stage]?.assigneeId;
   return (
     <Stack gap="s">

@@ -52,7 +52,7 @@ export function JobsScreen() {
         t(`jobs.${name}`),
         jobs.filter(({ group }) => group === name),
         ({ unit, stage }) => (
-          <UnitRow named {...{ unit, stage }}>
+          <UnitRow named unit={unit} stage={stage}>
             <ReadyOffline unitId={unit.id} />
           </UnitRow>
         )

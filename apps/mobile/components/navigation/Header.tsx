@@ -68,7 +68,9 @@ function InboxBell() {
   const { t } = useWords();
   const count = useRecords((view) => view.list('notification').filter(({ readAt }) => !readAt).length);
   const label = count ? t('inbox.unread', { count }) : t('inbox.title');
-  return <Counted icon="bell-outline" {...{ label, count }} tone="info" onPress={() => router.navigate('/inbox')} />;
+  return (
+    <Counted icon="bell-outline" label={label} count={count} tone="info" onPress={() => router.navigate('/inbox')} />
+  );
 }
 
 function OfflineBanner() {
@@ -96,7 +98,7 @@ export interface HeaderProps {
   subtitle?: string;
   /** The title is a serial number. */
   mono?: boolean;
-  /** A tab: it has the inbox, and no way back. */
+  /** The screen is a tab, so it shows the inbox and no Back button. */
   root?: boolean;
   actions?: ReactNode;
 }

@@ -54,7 +54,7 @@ export function Footer({ children, inTab }: { children: ReactNode; inTab?: boole
   );
 }
 
-/** As nested flex boxes, a browser lays a long checklist out whole at every answer. As blocks, only what changed. */
+/** With flex boxes a browser would lay out a whole checklist at every answer. With blocks it lays out one row. */
 const scrollStyles = Platform.select<Record<'frame' | 'content', object>>({
   web: { frame: { display: 'block', contain: 'strict' }, content: { display: 'block' } }
 });
@@ -129,7 +129,8 @@ export function ListScreen<T>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        {...{ refreshing, onEndReached }}
+        refreshing={refreshing}
+        onEndReached={onEndReached}
         onRefresh={refresh}
       />
     </Frame>

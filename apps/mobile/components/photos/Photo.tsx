@@ -30,7 +30,8 @@ export function Photo({ id, thumb, style }: { id: string; thumb?: boolean; style
     return (
       <Image
         accessibilityLabel={t('photos.photo')}
-        {...{ source, style }}
+        source={source}
+        style={style}
         resizeMode={thumb ? 'cover' : 'contain'}
         onError={() => setFailed(offline)}
       />

@@ -95,7 +95,7 @@ export function PhotoStrip<T extends Shown>({ photos, removal }: StripProps<T>) 
           </Touch>
         );
       })}
-      {index !== null && <Viewer {...{ photos, removal, index }} onShow={setIndex} />}
+      {index !== null && <Viewer photos={photos} removal={removal} index={index} onShow={setIndex} />}
     </Row>
   );
 }

@@ -61,7 +61,7 @@ export function SignaturePad({
       if (stroke.current.length) onChange([...strokes, stroke.current]);
       setDrawing((stroke.current = []));
     };
-    // With no least distance the pen takes the touch before the page can scroll.
+    // The pen starts at a distance of 0. Otherwise the page would take the touch and scroll.
     return Gesture.Pan().runOnJS(true).minDistance(0).maxPointers(1).onBegin(draw).onUpdate(draw).onFinalize(lift);
   }, [onChange, scale, strokes]);
 
@@ -91,7 +91,7 @@ export function SignaturePad({
               />
             </Svg>
           </View>
-          {/* The rule lies over the paper, not on it, so that it is not taken for ink. */}
+          {/* The line is outside the captured view. Otherwise the server would count it as ink. */}
           <View style={styles.rule} />
         </View>
       </GestureDetector>

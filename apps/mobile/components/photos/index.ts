@@ -1,5 +1,5 @@
 export * from './AddPhotos';
-export * from './DraftPhotos';
+export * from './FormPhotos';
 export * from './Photo';
 export * from './PhotoStrip';
 export * from './SignaturePad';

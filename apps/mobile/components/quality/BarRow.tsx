@@ -22,7 +22,7 @@ export function BarRow({ label, figure, share, tone, onPress }: BarRowProps) {
         <Text variant="titleSmall">{figure}</Text>
         {onPress && <Icon name="chevron-right" size={20} />}
       </Row>
-      <Bar {...{ share, tone }} />
+      <Bar share={share} tone={tone} />
     </>
   );
   return onPress ? (

@@ -17,7 +17,8 @@ function YieldRow({ label, counts, filter }: { label: string; counts: Yield; fil
   const figure = t('quality.yield', { percent: Math.round((100 * passed) / tested), passed, tested });
   return (
     <BarRow
-      {...{ label, figure }}
+      label={label}
+      figure={figure}
       share={passed / tested}
       tone="good"
       onPress={() => openTests({ ...filter, title: label })}

@@ -46,7 +46,8 @@ export function TestsScreen() {
     <ListScreen
       title={t('quality.tests')}
       subtitle={title}
-      {...{ items, keyOf }}
+      items={items}
+      keyOf={keyOf}
       renderItem={({ item }) => (
         <TestRow test={item} good={item.result === 'pass'}>
           {term('outcome', item.result)}
@@ -68,7 +69,8 @@ export function ReadingsScreen() {
     <ListScreen<Reading>
       title={t('quality.readings')}
       subtitle={title}
-      {...{ items, keyOf }}
+      items={items}
+      keyOf={keyOf}
       renderItem={({ item }) => (
         <TestRow test={item} good={!item.outOfRange} limits={range(item)}>
           {dotted(answer({ ...item, kind: 'number' }), item.outOfRange && t('checklist.outOfRange'))}

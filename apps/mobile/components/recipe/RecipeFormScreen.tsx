@@ -50,7 +50,8 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
   return (
     <Form
       schema={createRecipeSchema}
-      {...{ initial, toInput }}
+      initial={initial}
+      toInput={toInput}
       draftKey={`recipe/${recipe?.id ?? 'new'}`}
       onSubmit={submit}
     >
@@ -90,5 +91,5 @@ export function RecipeFormScreen() {
   const { searching } = useOpenedUnit(unitId, (view) => !unitId || view.unit(unitId) !== undefined);
   const serial = useUnit(unitId)?.serial ?? '';
   if (searching || (!recipe && id !== 'new')) return <MissingScreen title={t('recipes.edit')} searching={searching} />;
-  return <RecipeForm key={id} {...{ recipe, serial }} />;
+  return <RecipeForm key={id} recipe={recipe} serial={serial} />;
 }

@@ -3,7 +3,7 @@ import type { SyncEngine } from '@ovens/sync';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useSheet } from '@/components/common';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useEngine } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { shell } from '@/platform/shell';
@@ -21,12 +21,12 @@ export async function findUnit(engine: SyncEngine, serial: string): Promise<Unit
 export function useScanToOpen(stage?: Stage) {
   const engine = useEngine();
   const { t, term } = useWords();
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   const sheet = useSheet();
 
   const open = useCallback(
     (serial: string) =>
-      attempt(async () => {
+      toastOnFailure(async () => {
         const unit = await findUnit(engine, serial);
         if (!unit) return toast(t('scan.unknown', { serial }));
         const { profile } = engine.status;
@@ -39,7 +39,7 @@ export function useScanToOpen(stage?: Stage) {
           (isStaff(profile) ? undefined : there[0]);
         router.push(best ? `/task/${taskIdOf(unit.id, best)}` : `/unit/${unit.id}`);
       }),
-    [attempt, engine, stage, t]
+    [toastOnFailure, engine, stage, t]
   );
   useFocusEffect(useCallback(() => shell.onKeyboardScan((serial) => void open(serial)), [open]));
 

@@ -7,14 +7,14 @@ import { useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { accountService } from '@/service/resources';
 
-/** Opening the inbox reads it. What was new stays marked for as long as it is open. */
+/** Opening the inbox marks everything as read. What was unread keeps its mark until the screen is left. */
 export function InboxScreen() {
   const { t, time, language } = useWords();
   const inbox = useRecords((view) => view.list('notification'));
   const [readBefore] = useState(() => new Set(inbox.filter(({ readAt }) => readAt).map(({ id }) => id)));
   const items = useMemo(() => [...inbox].sort(byTime(({ createdAt }) => createdAt)).reverse(), [inbox]);
   const unread = inbox.some(({ readAt }) => !readAt);
-  // Offline they simply stay unread.
+  // With no connection this fails, and the notifications stay unread until the next visit.
   useFocusEffect(useCallback(() => void (unread && accountService.readInbox().catch(() => undefined)), [unread]));
   return (
     <ListScreen

@@ -12,12 +12,15 @@ import { usePreferences } from '@/store/preferences';
 import { toast } from '@/store/toast';
 import { SignOutButton } from './SignOutButton';
 
+type AppearanceOption = 'system' | 'light' | 'dark' | Accent | (typeof LANGUAGES)[number];
+
 function Appearance() {
   const { t } = useWords();
   const { appearance, accent, language } = usePreferences();
   const set = usePreferences.setState;
-  const named = <T extends 'system' | 'light' | 'dark' | Accent | (typeof LANGUAGES)[number]>(values: readonly T[]) =>
-    values.map((value) => ({ value, label: t(`options.${value as Accent}`) }));
+  const optionLabel = (option: AppearanceOption) => t(`options.${option}`);
+  const named = <T extends AppearanceOption>(values: readonly T[]) =>
+    values.map((value) => ({ value, label: optionLabel(value) }));
   return (
     <Card>
       <Choices

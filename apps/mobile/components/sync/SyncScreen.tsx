@@ -44,7 +44,7 @@ export function SyncScreen() {
       subtitle={syncedAt ? t('sync.lastSynced', { time: time(syncedAt) }) : t('sync.never')}
       items={waiting}
       keyOf={([edit]) => edit.id}
-      renderItem={({ item: [edit, wait] }) => <Waiting {...{ edit, wait }} />}
+      renderItem={({ item: [edit, wait] }) => <Waiting edit={edit} wait={wait} />}
       empty={notApplied.length === 0 && <Empty icon="cloud-check-outline" message={t('sync.clear')} />}
       footer={
         <Footer>

@@ -2,7 +2,7 @@ import { Tag } from '@/components/common';
 import { useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 
-/** Marks a result that the server has not confirmed. Answers alone are not results: the badge counts those. */
+/** Marks a result that the server has not confirmed. Unsent answers show only in the app bar's count. */
 export function WaitingTag({ lane }: { lane: string }) {
   const { t } = useWords();
   const waiting = useRecords((_view, engine) => {

@@ -16,7 +16,7 @@ export function useEditWords() {
       const said = Object.entries(body).filter(
         ([key, value]) => typeof value === 'string' && !/^(doneAt|digest|language)$|Id$/.test(key)
       );
-      return dotted(t(`edits.${type}`), ...said.map(([, value]) => value as string));
+      return dotted(t(`edits.${type}`), ...said.map(([, value]) => String(value)));
     }
     const items = view.task(subject)?.items;
     const answers = (body.answers ?? []).map(({ itemId, value, comment }) => {
@@ -24,12 +24,11 @@ export function useEditWords() {
       const shown = value === undefined ? comment : item?.kind === 'bool' ? answer({ ...item, value }) : value;
       return `${item?.label ?? t('edits.answer')}: ${shown || '—'}`;
     });
-    const fields = Object.entries({ notes: body.notes, ...body.shipment, ...body.payment }).filter(
-      ([, value]) => value !== undefined
-    );
+    const typed = { notes: body.notes, ...body.shipment, ...body.payment };
+    const fields = (Object.keys(typed) as (keyof typeof typed)[]).filter((field) => typed[field] !== undefined);
     return dotted(
       ...answers,
-      ...fields.map(([field, value]) => `${term('field', field as 'notes')}: ${value || '—'}`),
+      ...fields.map((field) => `${term('field', field)}: ${typed[field] || '—'}`),
       body.action && t(`actions.${body.action.type}`),
       body.action?.reason
     );

@@ -20,7 +20,7 @@ export type AskingAction = (typeof ASKS_WHY)[number];
 
 const schema = fields.form({ reason: fields.optionalText(LIMITS.notes) });
 
-/** Asks why. In the field, picking one of the usual reasons is reason enough. */
+/** Asks for an action's reason. Except for a Fail, picking one of the usual reasons does instead of typing one. */
 export function ReasonSheet({
   unitId,
   stage,

@@ -23,7 +23,8 @@ function StageField({ unitId, stage, part, field, value, locked, ...input }: Sta
       key={draftKey}
       {...input}
       id={field}
-      {...{ label, draftKey }}
+      label={label}
+      draftKey={draftKey}
       saved={value ?? ''}
       onSave={(text) => edit({ [part]: { [field]: text } })}
     />

@@ -35,7 +35,7 @@ const STEPS: Record<Stage, Step[]> = {
   commissioning: ['stop', 'signOff', 'resume']
 };
 const BAD_NEWS: Step[] = ['fail', 'reject', 'stop'];
-/** These take the task up, or lead on to more work on it. After any other, the user returns to the queue. */
+/** After these there is more to do on the task, so its screen stays. After any other, the queue opens. */
 const STAYS: ActionType[] = ['start', 'retest', 'resume', 'reopen', 'complete'];
 
 function offers(step: Step, actor: Actor, { unit, tasks }: UnitFile, stage: Stage): boolean {

@@ -18,7 +18,9 @@ export function TaskChecklist(props: TaskProps) {
   if (!task) return null;
   if (!acceptsAnswers(task)) return <RecordedItems items={task.items} photos={task.attachments} />;
   const lastItems = task.stage === 'production' ? task.attempts.at(-1)?.items : undefined;
-  return <Checklist key={sink.draftKey} items={task.items} photos={task.attachments} {...{ lastItems, sink }} />;
+  return (
+    <Checklist key={sink.draftKey} items={task.items} photos={task.attachments} lastItems={lastItems} sink={sink} />
+  );
 }
 
 export function TaskNotes(props: TaskProps) {

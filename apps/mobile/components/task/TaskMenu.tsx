@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Entry, IconButton, Sheet, useSheet } from '@/components/common';
 import { Choices } from '@/components/form';
 import { HoldSheet } from '@/components/unit';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useEngine, useProfile, useRecords, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 
@@ -16,7 +16,7 @@ export function useAssign(unitId: string, stage: Stage) {
 function Assignee({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { t } = useWords();
   const profile = useProfile();
-  const attempt = useAttempt();
+  const toastOnFailure = useToastOnFailure();
   const assign = useAssign(unit.id, stage);
   const colleagues = useRecords((view) => view.list('colleague'));
   const { assigneeId = null } = unit.stages[stage] ?? {};
@@ -32,7 +32,7 @@ function Assignee({ unit, stage }: { unit: Unit; stage: Stage }) {
       label={t('task.assignee')}
       options={options}
       value={assigneeId}
-      onChange={(id) => void attempt(() => assign(id))}
+      onChange={(id) => void toastOnFailure(() => assign(id))}
     />
   );
 }
@@ -56,7 +56,7 @@ export function TaskMenu({ unit, stage }: { unit: Unit; stage: Stage }) {
         <Sheet title={unit.serial} onClose={sheet.close}>
           <Entry icon="toaster-oven" title={t('units.detail')} onPress={go(`/unit/${unit.id}`)} />
           <Entry icon="hand-back-right-outline" title={t('holds.add')} onPress={() => sheet.show('hold')} />
-          {canBeAssigned(unit, stage) && <Assignee {...{ unit, stage }} />}
+          {canBeAssigned(unit, stage) && <Assignee unit={unit} stage={stage} />}
         </Sheet>
       )}
       {sheet.shown === 'hold' && (

@@ -29,7 +29,7 @@ function TestRecordButton({ unit }: PartProps) {
   );
 }
 
-/** What each stage has beside the parts that all share. */
+/** The parts of the screen that belong to one stage only. */
 const PARTS: Record<Stage, { above: Part[]; below: Part[] }> = {
   production: { above: [], below: [TestRecordButton] },
   crating: { above: [], below: [] },
@@ -91,18 +91,18 @@ function Task({ unit, stage }: PartProps) {
   const staff = isStaff(useProfile());
   const about = { unitId: unit.id, stage };
   const metered = useTaskPart(unit.id, stage, (task) => acceptsAnswers(task) && task.items.length > 0);
-  const draw = (parts: Part[]) => parts.map((Part, index) => <Part key={index} {...{ unit, stage }} />);
+  const draw = (parts: Part[]) => parts.map((Part, index) => <Part key={index} unit={unit} stage={stage} />);
   return (
     <TypingScope>
       <Screen
         mono
         title={unit.serial}
         subtitle={stage === 'accounting' ? t('payment.review') : term('stage', stage)}
-        actions={staff && <TaskMenu {...{ unit, stage }} />}
+        actions={staff && <TaskMenu unit={unit} stage={stage} />}
         pinned={metered && <TaskMeter {...about} />}
         footer={<TaskActions {...about} />}
       >
-        <Summary {...{ unit, stage }} />
+        <Summary unit={unit} stage={stage} />
         {draw(PARTS[stage].above)}
         <TaskChecklist {...about} />
         {staff && <TaskNotes {...about} />}
@@ -113,7 +113,7 @@ function Task({ unit, stage }: PartProps) {
   );
 }
 
-/** Every stage's task. An answer redraws none of this but its row and the meter. */
+/** The task screen of every stage. An answer redraws only its own row and the meter. */
 export function TaskScreen() {
   const { t } = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -122,7 +122,7 @@ export function TaskScreen() {
   const unit = useUnit(unitId);
   const found = useTaskPart(unitId, stage, () => true);
   return unit && found ? (
-    <Task key={id} {...{ unit, stage }} />
+    <Task key={id} unit={unit} stage={stage} />
   ) : (
     <MissingScreen title={t('task.title')} searching={searching} />
   );

@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import type { EditedItem } from './ItemSheet';
 
-/** An item moved past the edge of its section first changes section, then place. */
+/** Moving an item past the edge of its section puts it in the next section. Only a further move reorders it. */
 function moved(items: EditedItem[], index: number, by: 1 | -1): EditedItem[] {
   const [item, neighbour] = [items[index], items[index + by]];
   if (!item || !neighbour) return items;

@@ -17,7 +17,7 @@ import { useWords } from '@/hooks/useWords';
 
 export type EditedItem = TemplateInput['items'][number];
 
-/** What an answer of this kind can feed, in this stage. */
+/** The special uses that an item of this kind can have in this stage. */
 function usesOf(stage: TemplateStage, kind: ItemKind): ItemUse[] {
   if (stage === 'inspection') return kind === 'bool' ? ['damage'] : [];
   if (kind !== 'text') return [];
@@ -69,14 +69,15 @@ interface ItemSheetProps {
 export function ItemSheet({ stage, item, sections, onSave, ...sheet }: ItemSheetProps) {
   const { t, term, decimal } = useWords();
   const initial = {
-    ...{ key: item.key, label: item.label ?? '', kind: item.kind ?? 'bool', required: item.required ?? true },
-    ...{
-      section: item.section ?? '',
-      unit: item.unit ?? '',
-      help: item.help ?? '',
-      photo: item.photo ?? null,
-      use: item.use ?? null
-    },
+    key: item.key,
+    label: item.label ?? '',
+    kind: item.kind ?? 'bool',
+    required: item.required ?? true,
+    section: item.section ?? '',
+    unit: item.unit ?? '',
+    help: item.help ?? '',
+    photo: item.photo ?? null,
+    use: item.use ?? null,
     min: decimal(item.min ?? ''),
     max: decimal(item.max ?? '')
   };
@@ -96,7 +97,8 @@ export function ItemSheet({ stage, item, sections, onSave, ...sheet }: ItemSheet
       title={t(item.label ? 'templates.editItem' : 'templates.addItem')}
       action={t('common.done')}
       schema={templateItemSchema}
-      {...{ initial, toInput }}
+      initial={initial}
+      toInput={toInput}
       onSubmit={onSave}
     >
       <Field name="label" />

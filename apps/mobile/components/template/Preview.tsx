@@ -4,7 +4,7 @@ import { Checklist, Meter, type AnswerSink } from '@/components/checklist';
 import { useProfile } from '@/hooks/useRecords';
 import type { EditedItem } from './ItemSheet';
 
-/** The checklist as its user will meet it. Answers are judged, and go nowhere. */
+/** The checklist as its user will meet it. Answers are judged but never saved. */
 export function Preview({ edited }: { edited: readonly EditedItem[] }) {
   const by = useProfile();
   const [items, setItems] = useState(() =>
@@ -28,7 +28,7 @@ export function Preview({ edited }: { edited: readonly EditedItem[] }) {
   return (
     <>
       <Meter items={items} photos={[]} />
-      <Checklist {...{ items, sink }} />
+      <Checklist items={items} sink={sink} />
     </>
   );
 }

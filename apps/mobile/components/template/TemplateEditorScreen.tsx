@@ -158,7 +158,7 @@ export function TemplateEditorScreen() {
   const basis = variant && closestTemplate(templates, variant);
   if (!variant || !basis) return <MissingScreen title={t('templates.title')} />;
   const id = templateIdOf(variant);
-  return <Editor key={id} {...{ variant, basis }} saved={basis.id === id ? basis : undefined} />;
+  return <Editor key={id} variant={variant} basis={basis} saved={basis.id === id ? basis : undefined} />;
 }
 
 const styles = StyleSheet.create({ problem: { flexBasis: '100%' } });

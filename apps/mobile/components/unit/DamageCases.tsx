@@ -121,8 +121,8 @@ function Case({ unit, damage }: CaseProps) {
           <Button label={t('damage.recordClaim')} onPress={() => sheet.show('claim')} />
         </>
       )}
-      {sheet.shown === 'decision' && <DecisionSheet {...{ unit, damage }} onClose={sheet.close} />}
-      {sheet.shown === 'claim' && <ClaimSheet {...{ unit, damage }} onClose={sheet.close} />}
+      {sheet.shown === 'decision' && <DecisionSheet unit={unit} damage={damage} onClose={sheet.close} />}
+      {sheet.shown === 'claim' && <ClaimSheet unit={unit} damage={damage} onClose={sheet.close} />}
     </Card>
   );
 }
@@ -133,7 +133,7 @@ export function DamageCases({ unit }: { unit: Unit }) {
   return (
     <Section title={t('damage.title')}>
       {unit.damageCases.map((damage) => (
-        <Case key={damage.id} {...{ unit, damage }} />
+        <Case key={damage.id} unit={unit} damage={damage} />
       ))}
     </Section>
   );

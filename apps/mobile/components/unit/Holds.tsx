@@ -7,7 +7,7 @@ import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 import type { KeptPhoto } from '@/service/photos';
 
-/** Those of these photos that are on a task which the user can open. */
+/** Shows a hold's photos, leaving out any that are on a task which the user cannot open. */
 export function UnitPhotos({ unitId, ids }: { unitId: string; ids: readonly string[] }) {
   const photos = useRecords((view) =>
     Object.values(view.file(unitId)?.tasks ?? {}).flatMap((task) =>

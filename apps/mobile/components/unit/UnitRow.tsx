@@ -24,9 +24,9 @@ interface UnitRowProps {
   unit: Unit;
   /** With a stage, the row is that task's. Without, it is the unit's, and says where the unit stands. */
   stage?: Stage;
-  /** The list holds several stages. */
+  /** Names the stage, for a list that holds several. */
   named?: boolean;
-  /** Leaves out the state, where the children say more. */
+  /** Leaves out the state, for a row whose children describe it better. */
   plain?: boolean;
   since?: string | null;
   to?: Href;

@@ -30,7 +30,7 @@ export function UnitsScreen() {
     const found = carried
       .filter((unit) => !query || matches(unit.serial, query))
       .sort(byTime(({ createdAt }) => createdAt));
-    // Open work is always on the phone, so an open unit that is not has just been deleted.
+    // The phone carries every open unit. One that only the server lists was deleted here, and must not come back.
     return [...found.reverse(), ...older.items.filter(({ id, finishedAt }) => finishedAt && !ids.has(id))];
   }, [carried, older.items, query]);
   const labelled = units.slice(0, LIMITS.labels);

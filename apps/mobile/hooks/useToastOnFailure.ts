@@ -3,7 +3,7 @@ import { toast } from '@/store/toast';
 import { useWords } from './useWords';
 
 /** Runs work that has no form of its own to show a failure in. Resolves with whether it succeeded. */
-export function useAttempt() {
+export function useToastOnFailure() {
   const { failure } = useWords();
   return useCallback(
     async (work: () => Promise<unknown>) => {
