@@ -5,6 +5,8 @@ export const ID_PATTERN = /^[A-Za-z0-9_-]{1,64}$/;
 
 export const taskIdOf = (unitId: string, stage: Stage) => `${unitId}~${stage}`;
 export const itemIdOf = (ownerId: string, key: string) => `${ownerId}~${key}`;
+/** The owner of the items of a Shipping task's delivery inspection. */
+export const reportIdOf = (taskId: string) => `${taskId}~report`;
 export const attachmentUrl = (id: string) => `/attachments/${id}`;
 
 export function parseTaskId(taskId: string): { unitId: string; stage: Stage } | null {

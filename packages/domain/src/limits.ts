@@ -12,6 +12,8 @@ export const LIMITS = {
   passwordBytes: 72,
   templateItems: 500,
   answersPerEdit: 500,
+  commentsPerItem: 50,
+  badNewsReports: 200,
   photosPerTask: 600,
   photosPerReport: 50,
   findings: 50,

@@ -5,7 +5,7 @@ import type { Person } from './model';
 export type Obstacle = Reason & { itemId?: string };
 export type Issue = Reason & { field: string };
 
-const worded = <T extends Reason>(reason: T) => ({ ...reason, message: say(reason) });
+export const worded = <T extends Reason>(reason: T) => ({ ...reason, message: say(reason) });
 
 /** Why something was not done, with the HTTP status and the body that say so. */
 export class Refusal extends Error {
@@ -13,11 +13,11 @@ export class Refusal extends Error {
 
   constructor(
     readonly status: number,
-    { code, params }: Reason,
+    { code, params, news }: Reason,
     extra: Partial<ErrorBody> = {}
   ) {
     super(say({ code, params }));
-    this.body = { code, params, message: this.message, ...extra };
+    this.body = { code, params, ...(news && { news }), message: this.message, ...extra };
   }
 }
 
@@ -27,6 +27,8 @@ export const isJudged = (status: number) => status === 409 || status === 422;
 export const refuse = (code: RefusalCode, params?: Params, status = 422) => new Refusal(status, { code, params });
 export const forbidden = () => refuse('forbidden', undefined, 403);
 export const notFound = () => refuse('not_found', undefined, 404);
+
+export const updateNeeded = () => refuse('update_needed', undefined, 426);
 
 export const invalid = (first: Issue, ...rest: Issue[]) =>
   new Refusal(422, first, { issues: [first, ...rest].map(worded) });
@@ -45,8 +47,13 @@ interface Versioned {
   updatedByName: string;
 }
 
+export const lastEditorOf = (record: Versioned): Person => ({ id: record.updatedBy, name: record.updatedByName });
+
+/** "Changed by X; your edit not applied". */
+export const conflict = (changedBy: Person, extra: Partial<ErrorBody>) =>
+  new Refusal(409, { code: 'stale', params: { name: changedBy.name } }, { changedBy, ...extra });
+
+/** @param shown the record as the reply may show it. */
 export function assertVersion(current: Versioned, version: number | undefined, shown: unknown = current): void {
-  if (version === undefined || version === current.version) return;
-  const changedBy: Person = { id: current.updatedBy, name: current.updatedByName };
-  throw new Refusal(409, { code: 'stale', params: { name: changedBy.name } }, { current: shown, changedBy });
+  if (version !== undefined && version !== current.version) throw conflict(lastEditorOf(current), { current: shown });
 }

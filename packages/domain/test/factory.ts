@@ -94,6 +94,13 @@ export class Oven {
   inspect = (who, body = {}) =>
     this.run(who, 'inspect', {}, { taskId: 'u1~shipping', condition: 'ok', receiverName: 'Receiver', ...body });
 
+  /** Good answers to a delivery report's required items, with the photos that it needs taken. */
+  reportAnswers(who) {
+    const items = this.task('shipping').inspectionItems;
+    for (const item of items) if (item.photo === 'required') this.photo(who, 'shipping', { itemId: item.id });
+    return items.filter((item) => item.required).map((item) => ({ itemId: item.id, value: goodValue(item) }));
+  }
+
   sign(stage, body = {}) {
     const signatureId = this.photo('technician', stage, { purpose: 'signature' });
     const { id: taskId, version } = this.task(stage);

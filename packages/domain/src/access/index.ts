@@ -1,4 +1,5 @@
 export * from './news';
+export * from './parts';
 export * from './scope';
 export * from './users';
 export * from './views';

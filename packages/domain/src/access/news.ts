@@ -1,16 +1,18 @@
 import { taskIdOf } from '../ids';
 import { sayHistory, sayNotice } from '../messages';
 import type { Actor, HistoryEvent, HistoryLine, Instant, Notice, Notification } from '../model';
-import { canWork, isOwnDealer, isStaff, seesPaymentStatus, stagesOf } from './scope';
+import { canWork, isOwnDealer, isStaff, seesStanding, stagesOf } from './scope';
 
 /** A line of history as this reader gets it, or null. The caller has checked `canSeeUnit`. */
 export function viewEvent(actor: Actor, id: string, event: HistoryEvent): HistoryLine | null {
-  const { audience, dealerId, ...line } = event;
+  const { audience, dealerId } = event;
   const inStage = event.stage === null || canWork(actor, event.stage);
   const toDealer = audience === 'dealer' && isOwnDealer(actor, dealerId);
-  const toStaff = audience === 'stage' ? inStage : event.stage !== 'accounting' || seesPaymentStatus(actor);
+  const toStaff = audience === 'stage' ? inStage : event.stage === null || seesStanding(actor, event.stage);
   if (isStaff(actor) ? !toStaff : !toDealer) return null;
-  return { ...line, id, message: sayHistory(event), detail: isStaff(actor) && inStage ? event.detail : null };
+  const { unitId, code, params, stage, by, doneAt, at } = event;
+  const { detail = null, news } = isStaff(actor) && inStage ? event : {};
+  return { id, unitId, code, params, stage, by, doneAt, at, message: sayHistory(event), detail, news };
 }
 
 /**
@@ -37,6 +39,7 @@ export function addressNotice(
     params,
     message: sayNotice({ code, params }),
     detail: inScope ? notice.detail : null,
+    news: inScope ? notice.news : undefined,
     unitId,
     taskId: stage && inScope ? taskIdOf(unitId, stage) : null,
     createdAt: now,

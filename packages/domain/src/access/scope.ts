@@ -1,27 +1,10 @@
-import { STAGES, type Actor, type Role, type Stage, type TemplateStage, type Unit } from '../model';
+import { STAGE_RULES, STAGES, type Access, type Role, type Stage, type TemplateStage, type Unit } from '../model';
 import { identityKey, sameName } from '../text';
 
-const STAGES_OF: Record<Role, readonly Stage[]> = {
-  production: ['production'],
-  crating: ['crating'],
-  accounting: ['accounting'],
-  shipping: ['shipping'],
-  dealer: ['shipping'],
-  technician: ['installation', 'commissioning'],
-  admin: STAGES
-};
-
-/** The staff role that works each stage. */
-export const ROLE_OF: Record<Stage, Role> = {
-  production: 'production',
-  crating: 'crating',
-  accounting: 'accounting',
-  shipping: 'shipping',
-  installation: 'technician',
-  commissioning: 'technician'
-};
-
-type Who = Pick<Actor, 'role' | 'dealerId'>;
+function opens(role: Role, stage: Stage): boolean {
+  const rule = STAGE_RULES[stage];
+  return role === 'admin' || role === rule.role || (role === 'dealer' && rule.openToDealer === true);
+}
 
 /** What someone may read. Every list, count, search and pull follows from it. */
 export interface Scope {
@@ -34,13 +17,13 @@ export interface Scope {
   templateStages: readonly TemplateStage[];
 }
 
-export const isStaff = (who: Who) => who.role !== null && who.role !== 'dealer';
-export const isAdmin = (who: Who) => who.role === 'admin';
+export const isStaff = (who: Access) => who.role !== null && who.role !== 'dealer';
+export const isAdmin = (who: Access) => who.role === 'admin';
 
-export const stagesOf = (who: Who): readonly Stage[] =>
-  who.role === null || (who.role === 'dealer' && !who.dealerId) ? [] : STAGES_OF[who.role];
+export const stagesOf = ({ role, dealerId }: Access): readonly Stage[] =>
+  role === null || (role === 'dealer' && !dealerId) ? [] : STAGES.filter((stage) => opens(role, stage));
 
-export function scopeOf(who: Who): Scope {
+export function scopeOf(who: Access): Scope {
   const stages = stagesOf(who);
   const staff = isStaff(who);
   return {
@@ -52,17 +35,24 @@ export function scopeOf(who: Who): Scope {
 }
 
 /** Equal for two people exactly when they are shown the same things. */
-export const scopeKeyOf = (who: Who) => `${who.role ?? 'none'}:${scopeOf(who).dealerKey ?? ''}`;
+export const scopeKeyOf = (who: Access) => `${who.role ?? 'none'}:${scopeOf(who).dealerKey ?? ''}`;
 
-export const isOwnDealer = (who: Who, dealerId: string | null) =>
+export const isOwnDealer = (who: Access, dealerId: string | null) =>
   who.role === 'dealer' && Boolean(who.dealerId) && sameName(who.dealerId, dealerId);
 
-export const canSeeUnit = (who: Who, unit: Pick<Unit, 'dealerId'>) => isStaff(who) || isOwnDealer(who, unit.dealerId);
+export const canSeeUnit = (who: Access, unit: Pick<Unit, 'dealerId'>) =>
+  isStaff(who) || isOwnDealer(who, unit.dealerId);
 
-export const canOpen = (who: Who, unit: Pick<Unit, 'dealerId'>, stage: Stage) =>
+export const canOpen = (who: Access, unit: Pick<Unit, 'dealerId'>, stage: Stage) =>
   canSeeUnit(who, unit) && stagesOf(who).includes(stage);
 
 /** Dealers open their shipments, but only staff work a task. */
-export const canWork = (who: Who, stage: Stage) => isStaff(who) && stagesOf(who).includes(stage);
+export const canWork = (who: Access, stage: Stage) => isStaff(who) && stagesOf(who).includes(stage);
 
-export const seesPaymentStatus = (who: Who) => canWork(who, 'accounting') || canWork(who, 'shipping');
+export const seesPaymentStatus = (who: Access) => seesStanding(who, 'accounting');
+
+/** Whether a member of staff may know where a stage stands, although they may not open its task. */
+export function seesStanding(who: Access, stage: Stage): boolean {
+  const { standingShownTo } = STAGE_RULES[stage];
+  return isStaff(who) && (standingShownTo?.some((other) => canWork(who, other)) ?? true);
+}

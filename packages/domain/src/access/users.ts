@@ -1,7 +1,7 @@
 import type { EditUserInput } from '../input';
-import type { Colleague, User } from '../model';
+import type { Access, Colleague, User } from '../model';
 import { refuse } from '../refusal';
-import { isStaff } from './scope';
+import { isStaff, scopeKeyOf } from './scope';
 
 export const canAdminister = (user: User) => user.role === 'admin' && user.active && !user.invited;
 
@@ -14,6 +14,17 @@ export function editUser<T extends User>(user: T, changes: EditUserInput, otherA
   if (isStaff(next)) next.dealerId = null;
   if (canAdminister(user) && !canAdminister(next) && otherAdmins === 0) throw refuse('last_admin');
   return next;
+}
+
+/** Resetting a password ends the old one, so the only admin who can sign in must not be reset. */
+export function assertResettable(user: User, otherAdmins: number): void {
+  if (canAdminister(user) && otherAdmins === 0) throw refuse('last_admin');
+}
+
+/** The roles and dealer IDs that an account has had, after an edit. Bad news written under them still counts. */
+export function formerAccessAfter(former: readonly Access[], before: Access, after: Access): Access[] {
+  const known = [after, ...former].some((access) => scopeKeyOf(access) === scopeKeyOf(before));
+  return known || before.role === null ? [...former] : [...former, { role: before.role, dealerId: before.dealerId }];
 }
 
 /** The account as other staff see it, or null if it is not one of them. */

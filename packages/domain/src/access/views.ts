@@ -1,63 +1,30 @@
-import type {
-  Actor,
-  Attachment,
-  DamageCase,
-  Inspection,
-  PaymentStatus,
-  Stage,
-  Task,
-  TaskRow,
-  TaskView,
-  Unit,
-  UnitFile
+import {
+  STAGE_RULES,
+  type Actor,
+  type Attachment,
+  type DamageCase,
+  type Inspection,
+  type PaymentStatus,
+  type Task,
+  type TaskRow,
+  type TaskView,
+  type Unit,
+  type UnitFile
 } from '../model';
-import { canOpen, canWork, isOwnDealer, isStaff, seesPaymentStatus } from './scope';
-
-/** Whether this reader gets every unit just as it is stored. */
-export const seesWholeUnit = seesPaymentStatus;
-
-/** Whether this reader opens every task of a stage, and `viewTaskWithPayment` gives it just as it is stored. */
-export const seesWholeTask = (actor: Actor, stage: Stage) => canWork(actor, stage) && stage !== 'shipping';
+import { TASK, TASK_ROW, UNIT, viewFields } from './fields';
+import { tasksIn } from './parts';
+import { canOpen, isOwnDealer, isStaff, seesPaymentStatus } from './scope';
 
 /** A unit as this reader gets it. The caller has checked `canSeeUnit`. */
-export function viewUnit(actor: Actor, unit: Unit): Unit {
-  if (seesWholeUnit(actor)) return unit;
-  const { accounting, ...stages } = unit.stages;
-  if (isStaff(actor)) return accounting ? { ...unit, stages } : unit;
-  return {
-    ...unit,
-    stages: stages.shipping ? { shipping: { ...stages.shipping, assigneeId: null, assigneeName: null } } : {},
-    holds: [],
-    releasedHolds: [],
-    openItems: [],
-    damageCases: unit.damageCases.filter((damage) => isOwnDealer(actor, damage.dealerId))
-  };
-}
+export const viewUnit = (actor: Actor, unit: Unit): Unit => viewFields(UNIT, unit, actor);
 
 /** A task as this reader gets it. The caller has checked `canOpen`. Dealers get the shipment and what is their own. */
-export function viewTask(actor: Actor, task: Task): Task {
-  if (isStaff(actor)) return task;
-  const own = (record: { dealerId: string | null }) => isOwnDealer(actor, record.dealerId);
-  return {
-    ...task,
-    assigneeId: null,
-    assigneeName: null,
-    authorId: null,
-    updatedBy: '',
-    updatedByName: '',
-    reason: null,
-    notes: '',
-    items: [],
-    attempts: [],
-    attachments: task.attachments.filter(own),
-    inspections: task.inspections?.filter(own)
-  };
-}
+export const viewTask = (actor: Actor, task: Task): Task => viewFields(TASK, task, actor);
 
 /** A task as the REST routes give it. */
 export function viewTaskWithPayment(actor: Actor, unit: Unit, task: Task): TaskView {
   const view = viewTask(actor, task);
-  if (task.stage !== 'shipping' || !seesPaymentStatus(actor)) return view;
+  if (!STAGE_RULES[task.stage].waitsForPayment || !seesPaymentStatus(actor)) return view;
   return { ...view, payment: { status: paymentStatusOf(unit) } };
 }
 
@@ -65,8 +32,6 @@ export function paymentStatusOf({ stages }: Unit): PaymentStatus {
   const status = stages.accounting?.status;
   return status === 'approved' ? 'verified' : status === 'rejected' ? status : 'pending';
 }
-
-export const tasksIn = (file: Pick<UnitFile, 'tasks'>): Task[] => Object.values(file.tasks);
 
 export function viewFile(actor: Actor, file: UnitFile): UnitFile {
   const open = tasksIn(file).filter((task) => canOpen(actor, file.unit, task.stage));
@@ -82,18 +47,7 @@ export function rowOf(unit: Unit, task: Task): TaskRow {
   return { id, unitId, serial, stage, status, result, assigneeId, progress, createdAt, updatedAt, version, held };
 }
 
-export const viewRow = (actor: Actor, row: TaskRow): TaskRow =>
-  isStaff(actor) ? row : { ...row, assigneeId: null, held: false };
-
-/** Every photo of a task, those of earlier attempts too. One may come twice. */
-export const attachmentsOf = (task: Task): Attachment[] => [
-  ...task.attachments,
-  ...task.attempts.flatMap((attempt) => attempt.attachments)
-];
-
-/** Every inspection of a Shipping task, oldest first, those of earlier shipments too. */
-export const inspectionsOf = (task: Task): Inspection[] =>
-  [...task.attempts, task].flatMap((records) => records.inspections ?? []);
+export const viewRow = (actor: Actor, row: TaskRow): TaskRow => viewFields(TASK_ROW, row, actor);
 
 /** An installer is shown the damage that the factory decided to live with or repair. */
 export const isDamageShownToInstaller = ({ decision }: DamageCase) => decision !== null && decision.type !== 'return';

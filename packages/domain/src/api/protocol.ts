@@ -1,5 +1,7 @@
 import type { Reason } from '../messages';
+import type { Checklist, PackedTask, TaskPatch } from '../packing';
 import type {
+  ChecklistItem,
   Colleague,
   Dashboard,
   FactorySettings,
@@ -44,12 +46,19 @@ export interface ErrorBody extends Reason {
   issues?: (Reason & { field: string; message: string })[];
   current?: unknown;
   changedBy?: Person;
+  /** The items whose answers clashed, as they stand. */
+  items?: ChecklistItem[];
+  /** The fields whose values clashed. */
+  fields?: string[];
+  /** For a queued write: the records that it was judged on, as they stand. */
+  changes?: Change[];
 }
 
 /** What a phone caches. `settings` and `dashboard` have one record each, whose id is the kind. */
 export interface Records {
   unit: Unit;
-  task: Task;
+  task: PackedTask;
+  checklist: Checklist;
   template: Template;
   recipe: Recipe;
   maintenance: MaintenanceEntry;
@@ -65,6 +74,10 @@ export type RecordKind = keyof Records;
  * removal. Removing a unit removes its tasks and maintenance entries with it.
  */
 export type Change = { [K in RecordKind]: { kind: K; id: string; seq: number; record: Records[K] | null } }[RecordKind];
+
+/** What a caller with no protocol number gets in place of a `Change`: whole tasks, and no checklists. */
+export type PlainChange =
+  Exclude<Change, { kind: 'task' | 'checklist' }> | { kind: 'task'; id: string; seq: number; record: Task | null };
 
 /**
  * `GET /sync`. A task never comes without its unit, and a unit that changed comes with all its tasks in scope. With no
@@ -82,20 +95,27 @@ export interface Pull {
 }
 
 /**
- * The reply to a queued write sent with `Prefer: return=changes`. `versions` are those that this very write produced,
- * by record id, and never change. `changes` are the records in scope that it touched (the unit always comes with a
- * task; the dashboard comes when a count moved). On a repeat they are read afresh.
+ * The reply to a queued write sent with `Prefer: return=changes`. `changes` are the records in scope that it touched
+ * (the unit always comes with a task; the dashboard comes when a count moved). On a repeat they are read afresh.
  */
 export interface Applied {
-  versions: Record<string, number>;
   changes: Change[];
+  /** In place of the command's task, if the phone holds it as it was just before this write. */
+  patch?: TaskPatch;
 }
+
+/** Raised whenever an app of the release before could misread a record, or could no longer keep a promise. */
+export const PROTOCOL = 2;
 
 export const HEADERS = {
   idempotencyKey: 'idempotency-key',
   prefer: 'prefer',
   /** The epoch that the phone last pulled. A write with another one is refused with 412 `restored`. */
-  epoch: 'x-epoch'
+  epoch: 'x-epoch',
+  /** The app's `PROTOCOL`. One that the server cannot serve is refused with 426 `update_needed`. */
+  protocol: 'x-protocol',
+  /** The `seq` at which the phone holds the task that a write is about. */
+  taskSeq: 'x-task-seq'
 } as const;
 export const PREFER_CHANGES = 'return=changes';
 

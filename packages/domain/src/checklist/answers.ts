@@ -1,38 +1,122 @@
 import type { Answer } from '../api/commands';
-import type { ChecklistItem, Stamp } from '../model';
-import { invalid } from '../refusal';
-import { parseAnswer, withValue } from './judge';
+import { LIMITS } from '../limits';
+import type { Reason } from '../messages';
+import type { ChecklistItem, Instant, ItemComment, Person, Stamp } from '../model';
+import { invalid, type Issue } from '../refusal';
+import { failuresOf, isFailing, isOutOfRange, parseAnswer } from './judge';
 
 /**
- * The checklist with these answers given in order. Items that did not change are the same objects.
- * @param onChange hears of each change, with the item before and after it.
+ * The item with a clean value set. A failing answer that it replaces stays on the item. So does one that a colleague
+ * gives again, because each of the two must see the other's finding before taking back their own.
  */
-export function applyAnswers(
-  items: readonly ChecklistItem[],
-  answers: readonly Answer[],
-  stamp: Stamp,
-  onChange?: (before: ChecklistItem, after: ChecklistItem, answer: Answer) => void
-): ChecklistItem[] {
-  const next = [...items];
-  answers.forEach((answer, position) => {
-    const index = next.findIndex((item) => item.id === answer.itemId);
-    const before = next[index];
-    if (!before) throw invalid({ field: `answers[${position}].itemId`, code: 'unknown_item' });
-
-    let after = before;
-    const field = `answers[${position}].value`;
-    if (answer.value !== undefined) {
-      const { value, problem } = parseAnswer(before, answer.value);
-      if (problem) throw invalid({ field, ...problem });
-      after = withValue(before, value, stamp.by, answer.doneAt ?? stamp.doneAt);
-    } else if (answer.comment === undefined) {
-      throw invalid({ field, code: 'required', params: { field: before.label } });
-    }
-    if (answer.comment !== undefined && answer.comment !== (before.comment ?? null)) {
-      after = { ...after, comment: answer.comment ?? undefined };
-    }
-    next[index] = after;
-    if (after !== before) onChange?.(before, after, answer);
-  });
+export function withValue(item: ChecklistItem, value: string | null, by: Person, doneAt: Instant): ChecklistItem {
+  const failing = isFailing(item);
+  if (value === item.value && !failing) return item;
+  if (value === item.value && item.doneBy?.id === by.id) return { ...item, doneAt };
+  const next: ChecklistItem = { ...item, value, doneAt: value === null ? null : doneAt, doneBy: by };
+  next.outOfRange = isOutOfRange(next);
+  if (item.value !== null && failing) {
+    next.replaced = [...(item.replaced ?? []), { value: item.value, by: item.doneBy, doneAt: item.doneAt }];
+  }
   return next;
+}
+
+export function withComments(item: ChecklistItem, next: ItemComment[]): ChecklistItem {
+  const { comments, comment, ...rest } = item;
+  return next.length ? { ...rest, comments: next, comment: next.map(({ text }) => text).join('\n') } : rest;
+}
+
+/** The comment that this person would be changing if they wrote on the item now. */
+export const ownComment = (item: ChecklistItem, personId: string) =>
+  item.comments?.findLast(({ by }) => by?.id === personId);
+
+/** People change only their own comments, so comments never clash. */
+function withComment(item: ChecklistItem, { comment, commentWas }: Answer, by: Person, doneAt: Instant): ChecklistItem {
+  const comments = item.comments ?? [];
+  const own = comments.filter((earlier) => earlier.by?.id === by.id);
+  const replaced = commentWas === undefined ? own.at(-1) : own.findLast(({ text }) => text === commentWas);
+  if (comment ? own.some(({ text }) => text === comment) : !replaced) return item;
+  const others = comments.filter((earlier) => earlier !== replaced);
+  return withComments(item, comment ? [...others, { by, text: comment, doneAt }] : others);
+}
+
+/** Whether writing this value would replace an answer that its author never saw. */
+export function clashes(item: ChecklistItem, value: string | null, { was, failuresSeen }: Answer): boolean {
+  if (was === undefined || value === item.value) return false;
+  if ((parseAnswer(item, was).value ?? was) !== item.value) return true;
+  return isFailing(item) && failuresSeen !== undefined && failuresOf(item) > failuresSeen;
+}
+
+/** The item after one answer, or the part of the answer that is at fault. */
+type Outcome = { item: ChecklistItem } | { part: 'value' | 'was' | 'comment'; problem: Reason };
+
+function answerItem(before: ChecklistItem, answer: Answer, stamp: Stamp): Outcome {
+  const doneAt = answer.doneAt ?? stamp.doneAt;
+  let item = before;
+  if (answer.value !== undefined) {
+    const { value, problem } = parseAnswer(before, answer.value);
+    if (problem) return { part: 'value', problem };
+    if (clashes(before, value, answer)) {
+      return { part: 'was', problem: { code: 'stale', params: { name: rivalOf(before, stamp.by).name } } };
+    }
+    item = withValue(before, value, stamp.by, doneAt);
+  } else if (answer.comment === undefined) {
+    return { part: 'value', problem: { code: 'required', params: { field: before.label } } };
+  }
+  if (answer.comment !== undefined) item = withComment(item, answer, stamp.by, doneAt);
+  const max = LIMITS.commentsPerItem;
+  if ((item.comments?.length ?? 0) > max) {
+    return { part: 'comment', problem: { code: 'too_many', params: { field: 'comment', max } } };
+  }
+  return { item };
+}
+
+/** Whose answer stands in this person's way. It is their own if they wrote it on another device. */
+export function rivalOf(item: ChecklistItem, person: Person): Person {
+  const alike = (item.replaced ?? []).filter(({ value }) => value === item.value).map(({ by }) => by);
+  return [...alike, item.doneBy].findLast((by) => by && by.id !== person.id) ?? item.doneBy ?? person;
+}
+
+export interface Merged {
+  /** Items that did not change are the same objects. */
+  items: ChecklistItem[];
+  /** Each change that was made, in order. */
+  changes: { before: ChecklistItem; after: ChecklistItem; answer: Answer }[];
+  /** One for each answer that was not applied. Its field starts with `answers[position]`. */
+  issues: Issue[];
+  /** The ids of the items whose answers clashed. */
+  clashedIds: string[];
+}
+
+/** Gives these answers in order. Each stands or falls alone. */
+export function mergeAnswers(items: readonly ChecklistItem[], answers: readonly Answer[], stamp: Stamp): Merged {
+  const merged: Merged = { items: [...items], changes: [], issues: [], clashedIds: [] };
+  for (const [position, answer] of answers.entries()) {
+    const index = merged.items.findIndex((item) => item.id === answer.itemId);
+    const before = merged.items[index];
+    if (!before) {
+      merged.issues.push({ field: `answers[${position}].itemId`, code: 'unknown_item' });
+      continue;
+    }
+    const outcome = answerItem(before, answer, stamp);
+    if ('problem' in outcome) {
+      merged.issues.push({ field: `answers[${position}].${outcome.part}`, ...outcome.problem });
+      if (outcome.part === 'was') merged.clashedIds.push(before.id);
+    } else if (outcome.item !== before) {
+      merged.items[index] = outcome.item;
+      merged.changes.push({ before, after: outcome.item, answer });
+    }
+  }
+  return merged;
+}
+
+/** The position in its request of the answer that an issue is about. */
+export const answerPositionOf = ({ field }: Pick<Issue, 'field'>) => Number(/^answers\[(\d+)\]/.exec(field)?.[1] ?? -1);
+
+/** The checklist with all of these answers, or a refusal that names each one at fault. */
+export function applyAnswers(items: readonly ChecklistItem[], answers: readonly Answer[], stamp: Stamp) {
+  const merged = mergeAnswers(items, answers, stamp);
+  const [first, ...rest] = merged.issues;
+  if (first) throw invalid(first, ...rest);
+  return merged.items;
 }

@@ -1,3 +1,4 @@
 export * from './answers';
 export * from './ink';
 export * from './judge';
+export * from './kinds';

@@ -1,34 +1,21 @@
-import Big from 'big.js';
 import { itemIdOf } from '../ids';
-import { parseDecimal, type Parsed } from '../input/decimal';
-import { LIMITS } from '../limits';
-import type { Attachment, ChecklistItem, Person, Instant, TemplateItem } from '../model';
+import type { Parsed } from '../input/decimal';
+import type { Attachment, ChecklistItem, TemplateItem } from '../model';
 import type { Obstacle } from '../refusal';
+import { ITEM_KIND_RULES } from './kinds';
 
-type Judged = Pick<ChecklistItem, 'kind' | 'required' | 'value' | 'min' | 'max'>;
+type Answered = Pick<ChecklistItem, 'kind' | 'value' | 'min' | 'max'>;
 
 /** Reads what was typed for an item. No and 0 are answers; blank is not. */
 export function parseAnswer(item: Pick<TemplateItem, 'kind' | 'label'>, typed: string | null): Parsed<string | null> {
   const text = typed?.trim();
-  const field = item.label;
-  if (!text) return { value: null };
-  if (item.kind === 'number') return parseDecimal(text, field);
-  if (item.kind === 'text') {
-    const max = LIMITS.paragraph;
-    return text.length > max ? { problem: { code: 'too_long', params: { field, max } } } : { value: text };
-  }
-  const value = text.toLowerCase();
-  return value === 'true' || value === 'false' ? { value } : { problem: { code: 'not_yes_or_no', params: { field } } };
+  return text ? ITEM_KIND_RULES[item.kind].parse(text, item.label) : { value: null };
 }
 
-/** Limits are inclusive, may be one-sided, and judge every digit typed. */
-export function isOutOfRange({ kind, value, min, max }: Omit<Judged, 'required'>): boolean {
-  if (kind !== 'number' || value === null) return false;
-  const reading = new Big(value);
-  return (min != null && reading.lt(min)) || (max != null && reading.gt(max));
-}
+export const isOutOfRange = (item: Answered) =>
+  item.value !== null && ITEM_KIND_RULES[item.kind].isOutOfRange(item.value, item);
 
-export const isNo = (item: Pick<Judged, 'kind' | 'value'>) => item.kind === 'bool' && item.value === 'false';
+export const isNo = ({ kind, value }: Answered) => value !== null && ITEM_KIND_RULES[kind].isNo(value);
 export const isFailing = (item: ChecklistItem) => item.outOfRange || (item.required && isNo(item));
 
 /** An optional No: printed on the record, not blocking. */
@@ -63,16 +50,12 @@ export const blankItems = (ownerId: string, taskId: string, items: readonly Temp
     outOfRange: false
   }));
 
-/** The item with a clean value set. A failing value that it replaces stays on the item. */
-export function withValue(item: ChecklistItem, value: string | null, by: Person, doneAt: Instant): ChecklistItem {
-  if (value === item.value) return item;
-  const next: ChecklistItem = { ...item, value, doneAt: value === null ? null : doneAt, doneBy: by };
-  next.outOfRange = isOutOfRange(next);
-  if (item.value !== null && isFailing(item)) {
-    next.replaced = [...(item.replaced ?? []), { value: item.value, by: item.doneBy, doneAt: item.doneAt }];
-  }
-  return next;
-}
+/** Whether this clean value would fail the item. */
+export const wouldFail = (item: ChecklistItem, value: string | null) =>
+  isFailing({ ...item, value, outOfRange: isOutOfRange({ ...item, value }) });
+
+/** How many failing answers the item has had in this attempt. */
+export const failuresOf = (item: ChecklistItem) => (item.replaced?.length ?? 0) + Number(isFailing(item));
 
 type Photo = Partial<Pick<Attachment, 'itemId' | 'purpose'>>;
 

@@ -106,4 +106,16 @@ function withoutInherited(value: unknown): unknown {
 export const group = <S extends yup.ObjectShape>(shape: S) =>
   yup.object(shape).transform(withoutInherited).typeError(WRONG_TYPE).default(undefined).optional();
 
+const MOST_FIELDS = 50;
+const isValue = (value: unknown) => value === null || typeof value !== 'object';
+const isValueOrList = (value: unknown) => (Array.isArray(value) ? value.every(isValue) : isValue(value));
+
+function isFieldValues(value: unknown): value is Record<string, unknown> {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return false;
+  return Object.keys(value).length <= MOST_FIELDS && Object.values(value).every(isValueOrList);
+}
+
+/** The values that an edit's author saw, by field. They are compared and never stored, so no field's rules apply. */
+export const valuesSeen = () => yup.mixed(isFieldValues).typeError(WRONG_TYPE);
+
 export const form = <S extends yup.ObjectShape>(shape: S) => group(shape).required(REQUIRED);

@@ -7,8 +7,11 @@ import {
   DAMAGE_DECISIONS,
   FINDING_KINDS,
   FUELS,
+  ITEM_KINDS,
   LANGUAGES,
-  SEVERITIES
+  NEWS_KINDS,
+  SEVERITIES,
+  STAGES
 } from '../model';
 import { parseAmount, type Parsed } from './decimal';
 import {
@@ -30,16 +33,21 @@ import {
   REQUIRED,
   requiredText,
   text,
+  valuesSeen,
   whole
 } from './fields';
 
 const write = { doneAt: instant() };
 const create = { ...write, id: id() };
-const edit = { ...write, version: whole(0) };
+const edit = { ...write, version: whole(0), was: valuesSeen() };
+/** A digest of all that the author was shown. */
+const seen = text(LIMITS.code);
+/** The attempt that an edit was made for. It is never applied to another. */
+const attempt = whole(1);
 const taskId = reference().required(REQUIRED);
 const attachmentIds = list(id().required(REQUIRED), LIMITS.photosPerReport);
 
-export const deleteSchema = form(edit);
+export const deleteSchema = form({ ...write, version: whole(0), seen });
 
 const unitExtras = {
   dealerId: optionalText(LIMITS.code),
@@ -79,15 +87,37 @@ const answer = form({
   ...write,
   itemId: reference().required(REQUIRED),
   value: exactText().nullable(),
-  comment: optionalText(LIMITS.paragraph)
+  /** The value that the author saw. */
+  was: exactText().nullable(),
+  /** How many failing answers the item had had when the author saw it. */
+  failuresSeen: whole(0),
+  /** The author has answered this item again since, so this is not their last word. */
+  superseded: flag(),
+  comment: optionalText(LIMITS.paragraph),
+  /** The author's own comment that this one replaces. Null adds another, and left out it replaces their latest. */
+  commentWas: optionalText(LIMITS.paragraph)
 });
 const answers = list(answer, LIMITS.answersPerEdit);
 
+export const answerSchema = form({ ...write, attempt, answers: answers.required(REQUIRED) });
+
+/** An edit must say what it rests on. The version covers everything; `seen` covers an action, and `was` the fields. */
+const versionUnless = (isCovered: (body: Record<string, unknown>) => boolean) =>
+  whole(0).test({ message: REQUIRED, test: (version, { parent }) => version !== undefined || isCovered(parent) });
+
+function coversTaskEdit({ answers, notes, shipment, payment, action, seen, was }: Record<string, unknown>): boolean {
+  const editsFields = [notes, shipment, payment].some((field) => field !== undefined);
+  return !answers && Boolean(action ? seen : was) && (!editsFields || Boolean(was));
+}
+
+const category = optionalChoice(Object.values(ACTION_CATEGORIES).flat());
+
 export const editTaskSchema = form({
   ...write,
-  version: whole(0).required(REQUIRED),
-  /** The attempt that the edit was made for. It is refused on any other, whatever its version. */
-  attempt: whole(1),
+  version: versionUnless(coversTaskEdit),
+  was: valuesSeen(),
+  seen,
+  attempt,
   answers,
   notes: text(LIMITS.notes),
   shipment: shipmentSchema,
@@ -95,7 +125,7 @@ export const editTaskSchema = form({
   action: group({
     type: choice(ACTIONS).required(REQUIRED),
     reason: optionalText(LIMITS.notes),
-    category: optionalChoice(Object.values(ACTION_CATEGORIES).flat())
+    category
   })
 });
 
@@ -119,6 +149,7 @@ export const findingSchema = form({
 export const inspectSchema = form({
   ...create,
   taskId,
+  attempt,
   condition: choice(CONDITIONS).required(REQUIRED),
   receiverName: requiredText(),
   notes: optionalText(LIMITS.notes),
@@ -135,14 +166,51 @@ export const inspectSchema = form({
 export const handoverSchema = form({
   ...create,
   taskId,
-  version: whole(0).required(REQUIRED),
+  version: versionUnless((body) => Boolean(body.seen)),
+  seen,
+  attempt,
   customerName: keptText(),
   customerRole: optionalText(),
   signatureId: id().required(REQUIRED),
   onPaper: flag(),
   language: choice(LANGUAGES),
-  digest: text(LIMITS.code)
+  digest: text(LIMITS.code),
+  statementFormat: whole(1),
+  /** The parts of the statement that may change after the signing without making it void, as they were shown. */
+  shown: group({
+    customer: requiredText(),
+    site: requiredText(LIMITS.paragraph),
+    stages: list(choice(STAGES).required(REQUIRED), STAGES.length).required(REQUIRED),
+    openItems: list(requiredText(LIMITS.paragraph), STAGES.length * LIMITS.templateItems).required(REQUIRED),
+    comments: list(
+      form({ itemId: reference().required(REQUIRED), text: requiredText(LIMITS.commentsPerItem * LIMITS.paragraph) }),
+      STAGES.length * LIMITS.templateItems
+    ).required(REQUIRED)
+  })
 });
+
+export const newsReportSchema = form({
+  ...write,
+  unitId: reference().required(REQUIRED),
+  kind: choice(NEWS_KINDS).required(REQUIRED),
+  stage: choice(STAGES).required(REQUIRED),
+  attempt: attempt.required(REQUIRED),
+  /** The edit with this news is next in the phone's queue, and nothing is known to be in its way. */
+  following: flag(),
+  answer: group({
+    itemId: reference().required(REQUIRED),
+    label: requiredText(LIMITS.line * 2),
+    kind: choice(ITEM_KINDS).required(REQUIRED),
+    unit: optionalText(LIMITS.code),
+    value: requiredText(LIMITS.paragraph)
+  }),
+  reason: optionalText(LIMITS.notes),
+  category,
+  inspectionId: id(),
+  findings: list(form({ kind: choice(FINDING_KINDS).required(REQUIRED), place: text() }), LIMITS.findings)
+});
+
+export const badNewsSchema = form({ reports: list(newsReportSchema, LIMITS.badNewsReports).required(REQUIRED) });
 
 export const holdSchema = form({ ...create, reason: requiredText(LIMITS.notes), attachmentIds });
 export const noteSchema = form({ ...write, note: requiredText(LIMITS.notes) });
@@ -150,6 +218,7 @@ export const decisionSchema = noteSchema.shape({ decision: choice(DAMAGE_DECISIO
 
 export const claimSchema = form({
   ...write,
+  was: valuesSeen(),
   carrierToldOn: day()
     .transform((value: unknown) => value || null)
     .nullable(),

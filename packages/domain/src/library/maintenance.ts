@@ -1,9 +1,14 @@
 import { isAdmin } from '../access';
 import type { MaintenanceCommand } from '../api';
+import { mergeFields, valuesOf } from '../merge';
 import type { Actor, MaintenanceEntry } from '../model';
-import { assertVersion, forbidden, invalidField, notFound, refuse } from '../refusal';
+import { assertVersion, forbidden, invalidField, lastEditorOf, notFound, refuse } from '../refusal';
 import { revisedBy, type Context } from '../workflow/context';
 import { authorize } from '../workflow/execute';
+import { assertSeen } from '../workflow/seen';
+import { outcomeOfEdit, type LibraryOutcome } from './outcome';
+
+export const MAINTENANCE_FIELDS = ['date', 'technicianId', 'work', 'parts'] as const;
 
 export const canChangeEntry = (actor: Actor, entry: MaintenanceEntry) => entry.createdBy === actor.id || isAdmin(actor);
 
@@ -13,19 +18,19 @@ function technician({ actor, colleague }: Context, id: string) {
   return { technicianId: person.id, technicianName: person.name };
 }
 
-/** The entry after a command, or null once deleted. The caller has checked that the unit exists. */
+/** The caller has checked that the unit exists. */
 export function executeMaintenance(
   entry: MaintenanceEntry | null,
   command: MaintenanceCommand,
   context: Context
-): MaintenanceEntry | null {
+): LibraryOutcome<MaintenanceEntry> {
   const { actor } = context;
   authorize(actor, null, command);
   if (command.type === 'createMaintenance') {
     if (entry) throw refuse('id_taken');
     const { unitId, date, work, parts, technicianId } = command.body;
     const who = technician(context, technicianId ?? actor.id);
-    return {
+    const record = {
       id: command.id,
       unitId,
       date,
@@ -35,13 +40,20 @@ export function executeMaintenance(
       createdBy: actor.id,
       ...revisedBy(context, 1)
     };
+    return { record, declined: null };
   }
   if (!entry) throw notFound();
   if (!canChangeEntry(actor, entry)) throw forbidden();
   assertVersion(entry, command.body.version);
-  if (command.type === 'deleteMaintenance') return null;
+  if (command.type === 'deleteMaintenance') {
+    assertSeen(valuesOf(entry, MAINTENANCE_FIELDS), command.body.seen, lastEditorOf(entry));
+    return { record: null, declined: null };
+  }
 
-  const { date = entry.date, work = entry.work, parts = entry.parts, technicianId } = command.body;
+  const { doneAt, version, was, ...changes } = command.body;
+  const merge = mergeFields(entry, changes, was);
+  const { date = entry.date, work = entry.work, parts = entry.parts, technicianId } = merge.merged;
   const who = technicianId && technicianId !== entry.technicianId ? technician(context, technicianId) : {};
-  return { ...entry, date, work, parts: parts ?? '', ...who, ...revisedBy(context, entry.version + 1) };
+  const edited = { ...entry, date, work, parts: parts ?? '', ...who, ...revisedBy(context, entry.version + 1) };
+  return outcomeOfEdit(entry, edited, merge);
 }

@@ -30,6 +30,13 @@ export interface Template {
 
 export type TemplateRef = Pick<Template, 'id' | 'name' | 'revision'>;
 
+export interface ItemComment {
+  /** Null on a comment from 1.0.0, which did not record the author. */
+  by: Person | null;
+  text: string;
+  doneAt: Instant | null;
+}
+
 export interface ChecklistItem extends TemplateItem {
   id: string;
   taskId: string;
@@ -37,8 +44,10 @@ export interface ChecklistItem extends TemplateItem {
   value: string | null;
   doneAt: Instant | null;
   doneBy?: Person;
+  comments?: ItemComment[];
+  /** The text of all `comments`, one to a line. */
   comment?: string;
   outOfRange: boolean;
-  /** Failing values that were replaced before the verdict. */
+  /** Failing answers that were replaced before the verdict, or that a colleague gave again. */
   replaced?: { value: string; by?: Person; doneAt: Instant | null }[];
 }

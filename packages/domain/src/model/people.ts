@@ -6,6 +6,9 @@ export interface Actor extends Person {
   dealerId: string | null;
 }
 
+/** What decides which records someone reaches. */
+export type Access = Pick<Actor, 'role' | 'dealerId'>;
+
 export interface Profile extends Actor {
   email: string;
   active: boolean;

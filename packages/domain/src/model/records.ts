@@ -1,3 +1,4 @@
+import type { ReportedNews } from './news';
 import type { Day, Instant, Role, Stage, Stamp, Status } from './vocabulary';
 import type { HistoryCode, NoticeCode, Params } from '../messages';
 
@@ -51,6 +52,8 @@ export interface HistoryEvent extends Stamp {
   params: Params;
   /** Free text that goes with it. With a `stage`, only that stage's readers get it. */
   detail: string | null;
+  /** What `detail` says in English, for `sayDetail`. */
+  news?: ReportedNews;
   stage: Stage | null;
   /** `stage`: only those who open that stage. `staff`: all staff. `dealer`: staff and the dealer named. */
   audience: 'stage' | 'staff' | 'dealer';
@@ -67,6 +70,7 @@ export interface Notice {
   serial: string;
   stage: Stage | null;
   detail: string | null;
+  news?: ReportedNews;
   roles: Role[];
   userIds: string[];
   /** The dealer whose users are told too. */
@@ -79,6 +83,7 @@ export interface Notification {
   params: Params;
   message: string;
   detail: string | null;
+  news?: ReportedNews;
   unitId: string;
   /** Null for a reader outside the task's scope. */
   taskId: string | null;

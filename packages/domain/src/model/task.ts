@@ -11,7 +11,8 @@ import type {
   SEVERITIES,
   Stage,
   Stamp,
-  Status
+  Status,
+  TaskField
 } from './vocabulary';
 
 export interface Attachment {
@@ -126,6 +127,8 @@ export interface Handover {
   /** The image is a photo of a signed paper form. */
   onPaper: boolean;
   statement: Statement;
+  /** Which of `STATEMENT_FORMATS` the statement was made in. */
+  statementFormat: number;
   /** SHA-256 of the statement as JSON with sorted keys. */
   digest: string;
   by: Person;
@@ -137,6 +140,8 @@ export interface Handover {
 export interface StageRecords {
   shipment?: Shipment;
   inspections?: Inspection[];
+  /** The blank checklist of the delivery inspection, fixed at dispatch. */
+  inspectionItems?: ChecklistItem[];
   payment?: Payment;
   handover?: Handover | null;
 }
@@ -183,6 +188,8 @@ export interface Task extends StageRecords {
   /** Whoever created the task by their action. */
   authorId: string | null;
   notes: string;
+  /** Who last wrote each field. */
+  fieldsBy: Partial<Record<TaskField, Person>>;
   progress: number;
   template: TemplateRef | null;
   items: ChecklistItem[];
@@ -194,8 +201,6 @@ export interface Task extends StageRecords {
   rework: string | null;
   /** Who closed the checklist: by a verdict, dispatch or Mark complete. */
   sealed: Stamp | null;
-  /** The blank checklist of the delivery inspection, fixed at dispatch. */
-  inspectionItems?: ChecklistItem[];
   /** Times when the work was ready and nobody signed. */
   unsigned?: (Stamp & { category: Category | null; reason: string | null })[];
   /** When it entered its queue. */

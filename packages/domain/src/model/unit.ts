@@ -1,5 +1,6 @@
+import type { ReportedNews } from './news';
 import type { Claim, DeliveryStatus, Finding, Reach, Task } from './task';
-import type { DamageDecision, Fuel, Instant, Stage, Stamp, Status } from './vocabulary';
+import type { DamageDecision, Fuel, Instant, Person, Stage, Stamp, Status } from './vocabulary';
 
 /** Where one stage stands. Gates and queues read this, so neither needs another role's task. */
 export interface Standing {
@@ -7,6 +8,8 @@ export interface Standing {
   status: Status;
   /** The checklist is closed. While the status is in_progress, that means dispatched or awaiting handover. */
   sealed: boolean;
+  /** Its checklist has a failing answer. Dealers are not told. */
+  failing?: boolean;
   assigneeId: string | null;
   assigneeName: string | null;
   since: Instant;
@@ -15,11 +18,17 @@ export interface Standing {
 export interface Hold extends Stamp {
   id: string;
   unitId: string;
+  /** What a person typed, or the `news` in English. Show it through `sayHold`. */
   reason: string;
+  /** `late` is bad news that is not on its task. */
   source: 'staff' | 'damage' | 'late';
+  news?: ReportedNews;
+  /** The edit with this news is right behind it, so nobody has been notified. It stops the oven all the same. */
+  quiet?: boolean;
   /** Photos on one of the unit's tasks. They open only for those who can open that task. */
   attachmentIds: string[];
-  released: (Stamp & { note: string }) | null;
+  /** `landed` means that nobody released it: its news reached the task. */
+  released: (Stamp & { note: string; landed?: boolean }) | null;
 }
 
 /** A damaged inspection and what came of it. Its id is the inspection's. */
@@ -34,6 +43,8 @@ export interface DamageCase extends Claim, Stamp {
   concealed: boolean;
   late: boolean;
   decision: (Stamp & { type: DamageDecision; note: string }) | null;
+  /** Who last changed the claim. */
+  claimBy?: Person;
   /** When an "ok" inspection followed a decision to repair. */
   reinspectedAt: Instant | null;
 }
@@ -58,6 +69,8 @@ export interface Unit {
   contactName: string | null;
   contactPhone: string | null;
   dealerId: string | null;
+  /** Dealers that had it before. A report of damage that they wrote at the time still counts. */
+  formerDealerIds?: string[];
   stages: Partial<Record<Stage, Standing>>;
   delivery: { status: DeliveryStatus; dispatchedAt: Instant | null; deliveredAt: Instant | null } | null;
   /** The open holds. */

@@ -5,10 +5,6 @@ export type Role = (typeof ROLES)[number];
 export const STAGES = ['production', 'crating', 'accounting', 'shipping', 'installation', 'commissioning'] as const;
 export type Stage = (typeof STAGES)[number];
 
-/** The stages that are worked at the customer's site. */
-export const SITE_STAGES = ['installation', 'commissioning'] as const;
-export const isSiteStage = (stage: string | null) => SITE_STAGES.some((site) => site === stage);
-
 /** `inspection` is the dealer's report on the Shipping task: it has a checklist but no task. */
 export const TEMPLATE_STAGES = [...STAGES, 'inspection'] as const;
 export type TemplateStage = (typeof TEMPLATE_STAGES)[number];
@@ -50,6 +46,17 @@ export const ACTIONS = [
   'unsigned'
 ] as const;
 export type ActionType = (typeof ACTIONS)[number];
+
+/** What a task offers: an action, or a step that leads to another screen. */
+export type Step = ActionType | 'handover' | 'signOff' | 'commission' | 'inspect';
+
+/** What is typed on a task beside its checklist. */
+export const TASK_FIELDS = ['notes', 'carrier', 'trackingNo', 'invoiceNo', 'amount', 'currency'] as const;
+export type TaskField = (typeof TASK_FIELDS)[number];
+
+/** A failing answer, a Fail, a Cannot proceed and a damage report. */
+export const NEWS_KINDS = ['answer', 'fail', 'stop', 'damage'] as const;
+export type NewsKind = (typeof NEWS_KINDS)[number];
 
 /** The optional `category` that goes with an action's reason. */
 export const ACTION_CATEGORIES = {

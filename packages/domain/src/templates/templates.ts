@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { ITEM_KIND_RULES } from '../checklist/kinds';
 import {
   because,
   choice,
@@ -18,6 +19,7 @@ import {
   ITEM_KINDS,
   ITEM_USES,
   PHOTO_RULES,
+  STAGE_RULES,
   type Fuel,
   type Instant,
   type Template,
@@ -36,7 +38,8 @@ export const templateItemSchema = form({
     .nullable()
     .test((min, context) => {
       const { max, label, kind } = context.parent as TemplateItem;
-      const wrong = kind === 'number' && min != null && max != null && min > max;
+      const wrong =
+        ITEM_KINDS.includes(kind) && ITEM_KIND_RULES[kind].hasLimits && min != null && max != null && min > max;
       return !wrong || context.createError({ message: because('min_above_max', { label }) });
     }),
   max: decimal().nullable(),
@@ -85,9 +88,10 @@ function keyed(items: TemplateInput['items']): TemplateItem[] {
     let key = item.key ?? base;
     for (let copy = 2; !item.key && taken.has(key); copy++) key = `${base}-${copy}`;
     taken.add(key);
-    const limits = item.kind === 'number' ? {} : { min: null, max: null };
-    const set = Object.entries({ ...item, ...limits, key }).filter(([, value]) => value != null);
-    return Object.fromEntries(set) as unknown as TemplateItem;
+    const limits = ITEM_KIND_RULES[item.kind].hasLimits ? {} : { min: null, max: null };
+    const { label, kind, required } = item;
+    const given = Object.entries({ ...item, ...limits }).filter(([, value]) => value != null);
+    return { ...Object.fromEntries(given), key, label, kind, required };
   });
 }
 
@@ -99,7 +103,7 @@ export function reviseTemplate(
   now: Instant
 ): Template {
   const { stage, model = null, fuel = null } = variant;
-  if ((stage === 'production' || stage === 'commissioning') && !items.some((item) => item.required)) {
+  if (stage !== 'inspection' && STAGE_RULES[stage].needsRequiredItem && !items.some((item) => item.required)) {
     throw invalid({ field: 'items', code: 'needs_required_item', params: { stage } });
   }
   return {

@@ -1,12 +1,13 @@
 import type { Action } from '../api/commands';
-import { blankItems } from '../checklist';
 import type { NoticeCode } from '../messages';
 import {
-  SITE_STAGES,
   ACTION_CATEGORIES,
+  SITE_STAGES,
+  STAGE_RULES,
   type ActionType,
   type Category,
   type HistoryEvent,
+  type NewsKind,
   type Payment,
   type Role,
   type Shipment,
@@ -15,9 +16,9 @@ import {
   type Unit
 } from '../model';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
-import type { Draft } from './draft';
-import { checklistBlockers, gateBlockers, missing } from './gate';
-import { approve, freeze, prepare, reach, reopenTest, templateFor } from './lifecycle';
+import type { UnitUpdate } from './unit-update';
+import { checklistBlockers, gateBlockers, missing, type AtGate } from './gate';
+import { approve, blankReport, freeze, openNext, prepare, reopenTest } from './lifecycle';
 
 interface Why {
   reason: string | null;
@@ -25,15 +26,25 @@ interface Why {
 }
 
 interface ActionRule {
-  stages: readonly Stage[];
+  /**
+   * What its author must have seen as it stands: all that the task shows, its last decision, or nothing. A verdict
+   * covers everything. Taking a task up again covers the decision that it undoes.
+   */
+  covers: 'everything' | 'outcome' | 'nothing';
+  /** It freezes the task's record, so the person's own entries must all be on the record first. */
+  isVerdict?: true;
+  /** The bad news that it is. */
+  news?: NewsKind;
+  /** The oven moves on by it, so a gate that stops it leaves a line in the history. */
+  logsRefusal?: true;
   /** Why the task, as it stands, does not take this action at all. */
   unavailable(task: Task, unit: Unit): Obstacle | null;
   /** What must be put right first. */
-  blockers?(unit: Unit, task: Task, provisional?: boolean): Obstacle[];
+  blockers?(unit: Unit, task: Task, at: AtGate): Obstacle[];
   /** The field name under which a reason is required. */
   needs?: 'reason' | 'note';
   audience?: HistoryEvent['audience'];
-  apply(draft: Draft, task: Task, why: Why): void;
+  apply(update: UnitUpdate, task: Task, why: Why): void;
 }
 
 /** Approved records are read-only, and a rejected task takes only retest, reopen or resume. */
@@ -47,106 +58,117 @@ export const isClosed = (task: Task) => closed(task) !== null;
 const notRejected = ({ status }: Task): Obstacle | null => (status === 'rejected' ? null : { code: 'not_rejected' });
 export const isDispatched = (unit: Unit) => unit.delivery !== null && unit.delivery.status !== 'queued';
 
-function rejectTask(draft: Draft, { stage, authorId }: Task, notice: NoticeCode, why: Why, also: Role[] = []): void {
-  draft.revise(stage, { status: 'rejected', reason: why.reason });
-  draft.notify(notice, { stage, detail: why.reason, roles: ['admin', ...also], userIds: authorId ? [authorId] : [] });
+function rejectTask(
+  update: UnitUpdate,
+  { stage, authorId }: Task,
+  notice: NoticeCode,
+  why: Why,
+  also: Role[] = []
+): void {
+  update.revise(stage, { status: 'rejected', reason: why.reason });
+  update.notify(notice, { stage, detail: why.reason, roles: ['admin', ...also], userIds: authorId ? [authorId] : [] });
 }
 
-export function changeShipment(draft: Draft, changes: Partial<Shipment>): void {
-  const { shipment } = draft.task('shipping');
-  if (shipment) draft.revise('shipping', { shipment: { ...shipment, ...changes } });
+export function changeShipment(update: UnitUpdate, changes: Partial<Shipment>): void {
+  const { shipment } = update.task('shipping');
+  if (shipment) update.revise('shipping', { shipment: { ...shipment, ...changes } });
 }
 
-export function changePayment(draft: Draft, changes: Partial<Payment>): void {
-  const { payment } = draft.task('accounting');
-  if (payment) draft.revise('accounting', { payment: { ...payment, ...changes } });
+export function changePayment(update: UnitUpdate, changes: Partial<Payment>): void {
+  const { payment } = update.task('accounting');
+  if (payment) update.revise('accounting', { payment: { ...payment, ...changes } });
 }
 
-function reviewPayment(draft: Draft, status: 'verified' | 'rejected', why: Why): void {
-  changePayment(draft, { status, note: why.reason, reviewedBy: draft.stamp.by.id, reviewedAt: draft.stamp.doneAt });
-  freeze(draft, 'accounting', status, why);
+function reviewPayment(update: UnitUpdate, status: 'verified' | 'rejected', why: Why): void {
+  changePayment(update, { status, note: why.reason, reviewedBy: update.stamp.by.id, reviewedAt: update.stamp.doneAt });
+  freeze(update, 'accounting', status, why);
 }
 
-export function reopenPayment(draft: Draft): void {
-  changePayment(draft, { status: 'pending', note: null, reviewedBy: null, reviewedAt: null });
-  draft.revise('accounting', { status: 'pending', reason: null, sealed: null });
-  draft.notify('payment_reopened', { stage: 'accounting', roles: ['accounting', 'shipping'] });
+export function reopenPayment(update: UnitUpdate): void {
+  changePayment(update, { status: 'pending', note: null, reviewedBy: null, reviewedAt: null });
+  update.revise('accounting', { status: 'pending', reason: null, sealed: null });
+  update.notify('payment_reopened', { stage: 'accounting', roles: ['accounting', 'shipping'] });
 }
 
 /** Mark delivered or an inspection, whichever comes first, approves Shipping and opens Installation. */
-export function deliver(draft: Draft): void {
-  changeShipment(draft, { deliveryStatus: 'delivered', deliveredAt: draft.stamp.doneAt });
-  approve(draft, 'shipping');
-  reach(draft, 'installation');
+export function deliver(update: UnitUpdate): void {
+  changeShipment(update, { deliveryStatus: 'delivered', deliveredAt: update.stamp.doneAt });
+  approve(update, 'shipping');
+  openNext(update, 'shipping');
 }
 
 export const ACTION_RULES: Record<ActionType, ActionRule> = {
   pass: {
-    stages: ['production'],
+    covers: 'everything',
+    isVerdict: true,
     unavailable: closed,
     blockers: gateBlockers,
-    apply(draft, _task, why) {
-      approve(draft, 'production', { result: 'pass' });
-      freeze(draft, 'production', 'pass', why);
-      draft.changeUnit({ tested: true });
-      reach(draft, 'crating');
+    apply(update, _task, why) {
+      approve(update, 'production', { result: 'pass' });
+      freeze(update, 'production', 'pass', why);
+      update.changeUnit({ tested: true });
+      openNext(update, 'production');
     }
   },
   fail: {
-    stages: ['production'],
+    covers: 'nothing',
+    isVerdict: true,
+    news: 'fail',
     unavailable: closed,
     needs: 'reason',
-    apply(draft, task, why) {
-      rejectTask(draft, task, 'failed', why);
-      draft.revise('production', { result: 'fail', sealed: draft.stamp });
-      freeze(draft, 'production', 'fail', why);
-      draft.changeUnit({ tested: true });
+    apply(update, task, why) {
+      rejectTask(update, task, 'failed', why);
+      update.revise('production', { result: 'fail', sealed: update.stamp });
+      freeze(update, 'production', 'fail', why);
+      update.changeUnit({ tested: true });
     }
   },
   retest: {
-    stages: ['production'],
+    covers: 'outcome',
     unavailable: notRejected,
-    apply: (draft, _task, why) => reopenTest(draft, why.reason)
+    apply: (update, _task, why) => reopenTest(update, why.reason)
   },
   start: {
-    stages: ['crating'],
+    covers: 'nothing',
     unavailable: closed,
-    apply: (draft) => draft.revise('crating', { status: 'in_progress' })
+    apply: (update) => update.revise('crating', { status: 'in_progress' })
   },
   confirm: {
-    stages: ['crating'],
+    covers: 'everything',
+    isVerdict: true,
     unavailable: (task) => closed(task) ?? (task.status === 'pending' ? { code: 'start_first' } : null),
     blockers: gateBlockers,
-    apply(draft) {
-      approve(draft, 'crating');
-      reach(draft, 'shipping');
-      if (!draft.unit.stages.accounting) reach(draft, 'accounting');
+    apply(update) {
+      approve(update, 'crating');
+      openNext(update, 'crating');
     }
   },
   verify: {
-    stages: ['accounting'],
+    covers: 'everything',
+    isVerdict: true,
     unavailable: closed,
     blockers: (_unit, task) => [
       ...(['invoiceNo', 'amount', 'currency'] as const).filter((field) => !task.payment?.[field]).map(missing),
       ...checklistBlockers(task)
     ],
-    apply(draft, _task, why) {
-      approve(draft, 'accounting');
-      reviewPayment(draft, 'verified', why);
-      draft.notify('payment_verified', { stage: 'accounting', roles: ['shipping'] });
+    apply(update, _task, why) {
+      approve(update, 'accounting');
+      reviewPayment(update, 'verified', why);
+      update.notify('payment_verified', { stage: 'accounting', roles: ['shipping'] });
     }
   },
   reject: {
-    stages: ['accounting'],
+    covers: 'nothing',
+    isVerdict: true,
     unavailable: closed,
     needs: 'note',
-    apply(draft, task, why) {
-      rejectTask(draft, task, 'payment_rejected', why, ['shipping']);
-      reviewPayment(draft, 'rejected', why);
+    apply(update, task, why) {
+      rejectTask(update, task, 'payment_rejected', why, ['shipping']);
+      reviewPayment(update, 'rejected', why);
     }
   },
   reopen: {
-    stages: ['accounting'],
+    covers: 'outcome',
     unavailable(task, unit) {
       if (isDispatched(unit)) return { code: 'already_dispatched' };
       return closed(task) ? null : { code: 'not_reviewed' };
@@ -155,77 +177,82 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
     apply: reopenPayment
   },
   dispatch: {
-    stages: ['shipping'],
+    covers: 'everything',
+    isVerdict: true,
+    logsRefusal: true,
     unavailable: (task) => (task.sealed ? { code: 'already_dispatched' } : null),
     blockers: gateBlockers,
     audience: 'dealer',
-    apply(draft, task) {
-      const inspectionItems = blankItems(`${task.id}~report`, task.id, templateFor(draft, 'inspection')?.items ?? []);
-      changeShipment(draft, { deliveryStatus: 'dispatched', dispatchedAt: draft.stamp.doneAt });
-      draft.revise('shipping', { status: 'in_progress', sealed: draft.stamp, inspectionItems });
-      for (const stage of SITE_STAGES) prepare(draft, stage);
-      draft.notify('dispatched', { stage: 'shipping', dealerId: draft.unit.dealerId });
+    apply(update) {
+      changeShipment(update, { deliveryStatus: 'dispatched', dispatchedAt: update.stamp.doneAt });
+      update.revise('shipping', { status: 'in_progress', sealed: update.stamp, inspectionItems: blankReport(update) });
+      for (const stage of SITE_STAGES) prepare(update, stage);
+      update.notify('dispatched', { stage: 'shipping', dealerId: update.unit.dealerId });
     }
   },
   deliver: {
-    stages: ['shipping'],
+    covers: 'nothing',
     unavailable: (task) => closed(task) ?? (task.sealed ? null : { code: 'not_dispatched' }),
     audience: 'dealer',
     apply: deliver
   },
   complete: {
-    stages: ['installation'],
+    covers: 'everything',
+    isVerdict: true,
+    logsRefusal: true,
     unavailable: (task) => closed(task) ?? (task.sealed ? { code: 'checklist_locked' } : null),
     blockers: gateBlockers,
-    apply(draft, { assigneeId, assigneeName }) {
-      draft.revise('installation', { status: 'in_progress', sealed: draft.stamp });
-      reach(draft, 'commissioning');
-      if (!draft.task('commissioning').assigneeId) draft.annotate('commissioning', { assigneeId, assigneeName });
+    apply(update, { assigneeId, assigneeName }) {
+      update.revise('installation', { status: 'in_progress', sealed: update.stamp });
+      openNext(update, 'installation');
+      if (!update.task('commissioning').assigneeId) update.annotate('commissioning', { assigneeId, assigneeName });
     }
   },
   stop: {
-    stages: SITE_STAGES,
+    covers: 'nothing',
+    isVerdict: true,
+    news: 'stop',
     unavailable: closed,
     needs: 'reason',
-    apply(draft, task, why) {
-      rejectTask(draft, task, 'stopped', why);
-      freeze(draft, task.stage, 'stopped', why);
+    apply(update, task, why) {
+      rejectTask(update, task, 'stopped', why);
+      freeze(update, task.stage, 'stopped', why);
     }
   },
   resume: {
-    stages: SITE_STAGES,
+    covers: 'outcome',
     unavailable: notRejected,
-    apply: (draft, { stage }) => draft.revise(stage, { status: 'in_progress', reason: null })
+    apply: (update, { stage }) => update.revise(stage, { status: 'in_progress', reason: null })
   },
   unsigned: {
-    stages: SITE_STAGES,
+    covers: 'nothing',
     unavailable: (task) =>
-      closed(task) ?? (task.stage === 'installation' && !task.sealed ? { code: 'not_complete' } : null),
+      closed(task) ?? (STAGE_RULES[task.stage].signedAfterComplete && !task.sealed ? { code: 'not_complete' } : null),
     needs: 'reason',
-    apply(draft, { stage, unsigned = [] }, why) {
-      draft.revise(stage, { unsigned: [...unsigned, { ...draft.stamp, ...why }] });
-      draft.notify('unsigned', { stage, detail: why.reason, roles: ['admin'] });
+    apply(update, { stage, unsigned = [] }, why) {
+      update.revise(stage, { unsigned: [...unsigned, { ...update.stamp, ...why }] });
+      update.notify('unsigned', { stage, detail: why.reason, roles: ['admin'] });
     }
   }
 };
 
-export const categoriesOf = (type: ActionType): readonly Category[] =>
-  (ACTION_CATEGORIES as Partial<Record<ActionType, readonly Category[]>>)[type] ?? [];
+const CATEGORIES: Partial<Record<ActionType, readonly Category[]>> = ACTION_CATEGORIES;
+export const categoriesOf = (type: ActionType) => CATEGORIES[type] ?? [];
 
 /** Whether the task takes this action now. Its gate may still block it. */
 export const takesAction = (unit: Unit, task: Task, type: ActionType) =>
-  ACTION_RULES[type].stages.includes(task.stage) && !ACTION_RULES[type].unavailable(task, unit);
+  STAGE_RULES[task.stage].steps.includes(type) && !ACTION_RULES[type].unavailable(task, unit);
 
-export function act(draft: Draft, stage: Stage, { type, reason = null, category = null }: Action): void {
+export function act(update: UnitUpdate, stage: Stage, { type, reason = null, category = null }: Action): void {
   const rule = ACTION_RULES[type];
-  const task = draft.task(stage);
-  if (!rule.stages.includes(stage)) throw refuse('wrong_stage', { stage });
-  const unavailable = rule.unavailable(task, draft.unit);
+  const task = update.task(stage);
+  if (!STAGE_RULES[stage].steps.includes(type)) throw refuse('wrong_stage', { stage });
+  const unavailable = rule.unavailable(task, update.unit);
   if (unavailable) assertClear([unavailable]);
   if (rule.needs && !reason) throw invalidField('action.reason', 'required', { field: rule.needs });
   if (category && !categoriesOf(type).includes(category)) throw invalidField('action.category', 'invalid');
-  assertClear(rule.blockers?.(draft.unit, task, draft.context.provisional) ?? []);
+  assertClear(rule.blockers?.(update.unit, task, update.context) ?? []);
 
-  draft.log(type, { stage, detail: reason, audience: rule.audience });
-  rule.apply(draft, task, { reason, category });
+  update.log(type, { stage, detail: reason, audience: rule.audience });
+  rule.apply(update, task, { reason, category });
 }

@@ -1,87 +1,111 @@
-import { stageIn, type Action, type Command } from '../api/commands';
-import { isFailing, parseAnswer, withValue } from '../checklist';
-import { term } from '../messages';
-import type { Stamp, Task } from '../model';
-import { isJudged, type Refusal } from '../refusal';
-import { digestOf } from '../text';
-import { ACTION_RULES, isClosed } from './actions';
-import type { Draft } from './draft';
-import { liftHold, placeHold } from './holds';
+// What counts as bad news, and when it has reached its task.
+import type { Answer, Body, Command } from '../api/commands';
+import { stageIn } from '../api/commands';
+import { isFailing, parseAnswer, wouldFail } from '../checklist';
+import { STAGE_RULES, type BadNews, type ChecklistItem, type NewsKind, type Task, type UnitFile } from '../model';
+import { ACTION_RULES } from './actions';
+import { recordsOfAttempt } from './lifecycle';
 
-/** The checklist has been closed in the oven's favour, so bad news can no longer be written on it. */
-const isCleared = (task: Task) => task.sealed !== null && task.result !== 'fail';
+/** The photos that a report cites, itself or in its findings. */
+export const photoIdsIn = (report: Body<'inspect'>) => [
+  ...new Set([report, ...(report.findings ?? [])].flatMap((part) => part.attachmentIds ?? []))
+];
 
-/** A Fail, or its like at the site: Cannot proceed. */
-export const condemns = ({ stage }: Task, action?: Action) =>
-  (action?.type === 'fail' || action?.type === 'stop') && ACTION_RULES[action.type].stages.includes(stage);
+type Damage = Pick<Body<'inspect'>, 'notes' | 'findings' | 'doneAt'>;
+
+export const damageNews = (
+  inspectionId: string,
+  attempt: number,
+  { notes, findings = [], doneAt }: Damage
+): BadNews => ({
+  kind: 'damage',
+  stage: 'shipping',
+  attempt,
+  doneAt,
+  inspectionId,
+  reason: notes || null,
+  findings: findings.map(({ kind, place }) => ({ kind, place }))
+});
+
+export function answerNews(
+  about: Pick<BadNews, 'stage' | 'attempt' | 'doneAt'>,
+  item: ChecklistItem,
+  value: string
+): BadNews {
+  const { id: itemId, label, kind, unit = null } = item;
+  return { kind: 'answer', ...about, answer: { itemId, label, kind, unit, value } };
+}
+
+/** Finds the item that an answer was for, even if its checklist has changed since. */
+export type ItemFinder = (itemId: string, attempt: number) => ChecklistItem | undefined;
+
+export interface NewsInEdit {
+  news: BadNews;
+  /** Its author has answered the item again since. */
+  superseded: boolean;
+}
+
+function newsInAnswers(about: Pick<BadNews, 'stage' | 'attempt' | 'doneAt'>, answers: Answer[], find: ItemFinder) {
+  const given = answers.filter(({ value }) => value !== undefined);
+  const lastWords = new Map(given.map((answer) => [answer.itemId, answer]));
+  return given.flatMap((answer): NewsInEdit[] => {
+    const item = find(answer.itemId, about.attempt);
+    const value = item && parseAnswer(item, answer.value ?? null).value;
+    if (!item || !value || !wouldFail(item, value)) return [];
+    const news = answerNews({ ...about, doneAt: answer.doneAt ?? about.doneAt }, item, value);
+    return [{ news, superseded: answer.superseded === true || lastWords.get(item.id) !== answer }];
+  });
+}
 
 /**
- * Whether refusing an edit would drop bad news that nothing else makes up for: the task is cleared, or it is still open
- * and someone could clear it unaware of a verdict against it.
+ * The bad news in a command. A Fail with no reason, or a damage report with no photo, is a form that is not finished:
+ * its sender is told so at once, and it is not news yet.
+ * @param attemptInHand the attempt that the command is for if it names none.
  */
-export const needsHold = (task: Task, action?: Action) =>
-  isCleared(task) || (condemns(task, action) && task.reach === 'reached' && !isClosed(task));
-
-/** The verdict and the failing answers in an edit, quoted. Of several answers to one item, the last counts. */
-export function badNewsIn(task: Task, { answers = [], action }: Command<'editTask'>['body'], stamp: Stamp): string[] {
-  const last = new Map(answers.filter(({ value }) => value !== undefined).map(({ itemId, value }) => [itemId, value]));
-  const news = task.items.flatMap((item) => {
-    const { value } = parseAnswer(item, last.get(item.id) ?? null);
-    if (!value || !isFailing(withValue(item, value, stamp.by, stamp.doneAt))) return [];
-    return [`${item.label}: ${[term('answer', value as 'false'), item.unit].filter(Boolean).join(' ')}`];
-  });
-  if (!action?.reason || !condemns(task, action)) return news;
-  return [`${term('outcome', action.type === 'fail' ? 'fail' : 'stopped')}: ${action.reason}`, ...news];
-}
-
-const familyOf = ({ stamp }: Draft, task: Task) =>
-  `late-${digestOf([task.id, task.attempt, stamp.by.id]).slice(0, 24)}`;
-
-/** A verdict's hold stood in for it. Once its author has reapplied it, the rejected task stops the oven instead. */
-export function liftOwnLateHold(draft: Draft, task: Task): void {
-  const hold = task.sealed ? undefined : draft.unit.holds.find(({ id }) => id.startsWith(familyOf(draft, task)));
-  if (hold) liftHold(draft, hold.id, 'The verdict is now on the task');
-}
-
-/** What one person says of one attempt goes on one hold, and saying it again raises no other. */
-function holdForLateNews(draft: Draft, task: Task, { body }: Command<'editTask'>): void {
-  const { by } = draft.stamp;
-  const stale = body.version !== task.version;
-  const unaware = stale || (task.sealed !== null && task.sealed.by.id !== by.id);
-  if (!unaware || !needsHold(task, body.action)) return;
-
-  const { holds, releasedHolds } = draft.unit;
-  const family = familyOf(draft, task);
-  const earlier = [...holds, ...releasedHolds].filter(({ id }) => id.startsWith(family));
-  const isNew = (quote: string) => !earlier.some(({ reason }) => `${reason}; `.includes(`${quote}; `));
-  const news = badNewsIn(task, body, draft.stamp).filter(isNew).join('; ');
-  if (!news) return;
-
-  const open = earlier.find(({ released }) => !released);
-  if (open) {
-    draft.changeUnit({
-      holds: holds.map((hold) => (hold === open ? { ...open, reason: `${open.reason}; ${news}` } : hold))
-    });
-    return draft.log('held', { detail: news });
-  }
-  const reason = `${by.name} reported this in ${term('stage', task.stage)}, but it was not applied: ${news}`;
-  placeHold(draft, { id: `${family}-${earlier.length}`, reason, source: 'late', attachmentIds: [] });
-}
-
-const LEAVING_GATES = ['dispatch', 'complete'];
-
-/** What a refused edit leaves behind: a hold for bad news that came too late, or a record of a gate that held. */
-export function recordRefusal(draft: Draft, command: Command, refusal: Refusal): void {
+export function badNewsIn(command: Command, attemptInHand: number, find: ItemFinder): NewsInEdit[] {
   const stage = stageIn(command);
-  const task = stage && draft.tasks[stage];
-  if (!stage || !task || !isJudged(refusal.status)) return;
-  if (command.type === 'editTask') holdForLateNews(draft, task, command);
+  if (!stage) return [];
+  if (command.type === 'inspect') {
+    const { body } = command;
+    if (body.condition !== 'damaged' || !photoIdsIn(body).length || !STAGE_RULES[stage].delivers) return [];
+    return [{ news: damageNews(command.id, body.attempt ?? attemptInHand, body), superseded: false }];
+  }
+  if (command.type !== 'answer' && command.type !== 'editTask') return [];
 
-  const { blockers } = refusal.body;
-  const atGate =
-    command.type === 'handover' ||
-    (command.type === 'editTask' && LEAVING_GATES.includes(command.body.action?.type ?? ''));
-  if (!atGate || !blockers) return;
-  draft.log('gate_refused', { stage, detail: refusal.message });
-  if (blockers.some(({ code }) => code === 'on_hold')) draft.notify('gate_refused', { stage, roles: ['admin'] });
+  const about = { stage, attempt: command.body.attempt ?? attemptInHand, doneAt: command.body.doneAt };
+  const found = newsInAnswers(about, command.body.answers ?? [], find);
+  const action = command.type === 'editTask' ? command.body.action : undefined;
+  const kind = action && STAGE_RULES[stage].steps.includes(action.type) && ACTION_RULES[action.type].news;
+  if (!kind || !action.reason) return found;
+  const news: BadNews = { kind, ...about, reason: action.reason, category: action.category ?? null };
+  return [...found, { news, superseded: false }];
+}
+
+type LandedTest = (news: BadNews, authorId: string, task: Task, file: UnitFile) => boolean;
+
+/** An answer or a stop must be the author's own. A colleague's like finding is theirs to take back, and this is not. */
+const HAS_LANDED: Record<NewsKind, LandedTest> = {
+  answer({ answer, attempt, doneAt }, authorId, task) {
+    const item = recordsOfAttempt(task, attempt)?.items.find(({ id }) => id === answer?.itemId);
+    if (!item || !answer) return false;
+    const givenSince = item.doneBy?.id === authorId && (item.doneAt ?? '') >= (doneAt ?? '');
+    if (item.value === answer.value && (givenSince || !isFailing(item))) return true;
+    const replaced = item.replaced ?? [];
+    return replaced.some((old) => old.value === answer.value && old.by?.id === authorId && old.doneAt === doneAt);
+  },
+  fail: ({ attempt, reason }, _authorId, { attempts }) =>
+    attempts.some((frozen) => frozen.number === attempt && frozen.outcome === 'fail' && frozen.reason === reason),
+  stop({ attempt, reason, doneAt }, authorId, { attempts, status }) {
+    const stands = (index: number) => status === 'rejected' && index === attempts.length - 1;
+    return attempts.some((frozen, index) => {
+      const same = frozen.outcome === 'stopped' && frozen.by.id === authorId && frozen.reason === reason;
+      return same && frozen.number === attempt && (doneAt ? frozen.doneAt >= doneAt : stands(index));
+    });
+  },
+  damage: ({ inspectionId }, _authorId, _task, { unit }) => unit.damageCases.some(({ id }) => id === inspectionId)
+};
+
+export function hasLanded(news: BadNews, authorId: string, file: UnitFile): boolean {
+  const task = file.tasks[news.stage];
+  return task !== undefined && HAS_LANDED[news.kind](news, authorId, task, file);
 }

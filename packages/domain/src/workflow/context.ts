@@ -1,4 +1,4 @@
-import type { Actor, Colleague, FactorySettings, Instant, Stamp, Template } from '../model';
+import type { Access, Actor, Colleague, FactorySettings, Instant, Stamp, Template } from '../model';
 
 /** All that a rule may know beside the records that it is given. */
 export interface Context {
@@ -7,6 +7,8 @@ export interface Context {
   templates: readonly Template[];
   settings: FactorySettings;
   colleague(id: string): Colleague | undefined;
+  /** The roles and dealer IDs that the actor had before. Bad news written under them still counts. */
+  formerAccess?: readonly Access[];
   /** For an upload: whether `imageHasInk`. */
   inked?: boolean;
   /** Set by a phone. Its photos are pending, and it may work on an installation whose oven is still on its way. */

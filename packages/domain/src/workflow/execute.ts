@@ -1,29 +1,30 @@
-import { canOpen, canSeeUnit, inspectionsOf, attachmentsOf, tasksIn, viewTaskWithPayment, viewUnit } from '../access';
-import { COMMANDS, mayCall, stageIn, type Command, type UnitCommand } from '../api';
+import { canOpen, canSeeUnit, tasksIn } from '../access';
+import { COMMANDS, mayCall, stageIn, type Command, type NewsReport, type UnitCommand } from '../api';
 import { STAGES, type Actor, type Stage, type UnitFile } from '../model';
 import { forbidden, notFound, Refusal, refuse } from '../refusal';
-import { recordRefusal } from './bad-news';
+import { theUnit, UNIT_COMMAND_RULES, type ChangeType, type CommandRule } from './command-rules';
 import type { Context } from './context';
-import { Draft, type Effects } from './draft';
-import { assign, editTask } from './edit-task';
-import { handover } from './handover';
-import { hold, releaseHold, sendBack } from './holds';
-import { decideDamage, inspect, recordClaim } from './inspections';
-import { addOpenItem, closeOpenItem } from './open-items';
-import { attach, detach } from './photos';
-import { createUnit, deleteUnit, editUnit } from './units';
+import { liftLandedHolds, takeBadNews } from './news-holds';
+import { recordRefusal } from './refused';
+import { UnitUpdate, type Effects } from './unit-update';
+import { createUnit, deleteUnit } from './units';
 
 /** With a refusal, the effects are what it leaves behind (most leave nothing), and they must be saved all the same. */
 export interface Execution extends Effects {
   refusal: Refusal | null;
+  /** The refusal is of some answers or fields only, and the others were applied. */
+  partly: boolean;
 }
 
-/** The tasks that a command can read or change. Storage need load no others, nor templates unless it is all of them. */
+const ruleOf = <T extends ChangeType>(command: Command<T>): CommandRule<T> => UNIT_COMMAND_RULES[command.type];
+
+const isChange = (command: UnitCommand): command is Command<ChangeType> =>
+  Object.hasOwn(UNIT_COMMAND_RULES, command.type);
+
+/** The tasks that a command can read or change. Storage need load no others. */
 export function stagesNeeded(command: UnitCommand): readonly Stage[] {
   const stage = stageIn(command);
-  const local =
-    command.type === 'attach' || command.type === 'assign' || (command.type === 'editTask' && !command.body.action);
-  return stage && local ? [stage] : STAGES;
+  return stage && isChange(command) && ruleOf(command).staysOnTask?.(command) ? [stage] : STAGES;
 }
 
 /** Checks role and scope alone. It comes before a receipt is read; `execute` checks again. */
@@ -35,56 +36,37 @@ export function authorize(actor: Actor, file: UnitFile | null, command: Command)
   if (stage && !canOpen(actor, file.unit, stage)) throw forbidden();
 }
 
-function run(draft: Draft, command: Exclude<UnitCommand, Command<'createUnit' | 'deleteUnit'>>): void {
-  const stage = (): Stage => {
-    const named = stageIn(command);
-    if (!named) throw notFound();
-    return named;
-  };
-  switch (command.type) {
-    case 'editUnit':
-      return editUnit(draft, command);
-    case 'sendBack':
-      return sendBack(draft, command.body.note);
-    case 'hold':
-      return hold(draft, command);
-    case 'releaseHold':
-      return releaseHold(draft, command);
-    case 'addOpenItem':
-      return addOpenItem(draft, command);
-    case 'closeOpenItem':
-      return closeOpenItem(draft, command);
-    case 'editTask':
-      return editTask(draft, stage(), command);
-    case 'assign':
-      return assign(draft, stage(), command);
-    case 'attach':
-      return attach(draft, stage(), command);
-    case 'detach':
-      return detach(draft, command);
-    case 'inspect':
-      if (stage() !== 'shipping') throw refuse('wrong_stage', { stage: stage() });
-      return inspect(draft, command);
-    case 'decideDamage':
-      return decideDamage(draft, command);
-    case 'recordClaim':
-      return recordClaim(draft, command);
-    case 'handover':
-      return handover(draft, stage(), command);
-  }
+function change(file: UnitFile, command: Command<ChangeType>, context: Context): Execution {
+  const update = new UnitUpdate(file, context, command.body.doneAt);
+  ruleOf(command).apply(update, command);
+  liftLandedHolds(update);
+  const refusal = update.declined;
+  if (refusal) recordRefusal(update, command, refusal);
+  return { ...update.finish(), refusal, partly: refusal !== null };
 }
 
-function attempt(file: UnitFile | null, command: UnitCommand, context: Context): Effects {
+function apply(file: UnitFile | null, command: UnitCommand, context: Context): Execution {
   authorize(context.actor, file, command);
   if (command.type === 'createUnit') {
     if (file) throw refuse('id_taken');
-    return createUnit(command, context);
+    return { ...createUnit(command, context), refusal: null, partly: false };
   }
   if (!file) throw notFound();
-  if (command.type === 'deleteUnit') return deleteUnit(file.unit, command);
-  const draft = new Draft(file, context, command.body.doneAt);
-  run(draft, command);
-  return draft.finish();
+  if (command.type === 'deleteUnit') return { ...deleteUnit(file.unit, command), refusal: null, partly: false };
+  return change(file, command, context);
+}
+
+/** What a command leaves behind when it is refused, by the rulebook or before it gets there. */
+export function executeRefused(
+  file: UnitFile | null,
+  command: UnitCommand,
+  context: Context,
+  refusal: Refusal
+): Execution {
+  if (!file) return { file, events: [], notices: [], refusal, partly: false };
+  const update = new UnitUpdate(file, context, command.body.doneAt);
+  recordRefusal(update, command, refusal);
+  return { ...update.finish(), refusal, partly: false };
 }
 
 /**
@@ -93,14 +75,18 @@ function attempt(file: UnitFile | null, command: UnitCommand, context: Context):
  */
 export function execute(file: UnitFile | null, command: UnitCommand, context: Context): Execution {
   try {
-    return { ...attempt(file, command, context), refusal: null };
+    return apply(file, command, context);
   } catch (refusal) {
-    if (!(refusal instanceof Refusal)) throw refusal;
-    if (!file) return { file, events: [], notices: [], refusal };
-    const draft = new Draft(file, context, command.body.doneAt);
-    recordRefusal(draft, command, refusal);
-    return { ...draft.finish(), refusal };
+    if (refusal instanceof Refusal) return executeRefused(file, command, context, refusal);
+    throw refusal;
   }
+}
+
+/** The one command that has no refusal. It needs the unit with the report's task. */
+export function reportBadNews(file: UnitFile, report: NewsReport, context: Context): Effects {
+  const update = new UnitUpdate(file, context, report.doneAt);
+  takeBadNews(update, report);
+  return update.finish();
 }
 
 /** The versions that a command produced, by record id. */
@@ -113,25 +99,9 @@ export function versionsMade(before: UnitFile | null, after: UnitFile | null): R
 
 /** The body of the reply to a command that was applied. */
 export function resultOf(actor: Actor, file: UnitFile | null, command: UnitCommand): object {
-  const { type, id } = command;
-  if (!file || type === 'detach') return { id };
-  const { unit } = file;
+  const { id } = command;
+  if (!file) return { id };
+  if (!isChange(command)) return theUnit({ actor, unit: file.unit });
   const stage = stageIn(command);
-  const task = stage && file.tasks[stage];
-  const withId = (records: { id: string }[]) => records.find((record) => record.id === id) ?? { id };
-
-  if (type === 'hold' || type === 'releaseHold') return withId([...unit.holds, ...unit.releasedHolds]);
-  if (type === 'addOpenItem' || type === 'closeOpenItem') return withId(unit.openItems);
-  if (type === 'decideDamage' || type === 'recordClaim') return withId(unit.damageCases);
-  if (!task) return viewUnit(actor, unit);
-  if (type === 'attach') return withId(attachmentsOf(task));
-  if (type === 'inspect') return withId(inspectionsOf(task));
-  return type === 'handover' ? (task.handover ?? { id }) : viewTaskWithPayment(actor, unit, task);
-}
-
-/** The ids of the holds, inspections and photos in a file: routes name these without their unit. */
-export function partIdsOf(file: UnitFile): string[] {
-  const { holds, releasedHolds } = file.unit;
-  const ofTasks = tasksIn(file).flatMap((task) => [...attachmentsOf(task), ...inspectionsOf(task)]);
-  return [...new Set([...holds, ...releasedHolds, ...ofTasks].map(({ id }) => id))];
+  return ruleOf(command).result({ ...file, actor, id, task: stage ? file.tasks[stage] : undefined }) ?? { id };
 }

@@ -1,4 +1,4 @@
-import { ACTIONS, COMMANDS, requestFor, reviseTemplate, ROLE_OF, STAGES } from '..';
+import { ACTIONS, COMMANDS, requestFor, reviseTemplate, STAGE_RULES, STAGES } from '..';
 import { NOW, Oven, people } from '../../test/factory';
 import { breaches, dice, randomWork, SHORT_ITEMS } from '../../test/random';
 
@@ -25,7 +25,9 @@ it('lets no unit through a gate that it should not pass, in 100,000 random comma
       const task = random.pick(open.length && random.chance(90) ? open : tasks);
       const work = randomWork(random, before, task, `tag${n}`);
       if (work.type === 'editTask' && random.chance(8)) work.body.action = { type: random.pick(ACTIONS), reason: 'x' };
-      const who = random.chance(15) ? random.pick(Object.keys(people)) : random.pick(['admin', ROLE_OF[task.stage]]);
+      const who = random.chance(15)
+        ? random.pick(Object.keys(people))
+        : random.pick(['admin', STAGE_RULES[task.stage].role]);
       const version = /Task|handover/.test(work.type) ? task.version - Number(random.chance(3)) : undefined;
       const params = { id: COMMANDS[work.type].route.includes('/units') ? 'u1' : work.id };
       const refusal = oven.run(who, work.type, params, { ...requestFor(work).body, version }, { inked: true });
@@ -49,7 +51,7 @@ it('lets no unit through a gate that it should not pass, in 100,000 random comma
           if (!oven.task(previous[after.stage] ?? 'installation').sealed) fail(`${after.stage} opened too early`);
         }
         if (!wentThrough(old, after)) continue;
-        if (![ROLE_OF[after.stage], 'admin'].includes(people[who].role)) fail('the wrong role got through');
+        if (![STAGE_RULES[after.stage].role, 'admin'].includes(people[who].role)) fail('the wrong role got through');
         const found = breaches(before.unit, after);
         if (found.length) fail(found.join(', '));
         passed[after.stage]++;

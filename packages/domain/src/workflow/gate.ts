@@ -1,26 +1,15 @@
 import { faultIn, gapsIn } from '../checklist';
-import type { Stage, Standing, Task, Unit } from '../model';
+import { STAGE_RULES, STAGES, type Hold, type Stage, type Task, type Unit } from '../model';
 import type { Obstacle } from '../refusal';
+import type { Context } from './context';
 
-/** Payment is not listed after Shipping: it cannot be reopened once the oven has left. */
-const EARLIER: Record<Stage, readonly Stage[]> = {
-  production: [],
-  accounting: [],
-  crating: ['production'],
-  shipping: ['production', 'crating'],
-  installation: ['production', 'crating', 'shipping'],
-  commissioning: ['production', 'crating', 'shipping', 'installation']
-};
-
-/** Installation is done once it is marked complete; its handover may come with the sign-off. */
-const isDone = (stage: Stage, standing?: Standing) =>
-  standing?.status === 'approved' ||
-  (stage === 'installation' && standing?.status === 'in_progress' && standing.sealed);
+/** Who stands at a gate. On a phone, an oven that is on its way counts as delivered, and the server judges again. */
+export type AtGate = Pick<Context, 'actor' | 'provisional'>;
 
 export const missing = (field: string): Obstacle => ({ code: 'required', params: { field } });
 
-export const holdBlockers = (unit: Unit): Obstacle[] =>
-  unit.holds.map(({ reason }) => ({ code: 'on_hold', params: { reason } }));
+export const holdBlockers = (holds: readonly Hold[]): Obstacle[] =>
+  holds.map(({ reason, news }) => ({ code: 'on_hold', params: { reason }, ...(news && { news }) }));
 
 export const checklistBlockers = ({ items, attachments }: Task): Obstacle[] =>
   items.flatMap((item) => [...faultIn(item), ...gapsIn(item, attachments)]);
@@ -28,21 +17,48 @@ export const checklistBlockers = ({ items, attachments }: Task): Obstacle[] =>
 export const shipmentGaps = ({ shipment }: Task): Obstacle[] =>
   (['carrier', 'trackingNo'] as const).filter((field) => shipment && !shipment[field]).map(missing);
 
+function isDone({ stages, delivery }: Unit, stage: Stage, provisional = false): boolean {
+  const { signedAfterComplete, delivers } = STAGE_RULES[stage];
+  const standing = stages[stage];
+  if (signedAfterComplete && standing?.status === 'in_progress' && standing.sealed) return true;
+  if (delivers && provisional && delivery?.status === 'dispatched') return true;
+  return standing?.status === 'approved';
+}
+
+/**
+ * A technician who marks an installation complete with no signal, and then finds a leak in commissioning, sends the leak
+ * first. If its hold stopped Mark complete, commissioning would never open and the leak could never reach its task. So
+ * that one step goes through, and the hold stays on until the leak is on the task.
+ */
+function opensItsTask({ quiet, by, news }: Hold, unit: Unit, task: Task, { actor }: AtGate): boolean {
+  if (!quiet || !news || by.id !== actor.id) return false;
+  return STAGE_RULES[task.stage].opens.includes(news.stage) && unit.stages[news.stage]?.reach === 'ahead';
+}
+
+/** What is wrong on the oven's other open tasks. */
+function troubleElsewhere({ stages }: Unit, task: Task): Obstacle[] {
+  return STAGES.flatMap((stage): Obstacle[] => {
+    const standing = stages[stage];
+    const open = standing?.reach === 'reached' && standing.status !== 'approved';
+    if (!open || stage === task.stage || STAGE_RULES[stage].aboutPayment) return [];
+    const stopped: Obstacle[] = standing.status === 'rejected' ? [{ code: 'stage_stopped', params: { stage } }] : [];
+    return standing.failing ? [{ code: 'stage_failing', params: { stage } }, ...stopped] : stopped;
+  });
+}
+
 /**
  * The gate: all that stands between a task and Pass, Confirm, dispatch, Mark complete, handover or sign-off.
  * Nobody overrides it.
- * @param provisional on a phone, an oven that is on its way counts as delivered. The server judges again.
  */
-export function gateBlockers(unit: Unit, task: Task, provisional = false): Obstacle[] {
-  const unpaid = task.stage === 'shipping' && unit.stages.accounting?.status !== 'approved';
-  const onItsWay = provisional && unit.delivery?.status === 'dispatched';
-  const undone = EARLIER[task.stage].filter(
-    (stage) => !isDone(stage, unit.stages[stage]) && !(stage === 'shipping' && onItsWay)
-  );
+export function gateBlockers(unit: Unit, task: Task, at: AtGate): Obstacle[] {
+  const { after, waitsForPayment } = STAGE_RULES[task.stage];
+  const unpaid = waitsForPayment && unit.stages.accounting?.status !== 'approved';
+  const undone = after.filter((stage) => !isDone(unit, stage, at.provisional));
   return [
     ...(unpaid ? [{ code: 'payment_not_verified' } as const] : []),
-    ...holdBlockers(unit),
+    ...holdBlockers(unit.holds.filter((hold) => !opensItsTask(hold, unit, task, at))),
     ...undone.map((stage): Obstacle => ({ code: 'stage_undone', params: { stage } })),
+    ...troubleElsewhere(unit, task),
     ...shipmentGaps(task),
     ...checklistBlockers(task)
   ];

@@ -1,89 +1,78 @@
-import type { Command } from '../api/commands';
-import { declaration } from '../messages';
-import {
-  isSiteStage,
-  type Handover,
-  type Language,
-  type Stage,
-  type Statement,
-  type Task,
-  type UnitFile
-} from '../model';
+import type { Body, Command } from '../api/commands';
+import { STAGE_RULES, type Handover, type Stage, type Task, type UnitFile } from '../model';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import { digestOf } from '../text';
 import { closed } from './actions';
-import type { Draft } from './draft';
-import { assertCurrent } from './edit-task';
-import { gateBlockers } from './gate';
-import { approve, claim } from './lifecycle';
-
-/** The tasks that one signature on this stage closes. Sign-off takes in a handover that is still due. */
-export function tasksSignedWith({ tasks }: UnitFile, stage: Stage): Task[] {
-  const due = stage === 'commissioning' && tasks.installation?.status !== 'approved';
-  return [due ? tasks.installation : undefined, tasks[stage]].filter((task) => task !== undefined);
-}
-
-export function statementFor(file: UnitFile, stage: Stage, language: Language): Statement {
-  const { serial, model, customer, site, openItems } = file.unit;
-  const tasks = tasksSignedWith(file, stage);
-  const trained = tasks.flatMap((task) => task.items).find((item) => item.use === 'trained' && item.value);
-  return {
-    ...{ serial, model, customer, site, language },
-    checklists: tasks.map((task) => ({
-      stage: task.stage,
-      items: task.items
-        .filter((item) => item.value !== null || item.comment)
-        .map(({ label, kind, value, section = null, unit = null, min = null, max = null, comment = null }) => ({
-          ...{ label, kind, value, section, unit, min, max, comment }
-        }))
-    })),
-    // Sorted, because they may reach the server in another order than they were made in.
-    openItems: openItems
-      .filter((item) => !item.closed)
-      .map((item) => item.text)
-      .sort(),
-    trained: trained?.value ?? null,
-    declaration: declaration(language)
-  };
-}
+import { gateBlockers, type AtGate } from './gate';
+import { approve, takeIfUnassigned } from './lifecycle';
+import { assertTaskSeen } from './seen';
+import { shownNow, STATEMENT_FORMATS, tasksSignedWith } from './statement';
+import type { UnitUpdate } from './unit-update';
+import { assertCurrent } from './workable';
 
 /** What stands between a task and the customer's signature. */
-export function handoverBlockers({ unit }: UnitFile, task: Task, provisional = false): Obstacle[] {
+export function handoverBlockers({ unit }: UnitFile, task: Task, at: AtGate): Obstacle[] {
   const readOnly = closed(task);
   if (readOnly) return [readOnly];
-  if (task.stage === 'installation' && !task.sealed) return [{ code: 'not_complete' }];
-  return gateBlockers(unit, task, provisional);
+  if (STAGE_RULES[task.stage].signedAfterComplete && !task.sealed) return [{ code: 'not_complete' }];
+  return gateBlockers(unit, task, at);
 }
 
-export function handover(draft: Draft, stage: Stage, { id, body }: Command<'handover'>): void {
-  if (!isSiteStage(stage)) throw refuse('wrong_stage', { stage });
-  const task = draft.task(stage);
-  assertCurrent(draft, task, body.version);
-  assertClear(handoverBlockers(draft, task, draft.context.provisional));
+/**
+ * The statement that the customer signed. It is void if an answer, the serial or the model differs from the record, or
+ * if an open item was added unseen. A corrected address, a comment, or an open item closed since leaves it standing.
+ */
+function statementSigned(file: UnitFile, stage: Stage, body: Body<'handover'>) {
+  const { statementFormat = 1, language = 'en' } = body;
+  const build = STATEMENT_FORMATS[statementFormat];
+  if (!build) throw invalidField('statementFormat', 'invalid');
+  const now = shownNow(file, stage);
+  const shown = body.shown ?? now;
+  const statement = build(file, shown, language);
+  const digest = digestOf(statement);
 
-  const usual = draft.tasks.installation?.handover?.customerName ?? draft.unit.customer;
-  const customerName = body.customerName ?? (stage === 'commissioning' ? usual : undefined);
+  const unseen = [...now.openItems];
+  for (const text of shown.openItems) if (unseen.includes(text)) unseen.splice(unseen.indexOf(text), 1);
+  const whole = now.stages.every((signed) => shown.stages.includes(signed));
+  if (unseen.length || !whole || digest !== (body.digest ?? digest)) {
+    const added = unseen.map((label): Obstacle => ({ code: 'open_item_unseen', params: { label } }));
+    assertClear([{ code: 'record_changed' }, ...added]);
+  }
+  return { statement, statementFormat, digest };
+}
+
+export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command<'handover'>): void {
+  const { atSite, alsoSigns } = STAGE_RULES[stage];
+  if (!atSite) throw refuse('wrong_stage', { stage });
+  const task = update.task(stage);
+  assertCurrent(update, task, body);
+  assertClear(handoverBlockers(update, task, update.context));
+
+  const usualName = alsoSigns && (update.tasks[alsoSigns]?.handover?.customerName ?? update.unit.customer);
+  const customerName = body.customerName ?? usualName;
   if (!customerName) throw invalidField('customerName', 'required');
   const signature = task.attachments.find((photo) => photo.id === body.signatureId);
   if (!signature) throw invalidField('signatureId', 'unknown_photo');
   if (!signature.inked) throw invalidField('signatureId', 'no_ink');
-  const statement = statementFor(draft, stage, body.language ?? 'en');
-  const digest = digestOf(statement);
-  if (body.digest !== undefined && body.digest !== digest) throw refuse('record_changed');
+  const signed = statementSigned(update, stage, body);
+  assertTaskSeen(update.unit, task, update.stamp.by.id, 'handover', body.seen);
 
-  claim(draft, stage);
-  for (const signed of tasksSignedWith(draft, stage)) {
+  takeIfUnassigned(update, stage);
+  for (const closing of tasksSignedWith(update, stage)) {
     const record: Handover = {
-      ...{ id, taskId: signed.id, customerName, statement, digest },
+      id,
+      taskId: closing.id,
+      customerName,
       customerRole: body.customerRole ?? null,
       signatureId: signature.id,
       signatureUrl: signature.url,
       onPaper: body.onPaper ?? false,
-      by: draft.stamp.by,
-      signedAt: draft.stamp.doneAt,
-      receivedAt: draft.stamp.at
+      ...signed,
+      by: update.stamp.by,
+      signedAt: update.stamp.doneAt,
+      receivedAt: update.stamp.at
     };
-    approve(draft, signed.stage, { handover: record });
-    draft.log('signed', { stage: signed.stage, detail: customerName });
+    approve(update, closing.stage, { handover: record });
+    update.log('signed', { stage: closing.stage, detail: customerName });
   }
 }

@@ -1,4 +1,4 @@
-import { addressNotice, canSeeAttachment, claimDeadline, myStages, viewEvent, viewFile } from '..';
+import { addressNotice, canSeeAttachment, claimDeadline, hasChecklist, myStages, viewEvent, viewFile } from '..';
 import { NOW, Oven, people } from '../../test/factory';
 
 function damaged(oven = new Oven().upTo('dispatch')) {
@@ -46,8 +46,11 @@ describe('bad news that comes too late', () => {
     expect(oven.unit.holds).toEqual([]);
     send('300');
     oven.act('tester2', 'production', 'fail', 'Overheats');
-    expect(oven.unit.holds).toMatchObject([{ reason: expect.stringMatching(/300 °C; Fail: Overheats$/) }]);
-    oven.release(oven.unit.holds[0].id);
+    expect(oven.unit.holds).toMatchObject([
+      { reason: expect.stringMatching(/300 °C$/) },
+      { reason: expect.stringMatching(/Fail: Overheats$/) }
+    ]);
+    for (const { id } of oven.unit.holds) oven.release(id);
     send('300');
     expect(oven.unit.holds).toEqual([]);
   });
@@ -98,8 +101,33 @@ describe('delivery inspection', () => {
     expect(oven.inspect('dealer', { answers: no('Crate is upright') }).body.code).toBe('not_ok');
     expect(oven.inspect('dealer', { answers: no('Panels') }).body.code).toBe('not_ok');
     expect(oven.inspect('dealer', { scannedSerial: 'SN-2' }).body.code).toBe('wrong_oven');
-    expect(oven.inspect('dealer', { scannedSerial: ' sn-1 ', answers: no('Tilt') })).toBeNull();
+    const answers = [...oven.reportAnswers('dealer'), ...no('Tilt')];
+    expect(oven.inspect('dealer', { scannedSerial: ' sn-1 ', answers })).toBeNull();
     expect(oven.unit.delivery.status).toBe('verified');
+  });
+
+  it('is valid with no checklist, but one that is begun must be finished, unless it reports damage', () => {
+    const oven = new Oven().upTo('dispatch');
+    const answers = [{ itemId: oven.task('shipping').inspectionItems[0].id, value: 'true' }];
+    expect(oven.inspect('dealer', { answers }).body.code).toBe('item_unanswered');
+    const attachmentIds = [oven.photo('dealer', 'shipping')];
+    expect(oven.inspect('dealer', { answers, attachmentIds, condition: 'damaged' })).toBeNull();
+    const bare = new Oven().upTo('dispatch');
+    expect(bare.inspect('dealer')).toBeNull();
+    expect(bare.task('shipping').inspections.map(hasChecklist)).toEqual([false]);
+  });
+
+  it('is filed on the shipment that it was made on, although the oven has been shipped again since', () => {
+    const oven = new Oven().upTo('dispatch');
+    const answers = oven.reportAnswers('dealer');
+    oven.must('admin', 'sendBack', { id: 'u1' }, { note: 'Recall' });
+    oven.upTo('confirm').edit('shipping', 'shipping', {
+      shipment: { carrier: 'Second', trackingNo: 'TRK2' },
+      action: { type: 'dispatch' }
+    });
+    expect(oven.inspect('dealer', { attempt: 1, answers })).toBeNull();
+    expect(oven.task('shipping').attempts[0].inspections).toMatchObject([{ condition: 'ok' }]);
+    expect([oven.unit.delivery.status, oven.task('shipping').inspections]).toEqual(['dispatched', []]);
   });
 
   it('holds a damaged oven, and a later ok releases nothing', () => {

@@ -1,15 +1,18 @@
-import { canSeeInspection, inspectionsOf, viewTask } from '../access';
+import { canSeeAttachment, canSeeInspection, inspectionsOf } from '../access';
 import type { Body, Command } from '../api/commands';
 import { claimDeadline, dayOf } from '../calendar';
-import { applyAnswers, isFailing, isNo } from '../checklist';
+import { applyAnswers, gapsIn, isFailing, isNo } from '../checklist';
 import { attachmentUrl } from '../ids';
-import { term } from '../messages';
-import type { ChecklistItem, DamageCase, Day, Inspection } from '../model';
-import { assertClear, invalidField, notFound, refuse, type Obstacle } from '../refusal';
+import { mergeFields } from '../merge';
+import { sayNews } from '../messages';
+import type { Attempt, ChecklistItem, DamageCase, Day, Inspection, Task } from '../model';
+import { assertClear, conflict, invalidField, notFound, refuse, type Obstacle } from '../refusal';
 import { digestOf, sameName } from '../text';
-import { changeShipment, deliver, isDispatched } from './actions';
-import type { Draft } from './draft';
+import { changeShipment, deliver } from './actions';
+import { damageNews, photoIdsIn } from './bad-news';
 import { awaitsReinspection, canSendBack, changeDamageCase, liftHold, placeHold, sendBack } from './holds';
+import { blankReport, recordsOfAttempt } from './lifecycle';
+import type { UnitUpdate } from './unit-update';
 
 type Seen = Pick<Body<'inspect'>, 'refused' | 'scannedSerial'> & { findings?: readonly unknown[] };
 
@@ -24,98 +27,153 @@ export function signsOfDamage(serial: string, items: readonly ChecklistItem[], s
   return seen.refused || seen.findings?.length ? [...signs, { code: 'not_ok_findings' }] : signs;
 }
 
-/** The photos that a report cites, itself or in its findings. */
-export const photoIdsIn = (report: Body<'inspect'>) => [
-  ...new Set([report, ...(report.findings ?? [])].flatMap((part) => part.attachmentIds ?? []))
-];
+/** Whether anyone filled in the report's checklist. A report without it is valid, and says so. */
+export const hasChecklist = ({ items }: Pick<Inspection, 'items'>) => items.some(({ value }) => value !== null);
 
-function describeDamage({ findings, notes }: Inspection): string {
-  const listed = findings.map(({ kind, place }) => [term('finding', kind), place].filter(Boolean).join(': '));
-  return ['Damaged on delivery', ...listed, notes].filter(Boolean).join('. ');
-}
+/** The first report on a shipment is made at the dock. A later one is about what was found since. */
+export const isFirstReport = (shipment: Pick<Task, 'inspections'>) => !shipment.inspections?.length;
 
-function openDamageCase(draft: Draft, inspection: Inspection, tellCarrierBy: Day): void {
-  const { id, dealerId, notes, findings, attachmentIds, refused, concealed, late } = inspection;
+/** The required answers and photos that a report's checklist lacks. Only the first report on a shipment needs them. */
+export const reportGaps = (
+  shipment: Pick<Task, 'inspections'>,
+  items: readonly ChecklistItem[],
+  photos: Parameters<typeof gapsIn>[1]
+): Obstacle[] => (isFirstReport(shipment) ? items.flatMap((item) => gapsIn(item, photos)) : []);
+
+function openDamageCase(update: UnitUpdate, inspection: Inspection, attempt: number, tellCarrierBy: Day): void {
+  const { id, attachmentIds, findings, notes } = inspection;
   const holdId = `damage-${digestOf(id).slice(0, 24)}`;
   const damage: DamageCase = {
-    ...{ id, dealerId, holdId, notes, findings, attachmentIds, refused, concealed, late, tellCarrierBy },
-    ...{ carrierToldOn: null, claimReference: null, decision: null, reinspectedAt: null },
-    ...draft.stamp
+    id,
+    dealerId: inspection.dealerId,
+    holdId,
+    notes,
+    findings,
+    attachmentIds,
+    refused: inspection.refused,
+    concealed: inspection.concealed,
+    late: inspection.late,
+    tellCarrierBy,
+    carrierToldOn: null,
+    claimReference: null,
+    decision: null,
+    reinspectedAt: null,
+    ...update.stamp
   };
-  draft.changeUnit({ damageCases: [...draft.unit.damageCases, damage] });
-  placeHold(draft, { id: holdId, reason: describeDamage(inspection), source: 'damage', attachmentIds });
+  update.changeUnit({ damageCases: [...update.unit.damageCases, damage] });
+  const news = { ...damageNews(id, attempt, inspection), reporter: update.stamp.by.name };
+  placeHold(update, { id: holdId, reason: sayNews(news), news, source: 'damage', attachmentIds });
 }
 
-/** Every inspection is kept. A damaged one holds the unit, and a later "ok" releases nothing. */
-export function inspect(draft: Draft, { id, body }: Command<'inspect'>): void {
-  const { actor, settings } = draft.context;
-  const { stamp, unit } = draft;
-  const task = draft.task('shipping');
-  if (!isDispatched(unit)) throw refuse('not_dispatched');
-  if (inspectionsOf(task).some((earlier) => earlier.id === id)) throw refuse('id_taken');
-
-  const findings = (body.findings ?? []).map((finding) => ({ place: '', attachmentIds: [], ...finding }));
-  const attachmentIds = photoIdsIn(body);
-  const own = new Map(viewTask(actor, task).attachments.map((photo) => [photo.id, photo]));
-  if (attachmentIds.some((photoId) => !own.has(photoId))) throw invalidField('attachmentIds', 'unknown_photo');
+/** The report's checklist, once the report has been found sound. Damage is never turned away for a gap in it. */
+function checkedItems(update: UnitUpdate, shipment: Task | Attempt, body: Body<'inspect'>): ChecklistItem[] {
+  const { actor } = update.context;
+  const task = update.task('shipping');
+  const photos = shipment.attachments.filter((photo) => canSeeAttachment(actor, update.unit, task, photo));
+  const own = new Map(photos.map((photo) => [photo.id, photo]));
+  const cited = photoIdsIn(body);
+  if (cited.some((photoId) => !own.has(photoId))) throw invalidField('attachmentIds', 'unknown_photo');
   if (body.signatureId && !own.get(body.signatureId)?.inked) throw invalidField('signatureId', 'no_ink');
 
-  const items = applyAnswers(task.inspectionItems ?? [], body.answers ?? [], stamp);
-  const damaged = body.condition === 'damaged';
-  if (!damaged) assertClear(signsOfDamage(unit.serial, items, body));
-  else if (attachmentIds.every((photoId) => own.get(photoId)?.purpose === 'signature')) {
+  // A shipment that 1.0.0 froze did not keep its blank checklist.
+  const blank = shipment.inspectionItems ?? blankReport(update);
+  const items = applyAnswers(blank, body.answers ?? [], update.stamp);
+  if (body.condition === 'ok') {
+    assertClear(signsOfDamage(update.unit.serial, items, body));
+    if (hasChecklist({ items })) assertClear(reportGaps(shipment, items, photos));
+  } else if (cited.every((photoId) => own.get(photoId)?.purpose === 'signature')) {
     throw invalidField('attachmentIds', 'damage_needs_photo');
   }
+  return items;
+}
 
-  if (task.status !== 'approved') deliver(draft);
-  const deliveredAt = draft.unit.delivery?.deliveredAt ?? stamp.at;
+/**
+ * Every inspection is kept, with the shipment that it was made on, even if the oven has been sent back since. A damaged
+ * one holds the unit, and a later "ok" releases nothing.
+ */
+export function inspect(update: UnitUpdate, { id, body }: Command<'inspect'>): void {
+  const { actor, settings } = update.context;
+  const { stamp, unit } = update;
+  const task = update.task('shipping');
+  const attempt = body.attempt ?? task.attempt;
+  const shipment = recordsOfAttempt(task, attempt);
+  if (!shipment?.shipment?.dispatchedAt) throw refuse('not_dispatched');
+  if (inspectionsOf(task).some((earlier) => earlier.id === id)) throw refuse('id_taken');
+
+  const items = checkedItems(update, shipment, body);
+  const attachmentIds = photoIdsIn(body);
+  const damaged = body.condition === 'damaged';
+  const deliveredAt = shipment.shipment.deliveredAt ?? stamp.doneAt;
   const tellCarrierBy = claimDeadline(deliveredAt < stamp.at ? deliveredAt : stamp.at, settings);
-  const earlier = task.inspections ?? [];
   const inspection: Inspection = {
-    ...{ id, taskId: task.id, dealerId: unit.dealerId, condition: body.condition, receiverName: body.receiverName },
-    ...{ attachmentIds, photoUrls: attachmentIds.map(attachmentUrl), items, findings },
+    id,
+    taskId: task.id,
+    dealerId: unit.dealerId,
+    condition: body.condition,
+    receiverName: body.receiverName,
+    attachmentIds,
+    photoUrls: attachmentIds.map(attachmentUrl),
+    items,
+    findings: (body.findings ?? []).map((finding) => ({ place: '', attachmentIds: [], ...finding })),
     notes: body.notes ?? '',
     signatureUrl: body.signatureId ? attachmentUrl(body.signatureId) : null,
     crateOpened: body.crateOpened ?? null,
     refused: body.refused ?? false,
     scannedSerial: body.scannedSerial ?? null,
-    concealed: damaged && (body.concealed ?? earlier.length > 0),
+    concealed: damaged && (body.concealed ?? !isFirstReport(shipment)),
     late: damaged && dayOf(stamp.at, settings.timeZone) > tellCarrierBy,
     onBehalf: actor.role !== 'dealer',
     by: stamp.by,
     doneAt: stamp.doneAt,
     submittedAt: stamp.at
   };
-  changeShipment(draft, { deliveryStatus: 'verified' });
-  draft.revise('shipping', { inspections: [...earlier, inspection] });
-  draft.log('inspected', { stage: 'shipping', audience: 'dealer', params: { condition: body.condition } });
+  const inspections = [...(shipment.inspections ?? []), inspection];
+  if (shipment === task) {
+    if (task.status !== 'approved') deliver(update);
+    changeShipment(update, { deliveryStatus: 'verified' });
+    update.revise('shipping', { inspections });
+  } else {
+    const attempts = task.attempts.map((earlier) => (earlier === shipment ? { ...earlier, inspections } : earlier));
+    update.annotate('shipping', { attempts });
+  }
+  update.log('inspected', { stage: 'shipping', audience: 'dealer', params: { condition: body.condition } });
 
-  if (damaged) return openDamageCase(draft, inspection, tellCarrierBy);
+  if (damaged) return openDamageCase(update, inspection, attempt, tellCarrierBy);
+  if (shipment !== task) return;
   for (const repaired of unit.damageCases.filter(awaitsReinspection)) {
-    changeDamageCase(draft, repaired.id, { reinspectedAt: stamp.at });
+    changeDamageCase(update, repaired.id, { reinspectedAt: stamp.at });
   }
 }
 
-function damageCase(draft: Draft, id: string): DamageCase {
-  const damage = draft.unit.damageCases.find((candidate) => candidate.id === id);
-  if (!damage || !canSeeInspection(draft.context.actor, draft.unit, damage)) throw notFound();
+function damageCase(update: UnitUpdate, id: string): DamageCase {
+  const damage = update.unit.damageCases.find((candidate) => candidate.id === id);
+  if (!damage || !canSeeInspection(update.context.actor, update.unit, damage)) throw notFound();
   return damage;
 }
 
 /** A decision can be changed for as long as its hold is open. */
-export function decideDamage(draft: Draft, { id, body: { decision, note } }: Command<'decideDamage'>): void {
-  const { holdId, dealerId } = damageCase(draft, id);
-  if (!draft.unit.holds.some((hold) => hold.id === holdId)) throw refuse('already_closed');
-  changeDamageCase(draft, id, { decision: { ...draft.stamp, type: decision, note }, reinspectedAt: null });
-  draft.log('damage_decided', { audience: 'dealer', dealerId, params: { decision }, detail: note });
-  const stillTheirs = sameName(dealerId, draft.unit.dealerId);
-  draft.notify('damage_decided', { detail: note, roles: ['shipping'], dealerId: stillTheirs ? dealerId : null });
-  if (decision === 'return' && canSendBack(draft.unit)) sendBack(draft, note);
-  if (decision !== 'repair') liftHold(draft, holdId, note);
+export function decideDamage(update: UnitUpdate, { id, body: { decision, note } }: Command<'decideDamage'>): void {
+  const { holdId, dealerId } = damageCase(update, id);
+  if (!update.unit.holds.some((hold) => hold.id === holdId)) throw refuse('already_closed');
+  changeDamageCase(update, id, { decision: { ...update.stamp, type: decision, note }, reinspectedAt: null });
+  update.log('damage_decided', { audience: 'dealer', dealerId, params: { decision }, detail: note });
+  const stillTheirs = sameName(dealerId, update.unit.dealerId);
+  update.notify('damage_decided', { detail: note, roles: ['shipping'], dealerId: stillTheirs ? dealerId : null });
+  if (decision === 'return' && canSendBack(update.unit)) sendBack(update, note);
+  if (decision !== 'repair') liftHold(update, holdId, note);
 }
 
-export function recordClaim(draft: Draft, { id, body: { doneAt, ...claim } }: Command<'recordClaim'>): void {
-  const { dealerId } = damageCase(draft, id);
-  changeDamageCase(draft, id, claim);
-  draft.log('claim_recorded', { audience: 'dealer', dealerId, detail: claim.claimReference ?? null });
+export const CLAIM_FIELDS = ['carrierToldOn', 'claimReference'] as const;
+
+export function recordClaim(update: UnitUpdate, { id, body: { doneAt, was, ...claim } }: Command<'recordClaim'>): void {
+  const damage = damageCase(update, id);
+  const { merged, clashed } = mergeFields(damage, claim, was);
+  if (clashed.length) update.declined = conflict(damage.claimBy ?? damage.by, { fields: clashed });
+  if (clashed.length && !Object.keys(merged).length) return;
+  changeDamageCase(update, id, { ...merged, claimBy: update.stamp.by });
+  update.log('claim_recorded', {
+    audience: 'dealer',
+    dealerId: damage.dealerId,
+    detail: merged.claimReference ?? null
+  });
 }

@@ -1,50 +1,28 @@
-import { ROLE_OF } from '../access';
 import { blankItems, isFailing } from '../checklist';
-import { taskIdOf } from '../ids';
-import type { Attempt, Outcome, Stage, StageRecords, Task, TemplateStage } from '../model';
+import { reportIdOf, taskIdOf } from '../ids';
+import { STAGE_RULES, type Attempt, type Outcome, type Stage, type Task, type TemplateStage } from '../model';
 import { closestTemplate } from '../templates/templates';
 import { revisedBy } from './context';
-import type { Draft } from './draft';
+import type { UnitUpdate } from './unit-update';
 
-export function templateFor({ context, unit }: Draft, stage: TemplateStage) {
+function templateFor({ context, unit }: UnitUpdate, stage: TemplateStage) {
   return closestTemplate(context.templates, { stage, model: unit.model, fuel: unit.fuel });
 }
 
 /** A blank checklist on the newest revision that fits the unit. */
-export function freshChecklist(draft: Draft, stage: Stage): Pick<Task, 'template' | 'items'> {
-  const template = templateFor(draft, stage);
-  const taskId = taskIdOf(draft.unit.id, stage);
+export function freshChecklist(update: UnitUpdate, stage: Stage): Pick<Task, 'template' | 'items'> {
+  const template = templateFor(update, stage);
+  const taskId = taskIdOf(update.unit.id, stage);
   return {
     template: template ? { id: template.id, name: template.name, revision: template.revision } : null,
     items: blankItems(taskId, taskId, template?.items ?? [])
   };
 }
 
-function blankRecords(stage: Stage, taskId: string): StageRecords & Pick<Task, 'inspectionItems' | 'unsigned'> {
-  switch (stage) {
-    case 'shipping':
-      return {
-        shipment: {
-          taskId,
-          carrier: '',
-          trackingNo: '',
-          dispatchedAt: null,
-          deliveredAt: null,
-          deliveryStatus: 'queued'
-        },
-        inspections: [],
-        inspectionItems: []
-      };
-    case 'accounting': {
-      const review = { status: 'pending', note: null, reviewedBy: null, reviewedAt: null } as const;
-      return { payment: { taskId, invoiceNo: null, amount: null, currency: null, ...review } };
-    }
-    case 'installation':
-    case 'commissioning':
-      return { handover: null, unsigned: [] };
-    default:
-      return {};
-  }
+/** The delivery inspection's blank checklist, on the newest revision that fits the unit. */
+export function blankReport(update: UnitUpdate) {
+  const taskId = taskIdOf(update.unit.id, 'shipping');
+  return blankItems(reportIdOf(taskId), taskId, templateFor(update, 'inspection')?.items ?? []);
 }
 
 /** Everything that belongs to one attempt, emptied. */
@@ -53,6 +31,7 @@ export const blankWork = (unitId: string, stage: Stage) => ({
   result: null,
   reason: null,
   notes: '',
+  fieldsBy: {},
   template: null,
   items: [],
   attachments: [],
@@ -60,75 +39,99 @@ export const blankWork = (unitId: string, stage: Stage) => ({
   sealed: null,
   assigneeId: null,
   assigneeName: null,
-  ...blankRecords(stage, taskIdOf(unitId, stage))
+  ...STAGE_RULES[stage].records?.(taskIdOf(unitId, stage))
 });
 
 /** Gives a stage its checklist, ahead of the unit's arrival. A withdrawn task keeps its attempts. */
-export function prepare(draft: Draft, stage: Stage): void {
-  const { id: unitId, serial } = draft.unit;
-  const withdrawn = draft.tasks[stage];
-  draft.put({
+export function prepare(update: UnitUpdate, stage: Stage): void {
+  const { id: unitId, serial } = update.unit;
+  const withdrawn = update.tasks[stage];
+  update.put({
     id: taskIdOf(unitId, stage),
     unitId,
     serial,
     stage,
     reach: 'ahead',
     ...blankWork(unitId, stage),
-    ...freshChecklist(draft, stage),
+    ...freshChecklist(update, stage),
     authorId: null,
     progress: 0,
     attempt: withdrawn?.attempt ?? 1,
     attempts: withdrawn?.attempts ?? [],
-    createdAt: draft.stamp.at,
-    ...revisedBy(draft.context, (withdrawn?.version ?? 0) + 1)
+    createdAt: update.stamp.at,
+    ...revisedBy(update.context, (withdrawn?.version ?? 0) + 1)
   });
 }
 
 /** Puts a stage's task into its queue. One that was ahead keeps its version, so work done ahead still applies. */
-export function reach(draft: Draft, stage: Stage): void {
-  if (draft.tasks[stage]?.reach !== 'ahead') prepare(draft, stage);
-  draft.annotate(stage, { reach: 'reached', authorId: draft.stamp.by.id, createdAt: draft.stamp.at });
-  draft.notify('task_new', { stage, roles: [ROLE_OF[stage]] });
+export function reach(update: UnitUpdate, stage: Stage): void {
+  if (update.tasks[stage]?.reach !== 'ahead') prepare(update, stage);
+  update.annotate(stage, { reach: 'reached', authorId: update.stamp.by.id, createdAt: update.stamp.at });
+  update.notify('task_new', { stage, roles: [STAGE_RULES[stage].role] });
 }
 
-export function approve(draft: Draft, stage: Stage, changes: Partial<Task> = {}): void {
-  draft.revise(stage, { status: 'approved', sealed: draft.task(stage).sealed ?? draft.stamp, ...changes });
+/** Puts the stages that follow a finished one into their queues. One that a send-back kept is there already. */
+export function openNext(update: UnitUpdate, finished: Stage): void {
+  for (const stage of STAGE_RULES[finished].opens) {
+    if (STAGE_RULES[stage].onSendBack !== 'kept' || !update.unit.stages[stage]) reach(update, stage);
+  }
+}
+
+export function approve(update: UnitUpdate, stage: Stage, changes: Partial<Task> = {}): void {
+  update.revise(stage, { status: 'approved', sealed: update.task(stage).sealed ?? update.stamp, ...changes });
 }
 
 /** Adds a copy of the task as it stands to its attempts. */
 export function freeze(
-  draft: Draft,
+  update: UnitUpdate,
   stage: Stage,
   outcome: Outcome,
   why: Partial<Pick<Attempt, 'reason' | 'category'>> = {}
 ) {
-  const task = draft.task(stage);
-  const { result, rework, template, items, attachments, notes, shipment, inspections, payment, handover } = task;
+  const task = update.task(stage);
   const attempt: Attempt = {
     number: task.attempt,
     outcome,
     reason: why.reason ?? null,
     category: why.category ?? null,
-    failingItemIds: items.filter(isFailing).map((item) => item.id),
+    failingItemIds: task.items.filter(isFailing).map((item) => item.id),
     sealed: task.sealed,
-    ...{ result, rework, template, items, attachments, notes, shipment, inspections, payment, handover },
-    ...draft.stamp
+    result: task.result,
+    rework: task.rework,
+    template: task.template,
+    items: task.items,
+    attachments: task.attachments,
+    notes: task.notes,
+    shipment: task.shipment,
+    inspections: task.inspections,
+    inspectionItems: task.inspectionItems,
+    payment: task.payment,
+    handover: task.handover,
+    ...update.stamp
   };
-  draft.revise(stage, { attempts: [...task.attempts, attempt] });
+  update.revise(stage, { attempts: [...task.attempts, attempt] });
 }
 
+/** The task, or the frozen copy of it, that holds the work of one attempt. */
+export const recordsOfAttempt = (task: Task, number: number): Task | Attempt | undefined =>
+  number === task.attempt ? task : task.attempts.findLast((earlier) => earlier.number === number);
+
 /** Opens the next Production attempt: blank, on the newest revision. */
-export function reopenTest(draft: Draft, rework: string | null): void {
-  const { attempt, assigneeId, assigneeName } = draft.task('production');
-  draft.revise('production', {
-    ...blankWork(draft.unit.id, 'production'),
-    ...freshChecklist(draft, 'production'),
-    ...{ status: 'in_progress', attempt: attempt + 1, rework, assigneeId, assigneeName }
+export function reopenTest(update: UnitUpdate, rework: string | null): void {
+  const { attempt, assigneeId, assigneeName } = update.task('production');
+  update.revise('production', {
+    ...blankWork(update.unit.id, 'production'),
+    ...freshChecklist(update, 'production'),
+    status: 'in_progress',
+    attempt: attempt + 1,
+    rework,
+    assigneeId,
+    assigneeName
   });
 }
 
 /** The first to act on a task becomes its assignee. */
-export function claim(draft: Draft, stage: Stage): void {
-  const { id, name } = draft.stamp.by;
-  if (!draft.task(stage).assigneeId) draft.annotate(stage, { assigneeId: id, assigneeName: name });
+export function takeIfUnassigned(update: UnitUpdate, stage: Stage): void {
+  const { id, name } = update.stamp.by;
+  if (!update.task(stage).assigneeId) update.annotate(stage, { assigneeId: id, assigneeName: name });
 }

@@ -3,9 +3,10 @@ import { daysBefore } from '../calendar';
 import { LIMITS } from '../limits';
 import type { Term } from '../messages';
 import {
-  isSiteStage,
+  STAGE_RULES,
   STAGES,
   type Actor,
+  type DeliveryStatus,
   type Instant,
   type Stage,
   type StageCounts,
@@ -17,20 +18,32 @@ import {
 export type State = Term<'state'>;
 
 export const stateFor = (stage: Stage, status: Status): State =>
-  stage === 'crating' && status === 'approved' ? 'confirmed' : status;
+  status === 'approved' ? (STAGE_RULES[stage].states?.approved ?? status) : status;
+
+const DELIVERY_STATES: Record<DeliveryStatus, State | null> = {
+  queued: null,
+  dispatched: 'dispatched',
+  delivered: 'awaiting_inspection',
+  verified: 'inspected'
+};
 
 export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): State {
   const standing = unit.stages[stage];
-  if (standing?.reach === 'ahead' && stage === 'installation' && standing.status === 'pending') return 'incoming';
-  if (!standing || standing.reach === 'withdrawn' || (standing.reach === 'ahead' && stage !== 'installation')) {
-    return 'not_reached';
-  }
-  const { status, sealed } = standing;
-  if (stage === 'shipping' && unit.delivery?.status === 'dispatched') return 'dispatched';
-  if (stage === 'shipping' && unit.delivery?.status === 'delivered') return 'awaiting_inspection';
-  if (stage === 'shipping' && unit.delivery?.status === 'verified') return 'inspected';
-  if (stage === 'installation' && status === 'in_progress' && sealed) return 'awaiting_handover';
-  return status === 'rejected' && isSiteStage(stage) ? 'stopped' : stateFor(stage, status);
+  const { workedAhead, delivers, signedAfterComplete, states } = STAGE_RULES[stage];
+  if (!standing || standing.reach === 'withdrawn' || (standing.reach === 'ahead' && !workedAhead)) return 'not_reached';
+  const { reach, status, sealed } = standing;
+  if (reach === 'ahead' && status === 'pending') return 'incoming';
+  if (signedAfterComplete && status === 'in_progress' && sealed) return 'awaiting_handover';
+  const onTheRoad = delivers && unit.delivery ? DELIVERY_STATES[unit.delivery.status] : null;
+  return onTheRoad ?? states?.[status] ?? status;
+}
+
+/** A job is one oven's work at the site. This is the stage that it is at, or null if there is no job to do. */
+export function jobStageOf({ stages }: Pick<Unit, 'stages'>): Stage | null {
+  const { installation, commissioning } = stages;
+  if (!installation || installation.reach === 'withdrawn' || commissioning?.status === 'approved') return null;
+  const begun = commissioning?.reach === 'reached' && commissioning.status !== 'pending';
+  return installation.status === 'approved' || begun ? 'commissioning' : 'installation';
 }
 
 /** The status under which a unit is queued and counted in a stage, or null if it is not there. */

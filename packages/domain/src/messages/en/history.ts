@@ -34,5 +34,7 @@ export const history = {
   sent_back: 'Sent the unit back to test',
   gate_refused: 'Was stopped by the gate in {{stage}}',
   open_item_added: 'Added an open item',
-  open_item_closed: 'Closed the open item “{{label}}”'
+  open_item_closed: 'Closed the open item “{{label}}”',
+  news_landed: 'A hold lifted itself, because its news is now on the task',
+  signature_void: 'Took a signature for {{stage}} that no longer matches the record'
 };

@@ -1,4 +1,5 @@
 import { history } from './history';
+import { news } from './news';
 import { notice } from './notice';
 import { refusal } from './refusal';
 import { term } from './term';
@@ -6,8 +7,7 @@ import { term } from './term';
 export const en = {
   refusal,
   history,
+  news,
   notice,
-  term,
-  declaration:
-    'I have been shown the checks and readings above. The oven is handed over to us as recorded, apart from the open items listed.'
+  term
 };

@@ -14,5 +14,6 @@ export const notice = {
   held: '{{serial}} is on hold',
   released: '{{serial}}: a hold was released',
   sent_back: '{{serial}} was sent back to test',
-  gate_refused: '{{serial}}: a hold stopped {{stage}}'
+  gate_refused: '{{serial}}: a hold stopped {{stage}}',
+  signature_void: '{{serial}}: the record changed after the customer signed, so a new signature is needed'
 };

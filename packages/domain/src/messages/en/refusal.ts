@@ -96,5 +96,11 @@ export const refusal = {
   csv_lost_zeros:
     'Serial number {{serial}} looks like {{existing}} without its leading zeros. Format the column as text',
   csv_repeated: 'Serial number {{serial}} is also on row {{row}}',
-  csv_differs: 'Serial number {{serial}} already exists with another {{field}}'
+  csv_differs: 'Serial number {{serial}} already exists with another {{field}}',
+  stage_failing: '{{stage}} has a failing check',
+  stage_stopped: '{{stage}} was stopped',
+  open_item_unseen: 'An open item was added that the customer did not see: {{label}}',
+  own_input_refused: 'Your entry was not applied: {{label}}',
+  own_input_unsaved: 'Your entry is not saved: {{label}}',
+  update_needed: 'Update the app. Your unsent work is kept, and will be sent once it is updated'
 };

@@ -117,6 +117,7 @@ export const term = {
     currency: 'Currency',
     condition: 'Condition',
     attempt: 'Attempt',
+    outcome: 'Last decision',
     decision: 'Decision',
     kind: 'Kind',
     severity: 'Severity',

@@ -36,5 +36,7 @@ export const history: typeof english = {
   sent_back: 'Devolvió la unidad a pruebas',
   gate_refused: 'El control de {{stage}} le impidió continuar',
   open_item_added: 'Añadió un pendiente',
-  open_item_closed: 'Cerró el pendiente «{{label}}»'
+  open_item_closed: 'Cerró el pendiente «{{label}}»',
+  news_landed: 'Una retención se levantó sola, porque su aviso ya consta en la tarea',
+  signature_void: 'Recogió una firma para {{stage}} que ya no coincide con el registro'
 };

@@ -1,4 +1,5 @@
 import { history } from './history';
+import { news } from './news';
 import { notice } from './notice';
 import { refusal } from './refusal';
 import { term } from './term';
@@ -7,8 +8,7 @@ import { term } from './term';
 export const es = {
   refusal,
   history,
+  news,
   notice,
-  term,
-  declaration:
-    'Se me han mostrado las comprobaciones y lecturas anteriores. El horno se nos entrega según lo registrado, salvo los pendientes indicados.'
+  term
 };

@@ -16,5 +16,6 @@ export const notice: typeof english = {
   held: '{{serial}} está retenido',
   released: '{{serial}}: se liberó una retención',
   sent_back: '{{serial}} se devolvió a pruebas',
-  gate_refused: '{{serial}}: una retención detuvo {{stage}}'
+  gate_refused: '{{serial}}: una retención detuvo {{stage}}',
+  signature_void: '{{serial}}: el registro cambió después de la firma del cliente; hace falta una nueva'
 };

@@ -99,5 +99,11 @@ export const refusal: typeof english = {
   csv_lost_zeros:
     'El número de serie {{serial}} parece {{existing}} sin sus ceros iniciales. Dé formato de texto a la columna',
   csv_repeated: 'El número de serie {{serial}} también está en la fila {{row}}',
-  csv_differs: 'El número de serie {{serial}} ya existe con otro valor en {{field}}'
+  csv_differs: 'El número de serie {{serial}} ya existe con otro valor en {{field}}',
+  stage_failing: '{{stage}} tiene una comprobación no superada',
+  stage_stopped: 'Se detuvo {{stage}}',
+  open_item_unseen: 'Se añadió un pendiente que el cliente no vio: {{label}}',
+  own_input_refused: 'Su dato no se aplicó: {{label}}',
+  own_input_unsaved: 'Su dato no está guardado: {{label}}',
+  update_needed: 'Actualice la aplicación. Su trabajo sin enviar se conserva y se enviará al actualizarla'
 };

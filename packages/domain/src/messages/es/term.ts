@@ -119,6 +119,7 @@ export const term: typeof english = {
     currency: 'Moneda',
     condition: 'Estado',
     attempt: 'Intento',
+    outcome: 'Última decisión',
     decision: 'Decisión',
     kind: 'Tipo',
     severity: 'Gravedad',

@@ -1,7 +1,18 @@
-import { progressOf } from '../checklist';
+import { isFailing, progressOf } from '../checklist';
 import type { HistoryCode, NoticeCode } from '../messages';
-import type { HistoryEvent, Instant, Notice, Stage, Stamp, Standing, Task, Unit, UnitFile } from '../model';
-import { notFound } from '../refusal';
+import {
+  STAGE_RULES,
+  type HistoryEvent,
+  type Instant,
+  type Notice,
+  type Stage,
+  type Stamp,
+  type Standing,
+  type Task,
+  type Unit,
+  type UnitFile
+} from '../model';
+import { notFound, type Refusal } from '../refusal';
 import { revisedBy, stampOf, type Context } from './context';
 
 export interface Effects {
@@ -11,10 +22,11 @@ export interface Effects {
   notices: Notice[];
 }
 
-const standingOf = ({ reach, status, sealed, assigneeId, assigneeName, createdAt }: Task): Standing => ({
+const standingOf = ({ reach, status, sealed, items, assigneeId, assigneeName, createdAt }: Task): Standing => ({
   reach,
   status,
   sealed: sealed !== null,
+  failing: items.some(isFailing),
   assigneeId,
   assigneeName,
   since: createdAt
@@ -25,14 +37,19 @@ function deliveryOf({ reach, shipment }: Task): Unit['delivery'] {
   return { status: shipment.deliveryStatus, dispatchedAt: shipment.dispatchedAt, deliveredAt: shipment.deliveredAt };
 }
 
-const differs = <T extends object>(a: T | null | undefined, b: T | null) =>
-  a && b ? (Object.keys(b) as (keyof T)[]).some((key) => a[key] !== b[key]) : Boolean(a) !== Boolean(b);
+function differs<T extends object>(a: T | null | undefined, b: T | null): boolean {
+  if (!a || !b) return Boolean(a) !== Boolean(b);
+  for (const key in b) if (a[key] !== b[key]) return true;
+  return false;
+}
 
 /** A unit's records while one command changes them. It keeps the unit's summary of its tasks true at every step. */
-export class Draft {
+export class UnitUpdate {
   unit: Unit;
   readonly tasks: UnitFile['tasks'];
   readonly stamp: Stamp;
+  /** Why a part of the command was not applied. The rest of it stands. */
+  declined: Refusal | null = null;
   private readonly events: HistoryEvent[] = [];
   private readonly notices: Notice[] = [];
 
@@ -73,7 +90,7 @@ export class Draft {
     if (differs(this.unit.stages[task.stage], standing)) {
       this.changeUnit({ stages: { ...this.unit.stages, [task.stage]: standing } });
     }
-    if (task.stage === 'shipping' && differs(this.unit.delivery, deliveryOf(task))) {
+    if (STAGE_RULES[task.stage].delivers && differs(this.unit.delivery, deliveryOf(task))) {
       this.changeUnit({ delivery: deliveryOf(task) });
     }
   }

@@ -1,0 +1,3 @@
+export type { Checklist } from './items';
+export * from './patch';
+export * from './task';

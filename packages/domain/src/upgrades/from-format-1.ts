@@ -1,0 +1,47 @@
+// The server's migration and the phone's both turn the documents of 1.0.0 into those of 2.0.0 with these.
+import { isFailing, withComments } from '../checklist';
+import { STAGES, type Attempt, type ChecklistItem, type Handover, type Task, type Unit } from '../model';
+
+type OldHandover = Omit<Handover, 'statementFormat'>;
+type WithOldHandover<T> = Omit<T, 'handover'> & { handover?: OldHandover | null };
+
+export type TaskOfFormat1 = WithOldHandover<Omit<Task, 'fieldsBy' | 'attempts'>> & {
+  attempts: WithOldHandover<Attempt>[];
+};
+
+/** Names the author of a comment, where history has it. */
+export type CommentAuthor = (
+  item: ChecklistItem
+) => Pick<NonNullable<ChecklistItem['comments']>[number], 'by' | 'doneAt'>;
+
+export function taskFromFormat1(
+  task: TaskOfFormat1,
+  authorOf: CommentAuthor = () => ({ by: null, doneAt: null })
+): Task {
+  const upgradeItems = (items: ChecklistItem[], author = authorOf) =>
+    items.map((item) => (item.comment ? withComments(item, [{ ...author(item), text: item.comment }]) : item));
+
+  const upgradeRecords = <T extends TaskOfFormat1 | WithOldHandover<Attempt>>({ handover, ...records }: T) => ({
+    ...records,
+    items: upgradeItems(records.items),
+    ...(records.inspections && {
+      inspections: records.inspections.map(({ items, ...report }) => ({
+        ...report,
+        items: upgradeItems(items, () => ({ by: report.by, doneAt: report.doneAt }))
+      }))
+    }),
+    ...(handover !== undefined && { handover: handover && { ...handover, statementFormat: 1 } })
+  });
+  return { ...upgradeRecords(task), attempts: task.attempts.map(upgradeRecords), fieldsBy: {} };
+}
+
+/** @param tasks those of the unit's tasks that are at hand. */
+export function unitFromFormat1(unit: Unit, tasks: readonly Pick<Task, 'stage' | 'items'>[]): Unit {
+  const stages: Unit['stages'] = {};
+  for (const stage of STAGES) {
+    const standing = unit.stages[stage];
+    const failing = tasks.some((task) => task.stage === stage && task.items.some(isFailing));
+    if (standing) stages[stage] = { ...standing, failing };
+  }
+  return { ...unit, stages };
+}
