@@ -1,9 +1,9 @@
 import { Module } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD } from '@nestjs/core';
+import { APP_FILTER } from '@nestjs/core';
+import { AccessModule } from './access/access.module';
 import { AttachmentsModule } from './attachments/attachments.module';
 import { AuthModule } from './auth/auth.module';
 import { CommandsModule } from './commands/commands.module';
-import { AccessGuard } from './common/access.guard';
 import { RefusalFilter } from './common/refusal.filter';
 import { ConnectModule } from './connect/connect.module';
 import { DashboardModule } from './dashboard/dashboard.module';
@@ -26,6 +26,7 @@ import { UsersModule } from './users/users.module';
 
 @Module({
   imports: [
+    AccessModule,
     AttachmentsModule,
     AuthModule,
     CommandsModule,
@@ -48,9 +49,6 @@ import { UsersModule } from './users/users.module';
     UnitsModule,
     UsersModule
   ],
-  providers: [
-    { provide: APP_GUARD, useClass: AccessGuard },
-    { provide: APP_FILTER, useClass: RefusalFilter }
-  ]
+  providers: [{ provide: APP_FILTER, useClass: RefusalFilter }]
 })
 export class AppModule {}

@@ -2,7 +2,7 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
-import { upgrade } from './backup/upgrade';
+import { upgrade } from './backup/safe-upgrade';
 import { configureHttp, httpAdapter } from './common/http';
 import type { Config } from './config/config';
 import { serveOpenApi } from './openapi/openapi';
@@ -29,7 +29,7 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
     const app = await NestFactory.create<NestFastifyApplication>(root, httpAdapter(config), options);
     const fastify = app.getHttpAdapter().getInstance();
     app.enableCors(CORS);
-    configureHttp(fastify, app.get(Log));
+    await configureHttp(fastify, app.get(Log));
     serveWebApp(fastify, config.webDir);
     serveOpenApi(app);
     return app;

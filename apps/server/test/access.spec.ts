@@ -2,7 +2,7 @@ import { Controller, Get, Module } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { ROUTES } from '@ovens/domain';
-import { AccessGuard } from '../src/common/access.guard';
+import { AccessGuard } from '../src/access/access.guard';
 import { RefusalFilter } from '../src/common/refusal.filter';
 import { Client, startServer } from './support';
 

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { CommandsService } from '../commands/commands.service';
 import { AsCommand, From, ValidQuery, Who, type Sender } from '../common/caller';
 import { AttachmentsService, type Size } from './attachments.service';
-import { readForm } from './multipart';
+import { readForm } from '../common/multipart';
 
 @Controller('attachments')
 export class AttachmentsController {

@@ -4,18 +4,15 @@ import { attachmentsOf, authorize, canSeeAttachment, notFound, readCommand, type
 import { CommandsService } from '../commands/commands.service';
 import type { Upload } from '../commands/unit-target';
 import type { Sender } from '../common/caller';
-import type { Json } from '../common/json';
 import { Database } from '../shared/database/database';
 import { FileStore } from '../shared/files/file-store';
-import { findPart } from '../units/parts.repository';
-import { findUnit, loadFile } from '../units/units.repository';
-import { preparePicture } from './images';
-import type { Form } from './multipart';
+import { findPart } from '../store/parts.repository';
+import { thumbnailKeyOf } from '../store/photos';
+import { findUnit, loadFile } from '../store/units.repository';
+import { preparePicture } from '../shared/files/images';
+import type { Form } from '../common/multipart';
 
 export type Size = 'thumb' | undefined;
-
-export const thumbnailKeyOf = (fileKey: string) => fileKey.replace(/\.\w+$/, '.thumb.jpg');
-const keyOf = (fileKey: string, size: Size) => (size ? thumbnailKeyOf(fileKey) : fileKey);
 
 @Injectable()
 export class AttachmentsService {
@@ -26,7 +23,7 @@ export class AttachmentsService {
   ) {}
 
   /** The file is stored under a new key before its row commits, so no row lacks its file and none is overwritten. */
-  async upload(sender: Sender, { fields, file }: Form): Promise<Json> {
+  async upload(sender: Sender, { fields, file }: Form): Promise<object> {
     const command = readCommand('attach', {}, fields, randomUUID);
     const unit = await findUnit(this.database.reader, command.unitId ?? '');
     authorize(sender.actor, unit && { unit, tasks: {} }, command);
@@ -53,14 +50,7 @@ export class AttachmentsService {
     const task = file?.tasks[part.stage];
     const photo = task && attachmentsOf(task).find((candidate) => candidate.id === id);
     if (!file || !task || !photo || !canSeeAttachment(actor, file.unit, task, photo)) throw notFound();
-    const key = keyOf(part.fileKey, size);
+    const key = size ? thumbnailKeyOf(part.fileKey) : part.fileKey;
     return new StreamableFile(await this.files.get(key), { type: key.endsWith('.png') ? 'image/png' : 'image/jpeg' });
-  }
-
-  /** A photo as JPEG or PNG. The caller has checked access. */
-  async read(id: string, size?: Size): Promise<Buffer> {
-    const fileKey = (await findPart(this.database.reader, id))?.fileKey;
-    if (!fileKey) throw notFound();
-    return this.files.get(keyOf(fileKey, size));
   }
 }

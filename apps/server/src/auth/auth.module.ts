@@ -1,8 +1,6 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
-import { SessionsService } from './sessions.service';
 
-@Global()
-@Module({ controllers: [AuthController], providers: [AuthService, SessionsService], exports: [SessionsService] })
+@Module({ controllers: [AuthController], providers: [AuthService] })
 export class AuthModule {}

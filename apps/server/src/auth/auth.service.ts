@@ -7,9 +7,9 @@ import { Config } from '../config/config';
 import { Database, type Write } from '../shared/database/database';
 import { RateLimits } from '../shared/limits/rate-limits';
 import { Secrets } from '../shared/secrets';
-import { findAccount, findAccountByEmail, hasUsers, saveAccount, type Account } from '../users/users.repository';
-import { hashCode, hashPassword, passwordMatches, setupCode } from './credentials';
-import { SessionsService } from './sessions.service';
+import { findAccount, findAccountByEmail, hasUsers, saveAccount, type Account } from '../store/users.repository';
+import { hashCode, hashPassword, passwordMatches, setupCode } from '../access/credentials';
+import { SessionsService } from '../access/sessions.service';
 
 export type Login = InferType<typeof loginSchema>;
 export type Acceptance = InferType<typeof acceptInviteSchema>;

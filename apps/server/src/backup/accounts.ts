@@ -1,6 +1,6 @@
 import { scopeKeyOf } from '@ovens/domain';
 import type { Db } from '../shared/database/schema';
-import { allUsers } from '../users/users.repository';
+import { allUsers } from '../store/users.repository';
 
 export const ACCOUNT_TABLES = ['users', 'sessions'];
 

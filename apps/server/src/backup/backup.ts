@@ -2,7 +2,7 @@ import { link, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { StartError } from '../config/config';
 import { readState } from '../shared/database/database';
-import { migrate, migrationState } from '../shared/database/migrate';
+import { migrate, migrationState } from '../upgrade/migrate';
 import { filePathIn, filesFolderIn, syncFolder } from '../shared/files/folder-store';
 import { copyFiles, fileKeysIn, type Digests } from './files';
 import { databaseDigestIn, isBackup, readManifest, writeManifest, type Manifest } from './manifest';

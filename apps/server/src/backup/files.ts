@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { StartError } from '../config/config';
 import type { Db } from '../shared/database/schema';
-import { thumbnailKeyOf } from '../attachments/attachments.service';
+import { thumbnailKeyOf } from '../store/photos';
 import type { FileStore } from '../shared/files/file-store';
 
 /** The SHA-256 of each file, by key. */

@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { array, number, object, string } from 'yup';
 import { StartError } from '../config/config';
-import { MIGRATIONS } from '../shared/database/migrations';
+import { MIGRATIONS } from '../upgrade/migrations';
 import { sqliteFileIn } from '../shared/database/sqlite';
 import { FolderStore } from '../shared/files/folder-store';
 import { digestOf, type CopiedFiles } from './files';

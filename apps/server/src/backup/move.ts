@@ -1,12 +1,12 @@
 import { StartError, type Config } from '../config/config';
 import { readState, type Database } from '../shared/database/database';
-import { migrate, migrationState } from '../shared/database/migrate';
+import { migrate, migrationState } from '../upgrade/migrate';
 import type { Db } from '../shared/database/schema';
-import { hasUsers } from '../users/users.repository';
+import { hasUsers } from '../store/users.repository';
 import { copyFiles, fileKeysIn, type CopiedFiles } from './files';
 import { atOneMoment, copyRows, tablesOf } from './rows';
 import { assertExists, assertStopped, withStorage, type Storage } from './storage';
-import { upgrade } from './upgrade';
+import { upgrade } from './safe-upgrade';
 
 const notEmpty = () => new StartError('The MySQL database is not empty. Point DATABASE_URL at a new, empty one');
 

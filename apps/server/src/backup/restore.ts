@@ -4,7 +4,7 @@ import { copyFile, chmod, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { StartError, type Config } from '../config/config';
 import { readState } from '../shared/database/database';
-import { migrate, migrationState, NewerData } from '../shared/database/migrate';
+import { migrate, migrationState, NewerData } from '../upgrade/migrate';
 import { sqliteFileIn } from '../shared/database/sqlite';
 import { FolderStore } from '../shared/files/folder-store';
 import { ACCOUNT_TABLES, endSessionsAndCodes, followsOn, withdrawOutgrownNotices } from './accounts';

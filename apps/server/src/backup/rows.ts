@@ -2,11 +2,12 @@ import { hash } from 'node:crypto';
 import type { Kysely } from 'kysely';
 import { StartError } from '../config/config';
 import type { Database } from '../shared/database/database';
-import type { Db } from '../shared/database/schema';
+import type { Db, Schema } from '../shared/database/schema';
 
 type Row = Record<string, unknown>;
 /** Tables are copied without being known, so that data from any release can be. */
-type AnyDb = Kysely<Record<string, Row>>;
+type AnyTables = Record<string, Row>;
+type AnyDb = Kysely<Schema & AnyTables>;
 
 /** Well inside SQLite's limit on parameters and MySQL's on a packet. */
 const [BATCH_ROWS, BATCH_CHARACTERS] = [200, 1_000_000];
@@ -48,7 +49,7 @@ async function copyTable(from: AnyDb, to: AnyDb, table: string): Promise<void> {
 
 /** Replaces the rows of each table, and reads them back to compare. Both sides must have had the same migrations. */
 export async function copyRows(from: Db, to: Db, tables: string[]): Promise<void> {
-  for (const table of tables) await copyTable(from as unknown as AnyDb, to as unknown as AnyDb, table);
+  for (const table of tables) await copyTable(from.withTables<AnyTables>(), to.withTables<AnyTables>(), table);
 }
 
 /** Every table but the record of migrations. */

@@ -3,11 +3,11 @@ import Sqlite from 'better-sqlite3';
 import { sqliteFileIn } from '../shared/database/sqlite';
 
 /** Tries something on the data folder's database, and gives SQLite's error code if it fails. */
-function failureOf(dataDir: string, attempt: (connection: Sqlite.Database) => unknown): string {
+function failureOf(dataDir: string, probe: (connection: Sqlite.Database) => unknown): string {
   if (!existsSync(sqliteFileIn(dataDir))) return '';
   const connection = new Sqlite(sqliteFileIn(dataDir), { timeout: 0 });
   try {
-    attempt(connection);
+    probe(connection);
     return '';
   } catch (error) {
     if (error instanceof Sqlite.SqliteError) return error.code;
@@ -24,10 +24,10 @@ export function sqliteIsOpen(dataDir: string): boolean {
 }
 
 export function sqliteIsDamaged(dataDir: string): boolean {
-  let verdict: unknown = 'ok';
+  let integrity: unknown = 'ok';
   const code = failureOf(
     dataDir,
-    (connection) => (verdict = connection.pragma('integrity_check(1)', { simple: true }))
+    (connection) => (integrity = connection.pragma('integrity_check(1)', { simple: true }))
   );
-  return verdict !== 'ok' || /^SQLITE_(CORRUPT|NOTADB)/.test(code);
+  return integrity !== 'ok' || /^SQLITE_(CORRUPT|NOTADB)/.test(code);
 }

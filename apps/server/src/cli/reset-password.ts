@@ -3,7 +3,7 @@ import { createApp } from '../app';
 import { assertExists } from '../backup/storage';
 import { Config, StartError, type Env } from '../config/config';
 import { Database } from '../shared/database/database';
-import { findAccountByEmail } from '../users/users.repository';
+import { findAccountByEmail } from '../store/users.repository';
 import { UsersService } from '../users/users.service';
 
 /** What an admin's reset does, for when no admin can sign in. The server may be running. */

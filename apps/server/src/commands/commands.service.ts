@@ -12,10 +12,8 @@ import {
   type ErrorBody
 } from '@ovens/domain';
 import type { Sender } from '../common/caller';
-import { Json, jsonChanges } from '../common/json';
 import { Clock } from '../shared/clock';
 import { Database, type Write } from '../shared/database/database';
-import { encode } from '../shared/database/docs';
 import { contextFor } from './context';
 import { libraryTarget } from './library-target';
 import { assertEpoch, Receipts } from './receipts';
@@ -40,13 +38,13 @@ export class CommandsService {
     private readonly clock: Clock
   ) {}
 
-  async run(sender: Sender, command: Command, upload?: Upload): Promise<Json> {
+  async run(sender: Sender, command: Command, upload?: Upload): Promise<object> {
     const { actor, wantsChanges } = sender;
     const ticket = this.receipts.ticketFor(sender, requestOf(command, upload));
 
     // A refusal that leaves something behind is returned, not thrown, so that it commits.
-    const attempt = (refusal?: Refusal) =>
-      this.database.write(async (write): Promise<Json | Refusal> => {
+    const transact = (refusal?: Refusal) =>
+      this.database.write(async (write): Promise<object> => {
         assertEpoch(sender, write);
         const now = this.clock.now();
         const target = await (isUnitCommand(command)
@@ -64,17 +62,14 @@ export class CommandsService {
           return outcome.refusal;
         }
         const { versions } = outcome;
-        const result = wantsChanges ? null : encode(outcome.result());
-        if (ticket)
-          await this.receipts.save(write, ticket, `{"versions":${JSON.stringify(versions)},"result":${result}}`);
-        return result === null
-          ? jsonChanges<Applied>({ versions, changes: await outcome.changes() })
-          : new Json(result);
+        const result = wantsChanges ? undefined : outcome.result();
+        if (ticket) await this.receipts.save(write, ticket, JSON.stringify({ versions, result }));
+        return result ?? { versions, changes: await outcome.changes() };
       });
     // Any other is rolled back, then gets its receipt too: the phone retries under a new key, so a delayed copy of
     // this request must never be applied.
-    const reply = await attempt().catch((error: unknown) => {
-      if (ticket && error instanceof Refusal && isJudged(error.status)) return attempt(error);
+    const reply = await transact().catch((error: unknown) => {
+      if (ticket && error instanceof Refusal && isJudged(error.status)) return transact(error);
       throw error;
     });
     if (reply instanceof Refusal) throw reply;
@@ -97,10 +92,10 @@ export class CommandsService {
     }
   }
 
-  private async repeat({ wantsChanges }: Sender, receipt: Receipt, target: Target): Promise<Json | Refusal> {
+  private async repeat({ wantsChanges }: Sender, receipt: Receipt, target: Target): Promise<object> {
     if ('refused' in receipt) return new Refusal(receipt.status, receipt.refused, receipt.refused);
     const current = target.current();
-    if (wantsChanges) return jsonChanges<Applied>({ versions: receipt.versions, changes: await current.changes() });
-    return new Json(encode(receipt.result ?? current.result()));
+    if (wantsChanges) return { versions: receipt.versions, changes: await current.changes() };
+    return receipt.result ?? current.result();
   }
 }

@@ -1,8 +1,8 @@
 import { colleagueOf, type Actor, type Command, type Context, type Instant } from '@ovens/domain';
-import { readSettings } from '../settings/settings.repository';
+import { readSettings } from '../store/settings.repository';
 import type { Db } from '../shared/database/schema';
-import { liveTemplates } from '../templates/templates.repository';
-import { findAccount, profileOf } from '../users/users.repository';
+import { liveTemplates } from '../store/templates.repository';
+import { findAccount, profileOf } from '../store/users.repository';
 
 function personNamedIn({ body }: Command): string | null | undefined {
   if ('assigneeId' in body) return body.assigneeId;

@@ -11,17 +11,17 @@ import {
   type RecipeCommand,
   type Records
 } from '@ovens/domain';
-import { findEntry, saveEntry } from '../maintenance/maintenance.repository';
-import { findRecipe, saveRecipe } from '../recipes/recipes.repository';
+import { findEntry, saveEntry } from '../store/maintenance.repository';
+import { findRecipe, saveRecipe } from '../store/recipes.repository';
 import type { Write } from '../shared/database/database';
 import type { Db, Stored } from '../shared/database/schema';
-import { findUnit } from '../units/units.repository';
+import { findUnit } from '../store/units.repository';
 import { contextFor } from './context';
 import type { Target } from './target';
 
 type LibraryCommand = MaintenanceCommand | RecipeCommand;
 
-interface Shelf<K extends 'maintenance' | 'recipe'> {
+interface LibraryTable<K extends 'maintenance' | 'recipe'> {
   kind: K;
   find(db: Db, id: string): Promise<Stored<Records[K]> | null>;
   execute(record: Records[K] | null, context: Context): Records[K] | null;
@@ -29,7 +29,7 @@ interface Shelf<K extends 'maintenance' | 'recipe'> {
 }
 
 async function targetOn<K extends 'maintenance' | 'recipe'>(
-  shelf: Shelf<K>,
+  table: LibraryTable<K>,
   write: Write,
   actor: Actor,
   command: LibraryCommand,
@@ -37,18 +37,18 @@ async function targetOn<K extends 'maintenance' | 'recipe'>(
 ): Promise<Target> {
   const { db } = write;
   const { id, body } = command;
-  const before = await shelf.find(db, id);
+  const before = await table.find(db, id);
   const replyWith = (record: Records[K] | null, seq: number) => ({
     result: () => record ?? { id },
-    changes: async () => [{ kind: shelf.kind, id, seq, record } as Change]
+    changes: async () => [{ kind: table.kind, id, seq, record } as Change]
   });
 
   return {
     file: null,
     async apply() {
-      const record = shelf.execute(before?.record ?? null, await contextFor(db, actor, now, false, command));
+      const record = table.execute(before?.record ?? null, await contextFor(db, actor, now, false, command));
       if ('unitId' in body && body.unitId && !(await findUnit(db, body.unitId))) throw notFound();
-      await shelf.save(write, id, record);
+      await table.save(write, id, record);
       return { versions: record ? { [id]: record.version } : {}, ...replyWith(record, write.seq()) };
     },
     current: () => replyWith(before?.record ?? null, before?.seq ?? write.seq())
@@ -57,19 +57,19 @@ async function targetOn<K extends 'maintenance' | 'recipe'>(
 
 export function libraryTarget(write: Write, actor: Actor, command: LibraryCommand, now: Instant): Promise<Target> {
   if (isMaintenanceCommand(command)) {
-    const shelf: Shelf<'maintenance'> = {
+    const table: LibraryTable<'maintenance'> = {
       kind: 'maintenance',
       find: findEntry,
       execute: (entry, context) => executeMaintenance(entry, command, context),
       save: saveEntry
     };
-    return targetOn(shelf, write, actor, command, now);
+    return targetOn(table, write, actor, command, now);
   }
-  const shelf: Shelf<'recipe'> = {
+  const table: LibraryTable<'recipe'> = {
     kind: 'recipe',
     find: findRecipe,
     execute: (recipe, context) => executeRecipe(recipe, command, context),
     save: saveRecipe
   };
-  return targetOn(shelf, write, actor, command, now);
+  return targetOn(table, write, actor, command, now);
 }

@@ -3,7 +3,6 @@ import { Injectable } from '@nestjs/common';
 import { digestOf, refuse } from '@ovens/domain';
 import type { Sender } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
-import { prepared } from '../shared/database/prepared';
 import type { Schema } from '../shared/database/schema';
 import { Secrets } from '../shared/secrets';
 
@@ -14,11 +13,6 @@ export type Ticket = Key & { fingerprint: string };
 
 const [IV_BYTES, TAG_BYTES] = [12, 16];
 const hashOf = (key: string) => hash('sha256', key, 'base64url');
-
-const selectRow = prepared((db, { userId, keyHash }: Key) =>
-  db.selectFrom('receipts').select(['fingerprint', 'doc']).where('userId', '=', userId).where('keyHash', '=', keyHash)
-);
-const insertRow = prepared((db, row: Schema['receipts']) => db.insertInto('receipts').values(row));
 
 export function assertEpoch({ epoch }: Sender, write: Write): void {
   if (epoch !== undefined && epoch !== write.epoch) throw refuse('restored', undefined, 412);
@@ -45,13 +39,19 @@ export class Receipts {
   }
 
   async read({ db }: Write, ticket: Ticket): Promise<string | undefined> {
-    const [receipt] = await selectRow(db, ticket);
+    const receipt = await db
+      .selectFrom('receipts')
+      .select(['fingerprint', 'doc'])
+      .where('userId', '=', ticket.userId)
+      .where('keyHash', '=', ticket.keyHash)
+      .executeTakeFirst();
     if (receipt && receipt.fingerprint !== ticket.fingerprint) throw refuse('key_reused');
     return receipt?.doc;
   }
 
   async save({ db }: Write, ticket: Ticket, doc: string, applied = true): Promise<void> {
-    await insertRow(db, { ...ticket, applied: Number(applied), createdAt: new Date().toISOString(), doc });
+    const row = { ...ticket, applied: Number(applied), createdAt: new Date().toISOString(), doc };
+    await db.insertInto('receipts').values(row).execute();
   }
 
   /** A write that is not one of the domain's commands. A repeat gets the first reply, and `work` does not run. */

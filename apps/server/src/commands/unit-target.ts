@@ -12,9 +12,9 @@ import {
   type UnitFile
 } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { dashboardChange, fileChanges, wholeUnitChanges } from '../sync/changes';
-import { findPart } from '../units/parts.repository';
-import { loadFile } from '../units/units.repository';
+import { dashboardChange, fileChanges, wholeUnitChanges } from '../store/changes';
+import { findPart } from '../store/parts.repository';
+import { loadFile } from '../store/units.repository';
 import { contextFor } from './context';
 import type { Target } from './target';
 import type { UnitWriter } from './unit-writer';

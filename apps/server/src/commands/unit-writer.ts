@@ -13,22 +13,17 @@ import {
   type Unit,
   type UnitFile
 } from '@ovens/domain';
-import { moveCounts } from '../dashboard/dashboard.repository';
-import { deliverNotices, withdrawNotifications } from '../notifications/notifications.repository';
-import { deleteRecipesOf } from '../recipes/recipes.repository';
+import { followUnit } from '../store/derived';
+import { countsMovedBy } from '../store/derived/counts';
+import { deliverNotices, withdrawNotifications } from '../store/notifications.repository';
+import { deleteRecipesOf } from '../store/recipes.repository';
 import type { Write } from '../shared/database/database';
 import { topic } from '../shared/events/topics';
-import { recordRemoval } from '../sync/removals.repository';
-import { markHeld, saveTask } from '../tasks/tasks.repository';
-import { appendHistory } from '../units/history.repository';
-import { findPart, insertPart } from '../units/parts.repository';
-import { dealerKeyOf, deleteUnit, findUnitBySerial, saveUnit } from '../units/units.repository';
-
-/**
- * Keeps a table of its own in step with units, inside the write's transaction. The files hold only the tasks that the
- * command needed, and a record that did not change is the same object in both. Null is before creation, after deletion.
- */
-export type Projection = (write: Write, before: UnitFile | null, after: UnitFile | null) => Promise<void>;
+import { recordRemoval } from '../store/removals.repository';
+import { markHeld, saveTask } from '../store/tasks.repository';
+import { appendHistory } from '../store/history.repository';
+import { findPart, insertPart } from '../store/parts.repository';
+import { dealerKeyOf, deleteUnit, findUnitBySerial, saveUnit } from '../store/units.repository';
 
 export interface Saved {
   /** The new counter value of each record that was written, by id. */
@@ -41,12 +36,6 @@ const isHeld = (unit: Unit) => unit.holds.length > 0;
 /** Saves what the rulebook did to one unit, with everything that follows from it. */
 @Injectable()
 export class UnitWriter {
-  private readonly projections: Projection[] = [];
-
-  project(projection: Projection): void {
-    this.projections.push(projection);
-  }
-
   /** @param fileKey where the image is, if the command added a photo. */
   async save(
     write: Write,
@@ -59,11 +48,10 @@ export class UnitWriter {
     const seqs = after ? await this.saveRecords(write, before, after) : {};
     if (after) await this.saveParts(write, before, after, fileKey);
     if (before) await this.takeFromSight(write, before.unit, after?.unit);
-    const countsMoved = before?.unit !== after?.unit && (await moveCounts(write.db, before?.unit, after?.unit));
     await appendHistory(write, events);
     await deliverNotices(write, notices, context.actor, context.now);
-    for (const projection of this.projections) await projection(write, before, after);
-    return { seqs, countsMoved };
+    await followUnit(write.db, before, after);
+    return { seqs, countsMoved: countsMovedBy(before?.unit, after?.unit).length > 0 };
   }
 
   private async saveRecords(write: Write, before: UnitFile | null, after: UnitFile): Promise<Saved['seqs']> {

@@ -1,19 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { gzip, gzipSync } from 'node:zlib';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { LIMITS } from '@ovens/domain';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Config } from '../config/config';
 import type { Log } from '../shared/log';
-import { serialize } from './json';
 import { refusalFor } from './refusal.filter';
 
-/** Below this, compressing saves less than a packet or two. */
-const LEAST_COMPRESSED = 2_048;
-/** Up to this, handing a reply to another thread and back takes longer than compressing it. */
-const MOST_COMPRESSED_IN_LINE = 131_072;
-const GZIP = { level: 2 };
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  zlibOptions: { level: 2 },
+  // Below this, compressing saves less than a packet or two.
+  threshold: 2_048,
+  // Up to this, handing a reply to another thread and back takes longer than compressing it.
+  syncThreshold: 131_072,
+  globalDecompression: false
+};
 
 export const httpAdapter = ({ trustProxy }: Config) =>
   new FastifyAdapter({
@@ -47,25 +50,13 @@ function readBodies(fastify: FastifyInstance): void {
   });
 }
 
-function compressLargeReplies(fastify: FastifyInstance): void {
-  fastify.addHook('onSend', (request, reply, payload, done) => {
-    const large = (typeof payload === 'string' || Buffer.isBuffer(payload)) && payload.length >= LEAST_COMPRESSED;
-    if (!large || !/\bgzip\b(?!;q=0(?!\.\d*[1-9]))/.test(request.headers['accept-encoding']?.toString() ?? '')) {
-      return done(null, payload);
-    }
-    reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-    if (payload.length <= MOST_COMPRESSED_IN_LINE) return done(null, gzipSync(payload, GZIP));
-    gzip(payload, GZIP, (error, bytes) => (error ? done(error) : done(null, bytes)));
-  });
-}
-
-export function configureHttp(fastify: FastifyInstance, log: Log): void {
+export async function configureHttp(fastify: FastifyInstance, log: Log): Promise<void> {
   fastify.decorateRequest('signedIn');
-  // Fastify sends bytes from a serializer too, though its types name only text.
-  fastify.setReplySerializer(serialize as (reply: unknown) => string);
   readBodies(fastify);
-  compressLargeReplies(fastify);
+  // It hooks each route as that is added, so it must have loaded before the first one.
+  await fastify.register(compress, COMPRESSION);
 
+  // These go with every reply, a phone's smallest too. Headers that only a page needs are in `web/`.
   fastify.addHook('onRequest', (request, reply, done) => {
     reply.headers({ 'x-request-id': request.id, 'x-content-type-options': 'nosniff', 'cache-control': 'no-store' });
     done();

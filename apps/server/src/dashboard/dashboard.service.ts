@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor, Dashboard } from '@ovens/domain';
 import { Database } from '../shared/database/database';
-import { dashboardFor } from './dashboard.repository';
+import { dashboardFor } from '../store/derived/counts';
 
 @Injectable()
 export class DashboardService {

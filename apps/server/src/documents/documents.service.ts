@@ -11,15 +11,16 @@ import {
   type Stage,
   type UnitFile
 } from '@ovens/domain';
-import { AttachmentsService } from '../attachments/attachments.service';
-import { forPrint } from '../attachments/images';
+import { FileStore } from '../shared/files/file-store';
+import { forPrint } from '../shared/files/images';
 import { download } from '../common/download';
-import { readSettings } from '../settings/settings.repository';
+import { readSettings } from '../store/settings.repository';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
 import { Log } from '../shared/log';
-import { findPart } from '../units/parts.repository';
-import { findUnit, loadFile } from '../units/units.repository';
+import { findPart } from '../store/parts.repository';
+import { readPhoto } from '../store/photos';
+import { findUnit, loadFile } from '../store/units.repository';
 import type { Content, ImageLoader, Report } from './content';
 import { certificate } from './layouts/certificate';
 import { evidencePack } from './layouts/evidence-pack';
@@ -33,7 +34,7 @@ import { PdfRenderer } from './pdf-renderer';
 export class DocumentsService {
   constructor(
     private readonly database: Database,
-    private readonly attachments: AttachmentsService,
+    private readonly files: FileStore,
     private readonly renderer: PdfRenderer,
     private readonly clock: Clock,
     private readonly log: Log
@@ -98,7 +99,7 @@ export class DocumentsService {
   /** One lost photo must not cost the whole record, which says that it is missing. */
   private readonly loadImage: ImageLoader = async (attachmentId, pixels) => {
     try {
-      return await forPrint(await this.attachments.read(attachmentId), pixels);
+      return await forPrint(await readPhoto(this.database.reader, this.files, attachmentId), pixels);
     } catch (error) {
       this.log.error({ attachmentId, error: String(error) }, 'a photo could not be read for a PDF');
       return null;

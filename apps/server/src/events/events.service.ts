@@ -1,6 +1,6 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { Injectable, type BeforeApplicationShutdown, type OnModuleInit } from '@nestjs/common';
-import { SessionsService } from '../auth/sessions.service';
+import { SessionsService } from '../access/sessions.service';
 import type { SignedIn } from '../common/caller';
 import { Bus } from '../shared/events/bus';
 import { topic, topicsOf } from '../shared/events/topics';

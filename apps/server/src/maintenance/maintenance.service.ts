@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { jsonPage, type Json } from '../common/json';
+import type { MaintenanceEntry, Page } from '@ovens/domain';
 import { LAST_CHARACTER, pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Database } from '../shared/database/database';
-import { latestEntries } from './maintenance.repository';
+import { decode } from '../shared/database/docs';
+import { latestEntries } from '../store/maintenance.repository';
 
 export type MaintenanceQuery = PageQuery & { unitId?: string };
 
@@ -10,13 +11,10 @@ export type MaintenanceQuery = PageQuery & { unitId?: string };
 export class MaintenanceService {
   constructor(private readonly database: Database) {}
 
-  async list({ unitId, cursor, limit }: MaintenanceQuery): Promise<Json> {
+  async list({ unitId, cursor, limit }: MaintenanceQuery): Promise<Page<MaintenanceEntry>> {
     const [before] = readCursor(cursor, 'string') ?? [LAST_CHARACTER];
     const rows = await latestEntries(this.database.reader, unitId, before, limit + 1);
     const { items, nextCursor } = pageOf(rows, limit, ({ place }) => [place]);
-    return jsonPage(
-      items.map(({ doc }) => doc),
-      nextCursor
-    );
+    return { items: items.map(({ doc }) => decode<MaintenanceEntry>(doc)), nextCursor };
   }
 }

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import type { Actor } from '@ovens/domain';
+import type { Actor, Notification, Page } from '@ovens/domain';
 import { Receipts } from '../commands/receipts';
 import type { Sender } from '../common/caller';
-import { jsonPage, type Json } from '../common/json';
 import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
-import { inboxOf, markRead } from './notifications.repository';
+import { decode } from '../shared/database/docs';
+import { inboxOf, markRead } from '../store/notifications.repository';
 
 @Injectable()
 export class NotificationsService {
@@ -16,14 +16,11 @@ export class NotificationsService {
     private readonly clock: Clock
   ) {}
 
-  async list(actor: Actor, { cursor, limit }: PageQuery): Promise<Json> {
+  async list(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<Notification>> {
     const [before] = readCursor(cursor, 'number') ?? [Number.MAX_SAFE_INTEGER];
     const rows = await inboxOf(this.database.reader, actor.id, before, limit + 1);
     const { items, nextCursor } = pageOf(rows, limit, ({ place }) => [place]);
-    return jsonPage(
-      items.map(({ doc }) => doc),
-      nextCursor
-    );
+    return { items: items.map(({ doc }) => decode<Notification>(doc)), nextCursor };
   }
 
   read(sender: Sender, ids?: string[]): Promise<object> {

@@ -1,13 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { changePasswordSchema, invalidField, notFound, profileSchema, type Profile } from '@ovens/domain';
 import type { InferType } from 'yup';
-import { hashPassword, passwordMatches } from '../auth/credentials';
-import { SessionsService } from '../auth/sessions.service';
+import { hashPassword, passwordMatches } from '../access/credentials';
+import { SessionsService } from '../access/sessions.service';
 import { Receipts } from '../commands/receipts';
 import type { Sender, SignedIn } from '../common/caller';
 import { Database } from '../shared/database/database';
 import { RateLimits } from '../shared/limits/rate-limits';
-import { findAccount, profileOf, saveAccount } from '../users/users.repository';
+import { findAccount, profileOf, saveAccount } from '../store/users.repository';
 
 export type ProfileChanges = InferType<typeof profileSchema>;
 export type PasswordChange = InferType<typeof changePasswordSchema>;

@@ -1,6 +1,5 @@
-import { prepared } from '../shared/database/prepared';
 import type { Db } from '../shared/database/schema';
-import type { QualityTables } from './quality.tables';
+import type { QualityTables } from '../shared/database/quality-tables';
 
 export type Mark = Omit<QualityTables['testMarks'], 'seq'>;
 
@@ -41,40 +40,28 @@ export function findTests(
     .execute();
 }
 
-const selectReadings = prepared(
-  (
-    db,
-    {
-      key,
-      narrow,
-      modelKey,
-      before,
-      count
-    }: { key: string; narrow: boolean; modelKey: string; before: number; count: number }
-  ) => {
-    // The page is found first, from an index alone. Otherwise SQLite reads every model's readings to find a rare one's.
-    const page = db
-      .selectFrom('readings')
-      .select(['checkKey', 'seq'])
-      .where('checkKey', '=', key)
-      .$if(narrow, (query) => query.where('modelKey', '=', modelKey))
-      .where('seq', '<', before)
-      .orderBy('seq', 'desc')
-      .limit(count);
-    return db
-      .selectFrom(page.as('page'))
-      .innerJoin('readings', (join) =>
-        join.onRef('readings.checkKey', '=', 'page.checkKey').onRef('readings.seq', '=', 'page.seq')
-      )
-      .innerJoin('tests', 'tests.seq', 'page.seq')
-      .select(['page.seq', 'doc', 'value', 'min', 'max', 'unit', 'outOfRange'])
-      .orderBy('page.seq', 'desc');
-  }
-);
-
-export const findReadings = (
+export function findReadings(
   db: Db,
   key: string,
   modelKey: string | undefined,
   { before = Number.MAX_SAFE_INTEGER, count }: Slice
-) => selectReadings(db, { key, narrow: Boolean(modelKey), modelKey: modelKey ?? '', before, count });
+) {
+  // The page is found first, from an index alone. Otherwise SQLite reads every model's readings to find a rare one's.
+  let page = db
+    .selectFrom('readings')
+    .select(['checkKey', 'seq'])
+    .where('checkKey', '=', key)
+    .where('seq', '<', before)
+    .orderBy('seq', 'desc')
+    .limit(count);
+  if (modelKey) page = page.where('modelKey', '=', modelKey);
+  return db
+    .selectFrom(page.as('page'))
+    .innerJoin('readings', (join) =>
+      join.onRef('readings.checkKey', '=', 'page.checkKey').onRef('readings.seq', '=', 'page.seq')
+    )
+    .innerJoin('tests', 'tests.seq', 'page.seq')
+    .select(['page.seq', 'doc', 'value', 'min', 'max', 'unit', 'outOfRange'])
+    .orderBy('page.seq', 'desc')
+    .execute();
+}

@@ -14,9 +14,9 @@ import {
 } from '@ovens/domain';
 import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Database } from '../shared/database/database';
-import type { Tally } from './quality.tables';
+import type { Tally } from '../shared/database/quality-tables';
 import { findReadings, findTests, type Mark } from './quality.repository';
-import { talliesOf } from './tallies';
+import { talliesOf } from '../store/derived/tallies';
 
 export interface AttemptsQuery extends PageQuery {
   week?: Day;
@@ -76,7 +76,11 @@ export class QualityService {
     const rows = await findReadings(this.database.reader, key, model && identityKey(model), sliceFor(page));
     return paged(rows, page.limit, ({ doc, value, min, max, unit, outOfRange }) => ({
       ...(JSON.parse(doc) as TestedUnit),
-      ...{ value, min, max, unit, outOfRange: outOfRange === 1 }
+      value,
+      min,
+      max,
+      unit,
+      outOfRange: outOfRange === 1
     }));
   }
 

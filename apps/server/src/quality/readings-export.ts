@@ -3,7 +3,7 @@ import { term } from '@ovens/domain';
 import { csvFile, pagesOf, type CsvCell } from '../common/csv';
 import { download } from '../common/download';
 import { localTimeIn } from '../common/local-time';
-import { readSettings } from '../settings/settings.repository';
+import { readSettings } from '../store/settings.repository';
 import { Database } from '../shared/database/database';
 import { QualityService } from './quality.service';
 
@@ -33,8 +33,18 @@ export class ReadingsExport {
     for (const { key, label } of checks.filter((check) => !only || check.key === only)) {
       for await (const readings of pagesOf((page) => this.quality.readings({ key, model, ...page }))) {
         yield readings.map(({ serial, model, attempt, result, by, at, value, unit, min, max, outOfRange }) => [
-          ...[label, serial, model, { number: attempt }, term('outcome', result), by.name, time(at)],
-          ...[{ number: value }, unit, { number: min }, { number: max }, term('answer', `${outOfRange}`)]
+          label,
+          serial,
+          model,
+          { number: attempt },
+          term('outcome', result),
+          by.name,
+          time(at),
+          { number: value },
+          unit,
+          { number: min },
+          { number: max },
+          term('answer', `${outOfRange}`)
         ]);
       }
     }

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { notFound, recipeFits, recipeMatches, searchKey, type Page, type Recipe } from '@ovens/domain';
 import { byPlace, pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Database } from '../shared/database/database';
-import { findUnit } from '../units/units.repository';
-import { allRecipes, unitsStandingFor } from './recipes.repository';
+import { findUnit } from '../store/units.repository';
+import { allRecipes, unitsStandingFor } from '../store/recipes.repository';
 
 export type RecipesQuery = PageQuery & { q?: string; unitId?: string };
 

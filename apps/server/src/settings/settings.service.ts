@@ -4,8 +4,8 @@ import { Receipts } from '../commands/receipts';
 import type { Sender } from '../common/caller';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
-import { saveTemplate } from '../templates/templates.repository';
-import { readSettings, saveSettings, storedSettings } from './settings.repository';
+import { saveTemplate } from '../store/templates.repository';
+import { readSettings, saveSettings, storedSettings } from '../store/settings.repository';
 
 @Injectable()
 export class SettingsService implements OnModuleInit {

@@ -40,8 +40,13 @@ async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {
 /** The rows that hold anything. A cell of several lines is still one row, and an empty row keeps its number. */
 async function* linesOf(bytes: Buffer, delimiter: string): AsyncGenerator<Line> {
   const parser = parse({
-    ...{ delimiter, info: true, trim: delimiter !== '\t', record_delimiter: ['\r\n', '\n', '\r'] },
-    ...{ relax_column_count: true, relax_quotes: true, skip_empty_lines: true }
+    delimiter,
+    info: true,
+    trim: delimiter !== '\t',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_empty_lines: true
   });
   const records = Readable.from(slicesOf(bytes)).pipe(parser) as AsyncIterable<{ record: string[]; info: Info }>;
   for await (const { record, info } of records) {

@@ -1,7 +1,7 @@
 import { Controller, Get, HttpCode, Post, Req } from '@nestjs/common';
 import { importQuery } from '@ovens/domain';
 import type { FastifyRequest } from 'fastify';
-import { readForm } from '../attachments/multipart';
+import { readForm } from '../common/multipart';
 import { From, ValidQuery, type Sender } from '../common/caller';
 import { SpreadsheetService } from './spreadsheet.service';
 

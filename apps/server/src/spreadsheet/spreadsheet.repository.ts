@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Page, Unit } from '@ovens/domain';
 import { pageOf, readCursor, type PageQuery } from '../common/paging';
-import { prepared } from '../shared/database/prepared';
 import type { Db } from '../shared/database/schema';
 
 const KEYS_A_QUERY = 200;
@@ -18,15 +17,16 @@ export async function unitsBySerialKey(db: Db, keys: string[]): Promise<Map<stri
   return found;
 }
 
-const selectAfter = prepared((db, { after, count }: { after: string; count: number }) =>
-  db.selectFrom('units').select(['place', 'doc']).where('place', '>', after).orderBy('place').limit(count)
-);
-
 /** Oldest first. A unit keeps its place when it is edited, so an export under way gives none twice. */
 export async function oldestUnits(db: Db, { cursor, limit }: PageQuery): Promise<Page<Unit>> {
   const [after] = readCursor(cursor, 'string') ?? [''];
-  const { items, nextCursor } = pageOf(await selectAfter(db, { after, count: limit + 1 }), limit, ({ place }) => [
-    place
-  ]);
+  const rows = await db
+    .selectFrom('units')
+    .select(['place', 'doc'])
+    .where('place', '>', after)
+    .orderBy('place')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = pageOf(rows, limit, ({ place }) => [place]);
   return { items: items.map(({ doc }) => JSON.parse(doc) as Unit), nextCursor };
 }

@@ -23,7 +23,12 @@ it('previews without saving, imports, and changes nothing the second time', asyn
   const preview = await send(file, '?preview=true');
   expect(preview).toMatchObject({ status: 200, body: { saved: false, created: 2, unchanged: 0, errors: [] } });
   expect(preview.body.preview[0]).toEqual({
-    ...{ row: 2, serial: '000418', model: 'Deck 2', customer: 'Café Núñez, Ltd', site: 'Dock St', exists: false }
+    row: 2,
+    serial: '000418',
+    model: 'Deck 2',
+    customer: 'Café Núñez, Ltd',
+    site: 'Dock St',
+    exists: false
   });
   expect(await serials()).toEqual([]);
 

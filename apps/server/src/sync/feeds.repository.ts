@@ -1,6 +1,5 @@
 import type { Instant, Scope } from '@ovens/domain';
 import { sql } from 'kysely';
-import { prepared } from '../shared/database/prepared';
 import type { Db } from '../shared/database/schema';
 import { unindexed } from '../shared/database/unindexed';
 
@@ -18,7 +17,7 @@ export interface Window {
 }
 
 /** What one pull may read. */
-export interface Reach extends Window, Scope {
+export interface FeedFilter extends Window, Scope {
   /** The later of `after` and `began`. */
   later: number;
   userId: string;
@@ -28,33 +27,25 @@ export interface Reach extends Window, Scope {
 type DocTable = 'templates' | 'recipes' | 'notifications' | 'settings';
 type FeedTable = DocTable | 'users' | 'removals' | 'units' | 'tasks' | 'maintenance';
 
-const selectMoved = prepared((db, { after, later, userId, topics }: Reach) => {
-  const rowsIn = (table: FeedTable, from: number) => db.selectFrom(table).select('seq').where('seq', '>', from);
-  return db
-    .selectFrom('state')
-    .select(({ exists }) => [
-      'seq',
-      exists(rowsIn('settings', after)).as('settings'),
-      exists(rowsIn('templates', after).where('live', '=', 1)).as('templates'),
-      exists(rowsIn('recipes', after)).as('recipes'),
-      exists(rowsIn('notifications', after).where('userId', '=', userId)).as('notifications'),
-      exists(rowsIn('users', after)).as('users'),
-      exists(rowsIn('removals', later).where('topic', 'in', topics)).as('removals'),
-      exists(rowsIn('units', after)).as('units'),
-      exists(rowsIn('tasks', later)).as('tasks'),
-      exists(rowsIn('maintenance', later)).as('maintenance')
-    ]);
-});
-
-/** The counter, and for each feed whether it can have anything. */
-export async function tablesMoved(db: Db, reach: Reach) {
-  const [moved] = await selectMoved(db, reach);
-  if (!moved) throw new Error('The database has not been migrated');
-  return moved;
+/** The counter, and for each feed whether it can have anything. Every pull asks, so it is one statement. */
+export async function tablesMoved(db: Db, { after, later, userId, topics }: FeedFilter) {
+  const { rows } = await sql<Record<'seq' | FeedTable, number>>`select seq,
+    exists (select 1 from settings where settings.seq > ${after}) as settings,
+    exists (select 1 from templates where live = 1 and templates.seq > ${after}) as templates,
+    exists (select 1 from recipes where recipes.seq > ${after}) as recipes,
+    exists (select 1 from notifications where userId = ${userId} and notifications.seq > ${after}) as notifications,
+    exists (select 1 from users where users.seq > ${after}) as users,
+    exists (select 1 from removals where topic in (${sql.join(topics)}) and removals.seq > ${later}) as removals,
+    exists (select 1 from units where units.seq > ${after}) as units,
+    exists (select 1 from tasks where tasks.seq > ${later}) as tasks,
+    exists (select 1 from maintenance where maintenance.seq > ${later}) as maintenance
+    from state`.execute(db);
+  if (!rows[0]) throw new Error('The database has not been migrated');
+  return rows[0];
 }
 export type Moved = Awaited<ReturnType<typeof tablesMoved>>;
 
-export const lastOldNotification = prepared((db, { userId, since }: Reach) =>
+export const lastOldNotification = (db: Db, { userId, since }: FeedFilter) =>
   db
     .selectFrom('notifications')
     .select('place')
@@ -62,31 +53,22 @@ export const lastOldNotification = prepared((db, { userId, since }: Reach) =>
     .where(sql<string>`doc ->> '$.createdAt'`, '<', since)
     .orderBy('place', 'desc')
     .limit(1)
-);
+    .executeTakeFirst();
 
 const docsIn = (db: Db, table: DocTable, after: number) =>
-  db
-    .selectFrom(table)
-    .select(['id', 'seq', 'doc'])
-    .where('seq', '>', after)
-    .orderBy('seq')
-    .limit(RECORDS_A_PAGE)
-    .$castTo<{ id: string; seq: number; doc: string }>();
+  db.selectFrom(table).select(['id', 'seq', 'doc']).where('seq', '>', after).orderBy('seq').limit(RECORDS_A_PAGE);
 
 /** A page of each table's changes, in order. */
 export const changed = {
-  settings: prepared((db, { after }: Reach) => docsIn(db, 'settings', after)),
-  templates: prepared((db, { after, templateStages }: Reach) =>
-    docsIn(db, 'templates', after).where('live', '=', 1).where('stage', 'in', templateStages)
-  ),
-  recipes: prepared((db, { after }: Reach) => docsIn(db, 'recipes', after)),
-  notifications: prepared((db, { after, userId }: Reach) =>
-    docsIn(db, 'notifications', after).where('userId', '=', userId)
-  ),
-  users: prepared((db, { after }: Reach) =>
-    db.selectFrom('users').selectAll().where('seq', '>', after).orderBy('seq').limit(RECORDS_A_PAGE)
-  ),
-  removals: prepared((db, { later, topics }: Reach) =>
+  settings: (db: Db, { after }: FeedFilter) => docsIn(db, 'settings', after).execute(),
+  templates: (db: Db, { after, templateStages }: FeedFilter) =>
+    docsIn(db, 'templates', after).where('live', '=', 1).where('stage', 'in', templateStages).execute(),
+  recipes: (db: Db, { after }: FeedFilter) => docsIn(db, 'recipes', after).execute(),
+  notifications: (db: Db, { after, userId }: FeedFilter) =>
+    docsIn(db, 'notifications', after).where('userId', '=', userId).execute(),
+  users: (db: Db, { after }: FeedFilter) =>
+    db.selectFrom('users').selectAll().where('seq', '>', after).orderBy('seq').limit(RECORDS_A_PAGE).execute(),
+  removals: (db: Db, { later, topics }: FeedFilter) =>
     db
       .selectFrom('removals')
       .select(['kind', 'id', 'seq'])
@@ -94,30 +76,36 @@ export const changed = {
       .where('seq', '>', later)
       .orderBy('seq')
       .limit(RECORDS_A_PAGE)
-  ),
-  units: prepared((db, { staff, dealerKey, after, began, since }: Reach) =>
+      .execute(),
+  units: (db: Db, { staff, dealerKey, after, began, since }: FeedFilter) =>
     db
       .selectFrom('units')
       .select(['id as unitId', 'seq'])
       .$if(!staff, (query) => query.where('dealerKey', '=', dealerKey))
       .where('seq', '>', after)
+      // Adding nothing to `seq` keeps the database from leaving the index of the condition above for this one.
       .where((eb) =>
         eb.or([eb(sql<number>`seq + 0`, '>', began), eb('finishedAt', 'is', null), eb('finishedAt', '>=', since)])
       )
       .orderBy('seq')
       .limit(UNITS_A_PAGE)
-  ),
-  tasks: prepared((db, { staff, dealerKey, stages, later }: Reach) =>
+      .execute(),
+  tasks: (db: Db, { staff, dealerKey, stages, later }: FeedFilter) =>
     db
       .selectFrom('tasks')
       .leftJoin('units', 'units.id', 'unitId')
-      .select(['tasks.id as taskId', 'unitId', 'tasks.seq', 'units.seq as unitSeq', 'finishedAt'])
+      .select(['tasks.id as taskId', 'unitId', 'tasks.seq', 'finishedAt'])
       .where('tasks.seq', '>', later)
       .where(unindexed(staff ? 'stage' : 'tasks.dealerKey'), 'in', staff ? stages : [dealerKey ?? ''])
       .orderBy('tasks.seq')
       .limit(UNITS_A_PAGE)
-  ),
-  maintenance: prepared((db, { later }: Reach) =>
-    db.selectFrom('maintenance').select(['unitId', 'seq']).where('seq', '>', later).orderBy('seq').limit(UNITS_A_PAGE)
-  )
+      .execute(),
+  maintenance: (db: Db, { later }: FeedFilter) =>
+    db
+      .selectFrom('maintenance')
+      .select(['unitId', 'seq'])
+      .where('seq', '>', later)
+      .orderBy('seq')
+      .limit(UNITS_A_PAGE)
+      .execute()
 };

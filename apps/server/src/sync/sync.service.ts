@@ -1,29 +1,33 @@
 import { Injectable } from '@nestjs/common';
-import { notFound, recentSince, scopeKeyOf, type KnownReceipts, type Profile, type Pull } from '@ovens/domain';
+import {
+  notFound,
+  recentSince,
+  scopeKeyOf,
+  type Change,
+  type KnownReceipts,
+  type Profile,
+  type Pull
+} from '@ovens/domain';
 import { Receipts } from '../commands/receipts';
-import { jsonChanges, type Json, type SentChange } from '../common/json';
 import { cursorOf, readCursor } from '../common/paging';
 import { Clock } from '../shared/clock';
 import { Database, readState } from '../shared/database/database';
 import type { Db } from '../shared/database/schema';
-import { dashboardChange, wholeUnitChanges } from './changes';
+import { dashboardChange, unitChanges, wholeUnitChanges } from '../store/changes';
 import { readFeeds } from './feeds';
 import type { Window } from './feeds.repository';
-import { SentTasks } from './sent-tasks';
 
 type Position = Omit<Window, 'since'>;
 
 @Injectable()
 export class SyncService {
-  private readonly sentTasks = new SentTasks();
-
   constructor(
     private readonly database: Database,
     private readonly receipts: Receipts,
     private readonly clock: Clock
   ) {}
 
-  async pull(profile: Profile, cursor?: string): Promise<Json> {
+  async pull(profile: Profile, cursor?: string): Promise<Pull> {
     const { reader } = this.database;
     const { seq, epoch } = await readState(reader);
     const owner = `${epoch} ${profile.id} ${scopeKeyOf(profile)}`;
@@ -31,17 +35,17 @@ export class SyncService {
     const reset = madeFor !== owner || after > seq;
     const from: Position = reset ? { after: 0, began: seq } : { after, began };
 
-    let page = { changes: [] as SentChange[], upTo: seq, more: false };
+    let page = { changes: [] as Change[], upTo: seq, more: false };
     if (profile.role && from.after === seq) page.changes.push(await dashboardChange(reader, profile, seq));
-    else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, epoch, from));
+    else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, from));
     const { changes, upTo, more } = page;
-    return jsonChanges<Pull>({ changes, cursor: cursorOf(owner, upTo, from.began), more, reset, epoch, profile });
+    return { changes, cursor: cursorOf(owner, upTo, from.began), more, reset, epoch, profile };
   }
 
-  async unit(profile: Profile, id: string): Promise<Json> {
+  async unit(profile: Profile, id: string): Promise<{ changes: Change[] }> {
     const changes = await this.database.snapshot((db) => wholeUnitChanges(db, profile, [id]));
     if (!changes.length) throw notFound();
-    return jsonChanges({ changes });
+    return { changes };
   }
 
   async knownReceipts(profile: Profile, keys: string[]): Promise<KnownReceipts> {
@@ -49,7 +53,7 @@ export class SyncService {
   }
 
   /** Ends where the first full feed ends, so nothing before the new cursor is left out. */
-  private async page(db: Db, profile: Profile, epoch: string, from: Position) {
+  private async page(db: Db, profile: Profile, from: Position) {
     const since = recentSince(this.clock.now());
     const { seq, feeds } = await readFeeds(db, profile, { ...from, since });
     const upTo = Math.min(seq, ...feeds.map(({ entries, limit }) => entries[limit - 1]?.seq ?? seq));
@@ -67,7 +71,12 @@ export class SyncService {
     const changes = [
       ...records.sort((a, b) => a.seq - b.seq),
       ...(await wholeUnitChanges(db, profile, [...whole])),
-      ...(await this.sentTasks.changes(db, profile, epoch, tasks)),
+      ...(await unitChanges(
+        db,
+        profile,
+        tasks.map(({ unitId }) => unitId),
+        tasks.map(({ taskId }) => taskId)
+      )),
       ...(upTo === seq ? [await dashboardChange(db, profile, seq)] : [])
     ];
     return { changes, upTo, more: upTo < seq };

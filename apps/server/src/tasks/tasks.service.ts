@@ -4,28 +4,29 @@ import {
   canSeeUnit,
   forbidden,
   notFound,
-  parseTaskId,
   scopeOf,
   searchKey,
-  seesWholeTask,
   STATUSES,
   viewRow,
   viewTaskWithPayment,
   type Actor,
+  type Page,
   type Stage,
   type Status,
+  type TaskRow,
   type TaskView
 } from '@ovens/domain';
-import { Json, jsonPage } from '../common/json';
 import { byPlace, pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Database } from '../shared/database/database';
-import { searchUnitIds, tailRange } from '../units/unit-lists.repository';
-import { loadFileOfTask } from '../units/units.repository';
-import { findTaskDoc, tasksInLane, tasksOfUnits, type Lane } from './tasks.repository';
+import { decode } from '../shared/database/docs';
+import type { Db } from '../shared/database/schema';
+import { searchUnitIds } from '../store/unit-lists.repository';
+import { loadFileOfTask } from '../store/units.repository';
+import { tasksInQueue, tasksOfUnits, type QueuePage } from '../store/tasks.repository';
 
 export type TasksQuery = PageQuery & { stage?: Stage | null; status?: Status | null; unitId?: string; q?: string };
 
-type Filter = Omit<Lane, 'stage' | 'status'> & { stages: readonly Stage[]; statuses: readonly Status[] };
+type Filter = Omit<QueuePage, 'stage' | 'status'> & { stages: readonly Stage[]; statuses: readonly Status[] };
 
 /** A search that finds more units than this is so common that reading down the queue fills a page sooner. */
 const MOST_SEARCHED_UNITS = 500;
@@ -34,8 +35,8 @@ const MOST_SEARCHED_UNITS = 500;
 export class TasksService {
   constructor(private readonly database: Database) {}
 
-  async list(actor: Actor, { stage, status, unitId, q = '', cursor, limit }: TasksQuery): Promise<Json> {
-    const { staff, stages, dealerKey } = scopeOf(actor);
+  async list(actor: Actor, { stage, status, unitId, q = '', cursor, limit }: TasksQuery): Promise<Page<TaskRow>> {
+    const { stages, dealerKey } = scopeOf(actor);
     const filter: Filter = {
       stages: stages.filter((open) => open === (stage ?? open)),
       statuses: status ? [status] : STATUSES,
@@ -45,27 +46,18 @@ export class TasksService {
       limit: limit + 1
     };
     const unitIds = unitId ? [unitId] : await this.fewUnitsMatching(q, dealerKey);
-    const rows = await (unitIds ? this.ofUnits(unitIds, filter) : this.inLanes(filter));
+    const rows = await (unitIds ? this.ofUnits(unitIds, filter) : this.inQueues(filter));
     const { items, nextCursor } = pageOf(rows.sort(byPlace), limit, ({ place }) => [place]);
-    const texts = items.map(({ summary }) => (staff ? summary : JSON.stringify(viewRow(actor, JSON.parse(summary)))));
-    return jsonPage(texts, nextCursor);
-  }
-
-  async get(actor: Actor, id: string): Promise<Json | TaskView> {
-    const stage = parseTaskId(id)?.stage;
-    if (!stage || !seesWholeTask(actor, stage)) return this.view(actor, id);
-    const doc = await findTaskDoc(this.database.reader, id);
-    if (!doc) throw notFound();
-    return new Json(doc);
+    return { items: items.map(({ summary }) => viewRow(actor, decode<TaskRow>(summary))), nextCursor };
   }
 
   async part(actor: Actor, id: string, name: 'items' | 'shipment' | 'inspections' | 'payment' | 'handover') {
-    const part = (await this.view(actor, id))[name];
+    const part = (await this.get(actor, id))[name];
     if (!part) throw notFound();
     return part;
   }
 
-  private async view(actor: Actor, id: string): Promise<TaskView> {
+  async get(actor: Actor, id: string): Promise<TaskView> {
     const found = await loadFileOfTask(this.database.reader, id);
     if (!found || !canSeeUnit(actor, found.unit)) throw notFound();
     if (!canOpen(actor, found.unit, found.task.stage)) throw forbidden();
@@ -74,8 +66,8 @@ export class TasksService {
 
   private async fewUnitsMatching(text: string, dealerKey: string | null): Promise<string[] | null> {
     if (!text) return null;
-    const rows = await searchUnitIds(this.database.reader, tailRange(text, dealerKey, MOST_SEARCHED_UNITS + 1));
-    return rows.length > MOST_SEARCHED_UNITS ? null : rows.map(({ unitId }) => unitId);
+    const ids = await searchUnitIds(this.database.reader, text, dealerKey, MOST_SEARCHED_UNITS + 1);
+    return ids.length > MOST_SEARCHED_UNITS ? null : ids;
   }
 
   private async ofUnits(unitIds: string[], { stages, statuses, dealerKey, after, text }: Filter) {
@@ -90,10 +82,10 @@ export class TasksService {
     );
   }
 
-  private async inLanes({ stages, statuses, ...rest }: Filter) {
-    const lanes = stages.flatMap((stage) => statuses.map((status): Lane => ({ stage, status, ...rest })));
-    if (lanes.length === 1 && lanes[0]) return tasksInLane(this.database.reader, lanes[0]);
-    // In one snapshot, or a task that changes lanes meanwhile would be listed twice or not at all.
-    return this.database.snapshot(async (db) => (await Promise.all(lanes.map((lane) => tasksInLane(db, lane)))).flat());
+  private async inQueues({ stages, statuses, ...rest }: Filter) {
+    const pages = stages.flatMap((stage) => statuses.map((status): QueuePage => ({ stage, status, ...rest })));
+    const read = async (db: Db) => (await Promise.all(pages.map((page) => tasksInQueue(db, page)))).flat();
+    // Several queues are read in one snapshot, or a task that moves meanwhile would be listed twice or not at all.
+    return pages.length > 1 ? this.database.snapshot(read) : read(this.database.reader);
   }
 }

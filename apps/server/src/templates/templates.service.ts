@@ -20,7 +20,7 @@ import type { Sender } from '../common/caller';
 import { byPlace, pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
-import { deleteTemplate, lastRevision, liveTemplates, saveTemplate } from './templates.repository';
+import { deleteTemplate, lastRevision, liveTemplates, saveTemplate } from '../store/templates.repository';
 
 export type VariantQuery = Omit<Variant, 'stage'>;
 

@@ -5,7 +5,6 @@ import {
   LIMITS,
   notFound,
   scopeOf,
-  seesWholeUnit,
   viewEvent,
   viewUnit,
   type Actor,
@@ -14,14 +13,13 @@ import {
   type Unit,
   type UnitChoices
 } from '@ovens/domain';
-import { Json, jsonPage } from '../common/json';
 import { LAST_CHARACTER, pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Database } from '../shared/database/database';
-import { decode, encode } from '../shared/database/docs';
-import { allUsers } from '../users/users.repository';
-import { historyOf } from './history.repository';
-import { firstUnitOfEach, newestUnits, reachesUnits, searchUnits, tailRange } from './unit-lists.repository';
-import { findUnit } from './units.repository';
+import { decode } from '../shared/database/docs';
+import { allUsers } from '../store/users.repository';
+import { historyOf } from '../store/history.repository';
+import { firstUnitOfEach, newestUnits, reachesUnits, searchUnits } from '../store/unit-lists.repository';
+import { findUnit } from '../store/units.repository';
 
 export type UnitsQuery = PageQuery & { serial?: string };
 
@@ -35,15 +33,11 @@ function distinct(values: (string | null)[]): string[] {
 export class UnitsService {
   constructor(private readonly database: Database) {}
 
-  async list(actor: Actor, query: UnitsQuery): Promise<Json> {
+  async list(actor: Actor, query: UnitsQuery): Promise<Page<Unit>> {
     const scope = scopeOf(actor);
-    if (!reachesUnits(scope)) return jsonPage([], null);
+    if (!reachesUnits(scope)) return { items: [], nextCursor: null };
     const { items, nextCursor } = await this.page(scope.dealerKey, query);
-    const whole = seesWholeUnit(actor);
-    return jsonPage(
-      items.map(({ doc }) => (whole ? doc : encode(viewUnit(actor, decode(doc))))),
-      nextCursor
-    );
+    return { items: items.map(({ doc }) => viewUnit(actor, decode<Unit>(doc))), nextCursor };
   }
 
   async get(actor: Actor, id: string): Promise<Unit> {
@@ -77,10 +71,10 @@ export class UnitsService {
   private async page(dealerKey: string | null, { serial, cursor, limit }: UnitsQuery): Promise<Page<{ doc: string }>> {
     const { reader } = this.database;
     if (serial) {
-      const range = tailRange(serial, dealerKey, limit + 1, readCursor(cursor, 'string', 'string'));
-      return pageOf(await searchUnits(reader, range), limit, ({ tail, unitId }) => [tail, unitId]);
+      const rows = await searchUnits(reader, serial, dealerKey, limit + 1, readCursor(cursor, 'string', 'string'));
+      return pageOf(rows, limit, ({ tail, unitId }) => [tail, unitId]);
     }
     const [before] = readCursor(cursor, 'string') ?? [LAST_CHARACTER];
-    return pageOf(await newestUnits(reader, { dealerKey, before, limit: limit + 1 }), limit, ({ place }) => [place]);
+    return pageOf(await newestUnits(reader, dealerKey, before, limit + 1), limit, ({ place }) => [place]);
   }
 }

@@ -16,13 +16,13 @@ import {
   type Profile,
   type User
 } from '@ovens/domain';
-import { hashCode, newCode } from '../auth/credentials';
-import { SessionsService } from '../auth/sessions.service';
+import { hashCode, newCode } from '../access/credentials';
+import { SessionsService } from '../access/sessions.service';
 import { Receipts } from '../commands/receipts';
 import type { Sender } from '../common/caller';
 import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Config } from '../config/config';
-import { withdrawNotifications } from '../notifications/notifications.repository';
+import { withdrawNotifications } from '../store/notifications.repository';
 import { Database, type Write } from '../shared/database/database';
 import { Mailer } from '../shared/mail/mailer';
 import { Secrets } from '../shared/secrets';
@@ -35,7 +35,7 @@ import {
   userOf,
   usersAfter,
   type Account
-} from './users.repository';
+} from '../store/users.repository';
 
 /** The admin who sends a code, and the address by which they reached the server. */
 export interface Inviter {

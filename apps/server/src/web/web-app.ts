@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import { notFound } from '@ovens/domain';
 import type { FastifyInstance } from 'fastify';
@@ -9,24 +10,29 @@ const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.(br|gz))?$/;
 /** A missing script or image is an error. Any other path is one of the app's screens. */
 const ASSET = /^\/app\/(_expo|assets)\//;
 
-const PAGE_HEADERS = {
-  // Scripts come from this server alone. The sign-in screen may point the app at another server.
-  'content-security-policy': [
-    "default-src 'self'",
-    "script-src 'self' 'wasm-unsafe-eval'",
-    "style-src 'self' 'unsafe-inline'",
-    "img-src 'self' blob: data:",
-    "font-src 'self' data:",
-    "media-src 'self' blob:",
-    "worker-src 'self' blob:",
-    "frame-src 'self' blob:",
-    'connect-src * blob: data:',
-    "base-uri 'self'",
-    "frame-ancestors 'none'"
-  ].join('; '),
-  'referrer-policy': 'no-referrer',
-  'permissions-policy': 'camera=(self), microphone=(), geolocation=()'
+const PAGE_SECURITY: FastifyHelmetOptions = {
+  // A factory may serve plain HTTP on its own network, so nothing here insists on HTTPS. That is the proxy's job.
+  strictTransportSecurity: false,
+  xFrameOptions: { action: 'deny' },
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      fontSrc: ["'self'", 'data:'],
+      mediaSrc: ["'self'", 'blob:'],
+      workerSrc: ["'self'", 'blob:'],
+      frameSrc: ["'self'", 'blob:'],
+      // The sign-in screen may point the app at another server.
+      connectSrc: ['*', 'blob:', 'data:'],
+      baseUri: ["'self'"],
+      frameAncestors: ["'none'"]
+    }
+  }
 };
+const PERMISSIONS = 'camera=(self), microphone=(), geolocation=()';
 
 /** Serves the web build under /app. */
 export function serveWebApp(fastify: FastifyInstance, root: string): void {
@@ -35,13 +41,14 @@ export function serveWebApp(fastify: FastifyInstance, root: string): void {
 
   void fastify.register(
     async (app) => {
+      await app.register(helmet, PAGE_SECURITY);
       await app.register(serveStatic, {
         root,
         preCompressed: true,
         cacheControl: false,
         setHeaders(reply, path) {
           const cache = HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
-          void reply.headers({ ...PAGE_HEADERS, 'cache-control': cache, vary: 'accept-encoding' });
+          void reply.headers({ 'permissions-policy': PERMISSIONS, 'cache-control': cache, vary: 'accept-encoding' });
         }
       });
       app.setNotFoundHandler(({ method, url }, reply) => {

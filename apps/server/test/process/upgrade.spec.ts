@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { withStorage } from '../../src/backup/storage';
 import { Config } from '../../src/config/config';
-import { migrate, migrationState } from '../../src/shared/database/migrate';
-import { MIGRATIONS } from '../../src/shared/database/migrations';
+import { migrate, migrationState } from '../../src/upgrade/migrate';
+import { MIGRATIONS } from '../../src/upgrade/migrations';
 import { ok } from '../support';
 import { backUp, command, folderStorage, ownStorage, refusal, startProcess, succeed } from '../support/process';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { withStorage } from '../../src/backup/storage';
 import { Config } from '../../src/config/config';
-import { MIGRATIONS } from '../../src/shared/database/migrations';
+import { MIGRATIONS } from '../../src/upgrade/migrations';
 import { ok, photo } from '../support';
 import { expectExactly } from '../support/audit';
 import { Crew } from '../support/crew';

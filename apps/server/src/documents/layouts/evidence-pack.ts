@@ -33,7 +33,9 @@ function stepsOf({ release, work }: Journey, shipping: Work, unit: Unit, printin
   const crating = work('crating');
   const [atDispatch, afterwards] = loosePhotos(shipping);
   const stamped = (title: string, verb: string, stamp: Work['sealed'], parts: Part[]): Step => ({
-    ...{ title, by: stamp?.by.name, at: stamp?.doneAt },
+    title,
+    by: stamp?.by.name,
+    at: stamp?.doneAt,
     parts: [facts(fact(`${verb} by`, stamp?.by.name), fact('Time', stamp && printing.when(stamp))), ...parts]
   });
   const steps: Step[] = [

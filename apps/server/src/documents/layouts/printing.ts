@@ -26,7 +26,10 @@ export class Printing {
 
   report(title: string, serial: string, badge: Styled | undefined, parts: Part[]): Report {
     return {
-      ...{ kind: 'report', title, serial, badge },
+      kind: 'report',
+      title,
+      serial,
+      badge,
       company: this.settings.companyName,
       footer: `Printed ${this.time(this.now)}. All times are in the ${this.settings.timeZone} time zone.`,
       blocks: parts.filter((part) => typeof part === 'object' && part !== null)

@@ -93,7 +93,8 @@ export class Typesetter {
       font = create(readFileSync(resolve(`@expo-google-fonts/${face}`))) as Font;
       this.fonts.set(face, font);
       // pdfkit takes a font that fontkit has opened, although its types do not say so.
-      this.pdf.registerFont(face, font as unknown as Buffer);
+      // @ts-expect-error PDFKit takes a font that fontkit has opened, which its published types leave out.
+      this.pdf.registerFont(face, font);
     }
     return font;
   }

@@ -1,7 +1,7 @@
+import { Mutex } from 'async-mutex';
 import { CompiledQuery } from 'kysely';
 import type { Config } from '../../config/config';
 import type { Engine } from './engine';
-import { prepared } from './prepared';
 import type { Db } from './schema';
 
 /** One write's turn in a transaction that holds the change counter. */
@@ -22,31 +22,20 @@ interface Job {
 }
 
 const MOST_JOBS = 64;
-const [SAVEPOINT, UNDO, RELEASE, COMMIT, ROLLBACK] = [
-  'savepoint job',
-  'rollback to savepoint job',
-  'release savepoint job',
-  'commit',
-  'rollback'
-].map((text) => CompiledQuery.raw(text)) as [CompiledQuery, CompiledQuery, CompiledQuery, CompiledQuery, CompiledQuery];
-
-const saveCounter = prepared((db, { seq }: { seq: number }) =>
-  db.updateTable('state').set({ seq }).where('id', '=', 1)
-);
-const selectState = prepared((db) => db.selectFrom('state').select(['seq', 'epoch']));
+const SAVEPOINT = CompiledQuery.raw('savepoint job');
+const UNDO = CompiledQuery.raw('rollback to savepoint job');
+const RELEASE = CompiledQuery.raw('release savepoint job');
+const COMMIT = CompiledQuery.raw('commit');
+const ROLLBACK = CompiledQuery.raw('rollback');
 
 /** The change counter and the epoch, as committed. */
-export async function readState(db: Db) {
-  const [state] = await selectState(db, {});
-  if (!state) throw new Error('The database has not been migrated');
-  return state;
-}
+export const readState = (db: Db) => db.selectFrom('state').select(['seq', 'epoch']).executeTakeFirstOrThrow();
 
 export class Database {
   /** For reading. It sees only what has been committed, so inside `write` or `snapshot` use the handle given there. */
   readonly reader: Db;
   private readonly waiting: Job[] = [];
-  private draining: Promise<void> | null = null;
+  private readonly committing = new Mutex();
   private announce: (topics: string[]) => void = () => {};
 
   private constructor(readonly engine: Engine) {
@@ -70,7 +59,7 @@ export class Database {
   write<T>(work: (write: Write) => Promise<T>): Promise<T> {
     return new Promise<T>((resolve, reject) => {
       this.waiting.push({ work, resolve, reject });
-      this.draining ??= this.drain();
+      void this.committing.runExclusive(() => this.commitWaiting());
     });
   }
 
@@ -79,24 +68,24 @@ export class Database {
   }
 
   async close(): Promise<void> {
-    await this.draining;
+    await this.committing.waitForUnlock();
     await this.reader.destroy();
     await this.engine.writer.destroy();
   }
 
-  private async drain(): Promise<void> {
-    do {
-      await new Promise(setImmediate);
-      const jobs = this.waiting.splice(0, MOST_JOBS);
-      try {
-        const { outcomes, topics } = await this.engine.writer.connection().execute((db) => this.commit(db, jobs));
-        for (const settle of outcomes) settle();
-        if (topics.size) this.announce([...topics]);
-      } catch (error) {
-        for (const job of jobs) job.reject(error);
-      }
-    } while (this.waiting.length);
-    this.draining = null;
+  /** Every write asks for a turn, and finds nothing to do if an earlier turn took its job along. */
+  private async commitWaiting(): Promise<void> {
+    if (!this.waiting.length) return;
+    // Without this pause, requests that have already arrived would each wait for a commit of their own.
+    await new Promise(setImmediate);
+    const jobs = this.waiting.splice(0, MOST_JOBS);
+    try {
+      const { outcomes, topics } = await this.engine.writer.connection().execute((db) => this.commit(db, jobs));
+      for (const settle of outcomes) settle();
+      if (topics.size) this.announce([...topics]);
+    } catch (error) {
+      for (const job of jobs) job.reject(error);
+    }
   }
 
   private async commit(db: Db, jobs: Job[]) {
@@ -123,7 +112,7 @@ export class Database {
         }
         await db.executeQuery(RELEASE);
       }
-      if (seq !== state.seq) await saveCounter(db, { seq });
+      if (seq !== state.seq) await db.updateTable('state').set({ seq }).where('id', '=', 1).execute();
       await db.executeQuery(COMMIT);
       return { outcomes, topics };
     } catch (error) {

@@ -1,19 +1,7 @@
 import type { Stored } from './schema';
 
-/** Records are never changed in place, so one that has been read or written once need not be stringified again. */
-const texts = new WeakMap<object, string>();
-
-export function decode<T extends object>(doc: string): T {
-  const record = JSON.parse(doc) as T;
-  texts.set(record, doc);
-  return record;
-}
-
-export function encode(record: object): string {
-  let doc = texts.get(record);
-  if (doc === undefined) texts.set(record, (doc = JSON.stringify(record)));
-  return doc;
-}
+/** A `doc` column as the record that was saved in it. */
+export const decode = <T extends object>(doc: string) => JSON.parse(doc) as T;
 
 export const stored = <T extends object>({ seq, doc }: { seq: number; doc: string }): Stored<T> => ({
   seq,

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { Kysely, MysqlDialect, type MysqlPool } from 'kysely';
+import { Kysely, MysqlDialect } from 'kysely';
 import { createPool } from 'mysql2';
 import type { Engine } from './engine';
 import type { Db } from './schema';
@@ -8,7 +8,7 @@ export function openMysql({ url, caFile }: { url: string; caFile?: string }): En
   const ssl = caFile ? { ssl: { ca: readFileSync(caFile) } } : {};
   const connect = (connectionLimit: number): Db => {
     const pool = createPool({ uri: url, connectionLimit, charset: 'utf8mb4_bin', ...ssl });
-    return new Kysely({ dialect: new MysqlDialect({ pool: pool as unknown as MysqlPool }) });
+    return new Kysely({ dialect: new MysqlDialect({ pool }) });
   };
   return {
     name: 'mysql',

@@ -1,6 +1,6 @@
 import type { Role, Stage, Status, TemplateStage, RecordKind } from '@ovens/domain';
 import type { Kysely } from 'kysely';
-import type { QualityTables } from '../../quality/quality.tables';
+import type { QualityTables } from './quality-tables';
 
 /**
  * A `doc` is a domain record as JSON. The columns beside it are what lists, scope and sync need of it. `seq` is the

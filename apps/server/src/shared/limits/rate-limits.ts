@@ -54,10 +54,10 @@ export class RateLimits {
     });
   }
 
-  /** Tries a password or a code, unless too many wrong ones came before it. `attempt` gives nothing for a wrong one. */
-  async guess<T>(account: string, address: string, attempt: () => Promise<T | undefined>): Promise<T | undefined> {
+  /** Tries a password or a code, unless too many wrong ones came before it. `verify` gives nothing for a wrong one. */
+  async guess<T>(account: string, address: string, verify: () => Promise<T | undefined>): Promise<T | undefined> {
     const { limiters } = this;
-    if (!limiters) return attempt();
+    if (!limiters) return verify();
     const counters: [Rate, string][] = [
       ['guessesHere', `${address} ${account}`],
       ['guessesAtAccount', account],
@@ -71,8 +71,8 @@ export class RateLimits {
     };
 
     await assertAllowed();
-    const result = await attempt();
-    // Guesses sent all at once pass the first check together. Those past the limit learn nothing.
+    const result = await verify();
+    // Guesses sent all at once pass the first check together, so without this one they would all get an answer.
     await assertAllowed();
     if (result === undefined) await Promise.all(counters.map(([rate, key]) => limiters[rate].penalty(key)));
     return result;

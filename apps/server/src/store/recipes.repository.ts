@@ -1,10 +1,10 @@
 import type { Recipe, Unit } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { decode, encode, stored } from '../shared/database/docs';
+import { decode, stored } from '../shared/database/docs';
 import type { Db, Stored } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
-import { recordRemoval } from '../sync/removals.repository';
-import { tailRange, tailsIn } from '../units/unit-lists.repository';
+import { recordRemoval } from './removals.repository';
+import { tailsMatching } from './unit-lists.repository';
 
 export async function findRecipe(db: Db, id: string): Promise<Stored<Recipe> | null> {
   const row = await db.selectFrom('recipes').select(['seq', 'doc']).where('id', '=', id).executeTakeFirst();
@@ -16,7 +16,7 @@ export const allRecipes = async (db: Db) =>
 
 /** Enough of the units whose serial has this text to find their recipes: one of each model, and any with its own. */
 export async function unitsStandingFor(db: Db, text: string): Promise<Pick<Unit, 'id' | 'model'>[]> {
-  const matching = tailsIn(db, tailRange(text, null, 0), false).innerJoin('units', 'units.id', 'serialTails.unitId');
+  const matching = tailsMatching(db, text, null).innerJoin('units', 'units.id', 'serialTails.unitId');
   const perModel = matching.select((eb) => [eb.fn.min('units.id').as('id'), 'modelKey as model']).groupBy('modelKey');
   const withOwn = matching
     .select(['units.id', 'modelKey as model'])
@@ -29,7 +29,7 @@ export async function saveRecipe(write: Write, id: string, recipe: Recipe | null
     await write.db.deleteFrom('recipes').where('id', '=', id).execute();
     return recordRemoval(write, topic.staff, 'recipe', id);
   }
-  const row = { id, unitId: recipe.unitId, seq: write.nextSeq(), doc: encode(recipe) };
+  const row = { id, unitId: recipe.unitId, seq: write.nextSeq(), doc: JSON.stringify(recipe) };
   await write.db.replaceInto('recipes').values(row).execute();
   write.poke(topic.staff);
 }

@@ -1,6 +1,6 @@
 import { invalidField, LIMITS, Refusal, refuse } from '@ovens/domain';
 import type { FastifyRequest } from 'fastify';
-import { megabytes } from '../common/refusal.filter';
+import { megabytes } from './refusal.filter';
 
 export interface Form {
   fields: Record<string, unknown>;

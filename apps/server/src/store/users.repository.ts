@@ -1,12 +1,9 @@
-import { canAdminister, colleagueOf, type Profile, type User } from '@ovens/domain';
+import { canAdminister, colleagueOf, type Instant, type Profile, type User } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { prepared } from '../shared/database/prepared';
 import type { Db, Schema } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 
 export type Account = Schema['users'];
-
-export const PROFILE_COLUMNS = ['users.id', 'email', 'name', 'role', 'dealerId', 'active', 'pushToken'] as const;
 
 export function profileOf({
   id,
@@ -41,9 +38,21 @@ export const usersAfter = async (db: Db, email: string, limit: number) =>
     userOf
   );
 
-export const activeUsers = prepared((db) =>
-  db.selectFrom('users').select(['id', 'name', 'role', 'dealerId']).where('active', '=', 1)
-);
+export const activeUsers = (db: Db) =>
+  db.selectFrom('users').select(['id', 'name', 'role', 'dealerId']).where('active', '=', 1).execute();
+
+/** Whose session this is, unless it has ended or the account is deactivated. */
+export async function profileInSession(db: Db, sessionId: string, now: Instant): Promise<Profile | undefined> {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['users.id', 'email', 'name', 'role', 'dealerId', 'active', 'pushToken'])
+    .where('sessions.id', '=', sessionId)
+    .where('expiresAt', '>', now)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  return row && profileOf(row);
+}
 
 export const countOtherAdmins = async (db: Db, id: string) =>
   (await allUsers(db)).filter((user) => user.id !== id && canAdminister(user)).length;

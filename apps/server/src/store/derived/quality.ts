@@ -9,57 +9,58 @@ import {
   weekOf,
   yieldOf,
   type Attempt,
+  type Instant,
   type Task,
   type TestedUnit,
   type Unit
 } from '@ovens/domain';
-import type { Projection } from '../commands/unit-writer';
-import { readSettings } from '../settings/settings.repository';
-import type { Write } from '../shared/database/database';
-import { prepared } from '../shared/database/prepared';
-import type { Db, Schema } from '../shared/database/schema';
+import type { Db } from '../../shared/database/schema';
+import { readSettings } from '../settings.repository';
+import type { Derivation } from './derivation';
 import { addToTally } from './tallies';
 
-const insertTest = prepared((db, row: Schema['tests']) => db.insertInto('tests').values(row));
-const insertMark = prepared((db, row: Schema['testMarks']) => db.insertInto('testMarks').values(row));
-const insertReading = prepared((db, row: Schema['readings']) => db.insertInto('readings').values(row));
+const TESTS_A_MILLISECOND = 1_000;
+
+/** Tests sort by the time of their verdict, so that a rebuild lists them in the same order. */
+async function testNumberAt(db: Db, at: Instant): Promise<number> {
+  const first = Date.parse(at) * TESTS_A_MILLISECOND;
+  const taken = await db
+    .selectFrom('tests')
+    .select('seq')
+    .where('seq', '>=', first)
+    .where('seq', '<', first + TESTS_A_MILLISECOND)
+    .execute();
+  return first + taken.length;
+}
 
 async function recordChecks(db: Db, seq: number, modelKey: string, { items }: Attempt): Promise<void> {
   for (const item of items) {
     const { key, label, value, min = null, max = null, unit = null } = item;
     if (isFailing(item)) {
-      await insertMark(db, { kind: 'failed', mark: key, seq });
+      await db.insertInto('testMarks').values({ kind: 'failed', mark: key, seq }).execute();
       await addToTally(db, { kind: 'failed', key, label, total: 1 });
     }
     if (item.kind === 'number' && value !== null) {
-      await insertReading(db, {
-        checkKey: key,
-        seq,
-        modelKey,
-        value,
-        min,
-        max,
-        unit,
-        outOfRange: Number(item.outOfRange)
-      });
+      const reading = { checkKey: key, seq, modelKey, value, min, max, unit, outOfRange: Number(item.outOfRange) };
+      await db.insertInto('readings').values(reading).execute();
       await addToTally(db, { kind: 'reading', key, label, unit, total: 1 });
     }
   }
   // A word longer than any search could never be found.
   const instruments = instrumentsIn(items).filter(({ length }) => length <= LIMITS.line);
-  for (const mark of instruments) await insertMark(db, { kind: 'instrument', mark, seq });
+  for (const mark of instruments) await db.insertInto('testMarks').values({ kind: 'instrument', mark, seq }).execute();
 }
 
 /** A unit's serial and model are locked from its first verdict, and it can no longer be deleted, so rows never change. */
-async function recordVerdict(write: Write, { id, serial, model }: Unit, attempt: Attempt): Promise<void> {
-  const { db } = write;
+async function recordVerdict(db: Db, { id, serial, model }: Unit, attempt: Attempt): Promise<void> {
   const { number, result, by, at } = attempt;
   if (!result) return;
-  const seq = write.nextSeq();
+  const seq = await testNumberAt(db, at);
   const modelKey = identityKey(model);
   const week = isFirstAttempt(attempt) ? weekOf(dayOf(at, (await readSettings(db)).timeZone)) : null;
   const test: TestedUnit = { unitId: id, serial, model, attempt: number, result, by, at };
-  await insertTest(db, { seq, firstWeek: week, firstModelKey: week && modelKey, doc: JSON.stringify(test) });
+  const row = { seq, firstWeek: week, firstModelKey: week && modelKey, doc: JSON.stringify(test) };
+  await db.insertInto('tests').values(row).execute();
   await recordChecks(db, seq, modelKey, attempt);
   if (!week) return;
   const { tested: total, passedFirstTime: hits } = yieldOf(attempt);
@@ -78,11 +79,15 @@ async function countShipments(db: Db, before: Task | undefined, after: Task): Pr
   }
 }
 
-export const projectQuality: Projection = async (write, before, after) => {
-  if (!after) return;
-  const { production, shipping } = after.tasks;
-  for (const attempt of production?.attempts.slice(before?.tasks.production?.attempts.length) ?? []) {
-    await recordVerdict(write, after.unit, attempt);
+/** What the quality and carrier reports read. */
+export const quality: Derivation = {
+  tables: ['tests', 'testMarks', 'readings', 'tallies'],
+  async follow(db, before, after) {
+    if (!after) return;
+    const { production, shipping } = after.tasks;
+    for (const attempt of production?.attempts.slice(before?.tasks.production?.attempts.length) ?? []) {
+      await recordVerdict(db, after.unit, attempt);
+    }
+    if (shipping) await countShipments(db, before?.tasks.shipping, shipping);
   }
-  if (shipping) await countShipments(write.db, before?.tasks.shipping, shipping);
 };

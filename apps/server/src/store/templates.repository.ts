@@ -1,15 +1,15 @@
 import type { Template } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { decode, encode } from '../shared/database/docs';
-import { prepared } from '../shared/database/prepared';
+import { decode } from '../shared/database/docs';
 import type { Db } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
-import { recordRemoval } from '../sync/removals.repository';
-
-const selectLive = prepared((db) => db.selectFrom('templates').select('doc').where('live', '=', 1));
+import { recordRemoval } from './removals.repository';
 
 /** The newest revision of every variant. */
-export const liveTemplates = async (db: Db) => (await selectLive(db, {})).map(({ doc }) => decode<Template>(doc));
+export async function liveTemplates(db: Db): Promise<Template[]> {
+  const rows = await db.selectFrom('templates').select('doc').where('live', '=', 1).execute();
+  return rows.map(({ doc }) => decode<Template>(doc));
+}
 
 /** A variant's last revision, even if the variant has been deleted since. */
 export async function lastRevision(db: Db, id: string) {
@@ -32,7 +32,7 @@ const retire = (db: Db, id: string) =>
 export async function saveTemplate(write: Write, template: Template, authorId: string | null): Promise<void> {
   const { id, revision, stage } = template;
   await retire(write.db, id);
-  const row = { id, revision, stage, live: 1, authorId, seq: write.nextSeq(), doc: encode(template) };
+  const row = { id, revision, stage, live: 1, authorId, seq: write.nextSeq(), doc: JSON.stringify(template) };
   await write.db.insertInto('templates').values(row).execute();
   write.poke(topic.template(stage));
 }

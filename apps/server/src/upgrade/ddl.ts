@@ -1,5 +1,5 @@
 import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely } from 'kysely';
-import type { Engine } from './engine';
+import type { Engine } from '../shared/database/engine';
 
 /** Folding a name can lengthen it, so a `key` has room to spare. */
 const TYPES = {

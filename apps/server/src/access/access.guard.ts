@@ -1,7 +1,7 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { forbidden, mayCall, refuse, ROUTES, type Route } from '@ovens/domain';
 import type { FastifyRequest } from 'fastify';
-import { SessionsService } from '../auth/sessions.service';
+import { SessionsService } from './sessions.service';
 import { RateLimits } from '../shared/limits/rate-limits';
 
 const isListed = (route: string): route is Route => route in ROUTES;

@@ -1,6 +1,6 @@
 import { StartError, type Config } from '../config/config';
 import type { Database } from '../shared/database/database';
-import { migrate, migrationState } from '../shared/database/migrate';
+import { migrate, migrationState } from '../upgrade/migrate';
 import { openFileStore } from '../shared/files/open';
 
 /** Brings the data up to this release. Data that an earlier release wrote is backed up first, or left alone. */

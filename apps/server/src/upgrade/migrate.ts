@@ -1,7 +1,8 @@
-import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Kysely } from 'kysely';
-import { StartError } from '../../config/config';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
+import { StartError } from '../config/config';
+import { rebuildDerived } from '../store/derived';
 import { Ddl } from './ddl';
-import type { Engine } from './engine';
+import type { Engine } from '../shared/database/engine';
 import { MIGRATIONS } from './migrations';
 
 export class NewerData extends StartError {}
@@ -22,13 +23,24 @@ export async function migrationState({ writer }: Engine): Promise<{ done: string
   return { done, pending: Object.keys(MIGRATIONS).filter((name) => !done.includes(name)) };
 }
 
-/** Runs those of `names` that the data has not had. */
+const NEWEST = Object.keys(MIGRATIONS).at(-1);
+
+/**
+ * Runs those of `names` that the data has not had. The newest migration ends by rebuilding the derived tables, because
+ * only then do the stored records have the shape that today's code reads. If that is cut short, it is run again.
+ */
 export async function migrate(engine: Engine, names = Object.keys(MIGRATIONS)): Promise<void> {
   if (!(await migrationState(engine)).pending.length) return;
-  const migrations = Object.entries(MIGRATIONS)
-    .filter(([name]) => names.includes(name))
-    .map(([name, up]) => [name, { up: (db: Kysely<unknown>) => up(new Ddl(db, engine.name)) }] as const);
-  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  const migrations: Record<string, Migration> = {};
+  for (const [name, change] of Object.entries(MIGRATIONS).filter(([known]) => names.includes(known))) {
+    migrations[name] = {
+      async up(db) {
+        await change(new Ddl(db, engine.name));
+        if (name === NEWEST) await rebuildDerived(db);
+      }
+    };
+  }
+  const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db: engine.writer, provider }).migrateToLatest();
   if (error) throw error;
 }

@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { addressNotice, type Actor, type Instant, type Notice, type Notification } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { prepared } from '../shared/database/prepared';
-import type { Db, Schema } from '../shared/database/schema';
+import type { Db } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
-import { recordRemoval } from '../sync/removals.repository';
-import { activeUsers } from '../users/users.repository';
-
-const insertRow = prepared((db, row: Schema['notifications']) => db.insertInto('notifications').values(row));
+import { recordRemoval } from './removals.repository';
+import { activeUsers } from './users.repository';
 
 export async function deliverNotices(write: Write, notices: Notice[], from: Actor, now: Instant): Promise<void> {
   if (!notices.length) return;
-  const readers = await activeUsers(write.db, {});
+  const readers = await activeUsers(write.db);
   for (const notice of notices) {
     for (const reader of readers) {
       const id = randomUUID();
@@ -19,7 +16,8 @@ export async function deliverNotices(write: Write, notices: Notice[], from: Acto
       if (!notification) continue;
       const seq = write.nextSeq();
       const doc = JSON.stringify(notification);
-      await insertRow(write.db, { id, userId: reader.id, unitId: notice.unitId, place: seq, unread: 1, seq, doc });
+      const row = { id, userId: reader.id, unitId: notice.unitId, place: seq, unread: 1, seq, doc };
+      await write.db.insertInto('notifications').values(row).execute();
       write.poke(topic.user(reader.id));
     }
   }
@@ -47,15 +45,11 @@ export async function markRead(write: Write, userId: string, ids: string[] | und
     .execute();
   for (const { id, doc } of unread) {
     const read: Notification = { ...JSON.parse(doc), readAt };
-    await updateRow(write.db, { id, seq: write.nextSeq(), doc: JSON.stringify(read) });
+    const row = { unread: 0, seq: write.nextSeq(), doc: JSON.stringify(read) };
+    await write.db.updateTable('notifications').set(row).where('id', '=', id).execute();
     write.poke(topic.user(userId));
   }
 }
-
-const updateRow = prepared((db, { id, seq, doc }: { id: string; seq: number; doc: string }) =>
-  db.updateTable('notifications').set({ unread: 0, seq, doc }).where('id', '=', id)
-);
-const deleteRow = prepared((db, { id }: { id: string }) => db.deleteFrom('notifications').where('id', '=', id));
 
 /** Takes back the notifications of one user, or about one unit, except from readers who may keep them. */
 export async function withdrawNotifications(
@@ -72,7 +66,7 @@ export async function withdrawNotifications(
     .execute();
   for (const { id, userId, ...reader } of rows) {
     if (keeps(reader)) continue;
-    await deleteRow(write.db, { id });
+    await write.db.deleteFrom('notifications').where('id', '=', id).execute();
     await recordRemoval(write, topic.user(userId), 'notification', id);
   }
 }

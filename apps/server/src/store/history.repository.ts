@@ -1,13 +1,12 @@
 import type { HistoryEvent } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { prepared } from '../shared/database/prepared';
-import type { Db, Schema, Stored } from '../shared/database/schema';
-
-const insertRow = prepared((db, row: Schema['history']) => db.insertInto('history').values(row));
+import { stored } from '../shared/database/docs';
+import type { Db } from '../shared/database/schema';
 
 export async function appendHistory(write: Write, events: HistoryEvent[]): Promise<void> {
   for (const event of events) {
-    await insertRow(write.db, { unitId: event.unitId, seq: write.nextSeq(), doc: JSON.stringify(event) });
+    const row = { unitId: event.unitId, seq: write.nextSeq(), doc: JSON.stringify(event) };
+    await write.db.insertInto('history').values(row).execute();
   }
 }
 
@@ -21,5 +20,5 @@ export async function historyOf(db: Db, unitId: string, before: number, limit: n
     .orderBy('seq', 'desc')
     .limit(limit)
     .execute();
-  return rows.map(({ seq, doc }): Stored<HistoryEvent> => ({ seq, record: JSON.parse(doc) }));
+  return rows.map(stored<HistoryEvent>);
 }

@@ -1,9 +1,9 @@
 import type { MaintenanceEntry } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { encode, stored } from '../shared/database/docs';
+import { stored } from '../shared/database/docs';
 import type { Db, Stored } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
-import { recordRemoval } from '../sync/removals.repository';
+import { recordRemoval } from './removals.repository';
 
 export async function findEntry(db: Db, id: string): Promise<Stored<MaintenanceEntry> | null> {
   const row = await db.selectFrom('maintenance').select(['seq', 'doc']).where('id', '=', id).executeTakeFirst();
@@ -32,7 +32,7 @@ export async function saveEntry(write: Write, id: string, entry: MaintenanceEntr
     await write.db.deleteFrom('maintenance').where('id', '=', id).execute();
     return recordRemoval(write, topic.staff, 'maintenance', id);
   }
-  const row = { id, unitId: entry.unitId, place: entry.date + id, seq: write.nextSeq(), doc: encode(entry) };
+  const row = { id, unitId: entry.unitId, place: entry.date + id, seq: write.nextSeq(), doc: JSON.stringify(entry) };
   await write.db.replaceInto('maintenance').values(row).execute();
   write.poke(topic.staff);
 }

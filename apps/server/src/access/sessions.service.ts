@@ -4,22 +4,11 @@ import { JwtService } from '@nestjs/jwt';
 import { daysBefore, type Session } from '@ovens/domain';
 import type { SignedIn } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
-import { prepared } from '../shared/database/prepared';
 import { topic } from '../shared/events/topics';
 import { Secrets } from '../shared/secrets';
-import { PROFILE_COLUMNS, profileOf, type Account } from '../users/users.repository';
+import { profileInSession, profileOf, type Account } from '../store/users.repository';
 
 export const SESSION_DAYS = 90;
-
-const selectProfile = prepared((db, { id, now }: { id: string; now: string }) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(PROFILE_COLUMNS)
-    .where('sessions.id', '=', id)
-    .where('expiresAt', '>', now)
-    .where('active', '=', 1)
-);
 
 /** A token only names a stored session, so a sign-out or a change of role holds from the next request. */
 @Injectable()
@@ -54,8 +43,8 @@ export class SessionsService {
   }
 
   async find(sessionId: string): Promise<SignedIn | undefined> {
-    const [row] = await selectProfile(this.database.reader, { id: sessionId, now: new Date().toISOString() });
-    return row && { sessionId, profile: profileOf(row) };
+    const profile = await profileInSession(this.database.reader, sessionId, new Date().toISOString());
+    return profile && { sessionId, profile };
   }
 
   async end(write: Write, { sessionId, profile }: SignedIn): Promise<void> {

@@ -1,0 +1,29 @@
+import { tasksIn, type UnitFile } from '@ovens/domain';
+import type { Db } from '../../shared/database/schema';
+import { taskColumns } from '../tasks.repository';
+import { everyUnitId, loadFile, unitColumns } from '../units.repository';
+import { counts } from './counts';
+import type { Derivation } from './derivation';
+import { quality } from './quality';
+import { serialTails } from './serial-tails';
+
+const DERIVATIONS: Derivation[] = [serialTails, counts, quality];
+
+/** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
+export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {
+  for (const derivation of DERIVATIONS) await derivation.follow(db, before, after);
+}
+
+/** Works out every derived table and column again, by following each stored unit as if it had just been made. */
+export async function rebuildDerived(db: Db): Promise<void> {
+  for (const table of DERIVATIONS.flatMap(({ tables }) => tables)) await db.deleteFrom(table).execute();
+  for await (const id of everyUnitId(db)) {
+    const file = await loadFile(db, id);
+    if (!file) continue;
+    await db.updateTable('units').set(unitColumns(file.unit)).where('id', '=', id).execute();
+    for (const task of tasksIn(file)) {
+      await db.updateTable('tasks').set(taskColumns(file.unit, task)).where('id', '=', task.id).execute();
+    }
+    await followUnit(db, null, file);
+  }
+}

@@ -1,0 +1,83 @@
+import { canOpen, countedStatus, rowOf, searchKey, type Stage, type Status, type Task, type Unit } from '@ovens/domain';
+import { sql } from 'kysely';
+import type { Write } from '../shared/database/database';
+import { decode } from '../shared/database/docs';
+import type { Db } from '../shared/database/schema';
+import { dealerKeyOf } from './units.repository';
+
+/** A page of one stage's tasks in one status, oldest first: a stretch of an index, whatever the size of the table. */
+export interface QueuePage {
+  stage: Stage;
+  status: Status;
+  dealerKey: string | null;
+  after: string;
+  /** Part of the serial, as a `searchKey`. Empty for all. */
+  text: string;
+  limit: number;
+}
+
+export const tasksInQueue = (db: Db, { stage, status, dealerKey, after, text, limit }: QueuePage) =>
+  db
+    .selectFrom('tasks')
+    .select(['place', 'summary'])
+    .where((eb) => (dealerKey === null ? eb('stage', '=', stage) : eb('dealerKey', '=', dealerKey)))
+    .where('status', '=', status)
+    .where('place', '>', after)
+    .$if(text !== '', (query) => query.where(sql<number>`instr(${sql.ref('searchKey')}, ${text})`, '>', 0))
+    .orderBy('place')
+    .limit(limit)
+    .execute();
+
+export const tasksOfUnits = (db: Db, unitIds: string[]) =>
+  db
+    .selectFrom('tasks')
+    .select(['stage', 'status', 'dealerKey', 'searchKey', 'place', 'summary'])
+    .where('unitId', 'in', unitIds)
+    .execute();
+
+const summaryOf = (unit: Unit, task: Task) => JSON.stringify(rowOf(unit, task));
+
+/** What queues and scope need of a task, beside its document. */
+export const taskColumns = (unit: Unit, task: Task) => ({
+  status: countedStatus(unit, task.stage),
+  dealerKey: canOpen({ role: 'dealer', dealerId: unit.dealerId }, unit, task.stage) ? dealerKeyOf(unit) : null,
+  searchKey: searchKey(task.serial),
+  place: task.createdAt + task.id,
+  summary: summaryOf(unit, task)
+});
+
+/**
+ * Gives the task's new `seq`.
+ * @param before the unit as it was, unless the task is new.
+ */
+export async function saveTask(write: Write, before: Unit | undefined, unit: Unit, task: Task): Promise<number> {
+  const { db } = write;
+  const { id, unitId, stage } = task;
+  // A task that moves between queues always changes its unit. Otherwise those columns and their indexes are left alone.
+  const columns = before === unit ? { summary: summaryOf(unit, task) } : taskColumns(unit, task);
+  const content = { seq: write.nextSeq(), doc: JSON.stringify(task) };
+  if (before)
+    await db
+      .updateTable('tasks')
+      .set({ ...columns, ...content })
+      .where('id', '=', id)
+      .execute();
+  else
+    await db
+      .insertInto('tasks')
+      .values({ id, unitId, stage, ...taskColumns(unit, task), ...content })
+      .execute();
+  return content.seq;
+}
+
+/** Every row of a held unit says so, those of tasks that were not loaded too. Phones read it from the unit. */
+export async function markHeld(db: Db, unit: Unit): Promise<void> {
+  for (const { id, doc } of await db
+    .selectFrom('tasks')
+    .select(['id', 'doc'])
+    .where('unitId', '=', unit.id)
+    .execute()) {
+    const summary = summaryOf(unit, decode<Task>(doc));
+    await db.updateTable('tasks').set({ summary }).where('id', '=', id).execute();
+  }
+}

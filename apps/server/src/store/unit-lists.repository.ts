@@ -1,0 +1,59 @@
+import { searchKey, type Scope, type Unit } from '@ovens/domain';
+import { LAST_CHARACTER } from '../common/paging';
+import { decode } from '../shared/database/docs';
+import type { Db } from '../shared/database/schema';
+
+/** Whether the scope reaches any unit at all. If so, its `dealerKey` narrows every query. */
+export const reachesUnits = ({ staff, dealerKey }: Scope) => staff || dealerKey !== null;
+
+export const newestUnits = (db: Db, dealerKey: string | null, before: string, limit: number) =>
+  db
+    .selectFrom('units')
+    .select(['place', 'doc'])
+    .$if(dealerKey !== null, (query) => query.where('dealerKey', '=', dealerKey))
+    .where('place', '<', before)
+    .orderBy('place', 'desc')
+    .limit(limit)
+    .execute();
+
+/** The last row of the page before. */
+type TailCursor = [tail: string, unitId: string];
+
+/** The stretch of `serialTails` that holds each unit whose serial has this text in it, once. */
+export function tailsMatching(db: Db, text: string, dealerKey: string | null, after?: TailCursor) {
+  const key = searchKey(text);
+  let tails = db
+    .selectFrom('serialTails')
+    .where('tail', '<', key + LAST_CHARACTER)
+    .where('shortest', '<=', key.length);
+  if (dealerKey !== null) tails = tails.where('serialTails.dealerKey', '=', dealerKey);
+  if (!after || after[0] < key) return tails.where('tail', '>=', key);
+  const [tail, unitId] = after;
+  return tails.where('tail', '>=', tail).where((eb) => eb('tail', '>', tail).or('serialTails.unitId', '>', unitId));
+}
+
+/** In the order of what follows the match, so a serial that ends with the text comes first. */
+export const searchUnits = (db: Db, text: string, dealerKey: string | null, limit: number, after?: TailCursor) =>
+  tailsMatching(db, text, dealerKey, after)
+    .innerJoin('units', 'units.id', 'serialTails.unitId')
+    .select(['tail', 'serialTails.unitId', 'doc'])
+    .orderBy('tail')
+    .orderBy('serialTails.unitId')
+    .limit(limit)
+    .execute();
+
+export async function searchUnitIds(db: Db, text: string, dealerKey: string | null, limit: number): Promise<string[]> {
+  const rows = await tailsMatching(db, text, dealerKey).select('unitId').limit(limit).execute();
+  return rows.map(({ unitId }) => unitId);
+}
+
+/** The oldest unit with each value of a column. */
+export async function firstUnitOfEach(db: Db, column: 'modelKey' | 'dealerKey'): Promise<Unit[]> {
+  const firsts = db
+    .selectFrom('units')
+    .select((eb) => eb.fn.min('place').as('first'))
+    .groupBy(column)
+    .as('firsts');
+  const rows = await db.selectFrom(firsts).innerJoin('units', 'place', 'first').select('doc').execute();
+  return rows.map(({ doc }) => decode<Unit>(doc));
+}

@@ -1,0 +1,119 @@
+import {
+  identityKey,
+  parseTaskId,
+  STAGES,
+  taskIdOf,
+  type Stage,
+  type Task,
+  type Unit,
+  type UnitFile
+} from '@ovens/domain';
+import type { Write } from '../shared/database/database';
+import { decode } from '../shared/database/docs';
+import type { Db } from '../shared/database/schema';
+
+/** A unit's records, with the change counter's value for each, by id. */
+export interface StoredFile extends UnitFile {
+  seqs: Record<string, number>;
+}
+
+export const dealerKeyOf = (unit: Pick<Unit, 'dealerId'> | undefined) =>
+  unit?.dealerId ? identityKey(unit.dealerId) : null;
+
+function fileOf(row: { seq: number; doc: string }, taskRows: { seq: number; doc: string }[]): StoredFile {
+  const unit = decode<Unit>(row.doc);
+  const file: StoredFile = { unit, tasks: {}, seqs: { [unit.id]: row.seq } };
+  const tasks = taskRows.map(({ seq, doc }) => ({ seq, task: decode<Task>(doc) }));
+  for (const { seq, task } of tasks.sort((a, b) => STAGES.indexOf(a.task.stage) - STAGES.indexOf(b.task.stage))) {
+    file.tasks[task.stage] = task;
+    file.seqs[task.id] = seq;
+  }
+  return file;
+}
+
+const unitRow = (db: Db, id: string) =>
+  db.selectFrom('units').select(['seq', 'doc']).where('id', '=', id).executeTakeFirst();
+
+/** A unit with its task for one stage, or with all of its tasks. It checks no access. */
+export async function loadFile(db: Db, id: string, only?: Stage): Promise<StoredFile | null> {
+  if (!only) {
+    const row = await unitRow(db, id);
+    if (!row) return null;
+    return fileOf(row, await db.selectFrom('tasks').select(['seq', 'doc']).where('unitId', '=', id).execute());
+  }
+  const row = await db
+    .selectFrom('units')
+    .leftJoin('tasks', (join) => join.on('tasks.id', '=', taskIdOf(id, only)))
+    .select(['units.seq', 'units.doc', 'tasks.seq as taskSeq', 'tasks.doc as taskDoc'])
+    .where('units.id', '=', id)
+    .executeTakeFirst();
+  if (!row) return null;
+  return fileOf(row, row.taskDoc === null ? [] : [{ seq: row.taskSeq ?? 0, doc: row.taskDoc }]);
+}
+
+export async function loadFileOfTask(db: Db, taskId: string): Promise<{ unit: Unit; task: Task } | null> {
+  const named = parseTaskId(taskId);
+  const file = named && (await loadFile(db, named.unitId, named.stage));
+  const task = named && file?.tasks[named.stage];
+  return file && task ? { unit: file.unit, task } : null;
+}
+
+export async function findUnit(db: Db, id: string): Promise<Unit | null> {
+  const row = await unitRow(db, id);
+  return row ? decode<Unit>(row.doc) : null;
+}
+
+export async function findUnitBySerial(db: Db, serial: string): Promise<Unit | null> {
+  const row = await db
+    .selectFrom('units')
+    .select('doc')
+    .where('serialKey', '=', identityKey(serial))
+    .executeTakeFirst();
+  return row ? decode<Unit>(row.doc) : null;
+}
+
+/** What lists, scope and sync need of a unit, beside its document. */
+export const unitColumns = (unit: Unit) => ({
+  serialKey: identityKey(unit.serial),
+  modelKey: identityKey(unit.model),
+  dealerKey: dealerKeyOf(unit),
+  place: unit.createdAt + unit.id,
+  finishedAt: unit.finishedAt
+});
+
+/** Gives the unit's new `seq`. */
+export async function saveUnit(write: Write, before: Unit | undefined, unit: Unit): Promise<number> {
+  const { db } = write;
+  const row = { ...unitColumns(unit), seq: write.nextSeq(), doc: JSON.stringify(unit) };
+  if (before) await db.updateTable('units').set(row).where('id', '=', unit.id).execute();
+  else
+    await db
+      .insertInto('units')
+      .values({ id: unit.id, ...row })
+      .execute();
+  return row.seq;
+}
+
+export async function deleteUnit(db: Db, unit: Unit): Promise<void> {
+  for (const table of ['tasks', 'parts', 'history', 'maintenance'] as const) {
+    await db.deleteFrom(table).where('unitId', '=', unit.id).execute();
+  }
+  await db.deleteFrom('units').where('id', '=', unit.id).execute();
+}
+
+const IDS_A_QUERY = 500;
+
+/** Oldest first. */
+export async function* everyUnitId(db: Db): AsyncGenerator<string> {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const rows: { id: string; place: string }[] = await db
+      .selectFrom('units')
+      .select(['id', 'place'])
+      .where('place', '>', after)
+      .orderBy('place')
+      .limit(IDS_A_QUERY)
+      .execute();
+    yield* rows.map(({ id }) => id);
+    after = rows.at(-1)?.place;
+  }
+}
