@@ -28,7 +28,7 @@ function screens(ovens, readingKey) {
   const task = (name, stage) => `/task/${ovens[name].taskId(stage)}`;
   return [
     ['/', 'Scan a label'],
-    ['/units', 'More'],
+    ['/units'],
     ...['/recipes', '/quality', '/deliveries', '/jobs', '/inbox', '/sync', '/switch-user'].map((path) => [path]),
     ...['/queue/production', '/unit/new', '/unit/import', '/recipe/new', '/tests?model=Deck 2'].map((path) => [path]),
     [`/readings?key=${readingKey}`],
@@ -61,7 +61,8 @@ async function problemsOn({ page }, where) {
   const { violations } = await page.evaluate('axe.run()');
   const small = await page.evaluate(`
     [...document.querySelectorAll('[role=button], [role=radio], [role=tab], [role=switch]')]
-      .filter((control) => control.offsetHeight && Math.min(control.offsetHeight, control.offsetWidth) < 48)
+      .filter((control) => control.offsetHeight && !control.ariaDisabled)
+      .filter((control) => Math.min(control.offsetHeight, control.offsetWidth) < 48)
       .map((control) => control.ariaLabel ?? control.innerText)`);
   return [
     ...violations

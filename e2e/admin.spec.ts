@@ -10,7 +10,7 @@ it('edits a template into a new variant, refusing min above max, and leaves exis
   await admin.tap(/^Templates/);
   await admin.tap('New variant');
   await admin.choose('Propane');
-  await admin.choose('Deck 2');
+  await admin.tap('Deck 2');
   await admin.tap('Continue');
   await admin.tap('Add item');
   await admin.type('Label', 'Door gap');

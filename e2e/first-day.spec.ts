@@ -56,7 +56,7 @@ it('takes one oven from the printed set-up link to sign-off, by tapping alone', 
     await admin.tap('Invite a user');
     await admin.type('Email', email);
     await admin.choose(role);
-    if (role === 'Dealer') await admin.choose('D-1');
+    if (role === 'Dealer') await admin.tap('D-1');
     await admin.tap('Create invite');
     const code = await admin.page.getByTestId('invite-code').innerText();
     await admin.tap('Done');

@@ -1,3 +1,4 @@
+import { SECOND_TAP_DRIFT, SECOND_TAP_MS } from '../../apps/mobile/components/common/secondTap';
 import { goodValue, PASSWORD, photo, until } from '../../apps/server/test/support';
 
 const isData = ({ pathname }) => !pathname.startsWith('/app/');
@@ -9,6 +10,7 @@ export class Phone {
   taps = 0;
   /** Uncaught errors in the page, and requests to any host but the server. */
   faults = [];
+  private lastTap;
 
   constructor(
     public page,
@@ -27,7 +29,42 @@ export class Phone {
 
   async press(role, name, within?) {
     this.taps++;
-    await this.find(role, name, within).tap();
+    const control = this.find(role, name, within);
+    await this.aimAt(control);
+    await control.tap();
+    this.lastTap.at = Date.now();
+  }
+
+  /**
+   * Finds a control's centre. A test is faster than any hand, so if that is where the last tap fell, this waits until
+   * the app would no longer take a tap there for a glove's second one.
+   */
+  private async aimAt(control) {
+    await control.tap({ trial: true });
+    const box = await control.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const last = this.lastTap;
+    if (last && Math.hypot(x - last.x, y - last.y) < 2 * SECOND_TAP_DRIFT) {
+      await this.page.waitForTimeout(Math.max(0, last.at + SECOND_TAP_MS - Date.now()));
+    }
+    this.lastTap = { x, y, at: Date.now() };
+    return { x, y };
+  }
+
+  /** A glove's double tap: the second falls on whatever is in that place by then. */
+  async doubleTap(name, { role = 'button', within = undefined, gapMs = 250 } = {}) {
+    const point = await this.aimAt(this.find(role, name, within));
+    const input = await this.page.context().newCDPSession(this.page);
+    // Each touch carries its own time, so that a slow machine does not stretch the gap.
+    const tapAt = async (ms) => {
+      await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp: ms / 1000 });
+      await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: (ms + 30) / 1000 });
+    };
+    const first = Date.now();
+    await tapAt(first);
+    await this.page.waitForTimeout(gapMs);
+    await tapAt(first + gapMs);
+    this.lastTap.at = Date.now();
   }
 
   tap = (name, within?) => this.press('button', name, within);

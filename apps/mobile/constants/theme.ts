@@ -15,7 +15,16 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const RADIUS = 12;
 /** For a gloved thumb. */
 export const TARGET = { least: 48, main: 56 } as const;
-export const PAGE_WIDTH = 720;
+/** In dp. Those that end in `From` are the least widths at which a layout applies. */
+export const WIDTH = {
+  form: 720,
+  page: 1400,
+  rail: 88,
+  listPane: 320,
+  railFrom: 600,
+  twoPanesFrom: 800,
+  columnsFrom: 660
+} as const;
 /** Serials and readings are set in this, so that 0 and O, 1 and l cannot be confused. */
 export const MONO = 'AtkinsonMono';
 /** A signature is dark ink on white in either theme. */

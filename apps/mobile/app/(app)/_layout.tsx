@@ -2,6 +2,7 @@ import { isAdmin, mayCall } from '@ovens/domain';
 import { Stack } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { AwaitingApproval } from '@/components/auth/AuthScreens';
+import { WithRail } from '@/components/navigation';
 import { usePush } from '@/hooks/usePush';
 import { useLink, useProfile } from '@/hooks/useRecords';
 
@@ -17,20 +18,22 @@ export default function AppStack() {
     <Fragment key={credentials.token}>{children}</Fragment>
   );
   return (
-    <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Protected guard={isAdmin(profile)}>
-        {screens(
-          'users',
-          'templates/index',
-          'templates/[stage]',
-          'unit/new',
-          'unit/import',
-          'unit/[id]/edit',
-          'recipe/[id]'
-        )}
-      </Stack.Protected>
-      <Stack.Protected guard={mayCall(profile.role, 'GET /quality')}>{screens('tests', 'readings')}</Stack.Protected>
-    </Stack>
+    <WithRail>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={isAdmin(profile)}>
+          {screens(
+            'users',
+            'templates/index',
+            'templates/[stage]',
+            'unit/new',
+            'unit/import',
+            'unit/[id]/edit',
+            'recipe/[id]'
+          )}
+        </Stack.Protected>
+        <Stack.Protected guard={mayCall(profile.role, 'GET /quality')}>{screens('tests', 'readings')}</Stack.Protected>
+      </Stack>
+    </WithRail>
   );
 }

@@ -3,7 +3,7 @@ import { useField } from 'formik';
 import { Platform, Share } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button, Callout, Card, DangerButton, Fact, Muted, Sheet } from '@/components/common';
-import { changedOnly, ChoiceField, Field, FormSheet, KnownValueField, ToggleField, VERBATIM } from '@/components/form';
+import { ChoiceField, Field, FormSheet, KnownValueField, ToggleField, VERBATIM } from '@/components/form';
 import { useChoices } from '@/components/unit/useChoices';
 import { MONO } from '@/constants/theme';
 import { useLink } from '@/hooks/useRecords';
@@ -63,7 +63,7 @@ export function EditUserSheet({ user, onDone, onClose }: UserSheetProps & { user
       action={t('common.save')}
       schema={editUserSchema}
       initial={{ name, role, dealerId: dealerId ?? '', active }}
-      onSubmit={(body, form) => userService.update(id, changedOnly(body, form)).then(() => onDone())}
+      onSubmit={(_all, { changes }) => userService.update(id, changes).then(() => onDone())}
       onClose={onClose}
       after={
         <DangerButton

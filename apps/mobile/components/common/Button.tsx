@@ -13,10 +13,21 @@ import type { IconName } from '@/constants/states';
 import { RADIUS, SPACE, TARGET, useAppTheme, type Tone } from '@/constants/theme';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { Icon } from './Icon';
+import { ignoringSecondTap } from './secondTap';
 
-/** Whatever can be tapped: large enough for a glove, and dimmed while pressed. */
-export const Touch = ({ style, ...props }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) => (
-  <Pressable role="button" {...props} style={({ pressed }) => [styles.touch, style, pressed && styles.pressed]} />
+interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): unknown;
+}
+
+/** Whatever can be tapped: large enough for a glove, dimmed while pressed, and deaf to a glove's second tap. */
+export const Touch = ({ style, onPress, ...props }: TouchProps) => (
+  <Pressable
+    role="button"
+    {...props}
+    onPress={ignoringSecondTap(onPress)}
+    style={({ pressed }) => [styles.touch, style, pressed && styles.pressed]}
+  />
 );
 
 /** Runs a tap's work once at a time, and shows its failure. */
@@ -45,15 +56,26 @@ interface ButtonProps {
   tone?: Tone;
   /** Shares its row with the other buttons. */
   grow?: boolean;
+  /** A filled button is 48 dp rather than 56, to fit in the app bar. */
+  compact?: boolean;
 }
 
 /** Paper's button keeps its label to one line, which large text and Spanish both outgrow. */
-export function Button({ label, onPress, caption, icon, mode = 'outlined', tone = 'info', grow }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  caption,
+  icon,
+  mode = 'outlined',
+  tone = 'info',
+  grow,
+  compact
+}: ButtonProps) {
   const { tones, colors } = useAppTheme();
   const { busy, press } = useTap(onPress);
   const color = mode === 'filled' ? tones[tone].onStrong : tones[tone].strong;
   const look = {
-    filled: { backgroundColor: tones[tone].strong, minHeight: TARGET.main },
+    filled: { backgroundColor: tones[tone].strong, minHeight: compact ? TARGET.least : TARGET.main },
     outlined: { borderWidth: 1, borderColor: tone === 'info' ? colors.outline : color },
     text: { paddingHorizontal: SPACE.s }
   }[mode];
@@ -73,17 +95,14 @@ export function Button({ label, onPress, caption, icon, mode = 'outlined', tone 
   );
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  color
-}: {
+interface IconButtonProps {
   icon: IconName;
   label: string;
-  onPress(): unknown;
   color?: string;
-}) {
+  onPress(): unknown;
+}
+
+export function IconButton({ icon, label, color, onPress }: IconButtonProps) {
   const { press } = useTap(onPress);
   return (
     <Touch aria-label={label} onPress={press} style={styles.icon}>

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Card as PaperCard, Text } from 'react-native-paper';
 import { MONO, RADIUS, SPACE, useAppTheme } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 
 type Gap = keyof typeof SPACE;
 
@@ -16,9 +17,25 @@ export const Row = ({ gap = 's', wrap, style, ...props }: ViewProps & { gap?: Ga
 /** Takes the room that its row has left. */
 export const Fill = ({ style, ...props }: ViewProps) => <View {...props} style={[styles.fill, style]} />;
 
-export function Card({ style, ...props }: ViewProps) {
+/** Puts its children side by side where the screen is wide, and one under another where it is not. */
+export function Columns({ children }: { children: ReactNode }) {
+  const { wide } = useWindowSize();
+  return (
+    <Stack style={wide && styles.columns}>
+      {Children.map(children, (column) => column && <View style={wide && styles.fill}>{column}</View>)}
+    </Stack>
+  );
+}
+
+/** Paper draws a card's children in an inner view, so the styles that arrange them are passed on to that one. */
+export function Card({ style, children, ...props }: ViewProps) {
   const { card } = useAppTheme();
-  return <View {...props} style={[styles.card, { backgroundColor: card }, style]} />;
+  const { gap, flexDirection, alignItems, ...surface } = StyleSheet.flatten<ViewStyle>([styles.card, style]);
+  return (
+    <PaperCard mode="contained" {...props} style={[{ backgroundColor: card }, surface]}>
+      <PaperCard.Content style={[styles.cardContent, { gap, flexDirection, alignItems }]}>{children}</PaperCard.Content>
+    </PaperCard>
+  );
 }
 
 export function Heading({ children, aside }: { children: string; aside?: ReactNode }) {
@@ -75,6 +92,8 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },
   card: { borderRadius: RADIUS, padding: SPACE.l, gap: SPACE.m },
+  cardContent: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
   heading: { marginTop: SPACE.s, paddingHorizontal: SPACE.xs },
   title: { flex: 1, fontWeight: '700' }
 });

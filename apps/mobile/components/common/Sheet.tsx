@@ -3,11 +3,12 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PAGE_WIDTH, SPACE, useAppTheme } from '@/constants/theme';
+import { SPACE, WIDTH, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
-import { Button, IconButton } from './Button';
+import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
+import { ignoringSecondTap } from './secondTap';
 import { Toast } from './Toast';
 
 export interface SheetProps {
@@ -27,7 +28,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={ignoringSecondTap(onClose)}
           style={[styles.outside, { minHeight: insets.top + SPACE.xl }]}
         />
         <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
@@ -53,46 +54,6 @@ export function useSheet<T = true>() {
   return { shown, show, close: () => show(null) };
 }
 
-interface ConfirmProps extends SheetProps {
-  body: string;
-  action: string;
-  onConfirm(): unknown;
-}
-
-/** Asks before something that cannot be undone. */
-export function ConfirmSheet({ body, action, onConfirm, ...sheet }: ConfirmProps) {
-  const { t } = useWords();
-  const confirm = async () => {
-    await onConfirm();
-    sheet.onClose();
-  };
-  return (
-    <Sheet {...sheet}>
-      <Text variant="bodyLarge">{body}</Text>
-      <Button mode="filled" tone="bad" label={action} onPress={confirm} />
-      <Button label={t('common.cancel')} onPress={sheet.onClose} />
-    </Sheet>
-  );
-}
-
-/** A button that asks first. */
-export function DangerButton({
-  label,
-  title,
-  body,
-  onConfirm
-}: { label: string } & Pick<ConfirmProps, 'title' | 'body' | 'onConfirm'>) {
-  const sheet = useSheet();
-  return (
-    <>
-      <Button tone="bad" label={label} onPress={() => sheet.show(true)} />
-      {sheet.shown && (
-        <ConfirmSheet title={title} body={body} onConfirm={onConfirm} action={label} onClose={sheet.close} />
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.55)', justifyContent: 'flex-end' },
   outside: { flex: 1 },
@@ -100,7 +61,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: PAGE_WIDTH,
+    maxWidth: WIDTH.form,
     borderTopLeftRadius: SPACE.xl,
     borderTopRightRadius: SPACE.xl
   },

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PAGE_WIDTH, SPACE, useAppTheme } from '@/constants/theme';
+import { SPACE, WIDTH, useAppTheme } from '@/constants/theme';
 import { useToast } from '@/store/toast';
 
 const LEAST_MS = 3_000;
@@ -42,5 +42,5 @@ export function Toast({ overSheet = false }: { overSheet?: boolean }) {
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', left: SPACE.l, right: SPACE.l, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: PAGE_WIDTH, width: '100%', borderRadius: SPACE.s, padding: SPACE.m, overflow: 'hidden' }
+  toast: { maxWidth: WIDTH.form, width: '100%', borderRadius: SPACE.s, padding: SPACE.m, overflow: 'hidden' }
 });

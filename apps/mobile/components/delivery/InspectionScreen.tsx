@@ -107,6 +107,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
 
   return (
     <Screen
+      narrow
       mono
       title={unit.serial}
       subtitle={t('inspection.title')}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Fill, Icon, Muted, Row, Stack, Touch } from '@/components/common';
 import { SPACE, TARGET, useAppTheme, type Tone } from '@/constants/theme';
@@ -16,22 +16,27 @@ export interface ChoicesProps<T> {
   value: T | undefined;
   onChange(value: T): void;
   error?: string | null;
-  /** `filter`: one unlabelled line that scrolls. `bare`: large, with no label on screen. */
+  hint?: string;
+  /** `filter`: with no label on screen, for narrowing a list. `bare`: large, with no label on screen. */
   look?: 'field' | 'filter' | 'bare';
 }
 
-/** One of a few. All are on show, so a choice is one tap. */
+/**
+ * One of a few. All are on show, so a choice is one tap.
+ * Paper's chip cannot tell a browser's screen reader that it is the chosen one, and cuts a long label short.
+ */
 export function Choices<T extends string | null>({
   label,
   options,
   value,
   onChange,
   error,
+  hint,
   look = 'field'
 }: ChoicesProps<T>) {
   const { tones, colors, card } = useAppTheme();
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={look !== 'filter'}>
+    <Row role="radiogroup" aria-label={label} wrap gap={look === 'filter' ? 'xs' : 's'}>
       {options.map((option) => {
         const chosen = option.value === value;
         const { strong, onStrong } = tones[option.tone ?? 'info'];
@@ -53,20 +58,11 @@ export function Choices<T extends string | null>({
       })}
     </Row>
   );
-  if (look === 'filter') {
-    return (
-      <View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          {chips}
-        </ScrollView>
-      </View>
-    );
-  }
   return (
     <Stack gap="xs">
       {look === 'field' && <Muted>{label}</Muted>}
       {chips}
-      <FieldNote error={error} />
+      <FieldNote error={error} hint={hint} />
     </Stack>
   );
 }

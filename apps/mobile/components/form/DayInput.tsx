@@ -8,7 +8,7 @@ import { useWords } from '@/hooks/useWords';
 import { FieldNote } from './Input';
 import type { DayInputProps } from './types';
 
-export function DayInput({ label, value, error, onChange }: DayInputProps) {
+export function DayInput({ label, value, error, hint, onChange }: DayInputProps) {
   const { t, day } = useWords();
   const [open, setOpen] = useState(false);
   const pick = (date?: Date) => {
@@ -31,7 +31,7 @@ export function DayInput({ label, value, error, onChange }: DayInputProps) {
           onChange={(event, date) => pick(event.type === 'set' ? date : undefined)}
         />
       )}
-      <FieldNote error={error} />
+      <FieldNote error={error} hint={hint} />
     </Stack>
   );
 }

@@ -3,7 +3,7 @@ import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { FieldNote } from './Input';
 import type { DayInputProps } from './types';
 
-export function DayInput({ label, value, error, onChange }: DayInputProps) {
+export function DayInput({ label, value, error, hint, onChange }: DayInputProps) {
   const { card, colors, dark } = useAppTheme();
   const style = {
     font: '16px system-ui',
@@ -25,7 +25,7 @@ export function DayInput({ label, value, error, onChange }: DayInputProps) {
         style={style}
         onChange={(event) => onChange(event.target.value)}
       />
-      <FieldNote error={error} />
+      <FieldNote error={error} hint={hint} />
     </Stack>
   );
 }

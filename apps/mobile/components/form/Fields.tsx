@@ -2,35 +2,42 @@ import { matches, sameName, type Term } from '@ovens/domain';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Stack } from '@/components/common';
+import { Chip } from 'react-native-paper';
+import { dotted, IconButton, ignoringSecondTap, Row, Stack } from '@/components/common';
 import { SPACE, TARGET } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { Choices, Toggle, type ChoicesProps } from './Choices';
 import { DayInput } from './DayInput';
+import { useIsDraft } from './Draft';
 import { Input, VERBATIM, type InputProps } from './Input';
 
 const MOST_SUGGESTIONS = 8;
 
 /** A field is labelled with the word that refusals use for it, unless it is given another. */
-function useFormField<T>(name: string, label?: string) {
-  const { term } = useWords();
+function useFormField<T>(name: string, givenLabel?: string, hint?: string | null) {
+  const { t, term } = useWords();
   const { submitCount } = useFormikContext();
   const [{ value }, { error }, { setValue }] = useField<T>(name);
+  const label = givenLabel ?? term('field', name as Term<'field'>);
+  const isDraft = useIsDraft(name, label);
   return {
     value,
-    label: label ?? term('field', name as Term<'field'>),
+    label,
+    hint: dotted(isDraft && t('common.draftField'), hint) || undefined,
     error: submitCount > 0 ? error : undefined,
     onChange: (next: T) => void setValue(next)
   };
 }
 
-type FieldProps = { name: string; label?: string; /** Enter submits the form. */ last?: boolean } & Omit<
-  InputProps,
-  'label'
->;
+type FieldProps = Omit<InputProps, 'label'> & {
+  name: string;
+  label?: string;
+  /** Enter submits the form. */
+  last?: boolean;
+};
 
 export function Field({ name, label, last, ...props }: FieldProps) {
-  const { onChange, ...field } = useFormField<string>(name, label);
+  const { onChange, ...field } = useFormField<string>(name, label, props.hint);
   const { submitForm } = useFormikContext();
   return (
     <Input {...props} {...field} onChangeText={onChange} onSubmitEditing={last ? () => void submitForm() : undefined} />
@@ -67,13 +74,20 @@ export function KnownValueField({ name, known, ...props }: FieldProps & { known:
     <Stack gap="s">
       <Field {...VERBATIM} name={name} hint={isNew ? t('common.newValue') : undefined} {...props} />
       {offered.length > 0 && (
-        <Choices
-          look="filter"
-          label={t('common.known', { label })}
-          options={offered.map((label) => ({ label, value: label }))}
-          value={chosen}
-          onChange={onChange}
-        />
+        <Row wrap role="group" aria-label={t('common.known', { label })}>
+          {offered.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              mode={suggestion === chosen ? 'flat' : 'outlined'}
+              icon={suggestion === chosen ? 'check' : undefined}
+              onPress={ignoringSecondTap(() => onChange(suggestion))}
+              style={styles.chip}
+              textStyle={styles.chipLabel}
+            >
+              {suggestion}
+            </Chip>
+          ))}
+        </Row>
       )}
     </Stack>
   );
@@ -88,7 +102,7 @@ export function ChoiceField<T extends string | null>({
 }
 
 export function ToggleField({ name, label, hint }: { name: string; label: string; hint?: string }) {
-  return <Toggle {...useFormField<boolean>(name, label)} hint={hint} />;
+  return <Toggle {...useFormField<boolean>(name, label, hint)} />;
 }
 
 export function DayField({ name }: { name: string }) {
@@ -96,6 +110,8 @@ export function DayField({ name }: { name: string }) {
 }
 
 const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
+  chipLabel: { flexShrink: 1, fontSize: 15, minWidth: SPACE.l, marginVertical: 14 },
   password: { paddingRight: TARGET.main },
   eye: { position: 'absolute', top: SPACE.s, right: SPACE.xs }
 });

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
-import { Fill, Icon, IconButton, Row } from '@/components/common';
-import { RADIUS, SPACE, useAppTheme } from '@/constants/theme';
-import { useWords } from '@/hooks/useWords';
+import { SPACE, useAppTheme } from '@/constants/theme';
 
 export function FieldNote({ error, hint }: { error?: string | null; hint?: string | null }) {
   const { colors } = useAppTheme();
@@ -49,46 +47,7 @@ export function Input({ label, bare, error, hint, style, ...props }: InputProps)
   );
 }
 
-interface SearchProps {
-  label: string;
-  value: string;
-  onChange(value: string): void;
-  onSubmit?(): void;
-  onScan?(): void;
-}
-
-export function SearchField({ label, value, onChange, onSubmit, onScan }: SearchProps) {
-  const { t } = useWords();
-  const { card, colors } = useAppTheme();
-  return (
-    <Row gap="xs" style={[styles.search, { backgroundColor: card, borderColor: colors.outline }]}>
-      <Icon name="magnify" />
-      <Fill>
-        <Input
-          bare
-          {...VERBATIM}
-          label={label}
-          value={value}
-          placeholder={label}
-          enterKeyHint="search"
-          outlineStyle={styles.none}
-          contentStyle={styles.query}
-          onChangeText={onChange}
-          onSubmitEditing={onSubmit}
-          style={styles.field}
-        />
-      </Fill>
-      {value !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
-      {onScan && <IconButton icon="qrcode-scan" color={colors.primary} label={t('scan.title')} onPress={onScan} />}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   outline: { borderRadius: SPACE.s },
-  note: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs },
-  search: { borderWidth: 1, borderRadius: RADIUS, paddingLeft: SPACE.m, paddingRight: SPACE.xs },
-  none: { borderWidth: 0 },
-  field: { height: 50 },
-  query: { paddingLeft: SPACE.xs, paddingRight: 0 }
+  note: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs }
 });

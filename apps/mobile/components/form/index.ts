@@ -1,6 +1,8 @@
 export * from './Choices';
+export { DraftNotice, useIsDraft } from './Draft';
 export * from './Fields';
 export * from './Form';
 export * from './FormSheet';
 export * from './Input';
+export * from './SearchField';
 export * from './typing';

@@ -5,5 +5,6 @@ export interface DayInputProps {
   /** Empty when no day is chosen. */
   value: Day;
   error?: string;
+  hint?: string;
   onChange(value: Day): void;
 }

@@ -96,6 +96,7 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
   const title = t(stage === 'installation' ? 'actions.handover' : 'actions.signOff');
   return (
     <Screen
+      narrow
       title={title}
       subtitle={t('handover.turn')}
       footer={

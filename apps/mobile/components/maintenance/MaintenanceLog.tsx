@@ -1,7 +1,7 @@
 import { canChangeEntry, createMaintenanceSchema, type Body, type MaintenanceEntry } from '@ovens/domain';
 import { formatISO } from 'date-fns/formatISO';
 import { Button, Card, DangerButton, dotted, Entry, Muted, Section, useSheet } from '@/components/common';
-import { changedOnly, ChoiceField, DayField, Field, FormSheet } from '@/components/form';
+import { ChoiceField, DayField, Field, FormSheet, type Submitted } from '@/components/form';
 import { byTime } from '@/components/navigation';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
@@ -23,14 +23,14 @@ function EntrySheet({ unitId, entry, onClose }: { unitId: string; entry?: Mainte
     version: entry?.version
   };
 
-  const submit = (body: Body<'createMaintenance'>, form: Record<'values' | 'opened', typeof initial>) =>
+  const submit = (body: Body<'createMaintenance'>, form: Submitted<Body<'createMaintenance'>, typeof initial>) =>
     engine.submit(
       entry
         ? {
             type: 'editMaintenance',
             id: entry.id,
             unitId,
-            body: changedOnly(body, form),
+            body: form.changes,
             openedAt: form.opened.version
           }
         : { type: 'createMaintenance', id: newId(), unitId, body }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Appbar, Text } from 'react-native-paper';
 import { Fill, Icon, IconButton, Row, Touch } from '@/components/common';
@@ -9,11 +9,10 @@ import { useRecords } from '@/hooks/useRecords';
 import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { isOffline, useQueue } from '@/store/queue';
+import { DetailPaneContext, useLeave } from './panes';
 
 /** A request that takes this long shows a spinner. */
 const SLOW_MS = 700;
-
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 interface CountedProps {
   icon: IconName;
@@ -100,18 +99,23 @@ export interface HeaderProps {
   mono?: boolean;
   /** The screen is a tab, so it shows the inbox and no Back button. */
   root?: boolean;
+  /** A search field, for a screen that is wide enough to have it beside the title. */
+  search?: ReactNode;
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, mono, root, actions }: HeaderProps) {
+export function Header({ title, subtitle, mono, root, search, actions }: HeaderProps) {
   const { t } = useWords();
   const { colors } = useAppTheme();
+  const leave = useLeave();
+  // The list's own header already shows the state of syncing.
+  const besideList = useContext(DetailPaneContext)?.besideList;
   // Serials differ in their last characters, so one is never cut short.
   const longSerial = mono && title.length > 9;
   return (
     <>
       <Appbar.Header style={{ backgroundColor: colors.background }}>
-        {!root && <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+        {!root && <IconButton icon={besideList ? 'close' : 'arrow-left'} label={t('common.back')} onPress={leave} />}
         <Fill style={root && styles.indent}>
           <Text
             role="heading"
@@ -134,17 +138,19 @@ export function Header({ title, subtitle, mono, root, actions }: HeaderProps) {
             </Text>
           )}
         </Fill>
+        {search && <Fill style={styles.search}>{search}</Fill>}
         {actions}
         {root && <InboxBell />}
-        <SyncBadge />
+        {!besideList && <SyncBadge />}
       </Appbar.Header>
-      <OfflineBanner />
+      {!besideList && <OfflineBanner />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   indent: { paddingLeft: SPACE.m },
+  search: { flex: 2, maxWidth: 520, marginHorizontal: SPACE.s },
   title: { fontWeight: '600' },
   mono: { fontFamily: MONO, fontSize: 19 },
   small: { fontSize: 14, lineHeight: 17 },

@@ -1,64 +1,27 @@
-import type { Role } from '@ovens/domain';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { BottomNavigation } from 'react-native-paper';
 import { Touch } from '@/components/common';
-import type { IconName } from '@/constants/states';
-import { useProfile } from '@/hooks/useRecords';
-import { useWords } from '@/hooks/useWords';
-
-const TAB_ICONS = {
-  index: ['view-dashboard', 'view-dashboard-outline'],
-  quality: ['chart-box', 'chart-box-outline'],
-  deliveries: ['truck', 'truck-outline'],
-  jobs: ['toolbox', 'toolbox-outline'],
-  units: ['toaster-oven', 'toaster-oven'],
-  recipes: ['book-open-variant', 'book-open-outline'],
-  admin: ['shield-account', 'shield-account-outline'],
-  settings: ['cog', 'cog-outline']
-} as const satisfies Record<string, [IconName, IconName]>;
-type Tab = keyof typeof TAB_ICONS;
-
-const staff = (...own: Tab[]): Tab[] => ['index', ...own, 'units', 'recipes', 'settings'];
-const TABS: Record<Role, Tab[]> = {
-  production: staff('quality'),
-  crating: staff(),
-  accounting: staff(),
-  shipping: staff('deliveries'),
-  technician: staff('jobs'),
-  dealer: ['index', 'settings'],
-  admin: ['index', 'units', 'recipes', 'admin', 'settings']
-};
-
-/** Whether this screen is one of the user's tabs. An admin reaches the other roles' tabs from Admin. */
-export function useIsTab(tab: Tab): boolean {
-  const { role } = useProfile();
-  return role !== null && TABS[role].includes(tab);
-}
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { useTabs } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useWords();
-  const { role } = useProfile();
-  const routes = (role ? TABS[role] : []).map((key) => {
-    const [focusedIcon, unfocusedIcon] = TAB_ICONS[key];
-    return { key, focusedIcon, unfocusedIcon, title: t(`tabs.${key}`) };
-  });
-  const indexOf = (name?: string) => routes.findIndex(({ key }) => key === name);
-  const current = indexOf(state.routes[state.index]?.name);
-  const index = current >= 0 ? current : Math.max(0, indexOf('admin'));
+  const { routes, index } = useTabs(state.routes[state.index]?.name);
+  const { hasRail } = useWindowSize();
+  if (hasRail) return null;
   return (
     <BottomNavigation.Bar
       navigationState={{ index, routes }}
       safeAreaInsets={insets}
       labelMaxFontSizeMultiplier={1.2}
       onTabPress={({ route }) => navigation.navigate(route.key)}
-      renderTouchable={({ key, route, onPress, style, children }) => (
+      renderTouchable={({ key, route, style, children }) => (
         <Touch
           key={key}
           role="tab"
           aria-label={route.title}
           aria-selected={route === routes[index]}
-          onPress={onPress}
+          onPress={() => navigation.navigate(route.key)}
           style={style as StyleProp<ViewStyle>}
         >
           {children}

@@ -1,5 +1,12 @@
 export * from './anchors';
+export { Footer } from './Frame';
 export * from './Header';
+export * from './ListDetail';
+export * from './ListScreen';
+export { goBack, useIsInFront, useIsSelected, useLeave, useOpenRecord, useRecordId } from './panes';
+export * from './Rail';
+export * from './RecordRow';
 export * from './Screen';
-export * from './TabBar';
 export * from './Sections';
+export * from './TabBar';
+export { useIsTab } from './tabs';

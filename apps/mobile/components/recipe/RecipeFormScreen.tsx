@@ -1,7 +1,7 @@
 import { createRecipeSchema, invalidField, type Body, type Recipe } from '@ovens/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { DangerButton } from '@/components/common';
-import { changedOnly, Field, Form, FormProblem, KnownValueField, SubmitButton, VERBATIM } from '@/components/form';
+import { Field, Form, FormProblem, KnownValueField, SubmitButton, VERBATIM, type Submitted } from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
 import { findUnit } from '@/components/scan';
 import { useChoices } from '@/components/unit/useChoices';
@@ -29,7 +29,7 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
     if (unit === undefined) throw invalidField('serial', 'not_found');
     return { unitId: unit?.id ?? null };
   };
-  const submit = async (clean: Body<'createRecipe'>, form: { values: Values; opened: Values }) => {
+  const submit = async (clean: Body<'createRecipe'>, form: Submitted<Body<'createRecipe'>, Values>) => {
     const unit = form.values.serial === form.opened.serial ? {} : await unitNamed(form.values.serial);
     await engine.submit(
       recipe
@@ -37,7 +37,7 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
             type: 'editRecipe',
             id: recipe.id,
             unitId: null,
-            body: { ...changedOnly(clean, form), ...unit },
+            body: { ...form.changes, ...unit },
             openedAt: form.opened.version
           }
         : { type: 'createRecipe', id: newId(), unitId: null, body: { ...clean, ...unit } }
@@ -56,6 +56,7 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
       onSubmit={submit}
     >
       <Screen
+        narrow
         title={t(recipe ? 'recipes.edit' : 'recipes.new')}
         footer={
           <Footer>

@@ -55,7 +55,7 @@ export function SettingsScreen() {
   const changePassword = (body: object) =>
     accountService.changePassword(body).then(() => toast(t('settings.passwordChanged')));
   return (
-    <Screen root title={t('tabs.settings')}>
+    <Screen root narrow title={t('tabs.settings')}>
       <Section title={t('settings.profile')}>
         <Entry
           icon="account-outline"

@@ -95,6 +95,7 @@ function Task({ unit, stage }: PartProps) {
   return (
     <TypingScope>
       <Screen
+        narrow
         mono
         title={unit.serial}
         subtitle={stage === 'accounting' ? t('payment.review') : term('stage', stage)}

@@ -59,6 +59,7 @@ function Editor({ variant, saved, basis }: { variant: Variant; saved?: Template;
 
   return (
     <Screen
+      narrow
       title={term('stage', variant.stage)}
       subtitle={nameOf(variant)}
       pinned={

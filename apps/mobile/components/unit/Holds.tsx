@@ -1,7 +1,7 @@
 import { holdSchema, isAdmin, type Hold, type Stage, type Unit } from '@ovens/domain';
 import { Button, Callout, dotted, useSheet } from '@/components/common';
 import { Field, FormSheet, NoteSheet } from '@/components/form';
-import { attachIntents, PhotosField, PhotoStrip } from '@/components/photos';
+import { attachIntents, discardPhotos, PhotosField, PhotoStrip } from '@/components/photos';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
@@ -89,6 +89,7 @@ export function HoldSheet({
       initial={{ reason: '', photos: [] as KeptPhoto[] }}
       draftKey={`hold/${unitId}/${stage ?? ''}`}
       onSubmit={({ reason }, { values }) => submit(reason, values.photos)}
+      onDiscard={discardPhotos}
       onClose={onClose}
     >
       <Field name="reason" multiline />

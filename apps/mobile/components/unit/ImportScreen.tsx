@@ -35,6 +35,7 @@ export function ImportScreen() {
 
   return (
     <Screen
+      narrow
       title={t('import.title')}
       subtitle={picked?.name}
       footer={

@@ -2,7 +2,7 @@ import { openItemSchema, type OpenItem, type Stage, type Unit } from '@ovens/dom
 import { Text } from 'react-native-paper';
 import { Button, Card, dotted, Muted, Section, Tag, useSheet } from '@/components/common';
 import { Field, FormSheet, NoteSheet } from '@/components/form';
-import { attachIntents, PhotosField } from '@/components/photos';
+import { attachIntents, discardPhotos, PhotosField } from '@/components/photos';
 import { useEngine } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
@@ -54,6 +54,7 @@ export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
           initial={{ text: '', photos: [] as KeptPhoto[] }}
           draftKey={`open-item/${unit.id}`}
           onSubmit={({ text }, { values }) => add(text, values.photos)}
+          onDiscard={discardPhotos}
           onClose={adding.close}
         >
           <Field name="text" multiline />

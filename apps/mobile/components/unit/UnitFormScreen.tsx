@@ -2,14 +2,14 @@ import { createUnitSchema, FUELS, IDENTITY_FIELDS, type Body, type Fuel, type Un
 import { router, useLocalSearchParams } from 'expo-router';
 import { Callout, DangerButton, Fact } from '@/components/common';
 import {
-  changedOnly,
   ChoiceField,
   Field,
   Form,
   FormProblem,
   KnownValueField,
   SubmitButton,
-  VERBATIM
+  VERBATIM,
+  type Submitted
 } from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
 import { useEngine, useOpenedUnit, useUnit } from '@/hooks/useRecords';
@@ -51,12 +51,12 @@ export function UnitForm({ unit }: { unit?: Unit }) {
   const editable = (changes: Partial<Body<'createUnit'>>) =>
     unit?.tested ? { ...changes, ...Object.fromEntries(IDENTITY_FIELDS.map((field) => [field, undefined])) } : changes;
 
-  const submit = async (body: Body<'createUnit'>, form: { values: Values; opened: Values }) => {
+  const submit = async (body: Body<'createUnit'>, form: Submitted<Body<'createUnit'>, Values>) => {
     const id = unit?.id ?? newId();
     const about = { id, unitId: id };
     await save(
       unit
-        ? { type: 'editUnit', ...about, body: editable(changedOnly(body, form)), openedAt: form.opened.version }
+        ? { type: 'editUnit', ...about, body: editable(form.changes), openedAt: form.opened.version }
         : { type: 'createUnit', ...about, body }
     );
     toast(t('units.saved', { serial: body.serial }));
@@ -70,6 +70,7 @@ export function UnitForm({ unit }: { unit?: Unit }) {
   return (
     <Form schema={createUnitSchema} initial={valuesOf(unit)} draftKey={`unit/${unit?.id ?? 'new'}`} onSubmit={submit}>
       <Screen
+        narrow
         title={t(unit ? 'units.edit' : 'units.new')}
         footer={
           <Footer>

@@ -11,11 +11,11 @@ import {
   taskIdOf,
   type Unit
 } from '@ovens/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { Button, Card, dotted, Entry, Fact, IconButton, Muted, Section, StateTag, useSheet } from '@/components/common';
 import { NoteSheet } from '@/components/form';
 import { MaintenanceLog } from '@/components/maintenance/MaintenanceLog';
-import { MissingScreen, Screen } from '@/components/navigation';
+import { MissingScreen, Screen, useRecordId } from '@/components/navigation';
 import { RecipeCard } from '@/components/recipe/RecipeCard';
 import { Setbacks, WaitingTag } from '@/components/sync';
 import { STAGE_ICON } from '@/constants/states';
@@ -141,7 +141,7 @@ function StaffParts({ unit }: { unit: Unit }) {
 export function UnitScreen() {
   const { t, term } = useWords();
   const profile = useProfile();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const { searching } = useOpenedUnit(id);
   const unit = useUnit(id);
   if (!unit) return <MissingScreen title={t('units.detail')} searching={searching} />;

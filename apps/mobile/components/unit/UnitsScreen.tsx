@@ -1,24 +1,43 @@
-import { isAdmin, LIMITS, matches } from '@ovens/domain';
+import { isAdmin, LIMITS, matches, STAGES, stateOf, type Unit } from '@ovens/domain';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { Button, Empty, Entry, IconButton, RemoteState, Sheet, useSheet } from '@/components/common';
-import { byTime, Footer, ListScreen } from '@/components/navigation';
+import { Empty, MoreMenu, RemoteState, StateTag } from '@/components/common';
+import { byTime, ListDetail, ListScreen, RecordRow } from '@/components/navigation';
 import { SerialSearch } from '@/components/scan';
+import { WaitingTag } from '@/components/sync';
 import { usePaged } from '@/hooks/usePaged';
 import { useProfile, useUnits } from '@/hooks/useRecords';
 import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { documentService, unitService } from '@/service/resources';
 import { isOffline, useQueue } from '@/store/queue';
-import { UnitRow } from './UnitRow';
+import { HeldTag } from './UnitRow';
+import { UnitScreen } from './UnitScreen';
+
+function ListedUnit({ unit }: { unit: Unit }) {
+  const { term } = useWords();
+  const stage = STAGES.findLast((candidate) => unit.stages[candidate]?.reach === 'reached');
+  return (
+    <RecordRow
+      mono
+      id={unit.id}
+      href={`/unit/${unit.id}`}
+      title={unit.serial}
+      facts={[unit.customer, unit.model, stage && term('stage', stage)]}
+      status={stage && <StateTag state={stateOf(unit, stage)} />}
+    >
+      {unit.holds.length > 0 && <HeldTag />}
+      <WaitingTag lane={unit.id} />
+    </RecordRow>
+  );
+}
 
 /** The units on the phone, newest first, then older ones from the server. */
-export function UnitsScreen() {
+function UnitList() {
   const { t } = useWords();
   const admin = isAdmin(useProfile());
   const carried = useUnits();
   const offline = useQueue(isOffline);
-  const menu = useSheet();
   const [query, setQuery] = useState('');
   const [atEnd, setAtEnd] = useState(false);
   const serial = useSettled(query.trim());
@@ -34,20 +53,32 @@ export function UnitsScreen() {
     return [...found.reverse(), ...older.items.filter(({ id, finishedAt }) => finishedAt && !ids.has(id))];
   }, [carried, older.items, query]);
   const labelled = units.slice(0, LIMITS.labels);
-  const toImport = () => {
-    menu.close();
-    router.push('/unit/import');
-  };
 
   return (
     <ListScreen
       root
       title={t('tabs.units')}
-      actions={admin && <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => menu.show(true)} />}
-      pinned={<SerialSearch label={t('units.search')} value={query} onChange={setQuery} />}
+      dense
+      action={admin && { icon: 'plus', label: t('units.new'), onPress: () => router.push('/unit/new') }}
+      actions={
+        admin && (
+          <MoreMenu
+            actions={[
+              { icon: 'file-import-outline', label: t('import.title'), onPress: () => router.push('/unit/import') },
+              { icon: 'file-export-outline', label: t('units.export'), onPress: documentService.units },
+              labelled.length > 0 && {
+                icon: 'qrcode',
+                label: t('units.labels', { count: labelled.length }),
+                onPress: () => documentService.labels(labelled)
+              }
+            ]}
+          />
+        )
+      }
+      search={<SerialSearch label={t('units.search')} value={query} onChange={setQuery} />}
       items={units}
       keyOf={({ id }) => id}
-      renderItem={({ item }) => <UnitRow unit={item} since={item.createdAt} />}
+      renderItem={({ item }) => <ListedUnit unit={item} />}
       empty={
         !older.query.isFetching && (
           <Empty icon="toaster-oven" message={t(query ? 'units.noMatch' : admin ? 'units.noneAdmin' : 'units.none')} />
@@ -55,28 +86,12 @@ export function UnitsScreen() {
       }
       end={asking ? <RemoteState query={older.query} /> : null}
       onEndReached={() => (asking ? older.more() : setAtEnd(true))}
-      footer={
-        <>
-          {admin && (
-            <Footer inTab>
-              <Button grow mode="filled" icon="plus" label={t('units.new')} onPress={() => router.push('/unit/new')} />
-            </Footer>
-          )}
-          {menu.shown && (
-            <Sheet title={t('tabs.units')} onClose={menu.close}>
-              <Entry icon="file-import-outline" title={t('import.title')} onPress={toImport} />
-              <Button icon="file-export-outline" label={t('units.export')} onPress={documentService.units} />
-              {labelled.length > 0 && (
-                <Button
-                  icon="qrcode"
-                  label={t('units.labels', { count: labelled.length })}
-                  onPress={() => documentService.labels(labelled)}
-                />
-              )}
-            </Sheet>
-          )}
-        </>
-      }
     />
   );
 }
+
+export const UnitsScreen = () => (
+  <ListDetail detail={<UnitScreen />}>
+    <UnitList />
+  </ListDetail>
+);

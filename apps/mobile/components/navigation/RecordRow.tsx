@@ -1,0 +1,106 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { List, Text } from 'react-native-paper';
+import { ignoringSecondTap, Mono, Row } from '@/components/common';
+import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
+import { useIsSelected, useOpenRecord } from './panes';
+
+type RowFact = string | false | null | undefined;
+
+interface RecordRowProps {
+  /** The id that the screen beside the list reads. Without one, the row always opens `href`. */
+  id?: string;
+  href: Href;
+  title: string;
+  /** The title is a serial number. */
+  mono?: boolean;
+  /** What the reader decides by, most telling first. An empty fact keeps its place, so that columns line up. */
+  facts: readonly [RowFact, RowFact, RowFact?];
+  /** The record's state, at the end of the row. */
+  status?: ReactNode;
+  /** Tags for exceptions, such as a hold. */
+  children?: ReactNode;
+}
+
+/** A row of a `dense` list: one line of columns where the screen is wide, and two lines where it is not. */
+export function RecordRow({ id, href, title, mono, facts, status, children }: RecordRowProps) {
+  const { card, colors } = useAppTheme();
+  const { wide } = useWindowSize();
+  const selected = useIsSelected(id);
+  const open = useOpenRecord();
+
+  const name = mono ? <Mono size={16}>{title}</Mono> : <Text variant="titleMedium">{title}</Text>;
+  const cells = facts.map((fact, place) => (
+    <Text
+      key={place}
+      variant="bodyMedium"
+      numberOfLines={wide ? 2 : 1}
+      style={[styles.fact, place === 0 ? styles.firstFact : { color: colors.onSurfaceVariant }]}
+    >
+      {fact || ''}
+    </Text>
+  ));
+  const tags = (
+    <Row wrap gap="xs" style={[styles.tags, wide ? styles.tagColumn : styles.tagsBeside]}>
+      {children}
+      {status}
+    </Row>
+  );
+  const content = wide ? (
+    <Row gap="m">
+      <View style={styles.nameColumn}>{name}</View>
+      {cells}
+      {tags}
+    </Row>
+  ) : (
+    <View style={styles.lines}>
+      <Row wrap>
+        <View style={styles.name}>{name}</View>
+        {tags}
+      </Row>
+      <Row>{cells}</Row>
+    </View>
+  );
+  return (
+    <List.Item
+      role="button"
+      aria-current={selected || undefined}
+      accessibilityState={{ selected }}
+      title={() => content}
+      onPress={ignoringSecondTap(() => open(id, href))}
+      style={[
+        styles.row,
+        {
+          backgroundColor: selected ? colors.secondaryContainer : card,
+          borderBottomColor: colors.outlineVariant,
+          borderLeftColor: selected ? colors.primary : card
+        }
+      ]}
+      containerStyle={styles.parts}
+      contentStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TARGET.least,
+    justifyContent: 'center',
+    paddingVertical: 0,
+    paddingRight: SPACE.m,
+    borderBottomWidth: 1,
+    borderLeftWidth: SPACE.xs
+  },
+  parts: { marginVertical: 2 },
+  content: { flexBasis: 0, paddingLeft: SPACE.m },
+  lines: { paddingVertical: SPACE.xs, gap: 2 },
+  name: { maxWidth: '100%' },
+  nameColumn: { flex: 1, minWidth: 0 },
+  fact: { flex: 1, minWidth: 0 },
+  firstFact: { flex: 1.5 },
+  tags: { justifyContent: 'flex-end' },
+  tagColumn: { flex: 1.8, minWidth: 0 },
+  tagsBeside: { flexGrow: 1, flexShrink: 1 }
+});
