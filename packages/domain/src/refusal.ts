@@ -36,9 +36,15 @@ export const invalid = (first: Issue, ...rest: Issue[]) =>
 export const invalidField = (field: string, code: RefusalCode, params?: Params) =>
   invalid({ field, code, params: { field, ...params } });
 
-export function assertClear(obstacles: Obstacle[]): void {
+/** The refusal that names these obstacles, or null if there are none. */
+export function blocked(obstacles: Obstacle[]): Refusal | null {
   const blockers: Blocker[] = obstacles.map(worded);
-  if (blockers[0]) throw new Refusal(422, blockers[0], { blockers });
+  return blockers[0] ? new Refusal(422, blockers[0], { blockers }) : null;
+}
+
+export function assertClear(obstacles: Obstacle[]): void {
+  const refusal = blocked(obstacles);
+  if (refusal) throw refusal;
 }
 
 interface Versioned {

@@ -1,35 +1,64 @@
-import { badNewsIn, condemns, needsHold, requestFor, stampOf, type Body, type Task } from '@ovens/domain';
-import type { Edit } from './edit';
+import { LIMITS, type NewsReport } from '@ovens/domain';
+import { laneOf, type Edit } from './edit';
+import { supersededAmong } from './overwrites';
 import type { Replica } from './replica';
+import { ask, isEmptyObject, type Interruption } from './replies';
+import { awaitingDelivery } from './waits';
 
-/** All that these edits say against a task, as one edit. Version 0 is always stale, so it applies nothing. */
-function newsOf(task: Task, edits: Edit[]): Body<'editTask'> {
-  const bodies = edits.flatMap(({ command }) => (command.type === 'editTask' ? [command.body] : []));
-  const answers = bodies.flatMap((body) => body.answers ?? []).filter(({ value }) => value !== undefined);
-  return {
-    version: 0,
-    answers: [...new Map(answers.map((answer) => [answer.itemId, answer])).values()],
-    action: bodies.findLast(({ action }) => condemns(task, action))?.action
-  };
+/** A character can take three bytes, and a request must stay under the server's limit. */
+const MOST_CHARACTERS = LIMITS.jsonBytes / 4;
+
+interface Untold {
+  edit: Edit;
+  told: NonNullable<Edit['told']>;
+  report: NewsReport;
 }
 
-/** Requests that tell the server of bad news that is stuck here under "Not applied", so that it holds the unit. */
-export function untoldBadNews({ outbox, cache, context }: Replica) {
-  return outbox.allSetbacks().flatMap((setback) => {
-    const edits = outbox.editsOf(setback);
-    return [...new Set(edits.map(({ subject }) => subject))].flatMap((taskId) => {
-      const task = cache.get('task', taskId);
-      const own = edits.filter((edit) => edit.subject === taskId);
-      if (!task || own.every(({ id }) => setback.reportedIds.includes(id))) return [];
-      const body = newsOf(task, own);
-      if (!needsHold(task, body.action) || !badNewsIn(task, body, stampOf(context())).length) return [];
-      const request = requestFor({ type: 'editTask', id: taskId, unitId: task.unitId, body });
-      return [{ setbackId: setback.id, editIds: own.map(({ id }) => id), request }];
+/** The bad news that the server has not heard, or has heard only as about to land although its edit is stuck. */
+export function untoldBadNews(replica: Replica): Untold[] {
+  const { outbox } = replica;
+  const hasUntold = ({ news, told }: Edit) => news !== undefined && told !== 'stuck';
+  return [...new Set(outbox.all().filter(hasUntold).map(laneOf))].flatMap((unitId) => {
+    const superseded = supersededAmong(outbox.lane(unitId));
+    const undelivered = awaitingDelivery(replica, outbox.queuedIn(unitId));
+    return outbox.lane(unitId).flatMap((edit): Untold[] => {
+      const told = edit.setback || undelivered.has(edit) ? 'stuck' : 'following';
+      if (!edit.news || !hasUntold(edit) || edit.told === told || superseded.has(edit)) return [];
+      return [{ edit, told, report: { ...edit.news, unitId, following: told === 'following' } }];
     });
   });
 }
 
-export async function markTold({ outbox }: Replica, setbackId: string, editIds: string[]): Promise<void> {
-  const setback = outbox.setback(setbackId);
-  if (setback) await outbox.park({ ...setback, reportedIds: [...setback.reportedIds, ...editIds] });
+export const dueBadNews = (replica: Replica) =>
+  untoldBadNews(replica).filter(({ edit }) => !replica.newsPutOff.has(edit.id));
+
+function oneRequestOf(untold: Untold[]): Untold[] {
+  let characters = 0;
+  const fits = ({ report }: Untold) => (characters += JSON.stringify(report).length) <= MOST_CHARACTERS;
+  return untold.slice(0, LIMITS.badNewsReports).filter(fits);
+}
+
+/**
+ * Tells the server all bad news that it lacks. Every other request waits for this, so that a phone which has had any
+ * contact has no bad news left that only it knows. With none to tell, it makes no request.
+ */
+export async function tellBadNews(replica: Replica): Promise<Interruption | null> {
+  const { outbox, device } = replica;
+  for (;;) {
+    const untold = oneRequestOf(dueBadNews(replica));
+    if (!untold.length || replica.closed) return null;
+    const body = { reports: untold.map(({ report }) => report) };
+    const reply = await ask(device.transport, { method: 'POST', path: '/bad-news', body }, isEmptyObject);
+    const error = reply.is === 'refused' ? reply.error : reply.is === 'trouble' ? reply.trouble.error : undefined;
+    if (reply.is === 'refused' || (reply.is === 'trouble' && reply.trouble.kind === 'server' && error)) {
+      // Our own server cannot take it. The edits hold the same news, so they must get their turn all the same.
+      for (const { edit } of untold) replica.newsPutOff.set(edit.id, { kind: 'server', error });
+      continue;
+    }
+    if (reply.is !== 'ok') return reply;
+    replica.behind = true;
+    await replica.turn(async () => {
+      for (const { edit, told } of untold) await outbox.put(outbox.find([edit.id]).map((now) => ({ ...now, told })));
+    });
+  }
 }

@@ -1,10 +1,18 @@
 import {
+  applyPatch,
+  checklistIdsOf,
+  packTask,
+  parseTaskId,
   STAGES,
   taskIdOf,
+  unpackTask,
   type Change,
   type Instant,
+  type PackedTask,
   type RecordKind,
   type Records,
+  type Task,
+  type TaskPatch,
   type UnitFile
 } from '@ovens/domain';
 import type { Shelf } from './shelf';
@@ -22,6 +30,8 @@ export interface Position {
   /** Every page of the first pull has arrived. */
   whole: boolean;
   syncedAt: Instant | null;
+  /** The release of the app that pulled it. */
+  appVersion?: string;
 }
 
 const POSITION = 'position';
@@ -33,8 +43,10 @@ export const isCacheKey = (key: string) => /^(lazy|cache)\//.test(key);
 
 /** The records that the server has confirmed. Memory always takes them; storage does while it has room. */
 export class Cache {
-  position!: Position;
+  position: Position = { scope: '', epoch: null, cursor: null, whole: false, syncedAt: null };
   private readonly kinds = new Map<RecordKind, Map<string, Entry>>();
+  /** Tasks are held packed, and unpacked when they are first shown. */
+  private readonly unpacked = new WeakMap<PackedTask, Task>();
   private readonly opened = new Set<string>();
   /** Storage lacks something that memory has, so the cursor must not be stored: the next start pulls it again. */
   private gappy = false;
@@ -44,12 +56,13 @@ export class Cache {
     private readonly onChange: (kind: RecordKind, id: string) => void
   ) {}
 
-  async open(scope: string): Promise<void> {
+  async open(scope: string, appVersion?: string): Promise<void> {
     const [position, entries] = await Promise.all([
       this.shelf.get<Position>(POSITION),
       this.shelf.all<Entry>('cache/')
     ]);
-    this.position = position ?? { scope, epoch: null, cursor: null, whole: false, syncedAt: null };
+    this.position = position ?? { ...this.position, scope };
+    if (this.position.appVersion !== appVersion) this.position = { ...this.position, cursor: null };
     if (this.position.scope !== scope) return this.clear(scope);
     for (const [key, entry] of entries) {
       const [kind, id] = partsOf(key);
@@ -70,9 +83,22 @@ export class Cache {
     return [...this.table(kind).values()].flatMap(({ record }) => (record ? [record] : []));
   }
 
+  /** A task counts as missing if storage was too full for a checklist that it names. */
+  task(id: string): Task | undefined {
+    const packed = this.get('task', id);
+    if (!packed) return undefined;
+    const findChecklist = (checklistId: string) => this.get('checklist', checklistId);
+    if (!this.unpacked.has(packed) && checklistIdsOf(packed).every(findChecklist)) {
+      this.unpacked.set(packed, unpackTask(packed, findChecklist));
+    }
+    return this.unpacked.get(packed);
+  }
+
+  seqOfTask = (id: string) => (this.task(id) ? this.table('task').get(id)?.seq : undefined);
+
   file(unitId: string): UnitFile | null {
     const unit = this.get('unit', unitId);
-    const tasks = STAGES.flatMap((stage) => this.get('task', taskIdOf(unitId, stage)) ?? []);
+    const tasks = STAGES.flatMap((stage) => this.task(taskIdOf(unitId, stage)) ?? []);
     return unit ? { unit, tasks: Object.fromEntries(tasks.map((task) => [task.stage, task])) } : null;
   }
 
@@ -115,7 +141,10 @@ export class Cache {
     await this.openUnits(units.map(({ id }) => id));
     const writes: [string, Entry][] = [];
     const removals: string[] = [];
-    for (const { kind, id, seq, record } of [...units, ...changes.filter((change) => change.kind !== 'unit')]) {
+    // A task is stored after its unit and its checklists, so that storage which is cut short never has it without them.
+    const tasks = changes.filter(({ kind }) => kind === 'task');
+    for (const { kind, id, seq, record } of [...changes.filter((change) => change.kind !== 'task'), ...tasks]) {
+      if (kind === 'checklist' && this.get(kind, id) && !this.gappy) continue;
       const orphan = kind === 'task' && record && !this.get('unit', record.unitId);
       if (orphan || !this.take(kind, id, { seq, record })) continue;
       if (record) {
@@ -128,6 +157,18 @@ export class Cache {
     }
     await this.shelf.remove(removals);
     await this.shelf.setMany(writes).catch(() => (this.gappy = true));
+  }
+
+  /** Resolves with false if the patch does not fit, because the phone has missed a write to that task. */
+  async patch(patch: TaskPatch): Promise<boolean> {
+    await this.openUnits([parseTaskId(patch.task)?.unitId ?? '']);
+    const [task, seq] = [this.task(patch.task), this.seqOfTask(patch.task)];
+    if (!task || seq !== patch.after) return seq !== undefined && seq >= patch.seq;
+    const patched = applyPatch(task, patch);
+    const record = packTask(patched).task;
+    this.unpacked.set(record, patched);
+    await this.apply([{ kind: 'task', id: task.id, seq: patch.seq, record }]);
+    return true;
   }
 
   /** Call after `apply`: records first, then the cursor. */

@@ -2,7 +2,7 @@ import type { Replica } from './replica';
 
 const DRAFT = 'draft/';
 
-/** Typing that has not become an edit yet, kept across restarts. */
+/** What a person has entered that has not become an edit yet, kept across restarts. */
 export class Drafts {
   private values = new Map<string, unknown>();
 
@@ -24,12 +24,23 @@ export class Drafts {
 
   /** Undefined removes the draft. `get` has the new value at once; this resolves when storage has it. */
   set(key: string, value: unknown): Promise<void> {
-    const stored = DRAFT + key;
-    if (value !== undefined) this.values.set(stored, value);
-    else if (!this.values.delete(stored)) return Promise.resolve();
-    return this.replica.turn(async () => {
-      if (this.values.get(stored) !== value) return;
-      await (value === undefined ? this.replica.shelf.remove([stored]) : this.replica.keep([[stored, value]]));
-    });
+    return this.remember(key, value) ? this.replica.turn(() => this.store(key, value)) : Promise.resolve();
+  }
+
+  /** As `set`, for a caller that holds the turn. */
+  async setInTurn(key: string, value: unknown): Promise<void> {
+    if (this.remember(key, value)) await this.store(key, value);
+  }
+
+  private remember(key: string, value: unknown): boolean {
+    if (value === undefined) return this.values.delete(DRAFT + key);
+    this.values.set(DRAFT + key, value);
+    return true;
+  }
+
+  /** A value that a later keystroke has replaced need not be written. */
+  private async store(key: string, value: unknown): Promise<void> {
+    if (this.get(key) !== value) return;
+    await (value === undefined ? this.replica.shelf.remove([DRAFT + key]) : this.replica.keep([[DRAFT + key, value]]));
   }
 }

@@ -1,91 +1,84 @@
 import {
-  isSiteStage,
-  parseTaskId,
-  STAGES,
-  stageIn,
+  ACTION_RULES,
   taskIdIn,
-  taskIdOf,
   type ApiRequest,
+  type BadNews,
+  type ChecklistItem,
   type Command,
   type ErrorBody,
   type Instant,
-  type UploadFile
+  type UploadFile,
+  type Values
 } from '@ovens/domain';
 
-/** One thing that a person did, from the moment it is saved until the server has it. */
+/** Enough of a checklist item to put its answer into words, even once it has left the checklist. */
+export type Question = Pick<ChecklistItem, 'id' | 'label' | 'kind' | 'unit'>;
+
+/** One thing that a person did, from the moment it is saved until the server has it. An answer is one value or comment. */
 export interface Edit {
   /** Edits sort by id in the order in which they were made. */
   id: string;
   command: Command;
   /** The task or other record that it is about. */
   subject: string;
-  /** What to call that record, even once it has left the cache. */
+  /** What to call its unit or recipe, even once that has left the cache. */
   title: string;
-  /** The confirmed version behind what the person was shown, for a command that carries a version. */
-  base: number | null;
-  /** The values that it overwrites, or for a verdict all of the task's, as the person saw them. */
-  seen: Record<string, string | null>;
-  /** Edits that must be applied first, although they hold nothing else back: photos, mostly. */
+  /** What to call its own record, where that is a part of the unit: a maintenance entry, a hold or an open item. */
+  about?: string;
+  /** The items that it answers or covers, as the person saw them. */
+  questions: Question[];
+  /** For an action, a signature or a deletion: the values that it covers, as the person saw them. */
+  seen?: Values;
+  /** Edits that must go first, although they hold nothing else back: photos, mostly. */
   needs: string[];
   file?: UploadFile;
-  /** Stored before the first try and never changed, so that every try is the same request. */
-  sent?: Sent;
+  news?: BadNews;
+  /** What the server has been told of `news`: that this edit follows it, or that this edit is stuck. */
+  told?: 'following' | 'stuck';
+  /** Set while it is off the queue, under "Not applied". */
+  setback?: Setback;
+  /** The key under which an earlier release sent it. The server is asked about that key before it goes again. */
+  formerKey?: string;
 }
 
-export interface Sent {
-  key: string;
-  request: ApiRequest;
-  /** This edit, and the neighbouring answers that travel with it. */
-  editIds: string[];
-}
-
-/** Edits that are off the queue and not applied, and why. They stay until tried again or dismissed. */
+/** Why an edit was taken off the queue. */
 export interface Setback {
-  /** The subject of the edit that was refused. */
-  id: string;
-  /** 0 when it was set aside on the phone. */
+  /** The status of the refusal, or 0 if the person set the edit aside. */
   status: number;
   error: ErrorBody;
-  /** The edit that was refused. */
-  causeId: string;
-  editIds: string[];
-  /** Those whose bad news the server has been told of. */
-  reportedIds: string[];
+  /** The phone's own rulebook refused it too, so the phone can tell when the cause has gone. */
+  foreseen: boolean;
   at: Instant;
 }
 
-export const isPhoto = (edit: Edit) => edit.command.type === 'attach';
-
-export const isSiteWork = ({ command }: Edit) => command.type.endsWith('OpenItem') || isSiteStage(stageIn(command));
-
-/** Edits in one lane go in order. */
-export const laneOf = ({ command }: Pick<Edit, 'command'>) => command.unitId ?? command.id;
-
-export const isVerdict = ({ command }: Pick<Edit, 'command'>) =>
-  command.type === 'handover' || (command.type === 'editTask' && command.body.action !== undefined);
-
-export function isAnswersOnly({ command }: Edit): boolean {
-  if (command.type !== 'editTask') return false;
-  const { answers, doneAt, version, attempt, ...others } = command.body;
-  return answers !== undefined && Object.keys(others).length === 0;
+/** A request is stored before its first try and never changes, so that the server can tell a repeat by its key. */
+export interface StoredRequest {
+  key: string;
+  request: ApiRequest;
+  /** The edits that it carries, in the order of its answers. Null is one that has had its reply and gone its own way. */
+  editIds: (string | null)[];
 }
+
+/** A request that the server accepted, kept for a while in case the server is restored to before it. */
+export interface Delivered {
+  key: string;
+  edits: Edit[];
+  at: Instant;
+}
+
+/** A lane is the edits of one unit or recipe. They go in order. */
+export const laneOf = ({ command }: Pick<Edit, 'command'>) => command.unitId ?? command.id;
 
 export const subjectOf = (command: Command) => taskIdIn(command) ?? command.id;
 
-/**
- * The later edits that cannot go without these: those of the same record, of tasks that they would have opened, and
- * those that need them. A photo brings down only what needs it, and taking a job brings down nothing.
- */
-export function dependants(refused: Edit[], later: Edit[], isReached: (taskId: string) => boolean): Edit[] {
-  const fallen = [...refused];
-  const bringsDown = (cause: Edit, edit: Edit) => {
-    if (edit.needs.includes(cause.id)) return true;
-    if (isPhoto(cause) || cause.command.type === 'assign') return false;
-    if (cause.command.type === 'createUnit' || cause.subject === edit.subject) return true;
-    const [from, to] = [parseTaskId(cause.subject)?.stage, stageIn(edit.command)];
-    if (!from || !to || STAGES.indexOf(to) < STAGES.indexOf(from)) return false;
-    return (isVerdict(cause) || cause.command.type === 'inspect') && !isReached(taskIdOf(laneOf(edit), to));
-  };
-  for (const edit of later) if (fallen.some((cause) => bringsDown(cause, edit))) fallen.push(edit);
-  return fallen.slice(refused.length);
-}
+export const attemptOf = ({ body }: Command) => ('attempt' in body ? body.attempt : undefined);
+
+export const oldestFirst = (a: Edit, b: Edit) => (a.id < b.id ? -1 : 1);
+
+/** Something typed or tapped into a task: an answer, a comment or a field. */
+export const isEntry = ({ type, body }: Command) => type === 'answer' || (type === 'editTask' && !body.action);
+
+/** It freezes a task's record. */
+export const isVerdict = ({ type, body }: Command) =>
+  type === 'handover' ||
+  (type === 'editTask' && body.action !== undefined && ACTION_RULES[body.action.type].isVerdict === true);

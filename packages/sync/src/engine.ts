@@ -1,32 +1,52 @@
-import { refuse, type Instant, type Profile } from '@ovens/domain';
-import { markTold, untoldBadNews } from './bad-news';
+import { refuse, type ErrorBody, type Instant, type Profile, type TaskPatch } from '@ovens/domain';
+import { replaceEqualDeep } from '@tanstack/query-core';
+import { tellBadNews, untoldBadNews } from './bad-news';
 import { Drafts } from './drafts';
-import type { Edit } from './edit';
+import { oldestFirst, type Edit } from './edit';
+import { settleFormerKeys } from './former-keys';
+import { notAppliedIn, type NotApplied, type Unapplied } from './not-applied';
 import { Outbox } from './outbox';
 import type { Device, Owner } from './ports';
-import { fetchUnit, pull, tidy } from './puller';
+import { fetchUnit, pull } from './puller';
+import * as recourse from './recourse';
 import { Replica } from './replica';
-import { ask, isApplied, type Trouble } from './replies';
-import { headersFor, Sender, type Interruption, type Wait } from './sender';
-import * as setbacks from './setbacks';
-import { share } from './share';
+import type { Interruption, Trouble } from './replies';
+import { Sender } from './sender';
+import { setAside } from './set-aside';
 import { submit, type Intent } from './submit';
+import { keepOnlyUnsent, tidy } from './tidy';
+import { Typing } from './typing';
 import type { View } from './view';
+import type { Wait } from './waits';
 
-export interface SyncStatus {
+/** How the last round ended. */
+interface RoundStatus {
+  syncing: boolean;
+  /** Why it did not finish. */
+  trouble: Trouble | null;
+  /** The server no longer takes the token, with its words. The queue waits for this user's next sign-in. */
+  signedOut: ErrorBody | null;
+  /** The server no longer serves this release of the app. The queue waits for the update. */
+  outdated: boolean;
+}
+
+export interface SyncStatus extends RoundStatus {
   /** The badge: how many edits are queued. */
   queued: number;
-  notApplied: setbacks.NotApplied[];
-  syncing: boolean;
+  /** How many pieces of bad news the server has yet to hear. */
+  untold: number;
+  notApplied: NotApplied[];
   syncedAt: Instant | null;
   /** The first pull is complete. */
   loaded: boolean;
-  /** Why the last round did not finish. */
-  trouble: Trouble | null;
-  /** The server no longer takes the token. The queue waits for this user's next sign-in. */
-  signedOut: boolean;
   profile: Profile;
 }
+
+const NO_ROUND: RoundStatus = { syncing: false, trouble: null, signedOut: null, outdated: false };
+
+/** No later request of this round could get through. */
+const endsRound = (stop: Interruption | null) =>
+  stop?.is === 'signed_out' || stop?.is === 'outdated' || (stop?.is === 'trouble' && stop.trouble.kind === 'offline');
 
 /**
  * The phone's cache and queue. An edit that `submit` has resolved is applied exactly once, or stays in `notApplied`
@@ -35,15 +55,12 @@ export interface SyncStatus {
 export class SyncEngine {
   readonly view: View;
   readonly drafts: Drafts;
+  readonly typing: Typing;
+  status: SyncStatus;
   private readonly replica: Replica;
   private readonly sender: Sender;
   private readonly listeners = new Set<() => void>();
-  private round: Pick<SyncStatus, 'syncing' | 'trouble' | 'signedOut'> = {
-    syncing: false,
-    trouble: null,
-    signedOut: false
-  };
-  private snapshot?: SyncStatus;
+  private round = NO_ROUND;
   private running: Promise<void> | null = null;
   private following: Promise<void> | null = null;
   private unwatch?: () => void;
@@ -52,14 +69,18 @@ export class SyncEngine {
     this.replica = new Replica(device, owner, () => this.publish());
     this.sender = new Sender(this.replica);
     this.drafts = new Drafts(this.replica);
+    this.typing = new Typing(this.replica, this.drafts);
+    this.replica.afterChanges = () => this.typing.keepOvertaken();
     this.view = this.replica.view;
+    this.status = this.currentStatus();
   }
 
   /** Opens from storage alone: it never waits for the network. */
   static async open(device: Device, owner: Owner): Promise<SyncEngine> {
     const engine = new SyncEngine(device, owner);
     const { replica } = engine;
-    await Promise.all([replica.open(), engine.drafts.load()]);
+    await replica.open();
+    await engine.drafts.load();
     engine.unwatch = replica.shelf.watch((keys) => {
       void replica.turn(async () => {
         await replica.cache.reread(keys);
@@ -81,17 +102,26 @@ export class SyncEngine {
     return () => void this.listeners.delete(listener);
   };
 
-  get status(): SyncStatus {
-    return this.snapshot as SyncStatus;
+  private currentStatus(): SyncStatus {
+    const { replica } = this;
+    const { outbox, cache, view, profile } = replica;
+    const lanes = outbox.laneIds().filter((lane) => outbox.lane(lane).some(({ setback }) => setback));
+    const notApplied = lanes.flatMap((lane) => view.derived(lane, () => notAppliedIn(replica, lane)) ?? []);
+    notApplied.sort((a, b) => String(a.entries[0]?.edit.id).localeCompare(String(b.entries[0]?.edit.id)));
+    const { syncedAt, whole } = cache.position;
+    return {
+      queued: outbox.all().filter(({ setback }) => !setback).length,
+      untold: untoldBadNews(replica).length,
+      notApplied,
+      syncedAt,
+      loaded: whole || syncedAt !== null,
+      profile,
+      ...this.round
+    };
   }
 
   private publish(): void {
-    const { outbox, cache, profile } = this.replica;
-    const notApplied = outbox.allSetbacks().map((setback) => setbacks.describe(this.replica, setback));
-    notApplied.sort((a, b) => (String(a.edits[0]?.id) < String(b.edits[0]?.id) ? -1 : 1));
-    const { syncedAt, whole } = cache.position;
-    const loaded = whole || syncedAt !== null;
-    this.snapshot = share(this.snapshot, { queued: outbox.size, notApplied, syncedAt, loaded, profile, ...this.round });
+    this.status = replaceEqualDeep(this.status, this.currentStatus());
     this.listeners.forEach((listener) => listener());
   }
 
@@ -100,7 +130,7 @@ export class SyncEngine {
     await this.replica.openEdited();
   }
 
-  submit = (...intents: Intent[]) => this.replica.turn(() => submit(this.replica, intents));
+  submit = (...intents: Intent[]) => this.replica.turn(() => submit(this.replica, intents, this.typing.blockersOf));
 
   /** Reads a unit's tasks from storage. Until then the view has the unit without them. */
   openUnit = (unitId: string) => this.replica.turn(() => this.replica.cache.openUnits([unitId]));
@@ -108,89 +138,92 @@ export class SyncEngine {
   /** An opened unit's tasks, and the recipes and templates, are all in storage. */
   isReadyOffline = (unitId: string) => this.replica.cache.isKept(unitId);
   fetchUnit = (unitId: string) => fetchUnit(this.replica, unitId);
-  tidy = () => this.replica.turn(() => tidy(this.replica));
+  tidy = () => this.replica.turn(() => tidy(this.replica, this.typing.unitIds()));
+  /** For a sign-out: leaves on the device only the person's unsent edits, photos and drafts. */
+  keepOnlyUnsent = () => this.replica.turn(() => keepOnlyUnsent(this.replica));
 
   /** The queued edits of one unit or recipe. */
-  queuedFor = (lane: string): readonly Edit[] => this.replica.outbox.lane(lane);
+  queuedFor = (lane: string): readonly Edit[] => this.replica.outbox.queuedIn(lane);
 
   /** Every queued edit, oldest first, with what it waits for. */
   waiting(lanes = this.replica.outbox.laneIds()): [Edit, Wait][] {
-    return lanes.flatMap((lane) => this.sender.waits(lane)).sort(([a], [b]) => (a.id < b.id ? -1 : 1));
+    return lanes.flatMap(this.sender.waits).sort(([a], [b]) => oldestFirst(a, b));
   }
 
-  retry = (shown: setbacks.NotApplied) => this.replica.turn(() => setbacks.retry(this.replica, shown));
-  retryWithoutPhoto = (shown: setbacks.NotApplied) =>
-    this.replica.turn(() => setbacks.retryWithoutPhoto(this.replica, shown));
-  sendTheRest = (shown: setbacks.NotApplied) => this.replica.turn(() => setbacks.sendTheRest(this.replica, shown));
-  dismiss = (id: string) => this.replica.turn(() => setbacks.dismiss(this.replica, id));
+  retry = ({ lane }: Pick<NotApplied, 'lane'>) => this.replica.turn(() => recourse.retry(this.replica, lane));
+  reapply = (shown: Unapplied) => this.replica.turn(() => recourse.reapply(this.replica, shown));
+  dismiss = (...shown: Unapplied[]) => this.replica.turn(() => recourse.dismiss(this.replica, shown));
+  retryWithoutPhotos = (shown: NotApplied) => this.replica.turn(() => recourse.retryWithoutPhotos(this.replica, shown));
 
-  /** Moves an edit that will not go, and what depends on it, to "Not applied", so that the rest can. */
-  setAside = ({ id }: Edit) =>
-    this.replica.turn(() => {
-      const carrier = this.replica.outbox.queued().find((edit) => edit.sent?.editIds.includes(id));
-      return setbacks.park(this.replica, carrier?.sent?.editIds ?? [id], 0, refuse('set_aside').body);
+  /** Moves an edit that will not go, with those in its request, to "Not applied", so that the rest can go. */
+  setAside = (edit: Edit) =>
+    this.replica.turn(async () => {
+      const { outbox } = this.replica;
+      for (const stuck of outbox.find(outbox.requestOf(edit)?.editIds ?? [edit.id])) {
+        await setAside(this.replica, stuck, 0, refuse('set_aside').body);
+      }
     });
+
+  /** Takes in a patch from the event stream. Resolves with false if the phone has missed something, and must pull. */
+  receive = (patch: TaskPatch) => this.replica.turn(() => this.replica.absorbPatch(patch)).catch(() => false);
+
+  /** Sends the bad news alone. Resolves with whether none is left untold. */
+  tellBadNews = async () => {
+    await tellBadNews(this.replica).catch(() => undefined);
+    return untoldBadNews(this.replica).length === 0;
+  };
 
   /** Sends and pulls. Resolves after a round that began after this call, and never rejects: see `status.trouble`. */
   sync(): Promise<void> {
+    this.replica.behind = true;
+    return this.send();
+  }
+
+  /** As `sync`, but it pulls only if something shows that the phone is behind. */
+  send(): Promise<void> {
     if (!this.running) return (this.running = this.runRound().finally(() => (this.running = null)));
     return (this.following ??= this.running.then(() => {
       this.following = null;
-      return this.sync();
+      return this.send();
     }));
   }
 
   private async runRound(): Promise<void> {
     const { siblings } = this.replica.device;
     this.round = { ...this.round, syncing: true };
+    this.replica.newsPutOff.clear();
     this.publish();
-    let stop = null as Interruption | null;
     const work = async () => {
       if (siblings) await this.replica.turn(() => this.reloadOutbox());
-      stop = await this.exchange();
+      return this.exchange();
     };
-    try {
-      await (siblings ? siblings.exclusive(work) : work());
-    } catch {
-      // The network's failures are replies, so this is the device's storage.
-      stop = { is: 'trouble', trouble: { kind: 'storage' } };
-    }
+    // The network's failures are replies, so whatever is thrown comes from the device's storage.
+    const storageFailed = (): Interruption => ({ is: 'trouble', trouble: { kind: 'storage' } });
+    const stop = await (siblings ? siblings.exclusive(work) : work()).catch(storageFailed);
+    if (stop) this.replica.behind = true;
     this.round = {
       syncing: false,
-      trouble: stop?.is === 'trouble' ? stop.trouble : null,
-      signedOut: stop?.is === 'signed_out'
+      trouble: stop?.is === 'trouble' ? stop.trouble : ([...this.replica.newsPutOff.values()][0] ?? null),
+      signedOut: stop?.is === 'signed_out' ? stop.error : null,
+      outdated: stop?.is === 'outdated' || (this.round.outdated && stop?.is === 'trouble')
     };
     this.publish();
   }
 
   private async exchange(): Promise<Interruption | null> {
-    const { replica } = this;
-    const isFatal = (stop: Interruption | null) =>
-      stop?.is === 'signed_out' || (stop?.is === 'trouble' && stop.trouble.kind === 'offline');
-    const sendable = () => this.waiting().some(([, wait]) => wait.for === 'turn');
+    const { replica, sender } = this;
+    const unsettled = (await tellBadNews(replica)) ?? (await settleFormerKeys(replica));
+    if (unsettled) return unsettled;
 
     // Work goes out first, unless the cache is too empty to say what must wait.
-    let sent = replica.cache.position.whole ? await this.sender.round() : null;
-    if (isFatal(sent)) return sent;
+    const sent = replica.cache.position.whole ? await sender.round() : null;
+    if (endsRound(sent) || (!sent && !replica.behind && replica.cache.position.whole)) return sent;
     const pulled = await pull(replica);
-    if (pulled) return pulled;
-    if (sent?.is !== 'trouble' && sendable()) {
-      sent = await this.sender.round();
-      if (isFatal(sent)) return sent;
-      sent = (await pull(replica)) ?? sent;
-    }
-    return (await this.tellBadNews()) ?? (sent?.is === 'restored' ? null : sent);
-  }
+    if (pulled || sent?.is === 'trouble') return pulled ?? sent;
 
-  private async tellBadNews(): Promise<Interruption | null> {
-    const { replica } = this;
-    const untold = untoldBadNews(replica);
-    for (const { setbackId, editIds, request } of untold) {
-      const headers = headersFor(replica, replica.device.newId());
-      const reply = await ask(replica.device.transport, { ...request, headers }, isApplied);
-      if (reply.is !== 'refused' && reply.is !== 'ok') return reply;
-      await replica.turn(() => markTold(replica, setbackId, editIds));
-    }
-    return untold.length ? pull(replica) : null;
+    // The pull may have brought what an edit was waiting for, or have turned typing into bad news.
+    const sentAfter = await sender.round();
+    if (endsRound(sentAfter) || (!sentAfter && !replica.behind)) return sentAfter;
+    return (await pull(replica)) ?? (sentAfter?.is === 'restored' ? null : sentAfter);
   }
 }

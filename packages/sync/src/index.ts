@@ -1,10 +1,13 @@
-export { laneOf, type Edit } from './edit';
+export type { Difference } from './differences';
+export { attemptOf, isEntry, isVerdict, laneOf, type Edit, type Question } from './edit';
+export { valuesWritten } from './edit-rules';
 export { SyncEngine, type SyncStatus } from './engine';
+export { NewerFormat } from './formats';
+export type { NotApplied, Unapplied } from './not-applied';
 export * from './ports';
 export { isErrorBody, type Trouble } from './replies';
 export { Scheduler } from './scheduler';
-export type { Wait } from './sender';
-export type { NotApplied } from './setbacks';
-export { namespaceOf, NewerFormat } from './shelf';
+export { namespaceOf } from './shelf';
 export type { Intent } from './submit';
-export type { Difference } from './values';
+export type { Spot, Typed } from './typing';
+export type { Wait } from './waits';

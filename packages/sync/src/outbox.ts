@@ -1,23 +1,12 @@
 import type { Instant } from '@ovens/domain';
-import { laneOf, type Edit, type Setback } from './edit';
+import { laneOf, oldestFirst, type Delivered, type Edit, type StoredRequest } from './edit';
 import type { Shelf } from './shelf';
 
-/** The versions from `from` to `to` of one record were all made by this phone. */
-interface OwnRun {
-  from: number;
-  to: number;
-}
-
-/** A request that the server accepted, kept for a while in case the server is restored to before it. */
-export interface Delivered {
-  key: string;
-  edits: Edit[];
-  at: Instant;
-}
-
-const [EDIT, SETBACK, OWN, DELIVERED] = ['edit/', 'setback/', 'own/', 'delivered/'];
+/** The starts of the keys under which the outbox stores each edit, request and delivered request. */
+export const OUTBOX_KEYS = { edit: 'unsent/', request: 'request/', delivered: 'sent/' } as const;
 const ORDER_DIGITS = 15;
-const byId = (a: Edit, b: Edit) => (a.id < b.id ? -1 : 1);
+
+export const deliveredKeyOf = ({ edits }: Delivered) => OUTBOX_KEYS.delivered + edits[0]?.id;
 
 /**
  * The person's work that the server does not have yet. Memory changes only after storage has, and each change is
@@ -25,12 +14,10 @@ const byId = (a: Edit, b: Edit) => (a.id < b.id ? -1 : 1);
  */
 export class Outbox {
   private readonly edits = new Map<string, Edit>();
-  private readonly setbacks = new Map<string, Setback>();
-  private readonly own = new Map<string, OwnRun>();
-  private lanes = new Map<string, Edit[]>();
+  private readonly requests = new Map<string, StoredRequest>();
+  /** Each lane's edits, oldest first, whether queued or set aside. */
+  private readonly lanes = new Map<string, Edit[]>();
   private lastOrder = 0;
-  /** How many edits are queued. */
-  size = 0;
 
   constructor(
     private readonly shelf: Shelf,
@@ -38,55 +25,44 @@ export class Outbox {
     private readonly onChange: (lane: string) => void
   ) {}
 
+  static concerns = (key: string) => key.startsWith(OUTBOX_KEYS.edit) || key.startsWith(OUTBOX_KEYS.request);
+
   /** Reads everything from storage: at the start, and when another tab may have been at work. */
   async load(): Promise<void> {
-    const [edits, setbacks, own, delivered] = await Promise.all([
-      this.shelf.all<Edit>(EDIT),
-      this.shelf.all<Setback>(SETBACK),
-      this.shelf.all<OwnRun>(OWN),
-      this.shelf.keys(DELIVERED)
+    const [edits, requests, delivered] = await Promise.all([
+      this.shelf.all<Edit>(OUTBOX_KEYS.edit),
+      this.shelf.all<StoredRequest>(OUTBOX_KEYS.request),
+      this.shelf.keys(OUTBOX_KEYS.delivered)
     ]);
-    [this.edits, this.setbacks, this.own].forEach((map) => map.clear());
-    edits.forEach((edit) => this.edits.set(edit.id, edit));
-    setbacks.forEach((setback) => this.setbacks.set(setback.id, setback));
-    own.forEach((run, key) => this.own.set(key.slice(OWN.length), run));
+    this.requests.clear();
+    for (const request of requests.values()) this.requests.set(request.key, request);
     for (const key of [...edits.keys(), ...delivered]) {
       this.lastOrder = Math.max(this.lastOrder, parseInt(key.slice(key.indexOf('/') + 1), 10));
     }
-    this.index();
+    const gone = this.all().filter(({ id }) => !edits.has(OUTBOX_KEYS.edit + id));
+    const changed = [...edits.values()].filter((edit) => JSON.stringify(edit) !== JSON.stringify(this.get(edit.id)));
+    this.take(changed, gone);
   }
 
-  static concerns = (key: string) => [EDIT, SETBACK, OWN].some((prefix) => key.startsWith(prefix));
-
-  private index(): void {
-    const parked = new Set([...this.setbacks.values()].flatMap(({ editIds }) => editIds));
-    const queued = [...this.edits.values()].filter(({ id }) => !parked.has(id)).sort(byId);
-    const before = this.lanes;
-    this.lanes = new Map();
-    this.size = 0;
-    queued.forEach((edit) => this.enlist(edit));
-    const signature = (edits: Edit[] = []) => edits.map(({ id }) => id).join();
-    for (const lane of new Set([...before.keys(), ...this.lanes.keys()])) {
-      if (signature(before.get(lane)) !== signature(this.lanes.get(lane))) this.onChange(lane);
+  private take(stored: Edit[], removed: Edit[] = []): void {
+    for (const edit of stored) this.edits.set(edit.id, edit);
+    for (const edit of removed) this.edits.delete(edit.id);
+    for (const lane of new Set([...stored, ...removed].map(laneOf))) {
+      const ids = [...this.lane(lane), ...stored.filter((edit) => laneOf(edit) === lane)].map(({ id }) => id);
+      const edits = this.find([...new Set(ids)]).sort(oldestFirst);
+      if (edits.length) this.lanes.set(lane, edits);
+      else this.lanes.delete(lane);
+      this.onChange(lane);
     }
   }
 
-  private enlist(edit: Edit): void {
-    const lane = this.lanes.get(laneOf(edit));
-    if (lane) lane.push(edit);
-    else this.lanes.set(laneOf(edit), [edit]);
-    this.size++;
-  }
-
   get = (id: string) => this.edits.get(id);
-  lane = (lane: string): readonly Edit[] => this.lanes.get(lane) ?? [];
-  laneIds = () => [...this.lanes.keys()];
-  queued = (): Edit[] => [...this.lanes.values()].flat().sort(byId);
+  find = (ids: readonly (string | null)[]): Edit[] => ids.flatMap((id) => this.get(id ?? '') ?? []);
   all = (): Edit[] => [...this.edits.values()];
-  editsOf = ({ editIds }: Pick<Setback, 'editIds'>): Edit[] => editIds.flatMap((id) => this.get(id) ?? []).sort(byId);
-  setback = (id: string) => this.setbacks.get(id);
-  allSetbacks = (): Setback[] =>
-    [...this.setbacks.values()].filter(({ editIds }) => editIds.some((id) => this.edits.has(id)));
+  laneIds = () => [...this.lanes.keys()];
+  lane = (lane: string): readonly Edit[] => this.lanes.get(lane) ?? [];
+  queuedIn = (lane: string): Edit[] => this.lane(lane).filter(({ setback }) => !setback);
+  setAsideIn = (lane: string): Edit[] => this.lane(lane).filter(({ setback }) => setback);
 
   /** The clock only keeps tabs roughly in step: the order rises whatever it says. */
   nextId(now: Instant, unique: string): string {
@@ -94,81 +70,55 @@ export class Outbox {
     return `${String(this.lastOrder).padStart(ORDER_DIGITS, '0')}-${unique}`;
   }
 
-  async add(edit: Edit): Promise<void> {
-    await this.write([[EDIT + edit.id, edit]]);
+  /** Adds the newest edit. The caller shows it, so that its lane need not be replayed from the start. */
+  async append(edit: Edit): Promise<void> {
+    await this.write([[OUTBOX_KEYS.edit + edit.id, edit]]);
     this.edits.set(edit.id, edit);
-    this.enlist(edit);
+    this.lanes.set(laneOf(edit), [...this.lane(laneOf(edit)), edit]);
   }
 
+  /** Stores these edits in this order. If storage fails part of the way, memory has just those that it took. */
   async put(edits: Edit[]): Promise<void> {
-    await this.write(edits.map((edit) => [EDIT + edit.id, edit]));
-    edits.forEach((edit) => this.edits.set(edit.id, edit));
-    this.index();
-  }
-
-  /** The first goes last: while it is stored, its request is sent again and the rest are removed with it. */
-  async remove(ids: string[]): Promise<void> {
-    try {
-      for (const part of [ids.slice(1), ids.slice(0, 1)]) {
-        await this.shelf.remove(part.map((id) => EDIT + id));
-        part.forEach((id) => this.edits.delete(id));
-      }
-    } finally {
-      this.index();
+    for (const edit of edits) {
+      await this.write([[OUTBOX_KEYS.edit + edit.id, edit]]);
+      this.take([edit]);
     }
   }
 
-  /** Takes edits off the queue. A record has one setback, which gathers all that it was refused. */
-  async park(setback: Setback): Promise<void> {
-    const earlier = this.editsOf(this.setbacks.get(setback.id) ?? { editIds: [] }).map(({ id }) => id);
-    await this.replace({ ...setback, editIds: [...new Set([...earlier, ...setback.editIds])] });
+  async remove(edits: Edit[]): Promise<void> {
+    try {
+      await this.shelf.remove(edits.map(({ id }) => OUTBOX_KEYS.edit + id));
+      this.take([], edits);
+    } catch (error) {
+      await this.load();
+      throw error;
+    }
   }
 
-  async replace(setback: Setback): Promise<void> {
-    await this.write([[SETBACK + setback.id, setback]]);
-    this.setbacks.set(setback.id, setback);
-    this.index();
+  allRequests = () => [...this.requests.values()];
+  requestOf = ({ id }: Edit) => this.allRequests().find(({ editIds }) => editIds.includes(id));
+
+  async putRequest(request: StoredRequest): Promise<void> {
+    await this.write([[OUTBOX_KEYS.request + request.key, request]]);
+    this.requests.set(request.key, request);
   }
 
-  /** Puts whatever is left of a setback's edits back in the queue, in their old places. */
-  async unpark(id: string): Promise<void> {
-    await this.shelf.remove([SETBACK + id]);
-    this.setbacks.delete(id);
-    this.index();
+  async removeRequest({ key }: StoredRequest): Promise<void> {
+    await this.shelf.remove([OUTBOX_KEYS.request + key]);
+    this.requests.delete(key);
   }
 
-  /** A base moves on only through versions that this phone made, never through a pull. */
-  versionFor({ subject, base }: Pick<Edit, 'subject' | 'base'>): number | undefined {
-    if (base === null) return undefined;
-    const run = this.own.get(subject);
-    return run && base >= run.from && base <= run.to ? run.to : base;
-  }
-
-  async recordOwn(versions: Record<string, number>): Promise<void> {
-    const runs = Object.entries(versions).flatMap(([id, to]): [string, OwnRun][] => {
-      const run = this.own.get(id);
-      if (run && run.to >= to) return [];
-      return [[id, { from: run?.to === to - 1 ? run.from : to - 1, to }]];
-    });
-    await this.write(runs.map(([id, run]) => [OWN + id, run]));
-    runs.forEach(([id, run]) => this.own.set(id, run));
-  }
-
-  async forgetOwn(keep: (id: string) => boolean): Promise<void> {
-    const ids = [...this.own.keys()].filter((id) => !keep(id));
-    await this.shelf.remove(ids.map((id) => OWN + id));
-    ids.forEach((id) => this.own.delete(id));
-  }
-
-  logDelivered(delivered: Delivered): Promise<void> {
-    return this.shelf.set(DELIVERED + delivered.edits[0]?.id, delivered);
+  /** A repeat of a reply finds its entry there already, with edits that may have left the queue since. */
+  async logDelivered(delivered: Delivered, firstEditId: string): Promise<void> {
+    const earlier = await this.shelf.get<Delivered>(OUTBOX_KEYS.delivered + firstEditId);
+    if (earlier?.key !== delivered.key) await this.shelf.set(deliveredKeyOf(delivered), delivered);
   }
 
   async delivered(): Promise<Delivered[]> {
-    return [...(await this.shelf.all<Delivered>(DELIVERED)).values()];
+    return [...(await this.shelf.all<Delivered>(OUTBOX_KEYS.delivered)).values()];
   }
 
   forgetDelivered(entries: Delivered[]): Promise<void> {
-    return this.shelf.remove(entries.map(({ edits }) => DELIVERED + edits[0]?.id));
+    return this.shelf.remove(entries.map(deliveredKeyOf));
   }
 }

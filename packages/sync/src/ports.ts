@@ -15,7 +15,7 @@ export interface FileStore {
   remove(path: string): Promise<void>;
 }
 
-/** Sends with the user's token. Any HTTP status resolves; no reply at all rejects, with `NoReply`. */
+/** Sends with the user's token and the app's `PROTOCOL`. Any HTTP status resolves; no reply at all rejects, with `NoReply`. */
 export type Transport = (request: ApiRequest) => Promise<ApiReply>;
 
 export class NoReply extends Error {
@@ -27,7 +27,7 @@ export class NoReply extends Error {
 /** Other browser tabs on the same storage. */
 export interface Siblings {
   /** Runs while no other tab is sending. */
-  exclusive(work: () => Promise<void>): Promise<void>;
+  exclusive<T>(work: () => Promise<T>): Promise<T>;
   announce(keys: string[]): void;
   listen(onAnnounce: (keys: string[]) => void): () => void;
 }
@@ -37,6 +37,8 @@ export interface Device {
   files: FileStore;
   transport: Transport;
   siblings?: Siblings;
+  /** When it changes the cache is pulled afresh, because the app before may have dropped what it did not know. */
+  appVersion?: string;
   newId(): string;
   now(): Instant;
 }

@@ -1,25 +1,29 @@
-import { daysBefore, isOpenOrRecent, LIMITS, parseTaskId, recentSince, scopeKeyOf, type Pull } from '@ovens/domain';
-import { laneOf } from './edit';
+import { scopeKeyOf, type Pull } from '@ovens/domain';
+import { replaceEqualDeep } from '@tanstack/query-core';
+import { tellBadNews } from './bad-news';
 import type { Replica } from './replica';
-import { ask, isChanges, isPull } from './replies';
+import { ask, isChanges, isPull, type Interruption } from './replies';
 import { recoverFromRestore } from './restore';
-import type { Interruption } from './sender';
-import { share } from './share';
 
 async function store(replica: Replica, { changes, cursor, more, reset, epoch, profile }: Pull): Promise<void> {
   const { cache, device } = replica;
-  replica.profile = share(replica.profile, profile);
+  replica.profile = replaceEqualDeep(replica.profile, profile);
   const scope = scopeKeyOf(profile);
   if (reset || scope !== cache.position.scope) await cache.clear(scope);
   await replica.absorb(changes);
   const syncedAt = more ? cache.position.syncedAt : device.now();
-  await cache.advance({ scope, epoch, cursor, whole: cache.position.whole || !more, syncedAt });
+  const whole = cache.position.whole || !more;
+  await cache.advance({ scope, epoch, cursor, whole, syncedAt, appVersion: device.appVersion });
   await replica.openEdited();
+  await replica.afterChanges();
 }
 
 /** Fetches every change in scope since the cursor. */
 export async function pull(replica: Replica): Promise<Interruption | null> {
+  replica.behind = false;
   for (;;) {
+    const untold = await tellBadNews(replica);
+    if (untold) return untold;
     const { cursor, epoch } = replica.cache.position;
     const query = { cursor: cursor ?? undefined };
     const reply = await ask(replica.device.transport, { method: 'GET', path: '/sync', query }, isPull);
@@ -36,6 +40,7 @@ export async function pull(replica: Replica): Promise<Interruption | null> {
 /** Fetches one unit whole, however old it is. Resolves with whether the server answered. */
 export async function fetchUnit(replica: Replica, unitId: string): Promise<boolean> {
   const { cache, device } = replica;
+  if (await tellBadNews(replica).catch(() => true)) return false;
   const { scope, epoch } = cache.position;
   const reply = await ask(
     device.transport,
@@ -47,29 +52,4 @@ export async function fetchUnit(replica: Replica, unitId: string): Promise<boole
     if (reply.is === 'ok' && stillCurrent) await replica.absorb(reply.body.changes);
   });
   return reply.is === 'ok' || reply.is === 'refused';
-}
-
-/** Lets go of finished work, old news, and sent edits that are past offering again. */
-export async function tidy({ cache, outbox, device }: Replica): Promise<void> {
-  const since = recentSince(device.now());
-  const edited = new Set(outbox.all().map(laneOf));
-  const old = cache.list('unit').filter((unit) => !isOpenOrRecent(unit, since) && !edited.has(unit.id));
-  await cache.forget(
-    'unit',
-    old.map(({ id }) => id)
-  );
-  await cache.forget(
-    'notification',
-    cache
-      .list('notification')
-      .filter(({ createdAt }) => createdAt < since)
-      .map(({ id }) => id)
-  );
-  const subjects = new Set(outbox.all().map(({ subject }) => subject));
-  await outbox.forgetOwn((id) => subjects.has(id) || edited.has(parseTaskId(id)?.unitId ?? id));
-
-  const expired = (await outbox.delivered()).filter(({ at }) => at < daysBefore(device.now(), LIMITS.resendDays));
-  const photos = expired.flatMap(({ edits }) => edits).filter(({ id }) => !outbox.get(id));
-  for (const { file } of photos) if (file) await device.files.remove(file.path);
-  await outbox.forgetDelivered(expired);
 }

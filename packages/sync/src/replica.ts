@@ -1,21 +1,21 @@
 import {
-  canOpen,
-  canSeeUnit,
   isStaff,
   myStages,
   refuse,
   scopeKeyOf,
-  viewTask,
-  viewUnit,
   type Change,
   type Context,
   type FactorySettings,
-  type Profile
+  type Profile,
+  type TaskPatch
 } from '@ovens/domain';
+import { Mutex } from 'async-mutex';
 import { Cache } from './cache';
-import { laneOf } from './edit';
+import { migrate } from './formats';
+import { inScope } from './in-scope';
 import { Outbox } from './outbox';
 import type { Device, Owner } from './ports';
+import type { Trouble } from './replies';
 import { Shelf } from './shelf';
 import { View } from './view';
 
@@ -27,11 +27,17 @@ export class Replica {
   profile: Profile;
   /** Its user has left. Nothing more is sent, because a new engine may have opened the same queue. */
   closed = false;
+  /** Something shows that the server has changes which this phone has not pulled. */
+  behind = true;
+  /** The edits whose bad news the server failed to take in this round, and why. */
+  readonly newsPutOff = new Map<string, Trouble>();
+  /** Runs in the same turn after records have arrived. */
+  afterChanges: () => Promise<void> = async () => undefined;
   readonly shelf: Shelf;
   readonly cache: Cache;
   readonly outbox: Outbox;
   readonly view: View;
-  private tail: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Mutex();
   private readonly evicted = new Set<string>();
 
   constructor(
@@ -47,12 +53,12 @@ export class Replica {
   }
 
   async open(): Promise<void> {
-    await this.shelf.checkFormat();
-    await Promise.all([this.cache.open(scopeKeyOf(this.profile)), this.outbox.load()]);
+    await migrate(this.shelf);
+    await Promise.all([this.cache.open(scopeKeyOf(this.profile), this.device.appVersion), this.outbox.load()]);
     await this.openEdited();
   }
 
-  openEdited = () => this.cache.openUnits(this.outbox.all().map(laneOf));
+  openEdited = () => this.cache.openUnits(this.outbox.laneIds());
 
   context = (): Context => ({
     actor: this.profile,
@@ -65,9 +71,7 @@ export class Replica {
 
   /** Changes to storage take turns. The network is never waited for inside one. */
   turn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.tail.then(work).finally(this.onChange);
-    this.tail = result.catch(() => undefined);
-    return result;
+    return this.turns.runExclusive(() => work().finally(this.onChange));
   }
 
   /** Stores the person's own work. When storage is full, the cache makes room, its least useful part first. */
@@ -82,7 +86,7 @@ export class Replica {
   };
 
   private async makeRoom(): Promise<boolean> {
-    const edited = new Set(this.outbox.all().map(laneOf));
+    const edited = new Set(this.outbox.laneIds());
     const units = this.cache.list('unit').filter(({ id }) => !this.evicted.has(id));
     const use = (unit: (typeof units)[number]) =>
       edited.has(unit.id) ? 3 : unit.finishedAt ? 0 : myStages(this.profile, unit).length ? 2 : 1;
@@ -100,24 +104,15 @@ export class Replica {
 
   /** Caches records. A reply may come from a role that this phone has yet to hear of, so they are cut to the one it knows. */
   async absorb(changes: Change[]): Promise<void> {
-    const actor = this.profile;
-    const units = new Map(
-      changes.flatMap((change) => (change.kind === 'unit' ? [[change.id, change.record] as const] : []))
-    );
-    units.forEach((_unit, id) => this.evicted.delete(id));
-    await this.cache.apply(
-      changes.flatMap((change): Change[] => {
-        if (change.kind === 'unit' && change.record) {
-          return canSeeUnit(actor, change.record) ? [{ ...change, record: viewUnit(actor, change.record) }] : [];
-        }
-        if (change.kind === 'task' && change.record) {
-          const unit = units.get(change.record.unitId);
-          return unit && canOpen(actor, unit, change.record.stage)
-            ? [{ ...change, record: viewTask(actor, change.record) }]
-            : [];
-        }
-        return isStaff(actor) || (change.kind !== 'maintenance' && change.kind !== 'recipe') ? [change] : [];
-      })
-    );
+    for (const { kind, id } of changes) if (kind === 'unit') this.evicted.delete(id);
+    await this.cache.apply(inScope(this.profile, changes));
+    await this.afterChanges();
+  }
+
+  /** Resolves with false if the phone has missed a write to that task. */
+  async absorbPatch(patch: TaskPatch): Promise<boolean> {
+    const fits = isStaff(this.profile) && (await this.cache.patch(patch));
+    if (!fits) this.behind = true;
+    return fits;
   }
 }

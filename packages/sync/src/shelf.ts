@@ -1,11 +1,6 @@
 import { digestOf } from '@ovens/domain';
 import type { Device, Owner } from './ports';
 
-/** The version of everything stored under a shelf. Raise it only together with a migration. */
-export const FORMAT = 1;
-
-export class NewerFormat extends Error {}
-
 export const namespaceOf = ({ server, profile }: Owner) => digestOf([server, profile.id]).slice(0, 16);
 
 /** One owner's part of the device's storage: JSON, one record a key. */
@@ -17,13 +12,6 @@ export class Shelf {
     owner: Owner
   ) {
     this.prefix = `${namespaceOf(owner)}/`;
-  }
-
-  /** Refuses what a later release has stored, rather than misread it. */
-  async checkFormat(): Promise<void> {
-    const format = await this.get<number>('format');
-    if (format !== undefined && format > FORMAT) throw new NewerFormat();
-    if (format === undefined) await this.set('format', FORMAT);
   }
 
   async keys(prefix: string): Promise<string[]> {

@@ -1,74 +1,102 @@
 import {
-  COMMANDS,
-  parse,
-  photoIdsIn,
+  assertClear,
+  badNewsIn,
+  commandOf,
+  commentKeyOf,
   sameName,
   serialTaken,
-  type Body,
+  taskIdIn,
+  type ChecklistItem,
   type Command,
-  type CommandType,
-  type UploadFile
+  type Obstacle,
+  type Refusal,
+  type UploadFile,
+  type Values
 } from '@ovens/domain';
-import { laneOf, isPhoto, isVerdict, subjectOf, type Edit } from './edit';
-import { taskIn, carriesVersion, versionIn, withVersion, type LaneState } from './replay';
+import { isEntry, isVerdict, laneOf, subjectOf, type Edit } from './edit';
+import { ruleOf, valuesWritten } from './edit-rules';
+import { covering, withBody, withValuesSeen } from './guards';
+import { supersededBy } from './overwrites';
+import { taskIn, type LaneState } from './replay';
 import type { Replica } from './replica';
-import { seenBy } from './values';
+import { discard, ownEntriesRefused } from './set-aside';
 
-/** A command as a screen gives it. The version is the queue's business. */
-export type Intent = {
-  [T in CommandType]: {
-    type: T;
-    id: string;
-    unitId: string | null;
-    body: Omit<Body<T>, 'version'>;
-    file?: UploadFile;
-    /** The version on which a form was opened, if the record may have changed behind it since. */
-    openedAt?: number;
-  };
-}[CommandType];
+/**
+ * A command as a screen gives it. Its `attempt` and `was` are taken from the phone's records unless it names them, as a
+ * form must, since the records can change while it is open.
+ */
+export type Intent = Command & {
+  file?: UploadFile;
+  /** For a verdict: the `valuesCovered` that the person reviewed. It is refused if they no longer stand. */
+  shown?: Values;
+  /** For an answer: its item as the person saw it, in case it has left the checklist since. */
+  item?: ChecklistItem;
+  /** What to call its unit, in case that has left the phone. */
+  title?: string;
+  /** It is typing that something has overtaken. It is kept to be read, so its text need not be valid. */
+  asTyped?: boolean;
+};
 
-/** An edit names the attempt on show, so that no retry can carry old readings onto a reworked oven. */
-function read({ type, id, unitId, body }: Intent, now: string, shown: LaneState): Command {
-  const attempt = taskIn(shown, id)?.attempt;
-  const sent = withVersion({ type, id, unitId, body: { doneAt: now, attempt, ...body } } as Command, 0);
-  return { ...sent, body: parse(COMMANDS[type].schema, JSON.parse(JSON.stringify(sent.body))) } as Command;
+/** Each answer, comment and action is an edit of its own, so that one which is refused takes no other with it. */
+function partsOf(intent: Intent): Intent[] {
+  if (intent.type === 'answer') {
+    return intent.body.answers
+      .flatMap(({ comment, commentWas, ...answer }) => [
+        ...(answer.value === undefined ? [] : [answer]),
+        ...(comment === undefined ? [] : [{ itemId: answer.itemId, doneAt: answer.doneAt, comment, commentWas }])
+      ])
+      .map((answer) => withBody(intent, { answers: [answer] }));
+  }
+  if (intent.type !== 'editTask' || !intent.body.action || !Object.keys(valuesWritten(intent)).length) return [intent];
+  const { action, attempt, doneAt } = intent.body;
+  return [withBody(intent, { action: undefined }), { ...intent, body: { action, attempt, doneAt } }];
 }
 
-/** The ids of the photos that a command cannot do without. */
-function photosNeeded(command: Command, shown: LaneState): string[] {
-  if (command.type === 'detach') return [command.id];
-  if (command.type === 'inspect') return [...photoIdsIn(command.body), command.body.signatureId ?? ''];
-  const task = isVerdict({ command }) ? taskIn(shown, subjectOf(command)) : undefined;
-  const required = new Set(task?.items.filter((item) => item.photo === 'required').map((item) => item.id));
-  const ids = task?.attachments.filter((photo) => required.has(photo.itemId ?? '')).map((photo) => photo.id) ?? [];
-  return command.type === 'handover' ? [...ids, command.body.signatureId] : ids;
-}
+const asJson = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 
-function editFor(
-  { outbox, view, device }: Replica,
-  intent: Intent,
-  command: Command,
-  shown: LaneState,
-  after: LaneState
-): Edit {
-  const lane = laneOf({ command });
-  const subject = subjectOf(command);
-  const queued = outbox.lane(lane);
-  const confirmed = versionIn(view.confirmed(lane, [command]), subject) ?? 0;
-  const first = queued.find((edit) => edit.subject === subject && edit.base !== null);
-  const photos = photosNeeded(command, shown);
-  const needed = (edit: Edit) =>
-    isPhoto(edit) ? photos.includes(edit.command.id) : edit.command.type === 'createUnit';
+/** The edit that an intent makes on this state, without its place in the queue. */
+function editFor(replica: Replica, intent: Intent, state: LaneState): Omit<Edit, 'id' | 'needs'> {
+  const { file, shown, item: itemShown, title, asTyped, ...given } = intent;
+  const { profile, device } = replica;
+  const task = taskIn(state, taskIdIn(intent) ?? '');
+  const dated = withBody<Command>(asJson(given), {
+    doneAt: device.now(),
+    attempt: task?.attempt,
+    ...asJson(given.body)
+  });
+  const seen = shown ?? ruleOf(dated).covers?.(state, dated, profile.id);
+  const guarded = asJson(covering(withValuesSeen(dated, state, profile.id), seen));
+  const command: Command = asTyped ? guarded : commandOf(guarded.type, guarded.id, guarded.unitId, guarded.body);
+
+  const items = itemShown ? [itemShown] : (task?.items ?? []);
+  const answered = command.type === 'answer' ? command.body.answers.map(({ itemId }) => itemId) : [];
+  const isNamed = (item: ChecklistItem) =>
+    answered.includes(item.id) || seen?.[item.id] || seen?.[commentKeyOf(item.id)];
+  const find = (itemId: string) => items.find((item) => item.id === itemId);
   return {
-    id: outbox.nextId(device.now(), device.newId()),
     command,
-    subject,
-    title: (after.recipe ?? shown.recipe)?.title ?? (after.file ?? shown.file)?.unit.serial ?? '',
-    base: carriesVersion(command) ? (first?.base ?? Math.min(intent.openedAt ?? confirmed, confirmed)) : null,
-    seen: seenBy(command, subject, shown),
-    needs: queued.filter(needed).map(({ id }) => id),
-    file: intent.file
+    subject: subjectOf(command),
+    title: title ?? titleOf(state, command),
+    about: ruleOf(command).about?.(state, command),
+    questions: items.filter(isNamed).map(({ id, label, kind, unit }) => ({ id, label, kind, unit })),
+    seen,
+    file,
+    news: badNewsIn(command, task?.attempt ?? 1, find)[0]?.news
   };
+}
+
+function titleOf({ recipe, file }: LaneState, { type, body }: Command): string {
+  if (type === 'createUnit') return body.serial;
+  return type === 'createRecipe' ? body.title : (recipe?.title ?? file?.unit.serial ?? '');
+}
+
+function needsOf({ outbox }: Replica, command: Command, state: LaneState): string[] {
+  const photoIds = ruleOf(command).photos?.(state, command) ?? [];
+  const isNeeded = ({ file, command: { type, id } }: Edit) => (file ? photoIds.includes(id) : type === 'createUnit');
+  return outbox
+    .lane(laneOf({ command }))
+    .filter(isNeeded)
+    .map(({ id }) => id);
 }
 
 function assertSerialFree({ view }: Replica, command: Command): void {
@@ -78,32 +106,55 @@ function assertSerialFree({ view }: Replica, command: Command): void {
   }
 }
 
+/** Whether the person can mend what was refused by changing what they typed. */
+const isBadInput = ({ status, body }: Refusal) =>
+  status === 422 && body.issues !== undefined && body.code !== 'unknown_item';
+
+/** What becomes of an edit that the rulebook refuses at once. Entries and bad news are kept, whatever overtook them. */
+function fateOf(edit: Pick<Edit, 'command' | 'news'>, refusal: Refusal): 'queued' | 'set aside' | 'refused' {
+  const clashed = refusal.body.fields;
+  if (clashed) return clashed.length < Object.keys(valuesWritten(edit.command)).length ? 'queued' : 'set aside';
+  return (isEntry(edit.command) || edit.news) && !isBadInput(refusal) ? 'set aside' : 'refused';
+}
+
 /**
  * Judges intents on one unit or recipe together, then saves them one by one. It resolves, with the edits' ids, only
  * once they are stored, and rejects with the `Refusal` that the server would give.
+ * @param unsaved names the typing on a task that has not become an edit.
  */
-export async function submit(replica: Replica, intents: Intent[]): Promise<string[]> {
+export async function submit(replica: Replica, intents: Intent[], unsaved: (verdict: Command) => Obstacle[]) {
   const { cache, outbox, view, device } = replica;
   const lane = intents[0]?.unitId ?? intents[0]?.id ?? '';
   if (!cache.isOpened(lane)) await cache.openUnits([lane]);
 
   let state = view.state(lane);
-  const steps = intents.map((intent) => {
-    const command = read(intent, device.now(), state);
+  const steps = intents.flatMap(partsOf).map((intent) => {
+    const before = view.including(state, intent);
+    const edit = editFor(replica, intent, before);
+    const { command } = edit;
     assertSerialFree(replica, command);
-    const shown = view.including(state, command);
-    const next = view.step(shown, command);
-    if (next.refusal && !next.tooLate) throw next.refusal;
-    state = next.state;
-    return { intent, command, shown, after: state };
+    if (isVerdict(command)) assertClear([...unsaved(command), ...ownEntriesRefused(outbox.setAsideIn(lane), edit)]);
+    const { refusal, state: after } = view.replay(before, command);
+    const fate = refusal ? fateOf(edit, refusal) : 'queued';
+    if (fate === 'refused') throw refusal;
+    if (fate === 'queued') state = after;
+    return { edit, before, after: state, overtakenBy: fate === 'set aside' ? refusal : null };
   });
 
   const ids: string[] = [];
-  for (const { intent, command, shown, after } of steps) {
-    const edit = editFor(replica, intent, command, shown, after);
-    await outbox.add(edit);
-    view.advance(lane, command, after);
-    ids.push(edit.id);
+  for (const { before, after, overtakenBy, ...step } of steps) {
+    const id = outbox.nextId(device.now(), device.newId());
+    const edit: Edit = { ...step.edit, id, needs: needsOf(replica, step.edit.command, before) };
+    if (overtakenBy) {
+      const { current, items, ...error } = overtakenBy.body;
+      await outbox.put([{ ...edit, setback: { status: overtakenBy.status, error, foreseen: true, at: device.now() } }]);
+    } else {
+      await outbox.append(edit);
+      view.advance(lane, edit.command, after);
+    }
+    ids.push(id);
+    // The new edit is saved, and hides the older values until they can be removed.
+    await discard(replica, supersededBy(edit, outbox.setAsideIn(lane))).catch(() => undefined);
   }
   return ids;
 }

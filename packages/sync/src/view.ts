@@ -15,12 +15,12 @@ import {
   type Unit,
   type UnitFile
 } from '@ovens/domain';
+import { replaceEqualDeep } from '@tanstack/query-core';
 import type { Cache } from './cache';
 import type { Outbox } from './outbox';
-import { step, type LaneState } from './replay';
-import { share } from './share';
+import { replay, type LaneState, type Replayed } from './replay';
 
-type Listed = Exclude<RecordKind, 'task' | 'dashboard'>;
+type Listed = Exclude<RecordKind, 'task' | 'checklist' | 'dashboard'>;
 
 /**
  * What the screens show: confirmed records with the queue replayed on top. Whatever has not changed is the same
@@ -29,6 +29,7 @@ type Listed = Exclude<RecordKind, 'task' | 'dashboard'>;
 export class View {
   private readonly lanes = new Map<string, LaneState>();
   private readonly staleLanes = new Set<string>();
+  private readonly derivations = new Map<string, unknown>();
   private readonly lists = new Map<RecordKind, unknown>();
   private readonly staleLists = new Set<RecordKind>();
 
@@ -39,6 +40,7 @@ export class View {
   ) {}
 
   laneChanged(lane: string): void {
+    this.derivations.delete(lane);
     if (this.lanes.has(lane)) this.staleLanes.add(lane);
     for (const kind of ['unit', 'maintenance', 'recipe', 'dashboard'] as const) this.staleLists.add(kind);
   }
@@ -50,13 +52,14 @@ export class View {
       this.outbox.laneIds().forEach((lane) => this.laneChanged(lane));
   }
 
-  confirmed(lane: string, commands: Command[]): LaneState {
-    const ids = commands.filter(isMaintenanceCommand).map(({ id }) => id);
-    return {
-      file: this.cache.file(lane),
-      entries: Object.fromEntries(ids.map((id) => [id, this.cache.get('maintenance', id) ?? null])),
-      recipe: this.cache.get('recipe', lane) ?? null
-    };
+  confirmed(lane: string): LaneState {
+    return { file: this.cache.file(lane), entries: {}, recipe: this.cache.get('recipe', lane) ?? null };
+  }
+
+  /** Keeps one value that is worked out from a lane, until that lane changes. */
+  derived<T>(lane: string, derive: () => T): T {
+    if (!this.derivations.has(lane)) this.derivations.set(lane, derive());
+    return this.derivations.get(lane) as T;
   }
 
   /** The state with the maintenance entry that a command is about, if the lane has not touched it yet. */
@@ -66,9 +69,9 @@ export class View {
   }
 
   /** A command on top of a state, cut down to what this user may see. */
-  step(state: LaneState, command: Command) {
+  replay(state: LaneState, command: Command): Replayed {
     const context = this.context();
-    const next = step(this.including(state, command), command, context);
+    const next = replay(this.including(state, command), command, context);
     const { file } = next.state;
     return { ...next, state: { ...next.state, file: file && viewFile(context.actor, file) } };
   }
@@ -76,9 +79,9 @@ export class View {
   state(lane: string): LaneState {
     const known = this.lanes.get(lane);
     if (known && !this.staleLanes.delete(lane)) return known;
-    let state = this.confirmed(lane, []);
-    for (const { command } of this.outbox.lane(lane)) state = this.step(state, command).state;
-    state = share(known, state);
+    let state = this.confirmed(lane);
+    for (const { command } of this.outbox.queuedIn(lane)) state = this.replay(state, command).state;
+    state = replaceEqualDeep(known, state);
     this.lanes.set(lane, state);
     return state;
   }
@@ -86,7 +89,8 @@ export class View {
   /** Shows a new edit without replaying those before it. */
   advance(lane: string, command: Command, next: LaneState): void {
     const before = this.lanes.get(lane);
-    const state = share(before, next);
+    this.derivations.delete(lane);
+    const state = replaceEqualDeep(before, next);
     this.lanes.set(lane, state);
     if (isRecipeCommand(command)) this.staleLists.add('recipe');
     else if (isMaintenanceCommand(command)) this.staleLists.add('maintenance');
@@ -141,7 +145,7 @@ export class View {
         countUnit(counts, this.cache.get('unit', lane), -1);
         countUnit(counts, this.unit(lane), 1);
       }
-      return share(old, counts);
+      return replaceEqualDeep(old, counts);
     });
   }
 }

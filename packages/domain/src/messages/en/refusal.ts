@@ -100,7 +100,7 @@ export const refusal = {
   stage_failing: '{{stage}} has a failing check',
   stage_stopped: '{{stage}} was stopped',
   open_item_unseen: 'An open item was added that the customer did not see: {{label}}',
-  own_input_refused: 'Your entry was not applied: {{label}}',
-  own_input_unsaved: 'Your entry is not saved: {{label}}',
+  own_input_refused: 'Your entry was not applied: {{field}}',
+  own_input_unsaved: 'Your entry is not saved: {{field}}',
   update_needed: 'Update the app. Your unsent work is kept, and will be sent once it is updated'
 };

@@ -103,7 +103,7 @@ export const refusal: typeof english = {
   stage_failing: '{{stage}} tiene una comprobación no superada',
   stage_stopped: 'Se detuvo {{stage}}',
   open_item_unseen: 'Se añadió un pendiente que el cliente no vio: {{label}}',
-  own_input_refused: 'Su dato no se aplicó: {{label}}',
-  own_input_unsaved: 'Su dato no está guardado: {{label}}',
+  own_input_refused: 'Su dato no se aplicó: {{field}}',
+  own_input_unsaved: 'Su dato no está guardado: {{field}}',
   update_needed: 'Actualice la aplicación. Su trabajo sin enviar se conserva y se enviará al actualizarla'
 };
