@@ -96,19 +96,33 @@ describe('storage', () => {
   });
 
   it('lets go of sent photos after a week, and of nothing that is unsent', async () => {
-    const tester = await (await factory()).phone('production');
+    const { server, phone } = await factory();
+    const tester = await phone('production');
     await tester.photo('production');
     await tester.sync();
     const unsent = await tester.photo('production');
     tester.now = () => new Date(Date.now() + 8 * 86_400_000).toISOString();
+    server.force('upload');
+    await tester.sync();
     await tester.engine.tidy();
     expect([[...tester.files], tester.status.queued]).toEqual([[unsent], 1]);
+  });
+
+  it('is pulled afresh by an updated app, and read as it is until then', async () => {
+    const tester = await (await factory()).phone('production');
+    tester.appVersion = 'next';
+    await tester.start();
+    expect(tester.engine.view.list('unit')).toHaveLength(1);
+    await tester.sync();
+    expect(tester.requests.at(-1).query).toEqual({ cursor: undefined });
+    await (await tester.start()).sync();
+    expect(tester.requests.at(-1).query.cursor).toEqual(expect.any(String));
   });
 
   it("refuses a later release's data rather than misread it", async () => {
     const tester = await (await factory()).phone('production');
     const [key] = [...tester.storage.data.keys()].filter((name) => name.endsWith('/format'));
-    tester.storage.data.set(key, '2');
+    tester.storage.data.set(key, '3');
     await expect(tester.start()).rejects.toBeInstanceOf(NewerFormat);
   });
 });

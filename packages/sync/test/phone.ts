@@ -1,4 +1,4 @@
-import { digestOf, statementFor, taskIdOf } from '@ovens/domain';
+import { HEADERS, PROTOCOL, signedStatement, taskIdOf } from '@ovens/domain';
 import { FakeServer, Unreachable } from '@ovens/fake';
 import { NoReply, SyncEngine } from '../src';
 
@@ -38,7 +38,7 @@ let ids = 0;
 export const newId = () => `id${++ids}`;
 
 export const transportTo = (server, token) => (request) =>
-  server.send(request, token()).catch((error) => {
+  server.send({ ...request, headers: { ...request.headers, [HEADERS.protocol]: String(PROTOCOL) } }, token()).catch((error) => {
     throw error instanceof Unreachable ? new NoReply(error.kind) : error;
   });
 
@@ -46,6 +46,7 @@ export const transportTo = (server, token) => (request) =>
 export class Phone {
   engine;
   online = true;
+  appVersion = undefined;
   requests = [];
   files = new Set();
   now = () => new Date().toISOString();
@@ -70,7 +71,8 @@ export class Phone {
         return send(request);
       },
       newId,
-      now: () => this.now()
+      now: () => this.now(),
+      appVersion: this.appVersion
     };
     this.engine?.close();
     this.engine = await SyncEngine.open(device, { server: 'fake', profile: this.session.profile });
@@ -87,7 +89,21 @@ export class Phone {
   edit = (stage, body, unitId = 'u1') =>
     this.engine.submit({ type: 'editTask', id: taskIdOf(unitId, stage), unitId, body });
   act = (stage, type, reason?) => this.edit(stage, { action: { type, reason } });
-  answer = (stage, label, value) => this.edit(stage, { answers: [{ itemId: this.item(stage, label).id, value }] });
+  give = (stage, answer) =>
+    this.engine.submit({ type: 'answer', id: taskIdOf('u1', stage), unitId: 'u1', body: { answers: [answer] } });
+  answer = (stage, label, value) => this.give(stage, { itemId: this.item(stage, label).id, value });
+  comment = (stage, label, comment) => this.give(stage, { itemId: this.item(stage, label).id, comment });
+
+  /** Every edit under "Not applied". */
+  get unapplied() {
+    return this.status.notApplied.flatMap(({ entries }) => entries);
+  }
+
+  /** Does something, then syncs. */
+  async thenSync(work) {
+    await work;
+    await this.sync();
+  }
 
   async photo(stage, body = {}, name = 'photo.jpg') {
     const id = newId();
@@ -100,15 +116,15 @@ export class Phone {
   async fill(stage) {
     for (const item of this.task(stage).items) {
       const value = item.kind === 'bool' ? 'true' : String(item.min ?? item.max ?? 1);
-      if (item.required) await this.edit(stage, { answers: [{ itemId: item.id, value }] });
+      if (item.required) await this.give(stage, { itemId: item.id, value });
       if (item.photo === 'required') await this.photo(stage, { itemId: item.id });
     }
   }
 
   async sign(stage) {
     const signatureId = await this.photo(stage, { purpose: 'signature' });
-    const digest = digestOf(statementFor(this.engine.view.file('u1'), stage, 'en'));
-    const body = { taskId: taskIdOf('u1', stage), customerName: 'Chef', signatureId, digest };
+    const statement = signedStatement(this.engine.view.file('u1'), stage, 'en');
+    const body = { taskId: taskIdOf('u1', stage), customerName: 'Chef', signatureId, ...statement };
     await this.engine.submit({ type: 'handover', id: newId(), unitId: 'u1', body });
   }
 
