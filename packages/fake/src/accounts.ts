@@ -1,9 +1,11 @@
 import {
   acceptInviteSchema,
+  assertResettable,
   canAdminister,
   changePasswordSchema,
   editUser,
   editUserSchema,
+  formerAccessAfter,
   invalidField,
   inviteSchema,
   loginSchema,
@@ -16,13 +18,14 @@ import {
   type Invitation,
   type Profile,
   type Session,
+  type SessionEnding,
   type User
 } from '@ovens/domain';
 import { pageOf, type Handlers } from './route';
 import type { Account, Store } from './store';
 
-export const profileOf = ({ invited, password, code, ...profile }: Account): Profile => profile;
-const userOf = ({ pushToken, password, code, ...user }: Account): User => user;
+export const profileOf = ({ invited, password, code, formerAccess, ...profile }: Account): Profile => profile;
+const userOf = ({ pushToken, password, code, formerAccess, ...user }: Account): User => user;
 const byEmail = (store: Store, email: string) =>
   [...store.accounts.values()].find((account) => account.email === email);
 
@@ -32,8 +35,12 @@ export function openSession(store: Store, account: Account): Session {
   return { token, profile: profileOf(account) };
 }
 
-export function endSessions(store: Store, userId: string, except?: string): void {
-  for (const [token, id] of store.sessions) if (id === userId && token !== except) store.sessions.delete(token);
+export function endSessions(store: Store, userId: string, because: SessionEnding, except?: string): void {
+  for (const [token, id] of store.sessions) {
+    if (id !== userId || token === except) continue;
+    store.sessions.delete(token);
+    store.endedSessions.set(token, because);
+  }
 }
 
 function invite(store: Store, account: Account): Invitation {
@@ -41,7 +48,7 @@ function invite(store: Store, account: Account): Invitation {
   return { ...userOf(store.saveAccount({ ...account, code })), inviteCode: code, mail: 'off' };
 }
 
-function account(store: Store, id: string): Account {
+function account(store: Store, id = ''): Account {
   const found = store.accounts.get(id);
   if (!found) throw notFound();
   return found;
@@ -76,27 +83,31 @@ export const accountRoutes: Handlers = {
   'POST /me/password': ({ store, actor, body, token }) => {
     const { currentPassword, password } = parse(changePasswordSchema, body);
     if (currentPassword !== actor.password) throw invalidField('currentPassword', 'wrong_password');
-    endSessions(store, actor.id, token);
+    endSessions(store, actor.id, 'password_changed', token);
     return profileOf(store.saveAccount({ ...actor, password }));
   },
   'GET /users': ({ store, query }) => pageOf([...store.accounts.values()].map(userOf), parse(pageQuery, query)),
   'POST /users': ({ store, body }) => {
     const { email, name, role = null, dealerId = null } = parse(inviteSchema, body);
     if (byEmail(store, email)) throw invalidField('email', 'email_taken', { email });
-    const blank = { active: true, invited: true, pushToken: null, password: null, code: null };
+    const blank = { active: true, invited: true, pushToken: null, password: null, code: null, formerAccess: [] };
     return invite(store, editUser({ id: store.newId(), email, name: name ?? email, role, dealerId, ...blank }, {}, 0));
   },
   'PATCH /users/:id': ({ store, params, body }) => {
     const before = account(store, params.id);
-    const after = store.saveAccount(editUser(before, parse(editUserSchema, body), otherAdmins(store, before)));
-    if (!after.active) endSessions(store, after.id);
+    const edited = editUser(before, parse(editUserSchema, body), otherAdmins(store, before));
+    const after = store.saveAccount({
+      ...edited,
+      formerAccess: formerAccessAfter(before.formerAccess, before, edited)
+    });
+    if (!after.active) endSessions(store, after.id, 'deactivated');
     if (scopeKeyOf(before) !== scopeKeyOf(after)) store.withdrawNotifications((reader) => reader.id === after.id);
     return userOf(after);
   },
   'POST /users/:id/reset': ({ store, params }) => {
     const before = account(store, params.id);
-    if (canAdminister(before) && !otherAdmins(store, before)) throw refuse('last_admin');
-    endSessions(store, before.id);
+    assertResettable(before, otherAdmins(store, before));
+    endSessions(store, before.id, 'reset');
     return invite(store, { ...before, password: null, invited: true });
   }
 };

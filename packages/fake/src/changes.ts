@@ -5,26 +5,27 @@ import {
   isOpenOrRecent,
   isStaff,
   notFound,
+  packChanges,
   parse,
   pullQuery,
   receiptsSchema,
   recentSince,
   scopeKeyOf,
   scopeOf,
+  sendsProtocol,
   stagesOf,
   viewTask,
   viewUnit,
   zeroCounts,
   type Actor,
-  type Change,
   type Dashboard,
-  type Pull
+  type PlainChange
 } from '@ovens/domain';
 import { profileOf } from './accounts';
-import type { Handlers } from './route';
+import type { Call, Handlers } from './route';
 import type { Row, Store } from './store';
 
-export const changeOf = ({ kind, id, seq, record }: Row) => ({ kind, id, seq, record }) as Change;
+export const changeOf = ({ kind, id, seq, record }: Row) => ({ kind, id, seq, record }) as PlainChange;
 
 export function dashboardFor(store: Store, actor: Actor): Dashboard {
   const stages = stagesOf(actor).map(zeroCounts);
@@ -32,7 +33,7 @@ export function dashboardFor(store: Store, actor: Actor): Dashboard {
   return { stages };
 }
 
-export const dashboardChange = (store: Store, actor: Actor): Change => ({
+export const dashboardChange = (store: Store, actor: Actor): PlainChange => ({
   kind: 'dashboard',
   id: 'dashboard',
   seq: store.seq,
@@ -40,14 +41,14 @@ export const dashboardChange = (store: Store, actor: Actor): Change => ({
 });
 
 /** A unit's records that changed after `since`, as this reader gets them. */
-export function unitChanges(store: Store, actor: Actor, unitId: string, since = 0): Change[] {
+export function unitChanges(store: Store, actor: Actor, unitId: string, since = 0): PlainChange[] {
   const row = store.row('unit', unitId);
   if (!row) return [];
   const unit = row.record;
   if (!unit || !canSeeUnit(actor, unit)) {
     return row.seq > since && store.couldSee(actor, row) ? [changeOf({ ...row, record: null })] : [];
   }
-  const tasks = Object.values(store.file(unitId)?.tasks ?? {}).flatMap((task): Change[] => {
+  const tasks = Object.values(store.file(unitId)?.tasks ?? {}).flatMap((task): PlainChange[] => {
     const seq = store.row('task', task.id)?.seq ?? 0;
     const due = canOpen(actor, unit, task.stage) && Math.max(seq, row.seq) > since;
     return due ? [{ kind: 'task', id: task.id, seq, record: viewTask(actor, task) }] : [];
@@ -66,8 +67,11 @@ function reads(actor: Actor, { kind, id, record, ownerId }: Row): boolean {
   return kind === 'settings' && actor.role !== null;
 }
 
+const asSent = (changes: PlainChange[], headers: Call['headers']) =>
+  sendsProtocol(headers) ? packChanges(changes) : changes;
+
 export const syncRoutes: Handlers = {
-  'GET /sync': ({ store, actor, query }): Pull => {
+  'GET /sync': ({ store, actor, query, headers }) => {
     const stamp = `${store.epoch}|${scopeKeyOf(actor)}|`;
     const { cursor = '' } = parse(pullQuery, query);
     const reset = !cursor.startsWith(stamp);
@@ -78,15 +82,22 @@ export const syncRoutes: Handlers = {
       ...[...store.rows.values()].filter((row) => row.seq > since && reads(actor, row)).map(changeOf),
       ...(actor.role ? [dashboardChange(store, actor)] : [])
     ];
-    return { changes, cursor: stamp + store.seq, more: false, reset, epoch: store.epoch, profile: profileOf(actor) };
+    return {
+      changes: asSent(changes, headers),
+      cursor: stamp + store.seq,
+      more: false,
+      reset,
+      epoch: store.epoch,
+      profile: profileOf(actor)
+    };
   },
   'POST /sync/receipts': ({ store, actor, body }) => ({
-    known: parse(receiptsSchema, body).keys.filter((key) => store.receipts.get(`${actor.id}/${key}`)?.versions)
+    known: parse(receiptsSchema, body).keys.filter((key) => store.receipts.get(`${actor.id}/${key}`)?.applied)
   }),
-  'GET /units/:id/changes': ({ store, actor, params }) => {
-    const changes = unitChanges(store, actor, params.id);
+  'GET /units/:id/changes': ({ store, actor, params, headers }) => {
+    const changes = unitChanges(store, actor, params.id ?? '');
     if (!changes[0]?.record) throw notFound();
-    return { changes };
+    return { changes: asSent(changes, headers) };
   },
   'GET /dashboard': ({ store, actor }) => dashboardFor(store, actor)
 };

@@ -26,14 +26,14 @@ import {
 } from '@ovens/domain';
 import { pageOf, type Call, type Handlers } from './route';
 
-function unitOf({ store, actor }: Call, id: string): Unit {
+function unitOf({ store, actor }: Call, id = ''): Unit {
   const unit = store.get('unit', id);
   if (!unit || !canSeeUnit(actor, unit)) throw notFound();
   return unit;
 }
 
 function taskOf(call: Call): TaskView {
-  const task = call.store.get('task', call.params.id);
+  const task = call.store.get('task', call.params.id ?? '');
   if (!task) throw notFound();
   const unit = unitOf(call, task.unitId);
   if (!canOpen(call.actor, unit, task.stage)) throw forbidden();

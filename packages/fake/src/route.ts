@@ -3,13 +3,15 @@ import type { Account, Store } from './store';
 
 export interface Call extends Pick<ApiRequest, 'file'> {
   store: Store;
-  /** Unset only on a public route. */
+  /** On a public route, this may be an account with no id and no role. */
   actor: Account;
   token: string | undefined;
-  params: { id: string; itemId?: string; stage?: string };
+  params: { id?: string; itemId?: string; stage?: string };
   query: object;
   body: unknown;
   headers: Record<string, string>;
+  /** The write is to be refused as if a colleague had changed the same thing first. */
+  clashes?: boolean;
 }
 
 export type Handlers = Partial<Record<Route, (call: Call) => unknown>>;

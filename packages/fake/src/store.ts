@@ -4,28 +4,37 @@ import {
   isStaff,
   STAGES,
   taskIdOf,
+  type Access,
   type Actor,
+  type ErrorBody,
   type HistoryEvent,
   type Profile,
-  type RecordKind,
   type Records,
+  type SessionEnding,
+  type Task,
+  type TaskPatch,
   type UnitFile
 } from '@ovens/domain';
 import { starterSettings, starterTemplates } from '@ovens/domain/starter';
 
 const STARTERS = starterTemplates(new Date(0).toISOString());
 
+/** Tasks are kept whole, and packed only on their way to an app. */
+type Kept = Omit<Records, 'task' | 'checklist'> & { task: Task };
+type KeptKind = keyof Kept;
+
 export interface Account extends Profile {
   invited: boolean;
   password: string | null;
   code: string | null;
+  formerAccess: Access[];
 }
 
-export interface Row<K extends RecordKind = RecordKind> {
+export interface Row<K extends KeptKind = KeptKind> {
   kind: K;
   id: string;
   seq: number;
-  record: Records[K] | null;
+  record: Kept[K] | null;
   /** For a notification, its reader. */
   ownerId?: string;
   /** For a unit, every dealer that it has had: they are the ones told when it goes. */
@@ -34,10 +43,10 @@ export interface Row<K extends RecordKind = RecordKind> {
 
 export interface Receipt {
   fingerprint: string;
-  status: number;
-  body: unknown;
-  /** Set for a write that was applied. */
-  versions?: Record<string, number>;
+  /** Wholly or in part. */
+  applied: boolean;
+  result?: object;
+  refused?: { status: number; body: ErrorBody };
 }
 
 /** All that the fake knows. Records are never changed in place, so a shallow copy is a backup. */
@@ -48,7 +57,10 @@ export class Store {
   accounts = new Map<string, Account>();
   receipts = new Map<string, Receipt>();
   history: HistoryEvent[] = [];
+  /** The account that each token signs in. */
   readonly sessions = new Map<string, string>();
+  readonly endedSessions = new Map<string, SessionEnding>();
+  readonly patchListeners = new Set<(patch: TaskPatch, task: Task) => void>();
   private ids = 0;
 
   constructor(readonly now: () => string) {
@@ -58,13 +70,13 @@ export class Store {
 
   newId = () => `fake-${++this.ids}`;
 
-  row = <K extends RecordKind>(kind: K, id: string) => this.rows.get(`${kind}/${id}`) as Row<K> | undefined;
-  get = <K extends RecordKind>(kind: K, id: string): Records[K] | null => this.row(kind, id)?.record ?? null;
-  rowsOf = <K extends RecordKind>(kind: K) => [...this.rows.values()].filter((row): row is Row<K> => row.kind === kind);
-  list = <K extends RecordKind>(kind: K): Records[K][] =>
+  row = <K extends KeptKind>(kind: K, id: string) => this.rows.get(`${kind}/${id}`) as Row<K> | undefined;
+  get = <K extends KeptKind>(kind: K, id: string): Kept[K] | null => this.row(kind, id)?.record ?? null;
+  rowsOf = <K extends KeptKind>(kind: K) => [...this.rows.values()].filter((row): row is Row<K> => row.kind === kind);
+  list = <K extends KeptKind>(kind: K): Kept[K][] =>
     this.rowsOf(kind).flatMap(({ record }) => (record ? [record] : []));
 
-  put<K extends RecordKind>(kind: K, id: string, record: Records[K] | null, extra: Partial<Row<K>> = {}): void {
+  put<K extends KeptKind>(kind: K, id: string, record: Kept[K] | null, extra: Partial<Row<K>> = {}): void {
     this.rows.set(`${kind}/${id}`, { ...this.row(kind, id), ...extra, kind, id, record, seq: ++this.seq });
   }
 

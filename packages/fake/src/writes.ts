@@ -1,120 +1,142 @@
 import {
-  addressNotice,
   authorize,
-  canSeeUnit,
+  badNewsSchema,
   COMMANDS,
+  commandTypeAt,
+  conflict,
   digestOf,
   execute,
   executeMaintenance,
   executeRecipe,
+  executeRefused,
   HEADERS,
   invalidField,
   isJudged,
   isMaintenanceCommand,
   isUnitCommand,
   notFound,
+  packChanges,
+  parse,
   partIdsOf,
-  PREFER_CHANGES,
+  prefersChanges,
   readCommand,
   Refusal,
   refuse,
+  reportBadNews,
   resultOf,
   sameName,
   serialTaken,
-  STAGES,
-  taskIdOf,
-  versionsMade,
+  taskIdIn,
+  worded,
   type Applied,
   type Command,
   type CommandType,
-  type Context,
-  type Effects,
-  type UnitCommand,
-  type UnitFile
+  type PlainChange,
+  type Route,
+  type TaskPatch,
+  type UnitCommand
 } from '@ovens/domain';
 import { changeOf, dashboardChange, unitChanges } from './changes';
+import { contextOf, saveEffects } from './effects';
 import type { Call, Handlers } from './route';
-import type { Receipt, Store } from './store';
+import type { Store } from './store';
 
-type Outcome = Omit<Receipt, 'fingerprint'>;
+interface Outcome {
+  refusal: Refusal | null;
+  /** Wholly or in part. */
+  applied: boolean;
+  result?: object;
+  patches?: TaskPatch[];
+}
 
-function locate(store: Store, command: Command): string {
+function unitIdOf(store: Store, command: Command): string {
   if (isMaintenanceCommand(command)) return command.unitId ?? store.get('maintenance', command.id)?.unitId ?? '';
-  const holdsPart = (unitId: string) => partIdsOf(store.file(unitId) as UnitFile).includes(command.id);
-  return command.unitId ?? store.list('unit').find(({ id }) => holdsPart(id))?.id ?? '';
+  if (!isUnitCommand(command)) return '';
+  const holdsPart = ({ id }: { id: string }) => {
+    const file = store.file(id);
+    return file !== null && partIdsOf(file).includes(command.id);
+  };
+  return command.unitId ?? store.list('unit').find(holdsPart)?.id ?? '';
 }
 
-function save(
-  { store, actor }: Call,
-  unitId: string,
-  before: UnitFile | null,
-  { file, events, notices }: Effects
-): void {
-  if (file?.unit !== before?.unit) {
-    const dealerIds = [...(store.row('unit', unitId)?.dealerIds ?? []), file?.unit.dealerId ?? null];
-    store.put('unit', unitId, file?.unit ?? null, { dealerIds });
-    store.withdrawNotifications((reader, about) => about === unitId && !(file && canSeeUnit(reader, file.unit)));
+/** Saves what a refused command leaves behind, such as a hold for its bad news. */
+function leaveRefused(call: Call, command: Command, refusal: Refusal): Refusal {
+  const unitId = unitIdOf(call.store, command);
+  const file = call.store.file(unitId);
+  if (file && isUnitCommand(command)) {
+    saveEffects(call, unitId, file, executeRefused(file, command, contextOf(call), refusal));
   }
-  for (const stage of STAGES) {
-    if (file?.tasks[stage] !== before?.tasks[stage])
-      store.put('task', taskIdOf(unitId, stage), file?.tasks[stage] ?? null);
-  }
-  for (const entry of file ? [] : store.list('maintenance'))
-    if (entry.unitId === unitId) store.put('maintenance', entry.id, null);
-  for (const recipe of file ? [] : store.list('recipe'))
-    if (recipe.unitId === unitId) store.put('recipe', recipe.id, null);
-  store.history.push(...events);
-  for (const notice of notices) {
-    for (const reader of store.accounts.values()) {
-      const notification = reader.active && addressNotice(notice, actor, reader, store.newId(), store.now());
-      if (notification) store.put('notification', notification.id, notification, { ownerId: reader.id });
-    }
-  }
+  return refusal;
 }
 
-function runOnUnit(call: Call, unitId: string, command: UnitCommand, context: Context): Outcome {
+/** For a request that is refused before it reaches its route. */
+export function turnAway(route: Route, call: Call, refusal: Refusal): Refusal {
+  const type = commandTypeAt(route);
+  try {
+    if (type) leaveRefused(call, readCommand(type, call.params, call.body ?? call.query, call.store.newId), refusal);
+  } catch (unreadable) {
+    if (!(unreadable instanceof Refusal)) throw unreadable;
+  }
+  return refusal;
+}
+
+function runOnUnit(call: Call, unitId: string, command: UnitCommand): Outcome {
   const { store, actor } = call;
+  if (command.type === 'attach' && !call.file) throw invalidField('file', 'required');
   const before = store.file(unitId);
-  const { refusal, ...effects } = execute(before, command, context);
+  const { refusal, partly, ...effects } = execute(before, command, contextOf(call));
   const serial = effects.file?.unit.serial ?? '';
-  if (store.list('unit').some((other) => other.id !== unitId && sameName(other.serial, serial)))
-    throw serialTaken(serial);
-  save(call, unitId, before, effects);
-  if (refusal) throw refusal;
-  return { status: 200, body: resultOf(actor, effects.file, command), versions: versionsMade(before, effects.file) };
+  const isNamesake = (other: { id: string; serial: string }) => other.id !== unitId && sameName(other.serial, serial);
+  if (store.list('unit').some(isNamesake)) throw serialTaken(serial);
+  const patches = saveEffects(call, unitId, before, effects);
+  return { refusal, applied: !refusal || partly, result: resultOf(actor, effects.file, command), patches };
 }
 
 function run(call: Call, unitId: string, command: Command): Outcome {
-  const { store, actor, file } = call;
-  const context: Context = {
-    actor,
-    now: store.now(),
-    templates: store.list('template'),
-    settings: store.list('settings')[0] as Context['settings'],
-    colleague: (id) => store.get('colleague', id) ?? undefined,
-    // The fake has no pixels to look at: a file is blank if its name says so.
-    inked: !file?.name.includes('blank')
-  };
-  if (command.type === 'attach' && !file) throw invalidField('file', 'required');
-  if (isUnitCommand(command)) return runOnUnit(call, unitId, command, context);
-
-  const { id } = command;
-  if ('unitId' in command.body && command.body.unitId && !store.get('unit', command.body.unitId)) throw notFound();
+  const { store } = call;
+  if (isUnitCommand(command)) return runOnUnit(call, unitId, command);
+  const { id, body } = command;
+  if ('unitId' in body && body.unitId && !store.get('unit', body.unitId)) throw notFound();
   const kind = isMaintenanceCommand(command) ? 'maintenance' : 'recipe';
-  const record = isMaintenanceCommand(command)
-    ? executeMaintenance(store.get('maintenance', id), command, context)
-    : executeRecipe(store.get('recipe', id), command, context);
-  store.put(kind, id, record);
-  return { status: 200, body: record ?? { id }, versions: record ? { [id]: record.version } : {} };
+  const { record, declined } = isMaintenanceCommand(command)
+    ? executeMaintenance(store.get('maintenance', id), command, contextOf(call))
+    : executeRecipe(store.get('recipe', id), command, contextOf(call));
+  if (record !== store.get(kind, id)) store.put(kind, id, record);
+  return { refusal: declined, applied: true, result: record ?? { id } };
+}
+
+function forcedClash(command: Command): Refusal {
+  const rival = { id: 'fake-colleague', name: 'A colleague' };
+  const issueAt = (position: number) =>
+    worded({ field: `answers[${position}].was`, code: 'stale' as const, params: { name: rival.name } });
+  return conflict(rival, command.type === 'answer' ? { issues: command.body.answers.map((_, at) => issueAt(at)) } : {});
 }
 
 function judge(call: Call, unitId: string, command: Command): Outcome {
   try {
+    if (call.clashes) throw forcedClash(command);
     return run(call, unitId, command);
   } catch (error) {
-    if (error instanceof Refusal && isJudged(error.status)) return { status: error.status, body: error.body };
-    throw error;
+    if (!(error instanceof Refusal)) throw error;
+    return { refusal: leaveRefused(call, command, error), applied: false };
   }
+}
+
+/** The command's unit, recipe or maintenance entry as it stands, with the dashboard. */
+function standing({ store, actor }: Call, unitId: string, command: Command): PlainChange[] {
+  const own = store.row(isMaintenanceCommand(command) ? 'maintenance' : 'recipe', command.id);
+  return [...unitChanges(store, actor, unitId), ...(own ? [changeOf(own)] : []), dashboardChange(store, actor)];
+}
+
+/** @param since the change counter before the write. */
+function appliedReply(call: Call, unitId: string, command: Command, patches: TaskPatch[], since: number): Applied {
+  const changes = standing(call, unitId, command);
+  const heldAt = Number(call.headers[HEADERS.taskSeq]);
+  const patch = patches.find(({ task, after }) => task === taskIdIn(command) && after === heldAt);
+  if (!patch) return { changes: packChanges(changes) };
+  const others = changes.filter(({ id, seq }) => id !== patch.task && (seq > since || id === unitId));
+  const onlyThePatch = others.every(({ kind, seq }) => kind === 'dashboard' || seq <= since);
+  return { changes: onlyThePatch ? [] : packChanges(others), patch };
 }
 
 /** Access, then the receipt, then version and rules. */
@@ -122,27 +144,49 @@ function write(type: CommandType, call: Call): unknown {
   const { store, actor, params, headers } = call;
   const sent = call.body ?? call.query;
   const command = readCommand(type, params, sent, store.newId);
-  const unitId = isUnitCommand(command) || isMaintenanceCommand(command) ? locate(store, command) : '';
-  authorize(actor, store.file(unitId), command);
-
+  const unitId = unitIdOf(store, command);
   const key = headers[HEADERS.idempotencyKey];
   const fingerprint = digestOf([type, params, sent]);
-  const receipt = store.receipts.get(`${actor.id}/${key}`) ?? { ...judge(call, unitId, command), fingerprint };
-  if (receipt.fingerprint !== fingerprint) throw refuse('key_reused');
-  if (key) store.receipts.set(`${actor.id}/${key}`, receipt);
+  let receipt = key ? store.receipts.get(`${actor.id}/${key}`) : undefined;
+  try {
+    authorize(actor, store.file(unitId), command);
+    if (receipt && receipt.fingerprint !== fingerprint) throw refuse('key_reused');
+  } catch (error) {
+    throw error instanceof Refusal ? leaveRefused(call, command, error) : error;
+  }
 
-  const { status, body, versions } = receipt;
-  if (!versions) throw new Refusal(status, body as Refusal['body'], body as Refusal['body']);
-  if (headers[HEADERS.prefer] !== PREFER_CHANGES) return body;
-  const own = store.row(isMaintenanceCommand(command) ? 'maintenance' : 'recipe', command.id);
-  const changes = [
-    ...unitChanges(store, actor, unitId),
-    ...(own ? [changeOf(own)] : []),
-    dashboardChange(store, actor)
-  ];
-  return { versions, changes } satisfies Applied;
+  const since = store.seq;
+  let patches: TaskPatch[] = [];
+  if (!receipt) {
+    const { refusal, applied, result, patches: made = [] } = judge(call, unitId, command);
+    if (refusal && !isJudged(refusal.status)) throw refusal;
+    receipt = {
+      fingerprint,
+      applied,
+      result,
+      refused: refusal ? { status: refusal.status, body: refusal.body } : undefined
+    };
+    if (key) store.receipts.set(`${actor.id}/${key}`, receipt);
+    patches = made;
+  }
+
+  const queued = prefersChanges(headers);
+  if (!receipt.refused) return queued ? appliedReply(call, unitId, command, patches, since) : receipt.result;
+  const { status, body } = receipt.refused;
+  throw new Refusal(status, body, queued ? { ...body, changes: packChanges(standing(call, unitId, command)) } : body);
 }
 
-export const writeRoutes: Handlers = Object.fromEntries(
-  Object.entries(COMMANDS).map(([type, { route }]) => [route, (call: Call) => write(type as CommandType, call)])
-);
+function takeBadNews(call: Call): object {
+  for (const report of parse(badNewsSchema, call.body).reports) {
+    const file = call.store.file(report.unitId);
+    if (file) saveEffects(call, report.unitId, file, reportBadNews(file, report, contextOf(call)));
+  }
+  return {};
+}
+
+const commandRoutes = Object.values(COMMANDS).flatMap(({ route }) => {
+  const type = commandTypeAt(route);
+  return type ? [[route, (call: Call) => write(type, call)]] : [];
+});
+
+export const writeRoutes: Handlers = { ...Object.fromEntries(commandRoutes), 'POST /bad-news': takeBadNews };

@@ -1,14 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
-import { daysBefore, type Session } from '@ovens/domain';
+import { daysBefore, type Profile, type Session, type SessionEnding } from '@ovens/domain';
 import type { SignedIn } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
+import type { Schema } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 import { Secrets } from '../shared/secrets';
-import { profileInSession, profileOf, type Account } from '../store/users.repository';
+import { profileOf, type Account } from '../store/users.repository';
 
 export const SESSION_DAYS = 90;
+
+/** With no reason, the session was signed out, was lost in a restore, or never was. */
+export interface Ended {
+  because?: SessionEnding;
+}
+
+type SessionRow = Pick<Account, keyof Profile> & Omit<Schema['sessions'], 'id' | 'userId'> & { sessionId: string };
+
+function stateOf(row: SessionRow): SignedIn | Ended {
+  if (row.endedBecause) return { because: row.endedBecause };
+  if (!row.active) return { because: 'deactivated' };
+  if (row.expiresAt <= new Date().toISOString()) return { because: 'expired' };
+  return { sessionId: row.sessionId, profile: profileOf(row) };
+}
 
 /** A token only names a stored session, so a sign-out or a change of role holds from the next request. */
 @Injectable()
@@ -32,19 +47,22 @@ export class SessionsService {
     return { token: this.jwt.sign({ sid: id }), profile: profileOf(account) };
   }
 
-  async fromToken(token: string): Promise<SignedIn | undefined> {
+  async fromToken(token: string): Promise<SignedIn | Ended> {
     let sessionId: string;
     try {
       sessionId = this.jwt.verify<{ sid: string }>(token).sid;
     } catch {
-      return undefined;
+      return {};
     }
-    return this.find(sessionId);
+    const row = await this.withAccounts().where('sessions.id', '=', sessionId).executeTakeFirst();
+    return row ? stateOf(row) : {};
   }
 
-  async find(sessionId: string): Promise<SignedIn | undefined> {
-    const profile = await profileInSession(this.database.reader, sessionId, new Date().toISOString());
-    return profile && { sessionId, profile };
+  /** The profile of each of these sessions that is still open, by session id. */
+  async profilesOf(sessionIds: string[]): Promise<Map<string, Profile>> {
+    const rows = await this.withAccounts().where('sessions.id', 'in', sessionIds).execute();
+    const open = rows.map(stateOf).filter((state) => 'profile' in state);
+    return new Map(open.map(({ sessionId, profile }) => [sessionId, profile]));
   }
 
   async end(write: Write, { sessionId, profile }: SignedIn): Promise<void> {
@@ -52,8 +70,21 @@ export class SessionsService {
     write.poke(topic.account(profile.id));
   }
 
-  async endAll(write: Write, userId: string, except = ''): Promise<void> {
-    await write.db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', except).execute();
+  async endAll(write: Write, userId: string, endedBecause: SessionEnding, except = ''): Promise<void> {
+    await write.db
+      .updateTable('sessions')
+      .set({ endedBecause })
+      .where('userId', '=', userId)
+      .where('id', '!=', except)
+      .execute();
     write.poke(topic.account(userId));
+  }
+
+  private withAccounts() {
+    return this.database.reader
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['sessions.id as sessionId', 'expiresAt', 'endedBecause'])
+      .select(['users.id', 'email', 'name', 'role', 'dealerId', 'active', 'pushToken']);
   }
 }

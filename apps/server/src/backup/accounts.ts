@@ -2,7 +2,7 @@ import { scopeKeyOf } from '@ovens/domain';
 import type { Db } from '../shared/database/schema';
 import { allUsers } from '../store/users.repository';
 
-export const ACCOUNT_TABLES = ['users', 'sessions'];
+export const ACCOUNT_TABLES = ['users', 'sessions', 'formerAccess'];
 
 const stateOf = (db: Db) => db.selectFrom('state').selectAll().executeTakeFirstOrThrow();
 

@@ -5,30 +5,48 @@ import {
   execute,
   isJudged,
   isUnitCommand,
+  packChanges,
   Refusal,
+  reportBadNews,
+  stageIn,
   type Actor,
   type Applied,
   type Command,
-  type ErrorBody
+  type ErrorBody,
+  type NewsReport
 } from '@ovens/domain';
 import type { Sender } from '../common/caller';
 import { Clock } from '../shared/clock';
 import { Database, type Write } from '../shared/database/database';
-import { contextFor } from './context';
+import { decode } from '../shared/database/docs';
+import { loadFile } from '../store/units.repository';
+import { fullContext } from './context';
 import { libraryTarget } from './library-target';
-import { assertEpoch, Receipts } from './receipts';
+import { assertEpoch, Receipts, type Ticket } from './receipts';
 import type { Target } from './target';
 import { unitTarget, type Upload } from './unit-target';
 import { UnitWriter } from './unit-writer';
 
 /** A phone's reply is read afresh on a repeat, so only a plain reply keeps its `result`. */
-type Receipt = { versions: Applied['versions']; result?: object } | { status: number; refused: ErrorBody };
+type Receipt = { result?: object } | { status: number; refused: ErrorBody };
 
 /** A create's id is in its body if the sender chose it, and otherwise differs between repeats. */
 const requestOf = ({ type, id, unitId, body }: Command, upload?: Upload) =>
   creates(type) ? [type, type === 'createUnit' ? null : unitId, body, upload?.digest] : [type, unitId, id, body];
 
-/** The one write path: access, receipt, version and rules, rows, history, notifications, receipt, commit, pokes. */
+/** A phone that is refused on the merits also gets the records that it was judged on. */
+async function refusalFor({ queued }: Sender, target: Target, status: number, body: ErrorBody): Promise<Refusal> {
+  const changes = queued && isJudged(status) ? packChanges(await target.standing()) : undefined;
+  return new Refusal(status, body, { ...body, changes });
+}
+
+async function repeat(sender: Sender, target: Target, receipt: Receipt): Promise<object> {
+  if ('refused' in receipt) return refusalFor(sender, target, receipt.status, receipt.refused);
+  if (sender.queued) return { changes: packChanges(await target.standing()) } satisfies Applied;
+  return receipt.result ?? target.result();
+}
+
+/** The one write path: access, receipt, rules, rows, history, notifications, receipt, commit, events. */
 @Injectable()
 export class CommandsService {
   constructor(
@@ -39,49 +57,62 @@ export class CommandsService {
   ) {}
 
   async run(sender: Sender, command: Command, upload?: Upload): Promise<object> {
-    const { actor, wantsChanges } = sender;
     const ticket = this.receipts.ticketFor(sender, requestOf(command, upload));
 
-    // A refusal that leaves something behind is returned, not thrown, so that it commits.
-    const transact = (refusal?: Refusal) =>
+    // A refusal is returned from the write, not thrown, so that what it leaves behind commits.
+    const transact = (undone?: Refusal) =>
       this.database.write(async (write): Promise<object> => {
         assertEpoch(sender, write);
-        const now = this.clock.now();
-        const target = await (isUnitCommand(command)
-          ? unitTarget(write, this.writer, actor, command, now, upload)
-          : libraryTarget(write, actor, command, now));
-        authorize(actor, target.file, command);
-
-        const first = ticket && (await this.receipts.read(write, ticket));
-        if (first) return this.repeat(sender, JSON.parse(first), target);
-
-        const outcome = refusal ? { refusal } : await target.apply();
-        if (outcome.refusal) {
-          const receipt: Receipt = { status: outcome.refusal.status, refused: outcome.refusal.body };
-          if (ticket) await this.receipts.save(write, ticket, JSON.stringify(receipt), false);
-          return outcome.refusal;
+        const target = await this.targetOf(write, sender.actor, command, upload);
+        let receipt: string | undefined;
+        try {
+          authorize(sender.actor, target.file, command);
+          receipt = ticket && (await this.receipts.read(write, ticket));
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+          await target.refuse(error);
+          return error;
         }
-        const { versions } = outcome;
-        const result = wantsChanges ? undefined : outcome.result();
-        if (ticket) await this.receipts.save(write, ticket, JSON.stringify({ versions, result }));
-        return result ?? { versions, changes: await outcome.changes() };
+        if (receipt) return repeat(sender, target, decode<Receipt>(receipt));
+        if (!undone) return this.apply(write, sender, target, ticket);
+        await target.refuse(undone);
+        return this.refused(write, sender, target, ticket, undone, false);
       });
-    // Any other is rolled back, then gets its receipt too: the phone retries under a new key, so a delayed copy of
-    // this request must never be applied.
+
+    // Storage can refuse what the rulebook allowed, such as a serial that is taken. That write is undone, and a second
+    // one saves what the refusal leaves behind.
     const reply = await transact().catch((error: unknown) => {
-      if (ticket && error instanceof Refusal && isJudged(error.status)) return transact(error);
+      if (error instanceof Refusal && isJudged(error.status)) return transact(error);
       throw error;
     });
     if (reply instanceof Refusal) throw reply;
     return reply;
   }
 
+  /** Saves what a command leaves behind when its caller or their app is not let in. It gets no receipt. */
+  async turnAway(actor: Actor, command: Command, refusal: Refusal): Promise<void> {
+    if (!stageIn(command)) return;
+    await this.database.write(async (write) => (await this.targetOf(write, actor, command)).refuse(refusal));
+  }
+
+  /** The reply is the same whatever the reports did, so it tells nothing about any unit. */
+  takeBadNews(actor: Actor, reports: NewsReport[]): Promise<object> {
+    return this.database.write(async (write) => {
+      const context = await fullContext(write.db, actor, this.clock.now());
+      for (const report of reports) {
+        const file = await loadFile(write.db, report.unitId, report.stage);
+        if (file) await this.writer.save(write, file, reportBadNews(file, report, context), context);
+      }
+      return {};
+    });
+  }
+
   /**
-   * Makes many units, under new ids, within the caller's own write. The first refusal is thrown, which undoes them all. Several units
-   * give one notification between them, and reads get their turn meanwhile.
+   * Makes many units, under new ids, within the caller's own write. The first refusal is thrown, which undoes them all.
+   * Several units give one notification between them, and reads get their turn meanwhile.
    */
   async createUnits(write: Write, actor: Actor, commands: Command<'createUnit'>[]): Promise<void> {
-    const context = await contextFor(write.db, actor, this.clock.now(), true);
+    const context = await fullContext(write.db, actor, this.clock.now());
     for (const [index, command] of commands.entries()) {
       const { refusal, ...effects } = execute(null, command, context);
       if (refusal) throw refusal;
@@ -92,10 +123,34 @@ export class CommandsService {
     }
   }
 
-  private async repeat({ wantsChanges }: Sender, receipt: Receipt, target: Target): Promise<object> {
-    if ('refused' in receipt) return new Refusal(receipt.status, receipt.refused, receipt.refused);
-    const current = target.current();
-    if (wantsChanges) return { versions: receipt.versions, changes: await current.changes() };
-    return receipt.result ?? current.result();
+  private targetOf(write: Write, actor: Actor, command: Command, upload?: Upload): Promise<Target> {
+    const now = this.clock.now();
+    return isUnitCommand(command)
+      ? unitTarget(write, this.writer, actor, command, now, upload)
+      : libraryTarget(write, actor, command, now);
+  }
+
+  private async apply(write: Write, sender: Sender, target: Target, ticket: Ticket | undefined): Promise<object> {
+    const outcome = await target.apply();
+    if (outcome.refusal) return this.refused(write, sender, target, ticket, outcome.refusal, outcome.applied);
+    const result = sender.queued ? undefined : outcome.result();
+    if (ticket) await this.receipts.save(write, ticket, JSON.stringify({ result } satisfies Receipt));
+    if (result) return result;
+    const { changes, patch } = await outcome.touched(sender.taskSeq);
+    return { changes: packChanges(changes), patch } satisfies Applied;
+  }
+
+  /** A phone tries again under a new key, so without this receipt a delayed copy of the request could be applied. */
+  private async refused(
+    write: Write,
+    sender: Sender,
+    target: Target,
+    ticket: Ticket | undefined,
+    { status, body }: Refusal,
+    partlyApplied: boolean
+  ): Promise<Refusal> {
+    const receipt: Receipt = { status, refused: body };
+    if (ticket && isJudged(status)) await this.receipts.save(write, ticket, JSON.stringify(receipt), partlyApplied);
+    return refusalFor(sender, target, status, body);
   }
 }

@@ -1,30 +1,30 @@
 import { colleagueOf, type Actor, type Command, type Context, type Instant } from '@ovens/domain';
-import { readSettings } from '../store/settings.repository';
 import type { Db } from '../shared/database/schema';
+import { readSettings } from '../store/settings.repository';
 import { liveTemplates } from '../store/templates.repository';
-import { findAccount, profileOf } from '../store/users.repository';
+import { findAccount, formerAccessOf, profileOf } from '../store/users.repository';
 
 function personNamedIn({ body }: Command): string | null | undefined {
   if ('assigneeId' in body) return body.assigneeId;
   return 'technicianId' in body ? body.technicianId : null;
 }
 
-/** @param wide whether the command can reach every stage. Only then does it need the templates. */
-export async function contextFor(
-  db: Db,
-  actor: Actor,
-  now: Instant,
-  wide: boolean,
-  command?: Command
-): Promise<Context> {
+/** Enough for a command that stays on one task and is not refused, as nearly every answer is. */
+export async function leanContext(db: Db, actor: Actor, now: Instant, command?: Command): Promise<Context> {
   const personId = command && personNamedIn(command);
   const account = personId ? await findAccount(db, personId) : undefined;
   const person = (account && colleagueOf(profileOf(account))) ?? undefined;
   return {
     actor,
     now,
-    templates: wide ? await liveTemplates(db) : [],
+    templates: [],
     settings: await readSettings(db),
     colleague: (id) => (id === person?.id ? person : undefined)
   };
 }
+
+export const fullContext = async (db: Db, actor: Actor, now: Instant, command?: Command): Promise<Context> => ({
+  ...(await leanContext(db, actor, now, command)),
+  templates: await liveTemplates(db),
+  formerAccess: await formerAccessOf(db, actor.id)
+});

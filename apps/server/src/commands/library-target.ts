@@ -4,32 +4,34 @@ import {
   isMaintenanceCommand,
   notFound,
   type Actor,
-  type Change,
   type Context,
   type Instant,
+  type LibraryOutcome,
   type MaintenanceCommand,
-  type RecipeCommand,
-  type Records
+  type MaintenanceEntry,
+  type PlainChange,
+  type Recipe,
+  type RecipeCommand
 } from '@ovens/domain';
 import { findEntry, saveEntry } from '../store/maintenance.repository';
 import { findRecipe, saveRecipe } from '../store/recipes.repository';
 import type { Write } from '../shared/database/database';
 import type { Db, Stored } from '../shared/database/schema';
 import { findUnit } from '../store/units.repository';
-import { contextFor } from './context';
+import { leanContext } from './context';
 import type { Target } from './target';
 
 type LibraryCommand = MaintenanceCommand | RecipeCommand;
 
-interface LibraryTable<K extends 'maintenance' | 'recipe'> {
-  kind: K;
-  find(db: Db, id: string): Promise<Stored<Records[K]> | null>;
-  execute(record: Records[K] | null, context: Context): Records[K] | null;
-  save(write: Write, id: string, record: Records[K] | null): Promise<void>;
+interface LibraryTable<T> {
+  find(db: Db, id: string): Promise<Stored<T> | null>;
+  execute(record: T | null, context: Context): LibraryOutcome<T>;
+  save(write: Write, id: string, record: T | null): Promise<void>;
+  changeOf(id: string, seq: number, record: T | null): PlainChange;
 }
 
-async function targetOn<K extends 'maintenance' | 'recipe'>(
-  table: LibraryTable<K>,
+async function targetOn<T extends object>(
+  table: LibraryTable<T>,
   write: Write,
   actor: Actor,
   command: LibraryCommand,
@@ -38,38 +40,46 @@ async function targetOn<K extends 'maintenance' | 'recipe'>(
   const { db } = write;
   const { id, body } = command;
   const before = await table.find(db, id);
-  const replyWith = (record: Records[K] | null, seq: number) => ({
-    result: () => record ?? { id },
-    changes: async () => [{ kind: table.kind, id, seq, record } as Change]
-  });
+  const standing = async () => {
+    const { seq = write.seq(), record = null } = (await table.find(db, id)) ?? {};
+    return [table.changeOf(id, seq, record)];
+  };
 
   return {
     file: null,
     async apply() {
-      const record = table.execute(before?.record ?? null, await contextFor(db, actor, now, false, command));
+      const { record, declined } = table.execute(before?.record ?? null, await leanContext(db, actor, now, command));
       if ('unitId' in body && body.unitId && !(await findUnit(db, body.unitId))) throw notFound();
-      await table.save(write, id, record);
-      return { versions: record ? { [id]: record.version } : {}, ...replyWith(record, write.seq()) };
+      if (record !== before?.record) await table.save(write, id, record);
+      return {
+        refusal: declined,
+        applied: true,
+        result: () => record ?? { id },
+        touched: async () => ({ changes: await standing() })
+      };
     },
-    current: () => replyWith(before?.record ?? null, before?.seq ?? write.seq())
+    // Recipes and maintenance entries hold no bad news, so a refusal leaves nothing behind.
+    refuse: async () => {},
+    result: () => before?.record ?? { id },
+    standing
   };
 }
 
 export function libraryTarget(write: Write, actor: Actor, command: LibraryCommand, now: Instant): Promise<Target> {
   if (isMaintenanceCommand(command)) {
-    const table: LibraryTable<'maintenance'> = {
-      kind: 'maintenance',
+    const table: LibraryTable<MaintenanceEntry> = {
       find: findEntry,
       execute: (entry, context) => executeMaintenance(entry, command, context),
-      save: saveEntry
+      save: saveEntry,
+      changeOf: (id, seq, record) => ({ kind: 'maintenance', id, seq, record })
     };
     return targetOn(table, write, actor, command, now);
   }
-  const table: LibraryTable<'recipe'> = {
-    kind: 'recipe',
+  const table: LibraryTable<Recipe> = {
     find: findRecipe,
     execute: (recipe, context) => executeRecipe(recipe, command, context),
-    save: saveRecipe
+    save: saveRecipe,
+    changeOf: (id, seq, record) => ({ kind: 'recipe', id, seq, record })
   };
   return targetOn(table, write, actor, command, now);
 }

@@ -1,13 +1,16 @@
 import {
   execute,
+  executeRefused,
   refuse,
   resultOf,
   stagesNeeded,
+  taskIdIn,
   tasksIn,
-  versionsMade,
   type Actor,
-  type Change,
+  type Context,
+  type Execution,
   type Instant,
+  type PlainChange,
   type UnitCommand,
   type UnitFile
 } from '@ovens/domain';
@@ -15,9 +18,9 @@ import type { Write } from '../shared/database/database';
 import { dashboardChange, fileChanges, wholeUnitChanges } from '../store/changes';
 import { findPart } from '../store/parts.repository';
 import { loadFile } from '../store/units.repository';
-import { contextFor } from './context';
+import { fullContext, leanContext } from './context';
 import type { Target } from './target';
-import type { UnitWriter } from './unit-writer';
+import type { Saved, UnitWriter } from './unit-writer';
 
 /** An image that is already in the file store. */
 export interface Upload {
@@ -44,41 +47,55 @@ export async function unitTarget(
   const stages = stagesNeeded(command);
   const only = stages.length === 1 ? stages[0] : undefined;
   const before = unitId ? await loadFile(db, unitId, only) : null;
-  const removal = (): Change[] => (unitId ? [{ kind: 'unit', id: unitId, seq: write.seq(), record: null }] : []);
+  const removal = (): PlainChange[] => (unitId ? [{ kind: 'unit', id: unitId, seq: write.seq(), record: null }] : []);
+
+  async function run(): Promise<{ execution: Execution; context: Context }> {
+    const within = (loaded: Context) => {
+      const context = { ...loaded, inked: upload?.inked };
+      return { execution: execute(before, command, context), context };
+    };
+    const lean = only && within(await leanContext(db, actor, now, command));
+    // A refused command is judged again, since finding its bad news takes the templates and the author's former roles.
+    return lean && !lean.execution.refusal ? lean : within(await fullContext(db, actor, now, command));
+  }
+
+  async function touched(after: UnitFile | null, { seqs, patches, countsMoved }: Saved, taskSeq?: number) {
+    const dashboard = countsMoved ? [await dashboardChange(db, actor, write.seq())] : [];
+    if (!after) return { changes: [...removal(), ...dashboard] };
+    const patch = patches.find((made) => made.task === taskIdIn(command) && made.after === taskSeq);
+    const tasks = tasksIn(after).filter(({ id, stage }) => (id in seqs || stage === only) && id !== patch?.task);
+    if (patch && !tasks.length && after.unit === before?.unit) return { changes: dashboard, patch };
+    const sent = { unit: after.unit, tasks: Object.fromEntries(tasks.map((task) => [task.stage, task])) };
+    return { changes: [...fileChanges(actor, { ...sent, seqs: { ...before?.seqs, ...seqs } }), ...dashboard], patch };
+  }
 
   return {
     file: before,
 
     async apply() {
-      const context = { ...(await contextFor(db, actor, now, !only, command)), inked: upload?.inked };
-      const { refusal, ...effects } = execute(before, command, context);
-      if (refusal && !effects.events.length) throw refusal;
+      const { execution, context } = await run();
+      const { refusal, partly, ...effects } = execution;
       if (!refusal && MAKES_PART.includes(command.type) && (await findPart(db, command.id))) throw refuse('id_taken');
-      const { seqs, countsMoved } = await writer.save(write, before, effects, context, upload?.fileKey);
-      if (refusal) return { refusal };
-      if (upload) upload.used = true;
-
-      const after = effects.file;
-      const touched = (file: UnitFile) => {
-        const tasks = tasksIn(file).filter(({ id, stage }) => id in seqs || stage === only);
-        return { unit: file.unit, tasks: Object.fromEntries(tasks.map((task) => [task.stage, task])) };
-      };
+      const saved = await writer.save(write, before, effects, context, upload?.fileKey);
+      if (upload && !refusal) upload.used = true;
       return {
-        versions: versionsMade(before, after),
-        result: () => resultOf(actor, after, command),
-        changes: async () => [
-          ...(after ? fileChanges(actor, { ...touched(after), seqs: { ...before?.seqs, ...seqs } }) : removal()),
-          ...(countsMoved ? [await dashboardChange(db, actor, write.seq())] : [])
-        ]
+        refusal,
+        applied: !refusal || partly,
+        result: () => resultOf(actor, effects.file, command),
+        touched: (taskSeq) => touched(effects.file, saved, taskSeq)
       };
     },
 
-    current: () => ({
-      result: () => resultOf(actor, before, command),
-      changes: async () => [
-        ...(before ? await wholeUnitChanges(db, actor, [before.unit.id]) : removal()),
-        await dashboardChange(db, actor, write.seq())
-      ]
-    })
+    async refuse(refusal) {
+      const context = await fullContext(db, actor, now);
+      await writer.save(write, before, executeRefused(before, command, context, refusal), context);
+    },
+
+    result: () => resultOf(actor, before, command),
+
+    standing: async () => [
+      ...(before ? await wholeUnitChanges(db, actor, [before.unit.id]) : removal()),
+      await dashboardChange(db, actor, write.seq())
+    ]
   };
 }

@@ -4,12 +4,14 @@ import {
   canOpen,
   canSeeUnit,
   partIdsOf,
+  patchBetween,
   refuse,
   sameName,
   serialTaken,
   tasksIn,
   type Context,
   type Effects,
+  type TaskPatch,
   type Unit,
   type UnitFile
 } from '@ovens/domain';
@@ -23,11 +25,13 @@ import { recordRemoval } from '../store/removals.repository';
 import { markHeld, saveTask } from '../store/tasks.repository';
 import { appendHistory } from '../store/history.repository';
 import { findPart, insertPart } from '../store/parts.repository';
-import { dealerKeyOf, deleteUnit, findUnitBySerial, saveUnit } from '../store/units.repository';
+import { dealerKeyOf, deleteUnit, findUnitBySerial, saveUnit, type StoredFile } from '../store/units.repository';
 
 export interface Saved {
   /** The new counter value of each record that was written, by id. */
   seqs: Record<string, number>;
+  /** One for each task whose change can be told without sending it whole. */
+  patches: TaskPatch[];
   countsMoved: boolean;
 }
 
@@ -39,22 +43,22 @@ export class UnitWriter {
   /** @param fileKey where the image is, if the command added a photo. */
   async save(
     write: Write,
-    before: UnitFile | null,
+    before: StoredFile | null,
     effects: Effects,
     context: Context,
     fileKey?: string
   ): Promise<Saved> {
     const { file: after, events, notices } = effects;
-    const seqs = after ? await this.saveRecords(write, before, after) : {};
+    const { seqs, patches } = after ? await this.saveRecords(write, before, after) : { seqs: {}, patches: [] };
     if (after) await this.saveParts(write, before, after, fileKey);
     if (before) await this.takeFromSight(write, before.unit, after?.unit);
     await appendHistory(write, events);
     await deliverNotices(write, notices, context.actor, context.now);
     await followUnit(write.db, before, after);
-    return { seqs, countsMoved: countsMovedBy(before?.unit, after?.unit).length > 0 };
+    return { seqs, patches, countsMoved: countsMovedBy(before?.unit, after?.unit).length > 0 };
   }
 
-  private async saveRecords(write: Write, before: UnitFile | null, after: UnitFile): Promise<Saved['seqs']> {
+  private async saveRecords(write: Write, before: StoredFile | null, after: UnitFile) {
     const { unit } = after;
     const dealerKey = dealerKeyOf(unit);
     const dealer = dealerKey ? [topic.dealer(dealerKey)] : [];
@@ -68,21 +72,33 @@ export class UnitWriter {
 
     // A task that changes hands is written anew, so that it outranks any removal that its new dealer once had.
     const changedHands = before && dealerKeyOf(before.unit) !== dealerKey;
-    for (const task of tasksIn(after)) {
+    const changed = tasksIn(after).filter((task) => changedHands || task !== before?.tasks[task.stage]);
+    const patches: TaskPatch[] = [];
+    for (const task of changed) {
       const was = before?.tasks[task.stage];
-      if (task === was && !changedHands) continue;
-      seqs[task.id] = await saveTask(write, was && before?.unit, unit, task);
-      const dealerOpens = canOpen({ role: 'dealer', dealerId: unit.dealerId }, unit, task.stage);
-      write.poke(topic.stage(task.stage), ...(dealerOpens ? dealer : []));
+      const seq = await saveTask(write, was && before?.unit, unit, task);
+      seqs[task.id] = seq;
+      const patch = was && patchBetween(was, task, { seq, after: before?.seqs[task.id] ?? 0 });
+      if (patch) patches.push(patch);
+      // A patch alone brings a phone up to date only if nothing else of the unit changed.
+      if (patch && changed.length === 1 && unit === before?.unit) write.share({ stage: task.stage, patch });
+      else write.poke(topic.stage(task.stage));
+      if (canOpen({ role: 'dealer', dealerId: unit.dealerId }, unit, task.stage)) write.poke(...dealer);
     }
     if (before && isHeld(before.unit) !== isHeld(unit)) await markHeld(write.db, unit);
-    return seqs;
+    return { seqs, patches };
   }
 
   private async saveParts({ db }: Write, before: UnitFile | null, after: UnitFile, fileKey?: string): Promise<void> {
     const known = new Set(before ? partIdsOf(before) : []);
-    for (const id of partIdsOf(after).filter((part) => !known.has(part))) {
-      if (await findPart(db, id)) throw refuse('id_taken');
+    const present = partIdsOf(after);
+    for (const id of present.filter((part) => !known.has(part))) {
+      const holdsNews = after.unit.holds.some((hold) => hold.id === id && hold.source === 'late');
+      if (await findPart(db, id)) {
+        // A quiet hold that lifted itself leaves its row, and the same news may come again. It is never refused.
+        if (holdsNews) continue;
+        throw refuse('id_taken');
+      }
       const stage = tasksIn(after).find((task) => attachmentsOf(task).some((photo) => photo.id === id))?.stage ?? null;
       await insertPart(db, { id, unitId: after.unit.id, stage, fileKey: (stage && fileKey) ?? null });
     }

@@ -5,9 +5,11 @@ import {
   invalidField,
   LIMITS,
   parse,
-  PREFER_CHANGES,
+  prefersChanges,
   readCommand,
+  sendsProtocol,
   type Actor,
+  type Command,
   type CommandType,
   type Profile
 } from '@ovens/domain';
@@ -24,7 +26,10 @@ export interface Sender {
   actor: Actor;
   key?: string;
   epoch?: string;
-  wantsChanges?: boolean;
+  /** It comes from a phone's queue, and its reply is an `Applied`. */
+  queued?: boolean;
+  /** The `seq` at which that phone holds the task. */
+  taskSeq?: number;
 }
 
 declare module 'fastify' {
@@ -43,8 +48,8 @@ function senderOf({ headers, signedIn }: FastifyRequest): Sender {
   const header = (name: string) => headers[name]?.toString() || undefined;
   const key = header(HEADERS.idempotencyKey);
   if (key && key.length > MOST_KEY_LENGTH) throw invalidField('Idempotency-Key', 'too_long', { max: MOST_KEY_LENGTH });
-  const wantsChanges = header(HEADERS.prefer)?.includes(PREFER_CHANGES);
-  return { actor: signedIn.profile, key, epoch: header(HEADERS.epoch), wantsChanges };
+  const taskSeq = Number(header(HEADERS.taskSeq));
+  return { actor: signedIn.profile, key, epoch: header(HEADERS.epoch), queued: prefersChanges(headers), taskSeq };
 }
 
 /** The caller's `Profile`, which is also their `Actor`. */
@@ -60,11 +65,14 @@ export const ValidBody = (schema: AnySchema) =>
   fromRequest(({ body }) => parse(schema, body === undefined ? {} : body));
 export const ValidQuery = (schema: AnySchema) => fromRequest(({ query }) => parse(schema, query));
 
+export const commandIn = ({ method, params, query, body = {} }: FastifyRequest, type: CommandType): Command =>
+  readCommand(type, params ?? {}, method === 'DELETE' ? query : body, randomUUID);
+
 /** The request as the domain's `Command` of this type. */
-export const AsCommand = (type: CommandType) =>
-  fromRequest(({ method, params, query, body = {} }) =>
-    readCommand(type, params as { id?: string }, method === 'DELETE' ? query : body, randomUUID)
-  );
+export const AsCommand = (type: CommandType) => fromRequest((request) => commandIn(request, type));
+
+/** Whether the caller sent the protocol number, and so reads packed tasks and patches. */
+export const IsApp = () => fromRequest(({ headers }) => sendsProtocol(headers));
 
 /** The scheme and host by which the caller reached this server. */
 export const Origin = () => fromRequest(({ protocol, host }) => `${protocol}://${host}`);

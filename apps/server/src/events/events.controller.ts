@@ -1,5 +1,5 @@
 import { Controller, Get, Header, StreamableFile } from '@nestjs/common';
-import { WhoseSession, type SignedIn } from '../common/caller';
+import { IsApp, WhoseSession, type SignedIn } from '../common/caller';
 import { EventsService } from './events.service';
 
 @Controller('events')
@@ -9,7 +9,7 @@ export class EventsController {
   @Get()
   @Header('x-accel-buffering', 'no')
   @Header('connection', 'close')
-  open(@WhoseSession() signedIn: SignedIn) {
-    return new StreamableFile(this.events.open(signedIn), { type: 'text/event-stream' });
+  open(@WhoseSession() signedIn: SignedIn, @IsApp() isApp: boolean) {
+    return new StreamableFile(this.events.open(signedIn, isApp), { type: 'text/event-stream' });
   }
 }

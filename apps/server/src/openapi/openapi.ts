@@ -1,6 +1,6 @@
 import type { INestApplication } from '@nestjs/common';
 import { SwaggerModule, type OpenAPIObject } from '@nestjs/swagger';
-import { HEADERS, PREFER_CHANGES, ROUTES, type Audience, type Route } from '@ovens/domain';
+import { HEADERS, PREFER_CHANGES, PROTOCOL, ROUTES, type Audience, type Route } from '@ovens/domain';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import type { AnyObjectSchema } from 'yup';
 import { operationOf, type Operation } from './operations';
@@ -18,14 +18,31 @@ const REFUSAL = {
     issues: { type: 'array', description: 'Bad input: {field, code, message} for each field' },
     blockers: { type: 'array', description: 'A gate: {code, message, itemId?} for each thing in the way' },
     current: { type: 'object', description: 'With 409, the record that won' },
-    changedBy: { type: 'object', description: 'With 409, its author: {id, name}' }
+    changedBy: { type: 'object', description: 'With 409, its author: {id, name}' },
+    items: { type: 'array', description: 'With 409, the items whose answers clashed, as they stand' },
+    fields: { type: 'array', description: 'With 409, the names of the fields that clashed' },
+    changes: { type: 'array', description: 'For a phone, the records that its write was judged on' }
   }
 };
 
 const WRITE_HEADERS = [
   { name: HEADERS.idempotencyKey, in: 'header', schema: TEXT, description: 'A repeat gets the first reply' },
-  { name: HEADERS.prefer, in: 'header', schema: { ...TEXT, enum: [PREFER_CHANGES] }, description: 'For phones' }
+  { name: HEADERS.prefer, in: 'header', schema: { ...TEXT, enum: [PREFER_CHANGES] }, description: 'For phones' },
+  { name: HEADERS.epoch, in: 'header', schema: TEXT, description: 'For phones: the epoch of the last pull' },
+  {
+    name: HEADERS.taskSeq,
+    in: 'header',
+    schema: { type: 'integer' },
+    description: 'For phones: the seq of the task as held'
+  }
 ];
+
+const PROTOCOL_HEADER = {
+  name: HEADERS.protocol,
+  in: 'header',
+  schema: { type: 'integer', enum: [PROTOCOL] },
+  description: 'For phones. Any other number is refused with 426'
+};
 
 function queryParameters(query?: AnyObjectSchema) {
   const { properties = {}, required = [] } = query ? convertSchema(query) : {};
@@ -60,7 +77,8 @@ function describe(route: Route, method: string, path: string) {
     parameters: [
       ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ({ name, in: 'path', required: true, schema: TEXT })),
       ...queryParameters(operation.query),
-      ...(method === 'GET' || path.startsWith('/auth') ? [] : WRITE_HEADERS)
+      ...(method === 'GET' || path.startsWith('/auth') || route === 'POST /bad-news' ? [] : WRITE_HEADERS),
+      ...(route === 'POST /bad-news' ? [] : [PROTOCOL_HEADER])
     ],
     requestBody: content && { required: true, content },
     responses: {
@@ -85,7 +103,7 @@ function openApiDocument(): OpenAPIObject {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Oven production API', version: '1', description: 'Lists answer {items, nextCursor}.' },
+    info: { title: 'Oven production API', version: '2', description: 'Lists answer {items, nextCursor}.' },
     paths,
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } }, schemas: { Refusal: REFUSAL } }
   } as OpenAPIObject;

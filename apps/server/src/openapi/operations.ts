@@ -27,7 +27,15 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'POST /me/password': { summary: 'Change your password', body: domain.changePasswordSchema, plain: true },
   'GET /sync': { summary: 'What changed in your scope since a cursor', query: domain.pullQuery },
   'POST /sync/receipts': { summary: 'Which of these keys were applied', body: domain.receiptsSchema, plain: true },
-  'GET /events': { summary: 'A poke whenever a pull would bring something', gives: 'text/event-stream' },
+  'GET /events': {
+    summary: 'A patch for each answer, and a poke whenever else a pull would bring something',
+    gives: 'text/event-stream'
+  },
+  'POST /bad-news': {
+    summary: 'Hold each unit for bad news that is not on its task',
+    body: domain.badNewsSchema,
+    plain: true
+  },
   'GET /dashboard': { summary: 'Counts by status for each stage that you open' },
   'GET /notifications': { summary: 'Your inbox, newest first', query: pageQuery },
   'POST /notifications/read': {
@@ -68,6 +76,7 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'PATCH /tasks/:id': { summary: 'Save answers and fields, then take an action, all or nothing' },
   'POST /tasks/:id/assign': { summary: 'Take, give back or assign a task' },
   'GET /tasks/:id/items': { summary: 'A task’s checklist' },
+  'PATCH /tasks/:id/items': { summary: 'Save answers. Each is merged, or refused, by itself' },
   'GET /tasks/:id/shipment': { summary: 'A Shipping task’s shipment' },
   'GET /tasks/:id/inspections': { summary: 'A Shipping task’s inspections' },
   'GET /tasks/:id/payment': { summary: 'A payment, or on a Shipping task its status' },

@@ -41,7 +41,7 @@ export class ProfileService {
     return this.receipts.once(sender, ['changePassword', change], async (write): Promise<Profile> => {
       const account = await findAccount(write.db, profile.id);
       if (!proven || account?.passwordHash !== proven) throw invalidField('currentPassword', 'wrong_password');
-      await this.sessions.endAll(write, account.id, sessionId);
+      await this.sessions.endAll(write, account.id, 'password_changed', sessionId);
       return profileOf(await saveAccount(write, account, { ...account, passwordHash }));
     });
   }

@@ -1,8 +1,18 @@
-import { canOpen, countedStatus, rowOf, searchKey, type Stage, type Status, type Task, type Unit } from '@ovens/domain';
+import {
+  canOpen,
+  countedStatus,
+  packTask,
+  rowOf,
+  searchKey,
+  type Stage,
+  type Status,
+  type Task,
+  type Unit
+} from '@ovens/domain';
 import { sql } from 'kysely';
 import type { Write } from '../shared/database/database';
-import { decode } from '../shared/database/docs';
 import type { Db } from '../shared/database/schema';
+import { saveChecklists, unpackRows } from './checklists.repository';
 import { dealerKeyOf } from './units.repository';
 
 /** A page of one stage's tasks in one status, oldest first: a stretch of an index, whatever the size of the table. */
@@ -55,7 +65,9 @@ export async function saveTask(write: Write, before: Unit | undefined, unit: Uni
   const { id, unitId, stage } = task;
   // A task that moves between queues always changes its unit. Otherwise those columns and their indexes are left alone.
   const columns = before === unit ? { summary: summaryOf(unit, task) } : taskColumns(unit, task);
-  const content = { seq: write.nextSeq(), doc: JSON.stringify(task) };
+  const { task: packed, checklists } = packTask(task);
+  await saveChecklists(db, checklists);
+  const content = { seq: write.nextSeq(), doc: JSON.stringify(packed) };
   if (before)
     await db
       .updateTable('tasks')
@@ -72,12 +84,12 @@ export async function saveTask(write: Write, before: Unit | undefined, unit: Uni
 
 /** Every row of a held unit says so, those of tasks that were not loaded too. Phones read it from the unit. */
 export async function markHeld(db: Db, unit: Unit): Promise<void> {
-  for (const { id, doc } of await db
-    .selectFrom('tasks')
-    .select(['id', 'doc'])
-    .where('unitId', '=', unit.id)
-    .execute()) {
-    const summary = summaryOf(unit, decode<Task>(doc));
-    await db.updateTable('tasks').set({ summary }).where('id', '=', id).execute();
+  const rows = await db.selectFrom('tasks').select(['seq', 'doc']).where('unitId', '=', unit.id).execute();
+  for (const { record: task } of await unpackRows(db, rows)) {
+    await db
+      .updateTable('tasks')
+      .set({ summary: summaryOf(unit, task) })
+      .where('id', '=', task.id)
+      .execute();
   }
 }

@@ -10,7 +10,8 @@ import {
 } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
-import type { Db } from '../shared/database/schema';
+import type { Db, Stored } from '../shared/database/schema';
+import { unpackRows } from './checklists.repository';
 
 /** A unit's records, with the change counter's value for each, by id. */
 export interface StoredFile extends UnitFile {
@@ -20,11 +21,15 @@ export interface StoredFile extends UnitFile {
 export const dealerKeyOf = (unit: Pick<Unit, 'dealerId'> | undefined) =>
   unit?.dealerId ? identityKey(unit.dealerId) : null;
 
-function fileOf(row: { seq: number; doc: string }, taskRows: { seq: number; doc: string }[]): StoredFile {
+type Row = { seq: number; doc: string };
+
+export const byStage = (a: Stored<Task>, b: Stored<Task>) =>
+  STAGES.indexOf(a.record.stage) - STAGES.indexOf(b.record.stage);
+
+async function fileOf(db: Db, row: Row, taskRows: Row[]): Promise<StoredFile> {
   const unit = decode<Unit>(row.doc);
   const file: StoredFile = { unit, tasks: {}, seqs: { [unit.id]: row.seq } };
-  const tasks = taskRows.map(({ seq, doc }) => ({ seq, task: decode<Task>(doc) }));
-  for (const { seq, task } of tasks.sort((a, b) => STAGES.indexOf(a.task.stage) - STAGES.indexOf(b.task.stage))) {
+  for (const { seq, record: task } of (await unpackRows(db, taskRows)).sort(byStage)) {
     file.tasks[task.stage] = task;
     file.seqs[task.id] = seq;
   }
@@ -39,7 +44,7 @@ export async function loadFile(db: Db, id: string, only?: Stage): Promise<Stored
   if (!only) {
     const row = await unitRow(db, id);
     if (!row) return null;
-    return fileOf(row, await db.selectFrom('tasks').select(['seq', 'doc']).where('unitId', '=', id).execute());
+    return fileOf(db, row, await db.selectFrom('tasks').select(['seq', 'doc']).where('unitId', '=', id).execute());
   }
   const row = await db
     .selectFrom('units')
@@ -48,7 +53,7 @@ export async function loadFile(db: Db, id: string, only?: Stage): Promise<Stored
     .where('units.id', '=', id)
     .executeTakeFirst();
   if (!row) return null;
-  return fileOf(row, row.taskDoc === null ? [] : [{ seq: row.taskSeq ?? 0, doc: row.taskDoc }]);
+  return fileOf(db, row, row.taskDoc === null ? [] : [{ seq: row.taskSeq ?? 0, doc: row.taskDoc }]);
 }
 
 export async function loadFileOfTask(db: Db, taskId: string): Promise<{ unit: Unit; task: Task } | null> {

@@ -1,5 +1,14 @@
-import { canAdminister, colleagueOf, type Instant, type Profile, type User } from '@ovens/domain';
+import {
+  canAdminister,
+  colleagueOf,
+  formerAccessAfter,
+  scopeKeyOf,
+  type Access,
+  type Profile,
+  type User
+} from '@ovens/domain';
 import type { Write } from '../shared/database/database';
+import { decode } from '../shared/database/docs';
 import type { Db, Schema } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 
@@ -41,17 +50,14 @@ export const usersAfter = async (db: Db, email: string, limit: number) =>
 export const activeUsers = (db: Db) =>
   db.selectFrom('users').select(['id', 'name', 'role', 'dealerId']).where('active', '=', 1).execute();
 
-/** Whose session this is, unless it has ended or the account is deactivated. */
-export async function profileInSession(db: Db, sessionId: string, now: Instant): Promise<Profile | undefined> {
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['users.id', 'email', 'name', 'role', 'dealerId', 'active', 'pushToken'])
-    .where('sessions.id', '=', sessionId)
-    .where('expiresAt', '>', now)
-    .where('active', '=', 1)
-    .executeTakeFirst();
-  return row && profileOf(row);
+export async function formerAccessOf(db: Db, userId: string): Promise<Access[]> {
+  const row = await db.selectFrom('formerAccess').select('doc').where('userId', '=', userId).executeTakeFirst();
+  return row ? decode<Access[]>(row.doc) : [];
+}
+
+async function rememberAccess(db: Db, before: Account, after: Access): Promise<void> {
+  const doc = JSON.stringify(formerAccessAfter(await formerAccessOf(db, before.id), before, after));
+  await db.replaceInto('formerAccess').values({ userId: before.id, doc }).execute();
 }
 
 export const countOtherAdmins = async (db: Db, id: string) =>
@@ -69,6 +75,7 @@ export async function saveAccount(
   const account = { ...changed, seq: shows ? write.nextSeq() : (before?.seq ?? 0) };
   if (before) await write.db.updateTable('users').set(account).where('id', '=', account.id).execute();
   else await write.db.insertInto('users').values(account).execute();
+  if (before && scopeKeyOf(before) !== scopeKeyOf(account)) await rememberAccess(write.db, before, account);
   write.poke(topic.account(account.id), ...(shows ? [topic.staff] : []));
   return account;
 }

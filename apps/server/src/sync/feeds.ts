@@ -1,4 +1,4 @@
-import { colleagueOf, scopeOf, type Actor, type Change, type Instant, type Notification } from '@ovens/domain';
+import { colleagueOf, scopeOf, type Actor, type PlainChange, type Instant, type Notification } from '@ovens/domain';
 import { decode } from '../shared/database/docs';
 import type { Db } from '../shared/database/schema';
 import { topicsOf } from '../shared/events/topics';
@@ -16,7 +16,7 @@ import {
 
 /** Something that changed: a record ready to send, a unit to send whole, or one task of a unit. */
 export type Entry = { seq: number } & (
-  { change: Change | null } | { unitId: string } | { unitId: string; taskId: string; finishedAt: Instant | null }
+  { change: PlainChange | null } | { unitId: string } | { unitId: string; taskId: string; finishedAt: Instant | null }
 );
 
 /** One table's changes in a window, in order. With `limit` of them, there may be more. */
@@ -25,11 +25,11 @@ export interface Feed {
   entries: Entry[];
 }
 
-const ready = (change: Change): Entry => ({ seq: change.seq, change });
+const ready = (change: PlainChange): Entry => ({ seq: change.seq, change });
 const docChange = (
   kind: 'template' | 'recipe' | 'notification' | 'settings',
   row: { id: string | number; seq: number; doc: string }
-) => ({ kind, id: String(row.id), seq: row.seq, record: decode(row.doc) }) as Change;
+) => ({ kind, id: String(row.id), seq: row.seq, record: decode(row.doc) }) as PlainChange;
 
 async function unitFeeds(db: Db, filter: FeedFilter, moved: Moved): Promise<Feed[]> {
   if (!filter.stages.length) return [];

@@ -1,6 +1,6 @@
 import { Controller, Get, HttpCode, Param, Post } from '@nestjs/common';
 import { pullQuery, receiptsSchema, type Profile } from '@ovens/domain';
-import { ValidBody, ValidQuery, Who } from '../common/caller';
+import { IsApp, ValidBody, ValidQuery, Who } from '../common/caller';
 import { SyncService } from './sync.service';
 
 @Controller()
@@ -8,8 +8,8 @@ export class SyncController {
   constructor(private readonly sync: SyncService) {}
 
   @Get('sync')
-  pull(@Who() profile: Profile, @ValidQuery(pullQuery) { cursor }: { cursor?: string }) {
-    return this.sync.pull(profile, cursor);
+  pull(@Who() profile: Profile, @IsApp() isApp: boolean, @ValidQuery(pullQuery) { cursor }: { cursor?: string }) {
+    return this.sync.pull(profile, isApp, cursor);
   }
 
   @Post('sync/receipts')
@@ -19,7 +19,7 @@ export class SyncController {
   }
 
   @Get('units/:id/changes')
-  unit(@Who() profile: Profile, @Param('id') id: string) {
-    return this.sync.unit(profile, id);
+  unit(@Who() profile: Profile, @IsApp() isApp: boolean, @Param('id') id: string) {
+    return this.sync.unit(profile, isApp, id);
   }
 }

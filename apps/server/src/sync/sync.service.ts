@@ -3,7 +3,9 @@ import {
   notFound,
   recentSince,
   scopeKeyOf,
+  packChanges,
   type Change,
+  type PlainChange,
   type KnownReceipts,
   type Profile,
   type Pull
@@ -19,6 +21,11 @@ import type { Window } from './feeds.repository';
 
 type Position = Omit<Window, 'since'>;
 
+type Sent = { changes: Change[] | PlainChange[] };
+
+/** An app gets its tasks packed. Any other caller gets them whole. */
+const asSent = (changes: PlainChange[], isApp: boolean): Sent => ({ changes: isApp ? packChanges(changes) : changes });
+
 @Injectable()
 export class SyncService {
   constructor(
@@ -27,7 +34,7 @@ export class SyncService {
     private readonly clock: Clock
   ) {}
 
-  async pull(profile: Profile, cursor?: string): Promise<Pull> {
+  async pull(profile: Profile, isApp: boolean, cursor?: string): Promise<Omit<Pull, 'changes'> & Sent> {
     const { reader } = this.database;
     const { seq, epoch } = await readState(reader);
     const owner = `${epoch} ${profile.id} ${scopeKeyOf(profile)}`;
@@ -35,17 +42,17 @@ export class SyncService {
     const reset = madeFor !== owner || after > seq;
     const from: Position = reset ? { after: 0, began: seq } : { after, began };
 
-    let page = { changes: [] as Change[], upTo: seq, more: false };
+    let page = { changes: [] as PlainChange[], upTo: seq, more: false };
     if (profile.role && from.after === seq) page.changes.push(await dashboardChange(reader, profile, seq));
     else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, from));
     const { changes, upTo, more } = page;
-    return { changes, cursor: cursorOf(owner, upTo, from.began), more, reset, epoch, profile };
+    return { ...asSent(changes, isApp), cursor: cursorOf(owner, upTo, from.began), more, reset, epoch, profile };
   }
 
-  async unit(profile: Profile, id: string): Promise<{ changes: Change[] }> {
+  async unit(profile: Profile, isApp: boolean, id: string): Promise<Sent> {
     const changes = await this.database.snapshot((db) => wholeUnitChanges(db, profile, [id]));
     if (!changes.length) throw notFound();
-    return { changes };
+    return asSent(changes, isApp);
   }
 
   async knownReceipts(profile: Profile, keys: string[]): Promise<KnownReceipts> {

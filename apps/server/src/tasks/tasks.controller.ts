@@ -51,6 +51,11 @@ export class TasksController {
     return this.commands.run(sender, command);
   }
 
+  @Patch('tasks/:id/items')
+  answer(@From() sender: Sender, @AsCommand('answer') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
   @Post('tasks/:id/assign')
   assign(@From() sender: Sender, @AsCommand('assign') command: Command) {
     return this.commands.run(sender, command);

@@ -1,7 +1,7 @@
-import { Controller, Delete, Get, Param, Patch, Post } from '@nestjs/common';
-import { pageQuery, unitsQuery, type Actor, type Command } from '@ovens/domain';
+import { Controller, Delete, Get, HttpCode, Param, Patch, Post } from '@nestjs/common';
+import { badNewsSchema, pageQuery, unitsQuery, type Actor, type Command, type NewsReport } from '@ovens/domain';
 import { CommandsService } from '../commands/commands.service';
-import { AsCommand, From, ValidQuery, Who, type Sender } from '../common/caller';
+import { AsCommand, From, ValidBody, ValidQuery, Who, type Sender } from '../common/caller';
 import type { PageQuery } from '../common/paging';
 import { UnitsService, type UnitsQuery } from './units.service';
 
@@ -55,6 +55,12 @@ export class UnitsController {
   @Post('units/:id/holds')
   hold(@From() sender: Sender, @AsCommand('hold') command: Command) {
     return this.commands.run(sender, command);
+  }
+
+  @Post('bad-news')
+  @HttpCode(200)
+  takeBadNews(@Who() actor: Actor, @ValidBody(badNewsSchema) { reports }: { reports: NewsReport[] }) {
+    return this.commands.takeBadNews(actor, reports);
   }
 
   @Post('holds/:id/release')

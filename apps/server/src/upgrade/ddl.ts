@@ -1,4 +1,5 @@
-import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely } from 'kysely';
+import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder } from 'kysely';
+import type { Db } from '../shared/database/schema';
 import type { Engine } from '../shared/database/engine';
 
 /** Folding a name can lengthen it, so a `key` has room to spare. */
@@ -24,7 +25,7 @@ export interface Table {
 }
 
 const unlessThere = (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'ER_DUP_KEYNAME') throw error;
+  if (error.code !== 'ER_DUP_KEYNAME' && error.code !== 'ER_DUP_FIELDNAME') throw error;
 };
 
 /**
@@ -33,9 +34,14 @@ const unlessThere = (error: NodeJS.ErrnoException) => {
  */
 export class Ddl {
   constructor(
-    readonly db: Kysely<unknown>,
+    readonly db: Db,
     private readonly engine: Engine['name']
   ) {}
+
+  /** The new column is null in every row. */
+  async addColumn(table: string, column: string, type: keyof typeof TYPES): Promise<void> {
+    await this.db.schema.alterTable(table).addColumn(column, TYPES[type]).execute().catch(unlessThere);
+  }
 
   async createTable(name: string, { columns, primary, clustered, unique = [], indexes = [] }: Table): Promise<void> {
     let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name).ifNotExists();

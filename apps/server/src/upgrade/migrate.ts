@@ -4,6 +4,7 @@ import { rebuildDerived } from '../store/derived';
 import { Ddl } from './ddl';
 import type { Engine } from '../shared/database/engine';
 import { MIGRATIONS } from './migrations';
+import { allOrNothing } from './rewrite';
 
 export class NewerData extends StartError {}
 
@@ -36,7 +37,7 @@ export async function migrate(engine: Engine, names = Object.keys(MIGRATIONS)): 
     migrations[name] = {
       async up(db) {
         await change(new Ddl(db, engine.name));
-        if (name === NEWEST) await rebuildDerived(db);
+        if (name === NEWEST) await allOrNothing(db, rebuildDerived);
       }
     };
   }

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
-  canAdminister,
+  assertResettable,
   daysBefore,
   editUser,
   invalidField,
   LIMITS,
   notFound,
-  refuse,
   scopeKeyOf,
   type EditUserInput,
   type Invitation,
@@ -74,7 +73,7 @@ export class UsersService {
     return this.sendCode(inviter, 'reset', id, async (write) => {
       const account = await findAccount(write.db, id);
       if (!account) throw notFound();
-      if (canAdminister(userOf(account)) && !(await countOtherAdmins(write.db, id))) throw refuse('last_admin');
+      assertResettable(userOf(account), await countOtherAdmins(write.db, id));
       return this.issueCode(write, account, account);
     });
   }
@@ -93,7 +92,7 @@ export class UsersService {
         active: Number(active),
         pushToken
       });
-      if (!active) await this.sessions.endAll(write, id);
+      if (!active) await this.sessions.endAll(write, id, 'deactivated');
       if (scopeKeyOf(saved) !== scopeKeyOf(account)) await withdrawNotifications(write, 'userId', id);
       return userOf(saved);
     });
@@ -113,7 +112,7 @@ export class UsersService {
       codeHash: hashCode(this.secrets, inviteCode),
       codeExpiresAt: daysBefore(new Date().toISOString(), -LIMITS.inviteDays)
     });
-    await this.sessions.endAll(write, account.id);
+    await this.sessions.endAll(write, account.id, 'reset');
     return { ...userOf(account), inviteCode, mail: 'off' };
   }
 

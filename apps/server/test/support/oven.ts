@@ -1,4 +1,4 @@
-import { ROLE_OF, taskIdOf } from '@ovens/domain';
+import { STAGE_RULES, taskIdOf } from '@ovens/domain';
 import { ok } from './client';
 import { photo, signature } from './images';
 
@@ -22,7 +22,7 @@ export class Oven {
   task = (stage) => ok(this.server.admin.get(`/tasks/${this.taskId(stage)}`));
 
   /** A PATCH on the current version. Gives the reply, refused or not. */
-  async edit(stage, body, who = ROLE_OF[stage], headers?) {
+  async edit(stage, body, who = STAGE_RULES[stage].role, headers?) {
     const { version } = await this.task(stage);
     return (await this.server.as(who)).patch(`/tasks/${this.taskId(stage)}`, { version, ...body }, headers);
   }
@@ -35,7 +35,7 @@ export class Oven {
   }
 
   /** Uploads a photo and gives its record. */
-  async photo(stage, fields = {}, who = ROLE_OF[stage], bytes?) {
+  async photo(stage, fields = {}, who = STAGE_RULES[stage].role, bytes?) {
     return ok((await this.server.as(who)).upload({ taskId: this.taskId(stage), ...fields }, bytes ?? (await photo())));
   }
 

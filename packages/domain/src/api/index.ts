@@ -2,3 +2,4 @@ export * from './commands';
 export * from './protocol';
 export * from './reports';
 export * from './routes';
+export * from './serving';

@@ -1,5 +1,6 @@
 import {
   attachmentUrl,
+  hasChecklist,
   sameName,
   term,
   type Attachment,
@@ -87,6 +88,7 @@ export function arrivalParts(
     ),
     ...statements(inspection, serial),
     findings.length > 0 && findingsTable(findings),
+    !hasChecklist(inspection) && note('warn', 'No checklist', 'This report was filed without the delivery checklist.'),
     answered.length > 0 && subheading('Checklist'),
     answersTable(answered),
     attachmentIds.length > 0 && subheading('Photos'),

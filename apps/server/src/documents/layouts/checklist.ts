@@ -4,7 +4,7 @@ import {
   isNo,
   isOutOfRange,
   rangeText,
-  term,
+  sayAnswer,
   wasCorrected,
   type ChecklistItem
 } from '@ovens/domain';
@@ -12,24 +12,27 @@ import type { Cell, Styled, Table } from '../content';
 import { muted, type Printing } from './printing';
 
 /** What a live item and an item of a signed statement have in common. */
-type Answered = Pick<ChecklistItem, 'label' | 'kind' | 'value' | 'section' | 'unit' | 'min' | 'max'> & {
+type Answered = Pick<ChecklistItem, 'label' | 'kind' | 'value' | 'section' | 'unit' | 'min' | 'max' | 'comments'> & {
   comment?: string | null;
 };
 
 const withUnit = (text: string | null, { unit }: Answered) => text && (unit ? `${text} ${unit}` : text);
 
-function valueText(item: Answered, value: string): string {
-  if (item.kind === 'bool') return term('answer', value === 'true' ? 'true' : 'false');
-  return withUnit(value, item) ?? '';
-}
+const valueText = (item: Answered, value: string) => sayAnswer({ ...item, value });
 
-/** Text can run long, so it goes under its label, where there is room. */
-const isLong = ({ kind, value }: Answered) => kind === 'text' && (value?.length ?? 0) > 40;
+/** An answer that runs long goes under its label, where there is room. */
+const isLong = (item: Answered) => sayAnswer(item).length > 40;
+
+/** A signed statement keeps the words that the customer read, without their authors. */
+function commentLines({ comments, comment }: Answered): Styled[] {
+  if (!comments) return comment ? [muted(`Comment: ${comment}`)] : [];
+  return comments.map(({ by, text }) => muted(by ? `Comment by ${by.name}: ${text}` : `Comment: ${text}`));
+}
 
 const checkCell = (item: Answered): Cell => [
   item.label,
-  isLong(item) && { text: item.value ?? '', bold: true },
-  item.comment && muted(`Comment: ${item.comment}`)
+  isLong(item) && { text: sayAnswer(item), bold: true },
+  ...commentLines(item)
 ];
 
 function answerCell(item: Answered, tone?: Styled['tone']): Cell {

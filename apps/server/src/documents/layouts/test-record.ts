@@ -1,4 +1,4 @@
-import { isFailing, term, type Attempt, type Hold, type Task, type Unit } from '@ovens/domain';
+import { isFailing, sayHold, term, type Attempt, type Hold, type Task, type Unit } from '@ovens/domain';
 import type { Block, Report, Styled } from '../content';
 import { testTable } from './checklist';
 import { gallery } from './photos';
@@ -34,11 +34,19 @@ function summary(tests: Test[], printing: Printing): Block {
   return { kind: 'table', columns, sections: [{ title: null, rows }] };
 }
 
-function holdNote({ reason, by, doneAt, released }: Hold, { time }: Printing): Block {
+function holdNote(hold: Hold, { time }: Printing): Block {
+  const { by, doneAt, released } = hold;
   const placed = muted(`Held by ${by.name}, ${time(doneAt)}`);
-  if (!released) return note('bad', 'On hold', reason, placed);
-  const lifted = muted(`Released by ${released.by.name}, ${time(released.doneAt)}`);
-  return note('plain', 'Hold, since released', reason, placed, released.note, lifted);
+  if (!released) return note('bad', 'On hold', sayHold(hold), placed);
+  const how = released.landed ? 'Lifted once this was on the record' : `Released by ${released.by.name}`;
+  return note(
+    'plain',
+    'Hold, since released',
+    sayHold(hold),
+    placed,
+    released.note,
+    muted(`${how}, ${time(released.doneAt)}`)
+  );
 }
 
 function attemptParts(test: Test, previous: Test | undefined, printing: Printing): Part[] {

@@ -1,8 +1,16 @@
+import type { Stage, TaskPatch } from '@ovens/domain';
 import { Mutex } from 'async-mutex';
 import { CompiledQuery } from 'kysely';
 import type { Config } from '../../config/config';
 import type { Engine } from './engine';
 import type { Db } from './schema';
+
+export interface SharedPatch {
+  stage: Stage;
+  patch: TaskPatch;
+}
+
+type Announce = (topics: string[], patches: SharedPatch[]) => void;
 
 /** One write's turn in a transaction that holds the change counter. */
 export interface Write {
@@ -13,6 +21,8 @@ export interface Write {
   nextSeq(): number;
   /** Tells those who listen to these topics, once the write has committed. */
   poke(...topics: string[]): void;
+  /** Sends a patch to those who work its stage, once the write has committed. */
+  share(patch: SharedPatch): void;
 }
 
 interface Job {
@@ -36,7 +46,7 @@ export class Database {
   readonly reader: Db;
   private readonly waiting: Job[] = [];
   private readonly committing = new Mutex();
-  private announce: (topics: string[]) => void = () => {};
+  private announce: Announce = () => {};
 
   private constructor(readonly engine: Engine) {
     this.reader = engine.reader;
@@ -63,7 +73,7 @@ export class Database {
     });
   }
 
-  onCommit(announce: (topics: string[]) => void): void {
+  onCommit(announce: Announce): void {
     this.announce = announce;
   }
 
@@ -80,9 +90,11 @@ export class Database {
     await new Promise(setImmediate);
     const jobs = this.waiting.splice(0, MOST_JOBS);
     try {
-      const { outcomes, topics } = await this.engine.writer.connection().execute((db) => this.commit(db, jobs));
+      const { outcomes, topics, patches } = await this.engine.writer
+        .connection()
+        .execute((db) => this.commit(db, jobs));
       for (const settle of outcomes) settle();
-      if (topics.size) this.announce([...topics]);
+      if (topics.size || patches.length) this.announce([...topics], patches);
     } catch (error) {
       for (const job of jobs) job.reject(error);
     }
@@ -91,6 +103,7 @@ export class Database {
   private async commit(db: Db, jobs: Job[]) {
     const outcomes: (() => void)[] = [];
     const topics = new Set<string>();
+    const patches: SharedPatch[] = [];
     await db.executeQuery(CompiledQuery.raw(this.engine.begin));
     try {
       const [state] = (await db.executeQuery<{ seq: number; epoch: string }>(CompiledQuery.raw(this.engine.lockState)))
@@ -99,11 +112,20 @@ export class Database {
       let { seq } = state;
       for (const job of jobs) {
         const poked = new Set<string>();
-        const poke = (...named: string[]) => named.forEach((topic) => poked.add(topic));
+        const shared: SharedPatch[] = [];
+        const write: Write = {
+          db,
+          epoch: state.epoch,
+          seq: () => seq,
+          nextSeq: () => ++seq,
+          poke: (...named) => named.forEach((topic) => poked.add(topic)),
+          share: (patch) => void shared.push(patch)
+        };
         await db.executeQuery(SAVEPOINT);
         try {
-          const result = await job.work({ db, epoch: state.epoch, seq: () => seq, nextSeq: () => ++seq, poke });
+          const result = await job.work(write);
           for (const topic of poked) topics.add(topic);
+          patches.push(...shared);
           outcomes.push(() => job.resolve(result));
         } catch (error) {
           // A full disk or a lost connection takes the whole transaction with it, savepoint included.
@@ -114,7 +136,7 @@ export class Database {
       }
       if (seq !== state.seq) await db.updateTable('state').set({ seq }).where('id', '=', 1).execute();
       await db.executeQuery(COMMIT);
-      return { outcomes, topics };
+      return { outcomes, topics, patches };
     } catch (error) {
       await db.executeQuery(ROLLBACK).catch(() => {});
       throw error;

@@ -1,6 +1,9 @@
 /** Written beside each verdict and inspection, so that no figure has to read the units. */
 export interface QualityTables {
-  /** One row a production verdict; `doc` is its `TestedUnit`. Only a unit's first has a week and a model key. */
+  /**
+   * One row a production verdict; `doc` is its `TestedUnit`. Only a unit's first has a week and a model key. In these
+   * tables, `seq` numbers the tests in time order, and is not the change counter.
+   */
   tests: { seq: number; firstWeek: string | null; firstModelKey: string | null; doc: string };
   /** The checks that a test failed, by key, and the instruments that it used. */
   testMarks: { kind: 'failed' | 'instrument'; mark: string; seq: number };

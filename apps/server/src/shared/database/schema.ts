@@ -1,4 +1,4 @@
-import type { Role, Stage, Status, TemplateStage, RecordKind } from '@ovens/domain';
+import type { Role, SessionEnding, Stage, Status, TemplateStage } from '@ovens/domain';
 import type { Kysely } from 'kysely';
 import type { QualityTables } from './quality-tables';
 
@@ -24,7 +24,10 @@ export interface Schema extends QualityTables {
     codeExpiresAt: string | null;
     seq: number;
   };
-  sessions: { id: string; userId: string; expiresAt: string };
+  /** A session that someone else ended keeps its row, so that its phone can be told why. */
+  sessions: { id: string; userId: string; expiresAt: string; endedBecause: SessionEnding | null };
+  /** The roles and dealer IDs that an account has had, as a list of `Access`. */
+  formerAccess: { userId: string; doc: string };
   units: {
     id: string;
     serialKey: string;
@@ -56,8 +59,11 @@ export interface Schema extends QualityTables {
     seq: number;
     /** The task's `TaskRow`, as JSON. */
     summary: string;
+    /** A `PackedTask`. */
     doc: string;
   };
+  /** The questions that packed tasks name. A row never changes. */
+  checklists: { id: string; doc: string };
   /** The whole factory's counts have an empty `dealerKey`. */
   counts: { dealerKey: string; stage: Stage; status: Status; total: number };
   /** Holds, inspections and photos, which routes name without their unit. A photo has a stage and a file. */
@@ -81,7 +87,7 @@ export interface Schema extends QualityTables {
     doc: string;
   };
   /** What has left the sight of those who listen to `topic`. */
-  removals: { topic: string; seq: number; kind: RecordKind; id: string };
+  removals: { topic: string; seq: number; kind: RemovableKind; id: string };
   /** Every revision. `live` marks the newest of a variant that has not been deleted. */
   templates: {
     id: string;
@@ -95,6 +101,8 @@ export interface Schema extends QualityTables {
   recipes: { id: string; unitId: string | null; seq: number; doc: string };
   maintenance: { id: string; unitId: string; place: string; seq: number; doc: string };
 }
+
+export type RemovableKind = 'unit' | 'template' | 'recipe' | 'maintenance' | 'notification';
 
 export type Db = Kysely<Schema>;
 

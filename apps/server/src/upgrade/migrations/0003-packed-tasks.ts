@@ -1,0 +1,76 @@
+import {
+  packTask,
+  sameName,
+  taskFromFormat1,
+  unitFromFormat1,
+  type CommentAuthor,
+  type HistoryCode,
+  type HistoryEvent,
+  type PackedTask,
+  type TaskOfFormat1,
+  type Unit
+} from '@ovens/domain';
+import { decode } from '../../shared/database/docs';
+import type { Db } from '../../shared/database/schema';
+import { saveChecklists } from '../../store/checklists.repository';
+import type { Ddl } from '../ddl';
+import { rewriteDocs } from '../rewrite';
+
+async function eventsOf(db: Db, unitId: string, code: HistoryCode): Promise<HistoryEvent[]> {
+  const rows = await db
+    .selectFrom('history')
+    .select('doc')
+    .where('unitId', '=', unitId)
+    .where('doc', 'like', `%"code":"${code}"%`)
+    .orderBy('seq')
+    .execute();
+  return rows.map(({ doc }) => decode<HistoryEvent>(doc)).filter((event) => event.code === code);
+}
+
+async function formerDealerIdsOf(db: Db, unitId: string): Promise<string[]> {
+  const left = (await eventsOf(db, unitId, 'unit_changed')).flatMap(({ params: { field, from, to } }) =>
+    field === 'dealerId' && from && !sameName(String(from), String(to)) ? [String(from)] : []
+  );
+  return [...new Set(left)];
+}
+
+async function upgradeUnit(unit: Unit, db: Db): Promise<Unit | null> {
+  if (unit.stages.production?.failing !== undefined) return null;
+  const rows = await db.selectFrom('tasks').select('doc').where('unitId', '=', unit.id).execute();
+  const upgraded = unitFromFormat1(
+    unit,
+    rows.map(({ doc }) => decode<TaskOfFormat1>(doc))
+  );
+  const formerDealerIds = await formerDealerIdsOf(db, unit.id);
+  return formerDealerIds.length ? { ...upgraded, formerDealerIds } : upgraded;
+}
+
+/** 1.0.0 named a comment's author only in history. If two people wrote the same words on one check, neither is named. */
+async function commentAuthorsOf(db: Db, task: TaskOfFormat1): Promise<CommentAuthor> {
+  const commented = [task, ...task.attempts].some(({ items }) => items.some(({ comment }) => comment));
+  const events = commented ? await eventsOf(db, task.unitId, 'commented') : [];
+  return ({ label, comment }) => {
+    const alike = events.filter(
+      ({ stage, params, detail }) => stage === task.stage && params.label === label && detail === comment
+    );
+    const last = alike.at(-1);
+    if (!last || alike.some(({ by }) => by.id !== last.by.id)) return { by: null, doneAt: null };
+    return { by: last.by, doneAt: last.doneAt };
+  };
+}
+
+async function upgradeTask(stored: TaskOfFormat1 | PackedTask, db: Db): Promise<PackedTask | null> {
+  if ('fieldsBy' in stored) return null;
+  const { task, checklists } = packTask(taskFromFormat1(stored, await commentAuthorsOf(db, stored)));
+  await saveChecklists(db, checklists);
+  return task;
+}
+
+export async function packedTasks(ddl: Ddl): Promise<void> {
+  await ddl.createTable('checklists', { columns: { id: 'id', doc: 'text' }, primary: ['id'] });
+  await ddl.createTable('formerAccess', { columns: { userId: 'id', doc: 'text' }, primary: ['userId'] });
+  await ddl.addColumn('sessions', 'endedBecause', 'word');
+  // Units go first, because they read their tasks' answers in the old format.
+  await rewriteDocs(ddl.db, 'units', upgradeUnit);
+  await rewriteDocs(ddl.db, 'tasks', upgradeTask);
+}
