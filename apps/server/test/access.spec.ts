@@ -15,6 +15,8 @@ const ANYONE = [...SIGNED_IN, 'anonymous'];
 const RULES: [string[], string][] = [
   [ANYONE, 'GET /health, GET /connect, POST /auth/setup, POST /auth/login, POST /auth/accept-invite'],
   [SIGNED_IN, 'GET /me, PATCH /me, POST /me/password, POST /auth/logout, GET /sync, POST /sync/receipts, GET /events'],
+  [SIGNED_IN, 'POST /bad-news'],
+  [STAFF, 'PATCH /tasks/:id/items'],
   [ROLES, 'GET /dashboard, GET /notifications, POST /notifications/read, GET /settings, GET /templates/:stage'],
   [ROLES, 'GET /units, GET /units/:id, GET /units/:id/changes, GET /units/:id/history'],
   [ROLES, 'GET /tasks, GET /tasks/:id, GET /tasks/:id/items, POST /attachments, GET /attachments/:id'],
@@ -86,7 +88,7 @@ test('a route that nobody listed is refused', async () => {
     }
   }
   const providers = [
-    { provide: APP_GUARD, useValue: new AccessGuard(undefined, undefined) },
+    { provide: APP_GUARD, useValue: new AccessGuard(undefined, undefined, undefined) },
     { provide: APP_FILTER, useValue: new RefusalFilter(undefined) }
   ];
   @Module({ controllers: [Forgotten], providers })

@@ -64,17 +64,17 @@ export class Client {
   }
 
   /** Pulls to the last page. */
-  async pull(cursor = '') {
+  async pull(cursor = '', headers?) {
     const pages = [];
-    do pages.push(await ok(this.get(`/sync?cursor=${pages.at(-1)?.cursor ?? cursor}`)));
+    do pages.push(await ok(this.get(`/sync?cursor=${pages.at(-1)?.cursor ?? cursor}`, headers)));
     while (pages.at(-1).more);
     return { ...pages.at(-1), reset: pages[0].reset, changes: pages.flatMap((page) => page.changes), pages };
   }
 
   /** Opens `/events`. Settles once the server is listening for this client. */
-  listen(): Promise<{ status: number; text: string; pokes: number; ended: boolean; close(): void }> {
+  listen(extra = {}): Promise<{ status: number; text: string; pokes: number; ended: boolean; close(): void }> {
     return new Promise((resolve, reject) => {
-      const headers = { authorization: `Bearer ${this.token}` };
+      const headers = { authorization: `Bearer ${this.token}`, ...extra };
       const request = get(`${this.server.url}/events`, { headers, agent: false }, (reply) => {
         const stream = { status: reply.statusCode, text: '', pokes: 0, ended: false, close: () => request.destroy() };
         reply.on('data', (chunk) => (stream.pokes = (stream.text += chunk).split('event: poke').length - 1));

@@ -1,3 +1,4 @@
+export * from './app';
 export * from './client';
 export * from './images';
 export * from './oven';

@@ -14,9 +14,13 @@ interface Step {
   parts: Part[];
 }
 
-/** Comments on the factory's own checklists are internal. */
-const checksOf = (work: Work | undefined) =>
-  answersTable((work?.items ?? []).filter(({ value }) => value !== null).map((item) => ({ ...item, comment: null })));
+/** This document goes to a carrier, so it takes only these fields. Comments on the factory's checklists are internal. */
+function checksOf(work: Work | undefined) {
+  const answered = (work?.items ?? []).filter(({ value }) => value !== null);
+  return answersTable(
+    answered.map(({ label, kind, value, section, unit, min, max }) => ({ label, kind, value, section, unit, min, max }))
+  );
+}
 
 /** The photos of a shipment that belong to no report: those taken before the oven left, and the rest. */
 function loosePhotos({ attachments, inspections = [], shipment }: Work): [Attachment[], Attachment[]] {
