@@ -11,8 +11,7 @@ export const shell: Shell = {
     prepareZXingModule({ overrides: { locateFile: (file: string) => `/app/${file}` } });
     // In Chromium NetInfo listens only for a change in the kind of connection.
     for (const event of ['online', 'offline']) addEventListener(event, () => void NetInfo.refresh());
-    // Browsers offer these two only on HTTPS and localhost.
-    if (!__DEV__) navigator.serviceWorker?.register('/app/sw.js').catch(console.warn);
+    // Browsers offer this only on HTTPS and localhost.
     void navigator.storage?.persist();
   },
   setLanguage: (language) => void (document.documentElement.lang = language),

@@ -1,7 +1,8 @@
-import { createHash } from 'node:crypto';
-import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { build } from 'esbuild';
 import { appFolder, expo, resolve } from './expo.mjs';
 
 const out = join(appFolder, 'dist');
@@ -10,10 +11,17 @@ expo(['export', '--platform', 'web', '--output-dir', 'dist']);
 const reader = createRequire(resolve('barcode-detector'));
 copyFileSync(reader.resolve('zxing-wasm/reader/zxing_reader.wasm'), join(out, 'zxing_reader.wasm'));
 
-const names = readdirSync(out, { recursive: true })
+const files = readdirSync(out, { recursive: true })
   .filter((name) => statSync(join(out, name)).isFile() && name !== 'metadata.json')
-  .sort();
-const id = names.reduce((hash, name) => hash.update(readFileSync(join(out, name))), createHash('sha256')).digest('hex');
-const files = names.map((name) => `/app/${name.replaceAll('\\', '/')}`);
-const worker = readFileSync(join(appFolder, 'scripts/service-worker.js'), 'utf8');
-writeFileSync(join(out, 'sw.js'), `const BUILD = ${JSON.stringify({ id, files })};\n${worker}`);
+  .sort()
+  .map((name) => ({
+    url: `/app/${name.replaceAll('\\', '/')}`,
+    revision: hash('sha256', readFileSync(join(out, name))).slice(0, 16)
+  }));
+await build({
+  entryPoints: [join(appFolder, 'scripts/service-worker.js')],
+  outfile: join(out, 'sw.js'),
+  bundle: true,
+  minify: true,
+  define: { APP_FILES: JSON.stringify(files), 'process.env.NODE_ENV': '"production"' }
+});
