@@ -6,18 +6,21 @@ import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppFrame } from '@/components/AppFrame';
 import { AuthLayout } from '@/components/auth/AuthLayout';
+import { UpdateScreen } from '@/components/auth/UpdateScreen';
 import { Button } from '@/components/common';
 import { MONO } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { shell } from '@/platform/shell';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
+import { watchForUpdates } from '@/store/update';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** Everything here is on the device: opening the app never waits for the network. */
 async function start(): Promise<void> {
   shell.start();
+  watchForUpdates();
   const fonts = loadAsync({ [MONO]: AtkinsonHyperlegibleMono_700Bold, ...MaterialCommunityIcons.font }).catch(
     console.warn
   );
@@ -58,6 +61,7 @@ export default function RootLayout() {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      <UpdateScreen />
     </AppFrame>
   );
 }

@@ -20,3 +20,5 @@ export async function write(
   const transaction = (await database()).transaction(name, 'readwrite', { durability: 'strict' });
   await Promise.all([...change(transaction.store), transaction.done]);
 }
+
+export const under = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);

@@ -10,6 +10,9 @@ export const documents: Documents = {
     await file.write(new Uint8Array(bytes));
     await shareAsync(file.uri, { mimeType });
   },
+  forgetShared() {
+    for (const file of Paths.cache.list()) if (/\.(pdf|csv)$/.test(file.name)) file.delete();
+  },
   async pickTable() {
     const [picked] = (await getDocumentAsync()).assets ?? [];
     if (!picked) return null;

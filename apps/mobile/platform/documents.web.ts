@@ -9,6 +9,7 @@ export const documents: Documents = {
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
   },
+  forgetShared: () => undefined,
   async pickTable() {
     const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
     return picked?.file ? { name: picked.name, part: picked.file } : null;

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from './types';
 
 /** iOS moves the documents folder at each update, so only the relative path is ever stored. */
@@ -15,6 +15,10 @@ export const photoFiles: PhotoFiles = {
     file.create({ intermediates: true, overwrite: true });
     await file.write(bytes);
     return bytes.length;
+  },
+  async list(folder) {
+    const directory = new Directory(Paths.document, 'photos', folder);
+    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
   },
   uriOf: async (path) => (fileAt(path).exists ? fileAt(path).uri : null),
   // React Native's XMLHttpRequest streams a part of this shape from the file.

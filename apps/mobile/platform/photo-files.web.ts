@@ -1,4 +1,4 @@
-import { database, write } from './database';
+import { database, under, write } from './database';
 import type { PhotoFiles } from './types';
 
 const read = async (path: string) => (await (await database()).get('photos', path)) as ArrayBuffer | undefined;
@@ -12,6 +12,7 @@ export const photoFiles: PhotoFiles = {
     await write('photos', (store) => [store.put(bytes, path)]);
     return bytes.byteLength;
   },
+  list: async (folder) => (await (await database()).getAllKeys('photos', under(`${folder}/`))).map(String),
   async uriOf(path) {
     const bytes = await read(path);
     return bytes ? URL.createObjectURL(new Blob([bytes])) : null;

@@ -15,4 +15,4 @@ export const storage: KeyValueStore = {
   removeMany: (keys) => AsyncStorage.multiRemove(keys)
 };
 
-export const siblings: Siblings | undefined = undefined;
+export const siblingsOf = (_namespace: string): Siblings | undefined => undefined;

@@ -1,7 +1,5 @@
 import type { KeyValueStore, Siblings } from '@ovens/sync';
-import { database, write } from './database';
-
-const under = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+import { database, under, write } from './database';
 
 export const storage: KeyValueStore = {
   keys: async (prefix) => (await database()).getAllKeys('records', under(prefix)) as Promise<string[]>,
@@ -20,13 +18,14 @@ export const storage: KeyValueStore = {
 
 const channel = new BroadcastChannel('oven-production');
 
-export const siblings: Siblings | undefined = {
+/** Each person's queue has a lock of its own, so that one person's slow upload does not hold up the next person. */
+export const siblingsOf = (namespace: string): Siblings | undefined => ({
   // Browsers offer locks only on HTTPS and localhost.
-  exclusive: async (work) => void (await (navigator.locks ? navigator.locks.request('oven-production', work) : work())),
+  exclusive: async (work) => (navigator.locks ? navigator.locks.request(namespace, work) : work()),
   announce: (keys) => channel.postMessage(keys),
   listen(onAnnounce) {
     const listener = ({ data }: MessageEvent<string[]>) => onAnnounce(data);
     channel.addEventListener('message', listener);
     return () => channel.removeEventListener('message', listener);
   }
-};
+});

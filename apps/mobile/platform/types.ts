@@ -11,6 +11,8 @@ export interface Secrets {
 export interface PhotoFiles extends FileStore {
   /** Copies an image to a path under the app's documents, and resolves with its size in bytes. */
   keep(path: string, uri: string): Promise<number>;
+  /** The path of each file in a folder. */
+  list(folder: string): Promise<string[]>;
   /** An address that `Image` can show, or null if the file is gone. */
   uriOf(path: string): Promise<string | null>;
   /** The file as a multipart field. */
@@ -21,6 +23,8 @@ export interface PhotoFiles extends FileStore {
 
 export interface Documents {
   share(name: string, type: string, bytes: ArrayBuffer): Promise<void>;
+  /** Deletes the copies that sharing left in the app. What the person saved elsewhere stays. */
+  forgetShared(): void;
   /** Lets the person choose a CSV file, and gives it as a multipart field. */
   pickTable(): Promise<{ name: string; part: Blob } | null>;
 }
@@ -33,4 +37,12 @@ export interface Shell {
   /** Hears serials from a keyboard-style scanner while no field has the focus. */
   onKeyboardScan(listener: (serial: string) => void): () => void;
   mapsUrl(address: string): string;
+}
+
+export interface Updates {
+  /** Looks for a newer build from now on, and calls back once one has been fetched. */
+  watch(onReady: () => void): void;
+  check(): void;
+  /** Starts the app again in the newest build. Null where the app cannot update itself. */
+  install: (() => Promise<void>) | null;
 }

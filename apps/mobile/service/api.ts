@@ -4,14 +4,15 @@ import { call, type HttpRequest } from './http';
 
 /** A request as the signed-in user, for what cannot wait in the queue. A write is followed by a pull. */
 export async function api<T>(request: HttpRequest): Promise<T> {
-  const { link, expire } = useSession.getState();
+  const { link } = useSession.getState();
   if (!link) throw new Error('Not signed in');
   try {
     const reply = await call<T>(link.credentials, request);
     if (request.method !== 'GET') await link.sync();
     return reply;
   } catch (error) {
-    if (error instanceof Refusal && error.status === 401) await expire(link);
+    // The engine meets the same refusal, and then ends the session or asks for the update.
+    if (error instanceof Refusal && [401, 426].includes(error.status)) await link.sync();
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { LIMITS, Refusal, type ApiReply, type ApiRequest } from '@ovens/domain';
+import { HEADERS, LIMITS, PROTOCOL, Refusal, type ApiReply, type ApiRequest } from '@ovens/domain';
 import { isErrorBody, NoReply } from '@ovens/sync';
 import axios from 'axios';
 import { photoFiles } from '@/platform/photo-files';
@@ -13,6 +13,11 @@ export type HttpRequest = ApiRequest & { part?: Blob; binary?: boolean };
 
 export const bearer = ({ token }: Credentials): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
+
+export const headersOf = (credentials: Credentials) => ({
+  ...bearer(credentials),
+  [HEADERS.protocol]: String(PROTOCOL)
+});
 
 async function multipart({ body = {}, file, part }: HttpRequest): Promise<FormData> {
   const form = new FormData();
@@ -42,7 +47,7 @@ export async function send(credentials: Credentials, request: HttpRequest): Prom
       data,
       headers: {
         ...request.headers,
-        ...bearer(credentials),
+        ...headersOf(credentials),
         ...(uploads && { 'Content-Type': 'multipart/form-data' })
       },
       responseType: request.binary ? 'arraybuffer' : undefined,

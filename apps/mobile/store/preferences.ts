@@ -4,14 +4,24 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Accent } from '@/constants/theme';
 import { shell } from '@/platform/shell';
 import { storage } from '@/platform/storage';
+import { storedSession } from './stored-session';
 
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   accent: Accent;
-  language: 'system' | Language;
+  /** Each person's choice, by their id. Without one, the app speaks the device's language. */
+  languages: Record<string, 'system' | Language>;
   server: string;
   /** The users who turned notifications off on this device. */
   muted: string[];
+}
+
+type FirstPreferences = Omit<Preferences, 'languages'> & { language: 'system' | Language };
+
+/** 1.0.0 had one language for the device. It goes to the person who is signed in. */
+async function fromFirstRelease({ language, ...others }: FirstPreferences): Promise<Preferences> {
+  const session = await storedSession.read();
+  return { ...others, languages: session ? { [session.profile.id]: language } : {} };
 }
 
 /** What belongs to the device, whoever is signed in. */
@@ -20,12 +30,14 @@ export const usePreferences = create<Preferences>()(
     (): Preferences => ({
       appearance: 'system',
       accent: 'flame',
-      language: 'system',
+      languages: {},
       server: shell.origin ?? '',
       muted: []
     }),
     {
       name: 'preferences',
+      version: 2,
+      migrate: (stored) => fromFirstRelease(stored as FirstPreferences),
       skipHydration: true,
       storage: createJSONStorage(() => ({
         getItem: async (key) => (await storage.getMany([key]))[0] ?? null,

@@ -36,6 +36,9 @@ jest.mock('expo-file-system', () => {
     constructor(...parts) {
       this.uri = parts.join('/');
     }
+    get name() {
+      return this.uri.split('/').at(-1);
+    }
     get exists() {
       return disk.has(this.uri);
     }
@@ -44,7 +47,16 @@ jest.mock('expo-file-system', () => {
     bytes = async () => disk.get(this.uri);
     delete = () => disk.delete(this.uri);
   }
-  return { File, Paths: { document: 'documents', cache: 'cache' }, disk };
+  class Directory {
+    uri;
+    exists = true;
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    list = () => [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+    toString = () => this.uri;
+  }
+  return { File, Directory, Paths: { document: 'documents', cache: new Directory('cache') }, disk };
 });
 
 jest.mock('expo-image-manipulator', () => {
@@ -56,4 +68,4 @@ jest.mock('expo-image-manipulator', () => {
   return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
 });
 
-jest.mock('@/service/events', () => ({ listenForPokes: () => ({ reconnect() {}, stop() {} }) }));
+jest.mock('@/service/events', () => ({ listenToServer: () => ({ reconnect() {}, stop() {} }) }));

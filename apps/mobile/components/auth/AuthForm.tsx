@@ -1,4 +1,4 @@
-import { fields, type Session } from '@ovens/domain';
+import { fields, Refusal, type Session } from '@ovens/domain';
 import { useFormikContext } from 'formik';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { AnyObjectSchema } from 'yup';
@@ -8,6 +8,7 @@ import { ScanSheet } from '@/components/scan';
 import { useWords } from '@/hooks/useWords';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
+import { setUpdateNeeded } from '@/store/update';
 import { parseServer } from './server-address';
 
 /** The address is asked for only until it is known. */
@@ -67,7 +68,10 @@ export function AuthForm({ schema, initial, action, send, onAccepted, children }
     [schema]
   );
   const submit = async ({ server, ...body }: { server: string }) => {
-    const session = await send(server, body);
+    const session = await send(server, body).catch((error: unknown) => {
+      if (error instanceof Refusal && error.status === 426) setUpdateNeeded(true);
+      throw error;
+    });
     usePreferences.setState({ server });
     onAccepted?.();
     await useSession.getState().begin(server, session);

@@ -1,5 +1,6 @@
 import { changePasswordSchema, LANGUAGES, profileSchema } from '@ovens/domain';
 import { router } from 'expo-router';
+import { VersionEntry } from '@/components/auth/UpdateScreen';
 import { Button, Card, dotted, Entry, Muted, Section, useSheet } from '@/components/common';
 import { Choices, Field, FormSheet, PasswordField, Toggle } from '@/components/form';
 import { Screen } from '@/components/navigation';
@@ -16,7 +17,8 @@ type AppearanceOption = 'system' | 'light' | 'dark' | Accent | (typeof LANGUAGES
 
 function Appearance() {
   const { t } = useWords();
-  const { appearance, accent, language } = usePreferences();
+  const { id } = useProfile();
+  const { appearance, accent, languages } = usePreferences();
   const set = usePreferences.setState;
   const optionLabel = (option: AppearanceOption) => t(`options.${option}`);
   const named = <T extends AppearanceOption>(values: readonly T[]) =>
@@ -38,8 +40,8 @@ function Appearance() {
       <Choices
         label={t('settings.language')}
         options={named(['system', ...LANGUAGES])}
-        value={language}
-        onChange={(value) => set({ language: value })}
+        value={languages[id] ?? 'system'}
+        onChange={(value) => set({ languages: { ...languages, [id]: value } })}
       />
       <Muted>{t('settings.translated')}</Muted>
     </Card>
@@ -83,6 +85,7 @@ export function SettingsScreen() {
           detail={credentials.server}
           onPress={() => router.push('/sync')}
         />
+        <VersionEntry />
         <Button icon="account-switch-outline" label={t('auth.switch')} onPress={() => router.push('/switch-user')} />
         <SignOutButton />
       </Section>

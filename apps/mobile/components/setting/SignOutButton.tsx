@@ -1,16 +1,12 @@
 import { Button, ConfirmSheet, useSheet } from '@/components/common';
 import { useWords } from '@/hooks/useWords';
-import { useQueue } from '@/store/queue';
+import { unsentIn, useQueue } from '@/store/queue';
 import { useSession } from '@/store/session';
-
-/** How many of this user's edits the server does not have. */
-export const useUnsent = () =>
-  useQueue(({ queued, notApplied }) => notApplied.reduce((sum, { edits }) => sum + edits.length, queued));
 
 export function SignOutButton() {
   const { t } = useWords();
   const signOut = useSession((session) => session.signOut);
-  const count = useUnsent();
+  const count = useQueue(unsentIn);
   const warning = useSheet();
   return (
     <>

@@ -27,7 +27,42 @@ export const auth = {
     signedInAs: '{{name}} stays signed in until the next person is.',
     unsent_one: '{{count}} edit has not been sent',
     unsent_other: '{{count}} edits have not been sent',
-    unsentBody: 'Unsent work stays on this device, and is sent when its author signs in here again.'
+    unsentBody: 'Unsent work stays on this device, and is sent when its author signs in here again.',
+    keepsSending: 'After the switch, this device keeps sending as {{name}}.',
+    havePassword: 'I have a password'
+  },
+  ended: {
+    deactivated: 'An admin deactivated the account of {{name}}',
+    deactivatedNext: 'Ask an admin if you still need it.',
+    reset: 'An admin reset the password of {{name}}',
+    resetNext: 'Ask them for your reset code, and set a new password with it.',
+    password_changed: 'The password of {{name}} was changed',
+    password_changedNext: 'Sign in with the new one.',
+    expired: 'The session of {{name}} has ended',
+    expiredNext: 'Sign in again to carry on.',
+    unsent_one: 'Your unsent edit is kept on this device, and is sent when you sign in here again.',
+    unsent_other: 'Your {{count}} unsent edits are kept on this device, and are sent when you sign in here again.'
+  },
+  others: {
+    title: 'Other people’s work on this device',
+    waiting_one: '{{name}}: {{count}} edit waiting',
+    waiting_other: '{{name}}: {{count}} edits waiting',
+    someone: 'An earlier user',
+    sending: 'This device keeps sending under their name.',
+    needsSignIn: 'They need to sign in here again.'
+  },
+  update: {
+    title: 'Update the app',
+    intro: 'The server has a newer version. Until you update, your work waits on this device.',
+    kept_one: '{{count}} edit is kept on this device',
+    kept_other: '{{count}} edits are kept on this device',
+    keptBody: 'Sending carries on after the update.',
+    native:
+      'Ask an admin for the new version, and install it over this one. Deleting the app would delete unsent work.',
+    install: 'Update now',
+    later: 'Not now',
+    version: 'Version {{version}}',
+    ready: 'An update is ready. Tap to restart with it.'
   },
   settings: {
     profile: 'Profile',

@@ -29,7 +29,43 @@ export const auth: typeof english = {
     signedInAs: '{{name}} sigue en la sesión hasta que entre la siguiente persona.',
     unsent_one: 'Hay {{count}} cambio sin enviar',
     unsent_other: 'Hay {{count}} cambios sin enviar',
-    unsentBody: 'Lo no enviado queda en este dispositivo y se envía cuando su autor vuelva a iniciar sesión aquí.'
+    unsentBody: 'Lo no enviado queda en este dispositivo y se envía cuando su autor vuelva a iniciar sesión aquí.',
+    keepsSending: 'Tras el cambio de usuario, este dispositivo sigue enviando como {{name}}.',
+    havePassword: 'Tengo contraseña'
+  },
+  ended: {
+    deactivated: 'Un administrador desactivó la cuenta de {{name}}',
+    deactivatedNext: 'Hable con un administrador si aún la necesita.',
+    reset: 'Un administrador restableció la contraseña de {{name}}',
+    resetNext: 'Pídale su código y úselo para elegir una contraseña nueva.',
+    password_changed: 'Se cambió la contraseña de {{name}}',
+    password_changedNext: 'Inicie sesión con la nueva.',
+    expired: 'La sesión de {{name}} ha terminado',
+    expiredNext: 'Vuelva a iniciar sesión para continuar.',
+    unsent_one: 'Su cambio sin enviar queda en este dispositivo y se envía cuando vuelva a iniciar sesión aquí.',
+    unsent_other:
+      'Sus {{count}} cambios sin enviar quedan en este dispositivo y se envían cuando vuelva a iniciar sesión aquí.'
+  },
+  others: {
+    title: 'Trabajo de otras personas en este dispositivo',
+    waiting_one: '{{name}}: {{count}} cambio en espera',
+    waiting_other: '{{name}}: {{count}} cambios en espera',
+    someone: 'Un usuario anterior',
+    sending: 'Este dispositivo sigue enviando en su nombre.',
+    needsSignIn: 'Debe volver a iniciar sesión aquí.'
+  },
+  update: {
+    title: 'Actualice la aplicación',
+    intro: 'El servidor tiene una versión más reciente. Hasta que actualice, su trabajo espera en este dispositivo.',
+    kept_one: '{{count}} cambio queda guardado en este dispositivo',
+    kept_other: '{{count}} cambios quedan guardados en este dispositivo',
+    keptBody: 'El envío continúa tras la actualización.',
+    native:
+      'Pida la nueva versión a un administrador e instálela sobre esta. Borrar la aplicación borraría lo no enviado.',
+    install: 'Actualizar ahora',
+    later: 'Ahora no',
+    version: 'Versión {{version}}',
+    ready: 'Hay una actualización lista. Toque para reiniciar con ella.'
   },
   settings: {
     profile: 'Perfil',
