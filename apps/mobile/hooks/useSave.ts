@@ -1,23 +1,49 @@
 import { Refusal } from '@ovens/domain';
 import type { Intent } from '@ovens/sync';
 import { isOffline, useQueue } from '@/store/queue';
+import { toast } from '@/store/toast';
 import { useLink } from './useRecords';
+import { useWords } from './useWords';
 
 const PATIENCE_MS = 2_000;
 
+/** What had become of an edit by the time its person was told. */
+export type SaveResult = 'applied' | 'waiting' | 'not applied';
+
 /**
- * Queues a form's edit. With a connection it gives the server a moment to find fault with a field, such as a serial
- * that this phone has not heard of, so that the person hears of it with the form still open.
+ * Queues a form's edit, and tells the person the truth about it: saved, waiting to sync, or not applied and why.
+ * With a connection it gives the server a moment to answer. If the server finds fault with a field, such as a serial
+ * that this phone has not heard of, this rejects, so that the person hears of it with the form still open.
  */
 export function useSave() {
   const { engine, sync } = useLink();
-  return async (intent: Intent): Promise<void> => {
-    const [editId] = await engine.submit(intent);
-    if (isOffline(useQueue.getState())) return;
-    await Promise.race([sync(), new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
-    const setback = engine.status.notApplied.find(({ edits }) => edits.length === 1 && edits[0]?.id === editId);
-    if (!setback?.error.issues) return;
-    await engine.dismiss(setback.id);
-    throw new Refusal(setback.status, setback.error, setback.error);
+  const { t, reason } = useWords();
+
+  /** @param saved what to say if it is not refused. Left out, only a refusal is announced. */
+  return async (given: Intent | Intent[], saved?: string): Promise<SaveResult> => {
+    const intents = [given].flat();
+    const ids = await engine.submit(...intents);
+    if (!isOffline(useQueue.getState())) {
+      await Promise.race([sync(), new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
+    }
+
+    const entries = engine.status.notApplied.flatMap((work) => work.entries);
+    const refused = entries.find(({ edit }) => ids.includes(edit.id));
+    if (refused) {
+      const { setback, news } = refused.edit;
+      // The form still holds what was typed. Bad news is never dropped, and neither is an edit that came with others.
+      if (setback?.status === 422 && setback.error.issues && ids.length === 1 && !news) {
+        await engine.dismiss(refused);
+        throw new Refusal(setback.status, setback.error, setback.error);
+      }
+      const error = refused.error ?? setback?.error;
+      toast(t('sync.refused', { title: refused.edit.title, reason: error && reason(error) }));
+      return 'not applied';
+    }
+
+    const lane = intents[0]?.unitId ?? intents[0]?.id ?? '';
+    const waiting = engine.queuedFor(lane).some(({ id }) => ids.includes(id));
+    if (saved) toast(waiting ? t('sync.savedWaiting', { saved }) : saved);
+    return waiting ? 'waiting' : 'applied';
   };
 }

@@ -4,9 +4,13 @@ import {
   rangeText,
   Refusal,
   say,
+  sayAnswer,
+  sayDetail,
+  sayHold,
   term,
   type ChecklistItem,
   type Day,
+  type Hold,
   type Instant,
   type Language,
   type Reason,
@@ -56,11 +60,10 @@ function wordsFor(t: TFunction, language: Language) {
       const range = rangeText(item, decimal);
       return range && [range, item.unit].filter(Boolean).join(' ');
     },
-    answer({ kind, value, unit }: Pick<ChecklistItem, 'kind' | 'value' | 'unit'>): string {
-      if (value === null) return '—';
-      if (kind === 'bool') return term('answer', value === 'true' ? 'true' : 'false', language);
-      return kind === 'number' ? [decimal(value), unit].filter(Boolean).join(' ') : value;
-    },
+    answer: (item: Pick<ChecklistItem, 'kind' | 'value' | 'unit'>) => sayAnswer(item, language, decimal),
+    hold: (hold: Pick<Hold, 'reason' | 'news'>) => sayHold(hold, language),
+    /** The free text of a line of history or a notification. */
+    detail: (line: Parameters<typeof sayDetail>[0]) => sayDetail(line, language),
     /** Any failure, in words that say what to do. */
     failure(error: unknown): string {
       if (error instanceof Refusal) return reason(error.body);

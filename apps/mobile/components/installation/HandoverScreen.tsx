@@ -68,7 +68,7 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
   const outdated = signing.mark !== null && signing.mark.digest !== digest;
   const { strokes = [], paper = null } = (!outdated && signing.mark) || {};
   const onPaper = signing.how === 'paper';
-  const [blocker] = handoverBlockers(file, task, true);
+  const [blocker] = handoverBlockers(file, task, { actor: engine.status.profile, provisional: true });
 
   const leave = () => {
     if (router.canDismiss()) router.dismiss();

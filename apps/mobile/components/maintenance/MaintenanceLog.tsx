@@ -30,8 +30,7 @@ function EntrySheet({ unitId, entry, onClose }: { unitId: string; entry?: Mainte
             type: 'editMaintenance',
             id: entry.id,
             unitId,
-            body: form.changes,
-            openedAt: form.opened.version
+            body: { ...form.changes, was: form.was }
           }
         : { type: 'createMaintenance', id: newId(), unitId, body }
     );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Appbar, Text } from 'react-native-paper';
-import { Fill, Icon, IconButton, Row, Touch } from '@/components/common';
+import { dotted, Fill, Icon, IconButton, Row, Touch } from '@/components/common';
 import type { IconName } from '@/constants/states';
 import { MONO, SPACE, useAppTheme, type Tone } from '@/constants/theme';
 import { useRecords } from '@/hooks/useRecords';
@@ -10,6 +10,7 @@ import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { isOffline, useQueue } from '@/store/queue';
 import { DetailPaneContext, useLeave } from './panes';
+import { isStale } from './stale';
 
 /** A request that takes this long shows a spinner. */
 const SLOW_MS = 700;
@@ -41,20 +42,30 @@ function Counted({ icon, label, count, tone, busy, onPress }: CountedProps) {
   );
 }
 
+function useLastSynced(): string {
+  const { t, clock, time } = useWords();
+  // While syncing works the time is not shown, and following it would redraw the app bar at every round.
+  const syncedAt = useQueue((queue) => (isStale(queue) ? queue.syncedAt : null));
+  if (!syncedAt) return t('sync.never');
+  const today = new Date(syncedAt).toDateString() === new Date().toDateString();
+  return t('sync.lastSynced', { time: today ? clock(syncedAt) : time(syncedAt) });
+}
+
 function SyncBadge() {
   const { t } = useWords();
   const count = useQueue((queue) => queue.queued);
   const refused = useQueue((queue) => queue.notApplied.length > 0);
   const offline = useQueue(isOffline);
+  const stale = useQueue(isStale);
+  const lastSynced = useLastSynced();
   const sending = useQueue((queue) => queue.syncing && queue.queued > 0);
   const slow = useSettled(sending, SLOW_MS) && sending;
-  const waiting = count ? t('sync.badge', { count }) : t('sync.clear');
+  const idle = stale ? dotted(t('sync.title'), lastSynced) : t('sync.clear');
+  const calm = count ? 'cloud-upload-outline' : stale ? 'cloud-question-outline' : 'cloud-check-outline';
   return (
     <Counted
-      icon={
-        refused ? 'cloud-alert' : offline ? 'cloud-off-outline' : count ? 'cloud-upload-outline' : 'cloud-check-outline'
-      }
-      label={refused && !count ? t('sync.badgeRefused') : waiting}
+      icon={refused ? 'cloud-alert' : offline ? 'cloud-off-outline' : calm}
+      label={count ? t('sync.badge', { count }) : refused ? t('sync.badgeRefused') : idle}
       count={count || (refused ? '!' : 0)}
       tone={refused ? 'bad' : 'warn'}
       busy={slow}
@@ -72,21 +83,21 @@ function InboxBell() {
   );
 }
 
-function OfflineBanner() {
-  const { t, clock, time } = useWords();
+function StaleBanner() {
+  const { t } = useWords();
   const { soft, onSoft } = useAppTheme().tones.warn;
   const offline = useQueue(isOffline);
-  const syncedAt = useQueue((queue) => (offline ? queue.syncedAt : null));
-  if (!offline) return null;
-  const today = syncedAt && new Date(syncedAt).toDateString() === new Date().toDateString();
+  const troubled = useQueue((queue) => queue.trouble !== null);
+  const lastSynced = useLastSynced();
+  if (!offline && !troubled) return null;
   return (
     <Row role="status" style={[styles.banner, { backgroundColor: soft }]}>
-      <Icon name="wifi-off" size={18} color={onSoft} />
+      <Icon name={offline ? 'wifi-off' : 'cloud-question-outline'} size={18} color={onSoft} />
       <Text variant="labelLarge" style={{ color: onSoft }}>
-        {t('sync.offline')}
+        {t(offline ? 'sync.offline' : 'sync.notSyncing')}
       </Text>
       <Text variant="bodyMedium" style={{ color: onSoft }}>
-        {syncedAt ? t('sync.lastSynced', { time: today ? clock(syncedAt) : time(syncedAt) }) : t('sync.never')}
+        {lastSynced}
       </Text>
     </Row>
   );
@@ -143,7 +154,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
         {root && <InboxBell />}
         {!besideList && <SyncBadge />}
       </Appbar.Header>
-      {!besideList && <OfflineBanner />}
+      {!besideList && <StaleBanner />}
     </>
   );
 }

@@ -37,8 +37,7 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
             type: 'editRecipe',
             id: recipe.id,
             unitId: null,
-            body: { ...form.changes, ...unit },
-            openedAt: form.opened.version
+            body: { ...form.changes, ...unit, was: form.was }
           }
         : { type: 'createRecipe', id: newId(), unitId: null, body: { ...clean, ...unit } }
     );

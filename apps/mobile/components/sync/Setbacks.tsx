@@ -1,14 +1,9 @@
-import { laneOf } from '@ovens/sync';
 import { useShallow } from 'zustand/react/shallow';
 import { useQueue } from '@/store/queue';
-import { SetbackCard } from './SetbackCard';
+import { NotAppliedCard } from './NotAppliedCard';
 
 /** The work not applied on one unit or recipe or, with no lane, on all of them. */
-export function Setbacks({ lane }: { lane?: string }) {
-  const setbacks = useQueue(
-    useShallow(({ notApplied }) =>
-      notApplied.filter(({ edits }) => !lane || edits.some((edit) => laneOf(edit) === lane))
-    )
-  );
-  return setbacks.map((setback) => <SetbackCard key={setback.id} setback={setback} named={!lane} />);
+export function Setbacks({ lane, taskId }: { lane?: string; taskId?: string }) {
+  const shown = useQueue(useShallow(({ notApplied }) => notApplied.filter((work) => !lane || work.lane === lane)));
+  return shown.map((work) => <NotAppliedCard key={work.lane} work={work} named={!lane} taskId={taskId} />);
 }

@@ -2,7 +2,7 @@ import type { Edit, Wait } from '@ovens/sync';
 import { useMemo } from 'react';
 import { Text } from 'react-native-paper';
 import { Button, Callout, Card, Empty, Heading, Muted } from '@/components/common';
-import { Footer, ListScreen } from '@/components/navigation';
+import { Footer, isStale, ListScreen } from '@/components/navigation';
 import { useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { isOffline, useQueue } from '@/store/queue';
@@ -45,7 +45,9 @@ export function SyncScreen() {
       items={waiting}
       keyOf={([edit]) => edit.id}
       renderItem={({ item: [edit, wait] }) => <Waiting edit={edit} wait={wait} />}
-      empty={notApplied.length === 0 && <Empty icon="cloud-check-outline" message={t('sync.clear')} />}
+      empty={
+        notApplied.length === 0 && !isStale(queue) && <Empty icon="cloud-check-outline" message={t('sync.clear')} />
+      }
       footer={
         <Footer>
           <Button grow mode="filled" icon="sync" label={t('sync.now')} onPress={sync} />

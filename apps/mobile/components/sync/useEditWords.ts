@@ -1,41 +1,96 @@
-import { parseTaskId, stageIn } from '@ovens/domain';
-import type { Edit } from '@ovens/sync';
+import { FUELS, stageIn, termOrKey, type Answer, type Command, type CommandType, type Values } from '@ovens/domain';
+import { valuesWritten, type Edit } from '@ovens/sync';
 import { dotted } from '@/components/common';
 import { useEngine } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 
+type Part = string | false | null | undefined;
+const BLANK = '—';
+
 /** Says what an edit is, with what the person wrote, so that it can be read even if it is never applied. */
 export function useEditWords() {
-  const { t, term, answer } = useWords();
+  const { t, term, answer, day, decimal, language } = useWords();
   const { view } = useEngine();
 
-  const what = ({ command, subject, file }: Edit): string => {
-    const { type, body } = command;
-    if (type === 'attach') return dotted(term('purpose', body.purpose ?? 'photo'), file?.name);
-    if (type !== 'editTask') {
-      const said = Object.entries(body).filter(
-        ([key, value]) => typeof value === 'string' && !/^(doneAt|digest|language)$|Id$/.test(key)
-      );
-      return dotted(t(`edits.${type}`), ...said.map(([, value]) => String(value)));
-    }
-    const items = view.task(subject)?.items;
-    const answers = (body.answers ?? []).map(({ itemId, value, comment }) => {
-      const item = items?.find(({ id }) => id === itemId);
-      const shown = value === undefined ? comment : item?.kind === 'bool' ? answer({ ...item, value }) : value;
-      return `${item?.label ?? t('edits.answer')}: ${shown || '—'}`;
-    });
-    const typed = { notes: body.notes, ...body.shipment, ...body.payment };
-    const fields = (Object.keys(typed) as (keyof typeof typed)[]).filter((field) => typed[field] !== undefined);
-    return dotted(
-      ...answers,
-      ...fields.map((field) => `${term('field', field)}: ${typed[field] || '—'}`),
-      body.action && t(`actions.${body.action.type}`),
-      body.action?.reason
-    );
+  const fuel = (value: string) => FUELS.filter((known) => known === value).map((known) => term('fuel', known))[0];
+  const nameOf = (userId: string) => view.list('colleague').find(({ id }) => id === userId)?.name;
+  /** The fields whose stored text is not what a person would call them. */
+  const spoken: Record<string, ((value: string) => string | undefined) | undefined> = {
+    fuel,
+    technicianId: nameOf,
+    unitId: (unitId) => view.unit(unitId)?.serial,
+    date: day,
+    carrierToldOn: day,
+    amount: decimal,
+    tempC: decimal,
+    minutes: decimal
   };
-  const where = (edit: Edit) => {
-    const stage = stageIn(edit.command) ?? parseTaskId(edit.subject)?.stage;
-    return dotted(edit.title, stage && term('stage', stage));
+  const fieldName = (field: string) => termOrKey('field', field === 'unitId' ? 'serial' : field, language);
+  const fieldValue = (field: string, value: string | null) => {
+    const say = spoken[field];
+    return value === null ? BLANK : say ? (say(value) ?? t('edits.unknown')) : value;
   };
-  return { what, where };
+  const fields = (values: Values) =>
+    Object.entries(values).map(([field, value]) => `${fieldName(field)}: ${fieldValue(field, value)}`);
+  const written = (command: Command) => fields(valuesWritten(command));
+
+  function answerLine({ itemId, value, comment }: Answer, { questions }: Edit): string {
+    const question = questions.find(({ id }) => id === itemId);
+    const label = question?.label ?? t('edits.removedCheck');
+    if (value === undefined) return `${label}: ${comment ? `“${comment}”` : t('edits.commentRemoved')}`;
+    return `${label}: ${question ? answer({ ...question, value: value || null }) : (value ?? BLANK)}`;
+  }
+
+  const parts: { [T in CommandType]: (command: Command<T>, edit: Edit) => Part[] } = {
+    answer: ({ body }, edit) => body.answers.map((given) => answerLine(given, edit)),
+    editTask: (command) => {
+      const { action } = command.body;
+      return [...written(command), action && t(`actions.${action.type}`), action?.reason];
+    },
+    attach: ({ body }) => [term('purpose', body.purpose ?? 'photo')],
+    detach: () => [t('edits.detach')],
+    assign: ({ body }) => [t('edits.assign'), body.assigneeId ? nameOf(body.assigneeId) : t('task.unassigned')],
+    createUnit: ({ body }) => [t('edits.createUnit'), body.serial, body.model, body.customer, body.site],
+    editUnit: (command) => [t('edits.editUnit'), ...written(command)],
+    deleteUnit: () => [t('edits.deleteUnit')],
+    sendBack: ({ body }) => [t('edits.sendBack'), body.note],
+    hold: ({ body }) => [t('edits.hold'), body.reason],
+    releaseHold: ({ body }, { about }) => [t('edits.releaseHold'), about, body.note],
+    addOpenItem: ({ body }) => [t('edits.addOpenItem'), body.text],
+    closeOpenItem: ({ body }, { about }) => [t('edits.closeOpenItem'), about, body.note],
+    inspect: ({ body }) => [
+      t('edits.inspect'),
+      term('condition', body.condition),
+      ...(body.findings ?? []).map(({ kind, place }) => [term('finding', kind), place].filter(Boolean).join(': ')),
+      body.notes,
+      body.receiverName
+    ],
+    decideDamage: ({ body }) => [t('edits.decideDamage'), term('decision', body.decision), body.note],
+    recordClaim: (command) => [t('edits.recordClaim'), ...written(command)],
+    handover: ({ body }) => [t('edits.handover'), body.customerName, body.customerRole],
+    createMaintenance: ({ body }) => [t('edits.createMaintenance'), day(body.date), body.work, body.parts],
+    editMaintenance: (command, { about }) => [t('edits.editMaintenance'), about, ...written(command)],
+    deleteMaintenance: (_command, { about }) => [t('edits.deleteMaintenance'), about],
+    createRecipe: ({ body }) => [
+      t('edits.createRecipe'),
+      body.title,
+      ...fields({ tempC: String(body.tempC), minutes: String(body.minutes) }),
+      ...(body.steps ?? [])
+    ],
+    editRecipe: (command) => [t('edits.editRecipe'), ...written(command)],
+    deleteRecipe: () => [t('edits.deleteRecipe')]
+  };
+  const partsOf = <T extends CommandType>(command: Command<T>, edit: Edit) => parts[command.type](command, edit);
+
+  const stageOf = ({ command }: Edit) => {
+    const stage = stageIn(command);
+    return stage && term('stage', stage);
+  };
+  return {
+    what: (edit: Edit) => dotted(...partsOf(edit.command, edit)),
+    where: (edit: Edit) => dotted(edit.title, stageOf(edit)),
+    stageOf,
+    fieldName,
+    fieldValue
+  };
 }

@@ -85,7 +85,7 @@ export function TaskActions(props: TaskProps) {
     }
     const file = view.file(unitId);
     const task = file?.tasks[stage];
-    const blockers = file && task ? handoverBlockers(file, task, true) : [];
+    const blockers = file && task ? handoverBlockers(file, task, { actor: profile, provisional: true }) : [];
     return blockers.length ? blockers : router.push(`/handover/${taskIdOf(unitId, stage)}`);
   };
 

@@ -27,7 +27,7 @@ export function useTaskEdits({ unitId, stage }: TaskProps) {
     };
     const sink = {
       draftKey: `task/${id}/${attempt}`,
-      answer: (answer) => edit({ answers: [answer] }),
+      answer: (answer) => engine.submit({ type: 'answer', id, unitId, body: { answers: [answer] } }),
       attach,
       removal
     } satisfies AnswerSink;

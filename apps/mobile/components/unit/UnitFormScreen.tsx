@@ -56,7 +56,7 @@ export function UnitForm({ unit }: { unit?: Unit }) {
     const about = { id, unitId: id };
     await save(
       unit
-        ? { type: 'editUnit', ...about, body: editable(form.changes), openedAt: form.opened.version }
+        ? { type: 'editUnit', ...about, body: { ...editable(form.changes), was: form.was } }
         : { type: 'createUnit', ...about, body }
     );
     toast(t('units.saved', { serial: body.serial }));

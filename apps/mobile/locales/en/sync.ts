@@ -1,7 +1,5 @@
 export const sync = {
   sync: {
-    sendTheRest_one: 'Send the edit that still applies',
-    sendTheRest_other: 'Send the {{count}} edits that still apply',
     title: 'Sync',
     badge_one: '{{count}} edit waiting to sync',
     badge_other: '{{count}} edits waiting to sync',
@@ -18,21 +16,30 @@ export const sync = {
     kept_one: 'Your edit is kept on this device.',
     kept_other: 'Your {{count}} edits are kept on this device.',
     reapply: 'Reapply',
-    show: 'Details',
-    hide: 'Hide details',
     clash: 'Theirs: {{theirs}} · Yours: {{mine}}',
     changed: 'Now {{theirs}} (you saw {{mine}})',
     reviewTitle: 'Check what changed',
-    reviewIntro: 'Your verdict will cover these changes too.',
-    reviewNothing: 'No answer differs from what you saw.',
-    reapplyVerdict: 'Reapply with my verdict',
-    withoutPhoto: 'Send without that photo',
+    reviewIntro: 'This changed after you looked. “{{what}}” will apply to it as it is now.',
+    reviewNothing: 'The record changed, and has since been changed back.',
     setAside: 'Set aside',
     dismiss: 'Dismiss',
     dismissTitle: 'Dismiss this work?',
     dismissBody_one: 'This edit is deleted from the device and never sent.',
     dismissBody_other:
-      'These {{count}} edits, with any photos and signature, are deleted from the device and never sent.'
+      'These {{count}} edits, with any photos and signature, are deleted from the device and never sent.',
+    keepTheirs: 'Keep theirs',
+    chooseOnRow: 'A colleague changed this too. Go to it and choose.',
+    showAll: 'Show all {{count}}',
+    ready: 'Nothing is in the way now',
+    removed: 'No longer on the checklist (you saw {{mine}})',
+    photosAdded: 'A colleague added these',
+    photoRemoved: 'A colleague removed a photo',
+    reapplyReviewed: 'Yes, reapply',
+    withoutPhoto_one: 'Send without that photo',
+    withoutPhoto_other: 'Send without those photos',
+    refused: '{{title}}: not applied. {{reason}}',
+    savedWaiting: '{{saved}}. Waiting to sync',
+    notSyncing: 'Not syncing'
   },
   waits: {
     turn: 'Being sent',
@@ -50,7 +57,6 @@ export const sync = {
     storage: 'This device’s storage is full or failing. Free some space.'
   },
   edits: {
-    answer: 'Answer',
     createUnit: 'New unit',
     editUnit: 'Unit changed',
     deleteUnit: 'Unit deleted',
@@ -70,6 +76,9 @@ export const sync = {
     deleteMaintenance: 'Maintenance entry deleted',
     createRecipe: 'New recipe',
     editRecipe: 'Recipe changed',
-    deleteRecipe: 'Recipe deleted'
+    deleteRecipe: 'Recipe deleted',
+    removedCheck: 'A check that has left the list',
+    commentRemoved: 'comment removed',
+    unknown: 'not on this device'
   }
 };

@@ -2,8 +2,6 @@ import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
   sync: {
-    sendTheRest_one: 'Enviar el cambio que aún vale',
-    sendTheRest_other: 'Enviar los {{count}} cambios que aún valen',
     title: 'Sincronización',
     badge_one: '{{count}} cambio por sincronizar',
     badge_other: '{{count}} cambios por sincronizar',
@@ -20,20 +18,29 @@ export const sync: typeof english = {
     kept_one: 'Su cambio sigue en este dispositivo.',
     kept_other: 'Sus {{count}} cambios siguen en este dispositivo.',
     reapply: 'Reaplicar',
-    show: 'Detalles',
-    hide: 'Ocultar',
     clash: 'Ahora: {{theirs}} · Suyo: {{mine}}',
     changed: 'Ahora {{theirs}} (usted vio {{mine}})',
     reviewTitle: 'Revise lo que cambió',
-    reviewIntro: 'Su veredicto cubrirá también estos cambios.',
-    reviewNothing: 'Ninguna respuesta difiere de lo que vio.',
-    reapplyVerdict: 'Reaplicar con mi veredicto',
-    withoutPhoto: 'Enviar sin esa foto',
+    reviewIntro: 'Esto cambió después de que usted lo viera. «{{what}}» se aplicará tal como está ahora.',
+    reviewNothing: 'El registro cambió y luego volvió a quedar como estaba.',
     setAside: 'Apartar',
     dismiss: 'Descartar',
     dismissTitle: '¿Descartar este trabajo?',
     dismissBody_one: 'Este cambio se borra del dispositivo y no se enviará.',
-    dismissBody_other: 'Estos {{count}} cambios, con sus fotos y firma, se borran del dispositivo y no se enviarán.'
+    dismissBody_other: 'Estos {{count}} cambios, con sus fotos y firma, se borran del dispositivo y no se enviarán.',
+    keepTheirs: 'Dejar el otro',
+    chooseOnRow: 'Otra persona también lo cambió. Vaya allí y elija.',
+    showAll: 'Ver los {{count}}',
+    ready: 'Ya nada lo impide',
+    removed: 'Ya no está en la lista (usted vio {{mine}})',
+    photosAdded: 'Otra persona añadió estas',
+    photoRemoved: 'Otra persona quitó una foto',
+    reapplyReviewed: 'Sí, reaplicar',
+    withoutPhoto_one: 'Enviar sin esa foto',
+    withoutPhoto_other: 'Enviar sin esas fotos',
+    refused: '{{title}}: sin aplicar. {{reason}}',
+    savedWaiting: '{{saved}}. Por sincronizar',
+    notSyncing: 'No se sincroniza'
   },
   waits: {
     turn: 'Enviándose',
@@ -51,7 +58,6 @@ export const sync: typeof english = {
     storage: 'El almacenamiento del dispositivo está lleno o falla. Libere espacio.'
   },
   edits: {
-    answer: 'Respuesta',
     createUnit: 'Nueva unidad',
     editUnit: 'Unidad modificada',
     deleteUnit: 'Unidad eliminada',
@@ -71,6 +77,9 @@ export const sync: typeof english = {
     deleteMaintenance: 'Entrada de mantenimiento eliminada',
     createRecipe: 'Nueva receta',
     editRecipe: 'Receta modificada',
-    deleteRecipe: 'Receta eliminada'
+    deleteRecipe: 'Receta eliminada',
+    removedCheck: 'Un punto que ya no está en la lista',
+    commentRemoved: 'comentario borrado',
+    unknown: 'no está en este dispositivo'
   }
 };
