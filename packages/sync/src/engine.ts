@@ -160,7 +160,7 @@ export class SyncEngine {
     this.replica.turn(async () => {
       const { outbox } = this.replica;
       for (const stuck of outbox.find(outbox.requestOf(edit)?.editIds ?? [edit.id])) {
-        await setAside(this.replica, stuck, 0, refuse('set_aside').body);
+        await setAside(this.replica, stuck, 0, refuse('set_aside').body, false);
       }
     });
 

@@ -19,7 +19,7 @@ export async function setAside(replica: Replica, edit: Edit, status: number, giv
   const setback = {
     status,
     error,
-    foreseen: foreseen ?? (isJudged(status) && isForeseen(replica, edit)),
+    foreseen: foreseen ?? isForeseen(replica, edit),
     at: device.now()
   };
   const later = outbox

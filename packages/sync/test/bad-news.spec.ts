@@ -96,7 +96,7 @@ describe('bad news', () => {
 
   describe('found in commissioning with no signal', () => {
     async function leakFound() {
-      const made = await yard({ dispatched: true, fuel: 'natural' });
+      const made = await yard({ dispatched: true });
       await made.admin.thenSync(made.admin.act('shipping', 'deliver'));
       const technician = await made.phone('technician');
       await technician.fill('installation');

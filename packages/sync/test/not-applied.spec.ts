@@ -123,7 +123,7 @@ describe('a day with no signal', () => {
     await admin.sync();
     await technician.sync();
     expect(statuses()).toEqual(['approved', 'approved']);
-    expect(technician.unapplied).toMatchObject([{ error: { code: 'already_taken' } }]);
+    expect(technician.unapplied).toMatchObject([{ edit: { setback: { error: { code: 'already_taken' } } } }]);
   });
 
   it('does not hold back the delivery that it waits for', async () => {
@@ -181,7 +181,11 @@ describe('a restore', () => {
 
     await tester.sync();
     const [shown] = tester.status.notApplied;
-    expect([shown.entries[0].error.code, shown.entries.length, tester.task('production').progress]).toEqual(['restored', 3, 17]);
+    expect([shown.entries[0].error.code, shown.entries.length, tester.task('production').progress]).toEqual([
+      'restored',
+      3,
+      17
+    ]);
     await tester.engine.retry(shown);
     await tester.sync();
     expect([stored('production').progress, stored('production').attachments.length]).toEqual([50, 1]);

@@ -38,9 +38,11 @@ let ids = 0;
 export const newId = () => `id${++ids}`;
 
 export const transportTo = (server, token) => (request) =>
-  server.send({ ...request, headers: { ...request.headers, [HEADERS.protocol]: String(PROTOCOL) } }, token()).catch((error) => {
-    throw error instanceof Unreachable ? new NoReply(error.kind) : error;
-  });
+  server
+    .send({ ...request, headers: { ...request.headers, [HEADERS.protocol]: String(PROTOCOL) } }, token())
+    .catch((error) => {
+      throw error instanceof Unreachable ? new NoReply(error.kind) : error;
+    });
 
 /** A phone with one user signed in, against the fake. */
 export class Phone {

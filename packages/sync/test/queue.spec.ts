@@ -63,8 +63,9 @@ describe('the queue', () => {
   it('ends at 251 when the reply to 248 is lost and the person corrects it', async () => {
     const { server, phone, stored } = await factory();
     const tester = await phone('production');
-    server.force('lost_reply');
     await tester.answer('production', 'Oven temperature', '248');
+    await tester.engine.tellBadNews();
+    server.force('lost_reply');
     await tester.sync();
     await tester.answer('production', 'Oven temperature', '251');
     await tester.sync();

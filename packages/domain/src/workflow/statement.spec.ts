@@ -42,5 +42,8 @@ it('makes a statement of format 1 as 1.0.0 did, so that a signature waiting on a
   const item = { id: 'i', label: 'Level', kind: 'bool', value: 'true', comment: 'Shimmed' };
   const unit = { serial: 'S', model: 'M', customer: 'C', site: 'Here', openItems: [{ text: 'Tray', closed: null }] };
   const file = { unit, tasks: { installation: { stage: 'installation', items: [item] } } };
-  expect(['en', 'es'].map((language) => digestOf(statementFor(file, 'installation', language)))).toEqual(["c857195094ad240bc61de1a343d22e85151fad2a5ec937f6a6537785946ab9f6","f6d9ced56bafc9d3bde454a45dbd0ac7a9c259d9fd85b57fe3a89f262cfaa2bf"]);
+  expect(['en', 'es'].map((language) => digestOf(statementFor(file, 'installation', language)))).toEqual([
+    'c857195094ad240bc61de1a343d22e85151fad2a5ec937f6a6537785946ab9f6',
+    'f6d9ced56bafc9d3bde454a45dbd0ac7a9c259d9fd85b57fe3a89f262cfaa2bf'
+  ]);
 });
