@@ -25,6 +25,9 @@ function isSecondTap(event?: GestureResponderEvent): boolean {
   return false;
 }
 
+/** Typing shows that the hand has moved on, so the tap after it is never a second tap. */
+export const forgetLastTap = () => void (lastTap = undefined);
+
 /** Wraps an `onPress` so that it ignores a second tap. Every shared control does this already. */
 export const ignoringSecondTap = (onPress: () => unknown) => (event?: GestureResponderEvent) => {
   if (!isSecondTap(event)) onPress();

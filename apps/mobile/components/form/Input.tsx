@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { forgetLastTap } from '@/components/common';
 import { SPACE, useAppTheme } from '@/constants/theme';
 
 export function FieldNote({ error, hint }: { error?: string | null; hint?: string | null }) {
@@ -39,6 +40,7 @@ export function Input({ label, bare, error, hint, style, ...props }: InputProps)
         error={Boolean(error)}
         outlineStyle={styles.outline}
         numberOfLines={props.multiline ? 3 : undefined}
+        onChange={forgetLastTap}
         {...props}
         style={[{ backgroundColor: card }, style]}
       />

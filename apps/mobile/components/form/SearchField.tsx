@@ -29,6 +29,7 @@ export function SearchField({ label, value, onChange, onSubmit, onScan }: Search
       // Paper gives the field the role of a search region, which hides from a browser that it takes text.
       accessibilityRole={undefined}
       aria-label={label}
+      icon="magnify"
       searchAccessibilityLabel={t('common.search')}
       placeholder={label}
       placeholderTextColor={colors.onSurfaceVariant}
