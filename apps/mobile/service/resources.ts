@@ -1,4 +1,5 @@
 import {
+  HEADERS,
   LIMITS,
   type CarrierDamage,
   type HistoryLine,
@@ -28,11 +29,25 @@ export const accountService = {
   readInbox: () => api({ method: 'POST', path: '/notifications/read', body: {} })
 };
 
+/** A repeat of a request under its key gets the first reply. */
+const keyed = (key: string) => ({ [HEADERS.idempotencyKey]: key });
+
+async function allUsers(cursor?: string): Promise<User[]> {
+  const { items, nextCursor } = await get<Page<User>>('/users', { cursor, limit: LIMITS.pageMax });
+  return nextCursor ? [...items, ...(await allUsers(nextCursor))] : items;
+}
+
 export const userService = {
-  list: (cursor?: string) => get<Page<User>>('/users', { cursor, limit: LIMITS.pageMax }),
-  invite: (body: object) => api<Invitation>({ method: 'POST', path: '/users', body }),
+  all: () => allUsers(),
+  invite: (body: object, key: string) => api<Invitation>({ method: 'POST', path: '/users', body, headers: keyed(key) }),
   update: (id: string, body: object) => api<User>({ method: 'PATCH', path: `/users/${at(id)}`, body }),
-  reset: (id: string) => api<Invitation>({ method: 'POST', path: `/users/${at(id)}/reset`, body: {} })
+  reset: (id: string, key: string) =>
+    api<Invitation>({
+      method: 'POST',
+      path: `/users/${at(id)}/reset`,
+      body: { keepSession: true },
+      headers: keyed(key)
+    })
 };
 
 export const unitService = {

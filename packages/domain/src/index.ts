@@ -14,6 +14,8 @@ export * from './model';
 export * from './packing';
 export * from './quality';
 export * from './refusal';
+export * from './settings';
+export * from './templates/merge';
 export * from './templates/templates';
 export * from './text';
 export * from './upgrades/from-format-1';

@@ -1,4 +1,5 @@
 import { parseDecimal } from './input/decimal';
+import { Refusal } from './refusal';
 import { digestOf } from './text';
 
 /** What a person can read on a record, as text, by field name or item id. Blank is null. */
@@ -40,4 +41,18 @@ export function mergeFields<Changes extends object>(
     else merged[field] = value;
   }
   return { merged, clashed };
+}
+
+/**
+ * The changes to write, for an edit that stands or falls whole. If any field clashes, nothing is written, and the 409
+ * names the fields and carries the record as it stands.
+ */
+export function withoutClash<Changes extends object>(
+  current: { [Field in keyof Changes]?: unknown },
+  changes: Changes,
+  was?: Record<string, unknown>
+): Partial<Changes> {
+  const { merged, clashed } = mergeFields(current, changes, was);
+  if (clashed.length) throw new Refusal(409, { code: 'changed_meanwhile' }, { fields: clashed, current });
+  return merged;
 }

@@ -14,6 +14,7 @@ import {
   parse,
   profileSchema,
   refuse,
+  resetSchema,
   scopeKeyOf,
   type Invitation,
   type Profile,
@@ -28,6 +29,10 @@ export const profileOf = ({ invited, password, code, formerAccess, ...profile }:
 const userOf = ({ pushToken, password, code, formerAccess, ...user }: Account): User => user;
 const byEmail = (store: Store, email: string) =>
   [...store.accounts.values()].find((account) => account.email === email);
+
+function assertEmailFree(store: Store, email: string): void {
+  if (byEmail(store, email)) throw invalidField('email', 'email_taken', { email });
+}
 
 export function openSession(store: Store, account: Account): Session {
   const token = `token-${store.newId()}`;
@@ -67,7 +72,8 @@ export const accountRoutes: Handlers = {
   'POST /auth/accept-invite': ({ store, body }) => {
     const { email, code, password, name } = parse(acceptInviteSchema, body);
     const found = byEmail(store, email);
-    if (!found?.active || found.code !== code) throw refuse('bad_code');
+    if (found?.code !== code) throw refuse('bad_code');
+    if (!found.active) throw refuse('deactivated');
     return openSession(
       store,
       store.saveAccount({ ...found, name: name ?? found.name, password, code: null, invited: false })
@@ -89,25 +95,29 @@ export const accountRoutes: Handlers = {
   'GET /users': ({ store, query }) => pageOf([...store.accounts.values()].map(userOf), parse(pageQuery, query)),
   'POST /users': ({ store, body }) => {
     const { email, name, role = null, dealerId = null } = parse(inviteSchema, body);
-    if (byEmail(store, email)) throw invalidField('email', 'email_taken', { email });
-    const blank = { active: true, invited: true, pushToken: null, password: null, code: null, formerAccess: [] };
-    return invite(store, editUser({ id: store.newId(), email, name: name ?? email, role, dealerId, ...blank }, {}, 0));
+    assertEmailFree(store, email);
+    const asked = { id: store.newId(), email, name: name ?? email, role, dealerId, active: true, invited: true };
+    return invite(store, { ...editUser(asked, {}, 0), pushToken: null, password: null, code: null, formerAccess: [] });
   },
   'PATCH /users/:id': ({ store, params, body }) => {
     const before = account(store, params.id);
-    const edited = editUser(before, parse(editUserSchema, body), otherAdmins(store, before));
+    const edited = editUser(userOf(before), parse(editUserSchema, body), otherAdmins(store, before));
+    const readdressed = edited.email !== before.email;
+    if (readdressed) assertEmailFree(store, edited.email);
     const after = store.saveAccount({
+      ...before,
       ...edited,
+      code: readdressed ? null : before.code,
       formerAccess: formerAccessAfter(before.formerAccess, before, edited)
     });
     if (!after.active) endSessions(store, after.id, 'deactivated');
     if (scopeKeyOf(before) !== scopeKeyOf(after)) store.withdrawNotifications((reader) => reader.id === after.id);
     return userOf(after);
   },
-  'POST /users/:id/reset': ({ store, params }) => {
+  'POST /users/:id/reset': ({ store, params, body = {}, token }) => {
     const before = account(store, params.id);
     assertResettable(before, otherAdmins(store, before));
-    endSessions(store, before.id, 'reset');
+    endSessions(store, before.id, 'reset', parse(resetSchema, body).keepSession ? token : undefined);
     return invite(store, { ...before, password: null, invited: true });
   }
 };

@@ -1,18 +1,18 @@
 import {
   assertDeletable,
   closestTemplate,
+  editSettings,
   forbidden,
   notFound,
   pageQuery,
   parse,
-  reviseTemplate,
+  saveOver,
   scopeOf,
   settingsSchema,
   TEMPLATE_STAGES,
   templateIdOf,
   templateSchema,
   variantQuery,
-  type FactorySettings,
   type Variant
 } from '@ovens/domain';
 import { pageOf, type Call, type Handlers } from './route';
@@ -29,11 +29,14 @@ export const setupRoutes: Handlers = {
   'GET /templates': ({ store, query }) => pageOf(store.list('template'), parse(pageQuery, query)),
   'GET /templates/:stage': (call) => closestTemplate(call.store.list('template'), variantOf(call)),
   'PUT /templates/:stage': (call) => {
-    const { store, body } = call;
+    const { store, actor, body } = call;
     const variant = variantOf(call);
-    const previous = store.get('template', templateIdOf(variant)) ?? undefined;
-    const template = reviseTemplate(previous, variant, parse(templateSchema, body), store.now());
-    store.put('template', template.id, template);
+    const id = templateIdOf(variant);
+    const { record, ownerId = '' } = store.row('template', id) ?? {};
+    const changedBy = { id: ownerId, name: store.accounts.get(ownerId)?.name ?? '' };
+    const last = record ? { template: record, live: true, changedBy } : undefined;
+    const template = saveOver(last, variant, parse(templateSchema, body), store.now());
+    store.put('template', id, template, { ownerId: actor.id });
     return template;
   },
   'DELETE /templates/:stage': (call) => {
@@ -45,10 +48,9 @@ export const setupRoutes: Handlers = {
   },
   'GET /settings': ({ store }) => store.get('settings', 'settings'),
   'PATCH /settings': ({ store, body }) => {
-    store.put('settings', 'settings', {
-      ...store.get('settings', 'settings'),
-      ...parse(settingsSchema, body)
-    } as FactorySettings);
+    const settings = store.get('settings', 'settings');
+    if (!settings) throw notFound();
+    store.put('settings', 'settings', editSettings(settings, parse(settingsSchema, body)));
     return store.get('settings', 'settings');
   }
 };

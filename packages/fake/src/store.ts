@@ -35,7 +35,7 @@ export interface Row<K extends KeptKind = KeptKind> {
   id: string;
   seq: number;
   record: Kept[K] | null;
-  /** For a notification, its reader. */
+  /** For a notification, its reader. For a template, who saved it. */
   ownerId?: string;
   /** For a unit, every dealer that it has had: they are the ones told when it goes. */
   dealerIds?: (string | null)[];

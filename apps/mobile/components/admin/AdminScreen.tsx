@@ -1,12 +1,10 @@
-import { settingsSchema } from '@ovens/domain';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
-import { Entry, Section, useSheet } from '@/components/common';
-import { Field, FormSheet, VERBATIM } from '@/components/form';
+import { Columns, Entry, Section, useSheet } from '@/components/common';
 import { Screen } from '@/components/navigation';
 import { useLink, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import { settingsService } from '@/service/resources';
+import { FactorySheet } from './FactorySheet';
 
 export function AdminScreen() {
   const { t } = useWords();
@@ -16,61 +14,50 @@ export function AdminScreen() {
   const go = (to: `/${string}`) => () => router.push(to);
   return (
     <Screen root title={t('tabs.admin')}>
-      <Section title={t('admin.oversee')}>
-        <Entry
-          icon="chart-box-outline"
-          title={t('tabs.quality')}
-          detail={t('admin.quality')}
-          onPress={go('/quality')}
-        />
-        <Entry
-          icon="truck-outline"
-          title={t('tabs.deliveries')}
-          detail={t('admin.deliveries')}
-          onPress={go('/deliveries')}
-        />
-        <Entry icon="toolbox-outline" title={t('tabs.jobs')} detail={t('admin.jobs')} onPress={go('/jobs')} />
-      </Section>
-      <Section title={t('admin.setUp')}>
-        <Entry
-          icon="account-multiple-outline"
-          title={t('users.title')}
-          detail={t('admin.users')}
-          onPress={go('/users')}
-        />
-        <Entry
-          icon="format-list-checks"
-          title={t('templates.title')}
-          detail={t('admin.templates')}
-          onPress={go('/templates')}
-        />
-        <Entry
-          icon="factory"
-          title={t('admin.factory')}
-          detail={t('admin.factoryDetail')}
-          onPress={() => factory.show(true)}
-        />
-        <Entry
-          icon="qrcode"
-          title={t('admin.connect')}
-          detail={t('admin.connectDetail')}
-          onPress={() => void Linking.openURL(`${credentials.server}/connect`)}
-        />
-      </Section>
-      {factory.shown && settings && (
-        <FormSheet
-          title={t('admin.factory')}
-          action={t('common.save')}
-          schema={settingsSchema}
-          initial={{ ...settings, claimBusinessDays: String(settings.claimBusinessDays) }}
-          onSubmit={settingsService.update}
-          onClose={factory.close}
-        >
-          <Field name="companyName" hint={t('admin.companyHint')} />
-          <Field name="claimBusinessDays" inputMode="numeric" />
-          <Field name="timeZone" {...VERBATIM} hint={t('admin.zoneHint')} />
-        </FormSheet>
-      )}
+      <Columns>
+        <Section title={t('admin.oversee')}>
+          <Entry
+            icon="chart-box-outline"
+            title={t('tabs.quality')}
+            detail={t('admin.quality')}
+            onPress={go('/quality')}
+          />
+          <Entry
+            icon="truck-outline"
+            title={t('tabs.deliveries')}
+            detail={t('admin.deliveries')}
+            onPress={go('/deliveries')}
+          />
+          <Entry icon="toolbox-outline" title={t('tabs.jobs')} detail={t('admin.jobs')} onPress={go('/jobs')} />
+        </Section>
+        <Section title={t('admin.setUp')}>
+          <Entry
+            icon="account-multiple-outline"
+            title={t('users.title')}
+            detail={t('admin.users')}
+            onPress={go('/users')}
+          />
+          <Entry
+            icon="format-list-checks"
+            title={t('templates.title')}
+            detail={t('admin.templates')}
+            onPress={go('/templates')}
+          />
+          <Entry
+            icon="factory"
+            title={t('admin.factory')}
+            detail={t('admin.factoryDetail')}
+            onPress={() => factory.show(true)}
+          />
+          <Entry
+            icon="qrcode"
+            title={t('admin.connect')}
+            detail={t('admin.connectDetail')}
+            onPress={() => void Linking.openURL(`${credentials.server}/connect`)}
+          />
+        </Section>
+      </Columns>
+      {factory.shown && settings && <FactorySheet settings={settings} onClose={factory.close} />}
     </Screen>
   );
 }

@@ -1,21 +1,26 @@
 import { matches, type Invitation, type User } from '@ovens/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Button, Empty, Entry, RemoteState, Tag, useSheet } from '@/components/common';
+import { Empty, RemoteState, Tag, useSheet } from '@/components/common';
 import { SearchField } from '@/components/form';
-import { Footer, ListScreen } from '@/components/navigation';
-import { usePaged } from '@/hooks/usePaged';
+import { ListScreen, RecordRow } from '@/components/navigation';
 import { useWords } from '@/hooks/useWords';
 import { userService } from '@/service/resources';
-import { CodeSheet, EditUserSheet, InviteSheet } from './UserSheets';
+import { CodeSheet } from './CodeSheet';
+import { InviteSheet } from './InviteSheet';
+import { UserSheet } from './UserSheet';
 
 function UserRow({ user, onPress }: { user: User; onPress(): void }) {
   const { t, term } = useWords();
   const { name, email, role, dealerId, active, invited } = user;
+  const assignment = role && [term('role', role), dealerId].filter(Boolean).join(' ');
   return (
-    <Entry title={name} detail={name === email ? null : email} onPress={onPress}>
-      <Tag tone={role ? 'info' : 'warn'} icon={role ? 'account-outline' : 'account-clock-outline'}>
-        {role ? [term('role', role), dealerId].filter(Boolean).join(' ') : t('users.noRole')}
-      </Tag>
+    <RecordRow title={name} facts={[name !== email && email, assignment]} onPress={onPress}>
+      {!role && (
+        <Tag tone="warn" icon="account-clock-outline">
+          {t('users.noRole')}
+        </Tag>
+      )}
       {role === 'dealer' && !dealerId && (
         <Tag tone="warn" icon="alert-outline">
           {t('users.noDealer')}
@@ -31,48 +36,36 @@ function UserRow({ user, onPress }: { user: User; onPress(): void }) {
           {t('users.inactive')}
         </Tag>
       )}
-    </Entry>
+    </RecordRow>
   );
 }
 
 export function UsersScreen() {
   const { t } = useWords();
   const [search, setSearch] = useState('');
-  const { items, more, query } = usePaged(['users'], userService.list);
-  const sheet = useSheet<{ user?: User }>();
+  const query = useQuery({ queryKey: ['users'], queryFn: userService.all });
+  const users = query.data ?? [];
+  const inviting = useSheet();
+  const editing = useSheet<string>();
   const code = useSheet<Invitation>();
-  const onDone = (invitation?: Invitation) => {
-    void query.refetch();
-    if (invitation) code.show(invitation);
-  };
-  const user = sheet.shown?.user;
+  const user = users.find(({ id }) => id === editing.shown);
   return (
     <ListScreen
+      dense
       title={t('users.title')}
-      pinned={<SearchField label={t('users.search')} value={search} onChange={setSearch} />}
-      items={items.filter(({ name, email }) => matches(`${name} ${email}`, search))}
+      search={<SearchField label={t('users.search')} value={search} onChange={setSearch} />}
+      action={{ icon: 'account-plus-outline', label: t('users.invite'), onPress: () => inviting.show(true) }}
+      items={users.filter(({ name, email }) => matches(`${name} ${email}`, search))}
       keyOf={({ id }) => id}
-      renderItem={({ item }) => <UserRow user={item} onPress={() => sheet.show({ user: item })} />}
-      empty={query.isSuccess && <Empty icon="account-search-outline" message={t('users.noMatch')} />}
+      renderItem={({ item }) => <UserRow user={item} onPress={() => editing.show(item.id)} />}
+      empty={query.isSuccess && <Empty icon="account-search-outline" message={t('users.noMatch', { search })} />}
       end={<RemoteState query={query} />}
-      onEndReached={more}
       footer={
-        <Footer>
-          <Button
-            grow
-            mode="filled"
-            icon="account-plus-outline"
-            label={t('users.invite')}
-            onPress={() => sheet.show({})}
-          />
-          {sheet.shown &&
-            (user ? (
-              <EditUserSheet user={user} onDone={onDone} onClose={sheet.close} />
-            ) : (
-              <InviteSheet onDone={onDone} onClose={sheet.close} />
-            ))}
-          {code.shown && !sheet.shown && <CodeSheet invitation={code.shown} onClose={code.close} />}
-        </Footer>
+        <>
+          {inviting.shown && <InviteSheet users={users} onCode={code.show} onClose={inviting.close} />}
+          {user && <UserSheet user={user} users={users} onCode={code.show} onClose={editing.close} />}
+          {code.shown && !inviting.shown && !user && <CodeSheet invitation={code.shown} onClose={code.close} />}
+        </>
       }
     />
   );

@@ -1,5 +1,5 @@
 export * from './Choices';
-export { DraftNotice, useIsDraft } from './Draft';
+export { DraftNotice, FormDraftNotice, useIsDraft } from './Draft';
 export * from './Fields';
 export * from './Form';
 export * from './FormSheet';

@@ -12,7 +12,9 @@ type RowFact = string | false | null | undefined;
 interface RecordRowProps {
   /** The id that the screen beside the list reads. Without one, the row always opens `href`. */
   id?: string;
-  href: Href;
+  href?: Href;
+  /** In place of `href`, for a record that opens in a sheet. */
+  onPress?(): void;
   title: string;
   /** The title is a serial number. */
   mono?: boolean;
@@ -25,7 +27,7 @@ interface RecordRowProps {
 }
 
 /** A row of a `dense` list: one line of columns where the screen is wide, and two lines where it is not. */
-export function RecordRow({ id, href, title, mono, facts, status, children }: RecordRowProps) {
+export function RecordRow({ id, href, onPress, title, mono, facts, status, children }: RecordRowProps) {
   const { card, colors } = useAppTheme();
   const { wide } = useWindowSize();
   const selected = useIsSelected(id);
@@ -69,7 +71,7 @@ export function RecordRow({ id, href, title, mono, facts, status, children }: Re
       aria-current={selected || undefined}
       accessibilityState={{ selected }}
       title={() => content}
-      onPress={ignoringSecondTap(() => open(id, href))}
+      onPress={ignoringSecondTap(() => (href ? open(id, href) : onPress?.()))}
       style={[
         styles.row,
         {

@@ -9,7 +9,7 @@ import { accountService } from '@/service/resources';
 
 /** Opening the inbox marks everything as read. What was unread keeps its mark until the screen is left. */
 export function InboxScreen() {
-  const { t, time, language } = useWords();
+  const { t, time, detail, language } = useWords();
   const inbox = useRecords((view) => view.list('notification'));
   const [readBefore] = useState(() => new Set(inbox.filter(({ readAt }) => readAt).map(({ id }) => id)));
   const items = useMemo(() => [...inbox].sort(byTime(({ createdAt }) => createdAt)).reverse(), [inbox]);
@@ -24,7 +24,7 @@ export function InboxScreen() {
       renderItem={({ item }) => (
         <Entry
           title={sayNotice(item, language)}
-          detail={[item.detail, time(item.createdAt)].filter(Boolean).join('\n')}
+          detail={[detail(item), time(item.createdAt)].filter(Boolean).join('\n')}
           onPress={() => router.push(item.taskId ? `/task/${item.taskId}` : `/unit/${item.unitId}`)}
         >
           {!readBefore.has(item.id) && (

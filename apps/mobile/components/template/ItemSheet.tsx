@@ -1,5 +1,6 @@
 import {
   isSiteStage,
+  ITEM_KIND_RULES,
   ITEM_KINDS,
   PHOTO_RULES,
   templateItemSchema,
@@ -31,7 +32,7 @@ function KindFields({ stage }: { stage: TemplateStage }) {
   return (
     <>
       {kind === 'bool' && <Muted>{t('templates.yesPasses')}</Muted>}
-      {kind === 'number' && (
+      {ITEM_KIND_RULES[kind].hasLimits && (
         <>
           <Row style={{ alignItems: 'flex-start' }}>
             {['min', 'max', 'unit'].map((name) => (
@@ -61,6 +62,7 @@ interface ItemSheetProps {
   stage: TemplateStage;
   item: Partial<EditedItem>;
   sections: string[];
+  draftKey?: string;
   onSave(item: EditedItem): Promise<unknown>;
   onClose(): void;
   after?: ReactNode;

@@ -11,140 +11,164 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Callout, DangerButton, dotted, Fill, Row, useSheet } from '@/components/common';
-import { Choices, Input } from '@/components/form';
+import { useClashSheet } from '@/components/admin/ClashSheet';
+import {
+  Button,
+  Callout,
+  Columns,
+  ConfirmSheet,
+  DangerButton,
+  dotted,
+  Fill,
+  Heading,
+  Stack,
+  useSheet
+} from '@/components/common';
+import { Choices, DraftNotice, Input } from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
-import { useDraft } from '@/hooks/useDraft';
 import { useRecords } from '@/hooks/useRecords';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 import { templateService } from '@/service/resources';
 import { toast } from '@/store/toast';
+import { DraftItemSheet, type OpenedItem } from './DraftItemSheet';
 import { ItemList } from './ItemList';
-import { ItemSheet, type EditedItem } from './ItemSheet';
 import { Preview } from './Preview';
 import { useVariantName } from './TemplatesScreen';
+import { useItemWords } from './useItemWords';
+import { mergedWith, useTemplateDraft, type KnownDraft } from './useTemplateDraft';
 
-function Editor({ variant, saved, basis }: { variant: Variant; saved?: Template; basis: Template }) {
+const MODES = ['edit', 'preview'] as const;
+
+/** @param basis the template that this variant's tasks get now: its own, or the closest if it is new. */
+function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
   const { t, term, failure } = useWords();
+  const { wide } = useWindowSize();
+  const { sayClash } = useItemWords();
   const nameOf = useVariantName();
-  const [mode, setMode] = useState<'edit' | 'preview'>('edit');
-  const [problem, setProblem] = useState<unknown>(null);
-  const sheet = useSheet<{ index: number }>();
-  const {
-    value: draft,
-    update,
-    discard
-  } = useDraft(`template/${templateIdOf(variant)}`, () => ({
-    name: saved?.name ?? dotted(basis.name, variant.model),
-    revision: saved?.revision,
-    items: basis.items as EditedItem[]
-  }));
-  const { items } = draft;
-  const change = (next: (all: EditedItem[]) => EditedItem[]) => update((now) => ({ ...now, items: next(now.items) }));
-  const splice = (index: number, remove: number, ...added: EditedItem[]) =>
-    change((all) => [...all.slice(0, index), ...added, ...all.slice(index + remove)]);
+  const [mode, setMode] = useState<(typeof MODES)[number]>('edit');
+  const [problem, setProblem] = useState<string | null>(null);
+  const itemSheet = useSheet<OpenedItem>();
+  const discarding = useSheet();
+  const clashSheet = useClashSheet();
+
+  const id = templateIdOf(variant);
+  const saved = basis.id === id ? basis : undefined;
+  const start = { name: saved?.name ?? dotted(basis.name, variant.model), items: basis.items };
+  const { draft, unsaved, clashing, orphaned, set, discard, startOver } = useTemplateDraft(id, start, saved);
+  const inForce = saved ? t('templates.inForce', { revision: saved.revision }) : t('templates.notMade', { ...basis });
   const leave = () => discard().then(goBack);
 
-  const save = async (revision = draft.revision) => {
+  async function save(mine: KnownDraft): Promise<void> {
+    setProblem(null);
     try {
-      const template = await templateService.save(variant, { ...draft, revision });
-      toast(t('templates.saved', { revision: template.revision }));
+      const { revision } = await templateService.save(variant, mine);
+      toast(t('templates.saved', { revision }));
       await leave();
     } catch (error) {
-      setProblem(error);
+      const refusal = error instanceof Refusal ? error.body : undefined;
+      const clashes = refusal?.clashes?.map(sayClash);
+      const keepMine = clashes && (await clashSheet.ask({ message: failure(error), clashes }));
+      if (!keepMine) return setProblem(failure(error));
+      const { name, items, revision } = refusal?.current as Template;
+      const settled = { ...mergedWith(mine, { name, items }, keepMine).content, was: { name, items }, revision };
+      await set(settled);
+      await save(settled);
     }
-  };
-  const index = sheet.shown?.index ?? -1;
-  const editing = items[index];
+  }
+
+  const editor = (
+    <Stack>
+      {clashing && <Callout tone="warn" title={t('templates.clashing')} body={t('templates.clashingBody')} />}
+      {orphaned && <Callout tone="warn" title={t('templates.orphaned')} />}
+      {basis.starter && <Callout tone="warn" title={t('templates.starter')} body={t('templates.starterBody')} />}
+      <Input
+        label={term('field', 'name')}
+        hint={t('templates.revisionHint')}
+        value={draft.name}
+        onChangeText={(name) => void set({ ...draft, name })}
+      />
+      <ItemList
+        items={draft.items}
+        inForce={basis.items}
+        onEdit={(index) => itemSheet.show({ draft, index })}
+        onChange={(items) => set({ ...draft, items })}
+      />
+      {saved && (variant.model || variant.fuel) && (
+        <DangerButton
+          label={t('templates.delete')}
+          title={t('templates.deleteTitle')}
+          body={t('templates.deleteBody')}
+          onConfirm={() => templateService.remove(variant).then(leave)}
+        />
+      )}
+    </Stack>
+  );
+  const preview = (
+    <Stack>
+      {wide && <Heading>{t('templates.preview')}</Heading>}
+      <Preview key={JSON.stringify(draft.items)} edited={draft.items} />
+    </Stack>
+  );
 
   return (
     <Screen
-      narrow
       title={term('stage', variant.stage)}
-      subtitle={nameOf(variant)}
+      subtitle={dotted(nameOf(variant), saved && t('templates.revision', { revision: saved.revision }))}
       pinned={
-        <Choices
-          look="filter"
-          label={t('templates.view')}
-          options={(['edit', 'preview'] as const).map((value) => ({ value, label: t(`templates.${value}`) }))}
-          value={mode}
-          onChange={(value) => setMode(value)}
-        />
+        !wide && (
+          <Choices
+            look="filter"
+            label={t('templates.view')}
+            options={MODES.map((value) => ({ value, label: t(`templates.${value}`) }))}
+            value={mode}
+            onChange={(value) => setMode(value)}
+          />
+        )
       }
       footer={
         <Footer>
-          {problem !== null && (
+          {unsaved && <DraftNotice detail={inForce} onDiscard={() => discarding.show(true)} />}
+          {problem && (
             <Fill style={styles.problem}>
-              <Callout tone="bad" title={failure(problem)}>
-                {problem instanceof Refusal && problem.status === 409 && (
-                  <Button tone="bad" label={t('sync.reapply')} onPress={() => save(saved?.revision)} />
-                )}
-              </Callout>
+              <Callout tone="bad" title={problem} />
             </Fill>
           )}
-          <Button grow icon="plus" label={t('templates.addItem')} onPress={() => sheet.show({ index: items.length })} />
-          <Button grow mode="filled" label={t('common.save')} onPress={() => save()} />
+          <Button
+            grow
+            icon="plus"
+            label={t('templates.addItem')}
+            onPress={() => itemSheet.show({ draft, index: draft.items.length })}
+          />
+          <Button grow mode="filled" label={t('common.save')} onPress={() => save(draft)} />
         </Footer>
       }
     >
-      {mode === 'preview' ? (
-        <Preview key={JSON.stringify(items)} edited={items} />
-      ) : (
-        <>
-          {basis.starter && <Callout tone="warn" title={t('templates.starter')} body={t('templates.starterBody')} />}
-          <Input
-            label={term('field', 'name')}
-            hint={t('templates.revisionHint')}
-            value={draft.name}
-            onChangeText={(name) => void update((now) => ({ ...now, name }))}
-          />
-          <ItemList items={items} onEdit={(index) => sheet.show({ index })} onChange={change} />
-          <DangerButton
-            label={t('templates.discard')}
-            title={t('templates.discardTitle')}
-            body={t('common.cannotUndo')}
-            onConfirm={leave}
-          />
-          {saved && (variant.model || variant.fuel) && (
-            <DangerButton
-              label={t('templates.delete')}
-              title={t('templates.deleteTitle')}
-              body={t('templates.deleteBody')}
-              onConfirm={() => templateService.remove(variant).then(leave)}
-            />
-          )}
-        </>
-      )}
-      {sheet.shown && (
-        <ItemSheet
-          key={index}
+      <Columns>
+        {(wide || mode === 'edit') && editor}
+        {(wide || mode === 'preview') && preview}
+      </Columns>
+      {itemSheet.shown && (
+        <DraftItemSheet
+          key={itemSheet.shown.index}
+          {...itemSheet.shown}
           stage={variant.stage}
-          item={editing ?? { section: items.at(-1)?.section }}
-          sections={[...new Set(items.flatMap(({ section }) => section ?? []))]}
-          onSave={(item) => splice(index, 1, item)}
-          onClose={sheet.close}
-          after={
-            editing && (
-              <Row wrap>
-                <Button
-                  grow
-                  icon="content-copy"
-                  label={t('templates.duplicate')}
-                  onPress={() =>
-                    splice(index + 1, 0, { ...editing, key: null }).then(() => sheet.show({ index: index + 1 }))
-                  }
-                />
-                <DangerButton
-                  label={t('templates.removeItem')}
-                  title={t('templates.removeItemTitle')}
-                  body={editing.label}
-                  onConfirm={() => splice(index, 1).then(sheet.close)}
-                />
-              </Row>
-            )
-          }
+          templateId={id}
+          onChange={set}
+          onOpen={itemSheet.show}
+          onClose={itemSheet.close}
         />
       )}
+      {discarding.shown && (
+        <ConfirmSheet
+          title={t('templates.discardTitle')}
+          body={t('common.cannotUndo')}
+          action={t('templates.discard')}
+          onConfirm={() => startOver().then(() => setProblem(null))}
+          onClose={discarding.close}
+        />
+      )}
+      {clashSheet.sheet}
     </Screen>
   );
 }
@@ -158,8 +182,7 @@ export function TemplateEditorScreen() {
   const variant = stage && { stage, ...check(variantQuery, params).value };
   const basis = variant && closestTemplate(templates, variant);
   if (!variant || !basis) return <MissingScreen title={t('templates.title')} />;
-  const id = templateIdOf(variant);
-  return <Editor key={id} variant={variant} basis={basis} saved={basis.id === id ? basis : undefined} />;
+  return <Editor key={templateIdOf(variant)} variant={variant} basis={basis} />;
 }
 
 const styles = StyleSheet.create({ problem: { flexBasis: '100%' } });

@@ -1,17 +1,20 @@
 import { fields, TEMPLATE_STAGES, variantQuery, type Template, type TemplateStage, type Variant } from '@ovens/domain';
 import { router } from 'expo-router';
-import { Button, dotted, Entry, Tag, useSheet } from '@/components/common';
+import { dotted, Tag, useSheet } from '@/components/common';
 import { ChoiceField, FormSheet, KnownValueField } from '@/components/form';
-import { Footer, linesOf, ListScreen, section } from '@/components/navigation';
+import { linesOf, ListScreen, RecordRow, section, useIsInFront } from '@/components/navigation';
 import { FuelField } from '@/components/unit/UnitFormScreen';
 import { useChoices } from '@/components/unit/useChoices';
-import { useRecords } from '@/hooks/useRecords';
+import { useEngine, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
+import { draftKeyOf, hasTemplateDraft } from './useTemplateDraft';
 
 const variantSchema = variantQuery.shape({ stage: fields.choice(TEMPLATE_STAGES).required(fields.REQUIRED) });
 
-const openEditor = ({ stage, model, fuel }: Variant) =>
-  router.push({ pathname: `/templates/${stage}`, params: { ...(model && { model }), ...(fuel && { fuel }) } });
+const editorOf = ({ stage, model, fuel }: Variant) => ({
+  pathname: `/templates/${stage}`,
+  params: { ...(model && { model }), ...(fuel && { fuel }) }
+});
 
 export function useVariantName() {
   const { t, term } = useWords();
@@ -23,20 +26,32 @@ export function TemplatesScreen() {
   const nameOf = useVariantName();
   const { models } = useChoices();
   const templates = useRecords((view) => view.list('template'));
+  const { drafts } = useEngine();
+  // Drafts do not announce their changes, so they are read again whenever this screen comes back to the front.
+  const inFront = useIsInFront();
   const adding = useSheet();
 
   const row = (template: Template) => (
-    <Entry
+    <RecordRow
+      href={editorOf(template)}
       title={nameOf(template)}
-      detail={dotted(t('templates.ref', { ...template }), t('templates.items', { count: template.items.length }))}
-      onPress={() => openEditor(template)}
+      facts={[
+        template.name,
+        t('templates.revision', { ...template }),
+        t('templates.items', { count: template.items.length })
+      ]}
     >
+      {inFront && hasTemplateDraft(drafts.get(draftKeyOf(template.id))) && (
+        <Tag tone="warn" icon="pencil-outline">
+          {t('templates.hasDraft')}
+        </Tag>
+      )}
       {template.starter && template.items.length > 0 && (
-        <Tag tone="warn" icon="alert-outline">
+        <Tag tone="neutral" icon="alert-outline">
           {t('templates.starter')}
         </Tag>
       )}
-    </Entry>
+    </RecordRow>
   );
   const ordered = [...templates].sort((a, b) => a.id.localeCompare(b.id));
   const lines = TEMPLATE_STAGES.flatMap((stage) =>
@@ -49,31 +64,30 @@ export function TemplatesScreen() {
 
   return (
     <ListScreen
+      dense
       title={t('templates.title')}
       {...linesOf(lines)}
+      action={{ icon: 'plus', label: t('templates.newVariant'), onPress: () => adding.show(true) }}
       footer={
-        <Footer>
-          <Button grow mode="filled" icon="plus" label={t('templates.newVariant')} onPress={() => adding.show(true)} />
-          {adding.shown && (
-            <FormSheet
-              title={t('templates.newVariant')}
-              intro={t('templates.variantIntro')}
-              action={t('common.continue')}
-              schema={variantSchema}
-              initial={{ stage: 'production' as TemplateStage, fuel: null, model: '' }}
-              onSubmit={async (variant) => openEditor(variant)}
-              onClose={adding.close}
-            >
-              <ChoiceField
-                name="stage"
-                label={t('templates.stage')}
-                options={TEMPLATE_STAGES.map((value) => ({ value, label: term('stage', value) }))}
-              />
-              <FuelField />
-              <KnownValueField name="model" known={models} />
-            </FormSheet>
-          )}
-        </Footer>
+        adding.shown && (
+          <FormSheet
+            title={t('templates.newVariant')}
+            intro={t('templates.variantIntro')}
+            action={t('common.continue')}
+            schema={variantSchema}
+            initial={{ stage: 'production' as TemplateStage, fuel: null, model: '' }}
+            onSubmit={async (variant) => router.push(editorOf(variant))}
+            onClose={adding.close}
+          >
+            <ChoiceField
+              name="stage"
+              label={t('templates.stage')}
+              options={TEMPLATE_STAGES.map((value) => ({ value, label: term('stage', value) }))}
+            />
+            <FuelField />
+            <KnownValueField name="model" known={models} />
+          </FormSheet>
+        )
       }
     />
   );

@@ -70,9 +70,7 @@ export class AuthService implements OnModuleInit {
   async acceptInvite({ email, code, password, name }: Acceptance, address: string): Promise<Session> {
     const codeHash = hashCode(this.secrets, code);
     const holdsCode = (account?: Account): account is Account =>
-      account?.active === 1 &&
-      account.codeHash === codeHash &&
-      (account.codeExpiresAt ?? '') > new Date().toISOString();
+      account?.codeHash === codeHash && (account.codeExpiresAt ?? '') > new Date().toISOString();
 
     // Counted apart from passwords: whoever needs a reset has often just used up their tries at those.
     const invited = await this.limits.guess(`code ${email}`, address, async () => {
@@ -84,6 +82,7 @@ export class AuthService implements OnModuleInit {
     return this.database.write(async (write) => {
       const account = await findAccount(write.db, invited.id);
       if (!holdsCode(account)) throw refuse('bad_code');
+      if (!account.active) throw refuse('deactivated');
       const accepted = { ...account, name: name ?? account.name, passwordHash, codeHash: null, codeExpiresAt: null };
       return this.sessions.open(write, await saveAccount(write, account, accepted));
     });

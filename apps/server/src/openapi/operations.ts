@@ -49,7 +49,10 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'GET /users': { summary: 'Accounts, by email', query: pageQuery },
   'POST /users': { summary: 'Invite someone: the user, with inviteCode', body: domain.inviteSchema },
   'PATCH /users/:id': { summary: 'Set a role or dealer ID, or deactivate', body: domain.editUserSchema },
-  'POST /users/:id/reset': { summary: 'Replace a password and its sessions with a one-time code' },
+  'POST /users/:id/reset': {
+    summary: 'Replace a password and its sessions with a one-time code',
+    body: domain.resetSchema
+  },
 
   'GET /units': { summary: 'Units, newest first, or by any part of the serial', query: domain.unitsQuery },
   'POST /units': { summary: 'Add a unit and its Production task' },

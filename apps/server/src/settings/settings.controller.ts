@@ -1,5 +1,5 @@
 import { Controller, Get, Patch } from '@nestjs/common';
-import { settingsSchema, type FactorySettings } from '@ovens/domain';
+import { settingsSchema, type SettingsInput } from '@ovens/domain';
 import { From, ValidBody, type Sender } from '../common/caller';
 import { SettingsService } from './settings.service';
 
@@ -13,7 +13,7 @@ export class SettingsController {
   }
 
   @Patch()
-  edit(@From() sender: Sender, @ValidBody(settingsSchema) changes: Partial<FactorySettings>) {
+  edit(@From() sender: Sender, @ValidBody(settingsSchema) changes: SettingsInput) {
     return this.settings.edit(sender, changes);
   }
 }

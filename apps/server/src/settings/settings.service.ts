@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import type { FactorySettings } from '@ovens/domain';
+import { editSettings, type FactorySettings, type SettingsInput } from '@ovens/domain';
 import { Receipts } from '../commands/receipts';
 import type { Sender } from '../common/caller';
 import { Clock } from '../shared/clock';
@@ -30,9 +30,9 @@ export class SettingsService implements OnModuleInit {
     return readSettings(this.database.reader);
   }
 
-  edit(sender: Sender, changes: Partial<FactorySettings>): Promise<FactorySettings> {
+  edit(sender: Sender, changes: SettingsInput): Promise<FactorySettings> {
     return this.receipts.once(sender, ['editSettings', changes], async (write) => {
-      const settings = { ...(await readSettings(write.db)), ...changes };
+      const settings = editSettings(await readSettings(write.db), changes);
       await saveSettings(write, settings);
       return settings;
     });

@@ -1,4 +1,4 @@
-import type { Template } from '@ovens/domain';
+import type { LastRevision, Template } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
 import type { Db } from '../shared/database/schema';
@@ -12,7 +12,7 @@ export async function liveTemplates(db: Db): Promise<Template[]> {
 }
 
 /** A variant's last revision, even if the variant has been deleted since. */
-export async function lastRevision(db: Db, id: string) {
+export async function lastRevision(db: Db, id: string): Promise<LastRevision | undefined> {
   const row = await db
     .selectFrom('templates')
     .leftJoin('users', 'users.id', 'authorId')

@@ -1,6 +1,7 @@
 import {
   canAdminister,
   colleagueOf,
+  digestOf,
   formerAccessAfter,
   scopeKeyOf,
   type Access,
@@ -77,5 +78,6 @@ export async function saveAccount(
   else await write.db.insertInto('users').values(account).execute();
   if (before && scopeKeyOf(before) !== scopeKeyOf(account)) await rememberAccess(write.db, before, account);
   write.poke(topic.account(account.id), ...(shows ? [topic.staff] : []));
+  if (!before || digestOf(userOf(before)) !== digestOf(userOf(account))) write.poke(topic.admins);
   return account;
 }

@@ -4,8 +4,7 @@ import {
   closestTemplate,
   forbidden,
   notFound,
-  Refusal,
-  reviseTemplate,
+  saveOver,
   scopeOf,
   TEMPLATE_STAGES,
   templateIdOf,
@@ -64,15 +63,7 @@ export class TemplatesService {
     const variant = variantOf(stage, query);
     return this.receipts.once(sender, ['reviseTemplate', variant, input], async (write) => {
       const last = await lastRevision(write.db, templateIdOf(variant));
-      if (last?.live && (input.revision ?? last.template.revision) !== last.template.revision) {
-        const { changedBy } = last;
-        throw new Refusal(
-          409,
-          { code: 'stale', params: { name: changedBy.name } },
-          { current: last.template, changedBy }
-        );
-      }
-      const template = reviseTemplate(last?.template, variant, input, this.clock.now());
+      const template = saveOver(last, variant, input, this.clock.now());
       await saveTemplate(write, template, sender.actor.id);
       return template;
     });

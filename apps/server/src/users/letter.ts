@@ -4,7 +4,7 @@ export type Occasion = 'invite' | 'reset';
 
 const OPENINGS: Record<Occasion, { subject: string; line: string }> = {
   invite: { subject: 'Your invite to the oven workflow app', line: 'You have been invited to the oven workflow app.' },
-  reset: { subject: 'Set a new password', line: 'An admin has reset your password for the oven workflow app.' }
+  reset: { subject: 'Set your password', line: 'An admin has made you a new code for the oven workflow app.' }
 };
 
 /** The code is in no link, so that it reaches no browser history or proxy log. */

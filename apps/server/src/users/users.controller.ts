@@ -1,6 +1,14 @@
 import { Controller, Get, Param, Patch, Post } from '@nestjs/common';
-import { editUserSchema, inviteSchema, pageQuery, type EditUserInput, type InviteInput } from '@ovens/domain';
-import { From, Origin, ValidBody, ValidQuery, type Sender } from '../common/caller';
+import {
+  editUserSchema,
+  inviteSchema,
+  pageQuery,
+  resetSchema,
+  type EditUserInput,
+  type InviteInput,
+  type ResetInput
+} from '@ovens/domain';
+import { From, Origin, ValidBody, ValidQuery, WhoseSession, type Sender, type SignedIn } from '../common/caller';
 import type { PageQuery } from '../common/paging';
 import { UsersService } from './users.service';
 
@@ -24,7 +32,13 @@ export class UsersController {
   }
 
   @Post(':id/reset')
-  reset(@From() sender: Sender, @Origin() origin: string, @Param('id') id: string) {
-    return this.users.reset({ sender, origin }, id);
+  reset(
+    @From() sender: Sender,
+    @Origin() origin: string,
+    @WhoseSession() { sessionId }: SignedIn,
+    @Param('id') id: string,
+    @ValidBody(resetSchema) { keepSession }: ResetInput
+  ) {
+    return this.users.reset({ sender, origin }, id, keepSession ? sessionId : undefined);
   }
 }

@@ -42,6 +42,10 @@ export interface Inviter {
   origin: string;
 }
 
+async function assertEmailFree({ db }: Write, email: string): Promise<void> {
+  if (await findAccountByEmail(db, email)) throw invalidField('email', 'email_taken', { email });
+}
+
 @Injectable()
 export class UsersService {
   constructor(
@@ -61,7 +65,7 @@ export class UsersService {
   invite(inviter: Inviter, input: InviteInput): Promise<Invitation> {
     const { email, name, role = null, dealerId = null } = input;
     return this.sendCode(inviter, 'invite', input, async (write) => {
-      if (await findAccountByEmail(write.db, email)) throw invalidField('email', 'email_taken', { email });
+      await assertEmailFree(write, email);
       const asked = { id: randomUUID(), email, name: name ?? email, role, dealerId, active: true, invited: true };
       const { invited, ...user } = editUser(asked, {}, 0);
       return this.issueCode(write, undefined, { ...user, active: 1 });
@@ -69,12 +73,12 @@ export class UsersService {
   }
 
   /** The old password stops working, so the last admin changes their own instead. */
-  reset(inviter: Inviter, id: string): Promise<Invitation> {
+  reset(inviter: Inviter, id: string, keptSessionId?: string): Promise<Invitation> {
     return this.sendCode(inviter, 'reset', id, async (write) => {
       const account = await findAccount(write.db, id);
       if (!account) throw notFound();
       assertResettable(userOf(account), await countOtherAdmins(write.db, id));
-      return this.issueCode(write, account, account);
+      return this.issueCode(write, account, account, keptSessionId);
     });
   }
 
@@ -82,10 +86,16 @@ export class UsersService {
     return this.receipts.once(sender, ['editUser', id, changes], async (write) => {
       const account = await findAccount(write.db, id);
       if (!account) throw notFound();
-      const { name, role, dealerId, active } = editUser(userOf(account), changes, await countOtherAdmins(write.db, id));
+      const otherAdmins = await countOtherAdmins(write.db, id);
+      const { email, name, role, dealerId, active } = editUser(userOf(account), changes, otherAdmins);
+      const readdressed = email !== account.email;
+      if (readdressed) await assertEmailFree(write, email);
       const pushToken = active ? account.pushToken : null;
       const saved = await saveAccount(write, account, {
         ...account,
+        // The code may have been mailed to a stranger at the mistyped address.
+        ...(readdressed && { codeHash: null, codeExpiresAt: null }),
+        email,
         name,
         role,
         dealerId,
@@ -102,7 +112,8 @@ export class UsersService {
   async issueCode(
     write: Write,
     before: Account | undefined,
-    user: Pick<Account, Exclude<keyof Profile, 'pushToken'>>
+    user: Pick<Account, Exclude<keyof Profile, 'pushToken'>>,
+    keptSessionId?: string
   ): Promise<Invitation> {
     const inviteCode = newCode();
     const account = await saveAccount(write, before, {
@@ -112,7 +123,7 @@ export class UsersService {
       codeHash: hashCode(this.secrets, inviteCode),
       codeExpiresAt: daysBefore(new Date().toISOString(), -LIMITS.inviteDays)
     });
-    await this.sessions.endAll(write, account.id, 'reset');
+    await this.sessions.endAll(write, account.id, 'reset', keptSessionId);
     return { ...userOf(account), inviteCode, mail: 'off' };
   }
 

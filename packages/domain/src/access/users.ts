@@ -1,6 +1,7 @@
 import type { EditUserInput } from '../input';
+import { withoutClash } from '../merge';
 import type { Access, Colleague, User } from '../model';
-import { refuse } from '../refusal';
+import { invalidField, refuse } from '../refusal';
 import { isStaff, scopeKeyOf } from './scope';
 
 export const canAdminister = (user: User) => user.role === 'admin' && user.active && !user.invited;
@@ -9,15 +10,24 @@ export const canAdminister = (user: User) => user.role === 'admin' && user.activ
  * The account after an admin's edit. Only a dealer keeps a dealer ID, or an account that has yet to get its role.
  * @param otherAdmins how many other accounts `canAdminister`.
  */
-export function editUser<T extends User>(user: T, changes: EditUserInput, otherAdmins: number): T {
-  const next = { ...user, ...changes };
+export function editUser(user: User, { was, ...changes }: EditUserInput, otherAdmins: number): User {
+  const next = { ...user, ...withoutClash(user, changes, was) };
   if (isStaff(next)) next.dealerId = null;
+  if (next.email !== user.email) {
+    if (!user.invited) throw invalidField('email', 'email_in_use');
+    // Someone who was invited without a name goes by their address.
+    if (next.name === user.email) next.name = next.email;
+  }
   if (canAdminister(user) && !canAdminister(next) && otherAdmins === 0) throw refuse('last_admin');
   return next;
 }
 
-/** Resetting a password ends the old one, so the only admin who can sign in must not be reset. */
+/**
+ * A deactivated account could not use its code. Resetting a password ends the old one, so the only admin who can sign
+ * in must not be reset.
+ */
 export function assertResettable(user: User, otherAdmins: number): void {
+  if (!user.active) throw refuse('activate_first', { name: user.name });
   if (canAdminister(user) && otherAdmins === 0) throw refuse('last_admin');
 }
 

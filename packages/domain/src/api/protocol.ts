@@ -15,6 +15,7 @@ import type {
   Unit,
   User
 } from '../model';
+import type { TemplateClash } from '../templates/merge';
 
 export interface Page<T> {
   items: T[];
@@ -50,6 +51,8 @@ export interface ErrorBody extends Reason {
   items?: ChecklistItem[];
   /** The fields whose values clashed. */
   fields?: string[];
+  /** What two admins both changed in a template. */
+  clashes?: TemplateClash[];
   /** For a queued write: the records that it was judged on, as they stand. */
   changes?: Change[];
 }

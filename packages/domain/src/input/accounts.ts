@@ -17,6 +17,7 @@ import {
   REQUIRED,
   requiredText,
   text,
+  valuesSeen,
   whole
 } from './fields';
 
@@ -46,7 +47,16 @@ export const profileSchema = form({ name: keptText(), pushToken: optionalText(LI
 
 const assignment = { role: optionalChoice(ROLES), dealerId: optionalText(LIMITS.code) };
 export const inviteSchema = form({ email: email(), name: optionalText(), ...assignment });
-export const editUserSchema = form({ name: keptText(), ...assignment, active: flag() });
+export const editUserSchema = form({
+  email: email().optional(),
+  name: keptText(),
+  ...assignment,
+  active: flag(),
+  was: valuesSeen()
+});
+
+/** With `keepSession`, admins who reset their own password stay signed in where they asked, and so can read the code. */
+export const resetSchema = form({ keepSession: flag() });
 
 function isTimeZone(timeZone: string | undefined): boolean {
   try {
@@ -59,7 +69,8 @@ function isTimeZone(timeZone: string | undefined): boolean {
 export const settingsSchema = form({
   companyName: text(),
   claimBusinessDays: whole(1, 365),
-  timeZone: keptText(LIMITS.code).test({ message: because('invalid'), test: isTimeZone })
+  timeZone: keptText(LIMITS.code).test({ message: because('invalid'), test: isTimeZone }),
+  was: valuesSeen()
 });
 
 /** With no ids, the whole inbox is marked as read. */
@@ -70,4 +81,6 @@ export const receiptsSchema = form({
 });
 
 export type InviteInput = InferType<typeof inviteSchema>;
+export type ResetInput = InferType<typeof resetSchema>;
+export type SettingsInput = InferType<typeof settingsSchema>;
 export type EditUserInput = InferType<typeof editUserSchema>;

@@ -6,6 +6,7 @@ import {
   decimal,
   flag,
   form,
+  group,
   id,
   list,
   optionalChoice,
@@ -14,6 +15,7 @@ import {
   requiredText,
   whole
 } from '../input/fields';
+import { parse } from '../input/validate';
 import { LIMITS } from '../limits';
 import {
   ITEM_KINDS,
@@ -22,12 +24,14 @@ import {
   STAGE_RULES,
   type Fuel,
   type Instant,
+  type Person,
   type Template,
   type TemplateItem,
   type TemplateStage
 } from '../model';
-import { invalid, refuse } from '../refusal';
+import { conflict, invalid, refuse } from '../refusal';
 import { digestOf, identityKey, sameName } from '../text';
+import { mergeTemplates, type TemplateContent } from './merge';
 
 export const templateItemSchema = form({
   key: id().nullable(),
@@ -50,12 +54,16 @@ export const templateItemSchema = form({
   use: optionalChoice(ITEM_USES)
 });
 
-/** `revision` is the one that the editor opened, so that two admins cannot overwrite each other unawares. */
-export const templateSchema = form({
+const contentFields = {
   name: optionalText(),
-  revision: whole(0),
   items: list(templateItemSchema, LIMITS.templateItems).required(REQUIRED)
-});
+};
+
+/**
+ * `was` is what the editor opened. With it, the save is merged with any that a colleague has made since. With only
+ * `revision`, the save is refused unless that revision is still in force.
+ */
+export const templateSchema = form({ ...contentFields, revision: whole(0), was: group(contentFields) });
 export type TemplateInput = InferType<typeof templateSchema>;
 
 export interface Variant {
@@ -76,7 +84,7 @@ export function closestTemplate(templates: readonly Template[], { stage, model, 
 }
 
 /** A key that is not given comes from the label, so the same check has the same key in every variant and revision. */
-function keyed(items: TemplateInput['items']): TemplateItem[] {
+export function keyed(items: TemplateInput['items']): TemplateItem[] {
   const taken = new Set<string>();
   items.forEach(({ key, label }, index) => {
     if (key && taken.has(key))
@@ -99,7 +107,7 @@ function keyed(items: TemplateInput['items']): TemplateItem[] {
 export function reviseTemplate(
   previous: Template | undefined,
   variant: Variant,
-  { name, items }: TemplateInput,
+  { name, items }: Pick<TemplateInput, 'name' | 'items'>,
   now: Instant
 ): Template {
   const { stage, model = null, fuel = null } = variant;
@@ -117,6 +125,29 @@ export function reviseTemplate(
     items: keyed(items),
     updatedAt: now
   };
+}
+
+/** A variant's last revision, and who saved it. It is not `live` if the variant has been deleted since. */
+export interface LastRevision {
+  template: Template;
+  live: boolean;
+  changedBy: Person;
+}
+
+/** The revision that an admin's save makes. It never writes over what a colleague saved after the editor opened. */
+export function saveOver(last: LastRevision | undefined, variant: Variant, input: TemplateInput, now: Instant) {
+  if (!last?.live) return reviseTemplate(last?.template, variant, input, now);
+  const { template: current, changedBy } = last;
+  if (!input.was) {
+    if ((input.revision ?? current.revision) !== current.revision) throw conflict(changedBy, { current });
+    return reviseTemplate(current, variant, input, now);
+  }
+  const was: TemplateContent = { name: input.was.name ?? current.name, items: keyed(input.was.items) };
+  const mine = { name: input.name ?? was.name, items: keyed(input.items) };
+  const { content, clashes } = mergeTemplates({ was, mine, theirs: current });
+  if (clashes.length) throw conflict(changedBy, { current, clashes });
+  // Two sound changes can make an unsound whole, such as one admin's minimum above the other's maximum.
+  return reviseTemplate(current, variant, parse(templateSchema, content), now);
 }
 
 export function assertDeletable({ model, fuel }: Variant): void {

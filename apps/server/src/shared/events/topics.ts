@@ -1,10 +1,11 @@
-import { scopeOf, type Actor, type Stage, type TemplateStage } from '@ovens/domain';
+import { isAdmin, scopeOf, type Actor, type Stage, type TemplateStage } from '@ovens/domain';
 
 /** Names for the groups of people who can see a change. Pokes and removals are addressed to them. */
 export const topic = {
   /** Every account that has a role. */
   everyone: 'everyone',
   staff: 'staff',
+  admins: 'admins',
   stage: (stage: Stage) => `stage:${stage}`,
   template: (stage: TemplateStage) => `template:${stage}`,
   dealer: (dealerKey: string) => `dealer:${dealerKey}`,
@@ -19,6 +20,7 @@ export function topicsOf(actor: Actor): string[] {
     topic.user(actor.id),
     ...(actor.role ? [topic.everyone] : []),
     ...(staff ? [topic.staff, ...stages.map(topic.stage)] : []),
+    ...(isAdmin(actor) ? [topic.admins] : []),
     ...(dealerKey ? [topic.dealer(dealerKey)] : []),
     ...templateStages.map(topic.template)
   ];
