@@ -25,3 +25,6 @@ export const claimDeadline = (deliveredAt: Instant, settings: FactorySettings): 
 
 export const daysBefore = (now: Instant, days: number): Instant =>
   new Date(Date.parse(now) - days * 86_400_000).toISOString();
+
+/** Negative if `to` is the earlier day. */
+export const daysBetween = (from: Day, to: Day) => Math.round((Date.parse(to) - Date.parse(from)) / 86_400_000);

@@ -1,5 +1,6 @@
 export * from './access';
 export * from './api';
+export * from './attention';
 export * from './calendar';
 export * from './checklist';
 export * from './ids';

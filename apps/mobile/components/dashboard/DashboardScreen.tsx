@@ -1,66 +1,65 @@
-import { isStaff, myStages, stagesOf, type Profile, type Unit } from '@ovens/domain';
+import { isStaff, myQueue, stagesOf, type Profile, type Unit } from '@ovens/domain';
 import { useMemo } from 'react';
-import { Callout, Empty, Heading, IconButton, Row } from '@/components/common';
+import { Callout, Columns, Empty, Heading, IconButton, Muted } from '@/components/common';
 import { deliveryLines } from '@/components/delivery/deliveryLines';
-import { byTime, linesOf, ListScreen, section, type Line } from '@/components/navigation';
+import { linesOf, ListScreen, type Line } from '@/components/navigation';
 import { useScanToOpen } from '@/components/scan';
 import { Setbacks } from '@/components/sync';
-import { UnitRow } from '@/components/unit';
 import { useProfile, useRecords, useUnits } from '@/hooks/useRecords';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
-import { StageCard } from './StageCard';
+import { AttentionCard } from './AttentionCard';
+import { QueueRow } from './QueueRow';
+import { StageChart } from './StageChart';
+import { useAttention } from './useAttention';
 
-function myQueue(title: string, profile: Profile, units: readonly Unit[]): Line[] {
-  const tasks = units.flatMap((unit) =>
-    myStages(profile, unit).map((stage) => ({ id: `${unit.id}/${stage}`, unit, stage }))
-  );
-  tasks.sort(byTime(({ unit, stage }) => unit.stages[stage]?.since));
-  return section(title, tasks, ({ unit, stage }) => (
-    <UnitRow unit={unit} stage={stage} named={stagesOf(profile).length > 1} />
-  ));
+/** Few enough that the stages are still on a phone's first screen, and on a wide one as many as stand beside them. */
+const MOST_ATTENTION = { narrow: 3, wide: 5 };
+
+function queueLines(units: readonly Unit[], profile: Profile): Line[] {
+  const namesStage = stagesOf(profile).length > 1;
+  return myQueue(units, profile).map((queued) => ({
+    key: queued.unit.id,
+    draw: () => <QueueRow {...queued} namesStage={namesStage} />
+  }));
 }
 
 export function DashboardScreen() {
   const words = useWords();
-  const { t, term } = words;
+  const { t, term, count } = words;
+  const { wide } = useWindowSize();
   const profile = useProfile();
   const units = useUnits();
   const counts = useRecords((view) => view.counts());
+  const attention = useAttention();
   const scanner = useScanToOpen();
   const staff = isStaff(profile);
   const lines = useMemo(
-    () => (staff ? myQueue(words.t('dashboard.myQueue'), profile, units) : deliveryLines(units, words, true)),
+    () => (staff ? queueLines(units, profile) : deliveryLines(units, words, true)),
     [profile, staff, units, words]
   );
-  const cards = counts
-    .filter(({ stage }) => stage !== 'commissioning')
-    .map((first) => [
-      first,
-      ...counts.filter(({ stage }) => first.stage === 'installation' && stage === 'commissioning')
-    ]);
+  const most = wide && counts.length > 2 ? MOST_ATTENTION.wide : MOST_ATTENTION.narrow;
 
   return (
     <ListScreen
       root
+      dense={staff}
       title={t('tabs.index')}
       subtitle={`${profile.name} · ${term('role', profile.role ?? 'admin')}`}
       actions={<IconButton icon="qrcode-scan" label={t('scan.title')} onPress={scanner.scan} />}
       footer={scanner.sheet}
       {...linesOf(lines)}
-      empty={
-        <>
-          <Heading>{t('dashboard.myQueue')}</Heading>
-          <Empty icon="tray" message={t('queue.none')} />
-        </>
-      }
+      empty={<Empty icon="clipboard-check-outline" message={t('queue.none')} />}
     >
       <Setbacks />
       {!counts.length && <Callout tone="warn" title={t('dashboard.noDealer')} />}
-      <Row wrap style={{ alignItems: 'flex-start' }}>
-        {cards.map((charts) => (
-          <StageCard key={charts[0]?.stage} charts={charts} />
-        ))}
-      </Row>
+      <Columns>
+        {attention.length > 0 && <AttentionCard all={attention} most={most} />}
+        {counts.length > 0 && <StageChart stages={counts} />}
+      </Columns>
+      {(staff || !lines.length) && (
+        <Heading aside={lines.length > 0 && <Muted>{count(lines.length)}</Muted>}>{t('dashboard.myQueue')}</Heading>
+      )}
     </ListScreen>
   );
 }

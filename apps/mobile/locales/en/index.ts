@@ -1,4 +1,5 @@
 import { admin } from './admin';
+import { attention } from './attention';
 import { auth } from './auth';
 import { common } from './common';
 import { delivery } from './delivery';
@@ -7,4 +8,14 @@ import { sync } from './sync';
 import { task } from './task';
 import { units } from './units';
 
-export const en = { ...admin, ...auth, ...common, ...delivery, ...installation, ...sync, ...task, ...units };
+export const en = {
+  ...admin,
+  ...attention,
+  ...auth,
+  ...common,
+  ...delivery,
+  ...installation,
+  ...sync,
+  ...task,
+  ...units
+};

@@ -1,4 +1,5 @@
 import { admin } from './admin';
+import { attention } from './attention';
 import { auth } from './auth';
 import { common } from './common';
 import { delivery } from './delivery';
@@ -8,4 +9,14 @@ import { task } from './task';
 import { units } from './units';
 
 /** Model-translated from the English. */
-export const es = { ...admin, ...auth, ...common, ...delivery, ...installation, ...sync, ...task, ...units };
+export const es = {
+  ...admin,
+  ...attention,
+  ...auth,
+  ...common,
+  ...delivery,
+  ...installation,
+  ...sync,
+  ...task,
+  ...units
+};

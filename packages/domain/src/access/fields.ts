@@ -12,7 +12,7 @@ import {
   type TaskRow,
   type Unit
 } from '../model';
-import { isOwnDealer, isStaff, seesStanding } from './scope';
+import { canWork, isOwnDealer, isStaff, seesStanding } from './scope';
 
 type FieldView<Value> = (value: Value, reader: Access) => Value;
 export type FieldViews<T> = { [Field in keyof Required<T>]: FieldView<T[Field]> };
@@ -51,6 +51,8 @@ const STANDING: FieldViews<Standing> = {
   sealed: everyone,
   since: everyone,
   failing: staff(undefined),
+  stalledAt: staff(undefined),
+  stallReason: staff(undefined),
   assigneeId: staff(null),
   assigneeName: staff(null)
 };
@@ -60,7 +62,9 @@ function standings(stages: Unit['stages'], reader: Access): Unit['stages'] {
   for (const stage of STAGES) {
     const standing = stages[stage];
     const shown = isStaff(reader) ? seesStanding(reader, stage) : STAGE_RULES[stage].openToDealer;
-    if (standing && shown) seen[stage] = viewFields(STANDING, standing, reader);
+    if (!standing || !shown) continue;
+    const stallReason = canWork(reader, stage) ? standing.stallReason : undefined;
+    seen[stage] = viewFields(STANDING, { ...standing, stallReason }, reader);
   }
   return seen;
 }

@@ -13,6 +13,10 @@ export interface Standing {
   assigneeId: string | null;
   assigneeName: string | null;
   since: Instant;
+  /** When it was rejected or stopped, or began to wait for a signature. Absent while the work can go on. */
+  stalledAt?: Instant;
+  /** The reason that was given then. Only those who work the stage are told. */
+  stallReason?: string;
 }
 
 export interface Hold extends Stamp {

@@ -1,6 +1,7 @@
 // The server's migration and the phone's both turn the documents of 1.0.0 into those of 2.0.0 with these.
 import { isFailing, withComments } from '../checklist';
 import { STAGES, type Attempt, type ChecklistItem, type Handover, type Task, type Unit } from '../model';
+import { stallOf } from '../workflow/stall';
 
 type OldHandover = Omit<Handover, 'statementFormat'>;
 type WithOldHandover<T> = Omit<T, 'handover'> & { handover?: OldHandover | null };
@@ -36,12 +37,13 @@ export function taskFromFormat1(
 }
 
 /** @param tasks those of the unit's tasks that are at hand. */
-export function unitFromFormat1(unit: Unit, tasks: readonly Pick<Task, 'stage' | 'items'>[]): Unit {
+export function unitFromFormat1(unit: Unit, tasks: readonly (Task | TaskOfFormat1)[]): Unit {
   const stages: Unit['stages'] = {};
   for (const stage of STAGES) {
     const standing = unit.stages[stage];
-    const failing = tasks.some((task) => task.stage === stage && task.items.some(isFailing));
-    if (standing) stages[stage] = { ...standing, failing };
+    if (!standing) continue;
+    const task = tasks.find((candidate) => candidate.stage === stage);
+    stages[stage] = { ...standing, failing: task?.items.some(isFailing) ?? false, ...(task && stallOf(task)) };
   }
   return { ...unit, stages };
 }

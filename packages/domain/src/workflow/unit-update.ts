@@ -14,6 +14,7 @@ import {
 } from '../model';
 import { notFound, type Refusal } from '../refusal';
 import { revisedBy, stampOf, type Context } from './context';
+import { stallOf } from './stall';
 
 export interface Effects {
   /** Records that did not change are the same objects as before. Null once the unit is deleted. */
@@ -22,14 +23,15 @@ export interface Effects {
   notices: Notice[];
 }
 
-const standingOf = ({ reach, status, sealed, items, assigneeId, assigneeName, createdAt }: Task): Standing => ({
-  reach,
-  status,
-  sealed: sealed !== null,
-  failing: items.some(isFailing),
-  assigneeId,
-  assigneeName,
-  since: createdAt
+const standingOf = (task: Task): Standing => ({
+  reach: task.reach,
+  status: task.status,
+  sealed: task.sealed !== null,
+  failing: task.items.some(isFailing),
+  assigneeId: task.assigneeId,
+  assigneeName: task.assigneeName,
+  since: task.createdAt,
+  ...stallOf(task)
 });
 
 function deliveryOf({ reach, shipment }: Task): Unit['delivery'] {

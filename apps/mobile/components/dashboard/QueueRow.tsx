@@ -1,0 +1,28 @@
+import { isSiteStage, stateOf, taskIdOf, type QueuedOven } from '@ovens/domain';
+import { dotted, StateTag } from '@/components/common';
+import { RecordRow } from '@/components/navigation';
+import { WaitingTag } from '@/components/sync';
+import { HeldTag } from '@/components/unit';
+import { useWords } from '@/hooks/useWords';
+
+/** @param namesStage for someone who works several stages. */
+export function QueueRow({ unit, stage, since, namesStage }: QueuedOven & { namesStage: boolean }) {
+  const { term, age } = useWords();
+  const state = stateOf(unit, stage);
+  const oven = dotted(unit.model, unit.fuel && term('fuel', unit.fuel));
+  // A test is chosen by the kind of oven, a job by its address, and the rest by whose oven it is.
+  const subject = stage === 'production' ? oven : isSiteStage(stage) ? unit.site : unit.customer;
+  const other = subject === unit.customer ? oven : unit.customer;
+  return (
+    <RecordRow
+      mono
+      href={`/task/${taskIdOf(unit.id, stage)}`}
+      title={unit.serial}
+      facts={[subject, namesStage ? term('stage', stage) : other, age(since)]}
+      status={<StateTag state={state} />}
+    >
+      {unit.holds.length > 0 && <HeldTag />}
+      <WaitingTag lane={unit.id} />
+    </RecordRow>
+  );
+}

@@ -1,0 +1,23 @@
+import { needsAttention } from '@ovens/domain';
+import { useEffect, useMemo, useState } from 'react';
+import { useProfile, useRecords, useUnits } from '@/hooks/useRecords';
+
+const MINUTE_MS = 60_000;
+
+/** A tablet is left on the dashboard for days, and a deadline nears although no record changes. */
+function useMinute() {
+  const [now, setNow] = useState(() => new Date().toISOString());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date().toISOString()), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}
+
+export function useAttention() {
+  const profile = useProfile();
+  const units = useUnits();
+  const timeZone = useRecords((view) => view.list('settings')[0]?.timeZone ?? 'UTC');
+  const now = useMinute();
+  return useMemo(() => needsAttention({ units }, profile, now, timeZone), [now, profile, timeZone, units]);
+}

@@ -1,0 +1,25 @@
+export const attention = {
+  attention: {
+    title: 'Needs attention',
+    seeAll: 'See all {{total}}',
+    all: 'All',
+    filter: 'Reason',
+    none: 'Nothing needs your attention.',
+    others: '{{count}} more',
+    dueToday: 'Due today',
+    daysLeft_one: '{{count}} day left',
+    daysLeft_other: '{{count}} days left',
+    daysLate_one: '{{count}} day late',
+    daysLate_other: '{{count}} days late',
+    reasons: {
+      stopped: 'Job stopped',
+      damage: 'Damage undecided',
+      held: 'On hold',
+      failed: 'Test failed',
+      payment: 'Payment rejected',
+      unsigned: 'Job not signed',
+      carrier: 'Tell the carrier',
+      openItem: 'Open item'
+    }
+  }
+};

@@ -1,0 +1,27 @@
+import type { attention as english } from '../en/attention';
+
+export const attention: typeof english = {
+  attention: {
+    title: 'Requiere atención',
+    seeAll: 'Ver los {{total}}',
+    all: 'Todo',
+    filter: 'Motivo',
+    none: 'Nada requiere su atención.',
+    others: '{{count}} más',
+    dueToday: 'Vence hoy',
+    daysLeft_one: 'Queda {{count}} día',
+    daysLeft_other: 'Quedan {{count}} días',
+    daysLate_one: '{{count}} día tarde',
+    daysLate_other: '{{count}} días tarde',
+    reasons: {
+      stopped: 'Trabajo detenido',
+      damage: 'Daño sin decidir',
+      held: 'Retenida',
+      failed: 'Prueba fallida',
+      payment: 'Pago rechazado',
+      unsigned: 'Trabajo sin firma',
+      carrier: 'Avisar al transportista',
+      openItem: 'Pendiente en el sitio'
+    }
+  }
+};

@@ -1,0 +1,42 @@
+import type { Actor, Day, Instant, ReportedNews, Stage, Unit } from '../model';
+
+/** What a phone holds, already cut to its reader's scope. A reason about another kind of record adds it here. */
+export interface HeldRecords {
+  units: readonly Unit[];
+}
+
+export interface Reader {
+  actor: Actor;
+  now: Instant;
+  /** In the factory's time zone. */
+  today: Day;
+}
+
+/** Where a concern is dealt with: a stage's task, or else the unit's own page. */
+export interface Place {
+  unitId: string;
+  stage?: Stage;
+}
+
+/** One thing that is waiting for someone. */
+export interface Concern {
+  /** No other concern with the same reason has this id. */
+  id: string;
+  /** What it is about, such as an oven's serial number. */
+  subject: string;
+  since: Instant;
+  /** The last day on which it can be dealt with. */
+  dueOn?: Day;
+  /** What people said about it. Show it through `sayDetail`. */
+  detail: string | null;
+  news?: ReportedNews;
+  /** How many more of its kind the oven has. */
+  others?: number;
+  place: Place;
+}
+
+export interface ReasonRule {
+  /** Lower comes first. */
+  rank: number;
+  find(records: HeldRecords, reader: Reader): Concern[];
+}

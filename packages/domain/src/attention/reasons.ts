@@ -1,0 +1,105 @@
+import { canOpen, canWork, isAdmin } from '../access';
+import { daysBefore, daysBetween } from '../calendar';
+import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Hold, type Stage, type Unit } from '../model';
+import { awaitsReinspection } from '../workflow/holds';
+import { countedStatus } from '../workflow/standing';
+import type { Concern, Reader, ReasonRule } from './concern';
+
+/** A job is usually signed for on the visit that completes it, so until then it is not a concern. */
+const DAYS_TO_SIGN = 1;
+/** A missed deadline cannot be met any more. Once its case is settled, it is listed only for this long. */
+const DAYS_MISSED = 7;
+
+type OfUnit = Omit<Concern, 'id' | 'subject' | 'place'> & { stage?: Stage };
+
+/** A reason that gives an oven at most one row. */
+const eachUnit =
+  (find: (unit: Unit, reader: Reader) => OfUnit | undefined): ReasonRule['find'] =>
+  ({ units }, reader) =>
+    units.flatMap((unit) => {
+      const found = find(unit, reader);
+      if (!found) return [];
+      const { stage, ...concern } = found;
+      return { ...concern, id: unit.id, subject: unit.serial, place: { unitId: unit.id, stage } };
+    });
+
+/** Whoever works a stage in the factory deals with any oven there. A job is its own technician's, once it has one. */
+function dealsWith(actor: Actor, unit: Unit, stage: Stage): boolean {
+  const assigneeId = SITE_STAGES.includes(stage) ? unit.stages[stage]?.assigneeId : null;
+  return canWork(actor, stage) && (isAdmin(actor) || !assigneeId || assigneeId === actor.id);
+}
+
+/** The first of these stages whose task is stalled, either by a rejection or for want of a signature. */
+function stalled(unit: Unit, actor: Actor, stages: readonly Stage[], rejected: boolean): OfUnit | undefined {
+  for (const stage of stages) {
+    const standing = unit.stages[stage];
+    if (!standing?.stalledAt || (standing.status === 'rejected') !== rejected) continue;
+    if (dealsWith(actor, unit, stage))
+      return { stage, since: standing.stalledAt, detail: standing.stallReason ?? null };
+  }
+  return undefined;
+}
+
+const rejectedIn = (...stages: Stage[]) => eachUnit((unit, { actor }) => stalled(unit, actor, stages, true));
+
+const handlesFreight = (actor: Actor, unit: Unit) => canOpen(actor, unit, 'shipping');
+const isUndecided = ({ decision }: DamageCase) => decision === null;
+const aboutDamage = (damage: DamageCase, count: number): OfUnit => ({
+  since: damage.doneAt,
+  detail: damage.notes || null,
+  others: count - 1
+});
+
+/** An admin releases holds. Anyone else is concerned only if a hold stops work that is theirs. */
+function held(unit: Unit, { actor }: Reader): OfUnit | undefined {
+  const listedAsDamage = ({ id }: Hold) =>
+    handlesFreight(actor, unit) && unit.damageCases.some((damage) => damage.holdId === id && isUndecided(damage));
+  const [oldest, ...others] = unit.holds.filter((hold) => !listedAsDamage(hold));
+  if (!oldest) return undefined;
+  const stopsWork = (stage: Stage) =>
+    (countedStatus(unit, stage) ?? 'approved') !== 'approved' && dealsWith(actor, unit, stage);
+  if (!isAdmin(actor) && !STAGES.some(stopsWork)) return undefined;
+  return { since: oldest.doneAt, detail: oldest.reason, news: oldest.news, others: others.length };
+}
+
+function undecidedDamage(unit: Unit, { actor }: Reader): OfUnit | undefined {
+  const cases = unit.damageCases.filter(isUndecided);
+  return cases[0] && handlesFreight(actor, unit) ? aboutDamage(cases[0], cases.length) : undefined;
+}
+
+function untoldCarrier(unit: Unit, { actor, today }: Reader): OfUnit | undefined {
+  const stillMatters = (damage: DamageCase) =>
+    isUndecided(damage) || awaitsReinspection(damage) || daysBetween(damage.tellCarrierBy, today) <= DAYS_MISSED;
+  const cases = unit.damageCases.filter((damage) => !damage.carrierToldOn && stillMatters(damage));
+  if (!cases[0] || !handlesFreight(actor, unit)) return undefined;
+  return { ...aboutDamage(cases[0], cases.length), dueOn: cases[0].tellCarrierBy };
+}
+
+function unsignedJob(unit: Unit, { actor, now }: Reader): OfUnit | undefined {
+  // The sign-off also signs for the installation, so the later stage is the one to open.
+  const found = stalled(unit, actor, [...SITE_STAGES].reverse(), false);
+  return found && (found.detail !== null || found.since < daysBefore(now, DAYS_TO_SIGN)) ? found : undefined;
+}
+
+function openItems(unit: Unit, { actor }: Reader): OfUnit | undefined {
+  const [oldest, ...others] = unit.openItems.filter(({ closed }) => !closed);
+  if (!oldest) return undefined;
+  const begun = SITE_STAGES.filter((stage) => countedStatus(unit, stage));
+  const stages = begun.length ? begun : SITE_STAGES;
+  if (!stages.some((stage) => dealsWith(actor, unit, stage))) return undefined;
+  return { since: oldest.doneAt, detail: oldest.text, others: others.length };
+}
+
+/** Every reason why something needs attention. The app does not compile until a new one has its words and its icon. */
+export const ATTENTION_REASONS = {
+  stopped: { rank: 10, find: rejectedIn(...SITE_STAGES) },
+  damage: { rank: 20, find: eachUnit(undecidedDamage) },
+  held: { rank: 30, find: eachUnit(held) },
+  failed: { rank: 40, find: rejectedIn('production') },
+  payment: { rank: 50, find: rejectedIn('accounting') },
+  unsigned: { rank: 60, find: eachUnit(unsignedJob) },
+  carrier: { rank: 70, find: eachUnit(untoldCarrier) },
+  openItem: { rank: 80, find: eachUnit(openItems) }
+} satisfies Record<string, ReasonRule>;
+
+export type AttentionReason = keyof typeof ATTENTION_REASONS;
