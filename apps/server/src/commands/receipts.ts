@@ -12,7 +12,9 @@ type Key = Pick<Schema['receipts'], 'userId' | 'keyHash'>;
 export type Ticket = Key & { fingerprint: string };
 
 const [IV_BYTES, TAG_BYTES] = [12, 16];
-const hashOf = (key: string) => hash('sha256', key, 'base64url');
+/** Every answer leaves a receipt, so its digests are cut short: 96 bits for one user's keys, and 72 for a request. */
+const [KEY_CHARACTERS, FINGERPRINT_CHARACTERS] = [16, 12];
+const hashOf = (key: string) => hash('sha256', key, 'base64url').slice(0, KEY_CHARACTERS);
 
 export function assertEpoch({ epoch }: Sender, write: Write): void {
   if (epoch !== undefined && epoch !== write.epoch) throw refuse('restored', undefined, 412);
@@ -34,7 +36,7 @@ export class Receipts {
     return {
       userId: actor.id,
       keyHash: hashOf(key),
-      fingerprint: this.secrets.digest('request', key, digestOf(request))
+      fingerprint: this.secrets.digest('request', key, digestOf(request)).slice(0, FINGERPRINT_CHARACTERS)
     };
   }
 

@@ -1,11 +1,11 @@
 import type { HistoryEvent } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import { stored } from '../shared/database/docs';
 import type { Db } from '../shared/database/schema';
+import { historyDocOf, historyEventIn } from './history-doc';
 
 export async function appendHistory(write: Write, events: HistoryEvent[]): Promise<void> {
   for (const event of events) {
-    const row = { unitId: event.unitId, seq: write.nextSeq(), doc: JSON.stringify(event) };
+    const row = { unitId: event.unitId, seq: write.nextSeq(), doc: historyDocOf(event) };
     await write.db.insertInto('history').values(row).execute();
   }
 }
@@ -20,5 +20,5 @@ export async function historyOf(db: Db, unitId: string, before: number, limit: n
     .orderBy('seq', 'desc')
     .limit(limit)
     .execute();
-  return rows.map(stored<HistoryEvent>);
+  return rows.map(({ seq, doc }) => ({ seq, record: historyEventIn(unitId, doc) }));
 }

@@ -68,6 +68,7 @@ export interface Schema extends QualityTables {
   counts: { dealerKey: string; stage: Stage; status: Status; total: number };
   /** Holds, inspections and photos, which routes name without their unit. A photo has a stage and a file. */
   parts: { id: string; unitId: string; stage: Stage | null; fileKey: string | null };
+  /** A `doc` here is in the short form of `store/history-doc.ts`. */
   history: { unitId: string; seq: number; doc: string };
   notifications: {
     id: string;

@@ -10,11 +10,14 @@ import {
   type TaskOfFormat1,
   type Unit
 } from '@ovens/domain';
+import { sql } from 'kysely';
 import { decode } from '../../shared/database/docs';
 import type { Db } from '../../shared/database/schema';
 import { saveChecklists } from '../../store/checklists.repository';
+import { historyDocOf } from '../../store/history-doc';
+import { everyUnitId } from '../../store/units.repository';
 import type { Ddl } from '../ddl';
-import { rewriteDocs } from '../rewrite';
+import { allOrNothing, rewriteDocs } from '../rewrite';
 
 async function eventsOf(db: Db, unitId: string, code: HistoryCode): Promise<HistoryEvent[]> {
   const rows = await db
@@ -66,11 +69,27 @@ async function upgradeTask(stored: TaskOfFormat1 | PackedTask, db: Db): Promise<
   return task;
 }
 
+async function shortenHistory(db: Db, unitId: string): Promise<void> {
+  const rows = await db.selectFrom('history').select(['seq', 'doc']).where('unitId', '=', unitId).execute();
+  for (const row of rows.filter(({ doc }) => doc.startsWith('{'))) {
+    const doc = historyDocOf(decode<HistoryEvent>(row.doc));
+    await db.updateTable('history').set({ doc }).where('unitId', '=', unitId).where('seq', '=', row.seq).execute();
+  }
+}
+
+const shortenReceipts = (db: Db) =>
+  db
+    .updateTable('receipts')
+    .set({ keyHash: sql`substr(keyHash, 1, 16)`, fingerprint: sql`substr(fingerprint, 1, 12)` })
+    .execute();
+
 export async function packedTasks(ddl: Ddl): Promise<void> {
   await ddl.createTable('checklists', { columns: { id: 'id', doc: 'text' }, primary: ['id'] });
   await ddl.createTable('formerAccess', { columns: { userId: 'id', doc: 'text' }, primary: ['userId'] });
   await ddl.addColumn('sessions', 'endedBecause', 'word');
-  // Units go first, because they read their tasks' answers in the old format.
+  // The order matters: units read their tasks in the old format, and both read history in the old format.
   await rewriteDocs(ddl.db, 'units', upgradeUnit);
   await rewriteDocs(ddl.db, 'tasks', upgradeTask);
+  for await (const id of everyUnitId(ddl.db)) await allOrNothing(ddl.db, (db) => shortenHistory(db, id));
+  await shortenReceipts(ddl.db);
 }
