@@ -15,7 +15,7 @@ const CORS = {
   // Tokens travel in a header, never in a cookie, so another origin gains nothing by being allowed.
   origin: '*',
   methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-  exposedHeaders: ['content-disposition', 'retry-after', 'x-request-id'],
+  exposedHeaders: '*',
   maxAge: 7_200
 };
 

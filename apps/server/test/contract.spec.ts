@@ -1,6 +1,6 @@
 import { ROUTES } from '@ovens/domain';
 import { FakeServer } from '@ovens/fake';
-import { goodValue, ok, PASSWORD, startServer } from './support';
+import { AS_APP, goodValue, ok, PASSWORD, queued, startServer } from './support';
 import { sendTo } from './support/transport';
 
 const BACKENDS = {
@@ -155,6 +155,108 @@ describe.each(Object.keys(BACKENDS))('the %s', (name) => {
     expect((await ok(tester(`GET /units/${unit.id}/history?limit=2`))).items.map(({ code }) => code)).toEqual([
       'released',
       'held'
+    ]);
+  });
+
+  it('merges answers by item, and applies those that do not clash', async () => {
+    const unit = await newUnit();
+    const { id, items } = await task(unit, 'production');
+    const answer = (as, answers, extra?) => as(`PATCH /tasks/${id}/items`, { answers }, extra);
+    const to = (at, value, was = null) => ({ itemId: items[at].id, value, was });
+    await ok(answer(admin, [to(1, '0.05')]));
+    expect(await ok(answer(tester, [to(0, 'true')]))).toMatchObject({ version: 3 });
+
+    const partly = () =>
+      answer(tester, [to(1, '0.02'), to(2, 'true'), to(3, 'maybe')], { headers: queued(undefined, 'part') });
+    for (const { status, body } of [await partly(), await partly()]) {
+      expect([status, body.items[0].value, body.issues.map(({ field }) => field)]).toEqual([
+        409,
+        '0.05',
+        ['answers[0].was', 'answers[2].value']
+      ]);
+      expect(body.changes.map(({ kind }) => kind)).toEqual(['checklist', 'unit', 'task', 'dashboard']);
+    }
+    expect((await task(unit, 'production')).items.slice(0, 4).map(({ value }) => value)).toEqual([
+      'true',
+      '0.05',
+      'true',
+      null
+    ]);
+    expect(await ok(tester('POST /sync/receipts', { keys: ['part'] }))).toEqual({ known: ['part'] });
+  });
+
+  it('gives an app packed tasks, and a patch for an answer to the task that it holds', async () => {
+    const unit = await newUnit();
+    const { id, items } = await task(unit, 'production');
+    const kindsIn = ({ changes }) => changes.map(({ kind }) => kind);
+    const { changes } = await ok(tester(`GET /units/${unit.id}/changes`, undefined, { headers: AS_APP }));
+    expect([kindsIn({ changes }), changes[2].record.items]).toEqual([
+      ['checklist', 'unit', 'task'],
+      { checklist: changes[0].id }
+    ]);
+
+    const answer = (at, seq) =>
+      ok(
+        tester(
+          `PATCH /tasks/${id}/items`,
+          { answers: [{ itemId: items[at].id, value: 'true', was: null }] },
+          { headers: queued(seq) }
+        )
+      );
+    const first = await answer(0, changes[2].seq);
+    const second = await answer(2, first.patch.seq);
+    expect([kindsIn(first), kindsIn(second), second.patch.after]).toEqual([['unit', 'dashboard'], [], first.patch.seq]);
+    const behind = await answer(3, first.patch.seq);
+    expect([kindsIn(behind).slice(0, 3), behind.patch]).toEqual([['checklist', 'unit', 'task'], undefined]);
+  });
+
+  it('saves the fields of a recipe that nobody else changed', async () => {
+    const { id } = await ok(admin('POST /recipes', { title: 'Focaccia', model: 'Other', tempC: 230, minutes: 20 }));
+    await ok(admin(`PATCH /recipes/${id}`, { tempC: 240, was: { tempC: 230 } }));
+    const edit = { tempC: 220, minutes: 25, was: { tempC: 230, minutes: 20 } };
+    const { status, body } = await admin(`PATCH /recipes/${id}`, edit, { headers: queued() });
+    expect([status, body.fields, body.changes[0].record]).toMatchObject([409, ['tempC'], { tempC: 240, minutes: 25 }]);
+    await ok(admin(`DELETE /recipes/${id}`));
+  });
+
+  it('holds the unit for bad news that is told, or is refused for a role or for the app’s age', async () => {
+    const [told, forbidden, outdated] = [await newUnit(), await newUnit(), await newUnit()];
+    const leaver = await hire('production');
+    await ok(admin(`PATCH /users/${leaver.id}`, { role: null }));
+    const report = { unitId: told.id, kind: 'fail', stage: 'production', attempt: 1, reason: 'Leak' };
+    const headers = { 'x-protocol': '9', 'x-epoch': 'old' };
+    expect(
+      await leaver('POST /bad-news', { reports: [report, { ...report, unitId: 'unknown' }] }, { headers })
+    ).toEqual({ status: 200, body: {} });
+
+    const fail = (as, unit, extra?) =>
+      as(`PATCH /tasks/${unit.id}~production`, { version: 1, action: { type: 'fail', reason: 'Leak' } }, extra);
+    expect(await refusal(fail(leaver, forbidden))).toBe('403 forbidden');
+    expect(await refusal(fail(tester, outdated, { headers: { prefer: 'return=changes' } }))).toBe('426 update_needed');
+    for (const { id } of [told, forbidden, outdated]) {
+      expect((await ok(admin(`GET /units/${id}`))).holds).toMatchObject([{ news: { kind: 'fail', reason: 'Leak' } }]);
+    }
+  });
+
+  it('says why a session ended, unless its owner signed out', async () => {
+    const [leaver, forgetful, careful, tidy] = [
+      await hire('crating'),
+      await hire('crating'),
+      await hire('crating'),
+      await hire('crating')
+    ];
+    await ok(admin(`PATCH /users/${leaver.id}`, { active: false }));
+    await ok(admin(`PATCH /users/${leaver.id}`, { active: true }));
+    await ok(admin(`POST /users/${forgetful.id}/reset`, {}));
+    const { token } = await ok(clientOf()('POST /auth/login', { email: careful.email, password: PASSWORD }));
+    await ok(clientOf(token)('POST /me/password', { currentPassword: PASSWORD, password: 'another-password' }));
+    await ok(tidy('POST /auth/logout', {}));
+    const replies = await Promise.all([leaver, forgetful, careful, tidy].map((phone) => phone('GET /me')));
+    expect(replies.map(({ status, body }) => `${status} ${body.params?.because}`)).toEqual([
+      '401 deactivated',
+      '401 reset',
+      '401 password_changed',
+      '401 undefined'
     ]);
   });
 

@@ -1,7 +1,7 @@
 import { link, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { StartError } from '../config/config';
-import { readState } from '../shared/database/database';
+import { readState, type Database } from '../shared/database/database';
 import { migrate, migrationState } from '../upgrade/migrate';
 import { filePathIn, filesFolderIn, syncFolder } from '../shared/files/folder-store';
 import { copyFiles, fileKeysIn, type Digests } from './files';
@@ -32,9 +32,22 @@ async function shareFiles(parent: string, folder: string, keys: string[]): Promi
   return files;
 }
 
+/** MySQL keeps the part of a migration that it got through. Its tables then fit neither release. */
+export class UnfinishedUpgrade extends StartError {}
+
+async function assertUpgradeNotBegun(source: Database, blank: Database): Promise<void> {
+  if (!(await migrationState(source.engine)).pending.length) return;
+  const present = await source.reader.introspection.getTables();
+  for (const { name, columns } of await blank.reader.introspection.getTables()) {
+    if (present.find((table) => table.name === name)?.columns.length === columns.length) continue;
+    throw new UnfinishedUpgrade('An upgrade of this database was cut short. Start the server, which finishes it');
+  }
+}
+
 async function fill(folder: string, source: Storage, migrations: string[]) {
   return withStorage({ dataDir: folder }, async ({ database, files }) => {
     await migrate(database.engine, migrations);
+    await assertUpgradeNotBegun(source.database, database);
     const tables = await tablesOf(database);
     await atOneMoment(source.database, (from) => database.write(({ db }) => copyRows(from, db, tables)));
     const keys = await fileKeysIn(database.reader);

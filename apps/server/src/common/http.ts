@@ -11,8 +11,8 @@ import { refusalFor } from './refusal.filter';
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
   zlibOptions: { level: 2 },
-  // Below this, compressing saves less than a packet or two.
-  threshold: 2_048,
+  // Below this, a reply fits in 1 kB with its headers as it is.
+  threshold: 600,
   // Up to this, handing a reply to another thread and back takes longer than compressing it.
   syncThreshold: 131_072,
   globalDecompression: false

@@ -21,7 +21,9 @@ export function historyDocOf(event: HistoryEvent): string {
   const { unitId, code, stage, audience, by, at, doneAt, params, detail, dealerId, ...others } = event;
   const extras = { detail: detail ?? undefined, dealerId: dealerId ?? undefined, ...others };
   const time = Date.parse(at);
-  const ownParams = Object.fromEntries(Object.entries(params).filter(([name, value]) => name !== 'stage' || value !== stage));
+  const ownParams = Object.fromEntries(
+    Object.entries(params).filter(([name, value]) => name !== 'stage' || value !== stage)
+  );
   const doc: HistoryDoc = [code, stage, audience, by.id, by.name, time, time - Date.parse(doneAt), ownParams];
   if (Object.values(extras).some((value) => value !== undefined)) doc.push(extras);
   return JSON.stringify(doc);

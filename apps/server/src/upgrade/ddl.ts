@@ -25,7 +25,7 @@ export interface Table {
 }
 
 const unlessThere = (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'ER_DUP_KEYNAME' && error.code !== 'ER_DUP_FIELDNAME') throw error;
+  if (error.code !== 'ER_DUP_KEYNAME') throw error;
 };
 
 /**
@@ -40,7 +40,9 @@ export class Ddl {
 
   /** The new column is null in every row. */
   async addColumn(table: string, column: string, type: keyof typeof TYPES): Promise<void> {
-    await this.db.schema.alterTable(table).addColumn(column, TYPES[type]).execute().catch(unlessThere);
+    const columns = (await this.db.introspection.getTables()).find(({ name }) => name === table)?.columns ?? [];
+    if (columns.some(({ name }) => name === column)) return;
+    await this.db.schema.alterTable(table).addColumn(column, TYPES[type]).execute();
   }
 
   async createTable(name: string, { columns, primary, clustered, unique = [], indexes = [] }: Table): Promise<void> {

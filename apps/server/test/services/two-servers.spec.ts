@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ADMIN, Client, ok, until } from '../support';
+import { ADMIN, AS_APP, Client, ok, patchesIn, until } from '../support';
 import { expectExactly } from '../support/audit';
 import { Crew } from '../support/crew';
 import { launch, ownStorage, startProcess, temporaryFolder } from '../support/process';
@@ -41,6 +41,17 @@ describe('two servers', () => {
     await ok(a.admin.patch(`/users/${dealer.profile.id}`, { active: false }));
     await until(() => outsider.ended, 'the stream of a deactivated user to end');
     stream.close();
+  });
+
+  test('an answer on one is a patch on the other, for those who work its stage', async () => {
+    const oven = await a.oven();
+    const [tester, crater] = [on(b, await a.as('production')), on(b, await a.as('crating'))];
+    await ok(oven.answer('production', 'Data plate', 'true'));
+    const [stream, outsider] = [await tester.listen(AS_APP), await crater.listen(AS_APP)];
+    await ok(oven.answer('production', 'Insulation', 'true'));
+    await until(() => patchesIn(stream).length > 0, 'a patch');
+    expect([patchesIn(stream), patchesIn(outsider)]).toMatchObject([[{ task: oven.taskId('production') }], []]);
+    for (const open of [stream, outsider]) open.close();
   });
 
   test('a photo sent to one is served by the other', async () => {

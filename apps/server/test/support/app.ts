@@ -39,7 +39,13 @@ export class TaskOnPhone {
 
   item = (label) => this.task.items.find((item) => item.label.includes(label));
 
-  answerTo = (item, value, more = {}) => ({ itemId: item.id, value, was: item.value, doneAt: new Date().toISOString(), ...more });
+  answerTo = (item, value, more = {}) => ({
+    itemId: item.id,
+    value,
+    was: item.value,
+    doneAt: new Date().toISOString(),
+    ...more
+  });
 
   send = (answers, headers = queued(this.seq)) =>
     this.client.patch(`/tasks/${this.task.id}/items`, { attempt: this.task.attempt, answers }, headers);

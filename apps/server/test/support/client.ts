@@ -84,3 +84,7 @@ export class Client {
     });
   }
 }
+
+/** The patches among the events that a stream has had. */
+export const patchesIn = ({ text }) =>
+  [...text.matchAll(/^data: (\{"task".*)\n\n/gm)].map(([, json]) => JSON.parse(json));
