@@ -36,7 +36,13 @@ export function AttentionCard({ all, most }: { all: readonly Attention[]; most: 
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, overflow: 'hidden' },
-  head: { minHeight: TARGET.least, paddingLeft: SPACE.m, paddingRight: SPACE.xs, borderBottomWidth: 1 },
+  head: {
+    alignContent: 'center',
+    minHeight: TARGET.least,
+    paddingLeft: SPACE.m,
+    paddingRight: SPACE.xs,
+    borderBottomWidth: 1
+  },
   title: { flexGrow: 1, fontWeight: '700' },
   // The card's edge cuts off the last row's rule.
   rows: { marginBottom: -1 }

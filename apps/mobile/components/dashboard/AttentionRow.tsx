@@ -27,7 +27,7 @@ function sayWait({ since, daysLeft }: Attention, { t, age }: Words): string {
   return t(daysLeft > 0 ? 'attention.daysLeft' : 'attention.daysLate', { count: Math.abs(daysLeft) });
 }
 
-export function AttentionRow({ attention }: { attention: Attention }) {
+export function AttentionRow({ attention, lines = 1 }: { attention: Attention; lines?: number }) {
   const words = useWords();
   const { t, detail } = words;
   const { tones, colors, card } = useAppTheme();
@@ -51,7 +51,7 @@ export function AttentionRow({ attention }: { attention: Attention }) {
             {sayWait(attention, words)}
           </Text>
         </Row>
-        <Text variant="bodyMedium" numberOfLines={1} style={quiet}>
+        <Text variant="bodyMedium" numberOfLines={lines} style={quiet}>
           <Mono size={14}>{subject}</Mono> {detail(attention)}
         </Text>
       </Fill>

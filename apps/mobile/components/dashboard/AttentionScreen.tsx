@@ -7,13 +7,17 @@ import { useWords } from '@/hooks/useWords';
 import { AttentionRow } from './AttentionRow';
 import { useAttention } from './useAttention';
 
+/** Filters for a list shorter than this would take more room than they save. */
+const FILTERS_FROM = 12;
+
 export function AttentionScreen() {
   const { t, count } = useWords();
   const all = useAttention();
   const [chosen, choose] = useState<AttentionReason | null>(null);
   const reasons = [...new Set(all.map(({ reason }) => reason))];
+  const filtered = reasons.length > 1 && all.length >= FILTERS_FROM;
   // Once the last row of the chosen reason has been dealt with, the list shows them all again.
-  const filter = reasons.find((reason) => reason === chosen) ?? null;
+  const filter = reasons.find((reason) => filtered && reason === chosen) ?? null;
   const rowsOf = (only: AttentionReason | null) => all.filter(({ reason }) => !only || reason === only);
   const options = [null, ...reasons].map((value) => ({
     value,
@@ -25,10 +29,10 @@ export function AttentionScreen() {
       title={t('attention.title')}
       items={rowsOf(filter)}
       keyOf={({ id }) => id}
-      renderItem={({ item }) => <AttentionRow attention={item} />}
+      renderItem={({ item }) => <AttentionRow attention={item} lines={3} />}
       empty={<Empty icon="check-circle-outline" message={t('attention.none')} />}
     >
-      {reasons.length > 1 && (
+      {filtered && (
         <Choices
           look="filter"
           label={t('attention.filter')}

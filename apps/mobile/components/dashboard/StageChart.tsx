@@ -6,19 +6,23 @@ import Svg, { Rect } from 'react-native-svg';
 import { Icon, Mono, Row, Touch } from '@/components/common';
 import { STATE_LOOK } from '@/constants/states';
 import { RADIUS, SPACE, useAppTheme } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 
 /** Approved work only ever grows and would flatten the rest, so it has a figure and no bar. */
 const OPEN: readonly Status[] = ['pending', 'in_progress', 'rejected'];
 const COLUMNS: readonly Status[] = [...OPEN, 'approved'];
-const COLUMN_WIDTH = 56;
+const COLUMN_WIDTH = { tight: 57, roomy: 88 };
+const ROOMY_FROM = 1000;
 const BAR_HEIGHT = 8;
 
 const sumOf = (counts: StageCounts, statuses = OPEN) => statuses.reduce((sum, status) => sum + counts[status], 0);
 
 function useColumnStyle() {
   const { fontScale } = useWindowDimensions();
-  return [styles.column, { flexBasis: COLUMN_WIDTH * Math.max(1, fontScale) }];
+  const { contentWidth } = useWindowSize();
+  const width = contentWidth >= ROOMY_FROM ? COLUMN_WIDTH.roomy : COLUMN_WIDTH.tight;
+  return [styles.column, { width: width * Math.max(1, fontScale) }];
 }
 
 /** @param scale the open work that fills the whole width. */
@@ -50,7 +54,7 @@ function StageRow({ counts, scale }: { counts: StageCounts; scale: number }) {
   const { stage } = counts;
   const figures = STATUSES.map((status) => `${term('state', stateFor(stage, status))} ${counts[status]}`);
   const colorOf = (status: Status) =>
-    counts[status] && OPEN.includes(status) ? tones[STATE_LOOK[status].tone].strong : colors.outline;
+    counts[status] && OPEN.includes(status) ? tones[STATE_LOOK[status].tone].strong : colors.onSurfaceVariant;
   return (
     <Touch
       aria-label={`${term('stage', stage)}: ${figures.join(', ')}`}
@@ -64,7 +68,7 @@ function StageRow({ counts, scale }: { counts: StageCounts; scale: number }) {
         <Row style={styles.columns}>
           {COLUMNS.map((status) => (
             <View key={status} style={column}>
-              <Mono size={16} color={colorOf(status)}>
+              <Mono size={OPEN.includes(status) ? 16 : 14} color={colorOf(status)}>
                 {count(counts[status])}
               </Mono>
             </View>
@@ -108,7 +112,7 @@ const styles = StyleSheet.create({
   status: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
   stage: { justifyContent: 'center', gap: 2, paddingHorizontal: SPACE.s, paddingVertical: 2, borderTopWidth: 1 },
   line: { gap: 0 },
-  name: { flexGrow: 1, flexBasis: 90, fontWeight: '700' },
+  name: { flexGrow: 1, flexBasis: 88, minWidth: 88, fontWeight: '700' },
   columns: { gap: 0, flexShrink: 1, justifyContent: 'flex-end' },
   column: { flexShrink: 1, alignItems: 'center' }
 });

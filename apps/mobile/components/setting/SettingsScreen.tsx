@@ -1,7 +1,7 @@
 import { changePasswordSchema, LANGUAGES, profileSchema } from '@ovens/domain';
 import { router } from 'expo-router';
 import { VersionEntry } from '@/components/auth/UpdateScreen';
-import { Button, Card, dotted, Entry, Muted, Section, useSheet } from '@/components/common';
+import { Button, Card, Columns, dotted, Entry, Muted, Section, Stack, useSheet } from '@/components/common';
 import { Choices, Field, FormSheet, PasswordField, Toggle } from '@/components/form';
 import { Screen } from '@/components/navigation';
 import { ACCENTS, type Accent } from '@/constants/theme';
@@ -57,38 +57,46 @@ export function SettingsScreen() {
   const changePassword = (body: object) =>
     accountService.changePassword(body).then(() => toast(t('settings.passwordChanged')));
   return (
-    <Screen root narrow title={t('tabs.settings')}>
-      <Section title={t('settings.profile')}>
-        <Entry
-          icon="account-outline"
-          title={name}
-          detail={dotted(email, role && term('role', role), dealerId)}
-          onPress={() => sheet.show('name')}
-        />
-        <Entry icon="key-outline" title={t('settings.changePassword')} onPress={() => sheet.show('password')} />
-        <Card>
-          <Toggle
-            label={t('settings.notifications')}
-            hint={t('settings.notificationsHint')}
-            value={notifying}
-            onChange={setNotifying}
-          />
-        </Card>
-      </Section>
-      <Section title={t('settings.appearance')}>
-        <Appearance />
-      </Section>
-      <Section title={t('settings.device')}>
-        <Entry
-          icon="cloud-sync-outline"
-          title={t('sync.title')}
-          detail={credentials.server}
-          onPress={() => router.push('/sync')}
-        />
-        <VersionEntry />
-        <Button icon="account-switch-outline" label={t('auth.switch')} onPress={() => router.push('/switch-user')} />
-        <SignOutButton />
-      </Section>
+    <Screen root title={t('tabs.settings')}>
+      <Columns>
+        <Stack>
+          <Section title={t('settings.profile')}>
+            <Entry
+              icon="account-outline"
+              title={name}
+              detail={dotted(email, role && term('role', role), dealerId)}
+              onPress={() => sheet.show('name')}
+            />
+            <Entry icon="key-outline" title={t('settings.changePassword')} onPress={() => sheet.show('password')} />
+            <Card>
+              <Toggle
+                label={t('settings.notifications')}
+                hint={t('settings.notificationsHint')}
+                value={notifying}
+                onChange={setNotifying}
+              />
+            </Card>
+          </Section>
+          <Section title={t('settings.device')}>
+            <Entry
+              icon="cloud-sync-outline"
+              title={t('sync.title')}
+              detail={credentials.server}
+              onPress={() => router.push('/sync')}
+            />
+            <VersionEntry />
+            <Button
+              icon="account-switch-outline"
+              label={t('auth.switch')}
+              onPress={() => router.push('/switch-user')}
+            />
+            <SignOutButton />
+          </Section>
+        </Stack>
+        <Section title={t('settings.appearance')}>
+          <Appearance />
+        </Section>
+      </Columns>
       {sheet.shown === 'name' && (
         <FormSheet
           title={t('settings.profile')}

@@ -27,7 +27,7 @@ export interface Concern {
   since: Instant;
   /** The last day on which it can be dealt with. */
   dueOn?: Day;
-  /** What people said about it. Show it through `sayDetail`. */
+  /** What people said about it, or else whose oven it is. Show it through `sayDetail`. */
   detail: string | null;
   news?: ReportedNews;
   /** How many more of its kind the oven has. */

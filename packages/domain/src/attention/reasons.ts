@@ -20,7 +20,13 @@ const eachUnit =
       const found = find(unit, reader);
       if (!found) return [];
       const { stage, ...concern } = found;
-      return { ...concern, id: unit.id, subject: unit.serial, place: { unitId: unit.id, stage } };
+      return {
+        ...concern,
+        id: unit.id,
+        subject: unit.serial,
+        detail: concern.detail ?? unit.customer,
+        place: { unitId: unit.id, stage }
+      };
     });
 
 /** Whoever works a stage in the factory deals with any oven there. A job is its own technician's, once it has one. */
