@@ -27,6 +27,8 @@ void i18n.init({
   initAsync: false,
   interpolation: { escapeValue: false }
 });
+// A wait is counted in seconds for programs, and rounded up to whole minutes for people.
+i18n.services.formatter?.add('minutes', (seconds: number) => String(Math.ceil(seconds / 60)));
 
 /** The product's word for a stage, a status, a field and so on. An unknown one stays as it is. */
 export const term = <G extends TermGroup>(group: G, key: Term<G>, language: Language = 'en') =>

@@ -35,7 +35,7 @@ export const refusal = {
   bad_code: 'That code is wrong, used or expired. Ask an admin for a new one',
   forbidden: 'Your role may not do this',
   not_found: 'That record does not exist, or is not yours to see',
-  rate_limited: 'Too many tries. Wait {{seconds}} seconds',
+  rate_limited: 'Too many tries. Wait {{seconds, minutes}} min',
   server_error: 'The server could not do this. Nothing was changed',
   unavailable: 'The server cannot reach its {{part}}. Try again shortly',
   disk_full: 'The server’s disk is full. Tell an admin',

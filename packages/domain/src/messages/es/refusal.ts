@@ -37,7 +37,7 @@ export const refusal: typeof english = {
   bad_code: 'El código es incorrecto, ya se usó o caducó. Pida otro a un administrador',
   forbidden: 'Su función no permite hacer esto',
   not_found: 'Ese registro no existe o no puede verlo',
-  rate_limited: 'Demasiados intentos. Espere {{seconds}} segundos',
+  rate_limited: 'Demasiados intentos. Espere {{seconds, minutes}} min',
   server_error: 'El servidor no pudo hacerlo. No se cambió nada',
   unavailable: 'El servidor no tiene acceso a: {{part}}. Inténtelo en un momento',
   disk_full: 'El disco del servidor está lleno. Avise a un administrador',
