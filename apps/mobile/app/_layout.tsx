@@ -11,6 +11,7 @@ import { Button } from '@/components/common';
 import { MONO } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { shell } from '@/platform/shell';
+import { countFirstReleaseWork } from '@/store/others';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 import { watchForUpdates } from '@/store/update';
@@ -25,6 +26,7 @@ async function start(): Promise<void> {
     console.warn
   );
   await Promise.all([fonts, usePreferences.persist.rehydrate(), useSession.getState().resume()]);
+  countFirstReleaseWork().catch(console.warn);
 }
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {

@@ -1,13 +1,15 @@
 // The people who used this device before the present one, and the work that they left on it.
 import type { ErrorBody, Profile } from '@ovens/domain';
+import { clearShelfOfFormat1, shelvesOfFormat1 } from '@ovens/sync';
 import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 import { documents } from '@/platform/documents';
 import { secrets } from '@/platform/secrets';
 import { storage } from '@/platform/storage';
 import { authService } from '@/service/auth';
-import { clearLeftovers } from '@/service/leftovers';
+import { clearLeftovers, removeUnusedPhotos } from '@/service/leftovers';
 import { openLink, type Link } from '@/service/link';
+import { usePreferences } from './preferences';
 import { setOnline, unsentIn } from './queue';
 import { wasShutOut } from './session-end';
 
@@ -41,6 +43,9 @@ async function leavers(): Promise<Map<string, Leaver>> {
   const entries = await storage.entries(LEAVER);
   return new Map(entries.map(([key, value]) => [key.slice(LEAVER.length), JSON.parse(value) as Leaver]));
 }
+
+/** 1.0.0 kept no note of who had left, but their storage is still here. */
+const leftUnderFirstRelease = () => shelvesOfFormat1(storage, usePreferences.getState().server);
 
 const show = (namespace: string, { profile, unsent, sends }: Leaver) =>
   useOthers.setState({ [namespace]: { name: profile.name, unsent, sending: sends !== null } });
@@ -129,6 +134,17 @@ export const clearDevice = () =>
     for (const [namespace, leaver] of await leavers()) await save(namespace, { ...leaver, toClear: true });
     documents.forgetShared();
     for (const [namespace, leaver] of await leavers()) await clear(namespace, leaver);
+    for (const { namespace } of await leftUnderFirstRelease()) {
+      await clearShelfOfFormat1(storage, namespace);
+      await removeUnusedPhotos(namespace);
+    }
+  });
+
+export const countFirstReleaseWork = () =>
+  changes.runExclusive(async () => {
+    for (const { namespace, name, unsent } of await leftUnderFirstRelease()) {
+      useOthers.setState({ [namespace]: { name, unsent, sending: false } });
+    }
   });
 
 /** Carries on, at the app's start, with whatever earlier people left. It never waits for the network. */

@@ -73,7 +73,7 @@ export const subjectOf = (command: Command) => taskIdIn(command) ?? command.id;
 
 export const attemptOf = ({ body }: Command) => ('attempt' in body ? body.attempt : undefined);
 
-export const oldestFirst = (a: Edit, b: Edit) => (a.id < b.id ? -1 : 1);
+export const oldestFirst = (a: Pick<Edit, 'id'>, b: Pick<Edit, 'id'>) => (a.id < b.id ? -1 : 1);
 
 /** Something typed or tapped into a task: an answer, a comment or a field. */
 export const isEntry = ({ type, body }: Command) => type === 'answer' || (type === 'editTask' && !body.action);

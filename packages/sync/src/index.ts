@@ -2,7 +2,7 @@ export type { Difference } from './differences';
 export { attemptOf, isEntry, isVerdict, laneOf, type Edit, type Question } from './edit';
 export { valuesWritten } from './edit-rules';
 export { SyncEngine, type SyncStatus } from './engine';
-export { NewerFormat } from './formats';
+export { clearShelfOfFormat1, NewerFormat, shelvesOfFormat1 } from './formats';
 export type { NotApplied, Unapplied } from './not-applied';
 export * from './ports';
 export { isErrorBody, type Trouble } from './replies';

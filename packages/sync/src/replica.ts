@@ -16,7 +16,7 @@ import { inScope } from './in-scope';
 import { Outbox } from './outbox';
 import type { Device, Owner } from './ports';
 import type { Trouble } from './replies';
-import { Shelf } from './shelf';
+import { namespaceOf, Shelf } from './shelf';
 import { View } from './view';
 
 /** Stands in until the first pull. Nothing that the server stores depends on it. */
@@ -46,14 +46,14 @@ export class Replica {
     readonly onChange: () => void
   ) {
     this.profile = owner.profile;
-    this.shelf = new Shelf(device, owner);
+    this.shelf = new Shelf(device, namespaceOf(owner));
     this.cache = new Cache(this.shelf, (kind, id) => this.view.recordChanged(kind, id));
     this.outbox = new Outbox(this.shelf, this.keep, (lane) => this.view.laneChanged(lane));
     this.view = new View(this.cache, this.outbox, this.context);
   }
 
   async open(): Promise<void> {
-    await migrate(this.shelf);
+    await migrate(this);
     await Promise.all([this.cache.open(scopeKeyOf(this.profile), this.device.appVersion), this.outbox.load()]);
     await this.openEdited();
   }

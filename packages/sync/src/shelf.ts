@@ -1,7 +1,8 @@
 import { digestOf } from '@ovens/domain';
-import type { Device, Owner } from './ports';
+import type { Device } from './ports';
 
-export const namespaceOf = ({ server, profile }: Owner) => digestOf([server, profile.id]).slice(0, 16);
+export const namespaceOf = ({ server, profile }: { server: string; profile: { id: string } }) =>
+  digestOf([server, profile.id]).slice(0, 16);
 
 /** One owner's part of the device's storage: JSON, one record a key. */
 export class Shelf {
@@ -9,9 +10,9 @@ export class Shelf {
 
   constructor(
     private readonly device: Pick<Device, 'storage' | 'siblings'>,
-    owner: Owner
+    namespace: string
   ) {
-    this.prefix = `${namespaceOf(owner)}/`;
+    this.prefix = `${namespace}/`;
   }
 
   async keys(prefix: string): Promise<string[]> {

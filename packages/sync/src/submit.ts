@@ -38,7 +38,7 @@ export type Intent = Command & {
 };
 
 /** Each answer, comment and action is an edit of its own, so that one which is refused takes no other with it. */
-function partsOf(intent: Intent): Intent[] {
+export function partsOf(intent: Intent): Intent[] {
   if (intent.type === 'answer') {
     return intent.body.answers
       .flatMap(({ comment, commentWas, ...answer }) => [
@@ -55,7 +55,7 @@ function partsOf(intent: Intent): Intent[] {
 const asJson = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 
 /** The edit that an intent makes on this state, without its place in the queue. */
-function editFor(replica: Replica, intent: Intent, state: LaneState): Omit<Edit, 'id' | 'needs'> {
+export function editFor(replica: Replica, intent: Intent, state: LaneState): Omit<Edit, 'id' | 'needs'> {
   const { file, shown, item: itemShown, title, asTyped, ...given } = intent;
   const { profile, device } = replica;
   const task = taskIn(state, taskIdIn(intent) ?? '');

@@ -11,7 +11,14 @@ export { recordsOfAttempt } from './lifecycle';
 export { canDetach } from './photos';
 export { colleagueEntries, commentKeyOf, fieldValuesOf, valuesCovered, type ColleagueEntry } from './seen';
 export * from './standing';
-export { signedStatement, STATEMENT_FORMAT, statementFor, tasksSignedWith } from './statement';
+export {
+  shownNow,
+  STATEMENT_FORMATS,
+  signedStatement,
+  STATEMENT_FORMAT,
+  statementFor,
+  tasksSignedWith
+} from './statement';
 export * from './steps';
 export { fieldEdit, fieldsIn } from './task-edits';
 export type { Effects } from './unit-update';
