@@ -72,7 +72,7 @@ it('check 5: Start then Confirm shows confirmed and creates a Shipping task', as
   const crater = await factory.phoneOf('crating');
   await crater.openTask('Crating', 'SN-1001');
   await crater.tap('Start');
-  await crater.tap('Confirm');
+  await crater.confirm('Confirm');
   await crater.seesButton(/^SN-1001 Confirmed/);
   await becomes(unit, 'crating', 'approved');
   expect(await factory.server.admin.all('/tasks?stage=shipping')).toMatchObject([{ status: 'pending' }]);
@@ -136,7 +136,7 @@ it('check 10: sign-off with a signature approves the task and raises the approve
   await technician.openTask('Commissioning', 'SN-1001');
   await technician.fill((await unit.task('commissioning')).items);
   await technician.sees('100%');
-  await technician.tap('Sign-off');
+  await technician.confirm('Sign-off');
   await technician.type('Customer’s name', 'Chef');
   await technician.draw();
   await technician.tap('Submit sign-off');

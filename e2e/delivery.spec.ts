@@ -17,7 +17,7 @@ async function cleanReport(dealer) {
   for (const label of DOCK_CHECKS) await dealer.answer(label, 'Yes');
   await dealer.choose('OK');
   await dealer.type('Receiver’s name', 'Receiver');
-  await dealer.tap('Submit report');
+  await dealer.confirm('Submit report');
 }
 
 it("takes at most 8 taps from the dealer's home to a clean report", async () => {
@@ -28,6 +28,42 @@ it("takes at most 8 taps from the dealer's home to a clean report", async () => 
   await dealer.seesButton(/^SN-1 Inspected/);
   await dealer.synced();
   expect(await reports()).toMatchObject([{ condition: 'ok', receiverName: 'Receiver', crateOpened: false }]);
+});
+
+it('wants a checklist finished once it is begun, and files a report without one that says so', async () => {
+  const { reports, dealer } = await dock();
+  await dealer.tap(/^SN-1/);
+  await dealer.answer('Every piece', 'Yes');
+  await dealer.choose('OK');
+  await dealer.tap('Submit report');
+  await dealer.tap(/^Not answered: Serial number matches/);
+
+  await dealer.tap('Back');
+  await dealer.tap(/^SN-1/);
+  await dealer.sees('Your draft, not saved yet');
+  await dealer.tap('Discard');
+  await dealer.sees('Discard this draft?');
+  await dealer.tap('Discard');
+  await dealer.seesNo('Your draft, not saved yet');
+  await dealer.choose('OK');
+  await dealer.type('Receiver’s name', 'Receiver');
+  await dealer.tap('Submit report');
+  await dealer.sees('No check was answered. The report will say so.');
+  await dealer.tap(/^Yes, /);
+  await dealer.tap(/^SN-1 Inspected/);
+  await dealer.sees('No checklist filled in');
+  expect(await reports()).toMatchObject([{ condition: 'ok' }]);
+});
+
+it('shows the carrier figures changing as reports come in', async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' }, 'dispatch');
+  await ok(oven.inspect());
+  const shipper = await factory.phoneOf('shipping');
+  await shipper.tab('Deliveries');
+  await shipper.sees('0 of 1');
+  const { id } = await oven.photo('shipping', {}, 'dealer');
+  await ok(oven.inspect({ condition: 'damaged', attachmentIds: [id] }));
+  await shipper.sees('1 of 1');
 });
 
 it('delivers one damaged report with three photos through a reload offline and a failed upload', async () => {
@@ -52,7 +88,7 @@ it('delivers one damaged report with three photos through a reload offline and a
   expect(await dealer.valueOf('Place')).toBe('Left panel');
   await dealer.tap('Add a signature (optional)');
   await dealer.draw();
-  await dealer.tap('Submit report');
+  await dealer.confirm('Submit report');
   await dealer.seesButton(/^SN-1.*Waiting to sync/);
   await dealer.seesButton('5 edits waiting to sync');
   await dealer.page.reload();
@@ -93,7 +129,7 @@ it('refuses a file that is no image by name, shrinks a large one, and keeps the 
   await dealer.sees('“dent.jpg” is not a JPEG, PNG or WebP image');
   await dealer.seesButton('Photo 1 of 1');
   for (const label of DOCK_CHECKS) await dealer.answer(label, 'Yes');
-  await dealer.tap('Submit report');
+  await dealer.confirm('Submit report');
   await until(async () => (await reports()).length === 1);
   const { photoUrls } = (await reports())[0];
   const { width } = await sharp((await factory.server.admin.get(photoUrls[0])).body).metadata();
@@ -135,7 +171,7 @@ describe("the factory's decision", () => {
     await dealer.tap('File inspection');
     await dealer.choose('OK');
     await dealer.type('Receiver’s name', 'Receiver');
-    await dealer.tap('Submit report');
+    await dealer.confirm('Submit report');
     await admin.seesNo(/^File a fresh inspection/);
     expect((await oven.unit()).holds).toHaveLength(1);
     await admin.tap('Release hold');
@@ -145,7 +181,10 @@ describe("the factory's decision", () => {
   it('to return it puts the oven back in test, with its evidence kept', async () => {
     const { admin } = await decide('Return to factory');
     await (await factory.phoneOf('production')).seesButton(/^SN-1 In progress/);
-    expect((await readPdf(await admin.download('Evidence pack (PDF)'))).text).toContain('Dented door');
+    await admin.sees('Earlier shipment');
+    for (const document of ['Report (PDF)', 'Evidence pack (PDF)']) {
+      expect((await readPdf(await admin.download(document))).text).toContain('Dented door');
+    }
   });
 });
 

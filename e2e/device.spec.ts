@@ -44,7 +44,7 @@ it('files one inspection when the server saves it but answers only after the tim
     await shipper.answer(label, 'Yes');
   await shipper.choose('OK');
   await shipper.type('Receiver’s name', 'Receiver');
-  await shipper.tap('Submit report');
+  await shipper.confirm('Submit report');
   await until(() => tries === 1);
   await shipper.synced();
   expect(tries).toBe(2);
@@ -58,10 +58,25 @@ it('says that a dispatch queued offline is not cleared to leave, and why it wait
   await shipper.goOffline();
   await shipper.type('Carrier', 'Freight Co');
   await shipper.type('Tracking number', 'TRK1234');
-  await shipper.tap('Confirm dispatch');
+  await shipper.confirm('Confirm dispatch');
+  await shipper.page.getByRole('dialog').getByText(/^The server has not confirmed this dispatch/).waitFor();
+  await shipper.tap('Understood');
   await shipper.seesButton(/^SN-1.*Not cleared to leave until synced/);
   await shipper.tap('3 edits waiting to sync');
   expect(await shipper.text(/^No connection to the server/).isVisible()).toBe(true);
+});
+
+it.each([500, 502])('shows when it last synced, and no ticked cloud, while the server answers %i', async (status) => {
+  const tester = await factory.phoneOf('production');
+  await tester.tap('Everything is synced');
+  const isPull = ({ pathname }) => pathname === '/sync';
+  await tester.page.context().route(isPull, (route) => route.fulfill({ status, body: 'Bad gateway' }));
+  await tester.tap('Sync now');
+  await tester.seesButton(/^Sync · Last synced \d\d:\d\d$/);
+  await tester.sees(/^Last synced \d\d:\d\d$/);
+  await tester.seesNo('Everything is synced');
+  await tester.page.context().unroute(isPull);
+  await tester.synced();
 });
 
 it('opens by itself for an account that gets its role, and clears the push token with the toggle', async () => {

@@ -28,7 +28,7 @@ it('fails a gas oven on a reading with a photo, retests and passes it offline, a
   await tester.tap('Start retest');
   await tester.sees(/^Failed last time: 4.2/);
   await tester.fill(items);
-  await tester.tap('Pass production');
+  await tester.confirm('Pass production');
   await tester.seesButton(/^SN-1 Approved/);
   expect((await oven.task('production')).attempts).toEqual([]);
 
@@ -69,10 +69,11 @@ it("does not write half-typed text over a colleague's failing reading unseen", a
   await tester.synced();
   await tester.type(/^Oven temperature/, '261');
   await ok(oven.answer('production', 'Oven temperature', '300', 'tester2'));
-  await tester.sees('Someone changed this to “300” while you were typing');
+  await tester.sees('tester2: 300 °C');
   await tester.tap(/^Pass/);
-  await tester.tap(/^Someone changed this/);
-  await tester.tap('Use theirs');
+  await tester.tap(/^Your entry was not applied: Oven temperature/);
+  await tester.sees('Theirs: 300 °C · Yours: 261 °C');
+  await tester.tap('Keep theirs');
   expect(await tester.valueOf(/^Oven temperature/)).toBe('300');
 });
 
@@ -83,9 +84,47 @@ it("switches user on the same task, and the verdict carries the new tester's nam
   await tester.synced();
   await tester.tap('Switch user');
   await tester.signIn('tester2@test.example');
-  await tester.tap('Pass tester2');
+  await tester.confirm('Pass tester2');
   await until(async () => (await oven.task('production')).status === 'approved');
   expect((await oven.task('production')).attempts[0].by.name).toBe('tester2');
+});
+
+it('takes the first tap on Library after a comment, although the comment is saved while the finger is down', async () => {
+  const { oven, tester } = await bench();
+  const row = tester.item('Insulation');
+  await tester.answer('Insulation', 'No');
+  await tester.type('Comment', 'Arcs at the terminal', row);
+  const library = tester.find('button', 'Library', row);
+  await library.hover();
+  const before = await library.boundingBox();
+  await tester.page.waitForTimeout(500);
+  await tester.page.mouse.down();
+  await until(async () => (await oven.task('production')).items.some(({ comment }) => comment));
+  expect(await library.boundingBox()).toEqual(before);
+  await Promise.all([tester.page.waitForEvent('filechooser'), tester.page.mouse.up()]);
+});
+
+it('fills Pass with green only once nothing blocks it', async () => {
+  const { tester, items } = await bench();
+  const isFilled = () =>
+    tester.find('button', /^Pass/).evaluate((button) => getComputedStyle(button).backgroundColor !== 'rgba(0, 0, 0, 0)');
+  expect(await isFilled()).toBe(false);
+  await tester.fill(items);
+  await until(isFilled);
+  await tester.answer('Insulation', 'No');
+  await until(async () => !(await isFilled()));
+});
+
+it('names who passed a test, and calls the reason for a send-back what it is', async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' });
+  await oven.fill('production');
+  await ok(oven.act('production', 'pass', undefined, 'tester2'));
+  const tester = await factory.phoneOf('production');
+  await tester.openTask('Production', 'SN-1');
+  await tester.sees(/^Passed by tester2 · \w+ \d+, \d{4}/);
+  await ok(factory.server.admin.post(`/units/${oven.id}/send-back`, { note: 'Dropped in the yard' }));
+  await tester.sees('Why it came back');
+  await tester.seesNo('What was reworked');
 });
 
 it('opens a serial from a keyboard-style scanner, with or without the search field in use', async () => {
@@ -112,7 +151,7 @@ it('holds the unit when a Fail made offline arrives after someone else has passe
   await oven.fill('production');
   await ok(oven.act('production', 'pass', undefined, 'tester2'));
   await tester.goOnline();
-  await tester.sees('Changed by tester2; your edit not applied');
+  await tester.sees('This task is approved and can no longer change');
   await tester.seesButton(/^SN-1 Approved.*On hold/);
   expect((await oven.unit()).holds).toMatchObject([{ reason: expect.stringContaining('Gas leak') }]);
 });

@@ -70,6 +70,12 @@ export class Phone {
   }
 
   tap = (name, within?) => this.press('button', name, within);
+  /** Taps a step that cannot be undone, and says yes in the sheet that it opens. */
+  async confirm(name) {
+    await this.tap(name);
+    await this.tap(/^Yes, /);
+  }
+
   choose = (name, within?) => this.press('radio', name, within);
   tab = (name) => this.press('tab', name);
   item = (label) => this.page.getByRole('group', named(starting(label))).first();

@@ -1,4 +1,4 @@
-import { refuse, type ErrorBody, type Instant, type Profile, type TaskPatch } from '@ovens/domain';
+import { refuse, type Command, type ErrorBody, type Instant, type Obstacle, type Profile, type Task, type TaskPatch } from '@ovens/domain';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { tellBadNews, untoldBadNews } from './bad-news';
 import { Drafts } from './drafts';
@@ -12,8 +12,8 @@ import * as recourse from './recourse';
 import { Replica } from './replica';
 import type { Interruption, Trouble } from './replies';
 import { Sender } from './sender';
-import { setAside } from './set-aside';
-import { submit, type Intent } from './submit';
+import { ownEntriesRefused, setAside } from './set-aside';
+import { judge, submit, type Intent } from './submit';
 import { keepOnlyUnsent, tidy } from './tidy';
 import { Typing } from './typing';
 import type { View } from './view';
@@ -131,6 +131,16 @@ export class SyncEngine {
   }
 
   submit = (...intents: Intent[]) => this.replica.turn(() => submit(this.replica, intents, this.typing.blockersOf));
+
+  /** Throws what `submit` would reject with, and saves nothing. The unit must be opened. */
+  rehearse = (...intents: Intent[]): void => void judge(this.replica, intents, this.typing.blockersOf);
+
+  /** The person's own input that blocks any verdict on a task: typing that is not saved, and entries not applied. */
+  unsettledOn({ id, unitId, attempt }: Pick<Task, 'id' | 'unitId' | 'attempt'>): Obstacle[] {
+    const command: Command = { type: 'editTask', id, unitId, body: { attempt } };
+    const refused = ownEntriesRefused(this.replica.outbox.setAsideIn(unitId), { subject: id, command });
+    return [...this.typing.blockersOf(command), ...refused];
+  }
 
   /** Reads a unit's tasks from storage. Until then the view has the unit without them. */
   openUnit = (unitId: string) => this.replica.turn(() => this.replica.cache.openUnits([unitId]));

@@ -117,18 +117,14 @@ function fateOf(edit: Pick<Edit, 'command' | 'news'>, refusal: Refusal): 'queued
   return (isEntry(edit.command) || edit.news) && !isBadInput(refusal) ? 'set aside' : 'refused';
 }
 
-/**
- * Judges intents on one unit or recipe together, then saves them one by one. It resolves, with the edits' ids, only
- * once they are stored, and rejects with the `Refusal` that the server would give.
- * @param unsaved names the typing on a task that has not become an edit.
- */
-export async function submit(replica: Replica, intents: Intent[], unsaved: (verdict: Command) => Obstacle[]) {
-  const { cache, outbox, view, device } = replica;
-  const lane = intents[0]?.unitId ?? intents[0]?.id ?? '';
-  if (!cache.isOpened(lane)) await cache.openUnits([lane]);
+const laneIn = (intents: Intent[]) => intents[0]?.unitId ?? intents[0]?.id ?? '';
 
+/** The edits that intents would make, each with its fate. It saves nothing, and throws what `submit` would reject with. */
+export function judge(replica: Replica, intents: Intent[], unsaved: (verdict: Command) => Obstacle[]) {
+  const { outbox, view } = replica;
+  const lane = laneIn(intents);
   let state = view.state(lane);
-  const steps = intents.flatMap(partsOf).map((intent) => {
+  return intents.flatMap(partsOf).map((intent) => {
     const before = view.including(state, intent);
     const edit = editFor(replica, intent, before);
     const { command } = edit;
@@ -140,9 +136,20 @@ export async function submit(replica: Replica, intents: Intent[], unsaved: (verd
     if (fate === 'queued') state = after;
     return { edit, before, after: state, overtakenBy: fate === 'set aside' ? refusal : null };
   });
+}
+
+/**
+ * Judges intents on one unit or recipe together, then saves them one by one. It resolves, with the edits' ids, only
+ * once they are stored, and rejects with the `Refusal` that the server would give.
+ * @param unsaved names the typing on a task that has not become an edit.
+ */
+export async function submit(replica: Replica, intents: Intent[], unsaved: (verdict: Command) => Obstacle[]) {
+  const { cache, outbox, view, device } = replica;
+  const lane = laneIn(intents);
+  if (!cache.isOpened(lane)) await cache.openUnits([lane]);
 
   const ids: string[] = [];
-  for (const { before, after, overtakenBy, ...step } of steps) {
+  for (const { before, after, overtakenBy, ...step } of judge(replica, intents, unsaved)) {
     const id = outbox.nextId(device.now(), device.newId());
     const edit: Edit = { ...step.edit, id, needs: needsOf(replica, step.edit.command, before) };
     if (overtakenBy) {

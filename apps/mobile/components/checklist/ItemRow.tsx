@@ -1,4 +1,4 @@
-import { isFailing, isOpenPoint, wasCorrected, type ChecklistItem } from '@ovens/domain';
+import { isFailing, isOpenPoint, ownComment, wasCorrected, type ChecklistItem, type Person } from '@ovens/domain';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -6,36 +6,64 @@ import { Button, Card, dotted, Fill, IconButton, Muted, Row, Tag } from '@/compo
 import { TypedInput } from '@/components/form';
 import { Place } from '@/components/navigation';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
+import { ClashAt } from '@/components/sync';
 import { SPACE, useAppTheme } from '@/constants/theme';
-import { useEngine } from '@/hooks/useRecords';
+import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import { TypedAnswer } from './TypedAnswer';
-import type { AnswerSink, ItemPhoto } from './types';
-import { YesNo } from './YesNo';
+import { ColleagueLine } from './ColleagueLine';
+import { Comments } from './Comments';
+import { ITEM_VIEWS } from './kinds';
+import type { AnswerProps, ItemPhoto } from './types';
+import { useItemTyping } from './typing-stores';
 
-interface ItemRowProps {
-  item: ChecklistItem;
+interface ItemRowProps extends AnswerProps {
   /** The same check in the last attempt. */
   last?: ChecklistItem;
   photos: readonly ItemPhoto[];
-  sink: AnswerSink;
+}
+
+const isAmiss = (item: ChecklistItem) => isFailing(item) || isOpenPoint(item);
+
+/**
+ * The item and photos that the row has made room for. They follow the person's own answers and taps, but not a
+ * colleague's changes, which would otherwise push the rows below away from a finger on its way down.
+ */
+function useLaidOut(item: ChecklistItem, photos: readonly ItemPhoto[], userId: string) {
+  const [laidOut, setLaidOut] = useState({ item, photos });
+  const catchUp = () => setLaidOut({ item, photos });
+  if (item.doneBy?.id === userId && item.value !== laidOut.item.value) catchUp();
+  return { laidOut, catchUp };
 }
 
 export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemRowProps) {
   const { t, term, answer } = useWords();
   const { tones } = useAppTheme();
-  const { drafts } = useEngine();
-  const commentKey = `${sink.draftKey}/${item.key}/comment`;
-  const [opened, setOpened] = useState(() => drafts.get(commentKey) !== undefined);
+  const { id: userId } = useProfile();
+  const { laidOut, catchUp } = useLaidOut(item, photos, userId);
+  const commentStore = useItemTyping(sink, item, 'comment');
+  const comment = ownComment(item, userId)?.text;
+  const [opened, setOpened] = useState(() => commentStore.get() !== undefined || comment !== undefined);
+  const { Control, tapped } = ITEM_VIEWS[item.kind];
   const { attach } = sink;
-  const failing = isFailing(item);
-  const amiss = failing || isOpenPoint(item);
-  const needsPhoto = item.photo === 'required' && !photos.length;
-  const detailed = attach && (opened || amiss || item.comment !== undefined);
 
+  const isOwn = ({ by }: { by?: Person | null }) => by?.id === userId;
+  const theirComments = item.comments?.filter((theirs) => !isOwn(theirs)) ?? [];
+  const shownComments = laidOut.item.comments?.filter((theirs) => !isOwn(theirs)) ?? [];
+  const newComments = theirComments.filter(({ text }) => !shownComments.some((shown) => shown.text === text));
+  const newPhotos = photos.filter((photo) => photo.by && !isOwn(photo) && !laidOut.photos.some(({ id }) => id === photo.id));
+  const shownPhotos = photos.filter((photo) => !newPhotos.includes(photo));
+  const unread = newComments.length + newPhotos.length > 0;
+  const asksWhy = attach && isAmiss(laidOut.item);
+  const detailed = attach && (opened || asksWhy || comment !== undefined);
+  const edge = isAmiss(item) ? tones[isFailing(item) ? 'bad' : 'warn'].strong : 'transparent';
+
+  const toggle = () => {
+    setOpened(unread || !opened);
+    catchUp();
+  };
   return (
     <Place id={item.id} role="group" aria-label={item.label}>
-      <Card style={[styles.card, { borderColor: amiss ? tones[failing ? 'bad' : 'warn'].strong : 'transparent' }]}>
+      <Card style={[styles.card, { borderColor: edge }]}>
         <Row style={styles.head}>
           <Fill>
             <Text variant="titleMedium" style={styles.label}>
@@ -44,13 +72,14 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
             {(item.help || !item.required) && (
               <Muted>{dotted(!item.required && t('checklist.optional'), item.help)}</Muted>
             )}
+            {'taskId' in sink && <ColleagueLine item={item} comments={newComments} photos={newPhotos} />}
           </Fill>
           {attach && (
             <View style={styles.more}>
               <IconButton
-                icon="camera-plus-outline"
-                label={t('checklist.addDetail')}
-                onPress={() => setOpened(!opened)}
+                icon={unread ? 'chevron-down' : 'camera-plus-outline'}
+                label={t(unread ? 'checklist.showNew' : 'checklist.addDetail')}
+                onPress={toggle}
               />
             </View>
           )}
@@ -60,34 +89,29 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
             {t(isFailing(last) ? 'checklist.lastFailed' : 'checklist.last', { value: answer(last) })}
           </Tag>
         )}
-        {item.kind === 'bool' ? <YesNo item={item} sink={sink} /> : <TypedAnswer item={item} sink={sink} />}
-        {wasCorrected(item) && (
+        <Control item={item} sink={sink} />
+        {'taskId' in sink && <ClashAt taskId={sink.taskId} place={item.id} />}
+        {wasCorrected(laidOut.item) && (
           <Muted>
             {t('checklist.corrected', {
-              values: item.replaced?.map(({ value }) => answer({ ...item, value })).join(', ')
+              values: laidOut.item.replaced?.map(({ value }) => answer({ ...item, value })).join(', ')
             })}
           </Muted>
         )}
-        {amiss && attach && !item.comment && !photos.length && (
-          <Muted>{t(failing ? 'checklist.askFailing' : 'checklist.askOpen')}</Muted>
-        )}
+        <Comments comments={shownComments} />
+        {/* This stays once there is a comment. Going as the comment is saved, it would pull Library from under the tap. */}
+        {asksWhy && <Muted>{t(isFailing(laidOut.item) ? 'checklist.askFailing' : 'checklist.askOpen')}</Muted>}
         {detailed && (
-          <TypedInput
-            id={`${item.id}/comment`}
-            label={term('field', 'comment')}
-            draftKey={commentKey}
-            saved={item.comment ?? ''}
-            onSave={(comment) => sink.answer({ itemId: item.id, comment: comment.trim() || null })}
-          />
+          <TypedInput id={`${item.id}/comment`} label={term('field', 'comment')} store={commentStore} saved={comment ?? ''} />
         )}
-        {needsPhoto && (
+        {item.photo === 'required' && !shownPhotos.length && (
           <Tag tone="warn" icon="camera">
             {t('checklist.photoRequired')}
           </Tag>
         )}
-        <PhotoStrip photos={photos} removal={sink.removal} />
+        <PhotoStrip photos={shownPhotos} removal={sink.removal} />
         {attach && (detailed || item.photo === 'required') && <AddPhotos onPhoto={(photo) => attach(photo, item)} />}
-        {opened && item.kind === 'bool' && item.value !== null && (
+        {opened && tapped && laidOut.item.value !== null && (
           <Button
             mode="text"
             label={t('checklist.clear')}

@@ -6,14 +6,22 @@ import { useAnchors } from '@/components/navigation';
 import { SPACE, TARGET } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 
-/** Live progress, and a jump to the next thing missing. */
-export function Meter({ items, photos }: { items: readonly ChecklistItem[]; photos: readonly Attachment[] }) {
+interface MeterProps {
+  items: readonly ChecklistItem[];
+  photos: readonly Attachment[];
+  /** The rows and fields where the person's edit clashed with a colleague's. */
+  clashes?: readonly string[];
+}
+
+/** Live progress, and a jump to the next clash or else to the next thing missing. */
+export function Meter({ items, photos, clashes = [] }: MeterProps) {
   const { t } = useWords();
   const anchors = useAnchors();
   const progress = progressOf(items);
   const { answered, required } = tally(items);
   const failing = items.filter(isFailing).length;
   const next = items.find((item) => gapsIn(item, photos).length > 0);
+  const [clash] = clashes;
   return (
     <Row gap="m" style={styles.meter}>
       <Fill
@@ -35,7 +43,10 @@ export function Meter({ items, photos }: { items: readonly ChecklistItem[]; phot
         </Row>
         <Bar share={progress / 100} tone={failing ? 'bad' : required && !next ? 'good' : 'info'} height={8} />
       </Fill>
-      {next && (
+      {clash && (
+        <Button mode="text" tone="bad" icon="account-multiple" label={t('checklist.notApplied', { count: clashes.length })} onPress={() => anchors.reveal(clash)} />
+      )}
+      {next && !clash && (
         <Button mode="text" icon="arrow-down" label={t('checklist.next')} onPress={() => anchors.reveal(next.id)} />
       )}
     </Row>

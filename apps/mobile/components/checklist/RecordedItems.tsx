@@ -4,6 +4,8 @@ import { Divider, Text } from 'react-native-paper';
 import { Card, dotted, Fill, Mono, Muted, Row, Stack, Tag } from '@/components/common';
 import { PhotoStrip } from '@/components/photos';
 import { useWords } from '@/hooks/useWords';
+import { Comments } from './Comments';
+import { ITEM_VIEWS } from './kinds';
 import type { ItemPhoto } from './types';
 
 type StatedItem = Statement['checklists'][number]['items'][number];
@@ -11,6 +13,7 @@ type StatedItem = Statement['checklists'][number]['items'][number];
 function Recorded({ item, photos }: { item: ChecklistItem | StatedItem; photos: readonly ItemPhoto[] }) {
   const { t, answer, range, time } = useWords();
   const full = 'id' in item ? item : null;
+  const under = item.value !== null && ITEM_VIEWS[item.kind].recorded === 'under';
   const limits = range(item);
   const who = full?.doneAt && dotted(full.doneBy?.name, time(full.doneAt));
   return (
@@ -18,11 +21,11 @@ function Recorded({ item, photos }: { item: ChecklistItem | StatedItem; photos: 
       <Row gap="m" style={styles.line}>
         <Fill>
           <Text variant="bodyLarge">{item.label}</Text>
-          {item.kind === 'text' && item.value && <Text variant="titleMedium">{item.value}</Text>}
+          {under && <Text variant="titleMedium">{answer(item)}</Text>}
           {limits && <Muted>{t('checklist.limits', { limits })}</Muted>}
           {who && <Muted>{who}</Muted>}
         </Fill>
-        {(item.kind !== 'text' || !item.value) && <Mono size={17}>{answer(item)}</Mono>}
+        {!under && <Mono size={17}>{answer(item)}</Mono>}
       </Row>
       {full && isFailing(full) && (
         <Tag tone="bad" icon="alert-octagon">
@@ -41,7 +44,7 @@ function Recorded({ item, photos }: { item: ChecklistItem | StatedItem; photos: 
           })}
         </Tag>
       )}
-      {item.comment && <Muted>“{item.comment}”</Muted>}
+      <Comments comments={full?.comments ?? (item.comment ? [{ by: null, text: item.comment }] : [])} />
       <PhotoStrip photos={photos.filter((photo) => full && photo.itemId === full.id)} />
     </Stack>
   );

@@ -1,31 +1,24 @@
-import { isOutOfRange, parseAnswer, type ChecklistItem } from '@ovens/domain';
+import { isOutOfRange, parseAnswer } from '@ovens/domain';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Fill, IconButton, Muted, Row, Stack, Tag } from '@/components/common';
 import { FieldNote, Input, useTyped, VERBATIM } from '@/components/form';
 import { MONO } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
-import type { AnswerSink } from './types';
+import type { AnswerProps } from './types';
+import { useItemTyping } from './typing-stores';
 
-/** A reading, judged as it is typed, or a line of text. */
-export function TypedAnswer({ item, sink }: { item: ChecklistItem; sink: AnswerSink }) {
+export function TextAnswer({ item, sink }: AnswerProps) {
+  const typed = useTyped({ id: item.id, store: useItemTyping(sink, item, 'value'), saved: item.value ?? '' });
+  return <Input bare label={item.label} {...typed} enterKeyHint="done" />;
+}
+
+/** A reading, judged as it is typed. */
+export function Reading({ item, sink }: AnswerProps) {
   const { t, decimal, range } = useWords();
-  const { id, label, kind, value, unit, min } = item;
-  const { error, clash, ...typed } = useTyped({
-    id,
-    draftKey: `${sink.draftKey}/${item.key}`,
-    saved: kind === 'number' ? decimal(value ?? '') : (value ?? ''),
-    onSave: (text) => sink.answer({ itemId: id, value: text })
-  });
-  if (kind === 'text') {
-    return (
-      <>
-        <Input bare label={label} error={error} {...typed} enterKeyHint="done" />
-        {clash}
-      </>
-    );
-  }
-
+  const { id, label, value, unit, min } = item;
+  const store = useItemTyping(sink, item, 'value');
+  const { error, hint, ...typed } = useTyped({ id, store, saved: decimal(value ?? '') });
   const limits = range(item);
   const reading = typed.value === decimal(value ?? '') ? value : parseAnswer(item, typed.value).value;
   const out = reading != null && isOutOfRange({ ...item, value: reading });
@@ -56,8 +49,7 @@ export function TypedAnswer({ item, sink }: { item: ChecklistItem; sink: AnswerS
           <IconButton icon="plus-minus-variant" label={t('checklist.sign')} onPress={flipSign} />
         )}
       </Row>
-      <FieldNote error={error} />
-      {clash}
+      <FieldNote error={error} hint={hint} />
       {limits && (
         <Row wrap aria-live="polite" style={styles.judgement}>
           <Muted>{t('checklist.limits', { limits })}</Muted>

@@ -1,14 +1,13 @@
-import type { ChecklistItem } from '@ovens/domain';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Icon, Row, Touch } from '@/components/common';
 import { RADIUS, SPACE, useAppTheme } from '@/constants/theme';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useWords } from '@/hooks/useWords';
-import type { AnswerSink } from './types';
+import type { AnswerProps } from './types';
 
 /** One tap answers. A second tap on the same button does nothing, because gloves tap twice. */
-export function YesNo({ item, sink }: { item: ChecklistItem; sink: AnswerSink }) {
+export function YesNo({ item, sink }: AnswerProps) {
   const { term } = useWords();
   const { tones, colors } = useAppTheme();
   const toastOnFailure = useToastOnFailure();

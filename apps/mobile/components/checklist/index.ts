@@ -1,5 +1,7 @@
 export * from './Checklist';
+export * from './kinds';
 export * from './Meter';
 export * from './RecordedItems';
 export * from './types';
+export { taskTyping } from './typing-stores';
 export * from './useBlockers';

@@ -4,12 +4,29 @@ import type { KeptPhoto } from '@/service/photos';
 
 export type ItemPhoto = Shown & { itemId?: string | null };
 
-/** Where a checklist's answers go: a task, a report's draft or a preview. Keep it the same object between draws. */
-export interface AnswerSink {
-  /** The prefix of the keys under which unsaved typing in this checklist is kept. */
-  draftKey: string;
+interface Sink {
   answer(answer: Answer): Promise<unknown>;
   /** Left out where a checklist takes no comments or photos. */
   attach?(photo: KeptPhoto, item: ChecklistItem): Promise<unknown>;
   removal?(photo: ItemPhoto): (() => Promise<unknown>) | undefined;
+}
+
+/** A task's checklist, which colleagues may be answering too. */
+export interface TaskSink extends Sink {
+  taskId: string;
+  attempt: number;
+}
+
+/** A checklist that only this phone has: a report's draft or a preview. */
+export interface DraftSink extends Sink {
+  /** The prefix of the keys under which its unsaved typing is kept. */
+  draftKey: string;
+}
+
+/** Where a checklist's answers go. Keep it the same object between draws. */
+export type AnswerSink = TaskSink | DraftSink;
+
+export interface AnswerProps {
+  item: ChecklistItem;
+  sink: AnswerSink;
 }

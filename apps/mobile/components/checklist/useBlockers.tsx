@@ -1,8 +1,15 @@
 import { Refusal, type Obstacle } from '@ovens/domain';
-import { Button, Entry, Sheet, useSheet } from '@/components/common';
+import { Entry, Sheet, useSheet } from '@/components/common';
 import { useSaveTyping, type Refused } from '@/components/form';
-import { Footer, useAnchors } from '@/components/navigation';
+import { useAnchors } from '@/components/navigation';
+import { placeOf } from '@/components/sync';
 import { useWords } from '@/hooks/useWords';
+import { useQueue } from '@/store/queue';
+
+const clashedPlaces = () =>
+  useQueue
+    .getState()
+    .notApplied.flatMap(({ entries }) => entries.filter(({ state }) => state === 'clash').map(placeOf));
 
 type Guarded = () => Promise<Obstacle[] | void> | Obstacle[] | void;
 
@@ -13,19 +20,21 @@ export function useBlockers() {
   const saveTyping = useSaveTyping();
   const sheet = useSheet<{ action: string; blockers: Refused[] }>();
 
-  const worded = (obstacle: Obstacle & { field?: string }): Refused => ({
-    id: obstacle.itemId ?? obstacle.field ?? String(obstacle.params?.field ?? 'top'),
-    message: reason(obstacle)
-  });
+  const worded = (obstacle: Obstacle & { field?: string }): Refused => {
+    const id = obstacle.itemId ?? obstacle.field ?? String(obstacle.params?.field ?? 'top');
+    // An entry that was refused for anything but a clash is listed at the top, since its row may have gone.
+    const atTop = obstacle.code === 'own_input_refused' && !clashedPlaces().includes(id);
+    return { id: atTop ? 'top' : id, message: reason(obstacle) };
+  };
   const block = (action: string, blockers: Refused[]) => {
     if (blockers[0]) anchors.reveal(blockers[0].id);
     sheet.show({ action, blockers });
   };
 
   /** Saves what is typed, then runs the work. Blocked work either returns its blockers or throws a refusal. */
-  async function guard(action: string, work: Guarded, despiteTyping = false) {
+  async function guard(action: string, work: Guarded) {
     const refused = await saveTyping();
-    if (refused.length && !despiteTyping) return block(action, refused);
+    if (refused.length) return block(action, refused);
     try {
       const obstacles = await work();
       if (obstacles?.length) block(action, obstacles.map(worded));
@@ -54,15 +63,4 @@ export function useBlockers() {
       </Sheet>
     )
   };
-}
-
-/** A screen's one action, with its blockers. */
-export function GuardedFooter({ label, onSubmit }: { label: string; onSubmit: Guarded }) {
-  const { guard, sheet } = useBlockers();
-  return (
-    <Footer>
-      <Button grow mode="filled" label={label} onPress={() => guard(label, onSubmit)} />
-      {sheet}
-    </Footer>
-  );
 }

@@ -2,36 +2,41 @@ import {
   applyAnswers,
   claimDeadline,
   CONDITIONS,
-  gapsIn,
+  hasChecklist,
   isDispatched,
+  isFirstReport,
   isStaff,
   parse,
   inspectSchema,
   refuse,
+  reportGaps,
   signsOfDamage,
   taskIdOf,
   type Stamp,
   type Task,
   type Unit
 } from '@ovens/domain';
+import type { Intent } from '@ovens/sync';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
-import { Checklist, GuardedFooter, type AnswerSink } from '@/components/checklist';
+import { Checklist, type DraftSink } from '@/components/checklist';
 import { Button, Callout, Card, dotted, Fact, Section } from '@/components/common';
 import { Choices, Input, Toggle, TypingScope } from '@/components/form';
-import { goBack, MissingScreen, Place, Screen } from '@/components/navigation';
-import { attachIntents, isSigned, SignaturePad, type Pad } from '@/components/photos';
+import { Footer, goBack, MissingScreen, Place, Screen } from '@/components/navigation';
+import { attachIntents, isSigned, KeptDraft, SignaturePad, type Pad } from '@/components/photos';
 import { SerialCheck } from '@/components/scan';
 import { Setbacks } from '@/components/sync';
 import { useUnitLine } from '@/components/unit';
 import { useDraft } from '@/hooks/useDraft';
 import { useEngine, useOpenedUnit, useProfile, useRecords, useTask, useUnit } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
-import { toast } from '@/store/toast';
+import type { KeptPhoto } from '@/service/photos';
 import { DamageDetail, removalFrom, ReportPhotos, type ReportProps } from './DamageDetail';
 import { blankReport, bodyOf, itemsOf, splitAtDock, type Report } from './report';
+import { SubmitReport, type SoundReport } from './SubmitReport';
 
-function useReportSink(task: Task, stamp: Stamp, update: ReportProps['update']): AnswerSink {
+function useReportSink(task: Task, stamp: Stamp, update: ReportProps['update']): DraftSink {
   const { id, attempt, inspectionItems } = task;
   return useMemo(
     () => ({
@@ -56,16 +61,17 @@ function useReportSink(task: Task, stamp: Stamp, update: ReportProps['update']):
 function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const { t, term, reason } = useWords();
   const engine = useEngine();
+  const save = useSave();
   const profile = useProfile();
   const line = useUnitLine();
   const settings = useRecords((view) => view.list('settings')[0]);
-  const { value: report, latest, update, discard } = useDraft(`report/${task.id}/${task.attempt}`, blankReport);
+  const { value: report, resumed, latest, update, discard, startOver } = useDraft(`report/${task.id}/${task.attempt}`, blankReport);
   const [stamp] = useState<Stamp>(() => ({
     by: profile,
     doneAt: new Date().toISOString(),
     at: new Date().toISOString()
   }));
-  const [atDelivery] = useState(!task.inspections?.length);
+  const [atDelivery] = useState(isFirstReport(task));
   const [signing, setSigning] = useState(report.strokes.length > 0);
   const [unfolded, setUnfolded] = useState(false);
   const pad = useRef<Pad>(null);
@@ -82,27 +88,39 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const [dockItems, further] = useMemo(() => splitAtDock(items, atDelivery), [atDelivery, items]);
   const furtherShown = unfolded || damaged || report.crateOpened || further.some(({ value }) => value !== null);
 
-  const submit = async () => {
-    const final = latest();
-    // A second report is about what was found since, so the dock's questions are not asked again.
-    const gaps = atDelivery ? itemsOf(task, final.answers, stamp).flatMap((item) => gapsIn(item, final.photos)) : [];
-    if (gaps.length) return gaps;
-    const body = parse(inspectSchema, bodyOf(task, final, stamp));
-    if (final.strokes.length && !isSigned(final.strokes)) throw refuse('no_ink');
+  const intentsFor = ({ body }: SoundReport, signature?: KeptPhoto): Intent[] => {
+    const { id, photos } = latest();
+    const images = signature ? [...photos, { ...signature, purpose: 'signature' as const }] : photos;
+    const filed = { ...body, signatureId: signature?.id };
+    return [...attachIntents(task, images), { type: 'inspect', id, unitId: unit.id, body: filed }];
+  };
+  // The app may have been closed between queueing the report and removing its draft.
+  const isFiled = () => task.inspections?.some(({ id }) => id === latest().id);
 
-    if (!task.inspections?.some(({ id }) => id === final.id)) {
-      const signature = final.strokes.length ? await pad.current?.capture() : undefined;
-      const photos = signature ? [...final.photos, { ...signature, purpose: 'signature' as const }] : final.photos;
-      await engine.submit(...attachIntents(task, photos), {
-        type: 'inspect',
-        id: final.id,
-        unitId: unit.id,
-        body: { ...body, signatureId: signature?.id }
-      });
+  const check = () => {
+    const final = latest();
+    const answered = itemsOf(task, final.answers, stamp);
+    // Damage is never turned away for a gap in the checklist.
+    const begun = final.condition !== 'damaged' && hasChecklist({ items: answered });
+    const gaps = begun ? reportGaps(task, answered, final.photos) : [];
+    if (gaps.length) return gaps;
+    const sound = { body: parse(inspectSchema, bodyOf(task, final, stamp)), items: answered };
+    if (final.strokes.length && !isSigned(final.strokes)) throw refuse('no_ink');
+    if (!isFiled()) engine.rehearse(...intentsFor(sound));
+    return sound;
+  };
+  const submit = async (sound: SoundReport) => {
+    if (!isFiled()) {
+      const signature = latest().strokes.length ? await pad.current?.capture() : undefined;
+      await save(intentsFor(sound, signature), t('inspection.saved', { serial: unit.serial }));
     }
     await discard();
-    toast(t('inspection.saved', { serial: unit.serial }));
     goBack();
+  };
+  const startAgain = async () => {
+    // Typing goes first, or each field would save its text into the new draft as it is taken off the screen.
+    await Promise.all(engine.drafts.keys(sink.draftKey).map((key) => engine.drafts.set(key, undefined)));
+    await startOver();
   };
 
   return (
@@ -111,7 +129,9 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
       mono
       title={unit.serial}
       subtitle={t('inspection.title')}
-      footer={<GuardedFooter label={t('inspection.submit')} onSubmit={submit} />}
+      footer={<Footer>
+{resumed && <KeptDraft photos={report.photos} onDiscard={startAgain} />}
+<SubmitReport check={check} onSubmit={submit} /></Footer>}
     >
       <Setbacks lane={unit.id} />
       {isStaff(profile) && <Callout tone="info" title={t('inspection.filingFor')} />}
@@ -125,7 +145,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
           onScan={(scannedSerial) => set({ scannedSerial })}
         />
       </Card>
-      <Checklist items={dockItems} photos={report.photos} sink={sink} />
+      <Checklist key={report.id} items={dockItems} photos={report.photos} sink={sink} />
       <Place id="condition">
         <Section title={term('field', 'condition')}>
           <Card>
@@ -149,7 +169,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
         </Section>
       </Place>
       {furtherShown ? (
-        <Checklist items={further} photos={report.photos} sink={sink} />
+        <Checklist key={`${report.id}/further`} items={further} photos={report.photos} sink={sink} />
       ) : (
         further.length > 0 && (
           <Button icon="chevron-down" label={t('inspection.moreChecks')} onPress={() => setUnfolded(true)} />

@@ -1,17 +1,16 @@
-import type { Inspection, Unit } from '@ovens/domain';
-import { isAdmin } from '@ovens/domain';
+import { attachmentsOf, hasChecklist, inspectionsOf, isAdmin, type Inspection, type Task, type Unit } from '@ovens/domain';
 import { useState } from 'react';
 import { RecordedItems } from '@/components/checklist';
 import { Button, Card, dotted, Fact, Muted, Row, Section, Stack, Tag } from '@/components/common';
 import { PhotoStrip } from '@/components/photos';
-import { useProfile, useTaskPart } from '@/hooks/useRecords';
+import { useProfile, useTask } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { documentService } from '@/service/resources';
 
-function Report({ unit, inspection }: { unit: Unit; inspection: Inspection }) {
+function Report({ unit, task, inspection }: { unit: Unit; task: Task; inspection: Inspection }) {
   const { t, term, time } = useWords();
   const [open, setOpen] = useState(false);
-  const attachments = useTaskPart(unit.id, 'shipping', (task) => task.attachments) ?? [];
+  const attachments = [...new Map(attachmentsOf(task).map((photo) => [photo.id, photo])).values()];
   const { id, condition, attachmentIds, items } = inspection;
   const answered = items.filter(({ value }) => value !== null);
   return (
@@ -26,6 +25,8 @@ function Report({ unit, inspection }: { unit: Unit; inspection: Inspection }) {
               {t('inspection.notOpened')}
             </Tag>
           )}
+          {!hasChecklist(inspection) && <Tag tone="neutral" icon="playlist-remove">{t('inspection.noChecklist')}</Tag>}
+          {!task.inspections?.some((current) => current.id === id) && <Tag tone="warn" icon="keyboard-return">{t('inspection.earlierShipment')}</Tag>}
         </Row>
         <Muted>
           {dotted(
@@ -56,22 +57,14 @@ function Report({ unit, inspection }: { unit: Unit; inspection: Inspection }) {
 export function Inspections({ unit }: { unit: Unit }) {
   const { t } = useWords();
   const admin = isAdmin(useProfile());
-  const inspections = useTaskPart(unit.id, 'shipping', (task) => task.inspections) ?? [];
-  // The reports of a shipment that was sent back are frozen with it, but their damage cases still lead to them.
-  const earlier = unit.damageCases.filter(({ id }) => !inspections.some((inspection) => inspection.id === id));
-  if (!inspections.length && !earlier.length) return null;
+  const task = useTask(unit.id, 'shipping');
+  // The reports of a shipment that was sent back are frozen with it.
+  const inspections = task ? inspectionsOf(task) : [];
+  if (!task || !inspections.length) return null;
   return (
     <Section title={t('inspection.reports')}>
       {inspections.map((inspection) => (
-        <Report key={inspection.id} unit={unit} inspection={inspection} />
-      ))}
-      {earlier.map(({ id }) => (
-        <Button
-          key={id}
-          icon="file-pdf-box"
-          label={t('documents.report')}
-          onPress={() => documentService.report(unit, id)}
-        />
+        <Report key={inspection.id} unit={unit} task={task} inspection={inspection} />
       ))}
       {admin && (
         <Button icon="file-pdf-box" label={t('documents.evidence')} onPress={() => documentService.evidence(unit)} />

@@ -71,6 +71,7 @@ export function bodyOf(task: Task, report: Report, stamp: Stamp) {
   const idsOf = (some: ReportPhoto[]) => some.map(({ id }) => id);
   return {
     taskId: task.id,
+    attempt: task.attempt,
     crateOpened,
     refused,
     scannedSerial,

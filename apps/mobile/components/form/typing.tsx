@@ -1,18 +1,6 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode
-} from 'react';
-import { Button, Callout, Row } from '@/components/common';
-import { SPACE } from '@/constants/theme';
-import { Place } from '@/components/navigation/anchors';
+import { createContext, useCallback, useContext, useEffect, useReducer, useState, type ReactNode } from 'react';
+import { useRecords } from '@/hooks/useRecords';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
-import { useEngine } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { toast } from '@/store/toast';
 import { Input, type InputProps } from './Input';
@@ -46,66 +34,43 @@ export function useSaveTyping(): () => Promise<Refused[]> {
   };
 }
 
-export interface Typed {
+/** Holds one field's text on the device, from the first key until it is saved. */
+export interface TypingStore {
+  get(): string | undefined;
+  set(text: string): Promise<unknown>;
+  /** Rejects if the text is not valid, and keeps it. */
+  save(): Promise<unknown>;
+}
+
+interface TypedField {
   /** Where a blocked action jumps to. */
   id: string;
-  /** Must not change while the field is mounted. */
-  draftKey: string;
+  /** Keep it the same object between draws: the text is saved whenever it changes. */
+  store: TypingStore;
   saved: string;
-  onSave(text: string): Promise<unknown>;
 }
 
-/** `over` is the saved text that the person was looking at when they began. */
-interface Typing {
-  text: string;
-  over: string;
-}
-
-/** Someone else has saved other text since. Saving now would write over what this person never saw. */
-const overtaken = (typing: Typing | undefined, saved: string) =>
-  typing !== undefined && saved !== typing.over && saved !== typing.text;
-
-/** Typing is a draft, kept on the device. It is saved on leaving the field or the screen, and before any action. */
-export function useTyped({ id, draftKey, saved, onSave }: Typed) {
-  const { drafts } = useEngine();
+/** A field with no save button. It is saved on leaving the field or the screen, and before any action. */
+export function useTyped({ id, store, saved }: TypedField) {
   const { t, failure } = useWords();
   const toastOnFailure = useToastOnFailure();
   const savers = useContext(SaversContext);
-  const [draft, setDraft] = useState(() => drafts.get<Typing>(draftKey));
-  const [saving, setSaving] = useState(false);
+  // The store has each key at once but announces it only once it is stored, which is too late for a caret.
+  const [, redraw] = useReducer((keys: number) => keys + 1, 0);
+  const text = useRecords(() => store.get());
+  const [resumed, setResumed] = useState(text !== undefined);
+  if (resumed && text === undefined) setResumed(false);
   const [error, setError] = useState<string | null>(null);
-  const current = useRef({ saved, onSave });
-  const turn = useRef<Promise<string | null>>(Promise.resolve(null));
-  useLayoutEffect(() => void (current.current = { saved, onSave }));
 
-  const keep = useCallback(
-    (typing: Typing | undefined) => {
-      setDraft(typing);
-      return toastOnFailure(() => drafts.set(draftKey, typing));
-    },
-    [toastOnFailure, drafts, draftKey]
-  );
-
-  const save = useCallback(() => {
-    const commit = async () => {
-      const typing = drafts.get<Typing>(draftKey);
-      if (!typing) return null;
-      if (overtaken(typing, current.current.saved)) return t('common.overtaken', { theirs: current.current.saved });
-      setSaving(true);
-      try {
-        if (typing.text !== current.current.saved) await current.current.onSave(typing.text);
-        const { text } = drafts.get<Typing>(draftKey) ?? typing;
-        await keep(text === typing.text ? undefined : { text, over: current.current.saved });
-        return null;
-      } catch (refusal) {
-        setError(failure(refusal));
-        return failure(refusal);
-      } finally {
-        setSaving(false);
-      }
-    };
-    return (turn.current = turn.current.then(commit));
-  }, [drafts, draftKey, failure, keep, t]);
+  const save = useCallback(async () => {
+    try {
+      if (store.get() !== undefined) await store.save();
+      return null;
+    } catch (refusal) {
+      setError(failure(refusal));
+      return failure(refusal);
+    }
+  }, [failure, store]);
 
   useEffect(() => {
     savers.set(id, save);
@@ -115,32 +80,15 @@ export function useTyped({ id, draftKey, saved, onSave }: Typed) {
     };
   }, [id, save, savers]);
 
-  const onChangeText = (text: string) => {
+  const onChangeText = (typed: string) => {
     setError(null);
-    void keep({ text, over: drafts.get<Typing>(draftKey)?.over ?? saved });
+    void toastOnFailure(() => store.set(typed));
+    redraw();
   };
-  const clash = draft && !saving && overtaken(draft, saved) && (
-    <Callout tone="bad" title={t('common.overtaken', { theirs: saved })}>
-      <Row wrap>
-        <Button grow tone="bad" label={t('common.useTheirs')} onPress={() => keep(undefined)} />
-        <Button
-          grow
-          tone="bad"
-          label={t('common.keepMine')}
-          onPress={() => keep({ ...draft, over: saved }).then(save)}
-        />
-      </Row>
-    </Callout>
-  );
-  return { clash, value: draft?.text ?? saved, error, onChangeText, onBlur: () => void save() };
+  const hint = resumed ? t('common.draftField') : null;
+  return { value: text ?? saved, error, hint, onChangeText, onBlur: () => void save() };
 }
 
-export function TypedInput({ id, draftKey, saved, onSave, ...input }: Typed & InputProps) {
-  const { clash, ...typed } = useTyped({ id, draftKey, saved, onSave });
-  return (
-    <Place id={id} style={{ gap: SPACE.s }}>
-      <Input {...input} {...typed} />
-      {clash}
-    </Place>
-  );
+export function TypedInput({ id, store, saved, ...input }: TypedField & InputProps) {
+  return <Input {...input} {...useTyped({ id, store, saved })} />;
 }

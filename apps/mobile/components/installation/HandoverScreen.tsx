@@ -1,118 +1,166 @@
 import {
-  digestOf,
-  handoverBlockers,
+  digestOfValues,
   parseTaskId,
+  STAGE_RULES,
   statementFor,
+  voidReasons,
   type Action,
   type Obstacle,
-  type Stage,
   type Task,
-  type UnitFile
+  type UnitFile,
+  type Values
 } from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import { useBlockers } from '@/components/checklist';
 import { Button, Callout, Card, Section, useSheet } from '@/components/common';
 import { Choices, Input } from '@/components/form';
-import { GuardedFooter } from '@/components/checklist';
-import { MissingScreen, Place, Screen } from '@/components/navigation';
-import {
-  AddPhotos,
-  attachIntent,
-  isSigned,
-  PhotoStrip,
-  SignaturePad,
-  type Pad,
-  type Strokes
-} from '@/components/photos';
+import { Footer, goBack, MissingScreen, Place, Screen } from '@/components/navigation';
+import { AddPhotos, attachIntents, isSigned, KeptDraft, PhotoStrip, SignaturePad, type Pad } from '@/components/photos';
 import { ReasonSheet } from '@/components/task/ReasonSheet';
-import { returnToQueue } from '@/components/task/TaskActions';
-import { useTaskEdits } from '@/components/task/useTaskEdits';
+import { blockersOf, gateOf } from '@/components/task/steps';
+import { useReturnToQueue } from '@/components/task/useReturnToQueue';
+import { actionIntent } from '@/components/task/edits';
+import { valuesOf, VerdictSheet, type Review } from '@/components/task/VerdictSheet';
 import { useDraft } from '@/hooks/useDraft';
-import { useEngine, useOpenedUnit, useRecords } from '@/hooks/useRecords';
+import { useEngine, useOpenedUnit, useProfile, useRecords } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
-import type { KeptPhoto } from '@/service/photos';
-import { toast } from '@/store/toast';
+import { blankMark, signedBy, type Mark, type Signing } from './signing';
 import { StatementView } from './StatementView';
+import { VoidNotice } from './VoidNotice';
 
-interface Signing {
-  customerName: string;
-  customerRole: string;
-  how: 'screen' | 'paper';
-  /** The statement that was on screen at signing. If the statement changes, the customer must sign again. */
-  mark: { digest: string; strokes: Strokes; paper: KeptPhoto | null } | null;
+interface SubmitProps {
+  review: Review<'handover' | 'signOff'>;
+  /** What the form itself still lacks. */
+  missing: Obstacle[];
+  onSubmit(shown: Values): Promise<void>;
 }
 
-function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: Stage }) {
-  const { t, term, reason, language } = useWords();
+/**
+ * The technician reviewed the task on the way here, and the address has the digest of what they saw. If the task has
+ * changed since, or they came by another way, they review it before the signature goes.
+ */
+function SubmitSignature({ review, missing, onSubmit }: SubmitProps) {
+  const { t } = useWords();
   const engine = useEngine();
-  const unitId = file.unit.id;
-  const { edit } = useTaskEdits({ unitId, stage });
+  const { id: userId } = useProfile();
+  const { seen } = useLocalSearchParams<{ seen?: string }>();
+  const { guard, sheet } = useBlockers();
+  const verdict = useSheet<Review>();
+  const { step, file, task } = review;
+  const label = t(step === 'handover' ? 'handover.submit' : 'handover.submitSignOff');
+
+  const begin = (earlier?: Values) =>
+    guard(label, () => {
+      verdict.close();
+      const blockers = [...blockersOf(step, file, task, engine), ...missing];
+      if (blockers.length) return blockers;
+      const values = valuesOf(review, userId);
+      return digestOfValues(values) === seen ? onSubmit(values) : verdict.show({ ...review, earlier });
+    });
+  const confirm = (shown: Values) => guard(label, () => (missing.length ? missing : onSubmit(shown))).then(verdict.close);
+  return (
+    <>
+      <Button grow mode="filled" label={label} onPress={() => begin()} />
+      {verdict.shown && (
+        <VerdictSheet review={verdict.shown} signed onConfirm={confirm} onReviewAgain={begin} onClose={verdict.close} />
+      )}
+      {sheet}
+    </>
+  );
+}
+
+function Handover({ file, task }: { file: UnitFile; task: Task }) {
+  const { t, term, reason, language } = useWords();
+  const profile = useProfile();
+  const save = useSave();
+  const { unitId, stage } = task;
+  const { signedAfterComplete, alsoSigns } = STAGE_RULES[stage];
+  const step = signedAfterComplete ? 'handover' : 'signOff';
+  const returnToQueue = useReturnToQueue(stage);
   const unsigned = useSheet();
   const pad = useRef<Pad>(null);
-  const earlier = file.tasks.installation?.handover;
-  const {
-    value: signing,
-    update,
-    discard
-  } = useDraft<Signing>(`handover/${task.id}/${task.attempt}`, () => ({
+  const [submitted, setSubmitted] = useState(false);
+  const earlier = alsoSigns && file.tasks[alsoSigns]?.handover;
+  const draft = useDraft<Signing>(`handover/${task.id}/${task.attempt}`, () => ({
     customerName: earlier?.customerName ?? '',
     customerRole: earlier?.customerRole ?? '',
     how: 'screen',
     mark: null
   }));
-  const set = (changes: Partial<Signing>) => update((now) => ({ ...now, ...changes }));
+  const signing = draft.value;
+  const set = (changes: Partial<Signing>) => draft.update((now) => ({ ...now, ...changes }));
 
-  const statement = useMemo(() => statementFor(file, stage, language), [file, language, stage]);
-  const digest = useMemo(() => digestOf(statement), [statement]);
-  const outdated = signing.mark !== null && signing.mark.digest !== digest;
-  const { strokes = [], paper = null } = (!outdated && signing.mark) || {};
+  const current = useMemo(() => statementFor(file, stage, language), [file, language, stage]);
+  const whyVoid = useMemo(
+    () => (signing.mark && !submitted ? voidReasons(file, stage, signedBy(signing.mark, language)) : []),
+    [file, language, signing.mark, stage, submitted]
+  );
+  const mark = whyVoid.length ? null : signing.mark;
+  const statement = mark?.statement ?? current;
+  const { strokes = [], paper = null } = mark ?? {};
+  const sign = (changes: Partial<Mark>) => {
+    const next = { ...(mark ?? blankMark(file, stage, language)), ...changes };
+    return set({ mark: next.strokes.length || next.paper ? next : null });
+  };
   const onPaper = signing.how === 'paper';
-  const [blocker] = handoverBlockers(file, task, { actor: engine.status.profile, provisional: true });
+  const [blocker] = submitted ? [] : gateOf(step, file, task, profile);
+
+  const missing: Obstacle[] = [];
+  if (!signing.customerName.trim()) missing.push({ code: 'required', params: { field: 'customerName' } });
+  if (onPaper ? !paper : !isSigned(strokes)) missing.push({ code: 'no_ink', itemId: 'customerName' });
 
   const leave = () => {
     if (router.canDismiss()) router.dismiss();
-    returnToQueue(stage);
+    returnToQueue();
   };
-  const submit = async () => {
+  const submit = async (shown: Values) => {
+    const image = onPaper ? paper : await pad.current?.capture();
+    if (!image || !mark) return;
     const { customerName, customerRole } = signing;
-    const missing: Obstacle[] = [];
-    if (!customerName.trim()) missing.push({ code: 'required', params: { field: 'customerName' } });
-    if (onPaper ? !paper : !isSigned(strokes)) missing.push({ code: 'no_ink', itemId: 'customerName' });
-    const image = missing.length ? null : onPaper ? paper : await pad.current?.capture();
-    if (!image) return missing;
-
-    const body = { taskId: task.id, customerName, customerRole, signatureId: image.id, onPaper, language, digest };
-    const uploads = task.attachments.some(({ id }) => id === image.id)
-      ? []
-      : [attachIntent(task, { ...image, purpose: 'signature' })];
-    await engine.submit(...uploads, { type: 'handover', id: newId(), unitId, body });
-    await discard();
-    toast(t('handover.saved', { serial: file.unit.serial }));
+    const about = { taskId: task.id, attempt: task.attempt, signatureId: image.id };
+    const body = { ...about, customerName, customerRole, onPaper, ...signedBy(mark, language) };
+    const uploads = attachIntents(task, [{ ...image, purpose: 'signature' }]);
+    setSubmitted(true);
+    const result = await save(
+      [...uploads, { type: 'handover', id: newId(), unitId, body, shown }],
+      t('handover.saved', { serial: file.unit.serial })
+    ).catch((error: unknown) => {
+      setSubmitted(false);
+      throw error;
+    });
+    await draft.discard();
+    // The task's own screen says why, and has the signature under Not applied.
+    if (result === 'not applied') goBack();
+    else leave();
+  };
+  const leaveUnsigned = async (action: Action) => {
+    await save(actionIntent(task, action));
+    await draft.discard();
     leave();
   };
-  const leaveUnsigned = (action: Action) => edit({ action }).then(discard).then(leave);
 
-  const title = t(stage === 'installation' ? 'actions.handover' : 'actions.signOff');
   return (
     <Screen
       narrow
-      title={title}
+      title={t(`actions.${step}`)}
       subtitle={t('handover.turn')}
       footer={
-        <GuardedFooter
-          label={t(stage === 'installation' ? 'handover.submit' : 'handover.submitSignOff')}
-          onSubmit={submit}
-        />
+        <Footer>
+          {draft.resumed && <KeptDraft photos={signing.mark?.paper ? [signing.mark.paper] : []} onDiscard={draft.startOver} />}
+          <SubmitSignature review={{ step, file, task }} missing={missing} onSubmit={submit} />
+        </Footer>
       }
     >
-      {blocker && task.status !== 'approved' && <Callout tone="bad" title={reason(blocker)} />}
+      {blocker && <Callout tone="bad" title={reason(blocker)} />}
       {statement.checklists.length > 1 && <Callout tone="info" title={t('handover.both')} />}
       <StatementView statement={statement} />
       <Place id="customerName">
         <Section title={term('purpose', 'signature')}>
           <Card>
-            {outdated && <Callout tone="bad" title={reason({ code: 'record_changed' })} />}
+            <VoidNotice reasons={whyVoid} signed={signing.mark?.statement} now={current} />
             <Input
               label={term('field', 'customerName')}
               value={signing.customerName}
@@ -133,16 +181,10 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
             {onPaper ? (
               <>
                 <PhotoStrip photos={paper ? [paper] : []} />
-                <AddPhotos single onPhoto={(photo) => set({ mark: { digest, strokes, paper: photo } })} />
+                <AddPhotos single onPhoto={(photo) => sign({ paper: photo })} />
               </>
             ) : (
-              <SignaturePad
-                ref={pad}
-                strokes={strokes}
-                onChange={(drawn) =>
-                  void set({ mark: drawn.length || paper ? { digest, strokes: drawn, paper } : null })
-                }
-              />
+              <SignaturePad ref={pad} strokes={strokes} onChange={(drawn) => void sign({ strokes: drawn })} />
             )}
           </Card>
         </Section>
@@ -159,10 +201,10 @@ function Handover({ file, task, stage }: { file: UnitFile; task: Task; stage: St
 export function HandoverScreen() {
   const { t } = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { unitId = '', stage = 'installation' } = parseTaskId(id) ?? {};
+  const { unitId = '', stage } = parseTaskId(id) ?? {};
   const { searching } = useOpenedUnit(unitId, (view) => view.task(id) !== undefined);
   const file = useRecords((view) => view.file(unitId));
-  const task = file?.tasks[stage];
+  const task = stage && file?.tasks[stage];
   if (!file || !task) return <MissingScreen title={t('actions.handover')} searching={searching} />;
-  return <Handover key={`${id}/${task.attempt}`} file={file} task={task} stage={stage} />;
+  return <Handover key={`${id}/${task.attempt}`} file={file} task={task} />;
 }

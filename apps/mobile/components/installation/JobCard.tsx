@@ -1,4 +1,4 @@
-import { canBeAssigned, isClosed, isWorkable, type Stage, type Unit } from '@ovens/domain';
+import { acceptsAnswers, canBeAssigned, type Stage, type Unit } from '@ovens/domain';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Button, Entry, Stack, useSheet } from '@/components/common';
@@ -13,15 +13,12 @@ import { shell } from '@/platform/shell';
 /** The number without its spaces and brackets, or anything after it, such as an extension. */
 const dialable = (phone: string) => (/\+?\d[\d\s().-]*/.exec(phone)?.[0] ?? '').replace(/[^\d+]/g, '');
 
-/** Where to go, whom to ring, and whether this is the right oven. */
+/** Where to go, and whom to ring. */
 export function JobCard({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { t } = useWords();
   const { id } = useProfile();
   const toastOnFailure = useToastOnFailure();
   const assign = useAssign(unit.id, stage);
-  const damage = useSheet();
-  const [scanned, setScanned] = useState<string | null>(null);
-  const atWork = useTaskPart(unit.id, stage, (task) => isWorkable(task, true) && !isClosed(task) && !task.sealed);
   const { site, contactName, contactPhone } = unit;
   const open = (url: string) => () => void toastOnFailure(() => Linking.openURL(url));
   const takeable = canBeAssigned(unit, stage) && !unit.stages[stage]?.assigneeId;
@@ -37,18 +34,25 @@ export function JobCard({ unit, stage }: { unit: Unit; stage: Stage }) {
         />
       )}
       {takeable && <Button icon="account-check-outline" label={t('job.take')} onPress={() => assign(id)} />}
-      {atWork && stage === 'installation' && (
-        <>
+    </Stack>
+  );
+}
+
+/** Whether this is the right oven, and whether it came out of its crate whole. */
+export function Uncrating({ unit, stage }: { unit: Unit; stage: Stage }) {
+  const { t } = useWords();
+  const damage = useSheet();
+  const [scanned, setScanned] = useState<string | null>(null);
+  const atWork = useTaskPart(unit.id, stage, acceptsAnswers);
+  return (
+    <>
+      {atWork && (
+        <Stack gap="s">
           <SerialCheck label={t('job.scanPlate')} serial={unit.serial} scanned={scanned} onScan={setScanned} />
-          <Button
-            icon="image-broken-variant"
-            tone="bad"
-            label={t('job.damageFound')}
-            onPress={() => damage.show(true)}
-          />
-        </>
+          <Button icon="image-broken-variant" tone="bad" label={t('job.damageFound')} onPress={() => damage.show(true)} />
+        </Stack>
       )}
       {damage.shown && <HoldSheet unitId={unit.id} stage={stage} title={t('job.damageFound')} onClose={damage.close} />}
-    </Stack>
+    </>
   );
 }

@@ -1,5 +1,5 @@
-import { isClosed, isWorkable, recipeFits, type Stage, type Unit } from '@ovens/domain';
-import { Button, Callout, Card, dotted, Fact, Mono, Muted, Section } from '@/components/common';
+import { isClosed, isWorkable, recipeFits, SITE_STAGES, type Stage, type Task, type Unit } from '@ovens/domain';
+import { Button, Callout, Card, dotted, Fact, Mono, Muted, Section, Tag } from '@/components/common';
 import { PhotoStrip, photosOf } from '@/components/photos';
 import { RecipeCard } from '@/components/recipe/RecipeCard';
 import { OpenItems } from '@/components/unit';
@@ -7,16 +7,21 @@ import { useRecords, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { documentService } from '@/service/resources';
 
-/** What a site visit leaves beside its checklist, and the recipes for the test bake. */
+const isOpen = (task: Task) => isWorkable(task, true) && !isClosed(task);
+
+/** What a site visit leaves beside its checklist. */
 export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { t, term, time } = useWords();
   const task = useTaskPart(unit.id, stage, (all) => ({
-    handover: all.handover,
+    current: all.handover,
+    frozen: all.attempts.findLast((attempt) => attempt.handover)?.handover,
     unsigned: all.unsigned,
-    open: isWorkable(all, true) && !isClosed(all)
+    open: isOpen(all)
   }));
-  const recipes = useRecords((view) => view.list('recipe').filter((recipe) => recipeFits(recipe, unit)));
-  const { handover, unsigned = [], open } = task ?? {};
+  const { current, frozen, unsigned = [], open } = task ?? {};
+  // A send-back freezes the handover. The unit's certificate is that one, marked superseded, until there is another.
+  const signedSince = SITE_STAGES.some((site) => unit.stages[site]?.status === 'approved');
+  const handover = current ?? (signedSince ? null : frozen);
   return (
     <>
       <OpenItems unit={unit} addTo={open ? stage : undefined} />
@@ -32,6 +37,7 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
       {handover && (
         <Section title={t('actions.handover')}>
           <Card>
+            {!current && <Tag tone="bad" icon="keyboard-return">{t('handover.superseded')}</Tag>}
             <Fact label={t('handover.signedBy')}>
               {dotted(handover.customerName, handover.customerRole, time(handover.signedAt))}
             </Fact>
@@ -46,14 +52,21 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
           </Card>
         </Section>
       )}
-      {stage === 'commissioning' && open && (
-        <Section title={t('job.testBake')}>
-          {recipes.map((recipe) => (
-            <RecipeCard key={recipe.id} recipe={recipe} />
-          ))}
-          {!recipes.length && <Muted>{t('recipes.none')}</Muted>}
-        </Section>
-      )}
     </>
+  );
+}
+
+export function TestBake({ unit, stage }: { unit: Unit; stage: Stage }) {
+  const { t } = useWords();
+  const open = useTaskPart(unit.id, stage, isOpen);
+  const recipes = useRecords((view) => view.list('recipe').filter((recipe) => recipeFits(recipe, unit)));
+  if (!open) return null;
+  return (
+    <Section title={t('job.testBake')}>
+      {recipes.map((recipe) => (
+        <RecipeCard key={recipe.id} recipe={recipe} />
+      ))}
+      {!recipes.length && <Muted>{t('recipes.none')}</Muted>}
+    </Section>
   );
 }

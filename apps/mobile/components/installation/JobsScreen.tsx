@@ -1,4 +1,4 @@
-import { stateOf, type Stage, type Unit } from '@ovens/domain';
+import { jobStageOf, stateOf, type Stage, type Unit } from '@ovens/domain';
 import { useMemo } from 'react';
 import { Empty, Tag } from '@/components/common';
 import { byTime, linesOf, ListScreen, section, useIsTab } from '@/components/navigation';
@@ -11,11 +11,8 @@ type Group = (typeof GROUPS)[number];
 
 /** A job is one oven, at whichever of its two site stages is next. */
 function jobOf(unit: Unit, userId: string): { stage: Stage; group: Group } | null {
-  const { installation, commissioning } = unit.stages;
-  if (!installation || installation.reach === 'withdrawn' || commissioning?.status === 'approved') return null;
-  const onward =
-    installation.status === 'approved' || (commissioning?.reach === 'reached' && commissioning.status !== 'pending');
-  const stage = onward ? 'commissioning' : 'installation';
+  const stage = jobStageOf(unit);
+  if (!stage) return null;
   const state = stateOf(unit, stage);
   const assigneeId = unit.stages[stage]?.assigneeId;
   if (state === 'stopped' || state === 'awaiting_handover') return { stage, group: state };

@@ -10,7 +10,7 @@ import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { isOffline, useQueue } from '@/store/queue';
 import { DetailPaneContext, useLeave } from './panes';
-import { isStale } from './stale';
+import { isStale, useOthersWait } from './stale';
 
 /** A request that takes this long shows a spinner. */
 const SLOW_MS = 700;
@@ -57,11 +57,12 @@ function SyncBadge() {
   const refused = useQueue((queue) => queue.notApplied.length > 0);
   const offline = useQueue(isOffline);
   const stale = useQueue(isStale);
+  const othersWait = useOthersWait();
   const lastSynced = useLastSynced();
   const sending = useQueue((queue) => queue.syncing && queue.queued > 0);
   const slow = useSettled(sending, SLOW_MS) && sending;
-  const idle = stale ? dotted(t('sync.title'), lastSynced) : t('sync.clear');
-  const calm = count ? 'cloud-upload-outline' : stale ? 'cloud-question-outline' : 'cloud-check-outline';
+  const idle = stale ? dotted(t('sync.title'), lastSynced) : t(othersWait ? 'others.title' : 'sync.clear');
+  const calm = count || othersWait ? 'cloud-upload-outline' : stale ? 'cloud-question-outline' : 'cloud-check-outline';
   return (
     <Counted
       icon={refused ? 'cloud-alert' : offline ? 'cloud-off-outline' : calm}

@@ -8,6 +8,6 @@ export * from './Rail';
 export * from './RecordRow';
 export * from './Screen';
 export * from './Sections';
-export { isStale } from './stale';
+export * from './stale';
 export * from './TabBar';
 export { useIsTab } from './tabs';

@@ -1,5 +1,6 @@
 export * from './AddPhotos';
 export * from './FormPhotos';
+export * from './KeptDraft';
 export * from './Photo';
 export * from './PhotoStrip';
 export * from './SignaturePad';

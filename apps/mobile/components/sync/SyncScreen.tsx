@@ -1,8 +1,9 @@
 import type { Edit, Wait } from '@ovens/sync';
 import { useMemo } from 'react';
 import { Text } from 'react-native-paper';
+import { OthersWaiting } from '@/components/auth/OthersWaiting';
 import { Button, Callout, Card, Empty, Heading, Muted } from '@/components/common';
-import { Footer, isStale, ListScreen } from '@/components/navigation';
+import { Footer, isStale, ListScreen, useOthersWait } from '@/components/navigation';
 import { useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { isOffline, useQueue } from '@/store/queue';
@@ -37,6 +38,7 @@ export function SyncScreen() {
   const { engine, sync } = useLink();
   const queue = useQueue();
   const { notApplied, syncedAt, trouble } = queue;
+  const othersWait = useOthersWait();
   const waiting = useMemo(() => (queue.queued ? engine.waiting() : []), [engine, queue]);
   return (
     <ListScreen
@@ -46,7 +48,7 @@ export function SyncScreen() {
       keyOf={([edit]) => edit.id}
       renderItem={({ item: [edit, wait] }) => <Waiting edit={edit} wait={wait} />}
       empty={
-        notApplied.length === 0 && !isStale(queue) && <Empty icon="cloud-check-outline" message={t('sync.clear')} />
+        notApplied.length === 0 && !isStale(queue) && !othersWait && <Empty icon="cloud-check-outline" message={t('sync.clear')} />
       }
       footer={
         <Footer>
@@ -54,9 +56,10 @@ export function SyncScreen() {
         </Footer>
       }
     >
+      {queue.outdated && <Callout tone="warn" title={t('update.title')} body={t('sync.safe')} />}
       {trouble && <Callout tone="warn" title={t(`trouble.${trouble.kind}`)} body={t('sync.safe')} />}
-      {notApplied.length > 0 && <Heading>{t('sync.notApplied')}</Heading>}
       <Setbacks />
+      <OthersWaiting />
       {waiting.length > 0 && <Heading>{t('sync.badge', { count: waiting.length })}</Heading>}
     </ListScreen>
   );

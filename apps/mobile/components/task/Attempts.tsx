@@ -1,4 +1,4 @@
-import { isSiteStage, type Attempt } from '@ovens/domain';
+import { followsSendBack, type Attempt } from '@ovens/domain';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { RecordedItems } from '@/components/checklist';
@@ -6,9 +6,9 @@ import { Button, Card, dotted, Fact, Muted, Row, Section, Stack, Tag } from '@/c
 import { PhotoStrip } from '@/components/photos';
 import { useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import type { TaskProps } from './useTaskEdits';
+import type { TaskProps } from './edits';
 
-function AttemptCard({ attempt, title }: { attempt: Attempt; title: string }) {
+function AttemptCard({ attempt, title, sentBack }: { attempt: Attempt; title: string; sentBack: boolean }) {
   const { t, term, time, answer } = useWords();
   const [open, setOpen] = useState(false);
   const { outcome, template, items, attachments, shipment, payment, handover } = attempt;
@@ -30,7 +30,7 @@ function AttemptCard({ attempt, title }: { attempt: Attempt; title: string }) {
             items.length > 0 && template && t('templates.ref', { ...template })
           )}
         </Muted>
-        <Fact label={t('task.rework')}>{attempt.rework}</Fact>
+        <Fact label={t(sentBack ? 'task.cameBack' : 'task.rework')}>{attempt.rework}</Fact>
         <Fact label={term('field', 'reason')}>
           {dotted(...new Set([attempt.category && term('category', attempt.category), attempt.reason]))}
         </Fact>
@@ -50,16 +50,15 @@ function AttemptCard({ attempt, title }: { attempt: Attempt; title: string }) {
 }
 
 /** The frozen record, newest first: tests, visits, reviews and earlier shipments. */
-export function Attempts({ unitId, stage }: TaskProps) {
+export function Attempts({ unitId, stage, kind }: TaskProps & { kind: 'test' | 'visit' | 'other' }) {
   const { t } = useWords();
   const attempts = useTaskPart(unitId, stage, (task) => task.attempts) ?? [];
   if (!attempts.length) return null;
-  const kind = stage === 'production' ? 'test' : isSiteStage(stage) ? 'visit' : 'other';
   return (
     <Section title={t(`records.${kind}`)}>
       {attempts
         .map((attempt, index) => (
-          <AttemptCard key={index} attempt={attempt} title={t(`records.${kind}Number`, { number: index + 1 })} />
+          <AttemptCard key={index} attempt={attempt} sentBack={followsSendBack({ attempts }, attempt.number)} title={t(`records.${kind}Number`, { number: index + 1 })} />
         ))
         .reverse()}
     </Section>

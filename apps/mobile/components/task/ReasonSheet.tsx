@@ -6,17 +6,14 @@ import {
   LIMITS,
   taskIdOf,
   type Action,
-  type ActionType,
   type Category
 } from '@ovens/domain';
 import { Callout } from '@/components/common';
 import { ChoiceField, Field, FormSheet } from '@/components/form';
 import { useEngine, useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import type { TaskProps } from './useTaskEdits';
-
-export const ASKS_WHY = ['fail', 'retest', 'reject', 'reopen', 'stop', 'unsigned'] as const satisfies ActionType[];
-export type AskingAction = (typeof ASKS_WHY)[number];
+import { STEP_VIEWS, type AskingAction } from './steps';
+import type { TaskProps } from './edits';
 
 const schema = fields.form({ reason: fields.optionalText(LIMITS.notes) });
 
@@ -45,7 +42,7 @@ export function ReasonSheet({
       intro={t(`why.${type}`)}
       action={t(`submits.${type}`)}
       caption={type === 'fail' ? name : undefined}
-      tone={type === 'retest' || type === 'reopen' ? 'info' : 'bad'}
+      tone={STEP_VIEWS[type].tone}
       schema={schema}
       initial={{ reason: '', category: null as Category | null }}
       draftKey={`why/${taskIdOf(unitId, stage)}/${type}`}

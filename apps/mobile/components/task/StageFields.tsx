@@ -1,34 +1,13 @@
-import { canWork, isClosed, paymentStatusOf, type Term, type Unit } from '@ovens/domain';
+import { canWork, isClosed, paymentStatusOf, type Unit } from '@ovens/domain';
 import { Card, Fact, Section, Tag } from '@/components/common';
-import { TypedInput, VERBATIM, type InputProps } from '@/components/form';
+import { VERBATIM } from '@/components/form';
 import { useProfile, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import { useTaskEdits, type TaskProps } from './useTaskEdits';
+import { TaskInput, type TaskInputProps } from './TaskInput';
 
-interface StageFieldProps extends TaskProps, Omit<InputProps, 'label' | 'value'> {
-  part: 'shipment' | 'payment';
-  field: Term<'field'>;
-  value: string | null;
-  locked: boolean;
-}
-
-function StageField({ unitId, stage, part, field, value, locked, ...input }: StageFieldProps) {
+function StageField({ locked, ...input }: TaskInputProps & { locked: boolean }) {
   const { term } = useWords();
-  const { edit, sink } = useTaskEdits({ unitId, stage });
-  const label = term('field', field);
-  if (locked) return <Fact label={label}>{value}</Fact>;
-  const draftKey = `${sink.draftKey}/${field}`;
-  return (
-    <TypedInput
-      key={draftKey}
-      {...input}
-      id={field}
-      label={label}
-      draftKey={draftKey}
-      saved={value ?? ''}
-      onSave={(text) => edit({ [part]: { [field]: text } })}
-    />
-  );
+  return locked ? <Fact label={term('field', input.field)}>{input.saved}</Fact> : <TaskInput {...input} />;
 }
 
 const CODE = { ...VERBATIM, autoCapitalize: 'characters' } as const;
@@ -50,14 +29,14 @@ export function ShipmentFields({ unit }: { unit: Unit }) {
   const task = useTaskPart(unit.id, 'shipping', (all) => ({ shipment: all.shipment, locked: !staff || isClosed(all) }));
   if (!task?.shipment || !unit.delivery) return null;
   const { carrier, trackingNo, dispatchedAt, deliveredAt } = task.shipment;
-  const about = { unitId: unit.id, stage: 'shipping', part: 'shipment', locked: task.locked } as const;
+  const about = { unitId: unit.id, stage: 'shipping', locked: task.locked } as const;
   return (
     <Section title={t('shipment.title')}>
       <Card>
         {staff && <PaymentTag unit={unit} />}
         <Fact label={t('shipment.to')}>{unit.site}</Fact>
-        <StageField {...about} field="carrier" value={carrier} />
-        <StageField {...about} {...CODE} field="trackingNo" value={trackingNo} />
+        <StageField {...about} field="carrier" saved={carrier} />
+        <StageField {...about} {...CODE} field="trackingNo" saved={trackingNo} />
         <Fact label={t('shipment.dispatched')}>{dispatchedAt && time(dispatchedAt)}</Fact>
         <Fact label={t('shipment.delivered')}>{deliveredAt && time(deliveredAt)}</Fact>
       </Card>
@@ -70,15 +49,15 @@ export function PaymentFields({ unit }: { unit: Unit }) {
   const task = useTaskPart(unit.id, 'accounting', (all) => ({ payment: all.payment, locked: isClosed(all) }));
   if (!task?.payment) return null;
   const { invoiceNo, amount, currency, reviewedAt } = task.payment;
-  const about = { unitId: unit.id, stage: 'accounting', part: 'payment', locked: task.locked } as const;
+  const about = { unitId: unit.id, stage: 'accounting', locked: task.locked } as const;
   return (
     <Section title={t('payment.title')}>
       <Card>
         <PaymentTag unit={unit} />
         <Fact label={term('field', 'dealerId')}>{unit.dealerId}</Fact>
-        <StageField {...about} {...VERBATIM} field="invoiceNo" value={invoiceNo} />
-        <StageField {...about} inputMode="decimal" field="amount" value={amount && decimal(amount)} />
-        <StageField {...about} {...CODE} field="currency" value={currency} placeholder="USD" />
+        <StageField {...about} {...VERBATIM} field="invoiceNo" saved={invoiceNo} />
+        <StageField {...about} inputMode="decimal" field="amount" saved={amount && decimal(amount)} />
+        <StageField {...about} {...CODE} field="currency" saved={currency} placeholder="USD" />
         <Fact label={t('payment.reviewed')}>{reviewedAt && time(reviewedAt)}</Fact>
       </Card>
     </Section>

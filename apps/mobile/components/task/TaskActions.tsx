@@ -1,113 +1,144 @@
-import {
-  canWork,
-  handoverBlockers,
-  isClosed,
-  isDispatched,
-  isWorkable,
-  takesAction,
-  taskIdOf,
-  type Action,
-  type ActionType,
-  type Actor,
-  type Stage,
-  type UnitFile
-} from '@ovens/domain';
+import { digestOfValues, isAction, stepsOffered, taskIdOf, type Action, type Step, type Values } from '@ovens/domain';
 import { router } from 'expo-router';
 import { useBlockers } from '@/components/checklist';
-import { Button, useSheet } from '@/components/common';
-import { Footer } from '@/components/navigation';
+import { Button, Callout, Sheet, useSheet } from '@/components/common';
+import { Footer, useAnchors } from '@/components/navigation';
+import { useDispatchWaits } from '@/components/sync';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
-import { toast } from '@/store/toast';
-import { ASKS_WHY, ReasonSheet, type AskingAction } from './ReasonSheet';
-import { useTaskEdits, type TaskProps } from './useTaskEdits';
+import { ReasonSheet } from './ReasonSheet';
+import { asksReason, blockersOf, gateOf, isReviewed, STEP_VIEWS, type AskingAction } from './steps';
+import { useReturnToQueue } from './useReturnToQueue';
+import { actionIntent, type TaskProps } from './edits';
+import { valuesOf, VerdictSheet, type Review } from './VerdictSheet';
 
-/** The rulebook's actions, and the steps that open another screen. */
-type Step = ActionType | 'handover' | 'signOff' | 'commission' | 'inspect';
-
-/** Each stage's buttons, in order. The last one on show is the main one, at the right thumb. */
-const STEPS: Record<Stage, Step[]> = {
-  production: ['fail', 'pass', 'retest'],
-  crating: ['start', 'confirm'],
-  accounting: ['reject', 'verify', 'reopen'],
-  shipping: ['dispatch', 'inspect', 'deliver'],
-  installation: ['stop', 'complete', 'resume', 'handover', 'commission'],
-  commissioning: ['stop', 'signOff', 'resume']
-};
-const BAD_NEWS: Step[] = ['fail', 'reject', 'stop'];
-/** After these there is more to do on the task, so its screen stays. After any other, the queue opens. */
-const STAYS: ActionType[] = ['start', 'retest', 'resume', 'reopen', 'complete'];
-
-function offers(step: Step, actor: Actor, { unit, tasks }: UnitFile, stage: Stage): boolean {
-  const task = tasks[stage];
-  if (!task || !isWorkable(task, true)) return false;
-  if (step === 'inspect') return isDispatched(unit);
-  if (!canWork(actor, stage)) return false;
-  if (step === 'handover') return task.sealed !== null && !isClosed(task);
-  if (step === 'signOff') return !isClosed(task);
-  if (step === 'commission')
-    return (
-      tasks.commissioning?.reach === 'reached' &&
-      task.status !== 'rejected' &&
-      tasks.commissioning.status !== 'approved'
-    );
-  if (step === 'start' && task.status !== 'pending') return false;
-  return takesAction(unit, task, step) && !(step === 'stop' && task.sealed);
+function StepButton({ unitId, stage, step, last, onPress }: TaskProps & { step: Step; last: boolean; onPress(): unknown }) {
+  const { t } = useWords();
+  const profile = useProfile();
+  const { tone, undoes, named } = STEP_VIEWS[step];
+  const blocked = useRecords((view, engine) => {
+    const file = view.file(unitId);
+    const task = file?.tasks[stage];
+    if (!file || !task || !isReviewed(step)) return false;
+    // Typing does not count here. The tap saves it first, and the button would flicker at every reading.
+    const refused = engine.unsettledOn(task).some(({ code }) => code === 'own_input_refused');
+    return refused || gateOf(step, file, task, profile).length > 0;
+  });
+  return (
+    <Button
+      grow
+      mode={last && !undoes && !blocked ? 'filled' : 'outlined'}
+      tone={blocked ? 'neutral' : tone}
+      icon={blocked ? 'lock-outline' : undefined}
+      label={t(`actions.${step}`)}
+      caption={named && profile.name}
+      onPress={onPress}
+    />
+  );
 }
 
-export const returnToQueue = (stage: Stage) => router.dismissTo(`/queue/${stage}`);
+/** Shown after a dispatch that the server has not confirmed, until it does or the person says that they have read it. */
+function NotClearedSheet({ unitId, serial, onClose }: { unitId: string; serial: string; onClose(): void }) {
+  const { t } = useWords();
+  const waits = useDispatchWaits(unitId);
+  return (
+    <Sheet title={serial} onClose={onClose}>
+      {waits ? (
+        <Callout tone="bad" icon="truck-alert-outline" title={t('sync.notCleared')} body={t('verdict.keepAtDock')} />
+      ) : (
+        <Callout tone="info" title={t('verdict.answered')} />
+      )}
+      <Button mode="filled" label={t('verdict.understood')} onPress={onClose} />
+    </Sheet>
+  );
+}
 
 export function TaskActions(props: TaskProps) {
   const { unitId, stage } = props;
   const { t } = useWords();
   const profile = useProfile();
-  const { view } = useEngine();
-  const { edit } = useTaskEdits(props);
+  const engine = useEngine();
+  const save = useSave();
+  const anchors = useAnchors();
+  const returnToQueue = useReturnToQueue(stage);
   const { guard, sheet } = useBlockers();
-  const why = useSheet<AskingAction>();
-  const steps = useRecords(() => {
+  const why = useSheet<Review<AskingAction>>();
+  const verdict = useSheet<Review>();
+  const notCleared = useSheet<string>();
+  const steps = useRecords((view) => {
     const file = view.file(unitId);
-    return file ? STEPS[stage].filter((step) => offers(step, profile, file, stage)) : [];
+    return file ? stepsOffered(profile, file, stage) : [];
   });
 
-  const act = async (action: Action) => {
-    await edit({ action });
-    if (STAYS.includes(action.type)) return;
-    toast(t('task.saved', { serial: view.unit(unitId)?.serial, action: t(`actions.${action.type}`) }));
-    returnToQueue(stage);
-  };
-  const take = (step: Step) => {
-    if (step === 'inspect') return router.push(`/inspection/${unitId}`);
-    if (step === 'commission') return router.replace(`/task/${taskIdOf(unitId, 'commissioning')}`);
-    if (step !== 'handover' && step !== 'signOff') {
-      const asking = ASKS_WHY.find((type) => type === step);
-      return asking ? why.show(asking) : act({ type: step });
-    }
-    const file = view.file(unitId);
-    const task = file?.tasks[stage];
-    const blockers = file && task ? handoverBlockers(file, task, { actor: profile, provisional: true }) : [];
-    return blockers.length ? blockers : router.push(`/handover/${taskIdOf(unitId, stage)}`);
+  const act = async (review: Review<Step>, action: Action) => {
+    const { serial } = review.file.unit;
+    const intent = actionIntent(review.task, action, valuesOf(review, profile.id));
+    const isDispatch = action.type === 'dispatch';
+    const { stays } = STEP_VIEWS[action.type];
+    const saved = t('task.saved', { serial, action: t(`actions.${action.type}`) });
+    // There is more to do after a step that stays, so the person is not kept waiting for the server.
+    if (stays) return void (await engine.submit(intent));
+    const result = await save(intent, isDispatch ? undefined : saved);
+    if (result === 'not applied') anchors.reveal('top');
+    else if (isDispatch && result === 'waiting') notCleared.show(serial);
+    else returnToQueue();
   };
 
+  const begin = (step: Step, earlier?: Values) =>
+    guard(t(`actions.${step}`), () => {
+      const file = engine.view.file(unitId);
+      const task = file?.tasks[stage];
+      if (!file || !task) return;
+      const blockers = blockersOf(step, file, task, engine);
+      if (blockers.length) return blockers;
+      if (asksReason(step)) return why.show({ step, file, task });
+      if (isReviewed(step)) return verdict.show({ step, file, task, earlier });
+      if (isAction(step)) return act({ step, file, task }, { type: step });
+      router.push(step === 'inspect' ? `/inspection/${unitId}` : `/task/${taskIdOf(unitId, 'commissioning')}`);
+    });
+
+  const confirm = async (review: Review, shown: Values) => {
+    const { step, task } = review;
+    if (isAction(step)) await guard(t(`actions.${step}`), () => act(review, { type: step }));
+    else router.push(`/handover/${task.id}?seen=${digestOfValues(shown)}`);
+    verdict.close();
+  };
+  const reviewAgain = ({ step }: Review, shown: Values) => {
+    verdict.close();
+    return begin(step, shown);
+  };
+
+  const [asked, reviewed] = [why.shown, verdict.shown];
   return (
     <>
       {steps.length > 0 && (
         <Footer>
           {steps.map((step, index) => (
-            <Button
-              key={step}
-              grow
-              mode={index === steps.length - 1 && step !== 'reopen' ? 'filled' : 'outlined'}
-              tone={BAD_NEWS.includes(step) ? 'bad' : step === 'pass' ? 'good' : 'info'}
-              label={t(`actions.${step}`)}
-              caption={step === 'pass' ? profile.name : undefined}
-              onPress={() => guard(t(`actions.${step}`), () => take(step), BAD_NEWS.includes(step))}
-            />
+            <StepButton key={step} {...props} step={step} last={index === steps.length - 1} onPress={() => begin(step)} />
           ))}
         </Footer>
       )}
+      {asked && <ReasonSheet {...props} type={asked.step} onAct={(action) => act(asked, action)} onClose={why.close} />}
+      {reviewed && (
+        <VerdictSheet
+          review={reviewed}
+          onConfirm={(shown) => confirm(reviewed, shown)}
+          onReviewAgain={(shown) => reviewAgain(reviewed, shown)}
+          onClose={verdict.close}
+        />
+      )}
+      {notCleared.shown && (
+        <NotClearedSheet
+          unitId={unitId}
+          serial={notCleared.shown}
+          onClose={() => {
+            notCleared.close();
+            returnToQueue();
+          }}
+        />
+      )}
       {sheet}
-      {why.shown && <ReasonSheet {...props} type={why.shown} onAct={act} onClose={why.close} />}
     </>
   );
 }

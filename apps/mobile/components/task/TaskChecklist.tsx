@@ -1,31 +1,33 @@
 import { acceptsAnswers, isClosed, isWorkable } from '@ovens/domain';
+import { useShallow } from 'zustand/react/shallow';
 import { Checklist, Meter, RecordedItems } from '@/components/checklist';
 import { Card, Fact, Muted, Section } from '@/components/common';
-import { TypedInput } from '@/components/form';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
+import { clashesOn, placeOf } from '@/components/sync';
 import { useTask, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import { useTaskEdits, type TaskProps } from './useTaskEdits';
+import { useQueue } from '@/store/queue';
+import { TaskInput } from './TaskInput';
+import { useTaskSink, type TaskProps } from './edits';
 
 export function TaskMeter({ unitId, stage }: TaskProps) {
   const task = useTask(unitId, stage);
-  return task ? <Meter items={task.items} photos={task.attachments} /> : null;
+  const clashes = useQueue(useShallow(({ notApplied }) => clashesOn(task?.id ?? '', notApplied).map(placeOf)));
+  return task ? <Meter items={task.items} photos={task.attachments} clashes={clashes} /> : null;
 }
 
-export function TaskChecklist(props: TaskProps) {
+export function TaskChecklist({ besideLast, ...props }: TaskProps & { besideLast?: boolean }) {
   const task = useTask(props.unitId, props.stage);
-  const { sink } = useTaskEdits(props);
+  const sink = useTaskSink(props);
   if (!task) return null;
   if (!acceptsAnswers(task)) return <RecordedItems items={task.items} photos={task.attachments} />;
-  const lastItems = task.stage === 'production' ? task.attempts.at(-1)?.items : undefined;
-  return (
-    <Checklist key={sink.draftKey} items={task.items} photos={task.attachments} lastItems={lastItems} sink={sink} />
-  );
+  const lastItems = besideLast ? task.attempts.at(-1)?.items : undefined;
+  return <Checklist key={task.attempt} items={task.items} photos={task.attachments} lastItems={lastItems} sink={sink} />;
 }
 
 export function TaskNotes(props: TaskProps) {
   const { t, term } = useWords();
-  const { edit, sink } = useTaskEdits(props);
+  const sink = useTaskSink(props);
   const task = useTaskPart(props.unitId, props.stage, (all) => ({
     notes: all.notes,
     attachments: all.attachments,
@@ -34,29 +36,20 @@ export function TaskNotes(props: TaskProps) {
   }));
   if (!task?.workable) return null;
   const { notes, attachments, closed } = task;
-  const label = term('field', 'notes');
   return (
     <Section title={t('task.notesAndPhotos')}>
       <Card>
         {closed ? (
-          <Fact label={label}>{notes}</Fact>
+          <Fact label={term('field', 'notes')}>{notes}</Fact>
         ) : (
-          <TypedInput
-            key={sink.draftKey}
-            id="notes"
-            multiline
-            label={label}
-            draftKey={`${sink.draftKey}/notes`}
-            saved={notes}
-            onSave={(text) => edit({ notes: text })}
-          />
+          <TaskInput {...props} multiline field="notes" saved={notes} />
         )}
         <PhotoStrip
           photos={attachments.filter(({ itemId, purpose, dealerId }) => !itemId && !dealerId && purpose === 'photo')}
           removal={sink.removal}
         />
         {closed && <Muted>{t('task.laterPhotos')}</Muted>}
-        <AddPhotos onPhoto={sink.attach} />
+        <AddPhotos onPhoto={(photo) => sink.attach(photo)} />
       </Card>
     </Section>
   );

@@ -38,7 +38,7 @@ function Assignee({ unit, stage }: { unit: Unit; stage: Stage }) {
 }
 
 /** What staff can do from any task, beside its own actions. */
-export function TaskMenu({ unit, stage }: { unit: Unit; stage: Stage }) {
+export function TaskMenu({ unit, stage, switchesUser }: { unit: Unit; stage: Stage; switchesUser?: boolean }) {
   const { t } = useWords();
   const sheet = useSheet<'menu' | 'hold'>();
   const takesPhotos = useTaskPart(unit.id, stage, (task) => isWorkable(task, true));
@@ -48,7 +48,7 @@ export function TaskMenu({ unit, stage }: { unit: Unit; stage: Stage }) {
   };
   return (
     <>
-      {stage === 'production' && (
+      {switchesUser && (
         <IconButton icon="account-switch-outline" label={t('auth.switch')} onPress={go('/switch-user')} />
       )}
       <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => sheet.show('menu')} />

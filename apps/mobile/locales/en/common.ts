@@ -1,8 +1,5 @@
 export const common = {
   common: {
-    keepMine: 'Keep mine',
-    useTheirs: 'Use theirs',
-    overtaken: 'Someone changed this to “{{theirs}}” while you were typing',
     all: 'All',
     back: 'Back',
     cancel: 'Cancel',

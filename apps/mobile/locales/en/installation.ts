@@ -40,6 +40,8 @@ export const installation = {
     submitSignOff: 'Submit sign-off',
     saved: '{{serial}}: signed',
     signedBy: 'Signed by',
-    digest: 'Digest of what was shown (SHA-256)'
+    digest: 'Digest of what was shown (SHA-256)',
+    changed: 'now {{theirs}} (the customer saw {{mine}})',
+    superseded: 'Superseded: the oven was sent back to test'
   }
 };

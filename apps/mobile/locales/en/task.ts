@@ -16,7 +16,8 @@ export const task = {
     hideAnswers: 'Hide answers',
     withdrawn: 'This unit was sent back to test. The task opens again when the unit reaches it.',
     ahead: 'The oven is on its way. You can work ahead: your work is sent once the delivery is recorded.',
-    afterInstallation: 'Commissioning opens when the installation is marked complete.'
+    afterInstallation: 'Commissioning opens when the installation is marked complete.',
+    cameBack: 'Why it came back'
   },
   actions: {
     pass: 'Pass',
@@ -43,7 +44,7 @@ export const task = {
     retest: 'The checklist starts blank, with the last readings alongside.',
     reject: 'The oven cannot be dispatched until the payment is verified.',
     reopen: 'The payment goes back to pending.',
-    stop: 'Admins are told. Your answers are kept for the next visit.',
+    stop: 'Admins are told as soon as this phone has a signal. Your answers are kept for the next visit.',
     unsigned: 'This is recorded, and the job stays open.'
   },
   submits: {
@@ -83,7 +84,12 @@ export const task = {
     askFailing: 'This fails. Say what you saw and add a photo.',
     askOpen: 'This goes on the record. Say what you saw.',
     photoRequired: 'Photo required',
-    clear: 'Clear the answer'
+    clear: 'Clear the answer',
+    photoBy: '{{name}} added a photo',
+    cleared: 'answer cleared',
+    showNew: 'Show what a colleague added',
+    notApplied_one: '{{count}} not applied',
+    notApplied_other: '{{count}} not applied'
   },
   shipment: {
     title: 'Shipment',
@@ -106,5 +112,47 @@ export const task = {
     intro: 'The oven passes no gate until an admin releases it.',
     release: 'Release hold',
     adminReleases: 'Only an admin can release it'
+  },
+  outcomes: {
+    pass: 'The oven goes to Crating, and this test can no longer change.',
+    confirm: 'The crate goes to Shipping, and this record can no longer change.',
+    verify: 'Shipping may dispatch the oven once the payment is verified.',
+    dispatch: 'The oven is recorded as having left. This cannot be undone.',
+    deliver: 'The oven is recorded as delivered now, and its installation opens. This cannot be undone.',
+    complete: 'The checklist is locked, and commissioning opens.',
+    handover: 'The customer is shown this record next, and signs for it.',
+    signOff: 'The customer is shown this record next, and signs for it.'
+  },
+  confirms: {
+    pass: 'Yes, pass it',
+    confirm: 'Yes, confirm the crate',
+    verify: 'Yes, verify the payment',
+    dispatch: 'Yes, dispatch it',
+    deliver: 'Yes, it was delivered',
+    complete: 'Yes, it is complete',
+    handover: 'Yes, show the customer',
+    signOff: 'Yes, show the customer'
+  },
+  verdict: {
+    colleagues: 'From your colleagues',
+    justChanged: 'Just changed',
+    changed: 'This changed while you were looking',
+    again: 'See what changed',
+    signed: 'The signature closes this record. It can no longer change.',
+    submitSigned: 'Yes, submit the signature',
+    noSignal: 'With no signal, this phone cannot know of a new hold or a reopened payment.',
+    keepAtDock: 'The server has not confirmed this dispatch. Keep the oven at the dock, and find a signal.',
+    answered: 'The server has now answered. The queue shows where this oven stands.',
+    understood: 'Understood',
+    discardTitle: 'Discard this draft?',
+    discardBody: 'All that is entered here, with any photos and signature, is deleted from the device.'
+  },
+  closedBy: {
+    passed: 'Passed by {{name}}',
+    confirmed: 'Confirmed by {{name}}',
+    verified: 'Verified by {{name}}',
+    dispatched: 'Dispatched by {{name}}',
+    completed: 'Marked complete by {{name}}',
+    signedOff: 'Signature taken by {{name}}'
   }
 };

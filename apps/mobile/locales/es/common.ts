@@ -2,9 +2,6 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   common: {
-    keepMine: 'Usar el mío',
-    useTheirs: 'Usar ese',
-    overtaken: 'Alguien lo cambió a «{{theirs}}» mientras usted escribía',
     all: 'Todo',
     back: 'Atrás',
     cancel: 'Cancelar',

@@ -38,7 +38,13 @@ export const delivery: typeof english = {
     receiver: 'Quien recibe',
     addSignature: 'Añadir firma (opcional)',
     submit: 'Enviar informe',
-    saved: '{{serial}}: informe guardado'
+    saved: '{{serial}}: informe guardado',
+    confirm: 'Sí, enviarlo',
+    okOutcome: 'Esto verifica la entrega. Un informe enviado no se puede cambiar.',
+    damagedOutcome: 'Se avisa a la fábrica y el horno queda retenido. Un informe enviado no se puede cambiar.',
+    noChecklistAhead: 'No se respondió ningún punto. El informe lo indicará.',
+    noChecklist: 'Sin lista de comprobación',
+    earlierShipment: 'Envío anterior'
   },
   damage: {
     title: 'Daños en la entrega',

@@ -42,6 +42,8 @@ export const installation: typeof english = {
     submitSignOff: 'Enviar la firma final',
     saved: '{{serial}}: firmado',
     signedBy: 'Firmado por',
-    digest: 'Huella de lo mostrado (SHA-256)'
+    digest: 'Huella de lo mostrado (SHA-256)',
+    changed: 'ahora {{theirs}} (el cliente vio {{mine}})',
+    superseded: 'Sin validez: el horno volvió a pruebas'
   }
 };

@@ -18,7 +18,8 @@ export const task: typeof english = {
     hideAnswers: 'Ocultar respuestas',
     withdrawn: 'Esta unidad volvió a pruebas. La tarea se reabrirá cuando la unidad llegue a ella.',
     ahead: 'El horno está en camino. Puede adelantar trabajo: se enviará cuando se registre la entrega.',
-    afterInstallation: 'La puesta en marcha se abre al terminar la instalación.'
+    afterInstallation: 'La puesta en marcha se abre al terminar la instalación.',
+    cameBack: 'Por qué volvió'
   },
   actions: {
     pass: 'Aprobar',
@@ -45,7 +46,7 @@ export const task: typeof english = {
     retest: 'La lista empieza en blanco, con las últimas lecturas al lado.',
     reject: 'El horno no se puede despachar hasta verificar el pago.',
     reopen: 'El pago vuelve a quedar pendiente.',
-    stop: 'Se avisa a los administradores. Sus respuestas se guardan para la próxima visita.',
+    stop: 'Se avisa a los administradores en cuanto este teléfono tenga señal. Sus respuestas se guardan para la próxima visita.',
     unsigned: 'Queda registrado y el trabajo sigue abierto.'
   },
   submits: {
@@ -85,7 +86,12 @@ export const task: typeof english = {
     askFailing: 'No conforme. Describa lo que vio y añada una foto.',
     askOpen: 'Quedará en el registro. Describa lo que vio.',
     photoRequired: 'Foto obligatoria',
-    clear: 'Borrar la respuesta'
+    clear: 'Borrar la respuesta',
+    photoBy: '{{name}} añadió una foto',
+    cleared: 'respuesta borrada',
+    showNew: 'Ver lo que añadió otra persona',
+    notApplied_one: '{{count}} sin aplicar',
+    notApplied_other: '{{count}} sin aplicar'
   },
   shipment: {
     title: 'Envío',
@@ -108,5 +114,47 @@ export const task: typeof english = {
     intro: 'El horno no pasa ningún control hasta que un administrador lo libere.',
     release: 'Liberar',
     adminReleases: 'Solo un administrador puede liberarla'
+  },
+  outcomes: {
+    pass: 'El horno pasa a Embalaje y esta prueba ya no se podrá cambiar.',
+    confirm: 'La caja pasa a Envíos y este registro ya no se podrá cambiar.',
+    verify: 'Envíos podrá despachar el horno una vez verificado el pago.',
+    dispatch: 'Queda registrado que el horno salió. No se puede deshacer.',
+    deliver: 'El horno queda como entregado ahora y se abre su instalación. No se puede deshacer.',
+    complete: 'La lista se bloquea y se abre la puesta en marcha.',
+    handover: 'A continuación el cliente verá este registro y lo firmará.',
+    signOff: 'A continuación el cliente verá este registro y lo firmará.'
+  },
+  confirms: {
+    pass: 'Sí, aprobarlo',
+    confirm: 'Sí, confirmar la caja',
+    verify: 'Sí, verificar el pago',
+    dispatch: 'Sí, despacharlo',
+    deliver: 'Sí, se entregó',
+    complete: 'Sí, está terminada',
+    handover: 'Sí, mostrar al cliente',
+    signOff: 'Sí, mostrar al cliente'
+  },
+  verdict: {
+    colleagues: 'De sus compañeros',
+    justChanged: 'Recién cambiado',
+    changed: 'Esto cambió mientras lo revisaba',
+    again: 'Ver qué cambió',
+    signed: 'La firma cierra este registro. Ya no se podrá cambiar.',
+    submitSigned: 'Sí, enviar la firma',
+    noSignal: 'Sin señal, este teléfono no puede saber si hay una nueva retención o un pago reabierto.',
+    keepAtDock: 'El servidor no ha confirmado este despacho. Deje el horno en el muelle y busque señal.',
+    answered: 'El servidor ya respondió. La cola muestra cómo está este horno.',
+    understood: 'Entendido',
+    discardTitle: '¿Descartar este borrador?',
+    discardBody: 'Todo lo introducido aquí, con sus fotos y firma, se borra del dispositivo.'
+  },
+  closedBy: {
+    passed: 'Aprobado por {{name}}',
+    confirmed: 'Confirmado por {{name}}',
+    verified: 'Verificado por {{name}}',
+    dispatched: 'Despachado por {{name}}',
+    completed: 'Terminada por {{name}}',
+    signedOff: 'Firma recogida por {{name}}'
   }
 };

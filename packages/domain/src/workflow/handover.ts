@@ -18,27 +18,30 @@ export function handoverBlockers({ unit }: UnitFile, task: Task, at: AtGate): Ob
   return gateBlockers(unit, task, at);
 }
 
-/**
- * The statement that the customer signed. It is void if an answer, the serial or the model differs from the record, or
- * if an open item was added unseen. A corrected address, a comment, or an open item closed since leaves it standing.
- */
-function statementSigned(file: UnitFile, stage: Stage, body: Body<'handover'>) {
-  const { statementFormat = 1, language = 'en' } = body;
+type Signed = Pick<Body<'handover'>, 'statementFormat' | 'language' | 'shown' | 'digest'>;
+
+/** The statement that the customer signed, made again from the record and from the parts that the phone sent. */
+function statementSigned(file: UnitFile, stage: Stage, { statementFormat = 1, language = 'en', shown }: Signed) {
   const build = STATEMENT_FORMATS[statementFormat];
   if (!build) throw invalidField('statementFormat', 'invalid');
-  const now = shownNow(file, stage);
-  const shown = body.shown ?? now;
-  const statement = build(file, shown, language);
-  const digest = digestOf(statement);
+  const statement = build(file, shown ?? shownNow(file, stage), language);
+  return { statement, statementFormat, digest: digestOf(statement) };
+}
 
+/**
+ * Why a signature no longer stands: an answer, the serial or the model differs from the record, or an open item was
+ * added unseen. A corrected address, a comment, or an open item closed since leaves it standing.
+ */
+export function voidReasons(file: UnitFile, stage: Stage, signed: Signed): Obstacle[] {
+  const now = shownNow(file, stage);
+  const shown = signed.shown ?? now;
+  const { digest } = statementSigned(file, stage, signed);
   const unseen = [...now.openItems];
   for (const text of shown.openItems) if (unseen.includes(text)) unseen.splice(unseen.indexOf(text), 1);
-  const whole = now.stages.every((signed) => shown.stages.includes(signed));
-  if (unseen.length || !whole || digest !== (body.digest ?? digest)) {
-    const added = unseen.map((label): Obstacle => ({ code: 'open_item_unseen', params: { label } }));
-    assertClear([{ code: 'record_changed' }, ...added]);
-  }
-  return { statement, statementFormat, digest };
+  const whole = now.stages.every((closing) => shown.stages.includes(closing));
+  if (!unseen.length && whole && digest === (signed.digest ?? digest)) return [];
+  const added = unseen.map((label): Obstacle => ({ code: 'open_item_unseen', params: { label } }));
+  return [{ code: 'record_changed' }, ...added];
 }
 
 export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command<'handover'>): void {
@@ -54,6 +57,7 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
   const signature = task.attachments.find((photo) => photo.id === body.signatureId);
   if (!signature) throw invalidField('signatureId', 'unknown_photo');
   if (!signature.inked) throw invalidField('signatureId', 'no_ink');
+  assertClear(voidReasons(update, stage, body));
   const signed = statementSigned(update, stage, body);
   assertTaskSeen(update.unit, task, update.stamp.by.id, 'handover', body.seen);
 

@@ -116,6 +116,10 @@ export function freeze(
 export const recordsOfAttempt = (task: Task, number: number): Task | Attempt | undefined =>
   number === task.attempt ? task : task.attempts.findLast((earlier) => earlier.number === number);
 
+/** Whether a test was opened by a send-back. Its `rework` then says why the oven came back, and not what was mended. */
+export const followsSendBack = ({ attempts }: Pick<Task, 'attempts'>, number: number) =>
+  attempts.some((earlier) => earlier.number === number - 1 && earlier.outcome === 'pass');
+
 /** Opens the next Production attempt: blank, on the newest revision. */
 export function reopenTest(update: UnitUpdate, rework: string | null): void {
   const { attempt, assigneeId, assigneeName } = update.task('production');

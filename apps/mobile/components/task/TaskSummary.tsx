@@ -1,0 +1,79 @@
+import { followsSendBack, STAGE_RULES, stateOf, taskIdOf, type Unit } from '@ovens/domain';
+import { Callout, dotted, Fill, Muted, Row, Stack, StateTag } from '@/components/common';
+import { Place } from '@/components/navigation';
+import { Setbacks, useDispatchWaits, WaitingTag } from '@/components/sync';
+import { Holds, useUnitLine } from '@/components/unit';
+import { useTaskPart } from '@/hooks/useRecords';
+import { useSettled } from '@/hooks/useSettled';
+import { useWords } from '@/hooks/useWords';
+import { STAGE_VIEWS, type PartProps } from './stages';
+
+const QUIET_HOLD_MS = 2_000;
+
+/** A colleague's No holds the unit for the moment until it lands. Drawing that hold would jolt the whole checklist. */
+function LastingHolds({ unit }: { unit: Unit }) {
+  const lasting = useSettled(unit.holds, QUIET_HOLD_MS);
+  const holds = unit.holds.filter(({ id, quiet }) => !quiet || lasting.some((hold) => hold.id === id));
+  return <Holds unit={{ ...unit, holds }} />;
+}
+
+/** The top of a task: where it stands, who has it or finished it, and whatever must not be missed. */
+export function TaskSummary({ unit, stage }: PartProps) {
+  const { t, term, time } = useWords();
+  const line = useUnitLine();
+  const dispatchWaits = useDispatchWaits(unit.id);
+  const task = useTaskPart(unit.id, stage, (all) => {
+    const { status, reason, rework, template, reach, assigneeName, attempt, sealed, handover } = all;
+    const sentBack = followsSendBack(all, attempt);
+    return { status, reason, rework, template, reach, assigneeName, attempt, sealed, handover, sentBack };
+  });
+  if (!task) return null;
+  const { status, reason, rework, template, reach, attempt, sealed, handover } = task;
+  const { records, closedBy } = STAGE_VIEWS[stage];
+  const isTest = records === 'test';
+  const state = stateOf(unit, stage);
+  const closer = () => {
+    if (handover) return dotted(t('closedBy.signedOff', { name: handover.by.name }), time(handover.signedAt));
+    if (!sealed || status === 'rejected') return null;
+    return dotted(t(`closedBy.${closedBy}`, { name: sealed.by.name }), time(sealed.doneAt));
+  };
+  return (
+    <Place id="top">
+      <Stack gap="s">
+        <Row>
+          <StateTag state={state} />
+          <Fill>
+            <Muted>
+              {dotted(isTest && attempt !== 1 && t('records.testNumber', { number: attempt }), closer() ?? task.assigneeName)}
+            </Muted>
+          </Fill>
+        </Row>
+        {dispatchWaits ? (
+          <Callout tone="bad" icon="truck-alert-outline" title={t('sync.notCleared')} body={t('verdict.keepAtDock')} />
+        ) : (
+          <WaitingTag lane={unit.id} />
+        )}
+        <Muted>{dotted(line(unit), isTest && template && t('templates.ref', { ...template }))}</Muted>
+        <Setbacks lane={unit.id} taskId={taskIdOf(unit.id, stage)} />
+        <LastingHolds unit={unit} />
+        {status === 'rejected' && <Callout tone="bad" title={term('state', state)} body={reason} />}
+        {rework && status === 'in_progress' && (
+          <Callout
+            tone={task.sentBack ? 'warn' : 'info'}
+            icon={task.sentBack ? 'keyboard-return' : 'wrench-outline'}
+            title={t(task.sentBack ? 'task.cameBack' : 'task.rework')}
+            body={rework}
+          />
+        )}
+        {reach === 'withdrawn' && <Callout tone="warn" title={t('task.withdrawn')} />}
+        {reach === 'ahead' && (
+          <Callout
+            tone="info"
+            icon="truck-fast-outline"
+            title={t(STAGE_RULES[stage].workedAhead ? 'task.ahead' : 'task.afterInstallation')}
+          />
+        )}
+      </Stack>
+    </Place>
+  );
+}

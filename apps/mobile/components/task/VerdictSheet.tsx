@@ -1,0 +1,114 @@
+import {
+  colleagueEntries,
+  digestOfValues,
+  fieldValuesOf,
+  isAction,
+  tally,
+  tasksSignedWith,
+  valuesCovered,
+  type Step,
+  type Task,
+  type UnitFile,
+  type Values
+} from '@ovens/domain';
+import { useState } from 'react';
+import { Text } from 'react-native-paper';
+import { Button, Callout, Card, dotted, Fact, Mono, Muted, Sheet } from '@/components/common';
+import { useEditWords } from '@/components/sync';
+import { useUnitLine } from '@/components/unit';
+import { useProfile, useRecords } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { isOffline, useQueue } from '@/store/queue';
+import { ColleagueEntries } from './ColleagueEntries';
+import { STEP_VIEWS, type ReviewedStep } from './steps';
+
+/** A task as it stood when a step was tapped. A sheet draws this, so that nothing in it changes under the reader. */
+export interface Review<S extends Step = ReviewedStep> {
+  step: S;
+  file: UnitFile;
+  task: Task;
+  /** The values of the review before this one, if they changed while it was open. */
+  earlier?: Values;
+}
+
+export const valuesOf = ({ step, file, task }: Review<Step>, readerId: string) =>
+  valuesCovered(file.unit, task, readerId, isAction(step) ? step : 'handover');
+
+function Summary({ file: { unit }, task }: Review) {
+  const { t, term, time } = useWords();
+  const { id: userId } = useProfile();
+  const { fieldName, fieldValue } = useEditWords();
+  const line = useUnitLine();
+  const { answered, required } = tally(task.items);
+  const last = task.attempts.at(-1);
+  const isOwn = (field: string) => Object.entries(task.fieldsBy).every(([name, by]) => name !== field || by.id === userId);
+  return (
+    <Card>
+      <Mono>{unit.serial}</Mono>
+      <Muted>
+        {dotted(line(unit), task.payment && unit.dealerId, required > 0 && t('checklist.answered', { answered, required }))}
+      </Muted>
+      {Object.entries(fieldValuesOf(task)).map(([field, value]) => (
+        <Fact key={field} label={fieldName(field)}>
+          {value && isOwn(field) ? fieldValue(field, value) : null}
+        </Fact>
+      ))}
+      {last && (
+        <Fact label={dotted(term('field', 'outcome'), last.by.name, time(last.doneAt))}>
+          {dotted(term('outcome', last.outcome), last.reason)}
+        </Fact>
+      )}
+    </Card>
+  );
+}
+
+interface VerdictSheetProps {
+  review: Review;
+  /** The customer has signed already, so confirming submits the signature. */
+  signed?: boolean;
+  /** @param shown the values that this sheet drew, which are all that the verdict may cover. */
+  onConfirm(shown: Values): Promise<unknown>;
+  /** The task has changed, and the person asks to see it again. */
+  onReviewAgain(shown: Values): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Puts a task before the person who is about to close it, with all that colleagues have put on it. */
+export function VerdictSheet({ review, signed, onConfirm, onReviewAgain, onClose }: VerdictSheetProps) {
+  const { t } = useWords();
+  const { id: userId, name } = useProfile();
+  const offline = useQueue(isOffline);
+  const [confirming, setConfirming] = useState(false);
+  const { step, file, task, earlier } = review;
+  const shown = valuesOf(review, userId);
+  const standing = useRecords((view) => {
+    const now = view.file(task.unitId);
+    const current = now?.tasks[task.stage];
+    return now && current && digestOfValues(valuesOf({ step, file: now, task: current }, userId));
+  });
+  // The verdict itself changes the task, while the sheet waits for the server's answer.
+  const changed = !confirming && standing !== digestOfValues(shown);
+  const tasks = isAction(step) ? [task] : tasksSignedWith(file, task.stage);
+  const changedKeys = earlier ? Object.keys(shown).filter((key) => shown[key] !== (earlier[key] ?? null)) : [];
+
+  const confirm = async () => {
+    setConfirming(true);
+    await onConfirm(shown).finally(() => setConfirming(false));
+  };
+  return (
+    <Sheet title={t(`actions.${step}`)} onClose={onClose}>
+      <Summary {...review} />
+      <ColleagueEntries entries={tasks.flatMap((each) => colleagueEntries(each, userId))} changedKeys={changedKeys} />
+      <Text variant="bodyLarge">{t(signed ? 'verdict.signed' : `outcomes.${step}`)}</Text>
+      {step === 'dispatch' && offline && <Callout tone="bad" title={t('sync.notCleared')} body={t('verdict.noSignal')} />}
+      {changed && <Callout tone="bad" icon="account-multiple" title={t('verdict.changed')} />}
+      {/* Each button has a key of its own, so that a press which began on one cannot end on the other. */}
+      {changed ? (
+        <Button key="again" mode="filled" label={t('verdict.again')} onPress={() => onReviewAgain(shown)} />
+      ) : (
+        <Button key="yes" mode="filled" tone={STEP_VIEWS[step].tone} label={t(signed ? 'verdict.submitSigned' : `confirms.${step}`)} caption={name} onPress={confirm} />
+      )}
+      <Button label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}
