@@ -59,7 +59,10 @@ it('says that a dispatch queued offline is not cleared to leave, and why it wait
   await shipper.type('Carrier', 'Freight Co');
   await shipper.type('Tracking number', 'TRK1234');
   await shipper.confirm('Confirm dispatch');
-  await shipper.page.getByRole('dialog').getByText(/^The server has not confirmed this dispatch/).waitFor();
+  await shipper.page
+    .getByRole('dialog')
+    .getByText(/^The server has not confirmed this dispatch/)
+    .waitFor();
   await shipper.tap('Understood');
   await shipper.seesButton(/^SN-1.*Not cleared to leave until synced/);
   await shipper.tap('3 edits waiting to sync');

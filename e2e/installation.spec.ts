@@ -75,7 +75,7 @@ it('approves nothing if the unit was held meanwhile, keeps the work, and sends i
   expect(await statuses(oven)).toEqual(['approved', 'approved']);
 });
 
-it("gives the second of two technicians the conflict notice only on the row that both answered", async () => {
+it('gives the second of two technicians the conflict notice only on the row that both answered', async () => {
   const oven = await factory.server.oven({ serial: 'SN-1' }, 'deliver');
   const [first, second] = [await factory.phoneOf('technician'), await factory.phoneOf('technician2')];
   for (const phone of [first, second]) await phone.openTask('Installation', 'SN-1');

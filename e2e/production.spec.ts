@@ -107,7 +107,9 @@ it('takes the first tap on Library after a comment, although the comment is save
 it('fills Pass with green only once nothing blocks it', async () => {
   const { tester, items } = await bench();
   const isFilled = () =>
-    tester.find('button', /^Pass/).evaluate((button) => getComputedStyle(button).backgroundColor !== 'rgba(0, 0, 0, 0)');
+    tester
+      .find('button', /^Pass/)
+      .evaluate((button) => getComputedStyle(button).backgroundColor !== 'rgba(0, 0, 0, 0)');
   expect(await isFilled()).toBe(false);
   await tester.fill(items);
   await until(isFilled);

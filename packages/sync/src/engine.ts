@@ -1,4 +1,13 @@
-import { refuse, type Command, type ErrorBody, type Instant, type Obstacle, type Profile, type Task, type TaskPatch } from '@ovens/domain';
+import {
+  refuse,
+  type Command,
+  type ErrorBody,
+  type Instant,
+  type Obstacle,
+  type Profile,
+  type Task,
+  type TaskPatch
+} from '@ovens/domain';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { tellBadNews, untoldBadNews } from './bad-news';
 import { Drafts } from './drafts';

@@ -50,7 +50,9 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
   const theirComments = item.comments?.filter((theirs) => !isOwn(theirs)) ?? [];
   const shownComments = laidOut.item.comments?.filter((theirs) => !isOwn(theirs)) ?? [];
   const newComments = theirComments.filter(({ text }) => !shownComments.some((shown) => shown.text === text));
-  const newPhotos = photos.filter((photo) => photo.by && !isOwn(photo) && !laidOut.photos.some(({ id }) => id === photo.id));
+  const newPhotos = photos.filter(
+    (photo) => photo.by && !isOwn(photo) && !laidOut.photos.some(({ id }) => id === photo.id)
+  );
   const shownPhotos = photos.filter((photo) => !newPhotos.includes(photo));
   const unread = newComments.length + newPhotos.length > 0;
   const asksWhy = attach && isAmiss(laidOut.item);
@@ -102,7 +104,12 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
         {/* This stays once there is a comment. Going as the comment is saved, it would pull Library from under the tap. */}
         {asksWhy && <Muted>{t(isFailing(laidOut.item) ? 'checklist.askFailing' : 'checklist.askOpen')}</Muted>}
         {detailed && (
-          <TypedInput id={`${item.id}/comment`} label={term('field', 'comment')} store={commentStore} saved={comment ?? ''} />
+          <TypedInput
+            id={`${item.id}/comment`}
+            label={term('field', 'comment')}
+            store={commentStore}
+            saved={comment ?? ''}
+          />
         )}
         {item.photo === 'required' && !shownPhotos.length && (
           <Tag tone="warn" icon="camera">

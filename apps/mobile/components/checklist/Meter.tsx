@@ -44,7 +44,13 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
         <Bar share={progress / 100} tone={failing ? 'bad' : required && !next ? 'good' : 'info'} height={8} />
       </Fill>
       {clash && (
-        <Button mode="text" tone="bad" icon="account-multiple" label={t('checklist.notApplied', { count: clashes.length })} onPress={() => anchors.reveal(clash)} />
+        <Button
+          mode="text"
+          tone="bad"
+          icon="account-multiple"
+          label={t('checklist.notApplied', { count: clashes.length })}
+          onPress={() => anchors.reveal(clash)}
+        />
       )}
       {next && !clash && (
         <Button mode="text" icon="arrow-down" label={t('checklist.next')} onPress={() => anchors.reveal(next.id)} />

@@ -65,7 +65,14 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const profile = useProfile();
   const line = useUnitLine();
   const settings = useRecords((view) => view.list('settings')[0]);
-  const { value: report, resumed, latest, update, discard, startOver } = useDraft(`report/${task.id}/${task.attempt}`, blankReport);
+  const {
+    value: report,
+    resumed,
+    latest,
+    update,
+    discard,
+    startOver
+  } = useDraft(`report/${task.id}/${task.attempt}`, blankReport);
   const [stamp] = useState<Stamp>(() => ({
     by: profile,
     doneAt: new Date().toISOString(),
@@ -129,9 +136,12 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
       mono
       title={unit.serial}
       subtitle={t('inspection.title')}
-      footer={<Footer>
-{resumed && <KeptDraft photos={report.photos} onDiscard={startAgain} />}
-<SubmitReport check={check} onSubmit={submit} /></Footer>}
+      footer={
+        <Footer>
+          {resumed && <KeptDraft photos={report.photos} onDiscard={startAgain} />}
+          <SubmitReport check={check} onSubmit={submit} />
+        </Footer>
+      }
     >
       <Setbacks lane={unit.id} />
       {isStaff(profile) && <Callout tone="info" title={t('inspection.filingFor')} />}

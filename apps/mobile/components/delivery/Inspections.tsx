@@ -1,4 +1,12 @@
-import { attachmentsOf, hasChecklist, inspectionsOf, isAdmin, type Inspection, type Task, type Unit } from '@ovens/domain';
+import {
+  attachmentsOf,
+  hasChecklist,
+  inspectionsOf,
+  isAdmin,
+  type Inspection,
+  type Task,
+  type Unit
+} from '@ovens/domain';
 import { useState } from 'react';
 import { RecordedItems } from '@/components/checklist';
 import { Button, Card, dotted, Fact, Muted, Row, Section, Stack, Tag } from '@/components/common';
@@ -25,8 +33,16 @@ function Report({ unit, task, inspection }: { unit: Unit; task: Task; inspection
               {t('inspection.notOpened')}
             </Tag>
           )}
-          {!hasChecklist(inspection) && <Tag tone="neutral" icon="playlist-remove">{t('inspection.noChecklist')}</Tag>}
-          {!task.inspections?.some((current) => current.id === id) && <Tag tone="warn" icon="keyboard-return">{t('inspection.earlierShipment')}</Tag>}
+          {!hasChecklist(inspection) && (
+            <Tag tone="neutral" icon="playlist-remove">
+              {t('inspection.noChecklist')}
+            </Tag>
+          )}
+          {!task.inspections?.some((current) => current.id === id) && (
+            <Tag tone="warn" icon="keyboard-return">
+              {t('inspection.earlierShipment')}
+            </Tag>
+          )}
         </Row>
         <Muted>
           {dotted(

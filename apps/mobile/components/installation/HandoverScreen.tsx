@@ -60,7 +60,8 @@ function SubmitSignature({ review, missing, onSubmit }: SubmitProps) {
       const values = valuesOf(review, userId);
       return digestOfValues(values) === seen ? onSubmit(values) : verdict.show({ ...review, earlier });
     });
-  const confirm = (shown: Values) => guard(label, () => (missing.length ? missing : onSubmit(shown))).then(verdict.close);
+  const confirm = (shown: Values) =>
+    guard(label, () => (missing.length ? missing : onSubmit(shown))).then(verdict.close);
   return (
     <>
       <Button grow mode="filled" label={label} onPress={() => begin()} />
@@ -149,7 +150,9 @@ function Handover({ file, task }: { file: UnitFile; task: Task }) {
       subtitle={t('handover.turn')}
       footer={
         <Footer>
-          {draft.resumed && <KeptDraft photos={signing.mark?.paper ? [signing.mark.paper] : []} onDiscard={draft.startOver} />}
+          {draft.resumed && (
+            <KeptDraft photos={signing.mark?.paper ? [signing.mark.paper] : []} onDiscard={draft.startOver} />
+          )}
           <SubmitSignature review={{ step, file, task }} missing={missing} onSubmit={submit} />
         </Footer>
       }

@@ -49,7 +49,12 @@ export function Uncrating({ unit, stage }: { unit: Unit; stage: Stage }) {
       {atWork && (
         <Stack gap="s">
           <SerialCheck label={t('job.scanPlate')} serial={unit.serial} scanned={scanned} onScan={setScanned} />
-          <Button icon="image-broken-variant" tone="bad" label={t('job.damageFound')} onPress={() => damage.show(true)} />
+          <Button
+            icon="image-broken-variant"
+            tone="bad"
+            label={t('job.damageFound')}
+            onPress={() => damage.show(true)}
+          />
         </Stack>
       )}
       {damage.shown && <HoldSheet unitId={unit.id} stage={stage} title={t('job.damageFound')} onClose={damage.close} />}

@@ -37,7 +37,11 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
       {handover && (
         <Section title={t('actions.handover')}>
           <Card>
-            {!current && <Tag tone="bad" icon="keyboard-return">{t('handover.superseded')}</Tag>}
+            {!current && (
+              <Tag tone="bad" icon="keyboard-return">
+                {t('handover.superseded')}
+              </Tag>
+            )}
             <Fact label={t('handover.signedBy')}>
               {dotted(handover.customerName, handover.customerRole, time(handover.signedAt))}
             </Fact>

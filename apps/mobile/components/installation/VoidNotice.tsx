@@ -9,7 +9,9 @@ interface VoidNoticeProps {
 }
 
 const itemsOf = ({ checklists }: Statement) =>
-  new Map(checklists.flatMap(({ stage, items }) => items.map((item) => [`${stage}/${item.section}/${item.label}`, item])));
+  new Map(
+    checklists.flatMap(({ stage, items }) => items.map((item) => [`${stage}/${item.section}/${item.label}`, item]))
+  );
 
 /** Says that a signature no longer stands, and what has changed since the customer gave it. */
 export function VoidNotice({ reasons, signed, now }: VoidNoticeProps) {

@@ -48,7 +48,9 @@ export function SyncScreen() {
       keyOf={([edit]) => edit.id}
       renderItem={({ item: [edit, wait] }) => <Waiting edit={edit} wait={wait} />}
       empty={
-        notApplied.length === 0 && !isStale(queue) && !othersWait && <Empty icon="cloud-check-outline" message={t('sync.clear')} />
+        notApplied.length === 0 &&
+        !isStale(queue) &&
+        !othersWait && <Empty icon="cloud-check-outline" message={t('sync.clear')} />
       }
       footer={
         <Footer>

@@ -58,7 +58,12 @@ export function Attempts({ unitId, stage, kind }: TaskProps & { kind: 'test' | '
     <Section title={t(`records.${kind}`)}>
       {attempts
         .map((attempt, index) => (
-          <AttemptCard key={index} attempt={attempt} sentBack={followsSendBack({ attempts }, attempt.number)} title={t(`records.${kind}Number`, { number: index + 1 })} />
+          <AttemptCard
+            key={index}
+            attempt={attempt}
+            sentBack={followsSendBack({ attempts }, attempt.number)}
+            title={t(`records.${kind}Number`, { number: index + 1 })}
+          />
         ))
         .reverse()}
     </Section>

@@ -13,7 +13,13 @@ import { useReturnToQueue } from './useReturnToQueue';
 import { actionIntent, type TaskProps } from './edits';
 import { valuesOf, VerdictSheet, type Review } from './VerdictSheet';
 
-function StepButton({ unitId, stage, step, last, onPress }: TaskProps & { step: Step; last: boolean; onPress(): unknown }) {
+function StepButton({
+  unitId,
+  stage,
+  step,
+  last,
+  onPress
+}: TaskProps & { step: Step; last: boolean; onPress(): unknown }) {
   const { t } = useWords();
   const profile = useProfile();
   const { tone, undoes, named } = STEP_VIEWS[step];
@@ -115,7 +121,13 @@ export function TaskActions(props: TaskProps) {
       {steps.length > 0 && (
         <Footer>
           {steps.map((step, index) => (
-            <StepButton key={step} {...props} step={step} last={index === steps.length - 1} onPress={() => begin(step)} />
+            <StepButton
+              key={step}
+              {...props}
+              step={step}
+              last={index === steps.length - 1}
+              onPress={() => begin(step)}
+            />
           ))}
         </Footer>
       )}

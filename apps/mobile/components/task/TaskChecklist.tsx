@@ -22,7 +22,9 @@ export function TaskChecklist({ besideLast, ...props }: TaskProps & { besideLast
   if (!task) return null;
   if (!acceptsAnswers(task)) return <RecordedItems items={task.items} photos={task.attachments} />;
   const lastItems = besideLast ? task.attempts.at(-1)?.items : undefined;
-  return <Checklist key={task.attempt} items={task.items} photos={task.attachments} lastItems={lastItems} sink={sink} />;
+  return (
+    <Checklist key={task.attempt} items={task.items} photos={task.attachments} lastItems={lastItems} sink={sink} />
+  );
 }
 
 export function TaskNotes(props: TaskProps) {

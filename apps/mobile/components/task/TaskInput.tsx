@@ -24,7 +24,14 @@ export function TaskInput({ unitId, stage, field, saved, ...input }: TaskInputPr
   return (
     <Place id={field}>
       <Stack gap="s">
-        <TypedInput key={attempt} {...input} id={field} label={term('field', field)} store={store} saved={saved ?? ''} />
+        <TypedInput
+          key={attempt}
+          {...input}
+          id={field}
+          label={term('field', field)}
+          store={store}
+          saved={saved ?? ''}
+        />
         <ClashAt taskId={taskId} place={field} />
       </Stack>
     </Place>

@@ -44,7 +44,10 @@ export function TaskSummary({ unit, stage }: PartProps) {
           <StateTag state={state} />
           <Fill>
             <Muted>
-              {dotted(isTest && attempt !== 1 && t('records.testNumber', { number: attempt }), closer() ?? task.assigneeName)}
+              {dotted(
+                isTest && attempt !== 1 && t('records.testNumber', { number: attempt }),
+                closer() ?? task.assigneeName
+              )}
             </Muted>
           </Fill>
         </Row>

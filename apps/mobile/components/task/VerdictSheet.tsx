@@ -41,12 +41,17 @@ function Summary({ file: { unit }, task }: Review) {
   const line = useUnitLine();
   const { answered, required } = tally(task.items);
   const last = task.attempts.at(-1);
-  const isOwn = (field: string) => Object.entries(task.fieldsBy).every(([name, by]) => name !== field || by.id === userId);
+  const isOwn = (field: string) =>
+    Object.entries(task.fieldsBy).every(([name, by]) => name !== field || by.id === userId);
   return (
     <Card>
       <Mono>{unit.serial}</Mono>
       <Muted>
-        {dotted(line(unit), task.payment && unit.dealerId, required > 0 && t('checklist.answered', { answered, required }))}
+        {dotted(
+          line(unit),
+          task.payment && unit.dealerId,
+          required > 0 && t('checklist.answered', { answered, required })
+        )}
       </Muted>
       {Object.entries(fieldValuesOf(task)).map(([field, value]) => (
         <Fact key={field} label={fieldName(field)}>
@@ -100,13 +105,22 @@ export function VerdictSheet({ review, signed, onConfirm, onReviewAgain, onClose
       <Summary {...review} />
       <ColleagueEntries entries={tasks.flatMap((each) => colleagueEntries(each, userId))} changedKeys={changedKeys} />
       <Text variant="bodyLarge">{t(signed ? 'verdict.signed' : `outcomes.${step}`)}</Text>
-      {step === 'dispatch' && offline && <Callout tone="bad" title={t('sync.notCleared')} body={t('verdict.noSignal')} />}
+      {step === 'dispatch' && offline && (
+        <Callout tone="bad" title={t('sync.notCleared')} body={t('verdict.noSignal')} />
+      )}
       {changed && <Callout tone="bad" icon="account-multiple" title={t('verdict.changed')} />}
       {/* Each button has a key of its own, so that a press which began on one cannot end on the other. */}
       {changed ? (
         <Button key="again" mode="filled" label={t('verdict.again')} onPress={() => onReviewAgain(shown)} />
       ) : (
-        <Button key="yes" mode="filled" tone={STEP_VIEWS[step].tone} label={t(signed ? 'verdict.submitSigned' : `confirms.${step}`)} caption={name} onPress={confirm} />
+        <Button
+          key="yes"
+          mode="filled"
+          tone={STEP_VIEWS[step].tone}
+          label={t(signed ? 'verdict.submitSigned' : `confirms.${step}`)}
+          caption={name}
+          onPress={confirm}
+        />
       )}
       <Button label={t('common.cancel')} onPress={onClose} />
     </Sheet>

@@ -44,6 +44,11 @@ export const STAGE_VIEWS: Record<Stage, StageView> = {
   crating: { above: [], below: [], records: 'other', closedBy: 'confirmed' },
   accounting: { above: [PaymentFields], below: [], records: 'other', closedBy: 'verified', subtitle: 'payment.review' },
   shipping: { above: [DamageCases, ShipmentFields, Inspections], below: [], records: 'other', closedBy: 'dispatched' },
-  installation: { above: [JobCard, Uncrating, DamageCases], below: [JobRecords], records: 'visit', closedBy: 'completed' },
+  installation: {
+    above: [JobCard, Uncrating, DamageCases],
+    below: [JobRecords],
+    records: 'visit',
+    closedBy: 'completed'
+  },
   commissioning: { above: [JobCard], below: [JobRecords, TestBake], records: 'visit', closedBy: 'signedOff' }
 };

@@ -1,4 +1,13 @@
-import { ACTION_RULES, handoverBlockers, isAction, type Obstacle, type Profile, type Step, type Task, type UnitFile } from '@ovens/domain';
+import {
+  ACTION_RULES,
+  handoverBlockers,
+  isAction,
+  type Obstacle,
+  type Profile,
+  type Step,
+  type Task,
+  type UnitFile
+} from '@ovens/domain';
 import type { SyncEngine } from '@ovens/sync';
 import type { Tone } from '@/constants/theme';
 import type { en } from '@/locales/en';

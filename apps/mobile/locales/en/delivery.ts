@@ -40,7 +40,8 @@ export const delivery = {
     saved: '{{serial}}: report saved',
     confirm: 'Yes, submit it',
     okOutcome: 'This verifies the delivery. A report cannot be changed once it is submitted.',
-    damagedOutcome: 'The factory is told, and the oven is put on hold. A report cannot be changed once it is submitted.',
+    damagedOutcome:
+      'The factory is told, and the oven is put on hold. A report cannot be changed once it is submitted.',
     noChecklistAhead: 'No check was answered. The report will say so.',
     noChecklist: 'No checklist filled in',
     earlierShipment: 'Earlier shipment'
