@@ -70,34 +70,34 @@ it('takes one oven from the printed set-up link to sign-off, by tapping alone', 
 
   const tester = await hire('Production');
   await tester.fill(checklist('production'));
-  await tester.tap(/^Pass/);
+  await tester.confirm(/^Pass/);
   const crater = await hire('Crating');
   await crater.tap('Start');
-  await crater.tap('Confirm');
+  await crater.confirm('Confirm');
   const accountant = await hire('Accounting');
   await fill(accountant, { 'Invoice number': 'INV-1', Amount: '8450,75', Currency: 'usd' });
-  await accountant.tap('Verify');
+  await accountant.confirm('Verify');
   await accountant.tap(/^SN-1 Approved/);
   await accountant.sees('8450.75');
   const shipper = await hire('Shipping');
   await fill(shipper, { Carrier: 'Freight Co', 'Tracking number': 'TRK 1234' });
-  await shipper.tap('Confirm dispatch');
+  await shipper.confirm('Confirm dispatch');
   const dealer = await hire('Dealer');
   await dealer.fill(checklist('inspection'));
   await dealer.choose('OK');
   await dealer.type('Receiver’s name', 'Receiver');
-  await dealer.tap('Submit report');
+  await dealer.confirm('Submit report');
 
   const technician = await hire('Technician');
   const sign = async (step, submit) => {
-    await technician.tap(step);
+    await technician.confirm(step);
     await technician.type('Customer’s name', 'Chef');
     await technician.draw();
     await technician.tap(submit);
     await technician.seesButton(/^SN-1 Approved/);
   };
   await technician.fill(checklist('installation'));
-  await technician.tap('Mark complete');
+  await technician.confirm('Mark complete');
   await sign('Handover', 'Submit handover');
   await technician.tap('Back');
   await technician.tap(/^SN-1.*Commissioning/);

@@ -98,10 +98,11 @@ it('takes the first tap on Library after a comment, although the comment is save
   await library.hover();
   const before = await library.boundingBox();
   await tester.page.waitForTimeout(500);
+  const chooser = tester.page.waitForEvent('filechooser');
   await tester.page.mouse.down();
   await until(async () => (await oven.task('production')).items.some(({ comment }) => comment));
   expect(await library.boundingBox()).toEqual(before);
-  await Promise.all([tester.page.waitForEvent('filechooser'), tester.page.mouse.up()]);
+  await Promise.all([chooser, tester.page.mouse.up()]);
 });
 
 it('fills Pass with green only once nothing blocks it', async () => {
