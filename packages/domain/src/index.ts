@@ -17,6 +17,7 @@ export * from './quality';
 export * from './refusal';
 export * from './settings';
 export * from './templates/merge';
+export * from './templates/item';
 export * from './templates/templates';
 export * from './text';
 export * from './upgrades/from-format-1';

@@ -1,5 +1,6 @@
 import { execute, readCommand, taskIdOf } from '../src';
 import { starterSettings, starterTemplates } from '../src/templates/starter';
+import { goodValue } from './values';
 
 export const NOW = '2027-01-06T09:00:00.000Z';
 const starters = starterTemplates(NOW);
@@ -18,8 +19,7 @@ export const people = {
   nobody: person('nobody', null)
 };
 
-export const goodValue = (item) =>
-  item.kind === 'bool' ? 'true' : item.kind === 'text' ? 'T-17' : String(item.min ?? item.max ?? 1);
+export { goodValue };
 
 /** One oven, worked through the rulebook alone. */
 export class Oven {

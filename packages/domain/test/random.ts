@@ -19,8 +19,49 @@ export const SHORT_ITEMS = [
   { key: 'tidy', label: 'Tidy', kind: 'bool', required: false }
 ];
 
-const GOOD = { tight: ['true'], heat: ['250', '260,5', '270'], leak: ['0', '5', null], tidy: ['true', 'false'] };
-const BAD = { tight: ['false', ' '], heat: ['249.99', '271', null], leak: ['5.01'], tidy: [null] };
+const options = (good, bad) => [{ label: good }, { label: bad, fails: true }];
+const READINGS = { kind: 'readings', points: ['Top', 'Middle', 'Bottom'], min: 250, max: 270, maxSpread: 10 };
+
+/** Those, and each newer kind of item, required and optional. */
+export const EVERY_KIND = [
+  ...SHORT_ITEMS,
+  { key: 'belt', label: 'Belt', kind: 'number', required: true, min: 290, max: 310, allowNa: true },
+  { key: 'flame', label: 'Flame', kind: 'choice', required: true, options: options('Blue', 'Yellow') },
+  { key: 'door', label: 'Door', kind: 'choice', required: false, options: options('Shuts', 'Sticks') },
+  { key: 'decks', label: 'Decks', required: true, leastPoints: 2, ...READINGS },
+  { key: 'zones', label: 'Zones', required: false, ...READINGS },
+  { key: 'soak', label: 'Soak', kind: 'timer', required: true, leastSeconds: 300 },
+  { key: 'burn', label: 'Burn-in', kind: 'timer', required: false, leastSeconds: 300 }
+];
+
+/** The random work is done at 09:00. */
+const timed = (start, rest) => `2027-01-06T${start}:00.000Z/${rest}`;
+const GOOD = {
+  tight: ['true'],
+  heat: ['250', '260,5', '270'],
+  leak: ['0', '5', null],
+  tidy: ['true', 'false'],
+  belt: ['300', 'n/a'],
+  flame: ['Blue'],
+  door: ['Shuts', null],
+  decks: ['250;260', ';270;260', '255;256;257'],
+  zones: ['260;265;270', null],
+  soak: [timed('08:50', 'PT300S'), timed('08:50', 'PT600S')],
+  burn: [timed('08:50', 'PT300S'), null]
+};
+const BAD = {
+  tight: ['false', ' ', 'n/a'],
+  heat: ['249.99', '271', null, 'n/a'],
+  leak: ['5.01'],
+  tidy: [null],
+  belt: ['311', null],
+  flame: ['Yellow', 'Green', 'n/a'],
+  door: ['Sticks'],
+  decks: ['250;260.01', '265;270.5', '260', '260;260;260;260'],
+  zones: ['260;260', '249;250;251', '250;255;261'],
+  soak: [timed('08:50', 'PT299S'), timed('08:50', '..'), timed('08:59', 'PT300S'), '300'],
+  burn: [timed('08:50', 'PT0S'), timed('08:50', '..')]
+};
 
 const FORWARD = {
   production: (task) => (task.status === 'rejected' ? 'retest' : 'pass'),
@@ -82,13 +123,36 @@ export function randomWork({ below, chance, pick }, { unit }, task, tag) {
 
 const ORDER = ['production', 'crating', 'shipping', 'installation', 'commissioning'];
 
+const within = (reading, { min = -Infinity, max = Infinity }) => Number(reading) >= min && Number(reading) <= max;
+
+/** Whether a raw value may pass, for each kind. It uses nothing of the rulebook. */
+const PASSES = {
+  bool: (value, { required }) => value === 'true' || (value === 'false' && !required),
+  number: within,
+  text: () => true,
+  choice: (value, { options }) => options.some(({ label, fails }) => label === value && !fails),
+  readings(value, item) {
+    const taken = value.split(';').filter(Boolean).map(Number);
+    const enough = taken.length >= (item.leastPoints ?? item.points.length) && taken.length <= item.points.length;
+    const close = Math.max(...taken) - Math.min(...taken) <= (item.maxSpread ?? Infinity);
+    return enough && close && taken.every((reading) => within(reading, item));
+  },
+  timer(value, { leastSeconds }, task) {
+    const [start, length] = value.split('/');
+    const seconds = Number(length.slice(2, -1));
+    return (
+      length !== '..' && seconds >= leastSeconds && Date.parse(start) + seconds * 1000 <= Date.parse(task.updatedAt)
+    );
+  }
+};
+
 /** The gate stated a second time, on purpose, from raw values alone: why this task should not have got through. */
 export function breaches(unit, task) {
   const found = unit.holds.length ? ['held'] : [];
-  for (const { id, key, kind, required, value, min = -Infinity, max = Infinity, photo } of task.items) {
-    if (required && (value === null || value === 'false')) found.push(`${key} is ${value}`);
-    if (kind === 'number' && value !== null && !(Number(value) >= min && Number(value) <= max))
-      found.push(`${key} is ${value}`);
+  for (const item of task.items) {
+    const { id, key, kind, required, value, photo, allowNa } = item;
+    if (value === 'n/a' && allowNa) continue;
+    if (value === null ? required : !PASSES[kind](value, item, task)) found.push(`${key} is ${value}`);
     if (photo === 'required' && !task.attachments.some(({ itemId }) => itemId === id))
       found.push(`${key} has no photo`);
   }

@@ -16,5 +16,8 @@ interface ItemView {
 export const ITEM_VIEWS: Record<ItemKind, ItemView> = {
   bool: { Control: YesNo, tapped: true, recorded: 'beside' },
   number: { Control: Reading, tapped: false, recorded: 'beside' },
-  text: { Control: TextAnswer, tapped: false, recorded: 'under' }
+  text: { Control: TextAnswer, tapped: false, recorded: 'under' },
+  choice: { Control: TextAnswer, tapped: false, recorded: 'under' },
+  readings: { Control: TextAnswer, tapped: false, recorded: 'under' },
+  timer: { Control: TextAnswer, tapped: false, recorded: 'under' }
 };

@@ -92,6 +92,16 @@ export const admin = {
     yesPasses: 'Word it so that Yes passes. A required No blocks the gate.',
     limitsHint:
       'Limits are inclusive, and either may be blank. A reading outside them blocks the gate, required or not.',
+    allowNa: 'May not apply',
+    allowNaHint: 'Adds the answer “Not applicable”, which counts as answered.',
+    optionsHint: 'One to a line. An option that fails blocks the gate, required or not.',
+    optionFails: '“{{label}}” fails',
+    failingOption: '{{label}} (fails)',
+    pointsHint: 'Where each reading is taken, one to a line, such as Deck 1.',
+    leastPointsHint: 'Leave it blank if every place needs a reading.',
+    spreadHint: 'The most that the highest reading may exceed the lowest. It may be blank.',
+    timerHint: 'The step is started and stopped, not typed. Stopping it sooner fails it.',
+    timeUnit: 'Counted in',
     use: 'Special use',
     discard: 'Discard changes',
     discardTitle: 'Discard your changes?',
@@ -109,7 +119,15 @@ export const admin = {
   kinds: {
     bool: 'Yes or No',
     number: 'Number',
-    text: 'Text'
+    text: 'Text',
+    choice: 'Choice',
+    readings: 'Several readings',
+    timer: 'Timed step'
+  },
+  timeUnits: {
+    s: 'Seconds',
+    min: 'Minutes',
+    h: 'Hours'
   },
   photoRules: {
     required: 'Always needed',
@@ -117,6 +135,7 @@ export const admin = {
   },
   uses: {
     instruments: 'Instrument IDs',
+    part: 'Part serial or lot',
     trained: 'People trained',
     damage: 'No means damage'
   }

@@ -96,6 +96,16 @@ export const admin: typeof english = {
     yesPasses: 'Redáctelo de modo que Sí apruebe. Un No obligatorio bloquea el control.',
     limitsHint:
       'Los límites se incluyen y pueden quedar en blanco. Una lectura fuera de ellos bloquea el control, sea o no obligatoria.',
+    allowNa: 'Puede no aplicar',
+    allowNaHint: 'Añade la respuesta «No aplica», que cuenta como respondida.',
+    optionsHint: 'Una por línea. Una opción que falla impide avanzar, sea o no obligatorio el punto.',
+    optionFails: '«{{label}}» falla',
+    failingOption: '{{label}} (falla)',
+    pointsHint: 'Dónde se toma cada lectura, uno por línea, como Cámara 1.',
+    leastPointsHint: 'Déjelo en blanco si todos los lugares necesitan lectura.',
+    spreadHint: 'Cuánto puede superar la lectura más alta a la más baja. Puede quedar en blanco.',
+    timerHint: 'El paso se inicia y se detiene, no se escribe. Si se detiene antes, falla.',
+    timeUnit: 'Contado en',
     use: 'Uso especial',
     discard: 'Descartar cambios',
     discardTitle: '¿Descartar sus cambios?',
@@ -113,7 +123,15 @@ export const admin: typeof english = {
   kinds: {
     bool: 'Sí o No',
     number: 'Número',
-    text: 'Texto'
+    text: 'Texto',
+    choice: 'Elección',
+    readings: 'Varias lecturas',
+    timer: 'Paso cronometrado'
+  },
+  timeUnits: {
+    s: 'Segundos',
+    min: 'Minutos',
+    h: 'Horas'
   },
   photoRules: {
     required: 'Siempre obligatoria',
@@ -121,6 +139,7 @@ export const admin: typeof english = {
   },
   uses: {
     instruments: 'ID de instrumentos',
+    part: 'Serie o lote de una pieza',
     trained: 'Personas formadas',
     damage: 'No significa daños'
   }

@@ -1,9 +1,9 @@
 import { STAGE_RULES, taskIdOf } from '@ovens/domain';
+import { goodValue } from '../../../../packages/domain/test/values';
 import { ok } from './client';
 import { photo, signature } from './images';
 
-export const goodValue = (item) =>
-  item.kind === 'bool' ? 'true' : item.kind === 'text' ? 'T-17' : String(item.min ?? item.max ?? 1);
+export { goodValue };
 
 export const STEPS = ['pass', 'confirm', 'verify', 'dispatch', 'deliver', 'complete', 'signOff'] as const;
 

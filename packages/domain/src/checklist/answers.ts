@@ -3,7 +3,8 @@ import { LIMITS } from '../limits';
 import type { Reason } from '../messages';
 import type { ChecklistItem, Instant, ItemComment, Person, Stamp } from '../model';
 import { invalid, type Issue } from '../refusal';
-import { failuresOf, isFailing, isOutOfRange, parseAnswer } from './judge';
+import { failuresOf, isFailing, isOutOfRange, parseAnswer, wouldFail } from './judge';
+import { canBeTrue, type TimeBounds } from './kinds/timer';
 
 /**
  * The item with a clean value set. A failing answer that it replaces stays on the item. So does one that a colleague
@@ -47,10 +48,14 @@ export function clashes(item: ChecklistItem, value: string | null, { was, failur
   return isFailing(item) && failuresSeen !== undefined && failuresOf(item) > failuresSeen;
 }
 
+/** A step that was stopped short is bad news, and is taken whatever its times. */
+const isImpossible = (item: ChecklistItem, value: string | null, bounds: TimeBounds) =>
+  item.kind === 'timer' && value !== null && !wouldFail(item, value) && !canBeTrue(value, item.value, bounds);
+
 /** The item after one answer, or the part of the answer that is at fault. */
 type Outcome = { item: ChecklistItem } | { part: 'value' | 'was' | 'comment'; problem: Reason };
 
-function answerItem(before: ChecklistItem, answer: Answer, stamp: Stamp): Outcome {
+function answerItem(before: ChecklistItem, answer: Answer, stamp: Stamp, bounds?: TimeBounds): Outcome {
   const doneAt = answer.doneAt ?? stamp.doneAt;
   let item = before;
   if (answer.value !== undefined) {
@@ -58,6 +63,9 @@ function answerItem(before: ChecklistItem, answer: Answer, stamp: Stamp): Outcom
     if (problem) return { part: 'value', problem };
     if (clashes(before, value, answer)) {
       return { part: 'was', problem: { code: 'stale', params: { name: rivalOf(before, stamp.by).name } } };
+    }
+    if (bounds && isImpossible(before, value, bounds)) {
+      return { part: 'value', problem: { code: 'impossible_time', params: { field: before.label } } };
     }
     item = withValue(before, value, stamp.by, doneAt);
   } else if (answer.comment === undefined) {
@@ -88,8 +96,16 @@ export interface Merged {
   clashedIds: string[];
 }
 
-/** Gives these answers in order. Each stands or falls alone. */
-export function mergeAnswers(items: readonly ChecklistItem[], answers: readonly Answer[], stamp: Stamp): Merged {
+/**
+ * Gives these answers in order. Each stands or falls alone.
+ * @param bounds left out on a phone, whose clock cannot judge a timed step.
+ */
+export function mergeAnswers(
+  items: readonly ChecklistItem[],
+  answers: readonly Answer[],
+  stamp: Stamp,
+  bounds?: TimeBounds
+): Merged {
   const merged: Merged = { items: [...items], changes: [], issues: [], clashedIds: [] };
   for (const [position, answer] of answers.entries()) {
     const index = merged.items.findIndex((item) => item.id === answer.itemId);
@@ -98,7 +114,7 @@ export function mergeAnswers(items: readonly ChecklistItem[], answers: readonly 
       merged.issues.push({ field: `answers[${position}].itemId`, code: 'unknown_item' });
       continue;
     }
-    const outcome = answerItem(before, answer, stamp);
+    const outcome = answerItem(before, answer, stamp, bounds);
     if ('problem' in outcome) {
       merged.issues.push({ field: `answers[${position}].${outcome.part}`, ...outcome.problem });
       if (outcome.part === 'was') merged.clashedIds.push(before.id);
@@ -114,8 +130,13 @@ export function mergeAnswers(items: readonly ChecklistItem[], answers: readonly 
 export const answerPositionOf = ({ field }: Pick<Issue, 'field'>) => Number(/^answers\[(\d+)\]/.exec(field)?.[1] ?? -1);
 
 /** The checklist with all of these answers, or a refusal that names each one at fault. */
-export function applyAnswers(items: readonly ChecklistItem[], answers: readonly Answer[], stamp: Stamp) {
-  const merged = mergeAnswers(items, answers, stamp);
+export function applyAnswers(
+  items: readonly ChecklistItem[],
+  answers: readonly Answer[],
+  stamp: Stamp,
+  bounds?: TimeBounds
+) {
+  const merged = mergeAnswers(items, answers, stamp, bounds);
   const [first, ...rest] = merged.issues;
   if (first) throw invalid(first, ...rest);
   return merged.items;

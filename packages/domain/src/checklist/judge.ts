@@ -2,21 +2,73 @@ import { itemIdOf } from '../ids';
 import type { Parsed } from '../input/decimal';
 import type { Attachment, ChecklistItem, TemplateItem } from '../model';
 import type { Obstacle } from '../refusal';
-import { ITEM_KIND_RULES } from './kinds';
+import { digestOf, identityKey } from '../text';
+import { isOutside, ITEM_KIND_RULES, type Fault, type Question } from './kinds';
 
-type Answered = Pick<ChecklistItem, 'kind' | 'value' | 'min' | 'max'>;
+/** A live item, or one in a signed statement. */
+export type AnsweredQuestion = Question & Pick<ChecklistItem, 'value'>;
+
+export const NOT_APPLICABLE = 'n/a';
+
+/** On a text item that does not allow it, "n/a" is what somebody typed. */
+export const isNotApplicable = ({ kind, allowNa, value }: AnsweredQuestion) =>
+  value === NOT_APPLICABLE && (allowNa === true || kind !== 'text');
+
+/** The value for the item's kind to judge. Null when there is none, or the item does not apply. */
+const judged = (item: AnsweredQuestion) => (isNotApplicable(item) ? null : item.value);
 
 /** Reads what was typed for an item. No and 0 are answers; blank is not. */
-export function parseAnswer(item: Pick<TemplateItem, 'kind' | 'label'>, typed: string | null): Parsed<string | null> {
+export function parseAnswer(item: Question & { label: string }, typed: string | null): Parsed<string | null> {
   const text = typed?.trim();
-  return text ? ITEM_KIND_RULES[item.kind].parse(text, item.label) : { value: null };
+  if (!text) return { value: null };
+  if (text.toLowerCase() === NOT_APPLICABLE) {
+    if (item.allowNa) return { value: NOT_APPLICABLE };
+    const isFreeText = item.kind === 'text' && item.use !== 'part';
+    if (!isFreeText) return { problem: { code: 'must_apply', params: { field: item.label } } };
+  }
+  return ITEM_KIND_RULES[item.kind].parse(text, item);
 }
 
-export const isOutOfRange = (item: Answered) =>
-  item.value !== null && ITEM_KIND_RULES[item.kind].isOutOfRange(item.value, item);
+/** A timer that still runs, or readings with too few taken. */
+export function isUnfinished(item: AnsweredQuestion): boolean {
+  const value = judged(item);
+  return value !== null && !ITEM_KIND_RULES[item.kind].isWhole(value, item);
+}
 
-export const isNo = ({ kind, value }: Answered) => value !== null && ITEM_KIND_RULES[kind].isNo(value);
-export const isFailing = (item: ChecklistItem) => item.outOfRange || (item.required && isNo(item));
+export const isAnswered = (item: AnsweredQuestion) => item.value !== null && !isUnfinished(item);
+
+export function faultOf(item: AnsweredQuestion): Fault | null {
+  const value = judged(item);
+  return value === null ? null : ITEM_KIND_RULES[item.kind].faultOf(value, item);
+}
+
+/** A reading, a spread or a duration is outside its limits. */
+export function isOutOfRange(item: AnsweredQuestion): boolean {
+  const fault = faultOf(item);
+  return fault !== null && fault !== 'failing_option';
+}
+
+export const isNo = ({ kind, value }: AnsweredQuestion) => value !== null && ITEM_KIND_RULES[kind].isNo(value);
+export const isFailing = (item: ChecklistItem) => faultOf(item) !== null || (item.required && isNo(item));
+
+/** The numbers in an answer. Each has a key and a label of its own, under which it is charted. */
+export function measuresOf(item: ChecklistItem) {
+  const value = judged(item);
+  const measures = value === null ? [] : ITEM_KIND_RULES[item.kind].measures(value, item);
+  return measures.map(({ name, ...measure }) => ({
+    ...measure,
+    key: name === null ? item.key : digestOf([item.key, identityKey(name)]).slice(0, 16),
+    label: name === null ? item.label : `${item.label}: ${name}`,
+    outOfRange: isOutside(measure.value, measure)
+  }));
+}
+
+/** Whether an answer can be kept when its checklist is exchanged for one that has this item under the same key. */
+export function carriesOver(old: ChecklistItem, next: TemplateItem): boolean {
+  const samePoints = JSON.stringify(old.points ?? null) === JSON.stringify(next.points ?? null);
+  if (old.kind !== next.kind || old.unit !== next.unit || !samePoints) return false;
+  return isNotApplicable(old) ? next.allowNa === true : parseAnswer(next, old.value).value === old.value;
+}
 
 /** An optional No: printed on the record, not blocking. */
 export const isOpenPoint = (item: ChecklistItem) => !item.required && isNo(item);
@@ -29,7 +81,7 @@ export function tally(items: readonly ChecklistItem[]): { answered: number; requ
   let required = 0;
   for (const item of items) {
     if (item.required) required++;
-    if (item.required && item.value !== null) answered++;
+    if (item.required && isAnswered(item)) answered++;
   }
   return { answered, required };
 }
@@ -51,29 +103,30 @@ export const blankItems = (ownerId: string, taskId: string, items: readonly Temp
   }));
 
 /** Whether this clean value would fail the item. */
-export const wouldFail = (item: ChecklistItem, value: string | null) =>
-  isFailing({ ...item, value, outOfRange: isOutOfRange({ ...item, value }) });
+export const wouldFail = (item: ChecklistItem, value: string | null) => isFailing({ ...item, value });
 
 /** How many failing answers the item has had in this attempt. */
 export const failuresOf = (item: ChecklistItem) => (item.replaced?.length ?? 0) + Number(isFailing(item));
 
 type Photo = Partial<Pick<Attachment, 'itemId' | 'purpose'>>;
 
-/** What is still missing from a checklist: required answers and required photos. */
+export const lacksPhoto = (item: ChecklistItem, photos: readonly Photo[]) =>
+  item.photo === 'required' &&
+  !isNotApplicable(item) &&
+  !photos.some((photo) => photo.itemId === item.id && photo.purpose !== 'signature');
+
+/** What is still missing from a checklist: required answers, answers that were begun, and required photos. */
 export function gapsIn(item: ChecklistItem, photos: readonly Photo[]): Obstacle[] {
   const about = { params: { label: item.label }, itemId: item.id };
   const gaps: Obstacle[] = item.required && item.value === null ? [{ code: 'item_unanswered', ...about }] : [];
-  if (item.photo === 'required' && !photos.some((photo) => photo.itemId === item.id && photo.purpose !== 'signature')) {
-    gaps.push({ code: 'item_needs_photo', ...about });
-  }
+  if (isUnfinished(item)) gaps.push({ code: 'item_unfinished', ...about });
+  if (lacksPhoto(item, photos)) gaps.push({ code: 'item_needs_photo', ...about });
   return gaps;
 }
 
 export function faultIn(item: ChecklistItem): Obstacle[] {
   if (!isFailing(item)) return [];
-  return [
-    { code: item.outOfRange ? 'item_out_of_range' : 'item_failed', params: { label: item.label }, itemId: item.id }
-  ];
+  return [{ code: `item_${faultOf(item) ?? 'failed'}`, params: { label: item.label }, itemId: item.id }];
 }
 
 /** Items under their section headings, in order. */
@@ -86,11 +139,4 @@ export function bySection<T extends Pick<TemplateItem, 'section'>>(items: readon
     else sections.push({ title, items: [item] });
   }
   return sections;
-}
-
-/** The limits as printed: "3.2 – 3.8", "≥ 1" or "≤ 5". Null with neither. */
-export function rangeText({ min, max }: Pick<TemplateItem, 'min' | 'max'>, show: (n: number) => string = String) {
-  if (min != null && max != null) return `${show(min)} – ${show(max)}`;
-  if (min != null) return `≥ ${show(min)}`;
-  return max != null ? `≤ ${show(max)}` : null;
 }

@@ -1,15 +1,29 @@
-import { ITEM_KIND_RULES } from '../checklist/kinds';
-import type { ChecklistItem, Hold, Language, ReportedNews } from '../model';
-import { compose, term, type HistoryCode, type NoticeCode, type Params, type Reason } from './catalog';
+import { isNotApplicable, type AnsweredQuestion } from '../checklist/judge';
+import { ITEM_KIND_RULES, type AnswerLine, type Question } from '../checklist/kinds';
+import type { Hold, Language, ReportedNews } from '../model';
+import { compose, term, termOrKey, type HistoryCode, type NoticeCode, type Params, type Reason } from './catalog';
 
-/** @param decimal writes a decimal string as the reader's country does. */
-export function sayAnswer(
-  { kind, value, unit }: Pick<ChecklistItem, 'kind' | 'value' | 'unit'>,
+/** Writes a decimal string as the reader's country does. */
+type Decimal = (value: string) => string;
+
+export function sayAnswerLines(
+  item: AnsweredQuestion,
   language: Language = 'en',
-  decimal: (value: string) => string = String
-): string {
-  return value === null ? '—' : ITEM_KIND_RULES[kind].say(value, { unit, language, decimal });
+  decimal: Decimal = String
+): AnswerLine[] {
+  if (item.value === null) return [{ text: '—' }];
+  if (isNotApplicable(item)) return [{ text: term('answer', 'not_applicable', language) }];
+  return ITEM_KIND_RULES[item.kind].say(item.value, item, { language, decimal });
 }
+
+export const sayAnswer = (item: AnsweredQuestion, language?: Language, decimal?: Decimal) =>
+  sayAnswerLines(item, language, decimal)
+    .map(({ text }) => text)
+    .join('; ');
+
+/** What passes, such as "3.2 – 3.8 in WC" or "at least 5 min". Null where the item sets no limit. */
+export const sayLimits = (item: Question, language: Language = 'en', decimal: Decimal = String) =>
+  ITEM_KIND_RULES[item.kind].sayLimits(item, { language, decimal });
 
 export function sayNews(news: ReportedNews, language: Language = 'en'): string {
   const { kind, stage, reporter, answer, findings = [], reason } = news;
@@ -33,8 +47,10 @@ export const sayDetail = (line: { detail: string | null; news?: ReportedNews }, 
 export const say = ({ code, params, news }: Reason, language: Language = 'en') =>
   compose(`refusal.${code}`, news ? { ...params, reason: sayNews(news, language) } : params, language);
 
-export const sayHistory = ({ code, params }: { code: HistoryCode; params: Params }, language: Language = 'en') =>
-  compose(`history.${code}`, params, language);
+export function sayHistory({ code, params }: { code: HistoryCode; params: Params }, language: Language = 'en'): string {
+  const earlier: Params = code === 'answer_changed' ? { from: termOrKey('answer', String(params.from), language) } : {};
+  return compose(`history.${code}`, { ...params, ...earlier }, language);
+}
 
 export const sayNotice = ({ code, params }: { code: NoticeCode; params: Params }, language: Language = 'en') =>
   compose(`notice.${code}`, params, language);

@@ -1,5 +1,11 @@
 import type { Fuel, Instant, ItemKind, ItemUse, Person, PhotoRule, TemplateStage } from './vocabulary';
 
+export interface ItemOption {
+  label: string;
+  /** Choosing it fails the item, required or not. */
+  fails?: boolean;
+}
+
 export interface TemplateItem {
   key: string;
   label: string;
@@ -12,6 +18,18 @@ export interface TemplateItem {
   help?: string | null;
   photo?: PhotoRule | null;
   use?: ItemUse | null;
+  /** The answer "n/a" is taken. It counts as answered, and does not fail. */
+  allowNa?: boolean | null;
+  /** For a choice. */
+  options?: ItemOption[] | null;
+  /** For several readings: where each is taken, such as "Deck 1". `min` and `max` judge each one. */
+  points?: string[] | null;
+  /** How many of the points need a reading. All of them, unless this says fewer. */
+  leastPoints?: number | null;
+  /** The most by which the highest reading may exceed the lowest. */
+  maxSpread?: number | null;
+  /** For a timed step: how long it must run. */
+  leastSeconds?: number | null;
 }
 
 /** The newest revision of one variant. Its id comes from stage, model and fuel. */
@@ -28,7 +46,7 @@ export interface Template {
   updatedAt: Instant;
 }
 
-export type TemplateRef = Pick<Template, 'id' | 'name' | 'revision'>;
+export type TemplateRef = Pick<Template, 'id' | 'name' | 'revision' | 'starter'>;
 
 export interface ItemComment {
   /** Null on a comment from 1.0.0, which did not record the author. */
@@ -40,7 +58,7 @@ export interface ItemComment {
 export interface ChecklistItem extends TemplateItem {
   id: string;
   taskId: string;
-  /** "true", "false", a decimal with a point, or text. */
+  /** "n/a", or what its kind in `ITEM_KIND_RULES` stores. */
   value: string | null;
   doneAt: Instant | null;
   doneBy?: Person;

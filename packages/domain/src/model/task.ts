@@ -103,7 +103,8 @@ export interface Statement {
   site: string;
   checklists: {
     stage: Stage;
-    items: (Pick<ChecklistItem, 'label' | 'kind' | 'value'> & {
+    /** Format 2 added `points`, `maxSpread` and `leastSeconds`. */
+    items: (Pick<ChecklistItem, 'label' | 'kind' | 'value' | 'points' | 'maxSpread' | 'leastSeconds'> & {
       section: string | null;
       unit: string | null;
       min: number | null;

@@ -15,7 +15,7 @@ export type Status = (typeof STATUSES)[number];
 export const FUELS = ['natural', 'propane', 'electric'] as const;
 export type Fuel = (typeof FUELS)[number];
 
-export const ITEM_KINDS = ['bool', 'number', 'text'] as const;
+export const ITEM_KINDS = ['bool', 'number', 'text', 'choice', 'readings', 'timer'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
 /** `required` blocks the gate; `onFail` only asks. */
@@ -23,10 +23,10 @@ export const PHOTO_RULES = ['required', 'onFail'] as const;
 export type PhotoRule = (typeof PHOTO_RULES)[number];
 
 /**
- * What an answer feeds: the search for ovens by instrument, the names of those trained on a handover, or, in a delivery
- * inspection, a No that means damage.
+ * What an answer feeds: the search for ovens by instrument or by a part's serial or lot, the names of those trained on a
+ * handover, or, in a delivery inspection, a No that means damage.
  */
-export const ITEM_USES = ['instruments', 'trained', 'damage'] as const;
+export const ITEM_USES = ['instruments', 'part', 'trained', 'damage'] as const;
 export type ItemUse = (typeof ITEM_USES)[number];
 
 export const ACTIONS = [

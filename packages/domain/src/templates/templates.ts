@@ -1,26 +1,8 @@
 import type { InferType } from 'yup';
-import { ITEM_KIND_RULES } from '../checklist/kinds';
-import {
-  because,
-  choice,
-  decimal,
-  flag,
-  form,
-  group,
-  id,
-  list,
-  optionalChoice,
-  optionalText,
-  REQUIRED,
-  requiredText,
-  whole
-} from '../input/fields';
+import { form, group, list, optionalText, REQUIRED, whole } from '../input/fields';
 import { parse } from '../input/validate';
 import { LIMITS } from '../limits';
 import {
-  ITEM_KINDS,
-  ITEM_USES,
-  PHOTO_RULES,
   STAGE_RULES,
   type Fuel,
   type Instant,
@@ -31,28 +13,8 @@ import {
 } from '../model';
 import { conflict, invalid, refuse } from '../refusal';
 import { digestOf, identityKey, sameName } from '../text';
+import { settingsKept, templateItemSchema } from './item';
 import { mergeTemplates, type TemplateContent } from './merge';
-
-export const templateItemSchema = form({
-  key: id().nullable(),
-  label: requiredText(LIMITS.line * 2),
-  kind: choice(ITEM_KINDS).required(REQUIRED),
-  required: flag().required(REQUIRED),
-  min: decimal()
-    .nullable()
-    .test((min, context) => {
-      const { max, label, kind } = context.parent as TemplateItem;
-      const wrong =
-        ITEM_KINDS.includes(kind) && ITEM_KIND_RULES[kind].hasLimits && min != null && max != null && min > max;
-      return !wrong || context.createError({ message: because('min_above_max', { label }) });
-    }),
-  max: decimal().nullable(),
-  section: optionalText(),
-  unit: optionalText(LIMITS.code),
-  help: optionalText(LIMITS.paragraph),
-  photo: optionalChoice(PHOTO_RULES),
-  use: optionalChoice(ITEM_USES)
-});
 
 const contentFields = {
   name: optionalText(),
@@ -96,10 +58,7 @@ export function keyed(items: TemplateInput['items']): TemplateItem[] {
     let key = item.key ?? base;
     for (let copy = 2; !item.key && taken.has(key); copy++) key = `${base}-${copy}`;
     taken.add(key);
-    const limits = ITEM_KIND_RULES[item.kind].hasLimits ? {} : { min: null, max: null };
-    const { label, kind, required } = item;
-    const given = Object.entries({ ...item, ...limits }).filter(([, value]) => value != null);
-    return { ...Object.fromEntries(given), key, label, kind, required };
+    return { ...settingsKept(item), key };
   });
 }
 

@@ -1,6 +1,14 @@
 // The server's migration and the phone's both turn the documents of 1.0.0 into those of 2.0.0 with these.
 import { isFailing, withComments } from '../checklist';
-import { STAGES, type Attempt, type ChecklistItem, type Handover, type Task, type Unit } from '../model';
+import {
+  STAGES,
+  type Attempt,
+  type ChecklistItem,
+  type Handover,
+  type Task,
+  type TemplateRef,
+  type Unit
+} from '../model';
 import { stallOf } from '../workflow/stall';
 
 type OldHandover = Omit<Handover, 'statementFormat'>;
@@ -15,6 +23,11 @@ export type CommentAuthor = (
   item: ChecklistItem
 ) => Pick<NonNullable<ChecklistItem['comments']>[number], 'by' | 'doneAt'>;
 
+const FUEL_VARIANTS = /^(production|installation|commissioning)-(natural|propane|electric)$/;
+
+/** 1.0.0 began every factory with these lists, as revision 1. Any save by an admin made a later revision. */
+const wasStarter = ({ id, revision }: TemplateRef) => revision === 1 && (id.endsWith('-any') || FUEL_VARIANTS.test(id));
+
 export function taskFromFormat1(
   task: TaskOfFormat1,
   authorOf: CommentAuthor = () => ({ by: null, doneAt: null })
@@ -24,6 +37,7 @@ export function taskFromFormat1(
 
   const upgradeRecords = <T extends TaskOfFormat1 | WithOldHandover<Attempt>>({ handover, ...records }: T) => ({
     ...records,
+    template: records.template && { ...records.template, starter: wasStarter(records.template) },
     items: upgradeItems(records.items),
     ...(records.inspections && {
       inspections: records.inspections.map(({ items, ...report }) => ({

@@ -1,12 +1,28 @@
 import type { Answer, Command } from '../api/commands';
-import { mergeAnswers, rivalOf, type Merged } from '../checklist';
-import type { Stage, Task } from '../model';
+import { isNotApplicable, ITEM_KIND_RULES, mergeAnswers, rivalOf, type Merged, type TimeBounds } from '../checklist';
+import type { ChecklistItem, Stage, Task } from '../model';
 import { assertClear, conflict, invalid, refuse, worded, type Refusal } from '../refusal';
 import { closed } from './actions';
 import { takeIfUnassigned } from './lifecycle';
 import { trackOpenPoint } from './open-items';
 import type { UnitUpdate } from './unit-update';
 import { assertCurrent } from './workable';
+
+function loggedValue(item: ChecklistItem): string {
+  if (item.value === null) return '—';
+  return isNotApplicable(item) ? 'not_applicable' : ITEM_KIND_RULES[item.kind].logged(item.value);
+}
+
+/**
+ * When a timed step on this task can have run. Nobody can have begun it before the server had the unit, or the verdict
+ * that ended the last attempt, except whoever made that on their own phone with no signal.
+ */
+export function timeBoundsOf({ unit, stamp, context }: UnitUpdate, task: Task): TimeBounds | undefined {
+  if (context.provisional) return undefined;
+  const verdict = task.attempts.findLast(({ number }) => number < task.attempt);
+  const created = unit.createdBy === stamp.by.id ? null : unit.createdAt;
+  return { earliest: verdict && verdict.by.id !== stamp.by.id ? verdict.at : created, latest: stamp.at };
+}
 
 function logChange(update: UnitUpdate, stage: Stage, { before, after, answer }: Merged['changes'][number]): void {
   const line = { stage, audience: 'stage', doneAt: answer.doneAt ?? update.stamp.doneAt } as const;
@@ -15,9 +31,9 @@ function logChange(update: UnitUpdate, stage: Stage, { before, after, answer }: 
     update.log('commented', { ...line, params: { label }, detail: answer.comment ?? null });
   }
   if (after.value === before.value && after.doneBy === before.doneBy) return;
-  const params = { label, answer: after.value ?? '—' };
+  const params = { label, answer: loggedValue(after) };
   if (before.value === null || before.value === after.value) update.log('answered', { ...line, params });
-  else update.log('answer_changed', { ...line, params: { ...params, from: before.value } });
+  else update.log('answer_changed', { ...line, params: { ...params, from: loggedValue(before) } });
   trackOpenPoint(update, stage, after);
 }
 
@@ -32,7 +48,7 @@ function refusalOf({ items, issues, clashedIds }: Merged, update: UnitUpdate): R
 /** Writes the answers that can be written, and gives the refusal of the others. */
 export function giveAnswers(update: UnitUpdate, task: Task, answers: Answer[]): Refusal | null {
   if (task.sealed) throw refuse('checklist_locked');
-  const merged = mergeAnswers(task.items, answers, update.stamp);
+  const merged = mergeAnswers(task.items, answers, update.stamp, timeBoundsOf(update, task));
   const { items, changes } = merged;
   if (changes.length) {
     takeIfUnassigned(update, task.stage);

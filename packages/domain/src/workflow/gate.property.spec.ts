@@ -1,17 +1,21 @@
-import { ACTIONS, COMMANDS, requestFor, reviseTemplate, STAGE_RULES, STAGES } from '..';
+import { ACTIONS, COMMANDS, ITEM_KINDS, requestFor, reviseTemplate, STAGE_RULES, STAGES } from '..';
 import { NOW, Oven, people } from '../../test/factory';
-import { breaches, dice, randomWork, SHORT_ITEMS } from '../../test/random';
+import { breaches, dice, EVERY_KIND, randomWork } from '../../test/random';
 
-const SEEDS = 400;
-const COMMANDS_PER_SEED = 250;
+const SEEDS = 250;
+const COMMANDS_PER_SEED = 400;
 const templates = STAGES.map((stage) =>
-  reviseTemplate(undefined, { stage }, { items: stage === 'accounting' ? [] : SHORT_ITEMS }, NOW)
+  reviseTemplate(undefined, { stage }, { items: stage === 'accounting' ? [] : EVERY_KIND }, NOW)
 );
 
 /** Sealed other than by a Fail, or signed: the task has just gone through a gate. */
 const wentThrough = (before, after) =>
   after.stage !== 'accounting' &&
   ((after.sealed && !before?.sealed && after.result !== 'fail') || (after.handover && !before?.handover));
+
+it('has every kind of item in its checklist, bar free text', () => {
+  expect(new Set(['text', ...EVERY_KIND.map(({ kind }) => kind)])).toEqual(new Set(ITEM_KINDS));
+});
 
 it('lets no unit through a gate that it should not pass, in 100,000 random commands from random roles', () => {
   const passed = Object.fromEntries(STAGES.map((stage) => [stage, 0]));

@@ -6,7 +6,7 @@ import { closed } from './actions';
 import { gateBlockers, type AtGate } from './gate';
 import { approve, takeIfUnassigned } from './lifecycle';
 import { assertTaskSeen } from './seen';
-import { shownNow, STATEMENT_FORMATS, tasksSignedWith } from './statement';
+import { shownNow, STATEMENT_FORMATS, statementFormatFor, tasksSignedWith } from './statement';
 import type { UnitUpdate } from './unit-update';
 import { assertCurrent } from './workable';
 
@@ -21,7 +21,8 @@ export function handoverBlockers({ unit }: UnitFile, task: Task, at: AtGate): Ob
 type Signed = Pick<Body<'handover'>, 'statementFormat' | 'language' | 'shown' | 'digest'>;
 
 /** The statement that the customer signed, made again from the record and from the parts that the phone sent. */
-function statementSigned(file: UnitFile, stage: Stage, { statementFormat = 1, language = 'en', shown }: Signed) {
+function statementSigned(file: UnitFile, stage: Stage, signed: Signed) {
+  const { statementFormat = statementFormatFor(file, stage), language = 'en', shown } = signed;
   const build = STATEMENT_FORMATS[statementFormat];
   if (!build) throw invalidField('statementFormat', 'invalid');
   const statement = build(file, shown ?? shownNow(file, stage), language);
@@ -35,11 +36,12 @@ function statementSigned(file: UnitFile, stage: Stage, { statementFormat = 1, la
 export function voidReasons(file: UnitFile, stage: Stage, signed: Signed): Obstacle[] {
   const now = shownNow(file, stage);
   const shown = signed.shown ?? now;
-  const { digest } = statementSigned(file, stage, signed);
+  const { digest, statementFormat } = statementSigned(file, stage, signed);
   const unseen = [...now.openItems];
   for (const text of shown.openItems) if (unseen.includes(text)) unseen.splice(unseen.indexOf(text), 1);
   const whole = now.stages.every((closing) => shown.stages.includes(closing));
-  if (!unseen.length && whole && digest === (signed.digest ?? digest)) return [];
+  const showsAll = statementFormat >= statementFormatFor(file, stage);
+  if (!unseen.length && whole && showsAll && digest === (signed.digest ?? digest)) return [];
   const added = unseen.map((label): Obstacle => ({ code: 'open_item_unseen', params: { label } }));
   return [{ code: 'record_changed' }, ...added];
 }

@@ -15,8 +15,8 @@ export {
   shownNow,
   STATEMENT_FORMATS,
   signedStatement,
-  STATEMENT_FORMAT,
   statementFor,
+  statementFormatFor,
   tasksSignedWith
 } from './statement';
 export * from './steps';

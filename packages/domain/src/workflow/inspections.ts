@@ -9,6 +9,7 @@ import type { Attempt, ChecklistItem, DamageCase, Day, Inspection, Task } from '
 import { assertClear, conflict, invalidField, notFound, refuse, type Obstacle } from '../refusal';
 import { digestOf, sameName } from '../text';
 import { changeShipment, deliver } from './actions';
+import { timeBoundsOf } from './answers';
 import { damageNews, photoIdsIn } from './bad-news';
 import { awaitsReinspection, canSendBack, changeDamageCase, liftHold, placeHold, sendBack } from './holds';
 import { blankReport, recordsOfAttempt } from './lifecycle';
@@ -77,7 +78,9 @@ function checkedItems(update: UnitUpdate, shipment: Task | Attempt, body: Body<'
 
   // A shipment that 1.0.0 froze did not keep its blank checklist.
   const blank = shipment.inspectionItems ?? blankReport(update);
-  const items = applyAnswers(blank, body.answers ?? [], update.stamp);
+  // A wrong clock must not turn a damage report away.
+  const bounds = body.condition === 'ok' ? timeBoundsOf(update, task) : undefined;
+  const items = applyAnswers(blank, body.answers ?? [], update.stamp, bounds);
   if (body.condition === 'ok') {
     assertClear(signsOfDamage(update.unit.serial, items, body));
     if (hasChecklist({ items })) assertClear(reportGaps(shipment, items, photos));

@@ -1,6 +1,15 @@
 import { blankItems, isFailing } from '../checklist';
 import { reportIdOf, taskIdOf } from '../ids';
-import { STAGE_RULES, type Attempt, type Outcome, type Stage, type Task, type TemplateStage } from '../model';
+import {
+  STAGE_RULES,
+  type Attempt,
+  type Outcome,
+  type Stage,
+  type Task,
+  type Template,
+  type TemplateRef,
+  type TemplateStage
+} from '../model';
 import { closestTemplate } from '../templates/templates';
 import { revisedBy } from './context';
 import type { UnitUpdate } from './unit-update';
@@ -9,12 +18,14 @@ function templateFor({ context, unit }: UnitUpdate, stage: TemplateStage) {
   return closestTemplate(context.templates, { stage, model: unit.model, fuel: unit.fuel });
 }
 
+const referenceTo = ({ id, name, revision, starter }: Template): TemplateRef => ({ id, name, revision, starter });
+
 /** A blank checklist on the newest revision that fits the unit. */
 export function freshChecklist(update: UnitUpdate, stage: Stage): Pick<Task, 'template' | 'items'> {
   const template = templateFor(update, stage);
   const taskId = taskIdOf(update.unit.id, stage);
   return {
-    template: template ? { id: template.id, name: template.name, revision: template.revision } : null,
+    template: template ? referenceTo(template) : null,
     items: blankItems(taskId, taskId, template?.items ?? [])
   };
 }

@@ -1,4 +1,5 @@
 import type { Body } from '../api/commands';
+import { isNotApplicable, ITEM_KIND_RULES } from '../checklist';
 import { STAGE_RULES, type Language, type Stage, type Statement, type Task, type UnitFile } from '../model';
 import { digestOf } from '../text';
 
@@ -55,21 +56,46 @@ function statement1(file: UnitFile, shown: Shown, language: Language): Statement
   };
 }
 
+/** Format 1, with what several readings and a timed step are read by. Without it, "251;258" would name no deck. */
+function statement2(file: UnitFile, shown: Shown, language: Language): Statement {
+  const first = statement1(file, shown, language);
+  const commented = new Set(shown.comments.map(({ itemId }) => itemId));
+  const checklists = first.checklists.map(({ stage, items }) => {
+    const questions = file.tasks[stage]?.items.filter(({ id, value }) => value !== null || commented.has(id));
+    const withSettings = items.map((item, index) => {
+      const { points = null, maxSpread = null, leastSeconds = null } = questions?.[index] ?? {};
+      return { ...item, points, maxSpread, leastSeconds };
+    });
+    return { stage, items: withSettings };
+  });
+  return { ...first, checklists };
+}
+
 /**
  * Each way in which a statement has ever been made. A signature that waits on a phone is checked in the format that
  * its customer was shown, so a released format never changes: new wording or content is a new number.
  */
-export const STATEMENT_FORMATS: Record<number, typeof statement1 | undefined> = { 1: statement1 };
-export const STATEMENT_FORMAT = 1;
+export const STATEMENT_FORMATS: Record<number, typeof statement1 | undefined> = { 1: statement1, 2: statement2 };
 
-/** What the customer is shown now, in the newest format. */
-export const statementFor = (file: UnitFile, stage: Stage, language: Language): Statement =>
-  statement1(file, shownNow(file, stage), language);
+/** The earliest format that shows these tasks truly. A caller who knows only format 1 can still sign for older lists. */
+export function statementFormatFor(file: UnitFile, stage: Stage): number {
+  const items = tasksSignedWith(file, stage).flatMap((task) => task.items);
+  const given = items.filter((item) => item.value !== null && !isNotApplicable(item));
+  return Math.max(1, ...given.map(({ kind }) => ITEM_KIND_RULES[kind].statementFormat));
+}
+
+/** What the customer is shown now. */
+export function statementFor(file: UnitFile, stage: Stage, language: Language): Statement {
+  const format = statementFormatFor(file, stage);
+  const build = STATEMENT_FORMATS[format];
+  if (!build) throw new Error(`A kind of item asks for statement format ${format}, which does not exist`);
+  return build(file, shownNow(file, stage), language);
+}
 
 /** The part of a handover's body that says which statement the customer signed. */
 export const signedStatement = (file: UnitFile, stage: Stage, language: Language) => ({
   language,
-  statementFormat: STATEMENT_FORMAT,
+  statementFormat: statementFormatFor(file, stage),
   shown: shownNow(file, stage),
   digest: digestOf(statementFor(file, stage, language))
 });

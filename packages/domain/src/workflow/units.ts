@@ -1,6 +1,6 @@
 import { tasksIn, viewUnit } from '../access';
 import type { Command } from '../api/commands';
-import { isFailing, isOutOfRange } from '../checklist';
+import { carriesOver, isFailing, isOutOfRange } from '../checklist';
 import { mergeFields, valuesOf } from '../merge';
 import type { ChecklistItem, Unit } from '../model';
 import { assertClear, assertVersion, conflict, invalidField, lastEditorOf, refuse } from '../refusal';
@@ -56,7 +56,7 @@ function refitTest(update: UnitUpdate): void {
   const { template, items } = freshChecklist(update, 'production');
   if (template?.id === task.template?.id) return;
   const keep = (blank: ChecklistItem): ChecklistItem => {
-    const old = task.items.find((item) => item.id === blank.id && item.kind === blank.kind && item.unit === blank.unit);
+    const old = task.items.find((item) => item.id === blank.id && carriesOver(item, blank));
     if (!old) return blank;
     const { value, doneAt, doneBy, comments, comment, replaced } = old;
     const outOfRange = isOutOfRange({ ...blank, value });

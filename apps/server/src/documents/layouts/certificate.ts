@@ -9,7 +9,7 @@ import {
   type UnitFile
 } from '@ovens/domain';
 import type { Block, Report } from '../content';
-import { answersTable } from './checklist';
+import { answersTable, starterNote } from './checklist';
 import { journeysOf, type Journey } from './journeys';
 import { gallery } from './photos';
 import { fact, facts, heading, muted, note, ovenFacts, subheading, type Part, type Printing } from './printing';
@@ -97,6 +97,7 @@ export function certificate(file: UnitFile, printing: Printing): Report {
   const { work, sentBack } = journey;
   const dayOf = (instant: string | null | undefined) => instant && printing.day(instant);
   const commissioned = work('commissioning')?.handover?.signedAt;
+  const signedLists = SITE_STAGES.map((stage) => (work(stage)?.handover ? work(stage)?.template : null));
   const badge = sentBack ? ({ text: 'Superseded', tone: 'bad' } as const) : undefined;
   return printing.report('Handover certificate', statement.serial, badge, [
     sentBack && note('bad', 'Superseded', `The oven was sent back to test on ${printing.day(sentBack.doneAt)}.`),
@@ -106,6 +107,7 @@ export function certificate(file: UnitFile, printing: Printing): Report {
       fact('Installed', dayOf(work('installation')?.sealed?.doneAt)),
       fact('Commissioned', dayOf(commissioned) ?? { text: 'Not yet signed off', tone: 'warn' })
     ),
+    starterNote(signedLists.find((template) => template?.starter)),
     ...handovers.flatMap((handover) => signedParts(handover, file.unit.openItems, printing)),
     ...SITE_STAGES.flatMap((stage) => photoParts(journey, stage, handovers, file.unit.openItems, printing))
   ]);

@@ -1,27 +1,35 @@
 import {
   bySection,
+  faultOf,
   isFailing,
   isNo,
-  isOutOfRange,
-  rangeText,
+  isNotApplicable,
+  isUnfinished,
   sayAnswer,
+  sayAnswerLines,
+  sayLimits,
+  term,
+  timingOf,
   wasCorrected,
-  type ChecklistItem
+  type AnsweredQuestion,
+  type ChecklistItem,
+  type TemplateRef
 } from '@ovens/domain';
 import type { Cell, Styled, Table } from '../content';
-import { muted, type Printing } from './printing';
+import { muted, note, type Part, type Printing } from './printing';
 
 /** What a live item and an item of a signed statement have in common. */
-type Answered = Pick<ChecklistItem, 'label' | 'kind' | 'value' | 'section' | 'unit' | 'min' | 'max' | 'comments'> & {
-  comment?: string | null;
-};
-
-const withUnit = (text: string | null, { unit }: Answered) => text && (unit ? `${text} ${unit}` : text);
+type Answered = AnsweredQuestion & Pick<ChecklistItem, 'label' | 'section' | 'comments'> & { comment?: string | null };
 
 const valueText = (item: Answered, value: string) => sayAnswer({ ...item, value });
 
 /** An answer that runs long goes under its label, where there is room. */
-const isLong = (item: Answered) => sayAnswer(item).length > 40;
+const isLong = (item: Answered) => sayAnswerLines(item).some(({ text }) => text.length > 40);
+
+/** Nothing unless the checklist was a starter list. */
+export const starterNote = (template: TemplateRef | null | undefined): Part =>
+  template?.starter &&
+  note('warn', 'Starter limits', 'These checks and limits came with the software. The maker had not confirmed them.');
 
 /** A signed statement keeps the words that the customer read, without their authors. */
 function commentLines({ comments, comment }: Answered): Styled[] {
@@ -37,10 +45,14 @@ const checkCell = (item: Answered): Cell => [
 
 function answerCell(item: Answered, tone?: Styled['tone']): Cell {
   if (item.value === null) return [muted('Not answered')];
-  return [!isLong(item) && { text: valueText(item, item.value), bold: true, tone }];
+  if (isNotApplicable(item)) return [sayAnswer(item)];
+  if (isLong(item)) return [];
+  const lines = sayAnswerLines(item);
+  // Of several readings, only those at fault take the row's colour.
+  return lines.map(({ text, fails }) => ({ text, bold: true, tone: fails || lines.length === 1 ? tone : undefined }));
 }
 
-const limitsCell = (item: Answered): Cell => [withUnit(rangeText(item), item)];
+const limitsCell = (item: Answered): Cell => sayLimits(item)?.split('; ') ?? [];
 
 function table<T extends Answered>(
   items: readonly T[],
@@ -57,18 +69,21 @@ function table<T extends Answered>(
 
 /** The answers as a customer, dealer or carrier reads them. */
 export function answersTable(items: readonly Answered[]): Table | null {
-  const limited = items.some((item) => rangeText(item));
+  const limited = items.some((item) => sayLimits(item));
   const columns = { Check: limited ? 0.58 : 0.78, Answer: 0.22, ...(limited && { Limits: 0.2 }) };
   return table(items, columns, (item) => {
-    const outside = isOutOfRange(item);
-    const tone = outside ? 'bad' : isNo(item) ? 'warn' : undefined;
-    const answer: Cell = [...answerCell(item, tone), outside && { text: 'Out of range', tone }];
+    const fault = faultOf(item);
+    const tone = fault ? 'bad' : isNo(item) ? 'warn' : undefined;
+    const answer: Cell = [...answerCell(item, tone), fault && { text: term('fault', fault), tone }];
     return { cells: [checkCell(item), answer, ...(limited ? [limitsCell(item)] : [])], tone };
   });
 }
 
 function judgement(item: ChecklistItem): Styled | null {
-  if (isFailing(item)) return { text: item.outOfRange ? 'FAIL: out of range' : 'FAIL', bold: true, tone: 'bad' };
+  const fault = faultOf(item);
+  const why = fault && item.outOfRange ? `: ${term('fault', fault).toLowerCase()}` : '';
+  if (isFailing(item)) return { text: `FAIL${why}`, bold: true, tone: 'bad' };
+  if (isUnfinished(item)) return { text: 'Not finished', tone: 'warn' };
   if (isNo(item)) return { text: 'Open item', tone: 'warn' };
   if (item.value === null) return item.required ? null : muted('Optional');
   return wasCorrected(item) ? { text: 'Corrected', bold: true, tone: 'warn' } : null;
@@ -84,8 +99,10 @@ export function testTable(items: readonly ChecklistItem[], { time }: Printing): 
       return { text: `Replaced failing value: ${valueText(item, value)} (${source})`, tone: 'warn' };
     });
     const stamp: Cell = item.doneAt ? [item.doneBy?.name, muted(time(item.doneAt))] : [];
+    const timing = item.kind === 'timer' && timingOf(item.value);
+    const started = timing && muted(`Timer started ${time(timing.startedAt)}`);
     return {
-      cells: [[...checkCell(item), ...replaced], [...answerCell(item, tone), judged], limitsCell(item), stamp],
+      cells: [[...checkCell(item), started, ...replaced], [...answerCell(item, tone), judged], limitsCell(item), stamp],
       tone
     };
   });

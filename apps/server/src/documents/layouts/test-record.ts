@@ -1,6 +1,6 @@
 import { isFailing, sayHold, term, type Attempt, type Hold, type Task, type Unit } from '@ovens/domain';
 import type { Block, Report, Styled } from '../content';
-import { testTable } from './checklist';
+import { starterNote, testTable } from './checklist';
 import { gallery } from './photos';
 import { fact, facts, heading, muted, note, ovenFacts, subheading, type Part, type Printing } from './printing';
 
@@ -60,6 +60,7 @@ function attemptParts(test: Test, previous: Test | undefined, printing: Printing
       fact('Verdict by', verdict?.by.name),
       fact('Verdict at', verdict && printing.when(verdict))
     ),
+    starterNote(test.template),
     test.rework && note('plain', sentBack ? 'Why it was sent back to test' : 'Rework before this attempt', test.rework),
     verdict?.reason &&
       note(

@@ -6,6 +6,7 @@ import {
   isFailing,
   isFirstAttempt,
   LIMITS,
+  measuresOf,
   weekOf,
   yieldOf,
   type Attempt,
@@ -35,13 +36,12 @@ async function testNumberAt(db: Db, at: Instant): Promise<number> {
 
 async function recordChecks(db: Db, seq: number, modelKey: string, { items }: Attempt): Promise<void> {
   for (const item of items) {
-    const { key, label, value, min = null, max = null, unit = null } = item;
     if (isFailing(item)) {
-      await db.insertInto('testMarks').values({ kind: 'failed', mark: key, seq }).execute();
-      await addToTally(db, { kind: 'failed', key, label, total: 1 });
+      await db.insertInto('testMarks').values({ kind: 'failed', mark: item.key, seq }).execute();
+      await addToTally(db, { kind: 'failed', key: item.key, label: item.label, total: 1 });
     }
-    if (item.kind === 'number' && value !== null) {
-      const reading = { checkKey: key, seq, modelKey, value, min, max, unit, outOfRange: Number(item.outOfRange) };
+    for (const { key, label, value, min, max, unit, outOfRange } of measuresOf(item)) {
+      const reading = { checkKey: key, seq, modelKey, value, min, max, unit, outOfRange: Number(outOfRange) };
       await db.insertInto('readings').values(reading).execute();
       await addToTally(db, { kind: 'reading', key, label, unit, total: 1 });
     }

@@ -1,4 +1,5 @@
 import { history } from './history';
+import { item } from './item';
 import { news } from './news';
 import { notice } from './notice';
 import { refusal } from './refusal';
@@ -7,6 +8,7 @@ import { term } from './term';
 export const en = {
   refusal,
   history,
+  item,
   news,
   notice,
   term

@@ -39,7 +39,15 @@ export const term = {
     stopped: 'Could not proceed',
     sent_back: 'Sent back to test'
   },
+  fault: {
+    out_of_range: 'Out of range',
+    spread_too_wide: 'Spread too wide',
+    failing_option: 'Fails',
+    too_short: 'Stopped too soon'
+  },
   answer: {
+    not_applicable: 'Not applicable',
+    timer_started: 'Timer started',
     true: 'Yes',
     false: 'No'
   },
@@ -92,6 +100,11 @@ export const term = {
   },
   field: {
     body: 'The request body',
+    options: 'Options',
+    points: 'Places',
+    leastPoints: 'Readings needed',
+    maxSpread: 'Widest spread',
+    leastSeconds: 'Least duration',
     serial: 'Serial number',
     model: 'Model',
     fuel: 'Fuel',

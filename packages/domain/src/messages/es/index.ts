@@ -1,4 +1,5 @@
 import { history } from './history';
+import { item } from './item';
 import { news } from './news';
 import { notice } from './notice';
 import { refusal } from './refusal';
@@ -8,6 +9,7 @@ import { term } from './term';
 export const es = {
   refusal,
   history,
+  item,
   news,
   notice,
   term

@@ -41,7 +41,15 @@ export const term: typeof english = {
     stopped: 'No se pudo continuar',
     sent_back: 'Devuelta a pruebas'
   },
+  fault: {
+    out_of_range: 'Fuera de rango',
+    spread_too_wide: 'Diferencia excesiva',
+    failing_option: 'Falla',
+    too_short: 'Detenido antes de tiempo'
+  },
   answer: {
+    not_applicable: 'No aplica',
+    timer_started: 'Cronómetro iniciado',
     true: 'Sí',
     false: 'No'
   },
@@ -94,6 +102,11 @@ export const term: typeof english = {
   },
   field: {
     body: 'El cuerpo de la solicitud',
+    options: 'Opciones',
+    points: 'Lugares',
+    leastPoints: 'Lecturas necesarias',
+    maxSpread: 'Diferencia máxima',
+    leastSeconds: 'Duración mínima',
     serial: 'Número de serie',
     model: 'Modelo',
     fuel: 'Combustible',

@@ -1,0 +1,4 @@
+export const item = {
+  spread: 'spread {{spread}}',
+  at_least: 'at least {{duration}}'
+};
