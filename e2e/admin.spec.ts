@@ -113,6 +113,6 @@ it("keeps the last admin, and saves the factory's settings", async () => {
   await admin.tap(/admin@test.example/);
   await admin.choose('Crating');
   await admin.tap('Save');
-  await admin.sees('The last admin cannot be removed');
+  await admin.sees('The last admin cannot be removed or reset');
   expect((await ok(factory.server.admin.get('/settings'))).claimBusinessDays).toBe(3);
 });

@@ -110,9 +110,10 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, overflow: 'hidden' },
   legend: { alignItems: 'flex-start', paddingVertical: 6, paddingHorizontal: SPACE.s },
   status: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
-  stage: { justifyContent: 'center', gap: 2, paddingHorizontal: SPACE.s, paddingVertical: 2, borderTopWidth: 1 },
+  stage: { justifyContent: 'center', gap: 2, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, borderTopWidth: 1 },
   line: { gap: 0 },
-  name: { flexGrow: 1, flexBasis: 88, minWidth: 88, fontWeight: '700' },
+  // The name reaches into the first column's margin, or “Commissioning” would be broken in two on a 360 dp phone.
+  name: { flexGrow: 1, flexBasis: 104, marginRight: -SPACE.l, fontWeight: '700', lineHeight: 17 },
   columns: { gap: 0, flexShrink: 1, justifyContent: 'flex-end' },
   column: { flexShrink: 1, alignItems: 'center' }
 });

@@ -1,10 +1,12 @@
 import { fields, TEMPLATE_STAGES, variantQuery, type Template, type TemplateStage, type Variant } from '@ovens/domain';
 import { router } from 'expo-router';
-import { dotted, Tag, useSheet } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { dotted, Heading, Tag, useSheet } from '@/components/common';
 import { ChoiceField, FormSheet, KnownValueField } from '@/components/form';
-import { linesOf, ListScreen, RecordRow, section, useIsInFront } from '@/components/navigation';
+import { linesOf, ListScreen, RecordRow, useIsInFront, type Line } from '@/components/navigation';
 import { FuelField } from '@/components/unit/UnitFormScreen';
 import { useChoices } from '@/components/unit/useChoices';
+import { SPACE } from '@/constants/theme';
 import { useEngine, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { draftKeyOf, hasTemplateDraft } from './useTemplateDraft';
@@ -20,6 +22,12 @@ export function useVariantName() {
   const { t, term } = useWords();
   return ({ model, fuel }: Variant) => dotted(model, fuel && term('fuel', fuel)) || t('templates.default');
 }
+
+const StageHeading = ({ children }: { children: string }) => (
+  <View style={styles.heading}>
+    <Heading>{children}</Heading>
+  </View>
+);
 
 export function TemplatesScreen() {
   const { t, term } = useWords();
@@ -54,13 +62,12 @@ export function TemplatesScreen() {
     </RecordRow>
   );
   const ordered = [...templates].sort((a, b) => a.id.localeCompare(b.id));
-  const lines = TEMPLATE_STAGES.flatMap((stage) =>
-    section(
-      term('stage', stage),
-      ordered.filter((template) => template.stage === stage),
-      row
-    )
-  );
+  const lines = TEMPLATE_STAGES.flatMap((stage): Line[] => [
+    { key: stage, draw: () => <StageHeading>{term('stage', stage)}</StageHeading> },
+    ...ordered
+      .filter((template) => template.stage === stage)
+      .map((template) => ({ key: template.id, draw: () => row(template) }))
+  ]);
 
   return (
     <ListScreen
@@ -92,3 +99,5 @@ export function TemplatesScreen() {
     />
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs } });

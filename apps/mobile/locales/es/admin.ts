@@ -60,13 +60,13 @@ export const admin: typeof english = {
     ref: '{{name}}, revisión {{revision}}',
     items_one: '{{count}} punto',
     items_other: '{{count}} puntos',
-    default: 'Predeterminada',
+    default: 'General',
     starter: 'Lista inicial',
     starterBody:
       'La escribió un modelo y no acredita conformidad. Compruebe cada límite con sus placas y su certificación, y guarde.',
     newVariant: 'Nueva variante',
     variantIntro:
-      'Una tarea usa la más parecida: modelo y combustible, luego combustible, luego modelo y por último la predeterminada.',
+      'Una tarea usa la más parecida: modelo y combustible, luego combustible, luego modelo y por último la general.',
     stage: 'Etapa',
     view: 'Vista',
     edit: 'Editar',

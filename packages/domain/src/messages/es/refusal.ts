@@ -33,7 +33,7 @@ export const refusal: typeof english = {
   min_above_max: '«{{label}}»: el mínimo es mayor que el máximo',
   duplicate_key: '«{{label}}» tiene la misma clave que otro punto',
   needs_required_item: 'Una lista de {{stage}} necesita al menos un punto obligatorio',
-  default_template: 'La lista predeterminada no se puede eliminar',
+  default_template: 'La lista general no se puede eliminar',
   malformed: 'No se pudo leer la solicitud',
   bad_cursor: 'Ese cursor de página no es válido',
   body_too_large: 'La solicitud supera los {{max}} MB',
