@@ -300,7 +300,7 @@ describe.each(Object.keys(BACKENDS))('the %s', (name) => {
 
   it('keeps maintenance for its author, and finds recipes by title, model or serial', async () => {
     const unit = await newUnit({ model: 'Dome', serial: 'DOME-9' });
-    const entry = await ok(admin('POST /maintenance', { unitId: unit.id, date: '2027-01-31', work: 'Greased' }));
+    const entry = await ok(admin('POST /maintenance', { unitId: unit.id, date: '2026-01-31', work: 'Greased' }));
     expect(await refusal(tester(`DELETE /maintenance/${entry.id}`))).toBe('403 forbidden');
     expect(await refusal(admin(`PATCH /maintenance/${entry.id}`, { version: 7, work: 'X' }))).toBe('409 stale');
     expect((await ok(tester(`GET /maintenance?unitId=${unit.id}`))).items).toEqual([entry]);

@@ -2,7 +2,16 @@ import { Database } from '../src/shared/database/database';
 import { rebuildDerived } from '../src/store/derived';
 import { ok, startServer } from './support';
 
-const REPORTS = ['/dashboard', '/tasks', '/units?serial=n-10', '/quality', '/quality/attempts', '/deliveries/carriers'];
+const REPORTS = [
+  '/dashboard',
+  '/tasks',
+  '/units?serial=n-10',
+  '/units?q=dome',
+  '/units?q=trk',
+  '/quality',
+  '/quality/attempts',
+  '/deliveries/carriers'
+];
 
 test('every list and report comes back the same from the stored records alone', async () => {
   const server = await startServer();
@@ -21,7 +30,7 @@ test('every list and report comes back the same from the stored records alone', 
 
   const database = server.app.get(Database);
   await database.write(async ({ db }) => {
-    for (const table of ['serialTails', 'tests', 'readings']) await db.deleteFrom(table).execute();
+    for (const table of ['serialTails', 'detailTails', 'tests', 'readings']) await db.deleteFrom(table).execute();
     for (const table of ['counts', 'tallies']) await db.updateTable(table).set({ total: 99 }).execute();
     await db.updateTable('tasks').set({ status: null, summary: '{}' }).execute();
   });

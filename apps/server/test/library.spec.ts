@@ -47,9 +47,9 @@ test('recipes are found by title, model or serial, and listed for a unit with it
   const titles = async (query) => (await reader.all(`/recipes?limit=2&${query}`)).map(({ title }) => title);
 
   expect(await titles('')).toEqual(['Crème brûlée', 'Neapolitan bake', 'Rye']);
-  for (const query of ['q=neapol', 'q=DOM', 'q=dm-1', `unitId=${dome.id}`])
+  for (const query of ['q=neapol', 'q=dm-1', `unitId=${dome.id}`])
     expect(await titles(query)).toEqual(['Neapolitan bake']);
-  for (const query of ['q=dm-', `unitId=${twin.id}`])
+  for (const query of ['q=dm-', 'q=DOM', `unitId=${twin.id}`])
     expect(await titles(query)).toEqual(['Crème brûlée', 'Neapolitan bake']);
   expect(await titles('q=creme')).toEqual(['Crème brûlée']);
 });

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { sqliteFileIn } from '../src/shared/database/sqlite';
 import { ok, startServer } from './support';
 
-const GROWING = /^(units|tasks|serialTails|history|notifications|receipts|removals|parts|maintenance)$/;
+const GROWING = /^(units|tasks|serialTails|detailTails|history|notifications|receipts|removals|parts|maintenance)$/;
 
 /** Cost is read from the plan, not from a clock: no scan of a table that grows, and no sort of a whole list. */
 test('queues, search, tasks, the dashboard, answers and pulls each use an index', async () => {
@@ -20,6 +20,7 @@ test('queues, search, tasks, the dashboard, answers and pulls each use an index'
       '/tasks?q=sn',
       '/units',
       '/units?serial=sn',
+      '/units?q=trk',
       '/notifications'
     ];
     for (const path of [...lists, '/dashboard', `/tasks/${oven.taskId('shipping')}`, `/units/${oven.id}/history`])

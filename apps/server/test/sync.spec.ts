@@ -111,7 +111,7 @@ test('a unit finished long ago stays off a new phone until it is asked for or ch
   const { now } = clock;
   clock.now = () => daysBefore(now(), 45);
   const oven = await server.oven({}, 'signOff');
-  await ok(server.admin.post('/maintenance', { unitId: oven.id, date: '2026-12-01', work: 'Oiled' }));
+  await ok(server.admin.post('/maintenance', { unitId: oven.id, date: '2026-01-05', work: 'Oiled' }));
   clock.now = now;
   const technician = await server.as('technician');
   const first = await technician.pull();

@@ -3,6 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Day, FactorySettings, Instant } from './model';
+import { invalidField } from './refusal';
 
 const asDay = (date: Date): Day => formatISO(date, { representation: 'date' });
 const formats = new Map<string, Intl.DateTimeFormat>();
@@ -14,6 +15,16 @@ export function dayOf(instant: Instant, timeZone: string): Day {
   formats.set(timeZone, format);
   const [month, day, year] = format.format(new Date(instant)).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** By this device's own clock and time zone. */
+export const today = (): Day => asDay(new Date());
+
+/** The latest date that it is anywhere. Someone who works far east of the factory may already be on it. */
+export const latestDayAt = (now: Instant): Day => dayOf(now, 'Pacific/Kiritimati');
+
+export function assertNotFuture(field: string, day: Day | null | undefined, today: Day): void {
+  if (day && day > today) throw invalidField(field, 'day_in_future');
 }
 
 /** The Monday of a day's week. */

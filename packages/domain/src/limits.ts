@@ -8,6 +8,8 @@ export const LIMITS = {
   paragraph: 2_000,
   notes: 10_000,
   digits: 24,
+  /** Room for an oven in the currencies with the smallest units. */
+  amount: 100_000_000_000,
   passwordMin: 8,
   passwordBytes: 72,
   templateItems: 500,
@@ -29,6 +31,8 @@ export const LIMITS = {
   inviteDays: 7,
   /** How long a phone keeps finished work. */
   recentDays: 30,
+  /** How many of the ovens that its person opened a phone keeps, however old they are. */
+  visitedUnits: 200,
   /** How long a phone keeps what it sent, to offer it again after a restore. */
   resendDays: 7,
   requestSeconds: 15

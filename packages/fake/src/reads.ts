@@ -9,12 +9,14 @@ import {
   notFound,
   pageQuery,
   parse,
+  placeInLog,
   readNotificationsSchema,
   recipeFits,
   recipeMatches,
   recipesQuery,
   rowOf,
   tasksQuery,
+  unitsMatching,
   unitsQuery,
   viewEvent,
   viewRow,
@@ -52,15 +54,10 @@ const inbox = ({ store, actor }: Call) =>
 export const readRoutes: Handlers = {
   'GET /health': () => ({ status: 'ok' }),
   'GET /units': ({ store, actor, query }) => {
-    const { serial = '', ...page } = parse(unitsQuery, query);
-    const units = store
-      .unitsFor(actor)
-      .filter((unit) => matches(unit.serial, serial))
-      .reverse();
-    return pageOf(
-      units.map((unit) => viewUnit(actor, unit)),
-      page
-    );
+    const { serial = '', q = '', ...page } = parse(unitsQuery, query);
+    const units = store.unitsFor(actor).map((unit) => viewUnit(actor, unit));
+    const found = unitsMatching(units, q).filter((unit) => matches(unit.serial, serial));
+    return pageOf(found.reverse(), page);
   },
   'GET /units/choices': ({ store }): UnitChoices => ({
     models: [...new Set(store.list('unit').map(({ model }) => model))],
@@ -109,10 +106,9 @@ export const readRoutes: Handlers = {
   },
   'GET /maintenance': ({ store, query }) => {
     const { unitId, ...page } = parse(maintenanceQuery, query);
-    return pageOf(
-      store.list('maintenance').filter((entry) => (unitId ?? entry.unitId) === entry.unitId),
-      page
-    );
+    const entries = store.list('maintenance').filter((entry) => (unitId ?? entry.unitId) === entry.unitId);
+    entries.sort((a, b) => (placeInLog(a) < placeInLog(b) ? 1 : -1));
+    return pageOf(entries, page);
   },
   'GET /recipes': (call) => {
     const { q = '', unitId, ...page } = parse(recipesQuery, call.query);

@@ -100,7 +100,7 @@ function run(call: Call, unitId: string, command: Command): Outcome {
   const kind = isMaintenanceCommand(command) ? 'maintenance' : 'recipe';
   const { record, declined } = isMaintenanceCommand(command)
     ? executeMaintenance(store.get('maintenance', id), command, contextOf(call))
-    : executeRecipe(store.get('recipe', id), command, contextOf(call));
+    : executeRecipe(store.get('recipe', id), command, { ...contextOf(call), unit: (id) => store.get('unit', id) });
   if (record !== store.get(kind, id)) store.put(kind, id, record);
   return { refusal: declined, applied: true, result: record ?? { id } };
 }

@@ -44,6 +44,8 @@ export const isCacheKey = (key: string) => /^(lazy|cache)\//.test(key);
 /** The records that the server has confirmed. Memory always takes them; storage does while it has room. */
 export class Cache {
   position: Position = { scope: '', epoch: null, cursor: null, whole: false, syncedAt: null };
+  /** How many times the server has sent changes. */
+  arrivals = 0;
   private readonly kinds = new Map<RecordKind, Map<string, Entry>>();
   /** Tasks are held packed, and unpacked when they are first shown. */
   private readonly unpacked = new WeakMap<PackedTask, Task>();
@@ -137,6 +139,7 @@ export class Cache {
 
   /** Keeps the higher of each record. */
   async apply(changes: Change[]): Promise<void> {
+    this.arrivals++;
     const units = changes.filter(({ kind }) => kind === 'unit');
     await this.openUnits(units.map(({ id }) => id));
     const writes: [string, Entry][] = [];

@@ -26,6 +26,7 @@ import { judge, submit, type Intent } from './submit';
 import { keepOnlyUnsent, tidy } from './tidy';
 import { Typing } from './typing';
 import type { View } from './view';
+import { fetchVisited, noteVisit } from './visits';
 import type { Wait } from './waits';
 
 /** How the last round ended. */
@@ -157,6 +158,10 @@ export class SyncEngine {
   /** An opened unit's tasks, and the recipes and templates, are all in storage. */
   isReadyOffline = (unitId: string) => this.replica.cache.isKept(unitId);
   fetchUnit = (unitId: string) => fetchUnit(this.replica, unitId);
+  /** The person has opened this oven, so the phone keeps it. Storage that is too full for that loses no work. */
+  visit = (unitId: string) => this.replica.turn(() => noteVisit(this.replica, unitId)).catch(() => undefined);
+  /** Rises whenever the server sends changes, which is when anything read from it may be out of date. */
+  arrivals = () => this.replica.cache.arrivals;
   tidy = () => this.replica.turn(() => tidy(this.replica, this.typing.unitIds()));
   /** For a sign-out: leaves on the device only the person's unsent edits, photos and drafts. */
   keepOnlyUnsent = () => this.replica.turn(() => keepOnlyUnsent(this.replica));
@@ -227,6 +232,13 @@ export class SyncEngine {
       outdated: stop?.is === 'outdated' || (this.round.outdated && stop?.is === 'trouble')
     };
     this.publish();
+    if (!stop && this.replica.lacksVisited) void this.refetchVisited();
+  }
+
+  /** Runs beside the rounds, so that the person's own work never waits for it. */
+  private async refetchVisited(): Promise<void> {
+    this.replica.lacksVisited = false;
+    if (!(await fetchVisited(this.replica).catch(() => false))) this.replica.lacksVisited = true;
   }
 
   private async exchange(): Promise<Interruption | null> {

@@ -9,7 +9,10 @@ async function store(replica: Replica, { changes, cursor, more, reset, epoch, pr
   const { cache, device } = replica;
   replica.profile = replaceEqualDeep(replica.profile, profile);
   const scope = scopeKeyOf(profile);
-  if (reset || scope !== cache.position.scope) await cache.clear(scope);
+  if (reset || scope !== cache.position.scope) {
+    replica.lacksVisited = true;
+    await cache.clear(scope);
+  }
   await replica.absorb(changes);
   const syncedAt = more ? cache.position.syncedAt : device.now();
   const whole = cache.position.whole || !more;

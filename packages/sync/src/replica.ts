@@ -29,6 +29,8 @@ export class Replica {
   closed = false;
   /** Something shows that the server has changes which this phone has not pulled. */
   behind = true;
+  /** The cache may lack old ovens that the person has opened, because it was reloaded. */
+  lacksVisited = true;
   /** The edits whose bad news the server failed to take in this round, and why. */
   readonly newsPutOff = new Map<string, Trouble>();
   /** Runs in the same turn after records have arrived. */
@@ -66,6 +68,7 @@ export class Replica {
     templates: this.view.list('template'),
     settings: this.view.list('settings')[0] ?? UNKNOWN_SETTINGS,
     colleague: (id) => this.cache.get('colleague', id),
+    unit: (id) => this.cache.get('unit', id),
     provisional: true
   });
 

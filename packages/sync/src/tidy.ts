@@ -1,6 +1,7 @@
 import { daysBefore, isOpenOrRecent, LIMITS, recentSince } from '@ovens/domain';
 import type { Delivered } from './edit';
 import type { Replica } from './replica';
+import { forgetVisits, visitedUnits } from './visits';
 
 async function forgetDelivered({ outbox, device }: Replica, entries: Delivered[]): Promise<void> {
   const sent = entries.flatMap(({ edits }) => edits).filter(({ id }) => !outbox.get(id));
@@ -9,13 +10,13 @@ async function forgetDelivered({ outbox, device }: Replica, entries: Delivered[]
 }
 
 /**
- * Lets go of finished work, old notifications, and sent edits that are past offering again.
+ * Lets go of finished work that the person has not opened, old notifications, and sent edits that are past offering again.
  * @param typedOn the units with unsaved typing.
  */
 export async function tidy(replica: Replica, typedOn: string[]): Promise<void> {
   const { cache, outbox, device } = replica;
   const since = recentSince(device.now());
-  const inUse = new Set([...outbox.laneIds(), ...typedOn]);
+  const inUse = new Set([...outbox.laneIds(), ...typedOn, ...(await visitedUnits(replica))]);
   const idOf = ({ id }: { id: string }) => id;
   const oldUnits = cache.list('unit').filter((unit) => !isOpenOrRecent(unit, since) && !inUse.has(unit.id));
   await cache.forget('unit', oldUnits.map(idOf));
@@ -34,6 +35,7 @@ export async function tidy(replica: Replica, typedOn: string[]): Promise<void> {
 /** Each edit carries the words that it needs to be read and sent, so none of the cache has to stay for it. */
 export async function keepOnlyUnsent(replica: Replica): Promise<void> {
   const { cache, outbox } = replica;
+  await forgetVisits(replica);
   await cache.clear(cache.position.scope);
   await cache.advance({ ...cache.position, syncedAt: null });
   await forgetDelivered(replica, await outbox.delivered());

@@ -3,6 +3,7 @@ import {
   executeRecipe,
   isMaintenanceCommand,
   notFound,
+  unitIdOfRecipe,
   type Actor,
   type Context,
   type Instant,
@@ -25,7 +26,7 @@ type LibraryCommand = MaintenanceCommand | RecipeCommand;
 
 interface LibraryTable<T> {
   find(db: Db, id: string): Promise<Stored<T> | null>;
-  execute(record: T | null, context: Context): LibraryOutcome<T>;
+  execute(record: T | null, context: Context): LibraryOutcome<T> | Promise<LibraryOutcome<T>>;
   save(write: Write, id: string, record: T | null): Promise<void>;
   changeOf(id: string, seq: number, record: T | null): PlainChange;
 }
@@ -48,7 +49,8 @@ async function targetOn<T extends object>(
   return {
     file: null,
     async apply() {
-      const { record, declined } = table.execute(before?.record ?? null, await leanContext(db, actor, now, command));
+      const context = await leanContext(db, actor, now, command);
+      const { record, declined } = await table.execute(before?.record ?? null, context);
       if ('unitId' in body && body.unitId && !(await findUnit(db, body.unitId))) throw notFound();
       if (record !== before?.record) await table.save(write, id, record);
       return {
@@ -77,7 +79,11 @@ export function libraryTarget(write: Write, actor: Actor, command: LibraryComman
   }
   const table: LibraryTable<Recipe> = {
     find: findRecipe,
-    execute: (recipe, context) => executeRecipe(recipe, command, context),
+    async execute(recipe, context) {
+      const unitId = unitIdOfRecipe(recipe, command);
+      const unit = unitId ? await findUnit(write.db, unitId) : null;
+      return executeRecipe(recipe, command, { ...context, unit: () => unit });
+    },
     save: saveRecipe,
     changeOf: (id, seq, record) => ({ kind: 'recipe', id, seq, record })
   };

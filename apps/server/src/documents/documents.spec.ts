@@ -135,7 +135,7 @@ describe('the inspection report', () => {
     now += 20 * 86_400_000;
     const { id: signatureId } = await oven.photo('shipping', { purpose: 'signature' }, 'dealer', await signature());
     const { id } = await reportDamage(oven, { refused: true, signatureId, notes: 'Behind the foam' });
-    await ok(server.admin.patch(`/inspections/${id}/claim`, { carrierToldOn: '2027-03-22', claimReference: 'CL-77' }));
+    await ok(server.admin.patch(`/inspections/${id}/claim`, { carrierToldOn: '2027-03-02', claimReference: 'CL-77' }));
     await ok(server.admin.post(`/inspections/${id}/decision`, { decision: 'return', note: 'We will collect it' }));
 
     const { text, imageWidths } = await open('dealer', `/inspections/${id}/report.pdf`);
@@ -146,7 +146,7 @@ describe('the inspection report', () => {
         'Freight Co',
         'TRK1234',
         'Tell the carrier by 2027-03-08',
-        '2027-03-22',
+        '2027-03-02',
         'CL-77',
         'Return to factory'
       ],

@@ -79,7 +79,15 @@ function mangling(body: Body<'createUnit'>, known: ReadonlyMap<string, Known>): 
 
 /** What an import would do, given the units that exist already, by `identityKey` of their serials. */
 export function planImport(rows: CheckedRow[], known: ReadonlyMap<string, Known>) {
-  const report: ImportReport = { saved: false, created: 0, unchanged: 0, preview: [], errors: [] };
+  const report: ImportReport = {
+    saved: false,
+    created: 0,
+    unchanged: 0,
+    preview: [],
+    errors: [],
+    errorCount: 0,
+    unitIds: []
+  };
   const additions: Body<'createUnit'>[] = [];
   const firstRows = new Map<string, number>();
 
@@ -97,6 +105,7 @@ export function planImport(rows: CheckedRow[], known: ReadonlyMap<string, Known>
 
   for (const { row, body, problems } of rows) {
     const found = body ? problemsOf(row, body) : problems;
+    report.errorCount += found.length;
     for (const reason of found) {
       if (report.errors.length < MOST_ERRORS) report.errors.push({ ...reason, row, message: say(reason) });
     }

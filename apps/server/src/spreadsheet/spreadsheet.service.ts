@@ -50,7 +50,7 @@ export class SpreadsheetService {
         return { type: 'createUnit', id, unitId: id, body };
       });
       await this.commands.createUnits(write, sender.actor, commands);
-      return { ...report, saved: true };
+      return { ...report, saved: true, unitIds: commands.map(({ id }) => id) };
     });
   }
 

@@ -18,6 +18,13 @@ function send(file, query = '', headers?, client = server.admin) {
 const serials = async () => (await server.admin.all('/units')).map(({ serial }) => serial).reverse();
 const exported = () => ok(server.admin.get('/units/export.csv'));
 
+it('counts every error although it lists only the first, and names the units that it made', async () => {
+  const report = await ok(send(many(700).replaceAll('Deck 2', ''), '?preview=true'));
+  expect([report.errorCount, report.errors.length]).toEqual([700, 500]);
+  const { unitIds } = await ok(send(many(3)));
+  expect(unitIds).toEqual((await server.admin.all('/units')).map(({ id }) => id).reverse());
+});
+
 it('previews without saving, imports, and changes nothing the second time', async () => {
   const file = sheet('000418,Deck 2,"Café Núñez, Ltd",Dock St,Natural gas', '12E3,Rack 1,Corner,Mill Lane,ELÉCTRICO');
   const preview = await send(file, '?preview=true');

@@ -1,4 +1,4 @@
-import type { MaintenanceEntry } from '@ovens/domain';
+import { placeInLog, type MaintenanceEntry } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { stored } from '../shared/database/docs';
 import type { Db, Stored } from '../shared/database/schema';
@@ -32,7 +32,7 @@ export async function saveEntry(write: Write, id: string, entry: MaintenanceEntr
     await write.db.deleteFrom('maintenance').where('id', '=', id).execute();
     return recordRemoval(write, topic.staff, 'maintenance', id);
   }
-  const row = { id, unitId: entry.unitId, place: entry.date + id, seq: write.nextSeq(), doc: JSON.stringify(entry) };
+  const row = { id, unitId: entry.unitId, place: placeInLog(entry), seq: write.nextSeq(), doc: JSON.stringify(entry) };
   await write.db.replaceInto('maintenance').values(row).execute();
   write.poke(topic.staff);
 }

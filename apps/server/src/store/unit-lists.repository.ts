@@ -1,4 +1,4 @@
-import { searchKey, type Scope, type Unit } from '@ovens/domain';
+import { SEARCH_FIELDS, searchKey, soughtText, type Scope, type SearchField, type Unit } from '@ovens/domain';
 import { LAST_CHARACTER } from '../common/paging';
 import { decode } from '../shared/database/docs';
 import type { Db } from '../shared/database/schema';
@@ -17,7 +17,7 @@ export const newestUnits = (db: Db, dealerKey: string | null, before: string, li
     .execute();
 
 /** The last row of the page before. */
-type TailCursor = [tail: string, unitId: string];
+export type TailCursor = [tail: string, unitId: string];
 
 /** The stretch of `serialTails` that holds each unit whose serial has this text in it, once. */
 export function tailsMatching(db: Db, text: string, dealerKey: string | null, after?: TailCursor) {
@@ -41,6 +41,41 @@ export const searchUnits = (db: Db, text: string, dealerKey: string | null, limi
     .orderBy('serialTails.unitId')
     .limit(limit)
     .execute();
+
+/** Room for a whole tracking number. Without a limit, a long address would take the square of its length to store. */
+const TAIL_START = /^.{0,40}/su;
+export const cutToTail = (text: string) => TAIL_START.exec(text)?.[0] ?? '';
+
+/** As `searchUnits`, in any one field. Only the start of a long text is compared, so the caller checks the rest. */
+export async function searchUnitsBy(
+  db: Db,
+  field: SearchField,
+  text: string,
+  dealerKey: string | null,
+  limit: number,
+  after?: TailCursor
+) {
+  if (field === 'serial') return searchUnits(db, text, dealerKey, limit, after);
+  const key = cutToTail(soughtText(text, field));
+  if (!key) return [];
+  const [tail, unitId] = after && after[0] >= key ? after : [key, ''];
+  return (
+    db
+      .selectFrom('detailTails')
+      .innerJoin('units', 'units.id', 'detailTails.unitId')
+      .select(['tail', 'unitId', 'doc'])
+      .$if(dealerKey !== null, (query) => query.where('detailTails.dealerKey', '=', dealerKey))
+      .where('field', '=', SEARCH_FIELDS.indexOf(field))
+      // Comparing both columns at once lets a page start within the many units that share a model's tail.
+      .where((eb) => eb(eb.refTuple('tail', 'unitId'), '>', eb.tuple(tail, unitId)))
+      .where('tail', '<', key + LAST_CHARACTER)
+      .where('shortest', '<=', key.length)
+      .orderBy('tail')
+      .orderBy('unitId')
+      .limit(limit)
+      .execute()
+  );
+}
 
 export async function searchUnitIds(db: Db, text: string, dealerKey: string | null, limit: number): Promise<string[]> {
   const rows = await tailsMatching(db, text, dealerKey).select('unitId').limit(limit).execute();

@@ -20,8 +20,9 @@ import { allUsers } from '../store/users.repository';
 import { historyOf } from '../store/history.repository';
 import { firstUnitOfEach, newestUnits, reachesUnits, searchUnits } from '../store/unit-lists.repository';
 import { findUnit } from '../store/units.repository';
+import { searchPage } from './unit-search';
 
-export type UnitsQuery = PageQuery & { serial?: string };
+export type UnitsQuery = PageQuery & { serial?: string; q?: string };
 
 /** Each value once, as it was first typed. */
 function distinct(values: (string | null)[]): string[] {
@@ -36,6 +37,7 @@ export class UnitsService {
   async list(actor: Actor, query: UnitsQuery): Promise<Page<Unit>> {
     const scope = scopeOf(actor);
     if (!reachesUnits(scope)) return { items: [], nextCursor: null };
+    if (query.q) return searchPage(this.database.reader, actor, { ...query, q: query.q });
     const { items, nextCursor } = await this.page(scope.dealerKey, query);
     return { items: items.map(({ doc }) => viewUnit(actor, decode<Unit>(doc))), nextCursor };
   }

@@ -5,6 +5,8 @@ import {
   type Access,
   type Attachment,
   type DamageCase,
+  type Delivery,
+  type Finish,
   type Inspection,
   type Shipment,
   type Standing,
@@ -12,7 +14,7 @@ import {
   type TaskRow,
   type Unit
 } from '../model';
-import { canWork, isOwnDealer, isStaff, seesStanding } from './scope';
+import { canWork, isOwnDealer, isStaff, seesStanding, stagesOf } from './scope';
 
 type FieldView<Value> = (value: Value, reader: Access) => Value;
 export type FieldViews<T> = { [Field in keyof Required<T>]: FieldView<T[Field]> };
@@ -45,11 +47,24 @@ const ownedBy =
       .filter(({ dealerId }) => isStaff(reader) || isOwnDealer(reader, dealerId))
       .map((record) => viewFields(views, record, reader));
 
+function finish(finished: Finish | undefined, reader: Access): Finish | undefined {
+  if (!finished?.dealerId || isStaff(reader) || isOwnDealer(reader, finished.dealerId)) return finished;
+  return { by: null, doneAt: finished.doneAt };
+}
+
+const DELIVERY: FieldViews<Delivery> = {
+  status: everyone,
+  dispatchedAt: everyone,
+  deliveredAt: everyone,
+  trackingNo: (trackingNo, reader) => (stagesOf(reader).includes('shipping') ? trackingNo : undefined)
+};
+
 const STANDING: FieldViews<Standing> = {
   reach: everyone,
   status: everyone,
   sealed: everyone,
   since: everyone,
+  finished: finish,
   failing: staff(undefined),
   stalledAt: staff(undefined),
   stallReason: staff(undefined),
@@ -102,7 +117,7 @@ export const UNIT: FieldViews<Unit> = {
   dealerId: everyone,
   formerDealerIds: staff(undefined),
   stages: standings,
-  delivery: everyone,
+  delivery: (delivery, reader) => delivery && viewFields(DELIVERY, delivery, reader),
   holds: staff([]),
   releasedHolds: staff([]),
   damageCases: ownedBy(DAMAGE_CASE),

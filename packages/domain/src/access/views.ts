@@ -3,6 +3,7 @@ import {
   type Actor,
   type Attachment,
   type DamageCase,
+  type Hold,
   type Inspection,
   type PaymentStatus,
   type Task,
@@ -52,11 +53,15 @@ export const viewRow = (actor: Actor, row: TaskRow): TaskRow => viewFields(TASK_
 /** An installer is shown the damage that the factory decided to live with or repair. */
 export const isDamageShownToInstaller = ({ decision }: DamageCase) => decision !== null && decision.type !== 'return';
 
-/** Photos follow their task, but for those of such damage. */
+/**
+ * Photos follow their task, but all staff see those of a hold, also after its release, when the rework begins. A hold
+ * that a person placed shows only their own photos, or naming another's would open a task that is closed to them.
+ */
 export function canSeeAttachment(actor: Actor, unit: Unit, task: Pick<Task, 'stage'>, photo: Attachment): boolean {
-  if (canOpen(actor, unit, task.stage)) return isStaff(actor) || isOwnDealer(actor, photo.dealerId);
-  const shown = unit.damageCases.filter(isDamageShownToInstaller);
-  return actor.role === 'technician' && shown.some(({ attachmentIds }) => attachmentIds.includes(photo.id));
+  if (!isStaff(actor)) return canOpen(actor, unit, task.stage) && isOwnDealer(actor, photo.dealerId);
+  const shows = ({ attachmentIds, source, by }: Hold) =>
+    attachmentIds.includes(photo.id) && (source === 'damage' || by.id === photo.by.id);
+  return canOpen(actor, unit, task.stage) || unit.holds.some(shows) || unit.releasedHolds.some(shows);
 }
 
 export const canSeeInspection = (actor: Actor, unit: Unit, inspection: Pick<Inspection, 'dealerId'>) =>

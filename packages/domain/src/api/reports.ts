@@ -47,7 +47,11 @@ export interface ImportReport {
   unchanged: number;
   /** The first rows, as they would be saved. */
   preview: { row: number; serial: string; model: string; customer: string; site: string; exists: boolean }[];
+  /** The first errors, and how many there are in all. */
   errors: (Reason & { row: number; message: string })[];
+  errorCount: number;
+  /** The new units in the file's order, once they are saved. */
+  unitIds: string[];
 }
 
 /** `GET /units/choices`: the values already in use. */

@@ -5,7 +5,7 @@ import { choice, day, form, optionalChoice, optionalText, reference, requiredTex
 const page = { cursor: text(1000), limit: whole(1, LIMITS.pageMax).default(LIMITS.pageDefault) };
 
 export const pageQuery = form(page);
-export const unitsQuery = form({ ...page, serial: text() });
+export const unitsQuery = form({ ...page, serial: text(), q: text() });
 
 export const tasksQuery = form({
   ...page,

@@ -13,6 +13,7 @@ import {
   SEVERITIES,
   STAGES
 } from '../model';
+import { TRACKING_GAPS } from '../search';
 import { parseAmount, type Parsed } from './decimal';
 import {
   choice,
@@ -67,7 +68,7 @@ export const editUnitSchema = form({ ...edit, ...unitBasics(keptText), ...unitEx
 const code =
   (pattern: RegExp, problem: 'tracking_format' | 'currency_format') =>
   (typed: string): Parsed<string> => {
-    const value = typed.replace(/[\s\-‐‑–]/g, '');
+    const value = typed.replace(TRACKING_GAPS, '');
     return pattern.test(value) ? { value: value.toUpperCase() } : { problem: { code: problem } };
   };
 

@@ -1,5 +1,6 @@
 import { isAdmin } from '../access';
 import type { MaintenanceCommand } from '../api';
+import { assertNotFuture, latestDayAt } from '../calendar';
 import { mergeFields, valuesOf } from '../merge';
 import type { Actor, MaintenanceEntry } from '../model';
 import { assertVersion, forbidden, invalidField, lastEditorOf, notFound, refuse } from '../refusal';
@@ -11,6 +12,9 @@ import { outcomeOfEdit, type LibraryOutcome } from './outcome';
 export const MAINTENANCE_FIELDS = ['date', 'technicianId', 'work', 'parts'] as const;
 
 export const canChangeEntry = (actor: Actor, entry: MaintenanceEntry) => entry.createdBy === actor.id || isAdmin(actor);
+
+/** Sorts a log by date, and a day's entries as they were written. Those with no time of writing come first. */
+export const placeInLog = ({ date, createdAt, id }: MaintenanceEntry) => date + (createdAt ? `~${createdAt}` : '') + id;
 
 function technician({ actor, colleague }: Context, id: string) {
   const person = id === actor.id ? actor : colleague(id);
@@ -29,6 +33,7 @@ export function executeMaintenance(
   if (command.type === 'createMaintenance') {
     if (entry) throw refuse('id_taken');
     const { unitId, date, work, parts, technicianId } = command.body;
+    assertNotFuture('date', date, latestDayAt(context.now));
     const who = technician(context, technicianId ?? actor.id);
     const record = {
       id: command.id,
@@ -37,6 +42,7 @@ export function executeMaintenance(
       work,
       parts: parts ?? '',
       ...who,
+      createdAt: command.body.doneAt ?? context.now,
       createdBy: actor.id,
       ...revisedBy(context, 1)
     };
@@ -53,6 +59,7 @@ export function executeMaintenance(
   const { doneAt, version, was, ...changes } = command.body;
   const merge = mergeFields(entry, changes, was);
   const { date = entry.date, work = entry.work, parts = entry.parts, technicianId } = merge.merged;
+  if (date !== entry.date) assertNotFuture('date', date, latestDayAt(context.now));
   const who = technicianId && technicianId !== entry.technicianId ? technician(context, technicianId) : {};
   const edited = { ...entry, date, work, parts: parts ?? '', ...who, ...revisedBy(context, entry.version + 1) };
   return outcomeOfEdit(entry, edited, merge);

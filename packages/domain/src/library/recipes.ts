@@ -1,7 +1,7 @@
 import { mergeFields, valuesOf } from '../merge';
 import type { RecipeCommand } from '../api';
 import type { Recipe, Unit } from '../model';
-import { assertVersion, lastEditorOf, notFound, refuse } from '../refusal';
+import { assertVersion, invalidField, lastEditorOf, notFound, refuse } from '../refusal';
 import { matches, sameName } from '../text';
 import { revisedBy, type Context } from '../workflow/context';
 import { authorize } from '../workflow/execute';
@@ -10,6 +10,24 @@ import { outcomeOfEdit, type LibraryOutcome } from './outcome';
 
 export const RECIPE_FIELDS = ['title', 'tempC', 'minutes', 'steps', 'model', 'unitId'] as const;
 
+/** The oven that a recipe is for, once this command is applied. */
+export function unitIdOfRecipe(recipe: Recipe | null, command: RecipeCommand): string | null {
+  if (command.type === 'deleteRecipe') return null;
+  return command.body.unitId === undefined ? (recipe?.unitId ?? null) : command.body.unitId;
+}
+
+/**
+ * A recipe for one oven has that oven's model.
+ * @param named the model that the author gave, if they gave one.
+ */
+function withOvenModel(recipe: Recipe, named: string | null | undefined, context: Context): Recipe {
+  const unit = recipe.unitId ? context.unit?.(recipe.unitId) : null;
+  if (!unit) return recipe;
+  const { serial, model } = unit;
+  if (named && !sameName(named, model)) throw invalidField('model', 'other_model', { serial, model });
+  return { ...recipe, model };
+}
+
 /** The caller has checked that any unit named exists. */
 export function executeRecipe(recipe: Recipe | null, command: RecipeCommand, context: Context): LibraryOutcome<Recipe> {
   authorize(context.actor, null, command);
@@ -17,7 +35,8 @@ export function executeRecipe(recipe: Recipe | null, command: RecipeCommand, con
     if (recipe) throw refuse('id_taken');
     const { title, tempC, minutes, unitId = null, model = null, steps = [] } = command.body;
     const made = { createdBy: context.actor.id, ...revisedBy(context, 1) };
-    return { record: { id: command.id, unitId, model, title, tempC, minutes, steps, ...made }, declined: null };
+    const created = { id: command.id, unitId, model, title, tempC, minutes, steps, ...made };
+    return { record: withOvenModel(created, model, context), declined: null };
   }
   if (!recipe) throw notFound();
   assertVersion(recipe, command.body.version);
@@ -27,7 +46,9 @@ export function executeRecipe(recipe: Recipe | null, command: RecipeCommand, con
   }
   const { doneAt, version, was, ...changes } = command.body;
   const merge = mergeFields(recipe, changes, was);
-  return outcomeOfEdit(recipe, { ...recipe, ...merge.merged, ...revisedBy(context, recipe.version + 1) }, merge);
+  const edited = { ...recipe, ...merge.merged, ...revisedBy(context, recipe.version + 1) };
+  const newModel = sameName(edited.model, recipe.model) ? null : edited.model;
+  return outcomeOfEdit(recipe, withOvenModel(edited, newModel, context), merge);
 }
 
 /** A unit's own recipes, its model's, and those for every oven. */

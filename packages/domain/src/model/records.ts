@@ -18,6 +18,8 @@ export interface MaintenanceEntry extends Versioned {
   technicianName: string;
   work: string;
   parts: string;
+  /** When it was written. 1.0.0 did not record this. */
+  createdAt?: Instant;
 }
 
 export interface Recipe extends Versioned {

@@ -2,6 +2,15 @@ import type { ReportedNews } from './news';
 import type { Claim, DeliveryStatus, Finding, Reach, Task } from './task';
 import type { DamageDecision, Fuel, Instant, Person, Stage, Stamp, Status } from './vocabulary';
 
+/** Who approved a stage, and when. */
+export interface Finish {
+  /** Null where the reader may not know, or nothing recorded it. */
+  by: Person | null;
+  doneAt: Instant;
+  /** Set if a dealer's report finished it. No other dealer is given the name. */
+  dealerId?: string;
+}
+
 /** Where one stage stands. Gates and queues read this, so neither needs another role's task. */
 export interface Standing {
   reach: Reach;
@@ -12,11 +21,14 @@ export interface Standing {
   failing?: boolean;
   assigneeId: string | null;
   assigneeName: string | null;
+  /** When it entered its queue. */
   since: Instant;
   /** When it was rejected or stopped, or began to wait for a signature. Absent while the work can go on. */
   stalledAt?: Instant;
   /** The reason that was given then. Only those who work the stage are told. */
   stallReason?: string;
+  /** Set while it is approved. */
+  finished?: Finish;
 }
 
 export interface Hold extends Stamp {
@@ -29,7 +41,7 @@ export interface Hold extends Stamp {
   news?: ReportedNews;
   /** The edit with this news is right behind it, so nobody has been notified. It stops the oven all the same. */
   quiet?: boolean;
-  /** Photos on one of the unit's tasks. They open only for those who can open that task. */
+  /** Photos on one of the unit's tasks. All staff can open them. */
   attachmentIds: string[];
   /** `landed` means that nobody released it: its news reached the task. */
   released: (Stamp & { note: string; landed?: boolean }) | null;
@@ -63,6 +75,15 @@ export interface OpenItem extends Stamp {
   closed: (Stamp & { note: string }) | null;
 }
 
+/** What a unit says of its shipment. */
+export interface Delivery {
+  status: DeliveryStatus;
+  dispatchedAt: Instant | null;
+  deliveredAt: Instant | null;
+  /** Only for those who open the Shipping task. */
+  trackingNo?: string;
+}
+
 export interface Unit {
   id: string;
   serial: string;
@@ -76,7 +97,7 @@ export interface Unit {
   /** Dealers that had it before. A report of damage that they wrote at the time still counts. */
   formerDealerIds?: string[];
   stages: Partial<Record<Stage, Standing>>;
-  delivery: { status: DeliveryStatus; dispatchedAt: Instant | null; deliveredAt: Instant | null } | null;
+  delivery: Delivery | null;
   /** The open holds. */
   holds: Hold[];
   releasedHolds: Hold[];

@@ -4,11 +4,14 @@ import {
   STAGES,
   type Attempt,
   type ChecklistItem,
+  type Finish,
   type Handover,
+  type Person,
   type Task,
   type TemplateRef,
   type Unit
 } from '../model';
+import { lastEditorOf } from '../refusal';
 import { stallOf } from '../workflow/stall';
 
 type OldHandover = Omit<Handover, 'statementFormat'>;
@@ -50,14 +53,46 @@ export function taskFromFormat1(
   return { ...upgradeRecords(task), attempts: task.attempts.map(upgradeRecords), fieldsBy: {} };
 }
 
-/** @param tasks those of the unit's tasks that are at hand. */
-export function unitFromFormat1(unit: Unit, tasks: readonly (Task | TaskOfFormat1)[]): Unit {
+/** 1.0.0 did not note who finished a stage, but each task holds the record that did it. */
+function finishOf(task: Task | TaskOfFormat1, markedDeliveredBy?: Person): Finish | undefined {
+  const { status, sealed, handover, shipment, inspections = [] } = task;
+  if (status !== 'approved') return undefined;
+  if (handover) return { by: handover.by, doneAt: handover.signedAt };
+  if (!shipment?.deliveredAt) return sealed ? { by: sealed.by, doneAt: sealed.doneAt } : undefined;
+
+  const doneAt = shipment.deliveredAt;
+  const [report] = inspections;
+  if (report?.doneAt === doneAt) {
+    return { by: report.by, doneAt, ...(!report.onBehalf && report.dealerId && { dealerId: report.dealerId }) };
+  }
+  // Only a report changes a task after Mark delivered. A dealer's copy does not name its last editor.
+  const lastEditor = !report && task.updatedBy ? lastEditorOf(task) : null;
+  return { by: markedDeliveredBy ?? lastEditor, doneAt };
+}
+
+/**
+ * @param tasks those of the unit's tasks that are at hand.
+ * @param markedDeliveredBy who last tapped Mark delivered, where history has it.
+ */
+export function unitFromFormat1(
+  unit: Unit,
+  tasks: readonly (Task | TaskOfFormat1)[],
+  markedDeliveredBy?: Person
+): Unit {
   const stages: Unit['stages'] = {};
   for (const stage of STAGES) {
     const standing = unit.stages[stage];
     if (!standing) continue;
     const task = tasks.find((candidate) => candidate.stage === stage);
-    stages[stage] = { ...standing, failing: task?.items.some(isFailing) ?? false, ...(task && stallOf(task)) };
+    const finished = task && finishOf(task, markedDeliveredBy);
+    stages[stage] = {
+      ...standing,
+      failing: task?.items.some(isFailing) ?? false,
+      ...(task && stallOf(task)),
+      ...(finished && { finished })
+    };
   }
-  return { ...unit, stages };
+  const shipment = tasks.find((task) => task.shipment)?.shipment;
+  const delivery = unit.delivery && shipment ? { ...unit.delivery, trackingNo: shipment.trackingNo } : unit.delivery;
+  return { ...unit, stages, delivery };
 }

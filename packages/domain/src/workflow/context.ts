@@ -1,4 +1,4 @@
-import type { Access, Actor, Colleague, FactorySettings, Instant, Stamp, Template } from '../model';
+import type { Access, Actor, Colleague, FactorySettings, Instant, Stamp, Template, Unit } from '../model';
 
 /** All that a rule may know beside the records that it is given. */
 export interface Context {
@@ -7,6 +7,8 @@ export interface Context {
   templates: readonly Template[];
   settings: FactorySettings;
   colleague(id: string): Colleague | undefined;
+  /** For a recipe: the unit that `unitIdOfRecipe` names. A phone may not have it. */
+  unit?(id: string): Pick<Unit, 'serial' | 'model'> | null | undefined;
   /** The roles and dealer IDs that the actor had before. Bad news written under them still counts. */
   formerAccess?: readonly Access[];
   /** For an upload: whether `imageHasInk`. */

@@ -1,6 +1,6 @@
 import { canSeeAttachment, canSeeInspection, inspectionsOf } from '../access';
 import type { Body, Command } from '../api/commands';
-import { claimDeadline, dayOf } from '../calendar';
+import { assertNotFuture, claimDeadline, dayOf, latestDayAt } from '../calendar';
 import { applyAnswers, gapsIn, isFailing, isNo } from '../checklist';
 import { attachmentUrl } from '../ids';
 import { mergeFields } from '../merge';
@@ -171,6 +171,9 @@ export const CLAIM_FIELDS = ['carrierToldOn', 'claimReference'] as const;
 export function recordClaim(update: UnitUpdate, { id, body: { doneAt, was, ...claim } }: Command<'recordClaim'>): void {
   const damage = damageCase(update, id);
   const { merged, clashed } = mergeFields(damage, claim, was);
+  if (merged.carrierToldOn !== damage.carrierToldOn) {
+    assertNotFuture('carrierToldOn', merged.carrierToldOn, latestDayAt(update.context.now));
+  }
   if (clashed.length) update.declined = conflict(damage.claimBy ?? damage.by, { fields: clashed });
   if (clashed.length && !Object.keys(merged).length) return;
   changeDamageCase(update, id, { ...merged, claimBy: update.stamp.by });

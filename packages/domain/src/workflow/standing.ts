@@ -27,6 +27,8 @@ const DELIVERY_STATES: Record<DeliveryStatus, State | null> = {
   verified: 'inspected'
 };
 
+const REJECTING_STEPS = ['fail', 'reject', 'stop'] as const;
+
 export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): State {
   const standing = unit.stages[stage];
   const { workedAhead, delivers, signedAfterComplete, states } = STAGE_RULES[stage];
@@ -38,6 +40,17 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
   return onTheRoad ?? states?.[status] ?? status;
 }
 
+/** Every state that a task in this stage's queue can be in, in the order of the work. */
+export function statesOf(stage: Stage): State[] {
+  const { steps, delivers, signedAfterComplete, states } = STAGE_RULES[stage];
+  const found: State[] = ['pending', 'in_progress'];
+  if (delivers) return [...found, ...Object.values(DELIVERY_STATES).filter((state) => state !== null)];
+  if (signedAfterComplete) found.push('awaiting_handover');
+  found.push(stateFor(stage, 'approved'));
+  if (REJECTING_STEPS.some((step) => steps.includes(step))) found.push(states?.rejected ?? 'rejected');
+  return found;
+}
+
 /** A job is one oven's work at the site. This is the stage that it is at, or null if there is no job to do. */
 export function jobStageOf({ stages }: Pick<Unit, 'stages'>): Stage | null {
   const { installation, commissioning } = stages;
@@ -45,6 +58,10 @@ export function jobStageOf({ stages }: Pick<Unit, 'stages'>): Stage | null {
   const begun = commissioning?.reach === 'reached' && commissioning.status !== 'pending';
   return installation.status === 'approved' || begun ? 'commissioning' : 'installation';
 }
+
+/** The stage that an oven is at: the furthest that it has reached, leaving aside its payment. */
+export const currentStageOf = ({ stages }: Pick<Unit, 'stages'>): Stage | undefined =>
+  STAGES.findLast((stage) => !STAGE_RULES[stage].aboutPayment && stages[stage]?.reach === 'reached');
 
 /** The status under which a unit is queued and counted in a stage, or null if it is not there. */
 export const countedStatus = (unit: Pick<Unit, 'stages'> | null | undefined, stage: Stage): Status | null =>

@@ -1,6 +1,7 @@
 import type { Body, Command } from '../api/commands';
 import { mergeFields } from '../merge';
 import { TASK_FIELDS, type Stage, type Task, type TaskField } from '../model';
+import { amountText, assertMoney } from '../money';
 import { assertClear, conflict, lastEditorOf, refuse, type Refusal } from '../refusal';
 import { act, changePayment, changeShipment, closed } from './actions';
 import { giveAnswers } from './answers';
@@ -42,9 +43,11 @@ function writeShipment(update: UnitUpdate, stage: Stage, { carrier, trackingNo }
 
 function writePayment(update: UnitUpdate, stage: Stage, { notes, carrier, trackingNo, ...invoice }: Fields): void {
   if (!Object.keys(invoice).length) return;
+  assertMoney(update.task(stage).payment ?? {}, invoice);
   changePayment(update, invoice);
   const { payment } = update.task(stage);
-  const detail = [payment?.invoiceNo, payment?.amount, payment?.currency].filter(Boolean).join(' ');
+  const amount = payment?.amount && amountText(payment.amount, payment.currency);
+  const detail = [payment?.invoiceNo, amount, payment?.currency].filter(Boolean).join(' ');
   update.log('payment_changed', { stage, audience: 'stage', detail });
 }
 

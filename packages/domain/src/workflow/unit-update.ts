@@ -2,6 +2,7 @@ import { isFailing, progressOf } from '../checklist';
 import type { HistoryCode, NoticeCode } from '../messages';
 import {
   STAGE_RULES,
+  type Finish,
   type HistoryEvent,
   type Instant,
   type Notice,
@@ -23,7 +24,7 @@ export interface Effects {
   notices: Notice[];
 }
 
-const standingOf = (task: Task): Standing => ({
+const standingOf = (task: Task, finished: Finish | undefined): Standing => ({
   reach: task.reach,
   status: task.status,
   sealed: task.sealed !== null,
@@ -31,12 +32,14 @@ const standingOf = (task: Task): Standing => ({
   assigneeId: task.assigneeId,
   assigneeName: task.assigneeName,
   since: task.createdAt,
-  ...stallOf(task)
+  ...stallOf(task),
+  ...(finished && { finished })
 });
 
 function deliveryOf({ reach, shipment }: Task): Unit['delivery'] {
   if (reach !== 'reached' || !shipment) return null;
-  return { status: shipment.deliveryStatus, dispatchedAt: shipment.dispatchedAt, deliveredAt: shipment.deliveredAt };
+  const { deliveryStatus, dispatchedAt, deliveredAt, trackingNo } = shipment;
+  return { status: deliveryStatus, dispatchedAt, deliveredAt, trackingNo };
 }
 
 function differs<T extends object>(a: T | null | undefined, b: T | null): boolean {
@@ -88,13 +91,22 @@ export class UnitUpdate {
   put(changed: Task): void {
     const task = { ...changed, progress: progressOf(changed.items, changed.status === 'approved') };
     this.tasks[task.stage] = task;
-    const standing = standingOf(task);
+    const standing = standingOf(task, this.finishOf(task));
     if (differs(this.unit.stages[task.stage], standing)) {
       this.changeUnit({ stages: { ...this.unit.stages, [task.stage]: standing } });
     }
     if (STAGE_RULES[task.stage].delivers && differs(this.unit.delivery, deliveryOf(task))) {
       this.changeUnit({ delivery: deliveryOf(task) });
     }
+  }
+
+  /** The command that approves a task is what finishes it. Later ones, such as a second report, leave that alone. */
+  private finishOf({ stage, status }: Task): Finish | undefined {
+    if (status !== 'approved') return undefined;
+    const standing = this.unit.stages[stage];
+    if (standing?.status === 'approved') return standing.finished;
+    const { role, dealerId } = this.context.actor;
+    return { by: this.stamp.by, doneAt: this.stamp.doneAt, ...(role === 'dealer' && dealerId && { dealerId }) };
   }
 
   log(code: HistoryCode, event: Partial<HistoryEvent> = {}): void {

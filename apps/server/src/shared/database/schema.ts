@@ -46,6 +46,8 @@ export interface Schema extends QualityTables {
     /** A search shorter than this also matches earlier in the same serial, and finds the unit there. */
     shortest: number;
   };
+  /** The same for the other texts that find a unit. `field` is the text's place in `SEARCH_FIELDS`. */
+  detailTails: Schema['serialTails'] & { field: number };
   tasks: {
     id: string;
     unitId: string;

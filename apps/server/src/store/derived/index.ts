@@ -5,9 +5,9 @@ import { everyUnitId, loadFile, unitColumns } from '../units.repository';
 import { counts } from './counts';
 import type { Derivation } from './derivation';
 import { quality } from './quality';
-import { serialTails } from './serial-tails';
+import { detailTails, serialTails } from './tails';
 
-const DERIVATIONS: Derivation[] = [serialTails, counts, quality];
+const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, quality];
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {

@@ -40,10 +40,9 @@ async function formerDealerIdsOf(db: Db, unitId: string): Promise<string[]> {
 async function upgradeUnit(unit: Unit, db: Db): Promise<Unit | null> {
   if (unit.stages.production?.failing !== undefined) return null;
   const rows = await db.selectFrom('tasks').select('doc').where('unitId', '=', unit.id).execute();
-  const upgraded = unitFromFormat1(
-    unit,
-    rows.map(({ doc }) => decode<TaskOfFormat1>(doc))
-  );
+  const tasks = rows.map(({ doc }) => decode<TaskOfFormat1>(doc));
+  const deliveries = unit.delivery?.deliveredAt ? await eventsOf(db, unit.id, 'deliver') : [];
+  const upgraded = unitFromFormat1(unit, tasks, deliveries.at(-1)?.by);
   const formerDealerIds = await formerDealerIdsOf(db, unit.id);
   return formerDealerIds.length ? { ...upgraded, formerDealerIds } : upgraded;
 }
