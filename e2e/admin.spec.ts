@@ -51,7 +51,7 @@ it('refuses a duplicate serial with what was typed still there, then edits, labe
   expect(await admin.valueOf('Site')).toBe('Typed');
 
   await admin.go('/units');
-  await admin.type('Search by serial number', ' sn-2006 ');
+  await admin.type('Serial, customer, site…', ' sn-2006 ');
   await admin.tap(/^SN-2006/);
   expect((await readPdf(await admin.download('QR label (PDF)'))).text).toContain('SN-2006');
   await admin.tap('Edit unit');
@@ -61,7 +61,7 @@ it('refuses a duplicate serial with what was typed still there, then edits, labe
   await admin.tap('Edit unit');
   await admin.tap('Delete unit');
   await admin.tap('Delete unit');
-  await admin.sees('No unit has that serial number.');
+  await admin.sees('matches “sn-2006”');
   await until(async () => (await factory.server.admin.get(`/units/${oven.id}`)).status === 404);
 });
 
@@ -78,6 +78,7 @@ it('imports a spreadsheet after a preview, names the rows that are wrong, and ex
   await admin.sees('Row 4: Model is required');
   await choose('000418;Deck 2;Café Núñez, Ltd;Dock St');
   await admin.tap('Import 1 unit');
+  await admin.tap('Done');
   await admin.seesButton(/^000418/);
   await admin.tap('More');
   expect(String(await admin.download('Export all units (CSV)'))).toMatch(/000418.*Café Núñez, Ltd/);

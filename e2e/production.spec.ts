@@ -138,7 +138,7 @@ it('opens a serial from a keyboard-style scanner, with or without the search fie
   await tester.page.keyboard.type('000417\n');
   await tester.page.getByRole('heading', { name: '000417' }).waitFor();
   await tester.tap('Back');
-  await tester.type('Search serial or customer', ' sn-1 ');
+  await tester.type('Serial, customer, site…', ' sn-1 ');
   await tester.page.keyboard.press('Enter');
   await tester.page.getByRole('heading', { name: 'SN-1' }).waitFor();
   expect(tester.page.url()).toContain('production');

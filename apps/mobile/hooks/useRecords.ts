@@ -40,6 +40,7 @@ export function useOpenedUnit(unitId: string, has?: (view: SyncEngine['view']) =
   const enough = useRecords((view) => has?.(view) ?? false);
   const [asked, setAsked] = useState<string | null>(null);
 
+  useEffect(() => void engine.visit(unitId), [engine, unitId]);
   useEffect(() => {
     if (!opened) void engine.openUnit(unitId);
     else if (!enough) void engine.fetchUnit(unitId).finally(() => setAsked(unitId));

@@ -51,7 +51,8 @@ export const userService = {
 };
 
 export const unitService = {
-  search: (serial: string, cursor?: string) => get<Page<Unit>>('/units', { serial, cursor }),
+  withSerial: (serial: string) => get<Page<Unit>>('/units', { serial }),
+  search: (q: string, cursor?: string) => get<Page<Unit>>('/units', { q, cursor }),
   choices: () => get<UnitChoices>('/units/choices'),
   history: (id: string, cursor?: string) => get<Page<HistoryLine>>(`/units/${at(id)}/history`, { cursor }),
   importTable: (part: Blob, preview: boolean) =>
@@ -90,7 +91,7 @@ export const documentService = {
   evidence: (unit: Unit) => share(`/units/${unit.id}/evidence.pdf`, unit.serial),
   certificate: (unit: Unit) => share(`/units/${unit.id}/certificate.pdf`, unit.serial),
   report: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/report.pdf`, unit.serial),
-  labels: (units: Unit[]) => share('/units/labels.pdf', '', { ids: units.map(({ id }) => id).join() }),
+  labels: (unitIds: readonly string[]) => share('/units/labels.pdf', '', { ids: unitIds.join() }),
   units: () => share('/units/export.csv', 'units'),
   readings: () => share('/quality/readings.csv', '')
 };

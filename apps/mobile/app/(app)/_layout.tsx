@@ -29,7 +29,8 @@ export default function AppStack() {
             'unit/new',
             'unit/import',
             'unit/[id]/edit',
-            'recipe/[id]'
+            'recipe/new',
+            'recipe/[id]/edit'
           )}
         </Stack.Protected>
         <Stack.Protected guard={mayCall(profile.role, 'GET /quality')}>{screens('tests', 'readings')}</Stack.Protected>

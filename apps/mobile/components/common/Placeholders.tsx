@@ -32,6 +32,7 @@ export function Loading() {
 
 interface Asking {
   isFetching: boolean;
+  isRefetching: boolean;
   error: unknown;
   refetch(): unknown;
 }
@@ -39,7 +40,8 @@ interface Asking {
 /** What a request to the server is doing, when it has not simply succeeded. */
 export function RemoteState({ query }: { query: Asking }) {
   const { t, failure } = useWords();
-  if (query.isFetching) return <Loading />;
+  // What is on screen is often read again by itself, and a spinner each time would make the screen jump.
+  if (query.isFetching && (query.error || !query.isRefetching)) return <Loading />;
   if (!query.error) return null;
   return (
     <Callout tone="warn" icon="cloud-off-outline" title={failure(query.error)}>

@@ -1,40 +1,46 @@
-import { canChangeEntry, createMaintenanceSchema, type Body, type MaintenanceEntry } from '@ovens/domain';
-import { formatISO } from 'date-fns/formatISO';
+import {
+  assertNotFuture,
+  canChangeEntry,
+  createMaintenanceSchema,
+  placeInLog,
+  today,
+  type Body,
+  type MaintenanceEntry
+} from '@ovens/domain';
 import { Button, Card, DangerButton, dotted, Entry, Muted, Section, useSheet } from '@/components/common';
 import { ChoiceField, DayField, Field, FormSheet, type Submitted } from '@/components/form';
 import { byTime } from '@/components/navigation';
-import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
+import { useProfile, useRecords } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 
 function EntrySheet({ unitId, entry, onClose }: { unitId: string; entry?: MaintenanceEntry; onClose(): void }) {
   const { t } = useWords();
-  const engine = useEngine();
+  const save = useSave();
   const profile = useProfile();
   const technicians = useRecords((view) => view.list('colleague').filter(({ role }) => role === 'technician'));
   const people = [profile, ...technicians, ...(entry ? [{ id: entry.technicianId, name: entry.technicianName }] : [])];
   const options = [...new Map(people.map(({ id, name }) => [id, { value: id, label: name }])).values()];
   const initial = {
     unitId,
-    date: entry?.date ?? formatISO(new Date(), { representation: 'date' }),
+    date: entry?.date ?? today(),
     technicianId: entry?.technicianId ?? profile.id,
     work: entry?.work ?? '',
-    parts: entry?.parts ?? '',
-    version: entry?.version
+    parts: entry?.parts ?? ''
   };
 
-  const submit = (body: Body<'createMaintenance'>, form: Submitted<Body<'createMaintenance'>, typeof initial>) =>
-    engine.submit(
-      entry
-        ? {
-            type: 'editMaintenance',
-            id: entry.id,
-            unitId,
-            body: { ...form.changes, was: form.was }
-          }
-        : { type: 'createMaintenance', id: newId(), unitId, body }
-    );
-  const remove = (id: string) => engine.submit({ type: 'deleteMaintenance', id, unitId, body: {} }).then(onClose);
+  const submit = async (
+    body: Body<'createMaintenance'>,
+    form: Submitted<Body<'createMaintenance'>, typeof initial>
+  ) => {
+    const { changes, was } = form;
+    assertNotFuture('date', changes.date, today());
+    if (!entry) return save({ type: 'createMaintenance', id: newId(), unitId, body });
+    if (Object.keys(changes).length)
+      await save({ type: 'editMaintenance', id: entry.id, unitId, body: { ...changes, was } });
+  };
+  const remove = (id: string) => save({ type: 'deleteMaintenance', id, unitId, body: {} }).then(onClose);
 
   return (
     <FormSheet
@@ -72,9 +78,11 @@ export function MaintenanceLog({ unitId }: { unitId: string }) {
     view
       .list('maintenance')
       .filter((entry) => entry.unitId === unitId)
-      .sort(byTime(({ date }) => date))
+      .sort(byTime(placeInLog))
       .reverse()
   );
+  // The form follows a colleague's edit. If they delete the entry, it stays open with what was typed.
+  const editing = entries.find(({ id }) => id === sheet.shown?.entry?.id) ?? sheet.shown?.entry;
   return (
     <Section title={t('maintenance.title')}>
       {entries.map((entry) => (
@@ -95,7 +103,7 @@ export function MaintenanceLog({ unitId }: { unitId: string }) {
         </Card>
       )}
       <Button icon="plus" label={t('maintenance.add')} onPress={() => sheet.show({})} />
-      {sheet.shown && <EntrySheet unitId={unitId} entry={sheet.shown.entry} onClose={sheet.close} />}
+      {sheet.shown && <EntrySheet unitId={unitId} entry={editing} onClose={sheet.close} />}
     </Section>
   );
 }

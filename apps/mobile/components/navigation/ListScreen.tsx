@@ -67,15 +67,18 @@ function Rows<T>({ items, keyOf, renderItem, dense, empty, end, onEndReached, ch
 interface ListScreenProps<T> extends FrameProps, RowsProps<T> {
   /** A search field: in the app bar where the screen is wide, and otherwise pinned under it. */
   search?: ReactNode;
+  /** Pinned where they fit on a line. On a phone they scroll away with the rows, to leave room for them. */
+  filters?: ReactNode;
   /** The main action: in the app bar where the screen is wide, and otherwise at the thumb. */
   action?: MenuAction | false;
 }
 
 /** A page that is one long list. Pulling it down syncs. */
 export function ListScreen<T>(props: ListScreenProps<T>) {
-  const { title, subtitle, mono, root, actions, pinned, footer, search, action, ...rows } = props;
+  const { title, subtitle, mono, root, actions, pinned, footer, search, filters, action, children, ...rows } = props;
   const { wide } = useWindowSize();
   const searchBelow = !wide && search;
+  const [pinnedFilters, filtersInList] = wide ? [filters, null] : [null, filters];
   return (
     <Frame
       title={title}
@@ -90,9 +93,10 @@ export function ListScreen<T>(props: ListScreenProps<T>) {
         </>
       }
       pinned={
-        (searchBelow || pinned) && (
+        (searchBelow || pinnedFilters || pinned) && (
           <>
             {searchBelow}
+            {pinnedFilters}
             {pinned}
           </>
         )
@@ -108,7 +112,14 @@ export function ListScreen<T>(props: ListScreenProps<T>) {
         </>
       }
     >
-      <Rows {...rows} />
+      <Rows {...rows}>
+        {(filtersInList || children) && (
+          <>
+            {filtersInList}
+            {children}
+          </>
+        )}
+      </Rows>
     </Frame>
   );
 }

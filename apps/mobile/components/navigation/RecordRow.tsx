@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, Text } from 'react-native-paper';
-import { ignoringSecondTap, Mono, Row } from '@/components/common';
+import { Icon, ignoringSecondTap, Mono, Row } from '@/components/common';
 import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useIsSelected, useOpenRecord } from './panes';
@@ -22,15 +22,18 @@ interface RecordRowProps {
   facts: readonly [RowFact, RowFact, RowFact?];
   /** The record's state, at the end of the row. */
   status?: ReactNode;
+  /** While several records are being chosen, the row is a tick box, which `onPress` toggles. */
+  chosen?: boolean;
   /** Tags for exceptions, such as a hold. */
   children?: ReactNode;
 }
 
 /** A row of a `dense` list: one line of columns where the screen is wide, and two lines where it is not. */
-export function RecordRow({ id, href, onPress, title, mono, facts, status, children }: RecordRowProps) {
+export function RecordRow({ id, href, onPress, title, mono, facts, status, chosen, children }: RecordRowProps) {
   const { card, colors } = useAppTheme();
   const { wide } = useWindowSize();
-  const selected = useIsSelected(id);
+  const isOpen = useIsSelected(id);
+  const selected = chosen ?? isOpen;
   const open = useOpenRecord();
 
   const name = mono ? <Mono size={16}>{title}</Mono> : <Text variant="titleMedium">{title}</Text>;
@@ -38,7 +41,7 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, child
     <Text
       key={place}
       variant="bodyMedium"
-      numberOfLines={wide ? 2 : 1}
+      numberOfLines={2}
       style={[styles.fact, place === 0 ? styles.firstFact : { color: colors.onSurfaceVariant }]}
     >
       {fact || ''}
@@ -49,6 +52,11 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, child
       {children}
       {status}
     </Row>
+  );
+  const tickBox = () => (
+    <View style={styles.tickBox}>
+      <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.primary} />
+    </View>
   );
   const content = wide ? (
     <Row gap="m">
@@ -67,9 +75,11 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, child
   );
   return (
     <List.Item
-      role="button"
-      aria-current={selected || undefined}
-      accessibilityState={{ selected }}
+      role={chosen === undefined ? 'button' : 'checkbox'}
+      aria-checked={chosen}
+      aria-current={isOpen || undefined}
+      accessibilityState={{ selected: isOpen }}
+      left={chosen === undefined ? undefined : tickBox}
       title={() => content}
       onPress={ignoringSecondTap(() => (href ? open(id, href) : onPress?.()))}
       style={[
@@ -95,6 +105,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderLeftWidth: SPACE.xs
   },
+  tickBox: { justifyContent: 'center', paddingLeft: SPACE.s },
   parts: { marginVertical: 2 },
   content: { flexBasis: 0, paddingLeft: SPACE.m },
   lines: { paddingVertical: SPACE.xs, gap: 2 },

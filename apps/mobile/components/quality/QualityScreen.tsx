@@ -1,10 +1,10 @@
 import type { Yield } from '@ovens/domain';
-import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, Card, Empty, Entry, RemoteState, Section } from '@/components/common';
 import { SearchField } from '@/components/form';
 import { Screen, useIsTab } from '@/components/navigation';
+import { useRemote } from '@/hooks/useRemote';
 import { useWords } from '@/hooks/useWords';
 import { documentService, reportService } from '@/service/resources';
 import { BarRow } from './BarRow';
@@ -29,12 +29,12 @@ function YieldRow({ label, counts, filter }: { label: string; counts: Yield; fil
 export function QualityScreen() {
   const { t, day, count } = useWords();
   const [instrument, setInstrument] = useState('');
-  const query = useQuery({ queryKey: ['quality'], queryFn: reportService.quality, enabled: useIsFocused() });
+  const query = useRemote(['quality'], reportService.quality);
   const { byWeek = [], byModel = [], mostFailed = [], readings = [] } = query.data ?? {};
   const findInstrument = () => instrument.trim() && openTests({ instrument, title: instrument });
   return (
     <Screen root={useIsTab('quality')} title={t('tabs.quality')}>
-      {(!query.data || query.isError) && <RemoteState query={query} />}
+      <RemoteState query={query} />
       {query.data && !byModel.length && <Empty icon="chart-box-outline" message={t('quality.none')} />}
       {byModel.length > 0 && (
         <>

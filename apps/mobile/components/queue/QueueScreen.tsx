@@ -1,93 +1,79 @@
-import {
-  countedStatus,
-  matches,
-  stagesOf,
-  stateFor,
-  STATUSES,
-  type Stage,
-  type Status,
-  type TaskRow,
-  type Unit
-} from '@ovens/domain';
+import { countedStatus, stagesOf, stateFor, stateOf, statesOf, type Stage, type State, type Unit } from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { Button, Empty, Entry, IconButton, RemoteState, StateTag } from '@/components/common';
+import { Button, Empty, IconButton } from '@/components/common';
 import { Choices } from '@/components/form';
-import { byTime, ListScreen, MissingScreen } from '@/components/navigation';
-import { SerialSearch } from '@/components/scan';
+import { byTime, ListDetail, ListScreen, MissingScreen } from '@/components/navigation';
+import { MoreRows, NoMatch, SerialSearch, useUnitSearch } from '@/components/scan';
 import { Setbacks } from '@/components/sync';
-import { HeldTag, UnitRow } from '@/components/unit';
+import { TaskScreen } from '@/components/task/TaskScreen';
 import { usePaged } from '@/hooks/usePaged';
 import { useProfile, useRecords, useUnits } from '@/hooks/useRecords';
-import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { taskService } from '@/service/resources';
 import { isOffline, useQueue } from '@/store/queue';
-
-/** A task that is too old for the phone to carry. */
-function OlderRow({ row }: { row: TaskRow }) {
-  const { age } = useWords();
-  return (
-    <Entry
-      mono
-      title={row.serial}
-      trailing={<StateTag state={stateFor(row.stage, row.status)} />}
-      detail={age(row.createdAt)}
-      onPress={() => router.push(`/task/${row.id}`)}
-    >
-      {row.held && <HeldTag />}
-    </Entry>
-  );
-}
+import { OlderRow, QueueRow } from './QueueRow';
 
 /** Open work oldest first, then finished work newest first. */
-function queueOf(units: readonly Unit[], stage: Stage, status: Status | null, query: string): Unit[] {
-  const listed = units.filter((unit) => {
-    const counted = countedStatus(unit, stage);
-    return (
-      counted &&
-      (status ?? counted) === counted &&
-      (!query || matches(unit.serial, query) || matches(unit.customer, query))
-    );
-  });
-  listed.sort(byTime((unit) => unit.stages[stage]?.since));
-  const isDone = (unit: Unit) => unit.stages[stage]?.status === 'approved';
+function queueOf(units: readonly Unit[], stage: Stage, state: State | null): Unit[] {
+  const listed = units.filter((unit) => countedStatus(unit, stage) && (!state || stateOf(unit, stage) === state));
+  listed.sort(byTime(({ stages }) => stages[stage]?.finished?.doneAt ?? stages[stage]?.since));
+  const isDone = (unit: Unit) => countedStatus(unit, stage) === 'approved';
   return [...listed.filter((unit) => !isDone(unit)), ...listed.filter(isDone).reverse()];
+}
+
+/** Whether the stage has approved tasks that are too old for the phone to carry. */
+function useHasOlder(stage: Stage): boolean {
+  const units = useUnits();
+  const approved = useRecords((view) => view.counts().find((row) => row.stage === stage)?.approved ?? 0);
+  return useMemo(
+    () => approved > units.filter((unit) => countedStatus(unit, stage) === 'approved').length,
+    [approved, stage, units]
+  );
 }
 
 function Queue({ stage }: { stage: Stage }) {
   const { t, term } = useWords();
-  const units = useUnits();
   const offline = useQueue(isOffline);
-  const [status, setStatus] = useState<Status | null>(null);
+  const [state, setState] = useState<State | null>(null);
   const [query, setQuery] = useState('');
   const [wantsOlder, setWantsOlder] = useState(false);
 
-  const q = useSettled(query.trim());
-  const approved = useRecords((view) => view.counts().find((row) => row.stage === stage)?.approved ?? 0);
-  const hasOlder = useMemo(
-    () => approved > units.filter((unit) => countedStatus(unit, stage) === 'approved').length,
-    [approved, stage, units]
-  );
-  const canAsk = hasOlder && !offline && (status ?? 'approved') === 'approved';
-  const asking = canAsk && (wantsOlder || q !== '');
+  const searching = query.trim() !== '';
+  const hasOlder = useHasOlder(stage);
+  const search = useUnitSearch(query, hasOlder && searching);
+  const canBrowse = hasOlder && !searching && !offline && (!state || state === stateFor(stage, 'approved'));
+  const browsing = canBrowse && wantsOlder;
   const older = usePaged(
-    ['tasks', stage, q],
-    (cursor) => taskService.list({ stage, status: 'approved', q, cursor }),
-    asking
+    ['tasks', stage],
+    (cursor) => taskService.list({ stage, status: 'approved', cursor }),
+    browsing
   );
+  const paged = browsing ? older : search.paged;
 
   const rows = useMemo(() => {
-    const carried = new Set(older.items.length ? units.map(({ id }) => id) : []);
-    return [...queueOf(units, stage, status, query), ...older.items.filter(({ unitId }) => !carried.has(unitId))];
-  }, [older.items, query, stage, status, units]);
+    const carriedIds = new Set(older.items.length ? search.carried.map(({ id }) => id) : []);
+    const olderRows = older.items.filter(({ unitId }) => !carriedIds.has(unitId));
+    return [...queueOf([...search.carried, ...search.older], stage, state), ...olderRows];
+  }, [older.items, search.carried, search.older, stage, state]);
   const filters = [
     { value: null, label: t('common.all') },
-    ...STATUSES.map((value) => ({ value, label: term('state', stateFor(stage, value)) }))
+    ...statesOf(stage).map((value) => ({ value, label: term('state', value) }))
   ];
+  const empty = searching ? (
+    <NoMatch
+      query={query}
+      message={t('find.notInQueue', { text: query.trim() })}
+      phoneOnly={search.phoneOnly}
+      onClearFilter={state !== null && (() => setState(null))}
+    />
+  ) : (
+    <Empty icon="clipboard-check-outline" message={t('queue.none')} />
+  );
 
   return (
     <ListScreen
+      dense
       title={term('stage', stage)}
       actions={
         stage === 'production' && (
@@ -98,30 +84,28 @@ function Queue({ stage }: { stage: Stage }) {
           />
         )
       }
-      pinned={
-        <>
-          <SerialSearch label={t('queue.search')} stage={stage} value={query} onChange={setQuery} />
-          <Choices<Status | null>
-            look="filter"
-            label={t('queue.status')}
-            options={filters}
-            value={status}
-            onChange={setStatus}
-          />
-        </>
+      search={<SerialSearch stage={stage} value={query} onChange={setQuery} />}
+      filters={
+        <Choices<State | null>
+          look="filter"
+          label={t('queue.status')}
+          options={filters}
+          value={state}
+          onChange={setState}
+        />
       }
       items={rows}
       keyOf={({ id }) => id}
-      renderItem={({ item }) => ('stages' in item ? <UnitRow unit={item} stage={stage} /> : <OlderRow row={item} />)}
-      empty={!older.query.isFetching && <Empty icon="tray" message={t('queue.none')} />}
+      renderItem={({ item }) => ('stages' in item ? <QueueRow unit={item} stage={stage} /> : <OlderRow row={item} />)}
+      empty={!search.unanswered && !older.query.isLoading && empty}
       end={
-        asking ? (
-          <RemoteState query={older.query} />
+        paged ? (
+          <MoreRows paged={paged} />
         ) : (
-          canAsk && <Button mode="text" label={t('queue.older')} onPress={() => setWantsOlder(true)} />
+          canBrowse && <Button mode="text" label={t('queue.older')} onPress={() => setWantsOlder(true)} />
         )
       }
-      onEndReached={older.more}
+      onEndReached={paged?.more}
     >
       <Setbacks />
     </ListScreen>
@@ -132,5 +116,10 @@ export function QueueScreen() {
   const { t } = useWords();
   const params = useLocalSearchParams<{ stage: string }>();
   const stage = stagesOf(useProfile()).find((own) => own === params.stage);
-  return stage ? <Queue key={stage} stage={stage} /> : <MissingScreen title={t('queue.title')} />;
+  if (!stage) return <MissingScreen title={t('queue.title')} />;
+  return (
+    <ListDetail detail={<TaskScreen />}>
+      <Queue key={stage} stage={stage} />
+    </ListDetail>
+  );
 }

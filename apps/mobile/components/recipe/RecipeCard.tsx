@@ -1,45 +1,35 @@
-import { isAdmin, type Recipe } from '@ovens/domain';
-import { router } from 'expo-router';
+import type { Recipe } from '@ovens/domain';
 import { Text } from 'react-native-paper';
-import { Card, Fill, Icon, IconButton, Mono, Muted, Row, Stack } from '@/components/common';
-import { useProfile, useUnit } from '@/hooks/useRecords';
-import { useWords } from '@/hooks/useWords';
+import { Card, Icon, Mono, Muted, Row, Stack } from '@/components/common';
+import { useRecipeWords } from './useRecipeWords';
+
+export const Steps = ({ recipe }: { recipe: Recipe }) => (
+  <Stack gap="xs">
+    {recipe.steps.map((step, index) => (
+      <Text key={index} variant="bodyLarge">{`${index + 1}. ${step}`}</Text>
+    ))}
+  </Stack>
+);
 
 export function RecipeCard({ recipe }: { recipe: Recipe }) {
-  const { t, decimal } = useWords();
-  const admin = isAdmin(useProfile());
-  const { id, title, model, unitId, tempC, minutes, steps } = recipe;
-  const unit = useUnit(unitId ?? '');
+  const { ovens, temperature, time } = useRecipeWords(recipe);
   return (
     <Card>
-      <Row>
-        <Fill>
-          <Text variant="titleMedium">{title}</Text>
-          <Muted>{unitId ? (unit?.serial ?? t('recipes.oneUnit')) : (model ?? t('recipes.everyModel'))}</Muted>
-        </Fill>
-        {admin && (
-          <IconButton
-            icon="pencil-outline"
-            label={t('recipes.editNamed', { title })}
-            onPress={() => router.push(`/recipe/${id}`)}
-          />
-        )}
-      </Row>
+      <Stack gap="xs">
+        <Text variant="titleMedium">{recipe.title}</Text>
+        <Muted>{ovens}</Muted>
+      </Stack>
       <Row wrap gap="l">
         <Row gap="xs">
           <Icon name="thermometer" />
-          <Mono>{`${decimal(tempC)} °C`}</Mono>
+          <Mono>{temperature}</Mono>
         </Row>
         <Row gap="xs">
           <Icon name="timer-outline" />
-          <Mono>{`${decimal(minutes)} min`}</Mono>
+          <Mono>{time}</Mono>
         </Row>
       </Row>
-      <Stack gap="xs">
-        {steps.map((step, index) => (
-          <Text key={index} variant="bodyLarge">{`${index + 1}. ${step}`}</Text>
-        ))}
-      </Stack>
+      <Steps recipe={recipe} />
     </Card>
   );
 }

@@ -1,17 +1,20 @@
-import { createRecipeSchema, invalidField, type Body, type Recipe } from '@ovens/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { createRecipeSchema, invalidField, sameName, type Body, type Recipe } from '@ovens/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import { DangerButton } from '@/components/common';
 import { Field, Form, FormProblem, KnownValueField, SubmitButton, VERBATIM, type Submitted } from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
 import { findUnit } from '@/components/scan';
 import { useChoices } from '@/components/unit/useChoices';
-import { useEngine, useOpenedUnit, useRecords, useUnit } from '@/hooks/useRecords';
+import { useEngine, useOpenedUnit, useUnit } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
+import { useRecipe } from './RecipeScreen';
 
 function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
   const { t, decimal } = useWords();
   const engine = useEngine();
+  const save = useSave();
   const { models } = useChoices();
   const initial = {
     title: recipe?.title ?? '',
@@ -19,31 +22,41 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
     serial,
     tempC: decimal(recipe?.tempC ?? ''),
     minutes: decimal(recipe?.minutes ?? ''),
-    steps: recipe?.steps.join('\n') ?? '',
-    version: recipe?.version
+    steps: recipe?.steps.join('\n') ?? ''
   };
   type Values = typeof initial;
 
-  const unitNamed = async (typed: string) => {
-    const unit = typed.trim() ? await findUnit(engine, typed) : null;
-    if (unit === undefined) throw invalidField('serial', 'not_found');
-    return { unitId: unit?.id ?? null };
+  const unitIdNamed = async (typed: string) => {
+    const serial = typed.trim();
+    if (!serial) return null;
+    const unit = await findUnit(engine, serial);
+    if (typeof unit === 'string') throw invalidField('serial', unit, { serial });
+    // The recipe takes its oven's model, which the phone must have in order to show it.
+    if (!engine.view.unit(unit.id)) await engine.fetchUnit(unit.id);
+    return unit.id;
+  };
+  const edit = async (id: string, { changes, was, values, opened }: Submitted<Body<'createRecipe'>, Values>) => {
+    const moved = !sameName(values.serial, opened.serial);
+    if (!moved && !Object.keys(changes).length) return;
+    const body = { ...changes, was };
+    if (moved) {
+      body.unitId = await unitIdNamed(values.serial);
+      body.was = { ...was, unitId: opened.serial === serial ? recipe?.unitId : await unitIdNamed(opened.serial) };
+    }
+    await save({ type: 'editRecipe', id, unitId: null, body });
+  };
+  const create = async (clean: Body<'createRecipe'>, typedSerial: string) => {
+    const body = { ...clean, unitId: await unitIdNamed(typedSerial) };
+    await save({ type: 'createRecipe', id: newId(), unitId: null, body });
   };
   const submit = async (clean: Body<'createRecipe'>, form: Submitted<Body<'createRecipe'>, Values>) => {
-    const unit = form.values.serial === form.opened.serial ? {} : await unitNamed(form.values.serial);
-    await engine.submit(
-      recipe
-        ? {
-            type: 'editRecipe',
-            id: recipe.id,
-            unitId: null,
-            body: { ...form.changes, ...unit, was: form.was }
-          }
-        : { type: 'createRecipe', id: newId(), unitId: null, body: { ...clean, ...unit } }
-    );
+    await (recipe ? edit(recipe.id, form) : create(clean, form.values.serial));
     goBack();
   };
-  const remove = (id: string) => engine.submit({ type: 'deleteRecipe', id, unitId: null, body: {} }).then(goBack);
+  const remove = async (id: string) => {
+    await save({ type: 'deleteRecipe', id, unitId: null, body: {} });
+    router.dismissTo('/recipes');
+  };
   const toInput = (values: Values) => ({ ...values, steps: values.steps.split('\n').filter((step) => step.trim()) });
 
   return (
@@ -83,13 +96,15 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
   );
 }
 
-export function RecipeFormScreen() {
+export const NewRecipeScreen = () => <RecipeForm serial="" />;
+
+export function EditRecipeScreen() {
   const { t } = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const recipe = useRecords((view) => view.list('recipe').find((candidate) => candidate.id === id));
+  const recipe = useRecipe(id);
   const unitId = recipe?.unitId ?? '';
   const { searching } = useOpenedUnit(unitId, (view) => !unitId || view.unit(unitId) !== undefined);
   const serial = useUnit(unitId)?.serial ?? '';
-  if (searching || (!recipe && id !== 'new')) return <MissingScreen title={t('recipes.edit')} searching={searching} />;
+  if (searching || !recipe) return <MissingScreen title={t('recipes.edit')} searching={searching} />;
   return <RecipeForm key={id} recipe={recipe} serial={serial} />;
 }

@@ -1,58 +1,88 @@
-import { isAdmin, matches, recipeMatches } from '@ovens/domain';
-import { useQuery } from '@tanstack/react-query';
+import { isAdmin, matches, recipeMatches, sameName, type Recipe } from '@ovens/domain';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { Button, Empty } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Card, Empty } from '@/components/common';
 import { SearchField } from '@/components/form';
-import { Footer, ListScreen } from '@/components/navigation';
+import { ListDetail, ListScreen, RecordRow } from '@/components/navigation';
+import { NoMatch } from '@/components/scan';
+import { WaitingTag } from '@/components/sync';
+import { SPACE } from '@/constants/theme';
 import { useProfile, useRecords, useUnits } from '@/hooks/useRecords';
+import { useRemote } from '@/hooks/useRemote';
 import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { unitService } from '@/service/resources';
-import { RecipeCard } from './RecipeCard';
+import { Steps } from './RecipeCard';
+import { RecipeScreen } from './RecipeScreen';
+import { useRecipeWords } from './useRecipeWords';
 
-export function RecipesScreen() {
+function RecipeRow({ recipe }: { recipe: Recipe }) {
+  const { ovens, temperature, time } = useRecipeWords(recipe);
+  return (
+    <RecordRow id={recipe.id} href={`/recipe/${recipe.id}`} title={recipe.title} facts={[ovens, temperature, time]}>
+      <WaitingTag lane={recipe.id} />
+    </RecordRow>
+  );
+}
+
+function RecipeList() {
   const { t, language } = useWords();
   const admin = isAdmin(useProfile());
   const all = useRecords((view) => view.list('recipe'));
   const units = useUnits();
   const [query, setQuery] = useState('');
-  const serial = useSettled(query.trim());
+  const text = query.trim();
+  const serial = useSettled(text);
   // Every recipe is on the phone, but an old oven that the query names may not be.
-  const { data: older } = useQuery({
-    queryKey: ['recipe-units', serial],
-    queryFn: () => unitService.search(serial),
-    enabled: serial !== ''
-  });
-  const recipes = useMemo(() => {
-    const named = query ? [...units, ...(older?.items ?? [])].filter((unit) => matches(unit.serial, query)) : [];
-    return all
-      .filter((recipe) => recipeMatches(recipe, query, named))
-      .sort((a, b) => a.title.localeCompare(b.title, language));
-  }, [all, language, older, query, units]);
+  const older = useRemote(['recipe-units', serial], () => unitService.withSerial(serial), serial !== '');
+  const named = useMemo(
+    () => (text ? [...units, ...(older.data?.items ?? [])].filter((unit) => matches(unit.serial, text)) : []),
+    [older.data, text, units]
+  );
+  const recipes = useMemo(
+    () =>
+      all
+        .filter((recipe) => recipeMatches(recipe, text, named))
+        .sort((a, b) => a.title.localeCompare(b.title, language)),
+    [all, language, named, text]
+  );
+
+  const namesModel = named.length > 0 || units.some(({ model }) => sameName(model, text));
+  const onlyMatch = text && recipes.length === 1 ? recipes[0] : undefined;
+  const empty =
+    text && !namesModel ? (
+      <NoMatch query={text} message={t('recipes.noMatch', { text })} phoneOnly={older.isError} />
+    ) : (
+      <Empty icon="book-open-outline" message={t(text ? 'recipes.none' : 'recipes.noneYet')} />
+    );
 
   return (
     <ListScreen
       root
+      dense
       title={t('tabs.recipes')}
-      pinned={<SearchField label={t('recipes.search')} value={query} onChange={setQuery} />}
+      search={<SearchField label={t('recipes.search')} value={query} onChange={setQuery} />}
+      action={admin && { icon: 'plus', label: t('recipes.new'), onPress: () => router.push('/recipe/new') }}
       items={recipes}
       keyOf={({ id }) => id}
-      renderItem={({ item }) => <RecipeCard recipe={item} />}
-      empty={<Empty icon="book-open-outline" message={t('recipes.none')} />}
-      footer={
-        admin && (
-          <Footer inTab>
-            <Button
-              grow
-              mode="filled"
-              icon="plus"
-              label={t('recipes.new')}
-              onPress={() => router.push('/recipe/new')}
-            />
-          </Footer>
-        )
+      renderItem={({ item }) => <RecipeRow recipe={item} />}
+      empty={empty}
+      end={
+        onlyMatch?.steps.length ? (
+          <Card style={styles.steps}>
+            <Steps recipe={onlyMatch} />
+          </Card>
+        ) : null
       }
     />
   );
 }
+
+export const RecipesScreen = () => (
+  <ListDetail detail={<RecipeScreen />}>
+    <RecipeList />
+  </ListDetail>
+);
+
+const styles = StyleSheet.create({ steps: { marginTop: SPACE.s } });

@@ -1,10 +1,10 @@
 import { sameName, type Stage } from '@ovens/domain';
 import { SearchField } from '@/components/form';
 import { useEngine } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
 import { useScanToOpen } from './useScanToOpen';
 
 interface SerialSearchProps {
-  label: string;
   stage?: Stage;
   value: string;
   onChange(value: string): void;
@@ -12,6 +12,7 @@ interface SerialSearchProps {
 
 /** A keyboard-style scanner types here too: a whole serial and Enter opens it, and clears the field for the next. */
 export function SerialSearch({ stage, ...field }: SerialSearchProps) {
+  const { t } = useWords();
   const { view } = useEngine();
   const scanner = useScanToOpen(stage);
   const submit = () => {
@@ -21,7 +22,7 @@ export function SerialSearch({ stage, ...field }: SerialSearchProps) {
   };
   return (
     <>
-      <SearchField {...field} onScan={scanner.scan} onSubmit={submit} />
+      <SearchField {...field} label={t('find.label')} onScan={scanner.scan} onSubmit={submit} />
       {scanner.sheet}
     </>
   );

@@ -1,5 +1,14 @@
-import { countedStatus, isStaff, sameName, stagesOf, taskIdOf, type Stage, type Unit } from '@ovens/domain';
-import type { SyncEngine } from '@ovens/sync';
+import {
+  countedStatus,
+  isStaff,
+  sameName,
+  STAGE_RULES,
+  stagesOf,
+  taskIdOf,
+  type Stage,
+  type Unit
+} from '@ovens/domain';
+import { NoReply, type SyncEngine } from '@ovens/sync';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useSheet } from '@/components/common';
@@ -11,16 +20,23 @@ import { unitService } from '@/service/resources';
 import { toast } from '@/store/toast';
 import { ScanSheet } from './ScanSheet';
 
-/** The unit with exactly this serial: from the phone, or else from the server. */
-export async function findUnit(engine: SyncEngine, serial: string): Promise<Unit | undefined> {
+/** The unit with exactly this serial, from the phone or else from the server. Failing that, why it was not found. */
+export async function findUnit(engine: SyncEngine, serial: string): Promise<Unit | 'unknown_serial' | 'not_on_phone'> {
   const isIt = (unit: Unit) => sameName(unit.serial, serial);
-  return engine.view.list('unit').find(isIt) ?? (await unitService.search(serial)).items.find(isIt);
+  const carried = engine.view.list('unit').find(isIt);
+  if (carried) return carried;
+  try {
+    return (await unitService.withSerial(serial)).items.find(isIt) ?? 'unknown_serial';
+  } catch (error) {
+    if (error instanceof NoReply) return 'not_on_phone';
+    throw error;
+  }
 }
 
 /** Opens a serial's task in this stage, or else the user's open task on it, or else the unit. */
 export function useScanToOpen(stage?: Stage) {
   const engine = useEngine();
-  const { t, term } = useWords();
+  const { t, term, reason } = useWords();
   const toastOnFailure = useToastOnFailure();
   const sheet = useSheet();
 
@@ -28,10 +44,10 @@ export function useScanToOpen(stage?: Stage) {
     (serial: string) =>
       toastOnFailure(async () => {
         const unit = await findUnit(engine, serial);
-        if (!unit) return toast(t('scan.unknown', { serial }));
+        if (typeof unit === 'string') return toast(reason({ code: unit, params: { serial } }));
         const { profile } = engine.status;
         const there = stagesOf(profile).filter(
-          (own) => countedStatus(unit, own) || (own === 'installation' && unit.stages[own]?.reach === 'ahead')
+          (own) => countedStatus(unit, own) || (STAGE_RULES[own].workedAhead && unit.stages[own]?.reach === 'ahead')
         );
         const best =
           there.find((own) => own === stage) ??
@@ -39,7 +55,7 @@ export function useScanToOpen(stage?: Stage) {
           (isStaff(profile) ? undefined : there[0]);
         router.push(best ? `/task/${taskIdOf(unit.id, best)}` : `/unit/${unit.id}`);
       }),
-    [toastOnFailure, engine, stage, t]
+    [toastOnFailure, engine, stage, reason]
   );
   useFocusEffect(useCallback(() => shell.onKeyboardScan((serial) => void open(serial)), [open]));
 

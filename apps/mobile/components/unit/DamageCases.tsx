@@ -1,19 +1,22 @@
 import {
+  assertNotFuture,
   awaitsReinspection,
   canOpen,
   claimSchema,
   DAMAGE_DECISIONS,
   decisionSchema,
   isAdmin,
-  isDamageShownToInstaller,
+  today,
+  type Body,
   type DamageCase,
   type Unit
 } from '@ovens/domain';
 import { Text } from 'react-native-paper';
 import { Button, Card, dotted, Fact, Muted, Row, Section, Tag, useSheet } from '@/components/common';
-import { ChoiceField, DayField, Field, FormSheet } from '@/components/form';
+import { ChoiceField, DayField, Field, FormSheet, type Submitted } from '@/components/form';
 import { PhotoStrip, photosOf } from '@/components/photos';
-import { useEngine, useProfile } from '@/hooks/useRecords';
+import { useProfile } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 
 type CaseProps = { unit: Unit; damage: DamageCase };
@@ -29,7 +32,7 @@ export function DecisionTag({ damage: { decision } }: { damage: DamageCase }) {
 
 function DecisionSheet({ unit, damage, onClose }: CaseProps & { onClose(): void }) {
   const { t, term } = useWords();
-  const engine = useEngine();
+  const save = useSave();
   return (
     <FormSheet
       title={t('damage.decide')}
@@ -38,7 +41,7 @@ function DecisionSheet({ unit, damage, onClose }: CaseProps & { onClose(): void 
       schema={decisionSchema}
       initial={{ decision: null, note: '' }}
       draftKey={`decision/${damage.id}`}
-      onSubmit={(body) => engine.submit({ type: 'decideDamage', id: damage.id, unitId: unit.id, body })}
+      onSubmit={(body) => save({ type: 'decideDamage', id: damage.id, unitId: unit.id, body })}
       onClose={onClose}
     >
       <ChoiceField
@@ -52,7 +55,12 @@ function DecisionSheet({ unit, damage, onClose }: CaseProps & { onClose(): void 
 
 function ClaimSheet({ unit, damage, onClose }: CaseProps & { onClose(): void }) {
   const { t } = useWords();
-  const engine = useEngine();
+  const save = useSave();
+  const submit = async (_all: unknown, { changes, was }: Submitted<Body<'recordClaim'>, unknown>) => {
+    if (!Object.keys(changes).length) return;
+    assertNotFuture('carrierToldOn', changes.carrierToldOn, today());
+    await save({ type: 'recordClaim', id: damage.id, unitId: unit.id, body: { ...changes, was } });
+  };
   return (
     <FormSheet
       title={t('damage.recordClaim')}
@@ -60,7 +68,7 @@ function ClaimSheet({ unit, damage, onClose }: CaseProps & { onClose(): void }) 
       schema={claimSchema}
       initial={{ carrierToldOn: damage.carrierToldOn ?? '', claimReference: damage.claimReference ?? '' }}
       draftKey={`claim/${damage.id}`}
-      onSubmit={(body) => engine.submit({ type: 'recordClaim', id: damage.id, unitId: unit.id, body })}
+      onSubmit={submit}
       onClose={onClose}
     >
       <DayField name="carrierToldOn" />
@@ -74,7 +82,6 @@ function Case({ unit, damage }: CaseProps) {
   const profile = useProfile();
   const sheet = useSheet<'decision' | 'claim'>();
   const handlesFreight = canOpen(profile, unit, 'shipping');
-  const seesPhotos = handlesFreight || (profile.role === 'technician' && isDamageShownToInstaller(damage));
   const held = unit.holds.some(({ id }) => id === damage.holdId);
   return (
     <Card>
@@ -103,7 +110,7 @@ function Case({ unit, damage }: CaseProps) {
       ))}
       {damage.notes !== '' && <Text variant="bodyLarge">{damage.notes}</Text>}
       <Muted>{dotted(damage.by.name, time(damage.doneAt))}</Muted>
-      {seesPhotos && <PhotoStrip photos={photosOf(damage.attachmentIds)} />}
+      <PhotoStrip photos={photosOf(damage.attachmentIds)} />
       <Fact label={t('damage.factoryNote')}>{damage.decision?.note}</Fact>
       {awaitsReinspection(damage) && <Muted>{t('damage.reinspect')}</Muted>}
       {handlesFreight && (

@@ -1,26 +1,40 @@
-import { holdSchema, isAdmin, type Hold, type Stage, type Unit } from '@ovens/domain';
+import {
+  attachmentsOf,
+  holdSchema,
+  isAdmin,
+  tasksIn,
+  type Attachment,
+  type Hold,
+  type Stage,
+  type Unit
+} from '@ovens/domain';
 import { Button, Callout, dotted, useSheet } from '@/components/common';
 import { Field, FormSheet, NoteSheet } from '@/components/form';
-import { attachIntents, discardPhotos, PhotosField, PhotoStrip } from '@/components/photos';
+import { attachIntents, discardPhotos, PhotosField, PhotoStrip, type Shown } from '@/components/photos';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 import type { KeptPhoto } from '@/service/photos';
 
-/** Shows a hold's photos, leaving out any that are on a task which the user cannot open. */
-export function UnitPhotos({ unitId, ids }: { unitId: string; ids: readonly string[] }) {
-  const photos = useRecords((view) =>
-    Object.values(view.file(unitId)?.tasks ?? {}).flatMap((task) =>
-      task.attachments.filter(({ id }) => ids.includes(id))
-    )
-  );
-  return <PhotoStrip photos={photos} />;
+/** The records of these photos that are on the phone, those from before a send-back too. */
+export function useUnitPhotos(unitId: string, ids: readonly string[]): Attachment[] {
+  return useRecords((view) => {
+    const known = tasksIn(view.file(unitId) ?? { tasks: {} }).flatMap(attachmentsOf);
+    return ids.flatMap((id) => known.find((photo) => photo.id === id) ?? []);
+  });
+}
+
+/** All staff can open a hold's photos, even those on a task that their phone does not carry. */
+function HoldPhotos({ hold: { unitId, attachmentIds } }: { hold: Hold }) {
+  const known = useUnitPhotos(unitId, attachmentIds);
+  return <PhotoStrip photos={attachmentIds.map((id): Shown => known.find((photo) => photo.id === id) ?? { id })} />;
 }
 
 /** Each open hold. An undecided damage hold is released through its decision instead. */
 export function Holds({ unit }: { unit: Unit }) {
-  const { t, time } = useWords();
-  const engine = useEngine();
+  const { t, time, hold: reasonOf } = useWords();
+  const save = useSave();
   const admin = isAdmin(useProfile());
   const release = useSheet<Hold>();
   const undecided = (hold: Hold) => unit.damageCases.some(({ holdId, decision }) => holdId === hold.id && !decision);
@@ -32,10 +46,10 @@ export function Holds({ unit }: { unit: Unit }) {
           key={hold.id}
           tone="bad"
           icon="hand-back-right"
-          title={t('holds.reason', { reason: hold.reason })}
+          title={t('holds.reason', { reason: reasonOf(hold) })}
           body={dotted(hold.by.name, time(hold.doneAt), !admin && t('holds.adminReleases'))}
         >
-          {hold.source !== 'damage' && <UnitPhotos unitId={unit.id} ids={hold.attachmentIds} />}
+          {hold.source !== 'damage' && <HoldPhotos hold={hold} />}
           {admin && !undecided(hold) && (
             <Button tone="bad" label={t('holds.release')} onPress={() => release.show(hold)} />
           )}
@@ -44,10 +58,10 @@ export function Holds({ unit }: { unit: Unit }) {
       {shown && (
         <NoteSheet
           title={t('holds.release')}
-          intro={shown.reason}
+          intro={reasonOf(shown)}
           action={t('holds.release')}
           draftKey={`release/${shown.id}`}
-          onSubmit={(note) => engine.submit({ type: 'releaseHold', id: shown.id, unitId: unit.id, body: { note } })}
+          onSubmit={(note) => save({ type: 'releaseHold', id: shown.id, unitId: unit.id, body: { note } })}
           onClose={release.close}
         />
       )}
@@ -69,6 +83,7 @@ export function HoldSheet({
 }) {
   const { t } = useWords();
   const engine = useEngine();
+  const save = useSave();
   const submit = (reason: string, photos: KeptPhoto[]) => {
     const task = stage && engine.view.file(unitId)?.tasks[stage];
     const hold = {
@@ -77,7 +92,7 @@ export function HoldSheet({
       unitId,
       body: { reason, attachmentIds: photos.map(({ id }) => id) }
     } as const;
-    return engine.submit(hold, ...(task ? attachIntents(task, photos) : []));
+    return save([hold, ...(task ? attachIntents(task, photos) : [])]);
   };
   return (
     <FormSheet

@@ -6,9 +6,27 @@ import { Footer, goBack, Screen } from '@/components/navigation';
 import { useWords } from '@/hooks/useWords';
 import { documents } from '@/platform/documents';
 import { unitService } from '@/service/resources';
-import { toast } from '@/store/toast';
+import { LabelButtons } from './Labels';
 
 const MOST_ERRORS = 100;
+
+function Imported({ unitIds }: Pick<ImportReport, 'unitIds'>) {
+  const { t } = useWords();
+  return (
+    <Screen
+      narrow
+      title={t('import.title')}
+      footer={
+        <Footer>
+          <Button grow mode="filled" label={t('common.done')} onPress={goBack} />
+        </Footer>
+      }
+    >
+      <Callout tone="good" title={t('import.done', { count: unitIds.length })} />
+      <LabelButtons unitIds={unitIds} />
+    </Screen>
+  );
+}
 
 export function ImportScreen() {
   const { t, reason, failure } = useWords();
@@ -19,9 +37,7 @@ export function ImportScreen() {
   const send = async (file: { name: string; part: Blob }, preview: boolean) => {
     try {
       const report = await unitService.importTable(file.part, preview);
-      if (!report.saved) return setPicked({ ...file, report, problem: undefined });
-      toast(t('import.done', { count: report.created }));
-      goBack();
+      setPicked({ ...file, report, problem: undefined });
     } catch (error) {
       setPicked({ ...file, problem: failure(error) });
     }
@@ -32,6 +48,13 @@ export function ImportScreen() {
   };
   const report = picked?.report;
   const ready = picked && report && !report.errors.length && report.created > 0;
+  if (report?.saved) return <Imported unitIds={report.unitIds} />;
+
+  const errorLines = (report?.errors ?? [])
+    .slice(0, MOST_ERRORS)
+    .map((error) => `${t('import.row', { row: error.row })}: ${reason(error)}`);
+  if (report && report.errorCount > errorLines.length)
+    errorLines.unshift(t('import.firstErrors', { max: MOST_ERRORS }));
 
   return (
     <Screen
@@ -60,14 +83,7 @@ export function ImportScreen() {
       )}
       {picked?.problem && <Callout tone="bad" title={picked.problem} />}
       {report?.errors.length ? (
-        <Callout
-          tone="bad"
-          title={t('import.errors', { count: report.errors.length })}
-          body={report.errors
-            .slice(0, MOST_ERRORS)
-            .map((error) => `${t('import.row', { row: error.row })}: ${reason(error)}`)
-            .join('\n')}
-        />
+        <Callout tone="bad" title={t('import.errors', { count: report.errorCount })} body={errorLines.join('\n')} />
       ) : (
         report && (
           <Callout tone="good" title={t('import.summary', { created: report.created, unchanged: report.unchanged })} />

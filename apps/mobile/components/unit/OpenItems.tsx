@@ -2,17 +2,24 @@ import { openItemSchema, type OpenItem, type Stage, type Unit } from '@ovens/dom
 import { Text } from 'react-native-paper';
 import { Button, Card, dotted, Muted, Section, Tag, useSheet } from '@/components/common';
 import { Field, FormSheet, NoteSheet } from '@/components/form';
-import { attachIntents, discardPhotos, PhotosField } from '@/components/photos';
+import { attachIntents, discardPhotos, PhotosField, PhotoStrip } from '@/components/photos';
 import { useEngine } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 import type { KeptPhoto } from '@/service/photos';
-import { UnitPhotos } from './Holds';
+import { useUnitPhotos } from './Holds';
+
+/** Leaves out photos on a task that the reader cannot open. */
+const ItemPhotos = ({ unitId, ids }: { unitId: string; ids: readonly string[] }) => (
+  <PhotoStrip photos={useUnitPhotos(unitId, ids)} />
+);
 
 /** Points left open at the site. With `addTo`, one can be added, with its photos on that stage's task. */
 export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
   const { t, time } = useWords();
   const engine = useEngine();
+  const save = useSave();
   const adding = useSheet();
   const closing = useSheet<OpenItem>();
   if (!unit.openItems.length && !addTo) return null;
@@ -20,12 +27,10 @@ export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
   const add = (text: string, photos: KeptPhoto[]) => {
     const task = addTo && engine.view.file(unit.id)?.tasks[addTo];
     const body = { text, attachmentIds: photos.map(({ id }) => id) };
-    return engine.submit(...(task ? attachIntents(task, photos) : []), {
-      type: 'addOpenItem',
-      id: newId(),
-      unitId: unit.id,
-      body
-    });
+    return save([
+      ...(task ? attachIntents(task, photos) : []),
+      { type: 'addOpenItem', id: newId(), unitId: unit.id, body }
+    ]);
   };
   const { shown } = closing;
   return (
@@ -34,7 +39,7 @@ export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
         <Card key={item.id}>
           <Text variant="titleMedium">{item.itemId ? t('openItems.answeredNo', { label: item.text }) : item.text}</Text>
           <Muted>{dotted(item.by.name, time(item.doneAt))}</Muted>
-          <UnitPhotos unitId={unit.id} ids={item.attachmentIds} />
+          <ItemPhotos unitId={unit.id} ids={item.attachmentIds} />
           {item.closed ? (
             <Tag tone="good" icon="check-circle">
               {t('openItems.closedBy', { name: item.closed.by.name, note: item.closed.note })}
@@ -67,7 +72,7 @@ export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
           intro={shown.text}
           action={t('openItems.close')}
           draftKey={`close/${unit.id}/${shown.id}`}
-          onSubmit={(note) => engine.submit({ type: 'closeOpenItem', id: shown.id, unitId: unit.id, body: { note } })}
+          onSubmit={(note) => save({ type: 'closeOpenItem', id: shown.id, unitId: unit.id, body: { note } })}
           onClose={closing.close}
         />
       )}

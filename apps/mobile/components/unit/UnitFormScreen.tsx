@@ -1,6 +1,7 @@
-import { createUnitSchema, FUELS, IDENTITY_FIELDS, type Body, type Fuel, type Unit } from '@ovens/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import { Callout, DangerButton, Fact } from '@/components/common';
+import { createUnitSchema, FUELS, IDENTITY_FIELDS, isSameValue, type Body, type Fuel, type Unit } from '@ovens/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useFormikContext } from 'formik';
+import { Callout, Fact } from '@/components/common';
 import {
   ChoiceField,
   Field,
@@ -12,11 +13,11 @@ import {
   type Submitted
 } from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
-import { useEngine, useOpenedUnit, useUnit } from '@/hooks/useRecords';
+import { useOpenedUnit, useUnit } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
-import { toast } from '@/store/toast';
+import { DeleteUnit } from './DeleteUnit';
 import { useChoices } from './useChoices';
 
 const valuesOf = (unit?: Unit) => ({
@@ -27,8 +28,7 @@ const valuesOf = (unit?: Unit) => ({
   site: unit?.site ?? '',
   dealerId: unit?.dealerId ?? '',
   contactName: unit?.contactName ?? '',
-  contactPhone: unit?.contactPhone ?? '',
-  version: unit?.version
+  contactPhone: unit?.contactPhone ?? ''
 });
 type Values = ReturnType<typeof valuesOf>;
 
@@ -41,30 +41,44 @@ export function FuelField() {
   return <ChoiceField<Fuel | null> name="fuel" options={options} />;
 }
 
-export function UnitForm({ unit }: { unit?: Unit }) {
+/** A tested unit's identity, and any change to it that was typed before the test and can no longer be saved. */
+function LockedIdentity({ unit }: { unit: Unit }) {
   const { t, term } = useWords();
-  const engine = useEngine();
+  const { values } = useFormikContext<Values>();
+  const overtaken = IDENTITY_FIELDS.filter((field) => !isSameValue(values[field], unit[field]));
+  const fields = overtaken.map((field) => term('field', field)).join(', ');
+  return (
+    <>
+      <Callout
+        tone={fields ? 'warn' : 'neutral'}
+        icon="lock-outline"
+        title={t('units.locked')}
+        body={fields && t('units.lockedChanges', { fields })}
+      />
+      <Fact label={term('field', 'serial')}>{unit.serial}</Fact>
+    </>
+  );
+}
+
+export function UnitForm({ unit }: { unit?: Unit }) {
+  const { t } = useWords();
   const save = useSave();
   const { models, dealerIds } = useChoices();
 
-  // A draft may date from before the unit was tested, and hold changes to fields that are no longer on the form.
-  const editable = (changes: Partial<Body<'createUnit'>>) =>
-    unit?.tested ? { ...changes, ...Object.fromEntries(IDENTITY_FIELDS.map((field) => [field, undefined])) } : changes;
-
-  const submit = async (body: Body<'createUnit'>, form: Submitted<Body<'createUnit'>, Values>) => {
-    const id = unit?.id ?? newId();
-    const about = { id, unitId: id };
-    await save(
-      unit
-        ? { type: 'editUnit', ...about, body: { ...editable(form.changes), was: form.was } }
-        : { type: 'createUnit', ...about, body }
-    );
-    toast(t('units.saved', { serial: body.serial }));
-    goBack();
+  const create = async (body: Body<'createUnit'>) => {
+    const id = newId();
+    await save({ type: 'createUnit', id, unitId: id, body }, t('units.saved', { serial: body.serial }));
   };
-  const remove = async (id: string) => {
-    await engine.submit({ type: 'deleteUnit', id, unitId: id, body: {} });
-    router.dismissTo('/units');
+  const edit = async ({ id, serial, tested }: Unit, form: Submitted<Body<'createUnit'>, Values>) => {
+    const changes = { ...form.changes };
+    if (tested) for (const field of IDENTITY_FIELDS) delete changes[field];
+    if (!Object.keys(changes).length) return;
+    const saved = t('units.saved', { serial: changes.serial ?? serial });
+    await save({ type: 'editUnit', id, unitId: id, body: { ...changes, was: form.was } }, saved);
+  };
+  const submit = async (body: Body<'createUnit'>, form: Submitted<Body<'createUnit'>, Values>) => {
+    await (unit ? edit(unit, form) : create(body));
+    goBack();
   };
 
   return (
@@ -80,10 +94,7 @@ export function UnitForm({ unit }: { unit?: Unit }) {
       >
         <FormProblem />
         {unit?.tested ? (
-          <>
-            <Callout tone="neutral" icon="lock-outline" title={t('units.locked')} />
-            <Fact label={term('field', 'serial')}>{unit.serial}</Fact>
-          </>
+          <LockedIdentity unit={unit} />
         ) : (
           <>
             <Field name="serial" {...VERBATIM} autoCapitalize="characters" />
@@ -96,14 +107,7 @@ export function UnitForm({ unit }: { unit?: Unit }) {
         <KnownValueField name="dealerId" known={dealerIds} />
         <Field name="contactName" />
         <Field name="contactPhone" inputMode="tel" />
-        {unit && !unit.tested && (
-          <DangerButton
-            label={t('units.delete')}
-            title={t('units.deleteTitle', { serial: unit.serial })}
-            body={t('common.cannotUndo')}
-            onConfirm={() => remove(unit.id)}
-          />
-        )}
+        {unit && <DeleteUnit unit={unit} />}
       </Screen>
     </Form>
   );

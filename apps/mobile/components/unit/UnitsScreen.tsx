@@ -1,30 +1,44 @@
-import { isAdmin, LIMITS, matches, STAGES, stateOf, type Unit } from '@ovens/domain';
+import { currentStageOf, isAdmin, STAGE_RULES, STAGES, stateOf, type Stage, type Unit } from '@ovens/domain';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { Empty, MoreMenu, RemoteState, StateTag } from '@/components/common';
+import { Empty, MoreMenu, StateTag, Tag } from '@/components/common';
+import { Choices } from '@/components/form';
 import { byTime, ListDetail, ListScreen, RecordRow } from '@/components/navigation';
-import { SerialSearch } from '@/components/scan';
+import { MoreRows, NoMatch, SerialSearch, useUnitSearch } from '@/components/scan';
 import { WaitingTag } from '@/components/sync';
-import { usePaged } from '@/hooks/usePaged';
-import { useProfile, useUnits } from '@/hooks/useRecords';
-import { useSettled } from '@/hooks/useSettled';
+import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import { documentService, unitService } from '@/service/resources';
-import { isOffline, useQueue } from '@/store/queue';
+import { documentService } from '@/service/resources';
+import { ChosenLabels } from './Labels';
 import { HeldTag } from './UnitRow';
 import { UnitScreen } from './UnitScreen';
 
-function ListedUnit({ unit }: { unit: Unit }) {
-  const { term } = useWords();
-  const stage = STAGES.findLast((candidate) => unit.stages[candidate]?.reach === 'reached');
+type Filter = Stage | 'held' | 'finished' | null;
+
+const FILTERED_STAGES = STAGES.filter((stage) => !STAGE_RULES[stage].aboutPayment);
+
+function passes(unit: Unit, filter: Filter): boolean {
+  if (filter === 'held') return unit.holds.length > 0;
+  return filter === null || filter === (unit.finishedAt ? 'finished' : currentStageOf(unit));
+}
+
+function ListedUnit({ unit, choice }: { unit: Unit; choice?: { chosen: boolean; onPress(): void } }) {
+  const { t, term } = useWords();
+  const stage = unit.finishedAt ? undefined : currentStageOf(unit);
+  const finished = (
+    <Tag tone="good" icon="check-circle">
+      {t('rows.finished')}
+    </Tag>
+  );
   return (
     <RecordRow
       mono
       id={unit.id}
-      href={`/unit/${unit.id}`}
+      href={choice ? undefined : `/unit/${unit.id}`}
       title={unit.serial}
       facts={[unit.customer, unit.model, stage && term('stage', stage)]}
-      status={stage && <StateTag state={stateOf(unit, stage)} />}
+      status={stage ? <StateTag state={stateOf(unit, stage)} /> : finished}
+      {...choice}
     >
       {unit.holds.length > 0 && <HeldTag />}
       <WaitingTag lane={unit.id} />
@@ -34,58 +48,78 @@ function ListedUnit({ unit }: { unit: Unit }) {
 
 /** The units on the phone, newest first, then older ones from the server. */
 function UnitList() {
-  const { t } = useWords();
+  const { t, term } = useWords();
   const admin = isAdmin(useProfile());
-  const carried = useUnits();
-  const offline = useQueue(isOffline);
   const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>(null);
   const [atEnd, setAtEnd] = useState(false);
-  const serial = useSettled(query.trim());
-  const asking = !offline && (serial !== '' || atEnd);
-  const older = usePaged(['units', serial], (cursor) => unitService.search(serial, cursor), asking);
+  /** The ovens chosen for labels, or null while none are being chosen. */
+  const [chosen, setChosen] = useState<string[] | null>(null);
 
+  const searching = query.trim() !== '';
+  // An oven that is held or at a stage is open, and the phone carries every one of those.
+  const search = useUnitSearch(query, filter === 'finished' || (filter === null && (searching || atEnd)));
   const units = useMemo(() => {
-    const ids = new Set(carried.map(({ id }) => id));
-    const found = carried
-      .filter((unit) => !query || matches(unit.serial, query))
-      .sort(byTime(({ createdAt }) => createdAt));
-    // The phone carries every open unit. One that only the server lists was deleted here, and must not come back.
-    return [...found.reverse(), ...older.items.filter(({ id, finishedAt }) => finishedAt && !ids.has(id))];
-  }, [carried, older.items, query]);
-  const labelled = units.slice(0, LIMITS.labels);
+    const newestFirst = [...search.carried].sort(byTime(({ createdAt, id }) => createdAt + id)).reverse();
+    return [...newestFirst, ...search.older].filter((unit) => passes(unit, filter));
+  }, [filter, search.carried, search.older]);
+
+  const filters: { value: Filter; label: string }[] = [
+    { value: null, label: t('common.all') },
+    { value: 'held', label: t('holds.held') },
+    ...FILTERED_STAGES.map((value) => ({ value, label: term('stage', value) })),
+    { value: 'finished', label: t('rows.finished') }
+  ];
+  const choiceOf = ({ id }: Unit, ids: string[]) => ({
+    chosen: ids.includes(id),
+    onPress: () => setChosen(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])
+  });
+  const empty =
+    searching || filter ? (
+      <NoMatch
+        query={query}
+        message={t('find.none', { text: query.trim() })}
+        phoneOnly={search.phoneOnly}
+        onClearFilter={filter !== null && (() => setFilter(null))}
+      />
+    ) : (
+      <Empty icon="toaster-oven" message={t(admin ? 'units.noneAdmin' : 'units.none')} />
+    );
 
   return (
     <ListScreen
       root
-      title={t('tabs.units')}
       dense
-      action={admin && { icon: 'plus', label: t('units.new'), onPress: () => router.push('/unit/new') }}
+      title={t('tabs.units')}
+      action={admin && !chosen && { icon: 'plus', label: t('units.new'), onPress: () => router.push('/unit/new') }}
       actions={
         admin && (
           <MoreMenu
             actions={[
               { icon: 'file-import-outline', label: t('import.title'), onPress: () => router.push('/unit/import') },
               { icon: 'file-export-outline', label: t('units.export'), onPress: documentService.units },
-              labelled.length > 0 && {
-                icon: 'qrcode',
-                label: t('units.labels', { count: labelled.length }),
-                onPress: () => documentService.labels(labelled)
-              }
+              !chosen && { icon: 'qrcode', label: t('labels.choose'), onPress: () => setChosen([]) }
             ]}
           />
         )
       }
-      search={<SerialSearch label={t('units.search')} value={query} onChange={setQuery} />}
+      search={<SerialSearch value={query} onChange={setQuery} />}
+      filters={
+        <Choices<Filter>
+          look="filter"
+          label={t('units.filter')}
+          options={filters}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      footer={chosen && <ChosenLabels chosen={chosen} listed={units} onChange={setChosen} />}
       items={units}
       keyOf={({ id }) => id}
-      renderItem={({ item }) => <ListedUnit unit={item} />}
-      empty={
-        !older.query.isFetching && (
-          <Empty icon="toaster-oven" message={t(query ? 'units.noMatch' : admin ? 'units.noneAdmin' : 'units.none')} />
-        )
-      }
-      end={asking ? <RemoteState query={older.query} /> : null}
-      onEndReached={() => (asking ? older.more() : setAtEnd(true))}
+      renderItem={({ item }) => <ListedUnit unit={item} choice={chosen ? choiceOf(item, chosen) : undefined} />}
+      empty={!search.unanswered && empty}
+      end={search.paged && <MoreRows paged={search.paged} />}
+      onEndReached={() => (search.paged ? search.paged.more() : setAtEnd(true))}
     />
   );
 }

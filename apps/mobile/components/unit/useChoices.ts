@@ -1,7 +1,7 @@
 import { identityKey, type UnitChoices } from '@ovens/domain';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useUnits } from '@/hooks/useRecords';
+import { useRemote } from '@/hooks/useRemote';
 import { unitService } from '@/service/resources';
 
 const distinct = (names: (string | null)[]) =>
@@ -10,7 +10,7 @@ const distinct = (names: (string | null)[]) =>
 /** The models and dealer IDs in use: those on the phone and, with a connection, all the rest. */
 export function useChoices(): UnitChoices {
   const units = useUnits();
-  const { data } = useQuery({ queryKey: ['choices'], queryFn: unitService.choices });
+  const { data } = useRemote(['choices'], unitService.choices);
   return useMemo(
     () => ({
       models: distinct([...units.map(({ model }) => model), ...(data?.models ?? [])]),

@@ -48,14 +48,12 @@ export const common = {
     title: 'Queue',
     none: 'No tasks in this queue',
     older: 'Show older tasks',
-    search: 'Search serial or customer',
     status: 'Status'
   },
   scan: {
     title: 'Scan a label',
     orType: 'You can type it instead.',
     right: 'Right oven: {{serial}}',
-    unknown: 'No unit has serial number {{serial}}',
     use: 'Use this'
   },
   photos: {

@@ -50,14 +50,12 @@ export const common: typeof english = {
     title: 'Cola',
     none: 'No hay tareas en esta cola',
     older: 'Mostrar tareas anteriores',
-    search: 'Buscar serie o cliente',
     status: 'Estado'
   },
   scan: {
     title: 'Escanear etiqueta',
     orType: 'También puede escribirlo.',
     right: 'Horno correcto: {{serial}}',
-    unknown: 'Ninguna unidad tiene el número de serie {{serial}}',
     use: 'Usar'
   },
   photos: {

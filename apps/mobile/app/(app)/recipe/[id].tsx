@@ -1,1 +1,0 @@
-export { RecipeFormScreen as default } from '@/components/recipe/RecipeFormScreen';

@@ -1,0 +1,93 @@
+import {
+  isDispatched,
+  paymentStatusOf,
+  seesPaymentStatus,
+  STAGE_RULES,
+  stateFor,
+  stateOf,
+  taskIdOf,
+  type Stage,
+  type TaskRow,
+  type Unit
+} from '@ovens/domain';
+import { dotted, StateTag, Tag } from '@/components/common';
+import { RecordRow } from '@/components/navigation';
+import { WaitingTag } from '@/components/sync';
+import { HeldTag } from '@/components/unit';
+import { useProfile } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+
+type FactName = 'model' | 'fuel' | 'customer' | 'site' | 'dealerId' | 'shipment';
+
+/** What the people of each stage choose their next oven by. The task's age follows them. */
+const FACTS: Record<Stage, [FactName, FactName]> = {
+  production: ['model', 'fuel'],
+  crating: ['customer', 'model'],
+  accounting: ['customer', 'dealerId'],
+  shipping: ['customer', 'shipment'],
+  installation: ['site', 'model'],
+  commissioning: ['site', 'model']
+};
+
+export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
+  const { t, term, age } = useWords();
+  const profile = useProfile();
+  const standing = unit.stages[stage];
+  if (!standing) return null;
+
+  const waitsForPayment = STAGE_RULES[stage].waitsForPayment && seesPaymentStatus(profile) && !isDispatched(unit);
+  const payment = waitsForPayment ? paymentStatusOf(unit) : null;
+  const factOf = (name: FactName) => {
+    if (name === 'shipment') return payment ? t(`payment.${payment}`) : unit.delivery?.trackingNo;
+    return name === 'fuel' ? unit.fuel && term('fuel', unit.fuel) : unit[name];
+  };
+  const [first, second] = FACTS[stage];
+  const inHand = standing.status === 'pending' || standing.status === 'in_progress';
+  const colleague = inHand && standing.assigneeId !== profile.id && standing.assigneeName;
+  const id = taskIdOf(unit.id, stage);
+  return (
+    <RecordRow
+      mono
+      id={id}
+      href={`/task/${id}`}
+      title={unit.serial}
+      facts={[factOf(first), factOf(second), dotted(age(standing.finished?.doneAt ?? standing.since), colleague)]}
+      status={<StateTag state={stateOf(unit, stage)} />}
+    >
+      {unit.holds.length > 0 && <HeldTag />}
+      {inHand && standing.failing && (
+        <Tag tone="bad" icon="alert-outline">
+          {t('rows.failing')}
+        </Tag>
+      )}
+      {payment === 'rejected' && (
+        <Tag tone="bad" icon="cash-remove">
+          {t('rows.unpaid')}
+        </Tag>
+      )}
+      <WaitingTag lane={unit.id} />
+    </RecordRow>
+  );
+}
+
+/** A task that is too old for the phone to carry. Its row does not say whether a delivery was inspected. */
+export function OlderRow({ row }: { row: TaskRow }) {
+  const { t, age } = useWords();
+  const delivered = (
+    <Tag tone="neutral" icon="truck-check-outline">
+      {t('shipment.delivered')}
+    </Tag>
+  );
+  return (
+    <RecordRow
+      mono
+      id={row.id}
+      href={`/task/${row.id}`}
+      title={row.serial}
+      facts={[null, null, age(row.updatedAt)]}
+      status={STAGE_RULES[row.stage].delivers ? delivered : <StateTag state={stateFor(row.stage, row.status)} />}
+    >
+      {row.held && <HeldTag />}
+    </RecordRow>
+  );
+}
