@@ -1,9 +1,9 @@
 import { matches, type Invitation, type User } from '@ovens/domain';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Empty, RemoteState, Tag, useSheet } from '@/components/common';
 import { SearchField } from '@/components/form';
 import { ListScreen, RecordRow } from '@/components/navigation';
+import { useRemote } from '@/hooks/useRemote';
 import { useWords } from '@/hooks/useWords';
 import { userService } from '@/service/resources';
 import { CodeSheet } from './CodeSheet';
@@ -43,7 +43,7 @@ function UserRow({ user, onPress }: { user: User; onPress(): void }) {
 export function UsersScreen() {
   const { t } = useWords();
   const [search, setSearch] = useState('');
-  const query = useQuery({ queryKey: ['users'], queryFn: userService.all });
+  const query = useRemote(['users'], userService.all);
   const users = query.data ?? [];
   const inviting = useSheet();
   const editing = useSheet<string>();
