@@ -128,10 +128,15 @@ export const takeBack = (namespace: string, newToken: string) =>
     if (server && token && token !== newToken) revoke({ server, token });
   });
 
-/** Leaves on the device only unsent work, whoever it belongs to. All are marked first, in case the app is closed. */
-export const clearDevice = () =>
+/** Comes before `clearDevice`, so that an app which is closed in the middle of that finishes it at its next start. */
+export const markForClearing = () =>
   changes.runExclusive(async () => {
     for (const [namespace, leaver] of await leavers()) await save(namespace, { ...leaver, toClear: true });
+  });
+
+/** Leaves on the device only unsent work, whoever it belongs to. */
+export const clearDevice = () =>
+  changes.runExclusive(async () => {
     documents.forgetShared();
     for (const [namespace, leaver] of await leavers()) await clear(namespace, leaver);
     for (const { namespace } of await leftUnderFirstRelease()) {

@@ -3,7 +3,7 @@ import { namespaceOf } from '@ovens/sync';
 import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { openLink, type Link } from '@/service/link';
-import { clearDevice, handOver, resumeOthers, revoke, takeBack } from './others';
+import { clearDevice, handOver, markForClearing, resumeOthers, revoke, takeBack } from './others';
 import { setOnline, unsentIn, useQueue } from './queue';
 import { endReasonOf, wasShutOut, type EndReason } from './session-end';
 import { storedSession, type StoredSession } from './stored-session';
@@ -74,15 +74,17 @@ export const useSession = create<SessionState>((set, get) => {
     unfollow?.();
     const { status } = link.engine;
     const ended = refusal && { name: status.profile.name, because: endReasonOf(refusal), unsent: unsentIn(status) };
+    const clearing = !refusal || wasShutOut(refusal);
     try {
       await handOver(link, refusal ? null : 'bad news');
+      if (clearing) await markForClearing();
     } finally {
       // Storage that is too full to note who left must not keep them signed in.
       await storedSession.replace(link.credentials.token, null);
       set({ signedIn: false, ended });
       forgetScreens();
     }
-    if (!refusal || wasShutOut(refusal)) await clearDevice();
+    if (clearing) await clearDevice();
   }
 
   return {

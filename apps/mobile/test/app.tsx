@@ -3,9 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { secrets } from '@/platform/secrets';
+import { useOthers } from '@/store/others';
 import { useSession } from '@/store/session';
 
-const SERVER = 'https://factory.test';
+export const SERVER = 'https://factory.test';
 
 /** Gives each test an empty phone, and the fake in the server's place. */
 export function withFake() {
@@ -50,6 +51,7 @@ export function withFake() {
   afterEach(async () => {
     await act(() => useSession.getState().signOut());
     await AsyncStorage.clear();
+    useOthers.setState({}, true);
     jest.restoreAllMocks();
   });
   return world;
