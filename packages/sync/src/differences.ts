@@ -26,7 +26,11 @@ export type Difference =
 
 function differenceAt(key: string, values: BothValues, edit: Edit, state: LaneState, reader: Person): Difference[] {
   const task = taskIn(state, edit.subject);
-  if (task && key === 'outcome') return task.attempts.slice(-1).map((attempt) => ({ is: 'outcome', attempt }));
+  if (task && key === 'outcome') {
+    // The reader's own decision may have come after the one that they did not see.
+    const attempt = task.attempts.findLast(({ by }) => by.id !== reader.id) ?? task.attempts.at(-1);
+    return attempt ? [{ is: 'outcome', attempt }] : [];
+  }
   if (task && key === 'attachments') {
     const added = task.attachments.filter(({ id }) => values.theirs?.includes(id) && !values.mine?.includes(id));
     return [{ is: 'photos', added }];

@@ -32,6 +32,8 @@ export interface Edit {
   /** Edits that must go first, although they hold nothing else back: photos, mostly. */
   needs: string[];
   file?: UploadFile;
+  /** It is half-typed text that is no value. It is kept to be read, and takes back no earlier value. */
+  unreadable?: true;
   news?: BadNews;
   /** What the server has been told of `news`: that this edit follows it, or that this edit is stuck. */
   told?: 'following' | 'stuck';

@@ -1,12 +1,12 @@
 // What an edit tells the server of what its author saw.
-import { digestOfValues, failuresOf, ownComment, type Answer, type Command, type Values } from '@ovens/domain';
+import { colleagueAnsweredAt, digestOfValues, ownComment, type Answer, type Command, type Values } from '@ovens/domain';
 import { ruleOf, valuesWritten } from './edit-rules';
 import { taskIn, type LaneState } from './replay';
 
 function guardedAnswer(answer: Answer, taskId: string, state: LaneState, readerId: string): Answer {
   const item = taskIn(state, taskId)?.items.find(({ id }) => id === answer.itemId);
   if (answer.value === undefined) return { commentWas: (item && ownComment(item, readerId)?.text) ?? null, ...answer };
-  return { was: item?.value ?? null, failuresSeen: item ? failuresOf(item) : 0, ...answer };
+  return { was: item?.value ?? null, wasAt: colleagueAnsweredAt(item, readerId), ...answer };
 }
 
 /** The values that stand where a command writes. */
@@ -34,7 +34,7 @@ export function withValuesSeen(command: Command, state: LaneState, readerId: str
 /** The command as if its author had made it on this state. */
 export function rebased(command: Command, state: LaneState, readerId: string): Command {
   if (command.type !== 'answer') return withValuesSeen(withBody(command, { was: undefined }), state, readerId);
-  const answers = command.body.answers.map(({ was, failuresSeen, ...answer }) => answer);
+  const answers = command.body.answers.map(({ was, wasAt, ...answer }) => answer);
   return withValuesSeen(withBody(command, { answers }), state, readerId);
 }
 

@@ -13,7 +13,7 @@ export function supersededAmong(edits: readonly Edit[]): Set<Edit> {
   for (const edit of [...edits].reverse()) {
     const places = placesOf(edit);
     if (places.length && places.every((place) => writtenLater.has(place))) superseded.add(edit);
-    for (const place of places) writtenLater.add(place);
+    if (!edit.unreadable) for (const place of places) writtenLater.add(place);
   }
   return superseded;
 }
@@ -21,7 +21,7 @@ export function supersededAmong(edits: readonly Edit[]): Set<Edit> {
 /** The edits in a lane that were made before this one, and that it leaves nothing of. */
 export function supersededBy(edit: Edit, lane: readonly Edit[]): Edit[] {
   const places = placesOf(edit);
-  if (!places.length) return [];
+  if (!places.length || edit.unreadable) return [];
   return lane.filter((earlier) => {
     const its = earlier.id < edit.id ? placesOf(earlier) : [];
     return its.length > 0 && its.every((place) => places.includes(place));

@@ -10,9 +10,23 @@ function isForeseen({ view }: Replica, edit: Edit): boolean {
 }
 
 /**
- * Takes an edit off the queue. The person's later words on the same item or field go with it, because each of those
- * says that it replaces a value which the server never got.
+ * The person's later words on the same item or field, as far as they say that they replace this edit's value, which the
+ * server never got. One that was written over the value which the server does have can still go.
  */
+function restingOn({ outbox, view }: Replica, edit: Edit): Edit[] {
+  const lane = laneOf(edit);
+  const resting: Edit[] = [];
+  let state = view.confirmed(lane);
+  for (const later of outbox.queuedIn(lane)) {
+    if (outbox.requestOf(later) || !supersededBy(later, [edit]).length) continue;
+    const replayed = view.replay(view.including(state, later.command), later.command);
+    if (replayed.refusal) resting.push(later);
+    state = replayed.state;
+  }
+  return resting;
+}
+
+/** Takes an edit off the queue, with those that rest on it. */
 export async function setAside(replica: Replica, edit: Edit, status: number, given: ErrorBody, foreseen?: boolean) {
   const { outbox, device } = replica;
   const { current, changes, items, ...error } = given;
@@ -22,10 +36,7 @@ export async function setAside(replica: Replica, edit: Edit, status: number, giv
     foreseen: foreseen ?? isForeseen(replica, edit),
     at: device.now()
   };
-  const later = outbox
-    .queuedIn(laneOf(edit))
-    .filter((other) => !outbox.requestOf(other) && supersededBy(other, [edit]).length > 0);
-  await outbox.put([...later, edit].map((fallen) => ({ ...fallen, setback })));
+  await outbox.put([...restingOn(replica, edit), edit].map((fallen) => ({ ...fallen, setback })));
 }
 
 /** Makes an edit free to go in a new request. */

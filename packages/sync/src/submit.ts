@@ -2,7 +2,9 @@ import {
   assertClear,
   badNewsIn,
   commandOf,
+  COMMANDS,
   commentKeyOf,
+  parseAnswer,
   sameName,
   serialTaken,
   taskIdIn,
@@ -54,6 +56,14 @@ export function partsOf(intent: Intent): Intent[] {
 
 const asJson = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 
+function isReadable(command: Command, find: (itemId: string) => ChecklistItem | undefined): boolean {
+  if (command.type !== 'answer') return COMMANDS[command.type].schema.isValidSync(command.body);
+  return command.body.answers.every(({ itemId, value }) => {
+    const item = find(itemId);
+    return !item || !parseAnswer(item, value ?? null).problem;
+  });
+}
+
 /** The edit that an intent makes on this state, without its place in the queue. */
 export function editFor(replica: Replica, intent: Intent, state: LaneState): Omit<Edit, 'id' | 'needs'> {
   const { file, shown, item: itemShown, title, asTyped, ...given } = intent;
@@ -81,6 +91,7 @@ export function editFor(replica: Replica, intent: Intent, state: LaneState): Omi
     questions: items.filter(isNamed).map(({ id, label, kind, unit }) => ({ id, label, kind, unit })),
     seen,
     file,
+    unreadable: (asTyped && !isReadable(command, find)) || undefined,
     news: badNewsIn(command, task?.attempt ?? 1, find)[0]?.news
   };
 }

@@ -1,7 +1,8 @@
 import {
   acceptsAnswers,
+  canWork,
+  colleagueAnsweredAt,
   commentKeyOf,
-  failuresOf,
   fieldEdit,
   fieldValuesOf,
   isClosed,
@@ -43,7 +44,7 @@ export function typingKeyOf(spot: Spot): string {
 
 const unitIdOf = ({ taskId }: Spot) => parseTaskId(taskId)?.unitId ?? '';
 
-function intentFor({ spot, text, was, item, title }: Typed): Intent {
+function intentFor({ spot, text, was, item, title }: Typed, authorId: string): Intent {
   const { taskId: id, attempt } = spot;
   const about = { id, unitId: unitIdOf(spot), title };
   if ('field' in spot) {
@@ -56,7 +57,7 @@ function intentFor({ spot, text, was, item, title }: Typed): Intent {
   const { itemId } = spot;
   const answer = spot.comment
     ? { itemId, comment: text.trim() || null, commentWas: was }
-    : { itemId, value: text, was, failuresSeen: item ? failuresOf(item) : 0 };
+    : { itemId, value: text, was, wasAt: colleagueAnsweredAt(item, authorId) };
   return { type: 'answer', ...about, item, body: { attempt, answers: [answer] } };
 }
 
@@ -115,7 +116,7 @@ export class Typing {
 
   private isOvertaken(spot: Spot): boolean {
     const task = this.replica.view.task(spot.taskId);
-    if (!task || task.attempt !== spot.attempt) return true;
+    if (!task || task.attempt !== spot.attempt || !canWork(this.replica.profile, task.stage)) return true;
     if ('field' in spot) return isClosed(task) || !isWorkable(task, true);
     return !acceptsAnswers(task) || !task.items.some(({ id }) => id === spot.itemId);
   }
@@ -132,7 +133,7 @@ export class Typing {
     const typed = this.get(spot);
     if (!typed) return;
     await this.replica.cache.openUnits([unitIdOf(spot)]);
-    const intent = { ...intentFor(typed), asTyped: this.isOvertaken(spot) };
+    const intent = { ...intentFor(typed, this.replica.profile.id), asTyped: this.isOvertaken(spot) };
     if (!isSameValue(typed.text, typed.was)) await submit(this.replica, [intent], this.blockersOf);
     // The person may have typed on meanwhile. That text now replaces what has just been saved.
     const { text } = this.get(spot) ?? typed;

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import type { Reason } from '../messages';
 import type { ChecklistItem, Instant, ItemComment, Person, Stamp } from '../model';
 import { invalid, type Issue } from '../refusal';
-import { failuresOf, isFailing, isOutOfRange, parseAnswer, wouldFail } from './judge';
+import { isFailing, isOutOfRange, parseAnswer, wouldFail } from './judge';
 import { canBeTrue, type TimeBounds } from './kinds/timer';
 
 /**
@@ -17,7 +17,8 @@ export function withValue(item: ChecklistItem, value: string | null, by: Person,
   const next: ChecklistItem = { ...item, value, doneAt: value === null ? null : doneAt, doneBy: by };
   next.outOfRange = isOutOfRange(next);
   if (item.value !== null && failing) {
-    next.replaced = [...(item.replaced ?? []), { value: item.value, by: item.doneBy, doneAt: item.doneAt }];
+    const earlier = { value: item.value, by: item.doneBy, doneAt: item.doneAt };
+    next.replaced = [...(item.replaced ?? []), value === item.value ? { ...earlier, repeated: true } : earlier];
   }
   return next;
 }
@@ -41,11 +42,25 @@ function withComment(item: ChecklistItem, { comment, commentWas }: Answer, by: P
   return withComments(item, comment ? [...others, { by, text: comment, doneAt }] : others);
 }
 
-/** Whether writing this value would replace an answer that its author never saw. */
-export function clashes(item: ChecklistItem, value: string | null, { was, failuresSeen }: Answer): boolean {
+/** The last answer by someone else that the item's value stands for. The person may have repeated it since. */
+function colleagueAnswer({ value, doneBy, doneAt, replaced = [] }: ChecklistItem, personId: string) {
+  const lastTakenBack = replaced.findLastIndex((earlier) => !earlier.repeated || earlier.value !== value);
+  return [...replaced.slice(lastTakenBack + 1), { by: doneBy, doneAt }].findLast(({ by }) => by?.id !== personId);
+}
+
+/** What an answer by this person sends as `wasAt`, having been shown this item. */
+export const colleagueAnsweredAt = (item: ChecklistItem | undefined, personId: string): Instant | null =>
+  (item && colleagueAnswer(item, personId)?.doneAt) ?? null;
+
+/**
+ * Whether writing this value would replace an answer that its author never saw. A colleague's failing answer must have
+ * been seen itself, or someone who takes back their own No would take back the colleague's with it.
+ */
+function clashes(item: ChecklistItem, value: string | null, { was, wasAt }: Answer, by: Person): boolean {
   if (was === undefined || value === item.value) return false;
   if ((parseAnswer(item, was).value ?? was) !== item.value) return true;
-  return isFailing(item) && failuresSeen !== undefined && failuresOf(item) > failuresSeen;
+  const answeredAt = colleagueAnsweredAt(item, by.id);
+  return isFailing(item) && wasAt !== undefined && answeredAt !== null && answeredAt !== wasAt;
 }
 
 /** A step that was stopped short is bad news, and is taken whatever its times. */
@@ -61,7 +76,7 @@ function answerItem(before: ChecklistItem, answer: Answer, stamp: Stamp, bounds?
   if (answer.value !== undefined) {
     const { value, problem } = parseAnswer(before, answer.value);
     if (problem) return { part: 'value', problem };
-    if (clashes(before, value, answer)) {
+    if (clashes(before, value, answer, stamp.by)) {
       return { part: 'was', problem: { code: 'stale', params: { name: rivalOf(before, stamp.by).name } } };
     }
     if (bounds && isImpossible(before, value, bounds)) {
@@ -80,10 +95,8 @@ function answerItem(before: ChecklistItem, answer: Answer, stamp: Stamp, bounds?
 }
 
 /** Whose answer stands in this person's way. It is their own if they wrote it on another device. */
-export function rivalOf(item: ChecklistItem, person: Person): Person {
-  const alike = (item.replaced ?? []).filter(({ value }) => value === item.value).map(({ by }) => by);
-  return [...alike, item.doneBy].findLast((by) => by && by.id !== person.id) ?? item.doneBy ?? person;
-}
+export const rivalOf = (item: ChecklistItem, person: Person): Person =>
+  colleagueAnswer(item, person.id)?.by ?? item.doneBy ?? person;
 
 export interface Merged {
   /** Items that did not change are the same objects. */

@@ -105,9 +105,6 @@ export const blankItems = (ownerId: string, taskId: string, items: readonly Temp
 /** Whether this clean value would fail the item. */
 export const wouldFail = (item: ChecklistItem, value: string | null) => isFailing({ ...item, value });
 
-/** How many failing answers the item has had in this attempt. */
-export const failuresOf = (item: ChecklistItem) => (item.replaced?.length ?? 0) + Number(isFailing(item));
-
 type Photo = Partial<Pick<Attachment, 'itemId' | 'purpose'>>;
 
 export const lacksPhoto = (item: ChecklistItem, photos: readonly Photo[]) =>

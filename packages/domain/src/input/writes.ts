@@ -90,8 +90,8 @@ const answer = form({
   value: exactText().nullable(),
   /** The value that the author saw. */
   was: exactText().nullable(),
-  /** How many failing answers the item had had when the author saw it. */
-  failuresSeen: whole(0),
+  /** When a colleague gave that value, as the author saw it. Null if no colleague had. */
+  wasAt: instant().nullable(),
   /** The author has answered this item again since, so this is not their last word. */
   superseded: flag(),
   comment: optionalText(LIMITS.paragraph),

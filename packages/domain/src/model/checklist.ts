@@ -66,6 +66,6 @@ export interface ChecklistItem extends TemplateItem {
   /** The text of all `comments`, one to a line. */
   comment?: string;
   outOfRange: boolean;
-  /** Failing answers that were replaced before the verdict, or that a colleague gave again. */
-  replaced?: { value: string; by?: Person; doneAt: Instant | null }[];
+  /** Failing answers that were replaced before the verdict, or that a colleague `repeated`. */
+  replaced?: { value: string; by?: Person; doneAt: Instant | null; repeated?: true }[];
 }

@@ -23,10 +23,20 @@ export const fieldValuesOf = ({ notes, shipment, payment }: Task): Values =>
 const othersPhotos = ({ attachments }: Task, readerId: string) =>
   attachments.filter(({ by, purpose }) => by.id !== readerId && purpose !== 'signature');
 
-/** The count tells a second rejection from a first one with the same words. */
-function outcomeOf({ attempts }: Task): string | null {
-  const last = attempts.at(-1);
-  return last ? asText([attempts.length, last.outcome, last.reason ?? '']) : null;
+/**
+ * What colleagues have decided on the task. The count tells a second rejection from a first one with the same words.
+ * The reader's own decisions are no news to them, whether or not each one reached the server.
+ */
+function outcomeOf({ attempts }: Task, readerId: string): string | null {
+  const decided = attempts.filter(({ by }) => by.id !== readerId);
+  const last = decided.at(-1);
+  return last ? asText([decided.length, last.outcome, last.reason ?? '']) : null;
+}
+
+/** People undo their own decision whatever came before it, which their phone may not have heard of. */
+function outcomeUndone(task: Task, readerId: string): string | null {
+  const last = task.attempts.at(-1);
+  return last?.by.id === readerId ? asText([last.outcome, last.reason ?? '']) : outcomeOf(task, readerId);
 }
 
 function everythingShown(unit: Unit, task: Task, readerId: string): Values {
@@ -34,7 +44,7 @@ function everythingShown(unit: Unit, task: Task, readerId: string): Values {
   const values: Values = {
     ...valuesOf(unit, STAGE_RULES[task.stage].aboutPayment ? ['customer', 'dealerId'] : ['serial', 'model', 'fuel']),
     ...fieldValuesOf(task),
-    outcome: outcomeOf(task),
+    outcome: outcomeOf(task, readerId),
     attachments: asText(photoIds.sort())
   };
   for (const { id, value, comments = [] } of task.items) {
@@ -49,7 +59,7 @@ function everythingShown(unit: Unit, task: Task, readerId: string): Values {
 export function valuesCovered(unit: Unit, task: Task, readerId: string, step: ActionType | 'handover'): Values {
   const covers = step === 'handover' ? 'everything' : ACTION_RULES[step].covers;
   if (covers === 'nothing') return {};
-  return covers === 'outcome' ? { outcome: outcomeOf(task) } : everythingShown(unit, task, readerId);
+  return covers === 'outcome' ? { outcome: outcomeUndone(task, readerId) } : everythingShown(unit, task, readerId);
 }
 
 /** Something on a task that a colleague put there. */
