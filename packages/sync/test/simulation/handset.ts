@@ -1,9 +1,14 @@
-import { NoReply, SyncEngine } from '../../src';
+import { NoReply } from '../../src';
 import { MemoryStorage } from '../phone';
+import { App } from './driver';
 
-/** One user's phone: its clock is wrong, its storage fails and fills, and its app is killed between any two writes. */
+/**
+ * A phone that one or more people sign in to. Its clock is wrong, its storage fails and fills, and its app is killed
+ * between any two writes.
+ */
 export class Handset {
-  engine;
+  /** The first is at the screen. The others have switched user, and their queues keep sending. */
+  people = [];
   online = true;
   storage = new MemoryStorage();
   files = new Set();
@@ -12,10 +17,10 @@ export class Handset {
   dead = true;
 
   constructor(
-    public user,
-    private network,
+    private send,
     private newId,
-    private skew
+    public now,
+    private onChange
   ) {
     this.storage.beforeWrite = () => {
       this.dead ||= this.writesUntilKilled-- <= 0;
@@ -23,12 +28,21 @@ export class Handset {
     };
   }
 
-  now = () => new Date(Date.now() + this.skew).toISOString();
+  get user() {
+    return this.people[0];
+  }
+
+  switchUser() {
+    this.people.push(this.people.shift());
+  }
 
   async restart() {
-    this.engine?.close();
     Object.assign(this, { dead: false, writesUntilKilled: Infinity, failingWrites: 0 });
-    const { user } = this;
+    for (const person of this.people) await this.openApp(person);
+  }
+
+  async openApp(person) {
+    person.app?.close();
     const device = {
       storage: this.storage,
       files: {
@@ -37,26 +51,13 @@ export class Handset {
       },
       transport: async (request) => {
         if (this.dead || !this.online) throw new NoReply('offline');
-        return this.network.send(request, user.token, user);
+        return this.send(request, person);
       },
       newId: this.newId,
       now: this.now
     };
-    this.engine = await SyncEngine.open(device, { server: 'simulated', profile: user.profile });
-  }
-
-  async sync() {
-    await this.engine.sync();
-    if (this.dead) return;
-    this.user.profile = this.engine.status.profile;
-    if (!this.engine.status.signedOut) return;
-    await this.user.signIn();
-    await this.restart();
-  }
-
-  /** The confirmed records in storage, by `kind/id`. */
-  cached() {
-    const entries = [...this.storage.data].map(([key, value]) => [/\/(?:cache|lazy)\/(.*)/.exec(key)?.[1], value]);
-    return new Map(entries.filter(([key]) => key).map(([key, value]) => [key, JSON.parse(value).record]));
+    person.app = await App.open(device, person.profile);
+    person.app.onChange(() => this.onChange(person));
+    this.onChange(person);
   }
 }
