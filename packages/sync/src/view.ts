@@ -73,7 +73,8 @@ export class View {
     const context = this.context();
     const next = replay(this.including(state, command), command, context);
     const { file } = next.state;
-    return { ...next, state: { ...next.state, file: file && viewFile(context.actor, file) } };
+    if (!file || file === state.file) return next;
+    return { ...next, state: { ...next.state, file: viewFile(context.actor, file) } };
   }
 
   state(lane: string): LaneState {
