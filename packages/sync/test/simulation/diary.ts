@@ -1,8 +1,8 @@
-import { cellOf, cleaned, contentOf, pictureOf } from './reading';
+import { cellOf, cleaned, contentOf, outcomeName, pictureOf } from './reading';
 
 function wordsFor(part) {
   if (typeof part !== 'object') return part;
-  const { person, file, picture, cell, time, decided, savedAt, ...rest } = part;
+  const { person, file, picture, lastOutcome, cell, time, decided, savedAt, ...rest } = part;
   return [person?.id, JSON.stringify(rest)].join(' ').trim();
 }
 
@@ -39,7 +39,10 @@ export class Diary {
       deed.value = cleaned(plan.typed);
       deed.saw = contentOf(file, deed).value;
     }
-    if (task) deed.picture = pictureOf(file, task, person);
+    if (task) {
+      deed.picture = pictureOf(file, task, person);
+      deed.lastOutcome = outcomeName(task.attempts.at(-1));
+    }
     this.deeds.push(deed);
     return deed;
   }
@@ -79,6 +82,7 @@ export class Diary {
   /** The person is shown these changes under their edit or verdict, and reapplies it. */
   decidedAgain(deed, changes) {
     if (deed.field in changes) deed.saw = changes[deed.field];
+    deed.lastOutcome = changes.outcome ?? deed.lastOutcome;
     deed.picture = { ...deed.picture, ...changes };
     deed.decided = this.tick();
   }

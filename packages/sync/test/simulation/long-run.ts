@@ -2,6 +2,8 @@
 import { runSeeds } from './seeds';
 
 const [first, last = first] = process.argv[2].split('-').map(Number);
+// Every refusal is an Error, and recording its stack is slow. A seed that is run alone keeps its stacks.
+if (first !== last) Error.stackTraceLimit = 0;
 const started = Date.now();
 const { broken, total, story } = await runSeeds(first, last);
 if (first === last) console.log(story());

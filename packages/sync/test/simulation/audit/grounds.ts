@@ -23,7 +23,7 @@ function hasMoved(deed, file, task) {
   const shown = deed.file.tasks[deed.stage];
   const step = ({ status, sealed }) => `${status === 'pending' ? 'in_progress' : status} ${Boolean(sealed)}`;
   if (step(task) !== step(shown)) return true;
-  if (UNDOING.includes(deed.action)) return outcomeName(shown.attempts.at(-1)) !== outcomeName(task.attempts.at(-1));
+  if (UNDOING.includes(deed.action)) return deed.lastOutcome !== outcomeName(task.attempts.at(-1));
   const isStrict = deed.kind === 'handover' || [...GATES, 'verify'].includes(deed.action);
   return isStrict && differing(deed.picture, pictureOf(file, task, deed.person)).length > 0;
 }
