@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { daysBefore, type Profile, type Session, type SessionEnding } from '@ovens/domain';
+import { sql } from 'kysely';
 import type { SignedIn } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
 import type { Schema } from '../shared/database/schema';
@@ -10,6 +11,7 @@ import { Secrets } from '../shared/secrets';
 import { profileOf, type Account } from '../store/users.repository';
 
 export const SESSION_DAYS = 90;
+const MOST_VERIFIED = 10_000;
 
 /** With no reason, the session was signed out, was lost in a restore, or never was. */
 export interface Ended {
@@ -29,6 +31,8 @@ function stateOf(row: SessionRow): SignedIn | Ended {
 @Injectable()
 export class SessionsService {
   private readonly jwt: JwtService;
+  /** The session that each token names. A signature needs checking only once, while the session is read every time. */
+  private readonly verified = new Map<string, string>();
 
   constructor(
     private readonly database: Database,
@@ -48,19 +52,14 @@ export class SessionsService {
   }
 
   async fromToken(token: string): Promise<SignedIn | Ended> {
-    let sessionId: string;
-    try {
-      sessionId = this.jwt.verify<{ sid: string }>(token).sid;
-    } catch {
-      return {};
-    }
-    const row = await this.withAccounts().where('sessions.id', '=', sessionId).executeTakeFirst();
+    const sessionId = this.sessionIdIn(token);
+    const [row] = sessionId ? await this.rowsOf([sessionId]) : [];
     return row ? stateOf(row) : {};
   }
 
   /** The profile of each of these sessions that is still open, by session id. */
   async profilesOf(sessionIds: string[]): Promise<Map<string, Profile>> {
-    const rows = await this.withAccounts().where('sessions.id', 'in', sessionIds).execute();
+    const rows = await this.rowsOf(sessionIds);
     const open = rows.map(stateOf).filter((state) => 'profile' in state);
     return new Map(open.map(({ sessionId, profile }) => [sessionId, profile]));
   }
@@ -80,11 +79,23 @@ export class SessionsService {
     write.poke(topic.account(userId));
   }
 
-  private withAccounts() {
-    return this.database.reader
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['sessions.id as sessionId', 'expiresAt', 'endedBecause'])
-      .select(['users.id', 'email', 'name', 'role', 'dealerId', 'active', 'pushToken']);
+  private sessionIdIn(token: string): string | undefined {
+    if (this.verified.size > MOST_VERIFIED) this.verified.clear();
+    try {
+      const sessionId = this.verified.get(token) ?? this.jwt.verify<{ sid: string }>(token).sid;
+      this.verified.set(token, sessionId);
+      return sessionId;
+    } catch {
+      return undefined;
+    }
+  }
+
+  /** Every request runs this, and the query builder would take longer than the database does. */
+  private async rowsOf(sessionIds: string[]): Promise<SessionRow[]> {
+    const { rows } = await sql<SessionRow>`select sessions.id as sessionId, expiresAt, endedBecause,
+      users.id, email, name, role, dealerId, active, pushToken
+      from sessions join users on users.id = userId
+      where sessions.id in (${sql.join(sessionIds)})`.execute(this.database.reader);
+    return rows;
   }
 }
