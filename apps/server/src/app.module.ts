@@ -11,10 +11,12 @@ import { DocumentsModule } from './documents/documents.module';
 import { EventsModule } from './events/events.module';
 import { HealthModule } from './health/health.module';
 import { InspectionsModule } from './inspections/inspections.module';
+import { InstrumentsModule } from './instruments/instruments.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { ProfileModule } from './profile/profile.module';
 import { QualityModule } from './quality/quality.module';
+import { RecallModule } from './recall/recall.module';
 import { RecipesModule } from './recipes/recipes.module';
 import { SettingsModule } from './settings/settings.module';
 import { SpreadsheetModule } from './spreadsheet/spreadsheet.module';
@@ -36,10 +38,12 @@ import { UsersModule } from './users/users.module';
     EventsModule,
     HealthModule,
     InspectionsModule,
+    InstrumentsModule,
     MaintenanceModule,
     NotificationsModule,
     ProfileModule,
     QualityModule,
+    RecallModule,
     RecipesModule,
     SettingsModule,
     SpreadsheetModule,

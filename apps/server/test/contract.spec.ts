@@ -324,6 +324,19 @@ describe.each(Object.keys(BACKENDS))('the %s', (name) => {
     ]);
   });
 
+  it('keeps the instrument register, and finds ovens by instrument', async () => {
+    const unit = await newUnit({ fuel: 'natural' });
+    const { id: itemId } = (await task(unit, 'production')).items.find(({ use }) => use === 'instruments');
+    await ok(edit(unit, 'production', { answers: [{ itemId, value: 'Meter:DMM-7, Testo 87' }] }));
+    const body = { tag: 'DMM-7', name: 'Multimeter', dueOn: '2999-01-01' };
+    const { id } = await ok(admin('POST /instruments', body));
+    expect(await refusal(admin('POST /instruments', body))).toBe('422 tag_taken');
+    await ok(admin(`PATCH /instruments/${id}`, { name: 'Meter' }));
+    expect((await ok(tester('GET /instruments'))).items).toMatchObject([{ ...body, name: 'Meter', version: 2 }]);
+    const found = async (tag) => (await ok(tester(`GET /units?instrument=${tag}`))).items.map(({ serial }) => serial);
+    expect([await found('dmm-7'), await found('DMM')]).toEqual([[unit.serial], []]);
+  });
+
   it('serves every route that the app needs to work offline', async () => {
     const serverOnly = /\.(pdf|csv)$|\/(quality|deliveries|events|connect|auth\/setup|units\/import)/;
     const guarded = Object.entries(ROUTES).filter(

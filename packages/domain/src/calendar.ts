@@ -39,3 +39,15 @@ export const daysBefore = (now: Instant, days: number): Instant =>
 
 /** Negative if `to` is the earlier day. */
 export const daysBetween = (from: Day, to: Day) => Math.round((Date.parse(to) - Date.parse(from)) / 86_400_000);
+
+export const addDays = (day: Day, days: number): Day => daysBefore(`${day}T00:00:00Z`, -days).slice(0, 10);
+
+/** Every zone is a whole number of quarter hours from UTC, and less than 15 hours ahead of it. */
+const [QUARTER_HOUR_MS, MOST_AHEAD_MS] = [900_000, 15 * 3_600_000];
+
+/** The first instant of a day in a zone. */
+export function startOf(day: Day, timeZone: string): Instant {
+  let time = Date.parse(`${day}T00:00:00Z`) - MOST_AHEAD_MS;
+  while (daysBetween(dayOf(new Date(time).toISOString(), timeZone), day) > 0) time += QUARTER_HOUR_MS;
+  return new Date(time).toISOString();
+}

@@ -25,6 +25,7 @@ export const LIMITS = {
   recipeSteps: 100,
   importRows: 2_000,
   labels: 200,
+  testsInPdfLog: 2_000,
   pageDefault: 50,
   pageMax: 200,
   receiptKeys: 1_000,

@@ -1,6 +1,5 @@
 import type { Yield } from './api';
-import type { Attempt, ChecklistItem, Task } from './model';
-import { identityKey } from './text';
+import type { Attempt, Task } from './model';
 
 /** How many weeks of yield, and how many failed checks, the summary gives. */
 export const QUALITY_SUMMARY = { weeks: 12, mostFailed: 10 } as const;
@@ -13,14 +12,14 @@ export function yieldOf(attempt: Pick<Attempt, 'number' | 'result'>): Yield {
   return { tested: Number(first), passedFirstTime: Number(first && attempt.result === 'pass') };
 }
 
-/** The instrument IDs in a typed list, as they are compared: whole, and ignoring case. */
-export function splitInstruments(typed: string): string[] {
-  const words = identityKey(typed.replace(/[‐‑–]/g, '-')).split(/[\s,;/&+()，、；]+/);
-  return [...new Set(words.map((word) => word.replace(/^[#.:-]+|[.:-]+$/g, '')).filter(Boolean))];
-}
+export const totalYield = (parts: readonly Yield[]): Yield => ({
+  tested: parts.reduce((sum, { tested }) => sum + tested, 0),
+  passedFirstTime: parts.reduce((sum, { passedFirstTime }) => sum + passedFirstTime, 0)
+});
 
-export const instrumentsIn = (items: readonly ChecklistItem[]): string[] =>
-  splitInstruments(items.map(({ use, value }) => (use === 'instruments' ? value : '') ?? '').join(' '));
+/** To one decimal, rounded down, so that a period with a failure never reads 100. */
+export const yieldPercent = ({ tested, passedFirstTime }: Yield) =>
+  tested ? Math.floor((1000 * passedFirstTime) / tested) / 10 : 0;
 
 /** Each inspected shipment of a Shipping task, earlier ones too. Several reports on one shipment count once. */
 export const inspectedShipments = (task: Task): { carrier: string; damaged: boolean }[] =>

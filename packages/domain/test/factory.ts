@@ -27,6 +27,8 @@ export class Oven {
   events = [];
   notices = [];
   now = NOW;
+  timeZone = 'UTC';
+  instruments = [];
   private ids = 0;
 
   constructor(
@@ -56,7 +58,8 @@ export class Oven {
       actor: people[who],
       now: this.now,
       templates: this.templates,
-      settings: starterSettings('UTC'),
+      settings: starterSettings(this.timeZone),
+      instruments: this.instruments,
       colleague: (id) => people[id],
       ...extra
     };

@@ -62,6 +62,7 @@ export function unitChanges(store: Store, actor: Actor, unitId: string, since = 
 
 function reads(actor: Actor, { kind, id, record, ownerId }: Row): boolean {
   if (kind === 'template') return scopeOf(actor).templateStages.some((stage) => id.startsWith(`${stage}-`));
+  if (kind === 'instrument') return isStaff(actor);
   if (kind === 'notification') return ownerId === actor.id;
   if (kind === 'recipe' || kind === 'colleague' || (kind === 'maintenance' && !record)) return isStaff(actor);
   return kind === 'settings' && actor.role !== null;
@@ -88,7 +89,8 @@ export const syncRoutes: Handlers = {
       more: false,
       reset,
       epoch: store.epoch,
-      profile: profileOf(actor)
+      profile: profileOf(actor),
+      now: store.now()
     };
   },
   'POST /sync/receipts': ({ store, actor, body }) => ({

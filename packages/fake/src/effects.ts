@@ -19,6 +19,7 @@ export function contextOf({ store, actor, file }: Call): Context {
     now: store.now(),
     templates: store.list('template'),
     settings,
+    instruments: store.list('instrument'),
     colleague: (id) => store.get('colleague', id) ?? undefined,
     formerAccess: actor.formerAccess,
     // The fake has no pixels to look at: a file is blank if its name says so.

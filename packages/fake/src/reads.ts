@@ -26,6 +26,7 @@ import {
   type Unit,
   type UnitChoices
 } from '@ovens/domain';
+import { isRecalled } from './instruments';
 import { pageOf, type Call, type Handlers } from './route';
 
 function unitOf({ store, actor }: Call, id = ''): Unit {
@@ -53,10 +54,11 @@ const inbox = ({ store, actor }: Call) =>
 
 export const readRoutes: Handlers = {
   'GET /health': () => ({ status: 'ok' }),
-  'GET /units': ({ store, actor, query }) => {
+  'GET /units': (call) => {
+    const { store, actor, query } = call;
     const { serial = '', q = '', ...page } = parse(unitsQuery, query);
     const units = store.unitsFor(actor).map((unit) => viewUnit(actor, unit));
-    const found = unitsMatching(units, q).filter((unit) => matches(unit.serial, serial));
+    const found = unitsMatching(units, q).filter((unit) => matches(unit.serial, serial) && isRecalled(call, page, unit));
     return pageOf(found.reverse(), page);
   },
   'GET /units/choices': ({ store }): UnitChoices => ({

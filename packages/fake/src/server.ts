@@ -19,13 +19,21 @@ import {
 } from '@ovens/domain';
 import { accountRoutes, openSession } from './accounts';
 import { syncRoutes } from './changes';
+import { instrumentRoutes } from './instruments';
 import { readRoutes } from './reads';
 import type { Call, Handlers } from './route';
 import { setupRoutes } from './setup';
 import { Store, type Account } from './store';
 import { turnAway, writeRoutes } from './writes';
 
-const HANDLERS: Handlers = { ...accountRoutes, ...readRoutes, ...setupRoutes, ...syncRoutes, ...writeRoutes };
+const HANDLERS: Handlers = {
+  ...accountRoutes,
+  ...instrumentRoutes,
+  ...readRoutes,
+  ...setupRoutes,
+  ...syncRoutes,
+  ...writeRoutes
+};
 
 /** Fixed paths come before those with parameters. */
 const MATCHERS = (Object.keys(HANDLERS) as Route[])

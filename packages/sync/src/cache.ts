@@ -30,6 +30,8 @@ export interface Position {
   /** Every page of the first pull has arrived. */
   whole: boolean;
   syncedAt: Instant | null;
+  /** The server's time at the last pull, and by how many milliseconds it was ahead of this device's. */
+  clock?: { heardAt: Instant; aheadMs: number };
   /** The release of the app that pulled it. */
   appVersion?: string;
 }

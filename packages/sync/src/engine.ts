@@ -1,5 +1,6 @@
 import {
   refuse,
+  type AtGate,
   type Command,
   type ErrorBody,
   type Instant,
@@ -22,7 +23,7 @@ import { Replica } from './replica';
 import type { Interruption, Trouble } from './replies';
 import { Sender } from './sender';
 import { ownEntriesRefused, setAside } from './set-aside';
-import { judge, submit, type Intent } from './submit';
+import { judge, submit, submitEach, type Intent } from './submit';
 import { keepOnlyUnsent, tidy } from './tidy';
 import { Typing } from './typing';
 import type { View } from './view';
@@ -151,6 +152,14 @@ export class SyncEngine {
     const refused = ownEntriesRefused(this.replica.outbox.setAsideIn(unitId), { subject: id, command });
     return [...this.typing.blockersOf(command), ...refused];
   }
+
+  /** Saves one edit on each of many units, and tells the screens once. */
+  submitEach = (intents: Intent[]) => this.replica.turn(() => submitEach(this.replica, intents));
+
+  reckonedNow = () => this.replica.reckonedNow();
+
+  /** What a gate must know to say what would stop this person now. */
+  atGate = (): AtGate => ({ ...this.replica.context(), made: { reckonedAt: this.reckonedNow() } });
 
   /** Reads a unit's tasks from storage. Until then the view has the unit without them. */
   openUnit = (unitId: string) => this.replica.turn(() => this.replica.cache.openUnits([unitId]));

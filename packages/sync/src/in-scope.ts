@@ -12,7 +12,7 @@ import {
   type Unit
 } from '@ovens/domain';
 
-const STAFF_ONLY: Change['kind'][] = ['checklist', 'maintenance', 'recipe'];
+const STAFF_ONLY: Change['kind'][] = ['checklist', 'instrument', 'maintenance', 'recipe'];
 
 /** These changes, cut down to what this reader may see. */
 export function inScope(reader: Actor, changes: Change[]): Change[] {

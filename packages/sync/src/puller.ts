@@ -5,8 +5,10 @@ import type { Replica } from './replica';
 import { ask, isChanges, isPull, type Interruption } from './replies';
 import { recoverFromRestore } from './restore';
 
-async function store(replica: Replica, { changes, cursor, more, reset, epoch, profile }: Pull): Promise<void> {
+async function store(replica: Replica, page: Pull): Promise<void> {
+  const { changes, cursor, more, reset, epoch, profile, now } = page;
   const { cache, device } = replica;
+  const clock = { heardAt: now, aheadMs: Date.parse(now) - Date.parse(device.now()) };
   replica.profile = replaceEqualDeep(replica.profile, profile);
   const scope = scopeKeyOf(profile);
   if (reset || scope !== cache.position.scope) {
@@ -16,7 +18,7 @@ async function store(replica: Replica, { changes, cursor, more, reset, epoch, pr
   await replica.absorb(changes);
   const syncedAt = more ? cache.position.syncedAt : device.now();
   const whole = cache.position.whole || !more;
-  await cache.advance({ scope, epoch, cursor, whole, syncedAt, appVersion: device.appVersion });
+  await cache.advance({ scope, epoch, cursor, whole, syncedAt, clock, appVersion: device.appVersion });
   await replica.openEdited();
   await replica.afterChanges();
 }

@@ -1,6 +1,7 @@
 // What a person can do about edits that were not applied.
 import { isJudged } from '@ovens/domain';
-import { laneOf, type Edit } from './edit';
+import { isVerdict, laneOf, type Edit } from './edit';
+import { withBody } from './guards';
 import { notAppliedIn, withoutPhotos, type NotApplied, type Unapplied } from './not-applied';
 import { supersededBy } from './overwrites';
 import type { Replica } from './replica';
@@ -40,7 +41,11 @@ export async function reapply(replica: Replica, { edit: { id }, state, reapplied
   if (outbox.lane(lane).some((later) => supersededBy(later, [edit]).length > 0)) return;
   await discard(replica, supersededBy(edit, outbox.setAsideIn(lane)));
   await leaveRequest(replica, edit);
-  await outbox.put([{ ...edit, command: reapplied.command, seen: reapplied.seen, setback: undefined }]);
+  // The verdict now covers what was entered since, so its instruments must be in date today.
+  const redated = isVerdict(edit.command) ? { reckonedAt: replica.reckonedNow() } : {};
+  await outbox.put([
+    { ...edit, command: withBody(reapplied.command, redated), seen: reapplied.seen, setback: undefined }
+  ]);
   if (state === 'review') await retry(replica, lane);
 }
 

@@ -6,6 +6,7 @@ import {
   type Change,
   type Context,
   type FactorySettings,
+  type Instant,
   type Profile,
   type TaskPatch
 } from '@ovens/domain';
@@ -67,10 +68,22 @@ export class Replica {
     now: this.device.now(),
     templates: this.view.list('template'),
     settings: this.view.list('settings')[0] ?? UNKNOWN_SETTINGS,
+    instruments: this.view.list('instrument'),
     colleague: (id) => this.cache.get('colleague', id),
     unit: (id) => this.cache.get('unit', id),
     provisional: true
   });
+
+  /**
+   * The server's time, as well as this phone can tell. A clock that was wrong at the last pull is put right, and one
+   * that has been set back since cannot take it to before that pull.
+   */
+  reckonedNow(): Instant {
+    const { clock } = this.cache.position;
+    if (!clock) return this.device.now();
+    const corrected = Date.parse(this.device.now()) + clock.aheadMs;
+    return new Date(Math.max(corrected, Date.parse(clock.heardAt))).toISOString();
+  }
 
   /** Changes to storage take turns. The network is never waited for inside one. */
   turn<T>(work: () => Promise<T>): Promise<T> {

@@ -71,6 +71,7 @@ export function editFor(replica: Replica, intent: Intent, state: LaneState): Omi
   const task = taskIn(state, taskIdIn(intent) ?? '');
   const dated = withBody<Command>(asJson(given), {
     doneAt: device.now(),
+    reckonedAt: isVerdict(intent) ? replica.reckonedNow() : undefined,
     attempt: task?.attempt,
     ...asJson(given.body)
   });
@@ -123,6 +124,8 @@ const isBadInput = ({ status, body }: Refusal) =>
 
 /** What becomes of an edit that the rulebook refuses at once. Entries and bad news are kept, whatever overtook them. */
 function fateOf(edit: Pick<Edit, 'command' | 'news'>, refusal: Refusal): 'queued' | 'set aside' | 'refused' {
+  // A recall holds ovens that were finished too long ago to be on this phone.
+  if (edit.command.type === 'hold' && edit.command.body.groupId && refusal.status === 404) return 'queued';
   const clashed = refusal.body.fields;
   if (clashed) return clashed.length < Object.keys(valuesWritten(edit.command)).length ? 'queued' : 'set aside';
   return (isEntry(edit.command) || edit.news) && !isBadInput(refusal) ? 'set aside' : 'refused';
@@ -175,4 +178,10 @@ export async function submit(replica: Replica, intents: Intent[], unsaved: (verd
     await discard(replica, supersededBy(edit, outbox.setAsideIn(lane))).catch(() => undefined);
   }
   return ids;
+}
+
+/** For edits that are not verdicts, each on a unit of its own. */
+export async function submitEach(replica: Replica, intents: Intent[]): Promise<void> {
+  await replica.cache.openUnits(intents.flatMap(({ unitId }) => unitId ?? []));
+  for (const intent of intents) await submit(replica, [intent], () => []);
 }

@@ -48,7 +48,7 @@ export class View {
   recordChanged(kind: RecordKind, id: string): void {
     this.staleLists.add(kind);
     if (kind === 'unit' || kind === 'task' || kind === 'recipe') this.laneChanged(parseTaskId(id)?.unitId ?? id);
-    else if (kind === 'maintenance' || kind === 'template')
+    else if (kind === 'maintenance' || kind === 'template' || kind === 'instrument')
       this.outbox.laneIds().forEach((lane) => this.laneChanged(lane));
   }
 

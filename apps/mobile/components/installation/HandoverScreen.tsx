@@ -75,7 +75,7 @@ function SubmitSignature({ review, missing, onSubmit }: SubmitProps) {
 
 function Handover({ file, task }: { file: UnitFile; task: Task }) {
   const { t, term, reason, language } = useWords();
-  const profile = useProfile();
+  const engine = useEngine();
   const save = useSave();
   const { unitId, stage } = task;
   const { signedAfterComplete, alsoSigns } = STAGE_RULES[stage];
@@ -107,7 +107,7 @@ function Handover({ file, task }: { file: UnitFile; task: Task }) {
     return set({ mark: next.strokes.length || next.paper ? next : null });
   };
   const onPaper = signing.how === 'paper';
-  const [blocker] = submitted ? [] : gateOf(step, file, task, profile);
+  const [blocker] = submitted ? [] : gateOf(step, file, task, engine);
 
   const missing: Obstacle[] = [];
   if (!signing.customerName.trim()) missing.push({ code: 'required', params: { field: 'customerName' } });

@@ -29,7 +29,7 @@ function StepButton({
     if (!file || !task || !isReviewed(step)) return false;
     // Typing does not count here. The tap saves it first, and the button would flicker at every reading.
     const refused = engine.unsettledOn(task).some(({ code }) => code === 'own_input_refused');
-    return refused || gateOf(step, file, task, profile).length > 0;
+    return refused || gateOf(step, file, task, engine).length > 0;
   });
   return (
     <Button

@@ -3,7 +3,6 @@ import {
   handoverBlockers,
   isAction,
   type Obstacle,
-  type Profile,
   type Step,
   type Task,
   type UnitFile
@@ -64,8 +63,8 @@ export const isReviewed = (step: Step): step is ReviewedStep => STEP_VIEWS[step]
 const isVerdict = (step: Step) => (isAction(step) ? ACTION_RULES[step].isVerdict === true : isReviewed(step));
 
 /** What the task and its oven have against a step. */
-export function gateOf(step: Step, file: UnitFile, task: Task, actor: Profile): Obstacle[] {
-  const at = { actor, provisional: true };
+export function gateOf(step: Step, file: UnitFile, task: Task, engine: SyncEngine): Obstacle[] {
+  const at = engine.atGate();
   if (!isAction(step)) return isReviewed(step) ? handoverBlockers(file, task, at) : [];
   const { unavailable, blockers } = ACTION_RULES[step];
   const notTaken = unavailable(task, file.unit);
@@ -75,5 +74,5 @@ export function gateOf(step: Step, file: UnitFile, task: Task, actor: Profile): 
 /** All that must be put right before a step: the person's own unsettled input first, and then the gate. */
 export const blockersOf = (step: Step, file: UnitFile, task: Task, engine: SyncEngine): Obstacle[] => [
   ...(isVerdict(step) ? engine.unsettledOn(task) : []),
-  ...gateOf(step, file, task, engine.status.profile)
+  ...gateOf(step, file, task, engine)
 ];

@@ -1,5 +1,6 @@
 import { colleagueOf, type Actor, type Command, type Context, type Instant } from '@ovens/domain';
 import type { Db } from '../shared/database/schema';
+import { allInstruments } from '../store/instruments.repository';
 import { readSettings } from '../store/settings.repository';
 import { liveTemplates } from '../store/templates.repository';
 import { findAccount, formerAccessOf, profileOf } from '../store/users.repository';
@@ -18,6 +19,7 @@ export async function leanContext(db: Db, actor: Actor, now: Instant, command?: 
     actor,
     now,
     templates: [],
+    instruments: [],
     settings: await readSettings(db),
     colleague: (id) => (id === person?.id ? person : undefined)
   };
@@ -26,5 +28,6 @@ export async function leanContext(db: Db, actor: Actor, now: Instant, command?: 
 export const fullContext = async (db: Db, actor: Actor, now: Instant, command?: Command): Promise<Context> => ({
   ...(await leanContext(db, actor, now, command)),
   templates: await liveTemplates(db),
+  instruments: await allInstruments(db),
   formerAccess: await formerAccessOf(db, actor.id)
 });

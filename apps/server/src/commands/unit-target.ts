@@ -17,6 +17,7 @@ import {
 import type { Write } from '../shared/database/database';
 import { dashboardChange, fileChanges, wholeUnitChanges } from '../store/changes';
 import { findPart } from '../store/parts.repository';
+import type { StoredPicture } from '../store/photos';
 import { loadFile } from '../store/units.repository';
 import { fullContext, leanContext } from './context';
 import type { Target } from './target';
@@ -24,12 +25,10 @@ import type { Saved, UnitWriter } from './unit-writer';
 
 /** An image that is already in the file store. */
 export interface Upload {
-  fileKey: string;
+  stored: StoredPicture;
   inked: boolean;
   /** Of the bytes as they were sent. */
   digest: string;
-  /** Set when the write names this file. Otherwise nothing ever will. */
-  used?: boolean;
 }
 
 const MAKES_PART: readonly UnitCommand['type'][] = ['hold', 'attach', 'inspect'];
@@ -76,8 +75,8 @@ export async function unitTarget(
       const { execution, context } = await run();
       const { refusal, partly, ...effects } = execution;
       if (!refusal && MAKES_PART.includes(command.type) && (await findPart(db, command.id))) throw refuse('id_taken');
-      const saved = await writer.save(write, before, effects, context, upload?.fileKey);
-      if (upload && !refusal) upload.used = true;
+      const saved = await writer.save(write, before, effects, context, upload?.stored.fileKey);
+      if (upload && !refusal) upload.stored.used = true;
       return {
         refusal,
         applied: !refusal || partly,

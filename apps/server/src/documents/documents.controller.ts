@@ -1,5 +1,5 @@
 import { Controller, Get, Param } from '@nestjs/common';
-import { labelsQuery, type Actor } from '@ovens/domain';
+import { labelsQuery, periodQuery, type Actor, type Period } from '@ovens/domain';
 import { ValidQuery, Who } from '../common/caller';
 import { DocumentsService } from './documents.service';
 
@@ -15,6 +15,11 @@ export class DocumentsController {
   @Get('units/:id/test-record.pdf')
   testRecord(@Who() actor: Actor, @Param('id') id: string) {
     return this.documents.testRecord(actor, id);
+  }
+
+  @Get('quality/log.pdf')
+  testLog(@ValidQuery(periodQuery) period: Period) {
+    return this.documents.testLog(period);
   }
 
   @Get('units/:id/evidence.pdf')

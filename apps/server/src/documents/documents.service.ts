@@ -7,7 +7,9 @@ import {
   invalidField,
   LIMITS,
   notFound,
+  refuse,
   type Actor,
+  type Period,
   type Stage,
   type UnitFile
 } from '@ovens/domain';
@@ -20,6 +22,7 @@ import { Database } from '../shared/database/database';
 import { Log } from '../shared/log';
 import { findPart } from '../store/parts.repository';
 import { readPhoto } from '../store/photos';
+import { countTests, loggedTests, qualitySummary, spanOf, type LoggedTest } from '../store/test-log.repository';
 import { findUnit, loadFile } from '../store/units.repository';
 import type { Content, ImageLoader, Report } from './content';
 import { certificate } from './layouts/certificate';
@@ -27,6 +30,7 @@ import { evidencePack } from './layouts/evidence-pack';
 import { inspectionReport } from './layouts/inspection-report';
 import { unitLabels } from './layouts/labels';
 import { Printing } from './layouts/printing';
+import { testLog } from './layouts/test-log';
 import { testRecord } from './layouts/test-record';
 import { PdfRenderer } from './pdf-renderer';
 
@@ -45,6 +49,18 @@ export class DocumentsService {
       if (!tasks.production) throw notFound();
       return testRecord(unit, tasks.production, printing);
     });
+  }
+
+  async testLog(period: Period): Promise<StreamableFile> {
+    const { reader } = this.database;
+    const span = await spanOf(reader, period);
+    const count = await countTests(reader, span);
+    if (count > LIMITS.testsInPdfLog) throw refuse('log_too_long', { tests: count, max: LIMITS.testsInPdfLog });
+    const tests: LoggedTest[] = [];
+    for await (const page of loggedTests(reader, span)) tests.push(...page);
+    const printing = new Printing(await readSettings(reader), this.clock.now());
+    const report = testLog(period, await qualitySummary(reader, period), tests, printing);
+    return this.pdf(`test log ${report.serial}`, report);
   }
 
   async inspectionReport(actor: Actor, id: string): Promise<StreamableFile> {

@@ -60,6 +60,11 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'POST /units/import': { summary: 'Import units from CSV, all or nothing', query: domain.importQuery },
   'GET /units/export.csv': { summary: 'Every unit', gives: 'text/csv' },
   'GET /units/labels.pdf': { ...pdf('QR labels'), query: domain.labelsQuery },
+  'GET /units/recall.csv': {
+    summary: 'The ovens that have a part, or were tested with an instrument',
+    query: domain.recallQuery,
+    gives: 'text/csv'
+  },
   'GET /units/:id': { summary: 'A unit, with where each stage stands and its open holds' },
   'PATCH /units/:id': { summary: 'Edit a unit' },
   'DELETE /units/:id': { summary: 'Delete a unit that has had no verdict' },
@@ -109,7 +114,15 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'PATCH /recipes/:id': { summary: 'Edit a recipe' },
   'DELETE /recipes/:id': { summary: 'Delete a recipe' },
 
-  'GET /quality': { summary: 'First-pass yield and the most-failed checks' },
+  'GET /instruments': { summary: 'The instrument register, by tag', query: pageQuery },
+  'POST /instruments': { summary: 'Add an instrument', body: domain.createInstrumentSchema },
+  'PATCH /instruments/:id': { summary: 'Edit or retire an instrument', body: domain.editInstrumentSchema },
+  'POST /instruments/:id/certificate': { summary: 'Add a photo of its calibration certificate' },
+
+  'GET /quality': { summary: 'First-pass yield and the most-failed checks', query: domain.periodQuery },
+  'GET /quality/log.pdf': { ...pdf('Every test of a period'), query: domain.periodQuery },
+  'GET /quality/log.csv': { summary: 'Every test of a period', query: domain.periodQuery, gives: 'text/csv' },
+  'GET /quality/chart': { summary: 'One reading over time, for each set of limits', query: domain.chartQuery },
   'GET /quality/attempts': { summary: 'The tests behind a figure', query: domain.attemptsQuery },
   'GET /quality/readings': { summary: 'One reading across units', query: readingsQuery },
   'GET /quality/readings.csv': {

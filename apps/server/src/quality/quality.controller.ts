@@ -1,19 +1,31 @@
 import { Controller, Get } from '@nestjs/common';
-import { attemptsQuery, readingsExportQuery, readingsQuery } from '@ovens/domain';
+import { attemptsQuery, chartQuery, periodQuery, readingsExportQuery, readingsQuery, type Period } from '@ovens/domain';
 import { ValidQuery } from '../common/caller';
-import { QualityService, type AttemptsQuery, type ReadingsQuery } from './quality.service';
+import { LogExport } from './log-export';
+import { QualityService, type AttemptsQuery, type ChartQuery, type ReadingsQuery } from './quality.service';
 import { ReadingsExport, type ExportQuery } from './readings-export';
 
 @Controller()
 export class QualityController {
   constructor(
     private readonly quality: QualityService,
-    private readonly readingsExport: ReadingsExport
+    private readonly readingsExport: ReadingsExport,
+    private readonly logExport: LogExport
   ) {}
 
   @Get('quality')
-  summary() {
-    return this.quality.summary();
+  summary(@ValidQuery(periodQuery) period: Period) {
+    return this.quality.summary(period);
+  }
+
+  @Get('quality/chart')
+  chart(@ValidQuery(chartQuery) query: ChartQuery) {
+    return this.quality.chart(query);
+  }
+
+  @Get('quality/log.csv')
+  exportLog(@ValidQuery(periodQuery) period: Period) {
+    return this.logExport.file(period);
   }
 
   @Get('quality/attempts')

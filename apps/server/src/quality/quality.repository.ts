@@ -1,11 +1,11 @@
 import type { Db } from '../shared/database/schema';
 import type { QualityTables } from '../shared/database/quality-tables';
+import type { Span } from '../store/test-log.repository';
 
 export type Mark = Omit<QualityTables['testMarks'], 'seq'>;
 
-/** The newest `count` rows before a `seq`. */
-interface Slice {
-  before: number | undefined;
+/** The newest `count` rows of a span. */
+export interface Slice extends Span {
   count: number;
 }
 
@@ -13,7 +13,7 @@ interface Slice {
 export function findTests(
   db: Db,
   { week, modelKey, marks }: { week?: string; modelKey?: string; marks: Mark[] },
-  { before = Number.MAX_SAFE_INTEGER, count }: Slice
+  { first, end, count }: Slice
 ): Promise<{ seq: number; doc: string }[]> {
   const [lead, ...others] = marks;
   let tests = db.selectFrom('tests').select(['tests.seq', 'tests.doc']).limit(count);
@@ -30,28 +30,26 @@ export function findTests(
       )
     );
   }
-  if (!lead) return tests.where('tests.seq', '<', before).orderBy('tests.seq', 'desc').execute();
+  if (!lead)
+    return tests.where('tests.seq', '>=', first).where('tests.seq', '<', end).orderBy('tests.seq', 'desc').execute();
   return tests
     .innerJoin('testMarks', 'testMarks.seq', 'tests.seq')
     .where('testMarks.kind', '=', lead.kind)
     .where('testMarks.mark', '=', lead.mark)
-    .where('testMarks.seq', '<', before)
+    .where('testMarks.seq', '>=', first)
+    .where('testMarks.seq', '<', end)
     .orderBy('testMarks.seq', 'desc')
     .execute();
 }
 
-export function findReadings(
-  db: Db,
-  key: string,
-  modelKey: string | undefined,
-  { before = Number.MAX_SAFE_INTEGER, count }: Slice
-) {
+export function findReadings(db: Db, key: string, modelKey: string | undefined, { first, end, count }: Slice) {
   // The page is found first, from an index alone. Otherwise SQLite reads every model's readings to find a rare one's.
   let page = db
     .selectFrom('readings')
     .select(['checkKey', 'seq'])
     .where('checkKey', '=', key)
-    .where('seq', '<', before)
+    .where('seq', '>=', first)
+    .where('seq', '<', end)
     .orderBy('seq', 'desc')
     .limit(count);
   if (modelKey) page = page.where('modelKey', '=', modelKey);
@@ -65,3 +63,15 @@ export function findReadings(
     .orderBy('page.seq', 'desc')
     .execute();
 }
+
+/** Every reading of one check in a span, oldest first. */
+export const readingsIn = (db: Db, key: string, modelKey: string | undefined, { first, end }: Span) =>
+  db
+    .selectFrom('readings')
+    .selectAll()
+    .where('checkKey', '=', key)
+    .$if(Boolean(modelKey), (query) => query.where('modelKey', '=', modelKey ?? ''))
+    .where('seq', '>=', first)
+    .where('seq', '<', end)
+    .orderBy('seq')
+    .execute();

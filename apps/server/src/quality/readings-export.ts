@@ -1,5 +1,5 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
-import { term } from '@ovens/domain';
+import { term, type Period } from '@ovens/domain';
 import { csvFile, pagesOf, type CsvCell } from '../common/csv';
 import { download } from '../common/download';
 import { localTimeIn } from '../common/local-time';
@@ -7,7 +7,7 @@ import { readSettings } from '../store/settings.repository';
 import { Database } from '../shared/database/database';
 import { QualityService } from './quality.service';
 
-export interface ExportQuery {
+export interface ExportQuery extends Period {
   key?: string;
   model?: string;
 }
@@ -27,11 +27,11 @@ export class ReadingsExport {
   }
 
   /** Check by check, newest first. */
-  private async *rows({ key: only, model }: ExportQuery, timeZone: string): AsyncGenerator<CsvCell[][]> {
+  private async *rows({ key: only, ...filter }: ExportQuery, timeZone: string): AsyncGenerator<CsvCell[][]> {
     const time = localTimeIn(timeZone);
     const { readings: checks } = await this.quality.summary();
     for (const { key, label } of checks.filter((check) => !only || check.key === only)) {
-      for await (const readings of pagesOf((page) => this.quality.readings({ key, model, ...page }))) {
+      for await (const readings of pagesOf((page) => this.quality.readings({ key, ...filter, ...page }))) {
         yield readings.map(({ serial, model, attempt, result, by, at, value, unit, min, max, outOfRange }) => [
           label,
           serial,

@@ -7,3 +7,6 @@ export const findPart = (db: Db, id: string): Promise<Part | undefined> =>
   db.selectFrom('parts').selectAll().where('id', '=', id).executeTakeFirst();
 
 export const insertPart = (db: Db, part: Part) => db.insertInto('parts').values(part).execute();
+
+/** Stands for the unit in the row of a calibration certificate's photo. No unit's id holds a tilde. */
+export const REGISTER = '~register';

@@ -24,7 +24,7 @@ export interface FeedFilter extends Window, Scope {
   topics: string[];
 }
 
-type DocTable = 'templates' | 'recipes' | 'notifications' | 'settings';
+type DocTable = 'templates' | 'recipes' | 'instruments' | 'notifications' | 'settings';
 type FeedTable = DocTable | 'users' | 'removals' | 'units' | 'tasks' | 'maintenance';
 
 /** The counter, and for each feed whether it can have anything. Every pull asks, so it is one statement. */
@@ -33,6 +33,7 @@ export async function tablesMoved(db: Db, { after, later, userId, topics }: Feed
     exists (select 1 from settings where settings.seq > ${after}) as settings,
     exists (select 1 from templates where live = 1 and templates.seq > ${after}) as templates,
     exists (select 1 from recipes where recipes.seq > ${after}) as recipes,
+    exists (select 1 from instruments where instruments.seq > ${after}) as instruments,
     exists (select 1 from notifications where userId = ${userId} and notifications.seq > ${after}) as notifications,
     exists (select 1 from users where users.seq > ${after}) as users,
     exists (select 1 from removals where topic in (${sql.join(topics)}) and removals.seq > ${later}) as removals,
@@ -64,6 +65,7 @@ export const changed = {
   templates: (db: Db, { after, templateStages }: FeedFilter) =>
     docsIn(db, 'templates', after).where('live', '=', 1).where('stage', 'in', templateStages).execute(),
   recipes: (db: Db, { after }: FeedFilter) => docsIn(db, 'recipes', after).execute(),
+  instruments: (db: Db, { after }: FeedFilter) => docsIn(db, 'instruments', after).execute(),
   notifications: (db: Db, { after, userId }: FeedFilter) =>
     docsIn(db, 'notifications', after).where('userId', '=', userId).execute(),
   users: (db: Db, { after }: FeedFilter) =>

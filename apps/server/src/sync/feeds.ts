@@ -27,7 +27,7 @@ export interface Feed {
 
 const ready = (change: PlainChange): Entry => ({ seq: change.seq, change });
 const docChange = (
-  kind: 'template' | 'recipe' | 'notification' | 'settings',
+  kind: 'template' | 'recipe' | 'instrument' | 'notification' | 'settings',
   row: { id: string | number; seq: number; doc: string }
 ) => ({ kind, id: String(row.id), seq: row.seq, record: decode(row.doc) }) as PlainChange;
 
@@ -53,6 +53,7 @@ async function recordFeeds(db: Db, filter: FeedFilter, moved: Moved): Promise<Fe
   const settings = moved.settings ? await changed.settings(db, filter) : [];
   const templates = moved.templates && templateStages.length ? await changed.templates(db, filter) : [];
   const recipes = moved.recipes && staff ? await changed.recipes(db, filter) : [];
+  const instruments = moved.instruments && staff ? await changed.instruments(db, filter) : [];
   const notifications = moved.notifications ? await notificationsDue(db, filter) : [];
   const users = moved.users && staff ? await changed.users(db, filter) : [];
   const removals = moved.removals ? await changed.removals(db, filter) : [];
@@ -61,6 +62,7 @@ async function recordFeeds(db: Db, filter: FeedFilter, moved: Moved): Promise<Fe
     settings.map((row) => ready(docChange('settings', { ...row, id: 'settings' }))),
     templates.map((row) => ready(docChange('template', row))),
     recipes.map((row) => ready(docChange('recipe', row))),
+    instruments.map((row) => ready(docChange('instrument', row))),
     notifications.map((row) => {
       const change = docChange('notification', row);
       const due = row.seq > began || (change.record as Notification).createdAt >= since;

@@ -46,7 +46,15 @@ export class SyncService {
     if (profile.role && from.after === seq) page.changes.push(await dashboardChange(reader, profile, seq));
     else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, from));
     const { changes, upTo, more } = page;
-    return { ...asSent(changes, isApp), cursor: cursorOf(owner, upTo, from.began), more, reset, epoch, profile };
+    return {
+      ...asSent(changes, isApp),
+      cursor: cursorOf(owner, upTo, from.began),
+      more,
+      reset,
+      epoch,
+      profile,
+      now: this.clock.now()
+    };
   }
 
   async unit(profile: Profile, isApp: boolean, id: string): Promise<Sent> {

@@ -10,6 +10,7 @@ import {
   type Actor,
   type HistoryLine,
   type Page,
+  type RecallSearch,
   type Unit,
   type UnitChoices
 } from '@ovens/domain';
@@ -17,12 +18,13 @@ import { LAST_CHARACTER, pageOf, readCursor, type PageQuery } from '../common/pa
 import { Database } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
 import { allUsers } from '../store/users.repository';
+import { recalledUnits } from '../store/recall.repository';
 import { historyOf } from '../store/history.repository';
 import { firstUnitOfEach, newestUnits, reachesUnits, searchUnits } from '../store/unit-lists.repository';
 import { findUnit } from '../store/units.repository';
 import { searchPage } from './unit-search';
 
-export type UnitsQuery = PageQuery & { serial?: string; q?: string };
+export type UnitsQuery = PageQuery & RecallSearch & { serial?: string; q?: string };
 
 /** Each value once, as it was first typed. */
 function distinct(values: (string | null)[]): string[] {
@@ -38,7 +40,9 @@ export class UnitsService {
     const scope = scopeOf(actor);
     if (!reachesUnits(scope)) return { items: [], nextCursor: null };
     if (query.q) return searchPage(this.database.reader, actor, { ...query, q: query.q });
-    const { items, nextCursor } = await this.page(scope.dealerKey, query);
+    const { items, nextCursor } = await (query.part || query.instrument
+      ? recalledUnits(this.database.reader, scope.dealerKey, query)
+      : this.page(scope.dealerKey, query));
     return { items: items.map(({ doc }) => viewUnit(actor, decode<Unit>(doc))), nextCursor };
   }
 

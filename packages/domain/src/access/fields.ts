@@ -209,6 +209,7 @@ export const TASK: FieldViews<Task> = {
   inspectionItems: everyone,
   payment: staff(undefined),
   handover: staff(undefined),
+  calibration: staff(undefined),
   createdAt: everyone,
   updatedAt: everyone,
   updatedBy: staff(''),

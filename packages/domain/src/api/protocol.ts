@@ -5,6 +5,8 @@ import type {
   Colleague,
   Dashboard,
   FactorySettings,
+  Instant,
+  Instrument,
   MaintenanceEntry,
   Notification,
   Person,
@@ -64,6 +66,7 @@ export interface Records {
   checklist: Checklist;
   template: Template;
   recipe: Recipe;
+  instrument: Instrument;
   maintenance: MaintenanceEntry;
   notification: Notification;
   colleague: Colleague;
@@ -95,6 +98,8 @@ export interface Pull {
   reset: boolean;
   epoch: string;
   profile: Profile;
+  /** The server's time, from which a phone learns how wrong its own clock is. */
+  now: Instant;
 }
 
 /**

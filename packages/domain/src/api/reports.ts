@@ -1,6 +1,12 @@
 import type { Day, Instant, Person } from '../model';
 import type { Reason } from '../messages';
 
+/** Days in the factory's zone, both included. */
+export interface Period {
+  from?: Day;
+  to?: Day;
+}
+
 export interface Yield {
   tested: number;
   passedFirstTime: number;
@@ -33,6 +39,22 @@ export interface Reading extends TestedUnit {
   max: number | null;
   unit: string | null;
   outOfRange: boolean;
+}
+
+export interface ChartPoint {
+  at: Instant;
+  value: number;
+  outOfRange: boolean;
+}
+
+/** The readings of one check that were judged by the same limits. `GET /quality/chart` gives `{series}`. */
+export interface ReadingSeries extends Pick<Reading, 'min' | 'max' | 'unit'> {
+  models: string[];
+  /** How many readings there are, and how many of them are out of range, drawn or not. */
+  total: number;
+  outOfRange: number;
+  /** Oldest first. */
+  points: ChartPoint[];
 }
 
 /** `GET /deliveries/carriers`. */

@@ -42,6 +42,7 @@ export const ROUTES = {
   'POST /units/import': ADMIN,
   'GET /units/export.csv': ADMIN,
   'GET /units/labels.pdf': ADMIN,
+  'GET /units/recall.csv': QUALITY,
   'GET /units/:id': ROLES,
   'PATCH /units/:id': ADMIN,
   'DELETE /units/:id': ADMIN,
@@ -91,7 +92,15 @@ export const ROUTES = {
   'PATCH /recipes/:id': ADMIN,
   'DELETE /recipes/:id': ADMIN,
 
+  'GET /instruments': STAFF,
+  'POST /instruments': ADMIN,
+  'PATCH /instruments/:id': ADMIN,
+  'POST /instruments/:id/certificate': ADMIN,
+
   'GET /quality': QUALITY,
+  'GET /quality/log.pdf': QUALITY,
+  'GET /quality/log.csv': QUALITY,
+  'GET /quality/chart': QUALITY,
   'GET /quality/attempts': QUALITY,
   'GET /quality/readings': QUALITY,
   'GET /quality/readings.csv': QUALITY

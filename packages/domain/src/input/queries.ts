@@ -1,11 +1,51 @@
 import { LIMITS } from '../limits';
 import { FUELS, STAGES, STATUSES } from '../model';
-import { choice, day, form, optionalChoice, optionalText, reference, requiredText, text, whole } from './fields';
+import {
+  because,
+  REQUIRED,
+  choice,
+  day,
+  form,
+  optionalChoice,
+  optionalText,
+  reference,
+  requiredText,
+  text,
+  whole
+} from './fields';
 
 const page = { cursor: text(1000), limit: whole(1, LIMITS.pageMax).default(LIMITS.pageDefault) };
 
+/** Days in the factory's zone. Both are included, and either may be left out. */
+const period = {
+  from: day(),
+  to: day().test({
+    message: because('period_backwards'),
+    test: (to, { parent: { from } }) => !to || !from || from <= to
+  })
+};
+
+/** A search is by one thing, so that no filter is silently left out of a recall. */
+const searchedAlone = (...others: string[]) =>
+  text().test({
+    message: because('one_search'),
+    test: (value, { parent }) => !value || others.every((other) => !parent[other])
+  });
+
+const recall = {
+  ...period,
+  part: searchedAlone('serial', 'q', 'instrument'),
+  instrument: searchedAlone('serial', 'q')
+};
+
+export const periodQuery = form(period);
+export const recallQuery = form({
+  ...recall,
+  part: recall.part.test({ message: REQUIRED, test: (part, { parent }) => Boolean(part || parent.instrument) })
+});
+
 export const pageQuery = form(page);
-export const unitsQuery = form({ ...page, serial: text(), q: text() });
+export const unitsQuery = form({ ...page, ...recall, serial: text(), q: text() });
 
 export const tasksQuery = form({
   ...page,
@@ -26,8 +66,16 @@ export const importQuery = form({ preview: choice(['true', 'false']) });
 export const labelsQuery = form({ ids: requiredText(LIMITS.labels * (LIMITS.code + 1)) });
 
 /** With `week` or `model`, first attempts only. `failedKey` is a check's key; `instrument` one whole instrument ID. */
-export const attemptsQuery = form({ ...page, week: day(), model: text(), failedKey: text(), instrument: text() });
-export const readingsQuery = form({ ...page, key: requiredText(), model: text() });
+export const attemptsQuery = form({
+  ...page,
+  ...period,
+  week: day(),
+  model: text(),
+  failedKey: text(),
+  instrument: text()
+});
+export const chartQuery = form({ ...period, key: requiredText(), model: text() });
+export const readingsQuery = form({ ...page, ...period, key: requiredText(), model: text() });
 
 /** Without a `key`, the readings of every check. */
-export const readingsExportQuery = form({ key: text(), model: text() });
+export const readingsExportQuery = form({ ...period, key: text(), model: text() });

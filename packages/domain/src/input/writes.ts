@@ -43,6 +43,8 @@ const create = { ...write, id: id() };
 const edit = { ...write, version: whole(0), was: valuesSeen() };
 /** A digest of all that the author was shown. */
 const seen = text(LIMITS.code);
+/** When a verdict was given, by the server's clock as a phone reckons it. Instruments are judged at that moment. */
+const reckonedAt = instant();
 /** The attempt that an edit was made for. It is never applied to another. */
 const attempt = whole(1);
 const taskId = reference().required(REQUIRED);
@@ -118,6 +120,7 @@ export const editTaskSchema = form({
   version: versionUnless(coversTaskEdit),
   was: valuesSeen(),
   seen,
+  reckonedAt,
   attempt,
   answers,
   notes: text(LIMITS.notes),
@@ -169,6 +172,7 @@ export const handoverSchema = form({
   taskId,
   version: versionUnless((body) => Boolean(body.seen)),
   seen,
+  reckonedAt,
   attempt,
   customerName: keptText(),
   customerRole: optionalText(),
@@ -213,7 +217,7 @@ export const newsReportSchema = form({
 
 export const badNewsSchema = form({ reports: list(newsReportSchema, LIMITS.badNewsReports).required(REQUIRED) });
 
-export const holdSchema = form({ ...create, reason: requiredText(LIMITS.notes), attachmentIds });
+export const holdSchema = form({ ...create, reason: requiredText(LIMITS.notes), attachmentIds, groupId: id() });
 export const noteSchema = form({ ...write, note: requiredText(LIMITS.notes) });
 export const decisionSchema = noteSchema.shape({ decision: choice(DAMAGE_DECISIONS).required(REQUIRED) });
 

@@ -1,4 +1,5 @@
 export * from './checklist';
+export * from './instrument';
 export * from './news';
 export * from './people';
 export * from './records';

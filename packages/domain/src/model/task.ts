@@ -1,4 +1,5 @@
 import type { ChecklistItem, TemplateRef } from './checklist';
+import type { Calibration } from './instrument';
 import type {
   AttachmentPurpose,
   Category,
@@ -145,6 +146,8 @@ export interface StageRecords {
   inspectionItems?: ChecklistItem[];
   payment?: Payment;
   handover?: Handover | null;
+  /** Fixed at the verdict. Absent if the checklist named no instrument, or the register was empty. */
+  calibration?: Calibration;
 }
 
 export type Outcome = 'pass' | 'fail' | 'verified' | 'rejected' | 'stopped' | 'sent_back';

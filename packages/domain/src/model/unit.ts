@@ -39,6 +39,8 @@ export interface Hold extends Stamp {
   /** `late` is bad news that is not on its task. */
   source: 'staff' | 'damage' | 'late';
   news?: ReportedNews;
+  /** Shared by the holds of one recall. An oven has at most one open hold of a group. */
+  groupId?: string;
   /** The edit with this news is right behind it, so nobody has been notified. It stops the oven all the same. */
   quiet?: boolean;
   /** Photos on one of the unit's tasks. All staff can open them. */

@@ -18,7 +18,7 @@ import {
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import type { UnitUpdate } from './unit-update';
 import { checklistBlockers, gateBlockers, missing, type AtGate } from './gate';
-import { approve, blankReport, freeze, openNext, prepare, reopenTest } from './lifecycle';
+import { approve, blankReport, freeze, openNext, prepare, recordCalibration, reopenTest } from './lifecycle';
 
 interface Why {
   reason: string | null;
@@ -254,5 +254,6 @@ export function act(update: UnitUpdate, stage: Stage, { type, reason = null, cat
   assertClear(rule.blockers?.(update.unit, task, update.context) ?? []);
 
   update.log(type, { stage, detail: reason, audience: rule.audience });
+  if (rule.isVerdict) recordCalibration(update, stage);
   rule.apply(update, task, { reason, category });
 }

@@ -1,4 +1,4 @@
-import type { Access, Actor, Colleague, FactorySettings, Instant, Stamp, Template, Unit } from '../model';
+import type { Access, Actor, Colleague, FactorySettings, Instant, Instrument, Stamp, Template, Unit } from '../model';
 
 /** All that a rule may know beside the records that it is given. */
 export interface Context {
@@ -6,6 +6,10 @@ export interface Context {
   now: Instant;
   templates: readonly Template[];
   settings: FactorySettings;
+  /** The whole register. */
+  instruments: readonly Instrument[];
+  /** When the command in hand was made: by its device's clock, and by the server's as a phone reckons that. */
+  made?: { doneAt?: Instant; reckonedAt?: Instant };
   colleague(id: string): Colleague | undefined;
   /** For a recipe: the unit that `unitIdOfRecipe` names. A phone may not have it. */
   unit?(id: string): Pick<Unit, 'serial' | 'model'> | null | undefined;
@@ -24,7 +28,7 @@ export const stampOf = ({ actor, now }: Context, doneAt?: Instant): Stamp => ({
 });
 
 /** The fields that say who last changed a versioned record. */
-export const revisedBy = ({ actor, now }: Context, version: number) => ({
+export const revisedBy = ({ actor, now }: Pick<Context, 'actor' | 'now'>, version: number) => ({
   version,
   updatedAt: now,
   updatedBy: actor.id,

@@ -37,7 +37,7 @@ export function authorize(actor: Actor, file: UnitFile | null, command: Command)
 }
 
 function change(file: UnitFile, command: Command<ChangeType>, context: Context): Execution {
-  const update = new UnitUpdate(file, context, command.body.doneAt);
+  const update = new UnitUpdate(file, { ...context, made: command.body }, command.body.doneAt);
   ruleOf(command).apply(update, command);
   liftLandedHolds(update);
   const refusal = update.declined;

@@ -1,10 +1,11 @@
 import { faultIn, gapsIn } from '../checklist';
 import { STAGE_RULES, STAGES, type Hold, type Stage, type Task, type Unit } from '../model';
 import type { Obstacle } from '../refusal';
+import { instrumentBlockers, type AtRegister } from '../register/calibration';
 import type { Context } from './context';
 
 /** Who stands at a gate. On a phone, an oven that is on its way counts as delivered, and the server judges again. */
-export type AtGate = Pick<Context, 'actor' | 'provisional'>;
+export type AtGate = Pick<Context, 'actor'> & AtRegister;
 
 export const missing = (field: string): Obstacle => ({ code: 'required', params: { field } });
 
@@ -60,6 +61,7 @@ export function gateBlockers(unit: Unit, task: Task, at: AtGate): Obstacle[] {
     ...undone.map((stage): Obstacle => ({ code: 'stage_undone', params: { stage } })),
     ...troubleElsewhere(unit, task),
     ...shipmentGaps(task),
-    ...checklistBlockers(task)
+    ...checklistBlockers(task),
+    ...instrumentBlockers(unit, task, at)
   ];
 }

@@ -4,7 +4,7 @@ import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import { digestOf } from '../text';
 import { closed } from './actions';
 import { gateBlockers, type AtGate } from './gate';
-import { approve, takeIfUnassigned } from './lifecycle';
+import { approve, recordCalibration, takeIfUnassigned } from './lifecycle';
 import { assertTaskSeen } from './seen';
 import { shownNow, STATEMENT_FORMATS, statementFormatFor, tasksSignedWith } from './statement';
 import type { UnitUpdate } from './unit-update';
@@ -64,6 +64,7 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
   assertTaskSeen(update.unit, task, update.stamp.by.id, 'handover', body.seen);
 
   takeIfUnassigned(update, stage);
+  recordCalibration(update, stage);
   for (const closing of tasksSignedWith(update, stage)) {
     const record: Handover = {
       id,

@@ -1,5 +1,6 @@
 import type { Command } from '../api/commands';
 import { STAGE_RULES, STAGES, type DamageCase, type Hold, type Role, type Unit } from '../model';
+import { holdOfGroup } from '../recall';
 import { notFound, refuse } from '../refusal';
 import type { UnitUpdate } from './unit-update';
 import { blankWork, freeze, reopenTest } from './lifecycle';
@@ -10,7 +11,7 @@ const rolesAtWork = ({ stages }: Unit): Role[] =>
     (stage) => STAGE_RULES[stage].role
   );
 
-type NewHold = Pick<Hold, 'id' | 'reason' | 'source' | 'attachmentIds' | 'news' | 'quiet'>;
+type NewHold = Pick<Hold, 'id' | 'reason' | 'source' | 'attachmentIds' | 'news' | 'quiet' | 'groupId'>;
 
 export const everHeld = (unit: Unit, id: string) =>
   [...unit.holds, ...unit.releasedHolds].some((hold) => hold.id === id);
@@ -30,8 +31,12 @@ export function placeHold(update: UnitUpdate, hold: NewHold): void {
 }
 
 /** A hold does not wait for its photos, so they need not have arrived. */
-export const hold = (update: UnitUpdate, { id, body: { reason, attachmentIds = [] } }: Command<'hold'>) =>
-  placeHold(update, { id, reason, attachmentIds, source: 'staff' });
+export function hold(update: UnitUpdate, { id, body }: Command<'hold'>): void {
+  const { reason, attachmentIds = [], groupId } = body;
+  // A recall that is taken up again, or that two people make at once, holds each oven once.
+  if (groupId && holdOfGroup(update.unit, groupId)) return;
+  placeHold(update, { id, reason, attachmentIds, source: 'staff', ...(groupId && { groupId }) });
+}
 
 /** @param landed nobody released it: its news has reached the task. */
 export function liftHold(update: UnitUpdate, id: string, note: string, landed = false): void {

@@ -10,6 +10,7 @@ import {
   type TemplateRef,
   type TemplateStage
 } from '../model';
+import { calibrationOf } from '../register/calibration';
 import { closestTemplate } from '../templates/templates';
 import { revisedBy } from './context';
 import type { UnitUpdate } from './unit-update';
@@ -48,6 +49,7 @@ export const blankWork = (unitId: string, stage: Stage) => ({
   attachments: [],
   rework: null,
   sealed: null,
+  calibration: undefined,
   assigneeId: null,
   assigneeName: null,
   ...STAGE_RULES[stage].records?.(taskIdOf(unitId, stage))
@@ -92,6 +94,12 @@ export function approve(update: UnitUpdate, stage: Stage, changes: Partial<Task>
   update.revise(stage, { status: 'approved', sealed: update.task(stage).sealed ?? update.stamp, ...changes });
 }
 
+/** Writes each instrument's due date onto the task, so that a later calibration cannot change what the record says. */
+export function recordCalibration(update: UnitUpdate, stage: Stage): void {
+  const task = update.task(stage);
+  if (!task.sealed) update.annotate(stage, { calibration: calibrationOf(update.unit, task, update.context) });
+}
+
 /** Adds a copy of the task as it stands to its attempts. */
 export function freeze(
   update: UnitUpdate,
@@ -118,6 +126,7 @@ export function freeze(
     inspectionItems: task.inspectionItems,
     payment: task.payment,
     handover: task.handover,
+    calibration: task.calibration,
     ...update.stamp
   };
   update.revise(stage, { attempts: [...task.attempts, attempt] });

@@ -9,6 +9,7 @@ import {
   type UnitFile
 } from '@ovens/domain';
 import type { Block, Report } from '../content';
+import { calibrationParts } from './calibration';
 import { answersTable, starterNote } from './checklist';
 import { journeysOf, type Journey } from './journeys';
 import { gallery } from './photos';
@@ -109,6 +110,9 @@ export function certificate(file: UnitFile, printing: Printing): Report {
     ),
     starterNote(signedLists.find((template) => template?.starter)),
     ...handovers.flatMap((handover) => signedParts(handover, file.unit.openItems, printing)),
+    ...SITE_STAGES.flatMap((stage) =>
+      calibrationParts(work(stage)?.calibration, `${term('stage', stage)} instruments`)
+    ),
     ...SITE_STAGES.flatMap((stage) => photoParts(journey, stage, handovers, file.unit.openItems, printing))
   ]);
 }

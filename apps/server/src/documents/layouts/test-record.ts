@@ -1,5 +1,6 @@
 import { isFailing, sayHold, term, type Attempt, type Hold, type Task, type Unit } from '@ovens/domain';
 import type { Block, Report, Styled } from '../content';
+import { calibrationParts } from './calibration';
 import { starterNote, testTable } from './checklist';
 import { gallery } from './photos';
 import { fact, facts, heading, muted, note, ovenFacts, subheading, type Part, type Printing } from './printing';
@@ -71,6 +72,7 @@ function attemptParts(test: Test, previous: Test | undefined, printing: Printing
       ),
     test.notes && note('plain', 'Notes', test.notes),
     testTable(items, printing),
+    ...calibrationParts(verdict?.calibration),
     attachments.length > 0 && subheading('Photos'),
     gallery(attachments, printing, { items, remarks: ({ later }) => [later && 'Added after the verdict'] })
   ];

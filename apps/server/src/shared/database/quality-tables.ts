@@ -32,3 +32,6 @@ export interface QualityTables {
 }
 
 export type Tally = QualityTables['tallies'];
+
+/** A test's `seq` is the time of its verdict in milliseconds times this, plus its place among those of that moment. */
+export const TESTS_A_MILLISECOND = 1_000;

@@ -1,4 +1,4 @@
-import type { Role, SessionEnding, Stage, Status, TemplateStage } from '@ovens/domain';
+import type { Role, SessionEnding, Stage, Status, TemplateStage, Trace } from '@ovens/domain';
 import type { Kysely } from 'kysely';
 import type { QualityTables } from './quality-tables';
 
@@ -68,7 +68,10 @@ export interface Schema extends QualityTables {
   checklists: { id: string; doc: string };
   /** The whole factory's counts have an empty `dealerKey`. */
   counts: { dealerKey: string; stage: Stage; status: Status; total: number };
-  /** Holds, inspections and photos, which routes name without their unit. A photo has a stage and a file. */
+  /**
+   * Holds, inspections and photos, which routes name without their unit. A photo has a stage and a file.
+   * The photos of calibration certificates are here too, so that one table names every file that a backup must take.
+   */
   parts: { id: string; unitId: string; stage: Stage | null; fileKey: string | null };
   /** A `doc` here is in the short form of `store/history-doc.ts`. */
   history: { unitId: string; seq: number; doc: string };
@@ -101,6 +104,9 @@ export interface Schema extends QualityTables {
     seq: number;
     doc: string;
   };
+  instruments: { id: string; seq: number; doc: string };
+  /** The parts and instruments that each task names, for a recall. */
+  traces: Trace & { unitId: string; stage: Stage; position: number };
   recipes: { id: string; unitId: string | null; seq: number; doc: string };
   maintenance: { id: string; unitId: string; place: string; seq: number; doc: string };
 }

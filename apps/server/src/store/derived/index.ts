@@ -6,8 +6,9 @@ import { counts } from './counts';
 import type { Derivation } from './derivation';
 import { quality } from './quality';
 import { detailTails, serialTails } from './tails';
+import { traces } from './traces';
 
-const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, quality];
+const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, quality, traces];
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {

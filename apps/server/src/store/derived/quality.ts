@@ -2,11 +2,12 @@ import {
   dayOf,
   identityKey,
   inspectedShipments,
-  instrumentsIn,
   isFailing,
   isFirstAttempt,
+  keysFinding,
   LIMITS,
   measuresOf,
+  tagsIn,
   weekOf,
   yieldOf,
   type Attempt,
@@ -16,11 +17,10 @@ import {
   type Unit
 } from '@ovens/domain';
 import type { Db } from '../../shared/database/schema';
+import { TESTS_A_MILLISECOND } from '../../shared/database/quality-tables';
 import { readSettings } from '../settings.repository';
 import type { Derivation } from './derivation';
 import { addToTally } from './tallies';
-
-const TESTS_A_MILLISECOND = 1_000;
 
 /** Tests sort by the time of their verdict, so that a rebuild lists them in the same order. */
 async function testNumberAt(db: Db, at: Instant): Promise<number> {
@@ -47,8 +47,12 @@ async function recordChecks(db: Db, seq: number, modelKey: string, { items }: At
     }
   }
   // A word longer than any search could never be found.
-  const instruments = instrumentsIn(items).filter(({ length }) => length <= LIMITS.line);
-  for (const mark of instruments) await db.insertInto('testMarks').values({ kind: 'instrument', mark, seq }).execute();
+  const instruments = items
+    .flatMap(tagsIn)
+    .flatMap(keysFinding)
+    .filter(({ length }) => length <= LIMITS.line);
+  for (const mark of new Set(instruments))
+    await db.insertInto('testMarks').values({ kind: 'instrument', mark, seq }).execute();
 }
 
 /** A unit's serial and model are locked from its first verdict, and it can no longer be deleted, so rows never change. */

@@ -3,11 +3,13 @@ import { core } from './0001-core';
 import { quality } from './0002-quality';
 import { packedTasks } from './0003-packed-tasks';
 import { search } from './0004-search';
+import { register } from './0005-register';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0001-core': core,
   '0002-quality': quality,
   '0003-packed-tasks': packedTasks,
-  '0004-search': search
+  '0004-search': search,
+  '0005-register': register
 };

@@ -90,6 +90,12 @@ export const term = {
     repair: 'Repair on site',
     return: 'Return to factory'
   },
+  instrumentState: {
+    in_date: 'In date',
+    overdue: 'Overdue',
+    retired: 'Out of service',
+    unknown: 'Not in the register'
+  },
   purpose: {
     photo: 'Photo',
     signature: 'Signature',
@@ -147,6 +153,13 @@ export const term = {
     technicianId: 'Technician',
     work: 'Work done',
     parts: 'Parts used',
+    tag: 'Tag',
+    dueOn: 'Calibration due',
+    retired: 'Out of service',
+    part: 'Part serial or lot',
+    instrument: 'Instrument tag',
+    from: 'From',
+    to: 'To',
     title: 'Title',
     tempC: 'Temperature (°C)',
     minutes: 'Time (minutes)',

@@ -92,6 +92,12 @@ export const term: typeof english = {
     repair: 'Reparar en el sitio',
     return: 'Devolver a fábrica'
   },
+  instrumentState: {
+    in_date: 'Vigente',
+    overdue: 'Vencido',
+    retired: 'Fuera de servicio',
+    unknown: 'No está en el registro'
+  },
   purpose: {
     photo: 'Foto',
     signature: 'Firma',
@@ -149,6 +155,13 @@ export const term: typeof english = {
     technicianId: 'Técnico',
     work: 'Trabajo realizado',
     parts: 'Piezas usadas',
+    tag: 'Etiqueta',
+    dueOn: 'Vencimiento de la calibración',
+    retired: 'Fuera de servicio',
+    part: 'Serie o lote de la pieza',
+    instrument: 'Etiqueta del instrumento',
+    from: 'Desde',
+    to: 'Hasta',
     title: 'Título',
     tempC: 'Temperatura (°C)',
     minutes: 'Tiempo (minutos)',

@@ -1,0 +1,91 @@
+// What the register says of the instruments that a checklist names.
+import { dayOf } from '../calendar';
+import {
+  STAGE_RULES,
+  type Calibration,
+  type Day,
+  type Instant,
+  type Instrument,
+  type InstrumentEntry,
+  type InstrumentState,
+  type InstrumentUsed,
+  type Stage,
+  type Task,
+  type Unit
+} from '../model';
+import type { Obstacle } from '../refusal';
+import type { Context } from '../workflow/context';
+import { sameTag, tagsIn, withoutRepeats } from './tags';
+
+export type AtRegister = Pick<Context, 'instruments' | 'settings' | 'now' | 'made' | 'provisional'>;
+
+/** The register as it stood at one moment, and the day on which due dates are judged. */
+export interface RegisterThen {
+  entries: InstrumentEntry[];
+  day: Day;
+}
+
+const earlierOf = (a: Instant, b: Instant) => (a < b ? a : b);
+
+/** An instrument that was entered after a test is judged on its first entry, since the register was only catching up. */
+function entryAt(instrument: Instrument, moment: Instant): InstrumentEntry {
+  const entries = [...instrument.earlier, instrument];
+  return entries.findLast(({ updatedAt }) => updatedAt <= moment) ?? entries[0] ?? instrument;
+}
+
+/**
+ * The register as it stood when a verdict was given.
+ *
+ * A phone says when that was by the server's clock, so neither a late sync nor its own clock changes the outcome. Any
+ * other caller gives at most its own time. That is believed only if the oven existed by then, and names the day alone.
+ */
+export function registerAt({ instruments, settings, now, made, provisional }: AtRegister, unit: Unit): RegisterThen {
+  const { reckonedAt, doneAt } = made ?? {};
+  if (!reckonedAt) {
+    const believed = doneAt && doneAt >= unit.createdAt ? earlierOf(doneAt, now) : now;
+    return { entries: [...instruments], day: dayOf(believed, settings.timeZone) };
+  }
+  // On a phone, `now` comes from the very clock that is in doubt.
+  const moment = provisional ? reckonedAt : earlierOf(reckonedAt, now);
+  const entries = instruments.map((instrument) => entryAt(instrument, moment));
+  const begun = entries.some(({ updatedAt }) => updatedAt <= moment);
+  return { entries: begun ? entries : [], day: dayOf(moment, settings.timeZone) };
+}
+
+export function stateOn({ retired, dueOn }: InstrumentEntry, day: Day): InstrumentState {
+  if (retired) return 'retired';
+  return dueOn < day ? 'overdue' : 'in_date';
+}
+
+export function lookUp(tag: string, { entries, day }: RegisterThen): InstrumentUsed {
+  // If a tag has passed from one instrument to another, the one that had it first is the one that was in use.
+  const [entry] = entries
+    .filter((candidate) => sameTag(candidate.tag, tag))
+    .sort((a, b) => a.updatedAt.localeCompare(b.updatedAt));
+  if (!entry) return { tag, name: null, dueOn: null, state: 'unknown' };
+  return { tag: entry.tag, name: entry.name, dueOn: entry.dueOn, state: stateOn(entry, day) };
+}
+
+/** A technician may bring instruments of their own to a site. The record says that they are not in the register. */
+export const stopsGate = (state: InstrumentState, stage: Stage) =>
+  state !== 'in_date' && !(state === 'unknown' && STAGE_RULES[stage].atSite);
+
+/** A sealed checklist was judged when it was sealed, and can no longer be put right. */
+export function instrumentBlockers(unit: Unit, task: Task, at: AtRegister): Obstacle[] {
+  const register = registerAt(at, unit);
+  if (task.sealed || !register.entries.length) return [];
+  return task.items.flatMap((item) =>
+    tagsIn(item).flatMap((typed): Obstacle[] => {
+      const { tag, dueOn, state } = lookUp(typed, register);
+      if (state === 'in_date' || !stopsGate(state, task.stage)) return [];
+      return [{ code: `instrument_${state}`, params: dueOn ? { tag, dueOn } : { tag }, itemId: item.id }];
+    })
+  );
+}
+
+export function calibrationOf(unit: Unit, task: Task, at: AtRegister): Calibration | undefined {
+  const register = registerAt(at, unit);
+  const tags = withoutRepeats(task.items.flatMap(tagsIn));
+  if (!tags.length || !register.entries.length) return undefined;
+  return { day: register.day, instruments: tags.map((tag) => lookUp(tag, register)) };
+}

@@ -1,0 +1,3 @@
+export * from './calibration';
+export * from './instruments';
+export * from './tags';
