@@ -12,7 +12,8 @@ const pickDay = ({ page }, label, day) => page.getByLabel(label, { exact: true }
 it('edits only what was changed on a unit, marks a draft, and shows both values of a clash', async () => {
   const { id } = await factory.server.oven({ serial: 'SN-1' });
   const admin = await factory.phoneOf('admin');
-  await admin.go(`/unit/${id}`);
+  await admin.tab('Units');
+  await admin.tap(/^SN-1/);
   await admin.tap('Edit unit');
   await admin.type('Dealer ID', 'D-9');
   await admin.tap('Back');
@@ -151,6 +152,15 @@ it('gives a queue its facts and its rows’ own filters, with the task beside it
   await shipping.seesNo('SN-1');
   await shipping.type(SEARCH, 'trk 1234');
   await shipping.seesButton(/^SN-2/);
+});
+
+it('closes the task beside a queue after its verdict', async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' }, 'dispatch');
+  const shipping = await factory.phoneOf('shipping', LAPTOP);
+  await shipping.openTask('Shipping', oven.serial);
+  await shipping.confirm(/^Mark delivered/);
+  await shipping.seesButton(/^SN-1.*Awaiting inspection/);
+  await until(() => !shipping.page.url().includes('open='), 'the task to close');
 });
 
 it('counts an import’s errors truly, and prints labels for the ovens just imported or those chosen', async () => {

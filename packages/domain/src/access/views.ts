@@ -2,7 +2,6 @@ import {
   STAGE_RULES,
   type Actor,
   type Attachment,
-  type DamageCase,
   type Hold,
   type Inspection,
   type PaymentStatus,
@@ -49,9 +48,6 @@ export function rowOf(unit: Unit, task: Task): TaskRow {
 }
 
 export const viewRow = (actor: Actor, row: TaskRow): TaskRow => viewFields(TASK_ROW, row, actor);
-
-/** An installer is shown the damage that the factory decided to live with or repair. */
-export const isDamageShownToInstaller = ({ decision }: DamageCase) => decision !== null && decision.type !== 'return';
 
 /**
  * Photos follow their task, but all staff see those of a hold, also after its release, when the rework begins. A hold
