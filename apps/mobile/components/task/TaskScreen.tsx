@@ -43,14 +43,12 @@ function Task({ unit, stage }: PartProps) {
 export function TaskScreen() {
   const { t } = useWords();
   const id = useRecordId();
-  const { id: userId } = useProfile();
   const { unitId = '', stage = 'production' } = parseTaskId(id) ?? {};
   const { searching } = useOpenedUnit(unitId, (view) => view.task(id) !== undefined);
   const unit = useUnit(unitId);
   const found = useTaskPart(unitId, stage, () => true);
-  // After Switch user the rows are laid out afresh, since whose comments are a colleague's has changed.
   return unit && found ? (
-    <Task key={`${id}/${userId}`} unit={unit} stage={stage} />
+    <Task key={id} unit={unit} stage={stage} />
   ) : (
     <MissingScreen title={t('task.title')} searching={searching} />
   );
