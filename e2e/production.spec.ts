@@ -84,6 +84,7 @@ it("switches user on the same task, and the verdict carries the new tester's nam
   await tester.synced();
   await tester.tap('Switch user');
   await tester.signIn('tester2@test.example');
+  await tester.sees('production: Yes');
   await tester.confirm('Pass tester2');
   await until(async () => (await oven.task('production')).status === 'approved');
   expect((await oven.task('production')).attempts[0].by.name).toBe('tester2');

@@ -155,10 +155,9 @@ describe('a verdict', () => {
   it("made offline leaves a colleague's No standing", async () => {
     const { ana, ben, task, valueOf } = await bench();
     await ana.fill((await task()).items);
-    await ana.synced();
+    await ben.sees('100%');
     await ana.goOffline();
     await ana.confirm(/^Pass/);
-    await ben.sees('100%');
     await ben.answer('Heat system', 'No');
     await until(async () => (await valueOf('Heat system')) === 'false');
     await ana.goOnline();
@@ -197,6 +196,7 @@ describe('a verdict', () => {
     await ana.goOnline();
     await ana.sees('Rejected · Cheque bounced');
     await ana.sees(/^Last decision · Ben/);
+    expect(await ana.page.getByText(/^SN-1: saved/).count()).toBe(0);
     expect((await task()).status).toBe('rejected');
   });
 
@@ -250,14 +250,15 @@ describe('a verdict', () => {
 
 describe('a late phone', () => {
   it('sends the rest of a test when one check has left the list, and keeps that answer readable', async () => {
-    const { ana, ben, task, becomes } = await bench();
+    const { ana, ben, oven, task, becomes } = await bench();
     await ana.goOffline();
     await ana.fill((await task()).items);
     await ana.confirm(/^Pass/);
     const { admin } = factory.server;
-    const { items, name, revision } = await ok(admin.get('/templates/production'));
+    const { items } = await ok(admin.get('/templates/production'));
     const kept = items.filter(({ label }) => !label.startsWith('Insulation'));
-    await ok(admin.put('/templates/production', { name, revision, items: kept }));
+    await ok(admin.put('/templates/production?model=Deck%203', { name: 'Deck 3 test', items: kept }));
+    await ok(admin.patch(`/units/${oven.id}`, { version: (await oven.unit()).version, model: 'Deck 3' }));
     await ben.sees('0 of 5 required');
     await ana.goOnline();
     await ben.sees('5 of 5 required');
@@ -267,6 +268,7 @@ describe('a late phone', () => {
     await ana.tap('Dismiss');
     await ana.tap('Reapply');
     await inSheet(ana, 'No longer on the checklist (you saw Yes)');
+    await inSheet(ana, 'Now Deck 3 (you saw Deck 2)');
     await ana.tap('Yes, reapply');
     await becomes('approved');
   });
@@ -323,7 +325,9 @@ describe('a late phone', () => {
   it("holds the oven with a former dealer's damage report, and keeps its photo", async () => {
     const { oven, dealer } = await lateReport('Damaged');
     const admin = await factory.phoneOf('admin');
-    await ok(factory.server.admin.patch(`/units/${oven.id}`, { version: (await oven.unit()).version, dealerId: 'D-2' }));
+    await ok(
+      factory.server.admin.patch(`/units/${oven.id}`, { version: (await oven.unit()).version, dealerId: 'D-2' })
+    );
     await dealer.goOnline();
     await admin.seesButton(/^SN-1.*On hold/);
     await dealer.tap('Some edits were not applied');

@@ -1,7 +1,7 @@
 import { Refusal } from '@ovens/domain';
-import type { Intent } from '@ovens/sync';
+import type { Intent, Unapplied } from '@ovens/sync';
 import { isOffline, useQueue } from '@/store/queue';
-import { toast } from '@/store/toast';
+import { toast, useToast } from '@/store/toast';
 import { useLink } from './useRecords';
 import { useWords } from './useWords';
 
@@ -19,6 +19,23 @@ export function useSave() {
   const { engine, sync } = useLink();
   const { t, reason } = useWords();
 
+  const refusedAmong = (ids: string[]) =>
+    engine.status.notApplied.flatMap(({ entries }) => entries).find(({ edit }) => ids.includes(edit.id));
+  const announce = ({ edit, error }: Unapplied) => {
+    const cause = error ?? edit.setback?.error;
+    toast(t('sync.refused', { title: edit.title, reason: cause && reason(cause) }));
+  };
+
+  /** The refusal may come while "saved" is still on screen. It then takes that message's place. */
+  function sayWaiting(message: string, ids: string[]): void {
+    toast(message);
+    const unsubscribe = engine.subscribe(() => {
+      if (useToast.getState().message !== message) return unsubscribe();
+      const refused = refusedAmong(ids);
+      if (refused) announce(refused);
+    });
+  }
+
   /** @param saved what to say if it is not refused. Left out, only a refusal is announced. */
   return async (given: Intent | Intent[], saved?: string): Promise<SaveResult> => {
     const intents = [given].flat();
@@ -27,8 +44,7 @@ export function useSave() {
       await Promise.race([sync(), new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
     }
 
-    const entries = engine.status.notApplied.flatMap((work) => work.entries);
-    const refused = entries.find(({ edit }) => ids.includes(edit.id));
+    const refused = refusedAmong(ids);
     if (refused) {
       const { setback, news } = refused.edit;
       // The form still holds what was typed. Bad news is never dropped, and neither is an edit that came with others.
@@ -36,14 +52,14 @@ export function useSave() {
         await engine.dismiss(refused);
         throw new Refusal(setback.status, setback.error, setback.error);
       }
-      const error = refused.error ?? setback?.error;
-      toast(t('sync.refused', { title: refused.edit.title, reason: error && reason(error) }));
+      announce(refused);
       return 'not applied';
     }
 
     const lane = intents[0]?.unitId ?? intents[0]?.id ?? '';
     const waiting = engine.queuedFor(lane).some(({ id }) => ids.includes(id));
-    if (saved) toast(waiting ? t('sync.savedWaiting', { saved }) : saved);
+    if (saved && waiting) sayWaiting(t('sync.savedWaiting', { saved }), ids);
+    else if (saved) toast(saved);
     return waiting ? 'waiting' : 'applied';
   };
 }

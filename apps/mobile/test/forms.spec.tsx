@@ -10,7 +10,10 @@ const mockDrafts = {
   get: (key) => mockStored.get(key),
   set: async (key, value) => void (value === undefined ? mockStored.delete(key) : mockStored.set(key, value))
 };
-jest.mock('@/store/session', () => ({ useSession: (select) => select({ link: { engine: { drafts: mockDrafts } } }) }));
+jest.mock('@/store/session', () => {
+  const drafts = { get: (key) => mockDrafts.get(key), set: (key, value) => mockDrafts.set(key, value) };
+  return { useSession: jest.requireActual('zustand').create(() => ({ link: { engine: { drafts } } })) };
+});
 
 const text = fields.optionalText(100);
 const schema = fields.form({ customer: text, site: text, dealerId: text });

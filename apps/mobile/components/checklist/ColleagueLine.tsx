@@ -1,4 +1,4 @@
-import type { ChecklistItem, ItemComment } from '@ovens/domain';
+import { rivalOf, type ChecklistItem, type ItemComment } from '@ovens/domain';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { dotted, Icon, Row } from '@/components/common';
@@ -18,13 +18,16 @@ interface ColleagueLineProps {
 /** What a colleague has done on a row. Its one line is there even when empty, so that their change moves nothing. */
 export function ColleagueLine({ item, comments, photos }: ColleagueLineProps) {
   const { t, answer } = useWords();
-  const { id } = useProfile();
+  const profile = useProfile();
   const { tones, colors } = useAppTheme();
-  const { doneBy } = item;
+  // A failing answer that the reader gave again still stands for the colleague who gave it first.
+  const doneBy = item.doneBy && rivalOf(item, profile);
   const line = dotted(
     ...comments.map(sayComment).reverse(),
     ...new Set(photos.map(({ by }) => t('checklist.photoBy', { name: by?.name }))),
-    doneBy && doneBy.id !== id && `${doneBy.name}: ${item.value === null ? t('checklist.cleared') : answer(item)}`
+    doneBy &&
+      doneBy.id !== profile.id &&
+      `${doneBy.name}: ${item.value === null ? t('checklist.cleared') : answer(item)}`
   );
   const unread = comments.length + photos.length > 0;
   const color = unread ? tones.warn.strong : colors.onSurfaceVariant;

@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { Card, Empty, Heading, RemoteState } from '@/components/common';
-import { linesOf, ListScreen, useIsInFront, useIsTab } from '@/components/navigation';
+import { linesOf, ListScreen, useIsTab } from '@/components/navigation';
 import { BarRow } from '@/components/quality/BarRow';
 import { useUnits } from '@/hooks/useRecords';
+import { useRemote } from '@/hooks/useRemote';
 import { useWords } from '@/hooks/useWords';
 import { reportService } from '@/service/resources';
-import { useQueue } from '@/store/queue';
 import { deliveryLines } from './deliveryLines';
 
 /** For the factory: what has not been inspected, by age, and which carriers damage ovens. */
@@ -15,14 +14,7 @@ export function DeliveriesScreen() {
   const { t } = words;
   const units = useUnits();
   const lines = useMemo(() => deliveryLines(units, words, false), [units, words]);
-  // The figures are the server's, so they are asked for again after each pull, and once the phone's own edits have gone.
-  const contact = useQueue(({ syncedAt, queued }) => `${syncedAt}/${queued === 0}`);
-  const carriers = useQuery({
-    queryKey: ['carriers', contact],
-    enabled: useIsInFront(),
-    queryFn: reportService.carriers,
-    placeholderData: (last) => last
-  });
+  const carriers = useRemote(['carriers'], reportService.carriers);
   return (
     <ListScreen
       root={useIsTab('deliveries')}

@@ -1,4 +1,4 @@
-import { followsSendBack, type Attempt } from '@ovens/domain';
+import { amountText, followsSendBack, type Attempt } from '@ovens/domain';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { RecordedItems } from '@/components/checklist';
@@ -9,7 +9,7 @@ import { useWords } from '@/hooks/useWords';
 import type { TaskProps } from './edits';
 
 function AttemptCard({ attempt, title, sentBack }: { attempt: Attempt; title: string; sentBack: boolean }) {
-  const { t, term, time, answer } = useWords();
+  const { t, term, time, answer, decimal } = useWords();
   const [open, setOpen] = useState(false);
   const { outcome, template, items, attachments, shipment, payment, handover } = attempt;
   const good = outcome === 'pass' || outcome === 'verified';
@@ -37,7 +37,13 @@ function AttemptCard({ attempt, title, sentBack }: { attempt: Attempt; title: st
         <Fact label={t('task.failingItems')}>{failing.map((item) => `${item.label}: ${answer(item)}`).join('\n')}</Fact>
         <Fact label={term('field', 'notes')}>{attempt.notes}</Fact>
         <Fact label={t('shipment.title')}>{dotted(shipment?.carrier, shipment?.trackingNo)}</Fact>
-        <Fact label={t('payment.title')}>{dotted(payment?.invoiceNo, payment?.amount, payment?.currency)}</Fact>
+        <Fact label={t('payment.title')}>
+          {dotted(
+            payment?.invoiceNo,
+            payment?.amount && decimal(amountText(payment.amount, payment.currency)),
+            payment?.currency
+          )}
+        </Fact>
         <Fact label={t('handover.signedBy')}>{handover?.customerName}</Fact>
         <PhotoStrip photos={attachments.filter(({ itemId }) => !itemId)} />
         {items.length > 0 && (

@@ -1,4 +1,4 @@
-import { canWork, isClosed, paymentStatusOf, type Unit } from '@ovens/domain';
+import { amountText, canWork, isClosed, paymentStatusOf, type Unit } from '@ovens/domain';
 import { Card, Fact, Section, Tag } from '@/components/common';
 import { VERBATIM } from '@/components/form';
 import { useProfile, useTaskPart } from '@/hooks/useRecords';
@@ -56,7 +56,12 @@ export function PaymentFields({ unit }: { unit: Unit }) {
         <PaymentTag unit={unit} />
         <Fact label={term('field', 'dealerId')}>{unit.dealerId}</Fact>
         <StageField {...about} {...VERBATIM} field="invoiceNo" saved={invoiceNo} />
-        <StageField {...about} inputMode="decimal" field="amount" saved={amount && decimal(amount)} />
+        <StageField
+          {...about}
+          inputMode="decimal"
+          field="amount"
+          saved={amount && decimal(amountText(amount, currency))}
+        />
         <StageField {...about} {...CODE} field="currency" saved={currency} placeholder="USD" />
         <Fact label={t('payment.reviewed')}>{reviewedAt && time(reviewedAt)}</Fact>
       </Card>
