@@ -58,7 +58,9 @@ export const readRoutes: Handlers = {
     const { store, actor, query } = call;
     const { serial = '', q = '', ...page } = parse(unitsQuery, query);
     const units = store.unitsFor(actor).map((unit) => viewUnit(actor, unit));
-    const found = unitsMatching(units, q).filter((unit) => matches(unit.serial, serial) && isRecalled(call, page, unit));
+    const found = unitsMatching(units, q).filter(
+      (unit) => matches(unit.serial, serial) && isRecalled(call, page, unit)
+    );
     return pageOf(found.reverse(), page);
   },
   'GET /units/choices': ({ store }): UnitChoices => ({
