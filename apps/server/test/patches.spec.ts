@@ -120,7 +120,7 @@ test.each([
     .write(({ db }) => db.updateTable('users').set(change).where('id', '=', leaver.profile.id).execute());
   await ok(phone.answer('Insulation', 'true'));
   await until(() => patchesIn(witness).length === 1);
-  await ok(server.admin.post(`/users/${leaver.profile.id}/reset`));
+  await ok(server.admin.patch(`/users/${leaver.profile.id}`, { active: false }));
   await until(() => stream.ended);
   witness.close();
   expect(patchesIn(stream)).toEqual([]);

@@ -46,7 +46,7 @@ test('a move is refused if the database holds a factory, or anything else', asyn
 test('a move that fails part-way leaves the database empty, and can be run again', async () => {
   const env = await target();
   expect(await command({ ...env, S3_BUCKET: 'no-such-bucket' }, 'move')).toEqual(refusal('Nothing was moved'));
-  await inDatabase(small, `insert into sessions values ('${'x'.repeat(65)}', 'u', '')`);
+  await inDatabase(small, `insert into sessions (id, userId, expiresAt) values ('${'x'.repeat(65)}', 'u', '')`);
   expect(await command(env, 'move')).toEqual(refusal('Data too long'));
   expect((await inDatabase(env, 'select * from units')).rows).toEqual([]);
   await inDatabase(small, "delete from sessions where userId = 'u'");
