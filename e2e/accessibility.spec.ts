@@ -30,7 +30,17 @@ function screens(ovens, readingKey) {
     ['/', 'Scan a label'],
     ['/units'],
     [`/units?open=${ovens.failed.id}`],
-    ...['/recipes', '/quality', '/deliveries', '/jobs', '/inbox', '/sync', '/switch-user'].map((path) => [path]),
+    ...[
+      '/recipes',
+      '/quality',
+      '/instruments',
+      '/recall',
+      '/deliveries',
+      '/jobs',
+      '/inbox',
+      '/sync',
+      '/switch-user'
+    ].map((path) => [path]),
     ...['/queue/production', '/unit/new', '/unit/import', '/recipe/new', '/tests?model=Deck 2'].map((path) => [path]),
     [`/readings?key=${readingKey}`],
     ['/admin', /^Factory settings/],

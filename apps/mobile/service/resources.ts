@@ -6,7 +6,10 @@ import {
   type ImportReport,
   type Invitation,
   type Page,
+  type Period,
   type QualitySummary,
+  type ReadingSeries,
+  type RecallSearch,
   type Reading,
   type TaskRow,
   type Template,
@@ -74,7 +77,8 @@ export const templateService = {
 export const settingsService = { update: (body: object) => api({ method: 'PATCH', path: '/settings', body }) };
 
 export const reportService = {
-  quality: () => get<QualitySummary>('/quality'),
+  quality: (period: Period) => get<QualitySummary>('/quality', { ...period }),
+  chart: (query: Query) => get<{ series: ReadingSeries[] }>('/quality/chart', query),
   attempts: (query: Query) => get<Page<TestedUnit>>('/quality/attempts', query),
   readings: (query: Query) => get<Page<Reading>>('/quality/readings', query),
   carriers: () => get<CarrierDamage>('/deliveries/carriers')
@@ -93,5 +97,8 @@ export const documentService = {
   report: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/report.pdf`, unit.serial),
   labels: (unitIds: readonly string[]) => share('/units/labels.pdf', '', { ids: unitIds.join() }),
   units: () => share('/units/export.csv', 'units'),
-  readings: () => share('/quality/readings.csv', '')
+  readings: (period: Period) => share('/quality/readings.csv', '', { ...period }),
+  testLog: (period: Period, format: 'pdf' | 'csv') =>
+    share(`/quality/log.${format}`, [period.from, period.to, 'test'].filter(Boolean).join('_'), { ...period }),
+  recall: (search: RecallSearch) => share('/units/recall.csv', search.part ?? search.instrument ?? '', { ...search })
 };

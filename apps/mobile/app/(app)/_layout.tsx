@@ -33,7 +33,10 @@ export default function AppStack() {
             'recipe/[id]/edit'
           )}
         </Stack.Protected>
-        <Stack.Protected guard={mayCall(profile.role, 'GET /quality')}>{screens('tests', 'readings')}</Stack.Protected>
+        <Stack.Protected guard={mayCall(profile.role, 'GET /quality')}>
+          {screens('tests', 'readings', 'recall')}
+        </Stack.Protected>
+        <Stack.Protected guard={mayCall(profile.role, 'GET /instruments')}>{screens('instruments')}</Stack.Protected>
       </Stack>
     </WithRail>
   );

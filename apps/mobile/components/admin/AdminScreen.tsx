@@ -22,6 +22,7 @@ export function AdminScreen() {
             detail={t('admin.quality')}
             onPress={go('/quality')}
           />
+          <Entry icon="text-search" title={t('recall.title')} detail={t('recall.detail')} onPress={go('/recall')} />
           <Entry
             icon="truck-outline"
             title={t('tabs.deliveries')}
@@ -42,6 +43,12 @@ export function AdminScreen() {
             title={t('templates.title')}
             detail={t('admin.templates')}
             onPress={go('/templates')}
+          />
+          <Entry
+            icon="ruler-square-compass"
+            title={t('instruments.title')}
+            detail={t('instruments.detail')}
+            onPress={go('/instruments')}
           />
           <Entry
             icon="factory"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button, Card, dotted, Fill, IconButton, Muted, Row, Tag } from '@/components/common';
 import { TypedInput } from '@/components/form';
+import { AnswerTools } from '@/components/instruments/AnswerTools';
 import { Place } from '@/components/navigation';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
 import { ClashAt } from '@/components/sync';
@@ -92,6 +93,7 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
           </Tag>
         )}
         <Control item={item} sink={sink} />
+        <AnswerTools item={item} sink={sink} />
         {'taskId' in sink && <ClashAt taskId={sink.taskId} place={item.id} />}
         {wasCorrected(laidOut.item) && (
           <Muted>

@@ -15,10 +15,15 @@ const REASON_LOOK: Record<AttentionReason, { tone: Tone; icon: IconName }> = {
   payment: { tone: 'bad', icon: 'cash-remove' },
   unsigned: { tone: 'warn', icon: 'draw-pen' },
   carrier: { tone: 'warn', icon: 'clock-alert-outline' },
+  calibration: { tone: 'warn', icon: 'ruler-square-compass' },
   openItem: { tone: 'warn', icon: 'flag-outline' }
 };
 
-const open = ({ unitId, stage }: Place) => router.push(stage ? `/task/${taskIdOf(unitId, stage)}` : `/unit/${unitId}`);
+function open(place: Place) {
+  if ('instrumentId' in place) return router.push(`/instruments?id=${place.instrumentId}`);
+  const { unitId, stage } = place;
+  router.push(stage ? `/task/${taskIdOf(unitId, stage)}` : `/unit/${unitId}`);
+}
 
 /** How long it has waited or, for a deadline, how long is left. */
 function sayWait({ since, daysLeft }: Attention, { t, age }: Words): string {

@@ -17,7 +17,11 @@ function useMinute() {
 export function useAttention() {
   const profile = useProfile();
   const units = useUnits();
+  const instruments = useRecords((view) => view.list('instrument'));
   const timeZone = useRecords((view) => view.list('settings')[0]?.timeZone ?? 'UTC');
   const now = useMinute();
-  return useMemo(() => needsAttention({ units }, profile, now, timeZone), [now, profile, timeZone, units]);
+  return useMemo(
+    () => needsAttention({ units, instruments }, profile, now, timeZone),
+    [instruments, now, profile, timeZone, units]
+  );
 }

@@ -1,4 +1,5 @@
 export * from './Choices';
+export * from './DayRange';
 export { DraftNotice, FormDraftNotice, useIsDraft } from './Draft';
 export * from './Fields';
 export * from './Form';

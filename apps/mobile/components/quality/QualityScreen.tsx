@@ -1,20 +1,30 @@
-import type { Yield } from '@ovens/domain';
+import { totalYield, yieldPercent, type Period, type QualitySummary, type Yield } from '@ovens/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button, Card, Empty, Entry, RemoteState, Section } from '@/components/common';
-import { SearchField } from '@/components/form';
+import { Text } from 'react-native-paper';
+import { Button, Card, Columns, Entry, Mono, Muted, RemoteState, Row, Section, Stack } from '@/components/common';
+import { Choices, DayRange } from '@/components/form';
 import { Screen, useIsTab } from '@/components/navigation';
 import { useRemote } from '@/hooks/useRemote';
+import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/hooks/useWords';
 import { documentService, reportService } from '@/service/resources';
 import { BarRow } from './BarRow';
+import { periodOf, PERIODS, sayPeriod, type PeriodName } from './periods';
 
-const openTests = (params: Record<string, string>) => router.push({ pathname: '/tests', params });
+type Filter = Record<string, string | undefined>;
 
-function YieldRow({ label, counts, filter }: { label: string; counts: Yield; filter: Record<string, string> }) {
-  const { t } = useWords();
+interface Figures {
+  summary: QualitySummary;
+  period: Period;
+}
+
+const openTests = (params: Filter) => router.push({ pathname: '/tests', params });
+
+function YieldRow({ label, counts, filter }: { label: string; counts: Yield; filter: Filter }) {
+  const { t, decimal } = useWords();
   const { tested, passedFirstTime: passed } = counts;
-  const figure = t('quality.yield', { percent: Math.round((100 * passed) / tested), passed, tested });
+  const figure = t('quality.yield', { percent: decimal(yieldPercent(counts)), passed, tested });
   return (
     <BarRow
       label={label}
@@ -26,35 +36,52 @@ function YieldRow({ label, counts, filter }: { label: string; counts: Yield; fil
   );
 }
 
-export function QualityScreen() {
-  const { t, day, count } = useWords();
-  const [instrument, setInstrument] = useState('');
-  const query = useRemote(['quality'], reportService.quality);
-  const { byWeek = [], byModel = [], mostFailed = [], readings = [] } = query.data ?? {};
-  const findInstrument = () => instrument.trim() && openTests({ instrument, title: instrument });
+function Headline({ summary, period }: Figures) {
+  const words = useWords();
+  const { t, count, decimal } = words;
+  const total = totalYield(summary.byModel);
   return (
-    <Screen root={useIsTab('quality')} title={t('tabs.quality')}>
-      <RemoteState query={query} />
-      {query.data && !byModel.length && <Empty icon="chart-box-outline" message={t('quality.none')} />}
+    <Card>
+      <Stack gap="xs">
+        <Text variant="titleMedium">{t('audit.headline')}</Text>
+        {total.tested > 0 && <Mono size={44}>{t('audit.percent', { percent: decimal(yieldPercent(total)) })}</Mono>}
+        <Text variant="bodyLarge">
+          {total.tested
+            ? t('audit.outOf', { passed: count(total.passedFirstTime), tested: count(total.tested) })
+            : t('audit.none')}
+        </Text>
+        <Muted>{sayPeriod(period, words)}</Muted>
+      </Stack>
+      <Row wrap>
+        <Button
+          grow
+          icon="file-pdf-box"
+          label={t('audit.logPdf')}
+          onPress={() => documentService.testLog(period, 'pdf')}
+        />
+        <Button
+          grow
+          icon="file-export-outline"
+          label={t('audit.logCsv')}
+          onPress={() => documentService.testLog(period, 'csv')}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function Yields({ summary: { byWeek, byModel, mostFailed }, period }: Figures) {
+  const { t, day, count } = useWords();
+  return (
+    <Stack>
       {byModel.length > 0 && (
-        <>
-          <Section title={t('quality.byWeek')}>
-            <Card>
-              {[...byWeek]
-                .sort((a, b) => b.week.localeCompare(a.week))
-                .map((counts) => (
-                  <YieldRow key={counts.week} label={day(counts.week)} counts={counts} filter={{ week: counts.week }} />
-                ))}
-            </Card>
-          </Section>
-          <Section title={t('quality.byModel')}>
-            <Card>
-              {byModel.map((counts) => (
-                <YieldRow key={counts.model} label={counts.model} counts={counts} filter={{ model: counts.model }} />
-              ))}
-            </Card>
-          </Section>
-        </>
+        <Section title={t('quality.byModel')}>
+          <Card>
+            {byModel.map(({ model, ...counts }) => (
+              <YieldRow key={model} label={model} counts={counts} filter={{ ...period, model }} />
+            ))}
+          </Card>
+        </Section>
       )}
       {mostFailed.length > 0 && (
         <Section title={t('quality.mostFailed')}>
@@ -66,34 +93,92 @@ export function QualityScreen() {
                 figure={count(failures)}
                 share={failures / (mostFailed[0]?.failures ?? 1)}
                 tone="bad"
-                onPress={() => openTests({ failedKey: key, title: label })}
+                onPress={() => openTests({ ...period, failedKey: key, title: label })}
               />
             ))}
           </Card>
         </Section>
       )}
-      {readings.length > 0 && (
-        <Section title={t('quality.readings')}>
-          {readings.map(({ key, label }) => (
-            <Entry
-              key={key}
-              icon="chart-scatter-plot"
-              title={label}
-              onPress={() => router.push({ pathname: '/readings', params: { key, title: label } })}
-            />
-          ))}
-          <Button icon="file-export-outline" label={t('quality.export')} onPress={documentService.readings} />
+      {byWeek.length > 0 && (
+        <Section title={t('quality.byWeek')}>
+          <Card>
+            {[...byWeek].reverse().map(({ week, ...counts }) => (
+              <YieldRow key={week} label={day(week)} counts={counts} filter={{ ...period, week }} />
+            ))}
+          </Card>
         </Section>
       )}
-      <Section title={t('quality.instrument')}>
-        <SearchField
-          label={t('quality.instrumentId')}
-          value={instrument}
-          onChange={setInstrument}
-          onSubmit={findInstrument}
+    </Stack>
+  );
+}
+
+function Readings({ summary: { readings }, period }: Figures) {
+  const { t } = useWords();
+  if (!readings.length) return null;
+  return (
+    <Section title={t('quality.readings')}>
+      {readings.map(({ key, label }) => (
+        <Entry
+          key={key}
+          icon="chart-scatter-plot"
+          title={label}
+          onPress={() => router.push({ pathname: '/readings', params: { ...period, key, title: label } })}
         />
-        <Button label={t('quality.find')} onPress={findInstrument} />
-      </Section>
+      ))}
+      <Button icon="file-export-outline" label={t('quality.export')} onPress={() => documentService.readings(period)} />
+    </Section>
+  );
+}
+
+export function QualityScreen() {
+  const { t } = useWords();
+  const today = useToday();
+  const [name, setName] = useState<PeriodName>('quarter');
+  const [dates, setDates] = useState<Period>({});
+  const period = periodOf(name, today, dates);
+  const query = useRemote(['quality', period], () => reportService.quality(period));
+  const summary = query.data;
+
+  const choose = (next: PeriodName) => {
+    if (next === 'dates') setDates(period);
+    setName(next);
+  };
+  return (
+    <Screen root={useIsTab('quality')} title={t('tabs.quality')}>
+      <Choices
+        look="filter"
+        label={t('audit.period')}
+        options={PERIODS.map((value) => ({ value, label: t(`audit.periods.${value}`) }))}
+        value={name}
+        onChange={choose}
+      />
+      {name === 'dates' && <DayRange period={dates} onChange={setDates} />}
+      <Columns>
+        <Stack>
+          {summary && <Headline summary={summary} period={period} />}
+          {(!summary || query.isError) && <RemoteState query={query} />}
+        </Stack>
+        <Stack gap="s">
+          <Entry
+            icon="text-search"
+            title={t('recall.title')}
+            detail={t('recall.detail')}
+            onPress={() => router.push('/recall')}
+          />
+          <Entry
+            icon="ruler-square-compass"
+            title={t('instruments.title')}
+            detail={t('instruments.detail')}
+            onPress={() => router.push('/instruments')}
+          />
+        </Stack>
+      </Columns>
+      {summary && (
+        <Columns>
+          <Yields summary={summary} period={period} />
+          <Readings summary={summary} period={period} />
+        </Columns>
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import { taskIdOf, type Reading, type TestedUnit } from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Card, dotted, Empty, Entry, Muted, RemoteState, Tag } from '@/components/common';
+import { dotted, Empty, Entry, Muted, RemoteState, Tag } from '@/components/common';
 import { ListScreen } from '@/components/navigation';
 import { usePaged } from '@/hooks/usePaged';
+import { useRemote } from '@/hooks/useRemote';
 import { useWords } from '@/hooks/useWords';
 import { reportService } from '@/service/resources';
+import { sayPeriod } from './periods';
 import { ReadingChart } from './ReadingChart';
 
 const keyOf = ({ unitId, attempt }: TestedUnit) => `${unitId}/${attempt}`;
@@ -37,7 +39,7 @@ function TestRow({
   );
 }
 
-/** The tests behind a bar, or those made with an instrument. */
+/** The tests behind a bar. */
 export function TestsScreen() {
   const { t, term } = useWords();
   const { title, ...filter } = useLocalSearchParams<Record<string, string>>();
@@ -60,11 +62,17 @@ export function TestsScreen() {
   );
 }
 
-/** One reading across units, against its limits. */
+/** One reading across units: a chart for each set of limits, and then every value. */
 export function ReadingsScreen() {
-  const { t, answer, range } = useWords();
-  const { key, title } = useLocalSearchParams<{ key: string; title: string }>();
-  const { items, more, query } = usePaged(['readings', key], (cursor) => reportService.readings({ key, cursor }));
+  const words = useWords();
+  const { t, answer, range } = words;
+  const { title, key, from, to } = useLocalSearchParams<{ key: string; title: string; from?: string; to?: string }>();
+  const filter = { key, from, to };
+  const { items, more, query } = usePaged(['readings', filter], (cursor) =>
+    reportService.readings({ ...filter, cursor })
+  );
+  const chart = useRemote(['chart', filter], () => reportService.chart(filter));
+  const { series = [] } = chart.data ?? {};
   return (
     <ListScreen<Reading>
       title={t('quality.readings')}
@@ -80,12 +88,11 @@ export function ReadingsScreen() {
       end={<RemoteState query={query} />}
       onEndReached={more}
     >
-      {items.length > 0 && (
-        <Card>
-          <ReadingChart readings={items} />
-          <Muted>{t('quality.legend')}</Muted>
-        </Card>
-      )}
+      <Muted>{dotted(sayPeriod(filter, words), series.length > 0 && t('audit.legend'))}</Muted>
+      {chart.isError && !query.isError && <RemoteState query={chart} />}
+      {series.map((one) => (
+        <ReadingChart key={[one.min, one.max, one.unit].join()} series={one} />
+      ))}
     </ListScreen>
   );
 }

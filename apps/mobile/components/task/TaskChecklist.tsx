@@ -2,6 +2,7 @@ import { acceptsAnswers, isClosed, isWorkable } from '@ovens/domain';
 import { useShallow } from 'zustand/react/shallow';
 import { Checklist, Meter, RecordedItems } from '@/components/checklist';
 import { Card, Fact, Muted, Section } from '@/components/common';
+import { InstrumentsUsed } from '@/components/instruments/InstrumentsUsed';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
 import { clashesOn, placeOf } from '@/components/sync';
 import { useTask, useTaskPart } from '@/hooks/useRecords';
@@ -20,7 +21,16 @@ export function TaskChecklist({ besideLast, ...props }: TaskProps & { besideLast
   const task = useTask(props.unitId, props.stage);
   const sink = useTaskSink(props);
   if (!task) return null;
-  if (!acceptsAnswers(task)) return <RecordedItems items={task.items} photos={task.attachments} />;
+  if (!acceptsAnswers(task)) {
+    return (
+      <>
+        {task.sealed && task.calibration && (
+          <InstrumentsUsed instruments={task.calibration.instruments} stage={task.stage} />
+        )}
+        <RecordedItems items={task.items} photos={task.attachments} />
+      </>
+    );
+  }
   const lastItems = besideLast ? task.attempts.at(-1)?.items : undefined;
   return (
     <Checklist key={task.attempt} items={task.items} photos={task.attachments} lastItems={lastItems} sink={sink} />

@@ -19,6 +19,7 @@ export const attention = {
       payment: 'Payment rejected',
       unsigned: 'Job not signed',
       carrier: 'Tell the carrier',
+      calibration: 'Calibration due',
       openItem: 'Open item'
     }
   }

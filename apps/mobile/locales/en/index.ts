@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { common } from './common';
 import { delivery } from './delivery';
 import { installation } from './installation';
+import { register } from './register';
 import { sync } from './sync';
 import { task } from './task';
 import { units } from './units';
@@ -15,6 +16,7 @@ export const en = {
   ...common,
   ...delivery,
   ...installation,
+  ...register,
   ...sync,
   ...task,
   ...units

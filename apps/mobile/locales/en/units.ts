@@ -106,19 +106,14 @@ export const units = {
     stepsHint: 'One step a line.'
   },
   quality: {
-    none: 'No tests yet. The charts start with the first verdict.',
     byWeek: 'First-pass yield by week',
     byModel: 'First-pass yield by model',
     yield: '{{percent}}% ({{passed}}/{{tested}})',
     mostFailed: 'Most-failed checks',
     readings: 'Readings across units',
     export: 'Export all readings (CSV)',
-    instrument: 'Ovens tested with an instrument',
-    instrumentId: 'Instrument ID',
-    find: 'Find ovens',
     tests: 'Tests',
     noTests: 'No test matches.',
-    chart: 'Chart of {{count}} readings, {{out}} out of range',
-    legend: 'Oldest at the left. The band is the limits; a cross is out of range.'
+    chart: 'Chart of {{count}} readings, {{out}} out of range'
   }
 };

@@ -21,6 +21,7 @@ export const attention: typeof english = {
       payment: 'Pago rechazado',
       unsigned: 'Trabajo sin firma',
       carrier: 'Avisar al transportista',
+      calibration: 'Vence la calibración',
       openItem: 'Pendiente en el sitio'
     }
   }

@@ -107,19 +107,14 @@ export const units: typeof english = {
     stepsHint: 'Un paso por línea.'
   },
   quality: {
-    none: 'Aún no hay pruebas. Los gráficos empiezan con el primer veredicto.',
     byWeek: 'Aprobados a la primera, por semana',
     byModel: 'Aprobados a la primera, por modelo',
     yield: '{{percent}} % ({{passed}}/{{tested}})',
     mostFailed: 'Comprobaciones que más fallan',
     readings: 'Lecturas entre unidades',
     export: 'Exportar las lecturas (CSV)',
-    instrument: 'Hornos probados con un instrumento',
-    instrumentId: 'ID del instrumento',
-    find: 'Buscar hornos',
     tests: 'Pruebas',
     noTests: 'Ninguna prueba coincide.',
-    chart: 'Gráfico de {{count}} lecturas, {{out}} fuera de rango',
-    legend: 'La más antigua a la izquierda. La banda son los límites; una cruz está fuera de rango.'
+    chart: 'Gráfico de {{count}} lecturas, {{out}} fuera de rango'
   }
 };

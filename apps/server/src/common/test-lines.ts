@@ -10,8 +10,7 @@ import {
   type InstrumentUsed
 } from '@ovens/domain';
 
-export const readingsAmong = (items: ChecklistItem[]) =>
-  items.filter((item) => measuresOf(item).length > 0);
+export const readingsAmong = (items: ChecklistItem[]) => items.filter((item) => measuresOf(item).length > 0);
 
 export const partsAmong = (items: ChecklistItem[]) =>
   items.filter(({ use, value }) => use === 'part' && value !== null);

@@ -5,7 +5,7 @@ const daysOn = (days) => new Date(Date.parse(NOW) + days * 86_400_000).toISOStri
 const listFor = (who, units, now = NOW) => {
   const actor = people[who] ?? who;
   const seen = units.filter((unit) => actor.role !== 'dealer' || unit.dealerId === actor.dealerId);
-  return needsAttention({ units: seen.map((unit) => viewUnit(actor, unit)) }, actor, now, 'UTC');
+  return needsAttention({ instruments: [], units: seen.map((unit) => viewUnit(actor, unit)) }, actor, now, 'UTC');
 };
 const ROLES = ['admin', 'production', 'crating', 'accounting', 'shipping', 'dealer', 'dealer2', 'technician'];
 const told = (oven, reason, now?) =>
@@ -129,4 +129,14 @@ it('has an oven in My queue once', () => {
   expect(stagesIn('technician', job)).toEqual(['installation']);
   job.fill('technician', 'commissioning');
   expect(stagesIn('technician', job)).toEqual(['commissioning']);
+});
+
+it('tells admins and testers of a calibration that is due soon', () => {
+  const instruments = [
+    { id: 'i1', tag: 'T-1', name: 'Hipot', dueOn: '2027-01-16' },
+    { id: 'i2', tag: 'T-2', name: 'Hipot', dueOn: '2027-06-01' }
+  ];
+  const rowsFor = (who) => needsAttention({ instruments, units: [] }, people[who], NOW, 'UTC');
+  expect(ROLES.filter((who) => rowsFor(who).length)).toEqual(['admin', 'production']);
+  expect(rowsFor('admin')).toMatchObject([{ subject: 'T-1', daysLeft: 10, place: { instrumentId: 'i1' } }]);
 });

@@ -1,8 +1,9 @@
-import type { Actor, Day, Instant, ReportedNews, Stage, Unit } from '../model';
+import type { Actor, Day, Instant, Instrument, ReportedNews, Stage, Unit } from '../model';
 
 /** What a phone holds, already cut to its reader's scope. A reason about another kind of record adds it here. */
 export interface HeldRecords {
   units: readonly Unit[];
+  instruments: readonly Instrument[];
 }
 
 export interface Reader {
@@ -12,11 +13,8 @@ export interface Reader {
   today: Day;
 }
 
-/** Where a concern is dealt with: a stage's task, or else the unit's own page. */
-export interface Place {
-  unitId: string;
-  stage?: Stage;
-}
+/** Where a concern is dealt with: a stage's task, the unit's own page, or an entry of the instrument register. */
+export type Place = { unitId: string; stage?: Stage } | { instrumentId: string };
 
 /** One thing that is waiting for someone. */
 export interface Concern {

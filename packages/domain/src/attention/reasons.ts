@@ -1,6 +1,7 @@
 import { canOpen, canWork, isAdmin } from '../access';
 import { daysBefore, daysBetween } from '../calendar';
 import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Hold, type Stage, type Unit } from '../model';
+import { instrumentsDue } from '../register';
 import { awaitsReinspection } from '../workflow/holds';
 import { countedStatus } from '../workflow/standing';
 import type { Concern, Reader, ReasonRule } from './concern';
@@ -96,6 +97,17 @@ function openItems(unit: Unit, { actor }: Reader): OfUnit | undefined {
   return { since: oldest.doneAt, detail: oldest.text, others: others.length };
 }
 
+/** Testers are told too, since it is their next Pass that an overdue instrument stops. */
+const calibrationsDue: ReasonRule['find'] = ({ instruments }, { actor, today }) =>
+  instrumentsDue(canWork(actor, 'production') ? instruments : [], today).map(({ id, tag, name, dueOn, updatedAt }) => ({
+    id,
+    subject: tag,
+    since: updatedAt,
+    dueOn,
+    detail: name,
+    place: { instrumentId: id }
+  }));
+
 /** Every reason why something needs attention. The app does not compile until a new one has its words and its icon. */
 export const ATTENTION_REASONS = {
   stopped: { rank: 10, find: rejectedIn(...SITE_STAGES) },
@@ -105,6 +117,7 @@ export const ATTENTION_REASONS = {
   payment: { rank: 50, find: rejectedIn('accounting') },
   unsigned: { rank: 60, find: eachUnit(unsignedJob) },
   carrier: { rank: 70, find: eachUnit(untoldCarrier) },
+  calibration: { rank: 75, find: calibrationsDue },
   openItem: { rank: 80, find: eachUnit(openItems) }
 } satisfies Record<string, ReasonRule>;
 

@@ -60,7 +60,7 @@ function recordCell({ attempt }: LoggedTest): Cell {
   const { items, reason, rework, template, result } = attempt;
   const [failing, readings] = [items.filter(isFailing), readingsAmong(items)];
   const failures = listed('Failing', failing.map(readingLine));
-  const goodReadings = listed('Readings', readings.filter((item) => !isFailing(item)).map(readingLine));
+  const goodReadings = readings.filter((item) => !isFailing(item)).map(readingLine);
   return [
     template && { text: `${template.name}, revision ${template.revision}`, bold: true },
     template?.starter && { text: 'On starter limits, which the maker had not confirmed', tone: 'warn' },
@@ -74,7 +74,7 @@ function recordCell({ attempt }: LoggedTest): Cell {
     listed('Open items', items.filter(isOpenPoint).map(answerLine)),
     listed('Instruments', instrumentLines(attempt)),
     listed('Parts', partsAmong(items).map(answerLine)),
-    goodReadings && muted(goodReadings)
+    ...goodReadings.map(muted)
   ];
 }
 
