@@ -23,7 +23,8 @@ try {
     platform: 'node',
     format: 'esm'
   });
-  process.exitCode = spawnSync(process.execPath, ['--max-semi-space-size=64', outfile, seeds], { stdio: 'inherit' }).status ?? 1;
+  process.exitCode =
+    spawnSync(process.execPath, ['--max-semi-space-size=64', outfile, seeds], { stdio: 'inherit' }).status ?? 1;
 } finally {
   rmSync(folder, { recursive: true });
 }

@@ -129,8 +129,7 @@ export class People {
 
     const changes = app.changesOn(row);
     diary.note(person.id, 'reapplies', deed.tag, 'over', changes);
-    const onRow = app.screen(deed.unitId)?.tasks[deed.stage]?.items.find(({ key }) => key === deed.field);
-    if (onRow) diary.show(person, onRow);
+    if (row.state === 'clash') for (const item of app.itemsOn(row)) diary.show(person, item);
     diary.decidedAgain(deed, changes);
     await app.reapply(row);
   }

@@ -50,15 +50,16 @@ const RULED_OUT = {
   inspection: (deed, _file, task) => !task.sealed || deed.photoIds.some((id) => !hasPhoto(deed, task, id)),
   hold: () => false,
   release: ({ holdId }, { unit }) => !unit.holds.some(({ id }) => id === holdId),
-  sendBack: (_deed, { unit }) => unit.stages.production.status !== 'approved',
+  // A phone that was killed while it made room in its storage may lack the task until its next pull.
+  sendBack: (_deed, { tasks }) => tasks.production?.status !== 'approved',
   unitField: ({ field }, { unit }) => field === 'fuel' && unit.tested
 };
 
 /** A signature also covers the open items, and the installation unless that has been signed for. */
 function signedPartsDiffer(shown, file) {
-  const answers = ({ tasks }) => JSON.stringify(tasks.installation.items.map(({ value }) => value));
+  const answers = ({ tasks }) => JSON.stringify(tasks.installation?.items.map(({ value }) => value));
   const unseen = ({ id, closed }) => !closed && !shown.unit.openItems.some((open) => open.id === id && !open.closed);
-  const isSigned = ({ tasks }) => tasks.installation.status === 'approved';
+  const isSigned = ({ tasks }) => tasks.installation?.status === 'approved';
   if (isSigned(shown) && !isSigned(file)) return true;
   return answers(shown) !== answers(file) || file.unit.openItems.some(unseen);
 }
