@@ -6,8 +6,10 @@ const GROWING = /^(units|tasks|serialTails|detailTails|history|notifications|rec
 
 /** Cost is read from the plan, not from a clock: no scan of a table that grows, and no sort of a whole list. */
 test('queues, search, tasks, the dashboard, answers and pulls each use an index', async () => {
-  const prepare = jest.spyOn(Sqlite.prototype, 'prepare');
   const server = await startServer({ DATABASE_URL: '', DATABASE_CA_FILE: '', REDIS_URL: '' });
+  // Migrations read whole tables, so queries are recorded from the second start.
+  const prepare = jest.spyOn(Sqlite.prototype, 'prepare');
+  await server.restart();
   const oven = await server.oven();
   for (const who of ['admin', 'shipping', 'dealer']) {
     const client = await server.as(who);
