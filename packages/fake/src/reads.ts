@@ -6,6 +6,7 @@ import {
   forbidden,
   maintenanceQuery,
   matches,
+  mayCall,
   notFound,
   pageQuery,
   parse,
@@ -102,6 +103,9 @@ export const readRoutes: Handlers = {
   'GET /tasks/:id/handover': part('handover'),
   /** The fake keeps no bytes, so a photo's address gives its record. */
   'GET /attachments/:id': ({ store, actor, params }) => {
+    const entries = store.list('instrument').flatMap((instrument) => [...instrument.earlier, instrument]);
+    const certified = entries.find(({ certificate }) => certificate?.id === params.id);
+    if (certified && mayCall(actor.role, 'GET /instruments')) return certified.certificate;
     for (const task of store.list('task')) {
       const photo = attachmentsOf(task).find(({ id }) => id === params.id);
       if (photo && canSeeAttachment(actor, store.get('unit', task.unitId) as Unit, task, photo)) return photo;
