@@ -40,7 +40,7 @@ it.each([120, 300])("takes each step once, when every tap is a glove's two, %i m
   await take('fail', 'Fail', /^Submit Fail/, () => admin.sees('Your draft, not saved yet'));
   await atQueue('production');
   await open('production');
-  await take('retest', 'Retest', 'Start retest');
+  await take('retest', 'Retest', 'Start retest', () => admin.type('What was reworked', 'New valve'));
   await oven.fill('production');
   await admin.sees('100%');
   await take('pass', /^Pass/, /^Yes, /);

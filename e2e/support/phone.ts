@@ -148,7 +148,9 @@ export class Phone {
   /** Answers every required item well, with the photos that they need. */
   async fill(items) {
     for (const item of items.filter(({ required }) => required)) {
-      await (item.kind === 'bool' ? this.answer(item.label, 'Yes') : this.reading(item.label, goodValue(item)));
+      if (item.kind === 'bool') await this.answer(item.label, 'Yes');
+      else if (item.kind === 'choice') await this.answer(item.label, goodValue(item));
+      else await this.reading(item.label, goodValue(item));
       if (item.photo === 'required') await this.addPhotos(this.item(item.label));
     }
   }

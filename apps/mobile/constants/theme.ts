@@ -20,6 +20,7 @@ export const WIDTH = {
   form: 720,
   page: 1400,
   rail: 88,
+  aside: 176,
   listPane: 320,
   railFrom: 600,
   twoPanesFrom: 800,

@@ -2,6 +2,7 @@ import { HEADERS, LIMITS, PROTOCOL, Refusal, type ApiReply, type ApiRequest } fr
 import { isErrorBody, NoReply } from '@ovens/sync';
 import axios from 'axios';
 import { photoFiles } from '@/platform/photo-files';
+import { hearServerTime } from './stopwatch';
 
 export interface Credentials {
   server: string;
@@ -38,7 +39,11 @@ export async function send(credentials: Credentials, request: HttpRequest): Prom
   };
   keepAlive();
   try {
-    const { status, data: body } = await axios.request<unknown>({
+    const {
+      status,
+      headers,
+      data: body
+    } = await axios.request<unknown>({
       adapter: 'xhr',
       baseURL: credentials.server,
       url: request.path,
@@ -56,6 +61,7 @@ export async function send(credentials: Credentials, request: HttpRequest): Prom
       onUploadProgress: uploads ? keepAlive : undefined,
       onDownloadProgress: keepAlive
     });
+    hearServerTime(headers?.date);
     return { status, body };
   } catch {
     throw new NoReply(abort.signal.aborted ? 'timeout' : 'offline');

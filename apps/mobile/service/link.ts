@@ -8,6 +8,7 @@ import { photoFiles } from '@/platform/photo-files';
 import { siblingsOf, storage } from '@/platform/storage';
 import { listenToServer, type Listener } from './events';
 import { send, type Credentials } from './http';
+import { keepStopwatch } from './stopwatch';
 
 // Left alone, NetInfo would ping an outside host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -71,6 +72,7 @@ export async function openLink(
     if (!openLinks.has(link)) throw new NoReply('offline');
     return reply;
   });
+  await keepStopwatch();
   const scheduler = new Scheduler(engine);
   const pull = () => void scheduler.nudge();
   let listener: Listener | undefined;

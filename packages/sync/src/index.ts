@@ -11,3 +11,4 @@ export { namespaceOf } from './shelf';
 export type { Intent } from './submit';
 export type { Spot, Typed } from './typing';
 export type { Wait } from './waits';
+export * from './stopwatch';

@@ -1,11 +1,20 @@
-import { isFailing, isOpenPoint, ownComment, wasCorrected, type ChecklistItem, type Person } from '@ovens/domain';
-import { memo, useState } from 'react';
+import {
+  isFailing,
+  isNotApplicable,
+  isOpenPoint,
+  lacksPhoto,
+  ownComment,
+  wasCorrected,
+  type ChecklistItem,
+  type Person
+} from '@ovens/domain';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button, Card, dotted, Fill, IconButton, Muted, Row, Tag } from '@/components/common';
+import { Button, Card, dotted, Fill, IconButton, Muted, Row, Stack, Tag } from '@/components/common';
 import { TypedInput } from '@/components/form';
 import { AnswerTools } from '@/components/instruments/AnswerTools';
-import { Place } from '@/components/navigation';
+import { Place, useIsCurrent } from '@/components/navigation';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
 import { ClashAt } from '@/components/sync';
 import { SPACE, useAppTheme } from '@/constants/theme';
@@ -36,15 +45,16 @@ function useLaidOut(item: ChecklistItem, photos: readonly ItemPhoto[], userId: s
   return { laidOut, catchUp };
 }
 
-export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemRowProps) {
+export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, moveOn }: ItemRowProps) {
   const { t, term, answer } = useWords();
-  const { tones } = useAppTheme();
+  const { tones, colors } = useAppTheme();
+  const isCurrent = useIsCurrent(item.id);
   const { id: userId } = useProfile();
   const { laidOut, catchUp } = useLaidOut(item, photos, userId);
   const commentStore = useItemTyping(sink, item, 'comment');
   const comment = ownComment(item, userId)?.text;
   const [opened, setOpened] = useState(() => commentStore.get() !== undefined || comment !== undefined);
-  const { Control, tapped } = ITEM_VIEWS[item.kind];
+  const { Control, tapped, control: controlGoes } = ITEM_VIEWS[item.kind];
   const { attach } = sink;
 
   const isOwn = ({ by }: { by?: Person | null }) => by?.id === userId;
@@ -58,18 +68,36 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
   const unread = newComments.length + newPhotos.length > 0;
   const asksWhy = attach && isAmiss(laidOut.item);
   const detailed = attach && (opened || asksWhy || comment !== undefined);
-  const edge = isAmiss(item) ? tones[isFailing(item) ? 'bad' : 'warn'].strong : 'transparent';
+  const edge = isAmiss(item)
+    ? tones[isFailing(item) ? 'bad' : 'warn'].strong
+    : isCurrent
+      ? colors.primary
+      : 'transparent';
+  const beside = dense && controlGoes === 'beside';
+  const control = <Control item={item} sink={sink} dense={dense} moveOn={moveOn} />;
+  const tools = <AnswerTools item={item} sink={sink} dense={dense} moveOn={moveOn} />;
+  const toolsBeside = beside && item.use === 'part';
+  const needsPhoto = lacksPhoto(laidOut.item, shownPhotos);
+  const takesPhotos = attach !== undefined && (detailed || item.photo === 'required');
+
+  // An answered item that waited only for its photo is done once it has one.
+  const photoAsked = useRef(needsPhoto);
+  useEffect(() => {
+    const photoCame = photoAsked.current && !needsPhoto && shownPhotos.length > 0;
+    photoAsked.current = needsPhoto;
+    if (photoCame && item.value !== null) moveOn(item.id, item.value);
+  });
 
   const toggle = () => {
     setOpened(unread || !opened);
     catchUp();
   };
   return (
-    <Place id={item.id} role="group" aria-label={item.label}>
-      <Card style={[styles.card, { borderColor: edge }]}>
+    <Place id={item.id} role="group" aria-label={item.label} tabIndex={-1} style={styles.place}>
+      <Card style={[styles.card, dense && styles.dense, { borderColor: edge }]}>
         <Row style={styles.head}>
           <Fill>
-            <Text variant="titleMedium" style={styles.label}>
+            <Text variant="titleMedium" style={dense ? styles.denseLabel : styles.label}>
               {item.label}
             </Text>
             {(item.help || !item.required) && (
@@ -77,8 +105,10 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
             )}
             {'taskId' in sink && <ColleagueLine item={item} comments={newComments} photos={newPhotos} />}
           </Fill>
+          {toolsBeside && tools}
+          {beside && <View style={styles.control}>{control}</View>}
           {attach && (
-            <View style={styles.more}>
+            <View style={dense ? styles.moreDense : styles.more}>
               <IconButton
                 icon={unread ? 'chevron-down' : 'camera-plus-outline'}
                 label={t(unread ? 'checklist.showNew' : 'checklist.addDetail')}
@@ -92,8 +122,8 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
             {t(isFailing(last) ? 'checklist.lastFailed' : 'checklist.last', { value: answer(last) })}
           </Tag>
         )}
-        <Control item={item} sink={sink} />
-        <AnswerTools item={item} sink={sink} />
+        {!beside && control}
+        {!toolsBeside && tools}
         {'taskId' in sink && <ClashAt taskId={sink.taskId} place={item.id} />}
         {wasCorrected(laidOut.item) && (
           <Muted>
@@ -113,14 +143,24 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
             saved={comment ?? ''}
           />
         )}
-        {item.photo === 'required' && !shownPhotos.length && (
-          <Tag tone="warn" icon="camera">
-            {t('checklist.photoRequired')}
-          </Tag>
-        )}
         <PhotoStrip photos={shownPhotos} removal={sink.removal} />
-        {attach && (detailed || item.photo === 'required') && <AddPhotos onPhoto={(photo) => attach(photo, item)} />}
-        {opened && tapped && laidOut.item.value !== null && (
+        {(needsPhoto || takesPhotos) && (
+          <Stack gap="s" style={dense && styles.inLine}>
+            {needsPhoto && (
+              <View>
+                <Tag tone="warn" icon="camera">
+                  {t('checklist.photoRequired')}
+                </Tag>
+              </View>
+            )}
+            {takesPhotos && (
+              <View style={dense && styles.rest}>
+                <AddPhotos onPhoto={(photo) => attach(photo, item)} />
+              </View>
+            )}
+          </Stack>
+        )}
+        {opened && (tapped || item.kind === 'timer' || isNotApplicable(item)) && laidOut.item.value !== null && (
           <Button
             mode="text"
             label={t('checklist.clear')}
@@ -134,7 +174,15 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink }: ItemR
 
 const styles = StyleSheet.create({
   card: { borderWidth: 2, padding: SPACE.m, gap: SPACE.s },
+  /** The card's own edge shows where the focus is. */
+  place: { outlineWidth: 0, outlineStyle: 'solid' },
+  dense: { paddingVertical: SPACE.xs, paddingRight: SPACE.s, gap: SPACE.xs },
+  control: { width: '36%', minWidth: 240, maxWidth: 360 },
+  inLine: { flexDirection: 'row', alignItems: 'center' },
+  rest: { flex: 1 },
+  moreDense: { marginHorizontal: -SPACE.xs },
   head: { alignItems: 'flex-start' },
+  denseLabel: { fontSize: 16, lineHeight: 20, letterSpacing: 0, paddingTop: SPACE.xs },
   label: { fontSize: 17 },
   more: { margin: -SPACE.s, marginLeft: 0 }
 });

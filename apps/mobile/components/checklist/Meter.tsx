@@ -1,4 +1,5 @@
-import { gapsIn, isFailing, progressOf, tally, type Attachment, type ChecklistItem } from '@ovens/domain';
+import { inTheWay, isFailing, progressOf, tally, type Attachment, type ChecklistItem } from '@ovens/domain';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Bar, Button, dotted, Fill, Mono, Row } from '@/components/common';
@@ -13,14 +14,21 @@ interface MeterProps {
   clashes?: readonly string[];
 }
 
-/** Live progress, and a jump to the next clash or else to the next thing missing. */
+/** Live progress, and a jump to the next clash or else to each thing missing or failing in turn. */
 export function Meter({ items, photos, clashes = [] }: MeterProps) {
   const { t } = useWords();
   const anchors = useAnchors();
   const progress = progressOf(items);
   const { answered, required } = tally(items);
   const failing = items.filter(isFailing).length;
-  const next = items.find((item) => gapsIn(item, photos).length > 0);
+  const waiting = inTheWay(items, photos);
+  const [next] = waiting;
+  const lastJump = useRef<string>(undefined);
+  const jump = () => {
+    const target = waiting[waiting.findIndex(({ id }) => id === lastJump.current) + 1] ?? next;
+    lastJump.current = target?.id;
+    if (target) anchors.moveTo(target.id);
+  };
   const [clash] = clashes;
   return (
     <Row gap="m" style={styles.meter}>
@@ -32,9 +40,9 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
         aria-valuenow={progress}
         style={styles.figure}
       >
-        <Row wrap>
+        <Row>
           <Mono>{`${progress}%`}</Mono>
-          <Text variant="bodyMedium">
+          <Text variant="bodyMedium" style={styles.words}>
             {dotted(
               required ? t('checklist.answered', { answered, required }) : t('checklist.noneRequired'),
               failing > 0 && t('checklist.failing', { count: failing })
@@ -52,14 +60,13 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
           onPress={() => anchors.reveal(clash)}
         />
       )}
-      {next && !clash && (
-        <Button mode="text" icon="arrow-down" label={t('checklist.next')} onPress={() => anchors.reveal(next.id)} />
-      )}
+      {next && !clash && <Button mode="text" icon="arrow-down" label={t('checklist.next')} onPress={jump} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  meter: { minHeight: TARGET.least, paddingLeft: SPACE.xs },
+  meter: { minHeight: TARGET.main, paddingLeft: SPACE.xs },
+  words: { flex: 1 },
   figure: { gap: SPACE.xs }
 });

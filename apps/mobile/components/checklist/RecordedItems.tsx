@@ -1,4 +1,12 @@
-import { bySection, isFailing, isOpenPoint, wasCorrected, type ChecklistItem, type Statement } from '@ovens/domain';
+import {
+  bySection,
+  faultOf,
+  isFailing,
+  isOpenPoint,
+  wasCorrected,
+  type ChecklistItem,
+  type Statement
+} from '@ovens/domain';
 import { StyleSheet } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { Card, dotted, Fill, Mono, Muted, Row, Stack, Tag } from '@/components/common';
@@ -11,17 +19,23 @@ import type { ItemPhoto } from './types';
 type StatedItem = Statement['checklists'][number]['items'][number];
 
 function Recorded({ item, photos }: { item: ChecklistItem | StatedItem; photos: readonly ItemPhoto[] }) {
-  const { t, answer, range, time } = useWords();
+  const { t, term, answer, answerLines, limits: sayLimits, time } = useWords();
   const full = 'id' in item ? item : null;
   const under = item.value !== null && ITEM_VIEWS[item.kind].recorded === 'under';
-  const limits = range(item);
+  const limits = sayLimits(item);
+  const fault = faultOf(item);
   const who = full?.doneAt && dotted(full.doneBy?.name, time(full.doneAt));
   return (
     <Stack gap="xs">
       <Row gap="m" style={styles.line}>
         <Fill>
           <Text variant="bodyLarge">{item.label}</Text>
-          {under && <Text variant="titleMedium">{answer(item)}</Text>}
+          {under &&
+            answerLines(item).map(({ text }) => (
+              <Text key={text} variant="titleMedium">
+                {text}
+              </Text>
+            ))}
           {limits && <Muted>{t('checklist.limits', { limits })}</Muted>}
           {who && <Muted>{who}</Muted>}
         </Fill>
@@ -29,7 +43,7 @@ function Recorded({ item, photos }: { item: ChecklistItem | StatedItem; photos: 
       </Row>
       {full && isFailing(full) && (
         <Tag tone="bad" icon="alert-octagon">
-          {t(full.outOfRange ? 'checklist.outOfRange' : 'checklist.failed')}
+          {fault ? term('fault', fault) : t('checklist.failed')}
         </Tag>
       )}
       {full && isOpenPoint(full) && (

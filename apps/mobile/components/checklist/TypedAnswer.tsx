@@ -1,71 +1,91 @@
-import { isOutOfRange, parseAnswer } from '@ovens/domain';
+import { isNotApplicable } from '@ovens/domain';
+import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Fill, IconButton, Muted, Row, Stack, Tag } from '@/components/common';
-import { FieldNote, Input, useTyped, VERBATIM } from '@/components/form';
-import { MONO } from '@/constants/theme';
+import { Fill, IconButton, Row, Stack } from '@/components/common';
+import { FieldNote, Input, VERBATIM } from '@/components/form';
+import { useFieldAt } from '@/components/navigation';
+import { MONO, TARGET } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import { Judgement } from './Judgement';
+import { NotApplicable } from './Options';
 import type { AnswerProps } from './types';
-import { useItemTyping } from './typing-stores';
+import { useTypedAnswer } from './useTypedAnswer';
 
-export function TextAnswer({ item, sink }: AnswerProps) {
-  const typed = useTyped({ id: item.id, store: useItemTyping(sink, item, 'value'), saved: item.value ?? '' });
-  return <Input bare label={item.label} {...typed} enterKeyHint="done" />;
+export function TextAnswer(props: AnswerProps) {
+  const { item, dense } = props;
+  const { field, error, hint, setNotApplicable } = useTypedAnswer(props, item.value ?? '');
+  const ref = useFieldAt(item.id);
+  return (
+    <Row style={styles.top}>
+      <Fill>
+        <Input bare ref={ref} label={item.label} {...field} error={error} hint={hint} style={dense && styles.dense} />
+      </Fill>
+      <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
+    </Row>
+  );
+}
+
+/** @param replaces the field has a saved reading. A browser selects late, which in a blank field would eat the first digit. */
+export function NumberInput({ dense, replaces, ...input }: ComponentProps<typeof Input> & { replaces: boolean }) {
+  return (
+    <Input
+      bare
+      {...VERBATIM}
+      {...input}
+      inputMode="decimal"
+      selectTextOnFocus={replaces}
+      style={dense ? styles.dense : styles.field}
+      contentStyle={input.placeholder ? undefined : [styles.reading, { fontSize: dense ? 22 : 26 }]}
+    />
+  );
+}
+
+export const withOtherSign = (text: string) => (text.startsWith('-') ? text.slice(1) : `-${text}`);
+
+/** The iPhone's number pad has no minus key. */
+export function SignButton({ min, onPress }: { min?: number | null; onPress(): void }) {
+  const { t } = useWords();
+  if (min != null && min >= 0) return null;
+  return <IconButton icon="plus-minus-variant" label={t('checklist.sign')} onPress={onPress} />;
 }
 
 /** A reading, judged as it is typed. */
-export function Reading({ item, sink }: AnswerProps) {
-  const { t, decimal, range } = useWords();
-  const { id, label, value, unit, min } = item;
-  const store = useItemTyping(sink, item, 'value');
-  const { error, hint, ...typed } = useTyped({ id, store, saved: decimal(value ?? '') });
-  const limits = range(item);
-  const reading = typed.value === decimal(value ?? '') ? value : parseAnswer(item, typed.value).value;
-  const out = reading != null && isOutOfRange({ ...item, value: reading });
+export function Reading(props: AnswerProps) {
+  const { decimal } = useWords();
+  const { item, dense } = props;
+  const { field, parsed, error, hint, setNotApplicable } = useTypedAnswer(props, decimal(item.value ?? ''));
+  const ref = useFieldAt(item.id);
   const flipSign = () => {
-    typed.onChangeText(typed.value.startsWith('-') ? typed.value.slice(1) : `-${typed.value}`);
-    if (reading) typed.onBlur();
+    field.onChangeText(withOtherSign(field.value));
+    if (parsed) field.onBlur();
   };
   return (
-    <Stack gap="s">
+    <Stack gap="xs">
       <Row>
         <Fill>
-          <Input
-            bare
-            {...VERBATIM}
-            {...typed}
-            label={label}
+          <NumberInput
+            ref={ref}
+            {...field}
+            label={item.label}
             aria-invalid={Boolean(error)}
-            inputMode="decimal"
-            enterKeyHint="done"
-            selectTextOnFocus
-            style={styles.field}
-            contentStyle={styles.reading}
+            replaces={item.value !== null && !isNotApplicable(item)}
+            dense={dense}
           />
         </Fill>
-        {unit && <Text variant="titleLarge">{unit}</Text>}
-        {/* The iPhone's number pad has no minus key. */}
-        {(min == null || min < 0) && (
-          <IconButton icon="plus-minus-variant" label={t('checklist.sign')} onPress={flipSign} />
-        )}
+        {item.unit && <Text variant={dense ? 'titleMedium' : 'titleLarge'}>{item.unit}</Text>}
+        <SignButton min={item.min} onPress={flipSign} />
+        <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
       </Row>
       <FieldNote error={error} hint={hint} />
-      {limits && (
-        <Row wrap aria-live="polite" style={styles.judgement}>
-          <Muted>{t('checklist.limits', { limits })}</Muted>
-          {reading != null && (
-            <Tag tone={out ? 'bad' : 'good'} icon={out ? 'alert-octagon' : 'check-circle'}>
-              {t(out ? 'checklist.outOfRange' : 'checklist.inRange')}
-            </Tag>
-          )}
-        </Row>
-      )}
+      <Judgement item={{ ...item, value: parsed ?? null }} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
   field: { height: 60 },
-  reading: { fontFamily: MONO, fontSize: 26 },
-  judgement: { minHeight: 28, justifyContent: 'space-between' }
+  dense: { height: TARGET.least },
+  reading: { fontFamily: MONO }
 });

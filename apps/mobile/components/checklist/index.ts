@@ -2,6 +2,8 @@ export * from './Checklist';
 export * from './kinds';
 export * from './Meter';
 export * from './RecordedItems';
+export * from './SectionList';
+export { useSecondsSince } from './Timer';
 export * from './types';
 export { taskTyping } from './typing-stores';
 export * from './useBlockers';

@@ -1,23 +1,27 @@
 import type { ItemKind } from '@ovens/domain';
 import type { ReactNode } from 'react';
+import { Choice, YesNo } from './Options';
+import { Readings } from './Readings';
+import { Timer } from './Timer';
 import { Reading, TextAnswer } from './TypedAnswer';
 import type { AnswerProps } from './types';
-import { YesNo } from './YesNo';
 
 interface ItemView {
   Control(props: AnswerProps): ReactNode;
   /** It is answered with a tap. So it needs a button to clear it, and a good answer has nothing in it to read. */
   tapped: boolean;
+  /** Where its control goes in a dense row. */
+  control: 'beside' | 'under';
   /** Where its value goes on a record: at the end of the label's line, or under the label. */
   recorded: 'beside' | 'under';
 }
 
 /** How each kind of checklist item is drawn. */
 export const ITEM_VIEWS: Record<ItemKind, ItemView> = {
-  bool: { Control: YesNo, tapped: true, recorded: 'beside' },
-  number: { Control: Reading, tapped: false, recorded: 'beside' },
-  text: { Control: TextAnswer, tapped: false, recorded: 'under' },
-  choice: { Control: TextAnswer, tapped: false, recorded: 'under' },
-  readings: { Control: TextAnswer, tapped: false, recorded: 'under' },
-  timer: { Control: TextAnswer, tapped: false, recorded: 'under' }
+  bool: { Control: YesNo, tapped: true, control: 'beside', recorded: 'beside' },
+  number: { Control: Reading, tapped: false, control: 'beside', recorded: 'beside' },
+  text: { Control: TextAnswer, tapped: false, control: 'beside', recorded: 'under' },
+  choice: { Control: Choice, tapped: true, control: 'under', recorded: 'under' },
+  readings: { Control: Readings, tapped: false, control: 'under', recorded: 'under' },
+  timer: { Control: Timer, tapped: false, control: 'beside', recorded: 'beside' }
 };

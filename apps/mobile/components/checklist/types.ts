@@ -29,4 +29,8 @@ export type AnswerSink = TaskSink | DraftSink;
 export interface AnswerProps {
   item: ChecklistItem;
   sink: AnswerSink;
+  /** The row is drawn for a wide screen, where more checks must fit. */
+  dense?: boolean;
+  /** Goes to the next open item, unless this one still needs the person once it has this value. */
+  moveOn(itemId: string, value: string | null): void;
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
 import { forgetLastTap } from '@/components/common';
 import { SPACE, useAppTheme } from '@/constants/theme';
@@ -18,6 +19,7 @@ export function FieldNote({ error, hint }: { error?: string | null; hint?: strin
 }
 
 export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
+  ref?: Ref<NativeInput>;
   label: string;
   /** The label is already on screen, so only screen readers get it. */
   bare?: boolean;

@@ -3,7 +3,7 @@ import { entriesIn, lookUp, parseTaskId, tagsIn, tagsText, type Instant, type It
 import { useEffect, useState, type ReactNode } from 'react';
 import type { AnswerProps } from '@/components/checklist/types';
 import { useItemTyping } from '@/components/checklist/typing-stores';
-import { Button, Row, useSheet } from '@/components/common';
+import { Button, IconButton, Row, useSheet } from '@/components/common';
 import { ScanSheet } from '@/components/scan/ScanSheet';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
@@ -13,13 +13,14 @@ import { InstrumentsUsed } from './InstrumentsUsed';
 import { PickSheet } from './PickSheet';
 
 /** Typing is saved first. Otherwise it would stay in the field and be saved later, over the new value. */
-function useAnswering({ item, sink }: AnswerProps) {
+function useAnswering({ item, sink, moveOn }: AnswerProps) {
   const typing = useItemTyping(sink, item, 'value');
   const toastOnFailure = useToastOnFailure();
-  return (value: string) =>
+  return (value: string, moreToCome = false) =>
     toastOnFailure(async () => {
       if (typing.get() !== undefined) await typing.save();
       await sink.answer({ itemId: item.id, value: value || null });
+      if (value && !moreToCome) moveOn(item.id, value);
     });
 }
 
@@ -81,7 +82,7 @@ function InstrumentTools(props: AnswerProps) {
         <ScanSheet
           title={t('instruments.scanTitle')}
           label={term('field', 'instrument')}
-          onScan={(scanned) => answer(tagsText([...tags, ...entriesIn(scanned)]))}
+          onScan={(scanned) => answer(tagsText([...tags, ...entriesIn(scanned)]), true)}
           onClose={sheet.close}
         />
       )}
@@ -93,9 +94,10 @@ function PartTools(props: AnswerProps) {
   const { t, term } = useWords();
   const answer = useAnswering(props);
   const sheet = useSheet();
+  const Scan = props.dense ? IconButton : Button;
   return (
     <>
-      <Button icon="barcode-scan" label={t('instruments.scanPart')} onPress={() => sheet.show(true)} />
+      <Scan icon="barcode-scan" label={t('instruments.scanPart')} onPress={() => sheet.show(true)} />
       {sheet.shown && (
         <ScanSheet title={props.item.label} label={term('field', 'part')} onScan={answer} onClose={sheet.close} />
       )}

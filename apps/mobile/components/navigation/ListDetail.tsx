@@ -16,19 +16,23 @@ interface ListDetailProps {
   detail: ReactNode;
   /** The list's screen, whose rows open their records with `useOpenRecord`. */
   children: ReactNode;
+  /** The record's screen is laid out in columns. It takes the whole window unless they fit beside the list. */
+  wideDetail?: boolean;
 }
 
 /**
  * A list with one of its records beside it, which the address names as `?open=`. On a phone, rows open their own
  * screens instead. If the window narrows while a record is open, that record takes the list's place until it is closed.
  */
-export function ListDetail({ detail, children }: ListDetailProps) {
+export function ListDetail({ detail, children, wideDetail }: ListDetailProps) {
   const { colors } = useAppTheme();
-  const { fitsTwoPanes, contentWidth } = useWindowSize();
+  const { fitsTwoPanes: fitsAnyDetail, contentWidth } = useWindowSize();
+  const narrowedList = wideDetail ? WIDTH.listPane : Math.max(WIDTH.listPane, Math.round(contentWidth * LIST_SHARE));
+  const fitsTwoPanes = fitsAnyDetail && (!wideDetail || contentWidth - narrowedList >= WIDTH.columnsFrom);
   const selectedId = useLocalSearchParams<{ open?: string }>().open || undefined;
   const covered = selectedId !== undefined && !fitsTwoPanes;
   const besideList = selectedId !== undefined && fitsTwoPanes;
-  const listWidth = besideList ? Math.max(WIDTH.listPane, Math.round(contentWidth * LIST_SHARE)) : contentWidth;
+  const listWidth = besideList ? narrowedList : contentWidth;
 
   const listPane = useMemo(
     () => ({ selectedId, covered, select: fitsTwoPanes ? select : undefined }),

@@ -1,9 +1,9 @@
-import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Empty, Loading } from '@/components/common';
-import { SPACE } from '@/constants/theme';
+import { SPACE, WIDTH } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { isOffline, useQueue } from '@/store/queue';
 import { Anchors, AnchorsContext } from './anchors';
@@ -17,31 +17,43 @@ const scrollStyles = Platform.select<Record<'frame' | 'content', object>>({
 interface ScreenProps extends FrameProps {
   /** Keeps the content to one readable column, for a form or a page of prose. */
   narrow?: boolean;
+  /** Stays beside the content while that scrolls. */
+  aside?: ReactNode;
 }
 
 /** A page that scrolls, and keeps the field in use above the keyboard. */
-export function Screen({ narrow, children, ...frame }: ScreenProps) {
+export function Screen({ narrow, aside, children, ...frame }: ScreenProps) {
   const [anchors] = useState(() => new Anchors());
   const { bottom } = useSafeAreaInsets();
   return (
     <AnchorsContext value={anchors}>
       <Frame {...frame}>
-        <KeyboardAwareScrollView
-          ref={(scroll) => void (anchors.scrollTo = (y) => scroll?.scrollTo({ y: y - SPACE.s }))}
-          bottomOffset={SPACE.xl * 2}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          style={[styles.fill, scrollStyles?.frame]}
-          contentContainerStyle={scrollStyles?.content}
-        >
-          <View
-            ref={(content) => void (anchors.content = content)}
-            collapsable={false}
-            style={[narrow ? page.narrow : page.full, styles.content, { paddingBottom: bottom + SPACE.xl }]}
+        <View style={styles.panes}>
+          {aside && (
+            <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>
+              {aside}
+            </ScrollView>
+          )}
+          <KeyboardAwareScrollView
+            ref={(scroll) => void (anchors.scrollTo = (y, animated) => scroll?.scrollTo({ y: y - SPACE.s, animated }))}
+            onLayout={({ nativeEvent }) => anchors.noteView({ height: nativeEvent.layout.height })}
+            onScroll={({ nativeEvent }) => anchors.noteView({ top: nativeEvent.contentOffset.y })}
+            scrollEventThrottle={16}
+            bottomOffset={SPACE.xl * 2}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            style={[styles.fill, scrollStyles?.frame]}
+            contentContainerStyle={scrollStyles?.content}
           >
-            {children}
-          </View>
-        </KeyboardAwareScrollView>
+            <View
+              ref={(content) => void (anchors.content = content)}
+              collapsable={false}
+              style={[narrow ? page.narrow : page.full, styles.content, { paddingBottom: bottom + SPACE.xl }]}
+            >
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+        </View>
       </Frame>
     </AnchorsContext>
   );
@@ -64,5 +76,8 @@ export function MissingScreen({ title, searching = false }: { title: string; sea
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: WIDTH.page, alignSelf: 'center' },
+  aside: { flexGrow: 0, flexShrink: 0, width: WIDTH.aside },
+  asideContent: { paddingLeft: SPACE.m, paddingVertical: SPACE.s },
   content: { gap: SPACE.m, paddingTop: SPACE.s }
 });

@@ -1,26 +1,85 @@
-import { createContext, useCallback, useContext } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import { Keyboard, Platform, View, type ViewProps } from 'react-native';
 
-/** Lets any part of a screen scroll to a named place in it. */
+export interface Focusable {
+  focus(): void;
+}
+
+/** Lets any part of a screen scroll to a named place in it, and put the focus there. */
 export class Anchors {
   private readonly places = new Map<string, View>();
+  private readonly fields = new Map<string, Focusable>();
+  private readonly listeners = new Set<() => void>();
+  /** The place that the person was last taken to. */
+  current: string | null = null;
   content: View | null = null;
-  scrollTo: (y: number) => void = () => undefined;
+  /** The part of the content that is in view. */
+  private inView = { top: 0, height: 0 };
+  scrollTo: (y: number, animated: boolean) => void = () => undefined;
 
   set(id: string, view: View | null): void {
     if (view) this.places.set(id, view);
     else this.places.delete(id);
   }
 
+  /** Names the field that takes the focus when the person is taken to a place. */
+  setField(id: string, field: Focusable | null): void {
+    if (field) this.fields.set(id, field);
+    else this.fields.delete(id);
+  }
+
+  noteView(change: Partial<Anchors['inView']>): void {
+    this.inView = { ...this.inView, ...change };
+  }
+
   has = (id: string) => this.places.has(id);
 
   reveal(id: string): void {
-    if (this.content) this.places.get(id)?.measureLayout(this.content, (_x, y) => this.scrollTo(y));
+    if (this.content) this.places.get(id)?.measureLayout(this.content, (_x, y) => this.scrollTo(y, true));
   }
+
+  /**
+   * Takes the person to a place, ready to type. While the place is in full view nothing scrolls. Otherwise it jumps to
+   * the top at once: a glide would still be moving when the next tap fell.
+   */
+  moveTo(id: string): void {
+    const [place, field] = [this.places.get(id), this.fields.get(id)];
+    if (!place || !this.content) return;
+    const { top, height } = this.inView;
+    place.measureLayout(this.content, (_x, y, _width, ownHeight) => {
+      if (y < top || y + ownHeight > top + height) this.scrollTo(y, false);
+    });
+    if (field) field.focus();
+    // The row takes the focus and not its first button, which a second Enter would press.
+    else if (Platform.OS === 'web') place.focus();
+    else Keyboard.dismiss();
+    this.mark(id);
+  }
+
+  mark(id: string | null): void {
+    this.current = id;
+    for (const listener of this.listeners) listener();
+  }
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
 }
 
 export const AnchorsContext = createContext(new Anchors());
 export const useAnchors = () => useContext(AnchorsContext);
+
+export function useIsCurrent(id: string): boolean {
+  const anchors = useAnchors();
+  return useSyncExternalStore(anchors.subscribe, () => anchors.current === id);
+}
+
+/** A ref for the field that takes the focus at this place. */
+export function useFieldAt(id: string) {
+  const anchors = useAnchors();
+  return useCallback((field: Focusable | null) => anchors.setField(id, field), [anchors, id]);
+}
 
 /** A part of a screen that can be scrolled to by its id. */
 export function Place({ id, ...props }: ViewProps & { id: string }) {

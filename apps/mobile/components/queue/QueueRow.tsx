@@ -16,6 +16,7 @@ import { WaitingTag } from '@/components/sync';
 import { HeldTag } from '@/components/unit';
 import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
+import { TimerTag } from './TimerTag';
 
 type FactName = 'model' | 'fuel' | 'customer' | 'site' | 'dealerId' | 'shipment';
 
@@ -60,6 +61,7 @@ export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
           {t('rows.failing')}
         </Tag>
       )}
+      {inHand && standing.timerStartedAt && <TimerTag {...standing} />}
       {payment === 'rejected' && (
         <Tag tone="bad" icon="cash-remove">
           {t('rows.unpaid')}

@@ -118,7 +118,7 @@ export function QueueScreen() {
   const stage = stagesOf(useProfile()).find((own) => own === params.stage);
   if (!stage) return <MissingScreen title={t('queue.title')} />;
   return (
-    <ListDetail detail={<TaskScreen />}>
+    <ListDetail wideDetail detail={<TaskScreen />}>
       <Queue key={stage} stage={stage} />
     </ListDetail>
   );

@@ -16,6 +16,10 @@ import { STEP_VIEWS, type AskingAction } from './steps';
 import type { TaskProps } from './edits';
 
 const schema = fields.form({ reason: fields.optionalText(LIMITS.notes) });
+/** A second test with no word of what changed would be no evidence that the fault was put right. */
+const reworkSchema = fields.form({
+  reason: fields.optionalText(LIMITS.notes).required(fields.because('required', { field: 'rework' }))
+});
 
 /** Asks for an action's reason. Except for a Fail, picking one of the usual reasons does instead of typing one. */
 export function ReasonSheet({
@@ -28,7 +32,8 @@ export function ReasonSheet({
   const { t, term, answer } = useWords();
   const { name } = useProfile();
   const { view } = useEngine();
-  const failing = type === 'fail' ? (view.task(taskIdOf(unitId, stage))?.items.filter(isFailing) ?? []) : [];
+  const isTest = type === 'fail' || type === 'retest';
+  const failing = isTest ? (view.task(taskIdOf(unitId, stage))?.items.filter(isFailing) ?? []) : [];
   const categories = categoriesOf(type);
   const { needs } = ACTION_RULES[type];
 
@@ -43,7 +48,7 @@ export function ReasonSheet({
       action={t(`submits.${type}`)}
       caption={type === 'fail' ? name : undefined}
       tone={STEP_VIEWS[type].tone}
-      schema={schema}
+      schema={type === 'retest' ? reworkSchema : schema}
       initial={{ reason: '', category: null as Category | null }}
       draftKey={`why/${taskIdOf(unitId, stage)}/${type}`}
       onSubmit={({ reason }, { values }) => submit(reason, values.category)}
@@ -52,7 +57,7 @@ export function ReasonSheet({
       {failing.length > 0 && (
         <Callout
           tone="warn"
-          title={t('task.failingAttached')}
+          title={t(type === 'fail' ? 'task.failingAttached' : 'checklist.failedLastTime')}
           body={failing.map((item) => `${item.label}: ${answer(item)}`).join('\n')}
         />
       )}

@@ -1,6 +1,6 @@
 import { acceptsAnswers, isClosed, isWorkable } from '@ovens/domain';
 import { useShallow } from 'zustand/react/shallow';
-import { Checklist, Meter, RecordedItems } from '@/components/checklist';
+import { Checklist, Meter, RecordedItems, SectionList } from '@/components/checklist';
 import { Card, Fact, Muted, Section } from '@/components/common';
 import { InstrumentsUsed } from '@/components/instruments/InstrumentsUsed';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
@@ -17,7 +17,12 @@ export function TaskMeter({ unitId, stage }: TaskProps) {
   return task ? <Meter items={task.items} photos={task.attachments} clashes={clashes} /> : null;
 }
 
-export function TaskChecklist({ besideLast, ...props }: TaskProps & { besideLast?: boolean }) {
+export function TaskSections({ unitId, stage }: TaskProps) {
+  const task = useTask(unitId, stage);
+  return task ? <SectionList items={task.items} /> : null;
+}
+
+export function TaskChecklist({ besideLast, dense, ...props }: TaskProps & { besideLast?: boolean; dense?: boolean }) {
   const task = useTask(props.unitId, props.stage);
   const sink = useTaskSink(props);
   if (!task) return null;
@@ -33,7 +38,14 @@ export function TaskChecklist({ besideLast, ...props }: TaskProps & { besideLast
   }
   const lastItems = besideLast ? task.attempts.at(-1)?.items : undefined;
   return (
-    <Checklist key={task.attempt} items={task.items} photos={task.attachments} lastItems={lastItems} sink={sink} />
+    <Checklist
+      key={task.attempt}
+      items={task.items}
+      photos={task.attachments}
+      lastItems={lastItems}
+      sink={sink}
+      dense={dense}
+    />
   );
 }
 

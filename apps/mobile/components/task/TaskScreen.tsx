@@ -1,12 +1,13 @@
-import { acceptsAnswers, isStaff, parseTaskId } from '@ovens/domain';
+import { acceptsAnswers, bySection, isStaff, parseTaskId } from '@ovens/domain';
 import { TypingScope } from '@/components/form';
 import { MissingScreen, Screen, useRecordId } from '@/components/navigation';
 import { useOpenedUnit, useProfile, useTaskPart, useUnit } from '@/hooks/useRecords';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 import { Attempts } from './Attempts';
 import { STAGE_VIEWS, type Part, type PartProps } from './stages';
 import { TaskActions } from './TaskActions';
-import { TaskChecklist, TaskMeter, TaskNotes } from './TaskChecklist';
+import { TaskChecklist, TaskMeter, TaskNotes, TaskSections } from './TaskChecklist';
 import { TaskMenu } from './TaskMenu';
 import { TaskSummary } from './TaskSummary';
 
@@ -16,11 +17,14 @@ function Task({ unit, stage }: PartProps) {
   const about = { unitId: unit.id, stage };
   const { above, below, records, subtitle, switchesUser } = STAGE_VIEWS[stage];
   const metered = useTaskPart(unit.id, stage, (task) => acceptsAnswers(task) && task.items.length > 0);
+  const sectioned = useTaskPart(unit.id, stage, (task) => bySection(task.items).length > 1);
+  const dense = useWindowSize().wide && metered;
   const draw = (parts: Part[]) => parts.map((Part, index) => <Part key={index} unit={unit} stage={stage} />);
   return (
     <TypingScope>
       <Screen
-        narrow
+        narrow={!dense}
+        aside={dense && sectioned && <TaskSections {...about} />}
         mono
         title={unit.serial}
         subtitle={subtitle ? t(subtitle) : term('stage', stage)}
@@ -30,7 +34,7 @@ function Task({ unit, stage }: PartProps) {
       >
         <TaskSummary unit={unit} stage={stage} />
         {draw(above)}
-        <TaskChecklist {...about} besideLast={records === 'test'} />
+        <TaskChecklist {...about} besideLast={records === 'test'} dense={dense} />
         {staff && <TaskNotes {...about} />}
         <Attempts {...about} kind={records} />
         {draw(below)}

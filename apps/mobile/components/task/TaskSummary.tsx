@@ -31,6 +31,7 @@ export function TaskSummary({ unit, stage }: PartProps) {
   const { status, reason, rework, template, reach, attempt, sealed, handover } = task;
   const { records, closedBy } = STAGE_VIEWS[stage];
   const isTest = records === 'test';
+  const hasStarterLimits = (isTest || STAGE_RULES[stage].atSite === true) && template?.starter === true;
   const state = stateOf(unit, stage);
   const closer = () => {
     if (handover) return dotted(t('closedBy.signedOff', { name: handover.by.name }), time(handover.signedAt));
@@ -56,7 +57,13 @@ export function TaskSummary({ unit, stage }: PartProps) {
         ) : (
           <WaitingTag lane={unit.id} />
         )}
-        <Muted>{dotted(line(unit), isTest && template && t('templates.ref', { ...template }))}</Muted>
+        <Muted>
+          {dotted(
+            line(unit),
+            isTest && template && t('templates.ref', { ...template }),
+            hasStarterLimits && t('checklist.starterLimits')
+          )}
+        </Muted>
         <Setbacks lane={unit.id} taskId={taskIdOf(unit.id, stage)} />
         <LastingHolds unit={unit} />
         {status === 'rejected' && <Callout tone="bad" title={term('state', state)} body={reason} />}

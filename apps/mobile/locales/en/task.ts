@@ -80,6 +80,13 @@ export const task = {
     last: 'Last time: {{value}}',
     lastFailed: 'Failed last time: {{value}}',
     corrected: 'Changed from {{values}}',
+    na: 'N/A',
+    spread: 'Spread',
+    readingsNeeded: 'Fill in at least {{needed}}. Leave blank any that this oven lacks.',
+    sections: 'Sections',
+    untitled: 'Checks',
+    starterLimits: 'Starter limits',
+    failedLastTime: 'These checks failed',
     addDetail: 'Add a comment or photo',
     askFailing: 'This fails. Say what you saw and add a photo.',
     askOpen: 'This goes on the record. Say what you saw.',
@@ -90,6 +97,19 @@ export const task = {
     showNew: 'Show what a colleague added',
     notApplied_one: '{{count}} not applied',
     notApplied_other: '{{count}} not applied'
+  },
+  timer: {
+    start: 'Start timer',
+    stop: 'Stop',
+    again: 'Time again',
+    stopTitle: 'Stop too soon?',
+    stopBody: 'This step must run for {{limits}}. Stopped before then, it fails.',
+    discardTitle: 'Replace this timing?',
+    discardBody: 'The time counted so far no longer counts.',
+    confirm: { stop: 'Yes, stop it', again: 'Yes, start again', na: 'Yes, it does not apply' },
+    inDoubt: 'Time while this device slept or the app was closed is added once there is signal.',
+    running: 'Timer {{time}}',
+    ready: 'Timer done: {{time}}'
   },
   shipment: {
     title: 'Shipment',

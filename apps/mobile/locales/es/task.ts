@@ -82,6 +82,13 @@ export const task: typeof english = {
     last: 'La vez anterior: {{value}}',
     lastFailed: 'Falló la vez anterior: {{value}}',
     corrected: 'Cambiado desde {{values}}',
+    na: 'N/A',
+    spread: 'Diferencia',
+    readingsNeeded: 'Rellene al menos {{needed}}. Deje en blanco lo que este horno no tenga.',
+    sections: 'Secciones',
+    untitled: 'Comprobaciones',
+    starterLimits: 'Límites iniciales',
+    failedLastTime: 'Estas comprobaciones fallaron',
     addDetail: 'Añadir comentario o foto',
     askFailing: 'No conforme. Describa lo que vio y añada una foto.',
     askOpen: 'Quedará en el registro. Describa lo que vio.',
@@ -92,6 +99,19 @@ export const task: typeof english = {
     showNew: 'Ver lo que añadió otra persona',
     notApplied_one: '{{count}} sin aplicar',
     notApplied_other: '{{count}} sin aplicar'
+  },
+  timer: {
+    start: 'Iniciar',
+    stop: 'Detener',
+    again: 'Repetir',
+    stopTitle: '¿Detener antes de tiempo?',
+    stopBody: 'Este paso debe durar {{limits}}. Si se detiene antes, falla.',
+    discardTitle: '¿Sustituir este tiempo?',
+    discardBody: 'El tiempo contado hasta ahora deja de valer.',
+    confirm: { stop: 'Sí, detener', again: 'Sí, empezar de nuevo', na: 'Sí, no aplica' },
+    inDoubt: 'El tiempo con el dispositivo en reposo o la app cerrada se suma cuando haya señal.',
+    running: 'Cronómetro {{time}}',
+    ready: 'Tiempo cumplido: {{time}}'
   },
   shipment: {
     title: 'Envío',

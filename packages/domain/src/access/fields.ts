@@ -66,6 +66,8 @@ const STANDING: FieldViews<Standing> = {
   since: everyone,
   finished: finish,
   failing: staff(undefined),
+  timerStartedAt: staff(undefined),
+  timerSeconds: staff(undefined),
   stalledAt: staff(undefined),
   stallReason: staff(undefined),
   assigneeId: staff(null),

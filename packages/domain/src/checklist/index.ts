@@ -2,3 +2,4 @@ export * from './answers';
 export * from './ink';
 export * from './judge';
 export * from './kinds';
+export * from './next';

@@ -19,6 +19,9 @@ export interface Standing {
   sealed: boolean;
   /** Its checklist has a failing answer. Dealers are not told. */
   failing?: boolean;
+  /** Of its running timers, the one that is due first: its start and its least duration. */
+  timerStartedAt?: Instant;
+  timerSeconds?: number;
   assigneeId: string | null;
   assigneeName: string | null;
   /** When it entered its queue. */

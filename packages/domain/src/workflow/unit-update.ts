@@ -1,4 +1,4 @@
-import { isFailing, progressOf } from '../checklist';
+import { firstTimerDue, isFailing, progressOf } from '../checklist';
 import type { HistoryCode, NoticeCode } from '../messages';
 import {
   STAGE_RULES,
@@ -29,6 +29,7 @@ const standingOf = (task: Task, finished: Finish | undefined): Standing => ({
   status: task.status,
   sealed: task.sealed !== null,
   failing: task.items.some(isFailing),
+  ...firstTimerDue(task.items),
   assigneeId: task.assigneeId,
   assigneeName: task.assigneeName,
   since: task.createdAt,
@@ -44,7 +45,7 @@ function deliveryOf({ reach, shipment }: Task): Unit['delivery'] {
 
 function differs<T extends object>(a: T | null | undefined, b: T | null): boolean {
   if (!a || !b) return Boolean(a) !== Boolean(b);
-  for (const key in b) if (a[key] !== b[key]) return true;
+  for (const key in { ...a, ...b }) if (a[key] !== b[key]) return true;
   return false;
 }
 

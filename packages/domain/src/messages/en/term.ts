@@ -110,6 +110,7 @@ export const term = {
     points: 'Places',
     leastPoints: 'Readings needed',
     maxSpread: 'Widest spread',
+    rework: 'What was reworked',
     leastSeconds: 'Least duration',
     serial: 'Serial number',
     model: 'Model',

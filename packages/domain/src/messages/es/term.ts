@@ -112,6 +112,7 @@ export const term: typeof english = {
     points: 'Lugares',
     leastPoints: 'Lecturas necesarias',
     maxSpread: 'Diferencia máxima',
+    rework: 'Qué se corrigió',
     leastSeconds: 'Duración mínima',
     serial: 'Número de serie',
     model: 'Modelo',

@@ -1,0 +1,103 @@
+import { isTooShort, NOT_APPLICABLE, stopwatchText, timerValue, timingOf, type Instant } from '@ovens/domain';
+import { useEffect, useReducer } from 'react';
+import { StyleSheet } from 'react-native';
+import { Bar, Button, ConfirmSheet, Fill, Mono, Muted, Row, Stack, useSheet } from '@/components/common';
+import { useAppTheme } from '@/constants/theme';
+import { useLink } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import { keepStopwatch, stopwatch } from '@/service/stopwatch';
+import { Judgement } from './Judgement';
+import { NotApplicable, useGive } from './Options';
+import type { AnswerProps } from './types';
+
+const TICK_MS = 500;
+/** How long Start waits for the server's time, when the device's own is in doubt. */
+const ASK_SERVER_MS = 1_500;
+
+/** The seconds since a start, kept up to date. Null with no start. */
+export function useSecondsSince(startedAt: Instant | null): number | null {
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useEffect(() => {
+    if (!startedAt) return;
+    const ticking = setInterval(tick, TICK_MS);
+    return () => clearInterval(ticking);
+  }, [startedAt]);
+  return startedAt ? stopwatch.secondsSince(startedAt) : null;
+}
+
+/** A step that is started and stopped. Its start is an answer, so it outlives the screen and a colleague can stop it. */
+export function Timer(props: AnswerProps) {
+  const { t, limits } = useWords();
+  const { tones } = useAppTheme();
+  const { sync } = useLink();
+  const { item, sink, dense, moveOn } = props;
+  const give = useGive(props);
+  const asking = useSheet<'stop' | 'again' | 'na'>();
+  const timing = timingOf(item.value);
+  const runningSince = timing?.seconds === null ? timing.startedAt : null;
+  const stoppedFrom = timing && !runningSince ? timing.startedAt : null;
+  const seconds = useSecondsSince(runningSince) ?? timing?.seconds ?? 0;
+  const short = isTooShort(seconds, item);
+
+  useEffect(() => {
+    if (stoppedFrom) stopwatch.forget(stoppedFrom);
+  }, [stoppedFrom]);
+
+  const save = async (value: string) => {
+    await sink.answer({ itemId: item.id, value });
+    moveOn(item.id, value);
+  };
+  const start = async () => {
+    if (stopwatch.isInDoubt()) await Promise.race([sync(), new Promise((done) => setTimeout(done, ASK_SERVER_MS))]);
+    const startedAt = stopwatch.start();
+    await keepStopwatch();
+    await save(timerValue({ startedAt, seconds: null }));
+  };
+  const stop = async () => {
+    if (runningSince)
+      await save(timerValue({ startedAt: runningSince, seconds: stopwatch.secondsSince(runningSince) }));
+  };
+  const setNotApplicable = () => give(NOT_APPLICABLE);
+
+  const button = () => {
+    if (!timing) return <Button mode="filled" compact={dense} icon="play" label={t('timer.start')} onPress={start} />;
+    if (!runningSince) return <Button icon="restart" label={t('timer.again')} onPress={() => asking.show('again')} />;
+    return (
+      <Button
+        mode="filled"
+        compact={dense}
+        tone={short ? 'neutral' : 'good'}
+        icon="stop"
+        label={t('timer.stop')}
+        onPress={short ? () => asking.show('stop') : stop}
+      />
+    );
+  };
+  return (
+    <Stack gap="xs">
+      <Row style={dense ? undefined : styles.roomy}>
+        <Fill role="timer" aria-label={item.label} style={styles.figure}>
+          <Mono size={26} color={timing && !short ? tones.good.strong : undefined}>
+            {stopwatchText(seconds)}
+          </Mono>
+          <Bar share={Math.min(1, seconds / (item.leastSeconds ?? 1))} tone={short ? 'info' : 'good'} height={6} />
+        </Fill>
+        {button()}
+        <NotApplicable item={item} dense={dense} onChoose={timing ? () => asking.show('na') : setNotApplicable} />
+      </Row>
+      <Judgement item={item} />
+      {runningSince && stopwatch.isInDoubt() && <Muted>{t('timer.inDoubt')}</Muted>}
+      {asking.shown && (
+        <ConfirmSheet
+          title={t(asking.shown === 'stop' ? 'timer.stopTitle' : 'timer.discardTitle')}
+          body={asking.shown === 'stop' ? t('timer.stopBody', { limits: limits(item) }) : t('timer.discardBody')}
+          action={t(`timer.confirm.${asking.shown}`)}
+          onConfirm={{ stop, again: start, na: setNotApplicable }[asking.shown]}
+          onClose={asking.close}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ roomy: { minHeight: 60 }, figure: { gap: 2 } });

@@ -1,0 +1,37 @@
+import { isNotApplicable, NOT_APPLICABLE, parseAnswer } from '@ovens/domain';
+import { useTyped } from '@/components/form';
+import { useWords } from '@/hooks/useWords';
+import type { AnswerProps } from './types';
+import { useItemTyping } from './typing-stores';
+
+/**
+ * An answer that is typed.
+ * @param saved the item's value as its field shows it.
+ */
+export function useTypedAnswer({ item, sink, moveOn }: AnswerProps, saved: string) {
+  const { term } = useWords();
+  const store = useItemTyping(sink, item, 'value');
+  const { value: text, error, hint, onChangeText, onBlur } = useTyped({ id: item.id, store, saved });
+  const notApplicable = isNotApplicable({ ...item, value: text });
+  const parsed = text === saved ? item.value : parseAnswer(item, text).value;
+  return {
+    error,
+    hint,
+    /** What would be stored. Undefined while the text is not valid. */
+    parsed,
+    field: {
+      value: notApplicable ? '' : text,
+      placeholder: notApplicable ? term('answer', 'not_applicable') : undefined,
+      enterKeyHint: 'next' as const,
+      onChangeText,
+      onBlur,
+      onSubmitEditing: () => parsed !== undefined && moveOn(item.id, parsed)
+    },
+    /** It goes by way of the typing. Otherwise text left in the field would be saved over it a moment later. */
+    setNotApplicable() {
+      onChangeText(NOT_APPLICABLE);
+      onBlur();
+      moveOn(item.id, NOT_APPLICABLE);
+    }
+  };
+}

@@ -1,0 +1,81 @@
+import { Stopwatch } from '../src';
+
+const [SECOND, HOUR] = [1_000, 3_600_000];
+
+/** A device whose clock begins three hours slow. */
+function device() {
+  const time = { real: Date.parse('2027-01-06T09:00:00Z'), steady: 0, wrongBy: -3 * HOUR };
+  const stored = new Map();
+  const storage = {
+    getMany: async (keys) => keys.map((key) => stored.get(key) ?? null),
+    setMany: async (entries) => entries.forEach(([key, value]) => stored.set(key, value))
+  };
+  const open = () => new Stopwatch({ steady: () => time.steady, wall: () => time.real + time.wrongBy }, storage);
+  const phone = {
+    time,
+    watch: open(),
+    contact: () => phone.watch.hear(time.real),
+    sleep: (ms) => (time.real += ms),
+    run(ms) {
+      time.real += ms;
+      time.steady += ms;
+    },
+    async restart(closedMs) {
+      await phone.watch.save();
+      time.real += closedMs;
+      time.steady = 0;
+      phone.watch = open();
+      await phone.watch.load();
+    }
+  };
+  phone.contact();
+  return phone;
+}
+
+it.each([4 * HOUR, -4 * HOUR])('is not moved by a clock set by %d ms, before or after a restart', async (ms) => {
+  const phone = device();
+  const start = phone.watch.start();
+  expect(start).toBe('2027-01-06T09:00:00.000Z');
+  phone.run(10 * SECOND);
+  phone.time.wrongBy += ms;
+  phone.run(10 * SECOND);
+  expect(phone.watch.secondsSince(start)).toBe(20);
+  await phone.restart(0);
+  phone.run(10 * SECOND);
+  expect(phone.watch.secondsSince(start)).toBe(30);
+  phone.contact();
+  expect(phone.watch.secondsSince(start)).toBe(30);
+});
+
+it('adds the time spent closed or asleep at the next contact', async () => {
+  const phone = device();
+  const start = phone.watch.start();
+  await phone.restart(HOUR);
+  phone.sleep(HOUR);
+  phone.run(5 * SECOND);
+  expect([phone.watch.secondsSince(start), phone.watch.isInDoubt()]).toEqual([5, true]);
+  phone.contact();
+  expect([phone.watch.secondsSince(start), phone.watch.isInDoubt()]).toEqual([7205, false]);
+});
+
+it('does not credit the night before to a step started with no signal', async () => {
+  const phone = device();
+  await phone.restart(12 * HOUR);
+  const start = phone.watch.start();
+  phone.run(60 * SECOND);
+  await phone.restart(0);
+  expect(phone.watch.secondsSince(start)).toBe(60);
+  phone.contact();
+  expect(phone.watch.secondsSince(start)).toBe(60);
+});
+
+it('runs several timers at once, a colleague’s among them', () => {
+  const phone = device();
+  const first = phone.watch.start();
+  phone.run(30 * SECOND);
+  const second = phone.watch.start();
+  phone.run(15 * SECOND);
+  expect([first, second, '2027-01-06T08:59:00.000Z'].map((start) => phone.watch.secondsSince(start))).toEqual([
+    45, 15, 105
+  ]);
+});
