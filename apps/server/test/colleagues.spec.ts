@@ -32,10 +32,10 @@ describe('answers', () => {
     const oven = await gasOven();
     const phones = await both(oven);
     const send = (item, at) => ok(phones[at % 2].send([phones[at % 2].answerTo(item, goodValue(item))]));
-    await Promise.all(phones[0].task.items.map(send));
-    const { items, version } = await oven.task('production');
+    await Promise.all(phones[0].untimed.map(send));
+    const { untimed: items, task } = await phones[0].look();
     expect(items.map(({ doneBy }) => doneBy.name)).toEqual(items.map((_, at) => (at % 2 ? 'tester2' : 'production')));
-    expect([items.length, version]).toEqual([26, 27]);
+    expect([items.length, task.version]).toEqual([28, 29]);
   });
 
   test('a No lands although a colleague answered another item meanwhile, and stops their Pass', async () => {
@@ -76,11 +76,11 @@ describe('answers', () => {
     const oven = await gasOven();
     const a = await open(oven, 'production');
     await ok(server.admin.patch(`/units/${oven.id}`, { fuel: 'electric' }));
-    const kept = (await oven.task('production')).items.filter(({ id }) => a.task.items.some((item) => item.id === id));
-    const answers = a.task.items.map((item) => a.answerTo(item, item === a.item(LEAK) ? 'false' : goodValue(item)));
+    const kept = (await oven.task('production')).items.filter(({ id }) => a.untimed.some((item) => item.id === id));
+    const answers = a.untimed.map((item) => a.answerTo(item, item === a.item(LEAK) ? 'false' : goodValue(item)));
     const { status, body } = await a.send(answers);
     const answered = (await oven.task('production')).items.filter(({ value }) => value !== null);
-    expect([status, body.issues.length, answered.length]).toEqual([422, 26 - kept.length, kept.length]);
+    expect([status, body.issues.length, answered.length]).toEqual([422, 28 - kept.length, kept.length]);
     expect(kept.length).toBeGreaterThan(5);
     expect(await holdsOn(oven)).toMatchObject([{ news: { answer: { label: a.item(LEAK).label, value: 'false' } } }]);
   });

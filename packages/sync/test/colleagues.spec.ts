@@ -1,4 +1,5 @@
 import { colleagueEntries, valuesCovered } from '@ovens/domain';
+import { goodValue } from '../../domain/test/values';
 import { factory } from './phone';
 
 async function bench(options?) {
@@ -21,9 +22,9 @@ describe('two testers on one oven', () => {
   it('keep all their answers when they answer different halves', async () => {
     const { a, b, stored } = await bench({ fuel: 'natural' });
     const required = a.task('production').items.filter((item) => item.required);
-    for (const [index, { id, kind, min, max }] of required.entries()) {
+    for (const [index, item] of required.entries()) {
       const who = index % 2 ? a : b;
-      await who.give('production', { itemId: id, value: kind === 'bool' ? 'true' : String(min ?? max ?? 1) });
+      await who.give('production', { itemId: item.id, value: goodValue(item) });
       await who.engine.send();
     }
     expect([stored('production').progress, a.unapplied, b.unapplied]).toEqual([100, [], []]);

@@ -1,5 +1,6 @@
 import { HEADERS, PROTOCOL, signedStatement, taskIdOf } from '@ovens/domain';
 import { FakeServer, Unreachable } from '@ovens/fake';
+import { goodValue } from '../../domain/test/values';
 import { NoReply, SyncEngine } from '../src';
 
 /** Storage that can be capped like Android's. As on iOS, writing several keys is not atomic. */
@@ -117,7 +118,7 @@ export class Phone {
 
   async fill(stage) {
     for (const item of this.task(stage).items) {
-      const value = item.kind === 'bool' ? 'true' : String(item.min ?? item.max ?? 1);
+      const value = goodValue(item);
       if (item.required) await this.give(stage, { itemId: item.id, value });
       if (item.photo === 'required') await this.photo(stage, { itemId: item.id });
     }

@@ -73,7 +73,7 @@ describe('the test record', () => {
     expectInOrder(
       text,
       ...[BAKERY, 'On hold Smells of gas', 'Attempt 1 Fail', 'Final test, natural gas, revision 1', 'Pressure high'],
-      ...['Defect category: Gas', 'Replaced failing value: 0.3 Ω', '0.04 Ω Corrected 0 – 0.1 Ω', '≥ 1000 V AC'],
+      ...['Defect category: Gas', 'Replaced failing value: 0.3 Ω', '0.04 Ω Corrected 0 – 0.1 Ω', '1000 – 3000 V AC'],
       'Comment by tester2: Creeps at ≤ 250 °C 4.4 in WC FAIL: out of range 3.2 – 3.8 in WC tester2 2027-03-01 00:30',
       ...[
         'Attempt 2 Pass',

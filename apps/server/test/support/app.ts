@@ -37,6 +37,11 @@ export class TaskOnPhone {
     return this;
   }
 
+  /** The items that can be answered at once. A timed step cannot. */
+  get untimed() {
+    return this.task.items.filter(({ kind }) => kind !== 'timer');
+  }
+
   item = (label) => this.task.items.find((item) => item.label.includes(label));
 
   answerTo = (item, value, more = {}) => ({
@@ -54,7 +59,7 @@ export class TaskOnPhone {
 
   /** One request for each item, as when someone works with signal. */
   async answerAll() {
-    for (const item of this.task.items) await ok(this.send([this.answerTo(item, goodValue(item))]));
+    for (const item of this.untimed) await ok(this.send([this.answerTo(item, goodValue(item))]));
     return this.look();
   }
 

@@ -128,11 +128,13 @@ describe('a timed step', () => {
   it('passes once that much time has gone by on the server, whoever stops it', () => {
     const { oven, give, blockers } = bench();
     give('Soak', `${START}/..`);
+    expect(oven.unit.stages.production).toMatchObject({ timerStartedAt: START, timerSeconds: 300 });
     oven.now = minutesOn(1);
     expect(give('Soak', `${START}/PT300S`).body.code).toBe('impossible_time');
     oven.now = minutesOn(5);
     expect(oven.answer('tester2', 'production', 'Soak', `${START}/PT300S`)).toBeNull();
     expect(sayHistory(oven.events.at(-1), 'es')).toBe('Soak: 5 min (antes Cronómetro iniciado)');
+    expect(oven.unit.stages.production.timerStartedAt).toBeUndefined();
     expect(blockers()).toEqual([]);
   });
 
@@ -202,6 +204,19 @@ it.each([
 
 describe('starter lists', () => {
   const starters = starterTemplates(NOW);
+
+  it('include a default for every stage, whose required items are of the three plain kinds', () => {
+    const defaults = starters.filter(({ fuel }) => !fuel);
+    const required = defaults.flatMap(({ items }) => items.filter((item) => item.required));
+    expect(defaults.map(({ stage }) => stage).sort()).toEqual([...STAGES, 'inspection'].sort());
+    expect(required.filter(({ kind }) => !['bool', 'number', 'text'].includes(kind))).toEqual([]);
+    expect(defaults[0].items.filter((item) => item.required)).toHaveLength(6);
+  });
+
+  it('have no limit that is open on one side', () => {
+    const items = starters.flatMap((template) => template.items);
+    expect(items.filter(({ min, max }) => (min === undefined) !== (max === undefined))).toEqual([]);
+  });
 
   it('are named as such on a record', () => {
     expect(new Oven().task('production').template.starter).toBe(true);
