@@ -148,7 +148,12 @@ it('gives a queue its facts and its rows’ own filters, with the task beside it
   await shipping.sees('No oven in this queue matches “SN-404”');
 
   await shipping.go('/units');
-  await shipping.choose('On hold');
+  await shipping.press('checkbox', 'On hold');
+  await shipping.seesNo('SN-1');
+  await shipping.choose('Crating');
+  await shipping.seesNo('SN-2');
+  await shipping.choose('Shipping');
+  await shipping.seesButton(/^SN-2/);
   await shipping.seesNo('SN-1');
   await shipping.type(SEARCH, 'trk 1234');
   await shipping.seesButton(/^SN-2/);

@@ -1,6 +1,7 @@
 import { stateFor, STATUSES, type StageCounts, type Status } from '@ovens/domain';
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Rect } from 'react-native-svg';
 import { Icon, Mono, Row, Touch } from '@/components/common';
@@ -15,6 +16,7 @@ const COLUMNS: readonly Status[] = [...OPEN, 'approved'];
 const COLUMN_WIDTH = { tight: 57, roomy: 88 };
 const ROOMY_FROM = 1000;
 const BAR_HEIGHT = 8;
+const TILES_UP_TO_FONT_SCALE = 1.3;
 
 const sumOf = (counts: StageCounts, statuses = OPEN) => statuses.reduce((sum, status) => sum + counts[status], 0);
 
@@ -47,20 +49,93 @@ function OpenWorkBar({ counts, scale }: { counts: StageCounts; scale: number }) 
   );
 }
 
-function StageRow({ counts, scale }: { counts: StageCounts; scale: number }) {
-  const { term, count } = useWords();
-  const { tones, colors } = useAppTheme();
-  const column = useColumnStyle();
+interface StageProps {
+  counts: StageCounts;
+  scale: number;
+}
+
+function StageTouch({ counts, style, children }: { counts: StageCounts; style: ViewStyle; children: ReactNode }) {
+  const { term } = useWords();
+  const { colors } = useAppTheme();
   const { stage } = counts;
   const figures = STATUSES.map((status) => `${term('state', stateFor(stage, status))} ${counts[status]}`);
-  const colorOf = (status: Status) =>
-    counts[status] && OPEN.includes(status) ? tones[STATE_LOOK[status].tone].strong : colors.onSurfaceVariant;
   return (
     <Touch
       aria-label={`${term('stage', stage)}: ${figures.join(', ')}`}
       onPress={() => router.push(`/queue/${stage}`)}
-      style={[styles.stage, { borderColor: colors.outlineVariant }]}
+      style={[styles.stage, style, { borderColor: colors.outlineVariant }]}
     >
+      {children}
+    </Touch>
+  );
+}
+
+function Figure({ counts, status }: { counts: StageCounts; status: Status }) {
+  const { count } = useWords();
+  const { tones, colors } = useAppTheme();
+  const open = OPEN.includes(status);
+  const color = open && counts[status] ? tones[STATE_LOOK[status].tone].strong : colors.onSurfaceVariant;
+  return (
+    <Mono size={open ? 16 : 14} color={color}>
+      {count(counts[status])}
+    </Mono>
+  );
+}
+
+function StatusIcon({ status }: { status: Status }) {
+  const { icon, tone } = STATE_LOOK[status];
+  return <Icon name={icon} size={14} color={useAppTheme().tones[tone].strong} />;
+}
+
+function StageTile({ counts, scale }: StageProps) {
+  const { term } = useWords();
+  return (
+    <StageTouch counts={counts} style={styles.half}>
+      <Text variant="titleSmall" style={styles.tileName}>
+        {term('stage', counts.stage)}
+      </Text>
+      <Row wrap style={styles.figures}>
+        {COLUMNS.map((status) => (
+          <Row key={status} style={styles.marked}>
+            <StatusIcon status={status} />
+            <Figure counts={counts} status={status} />
+          </Row>
+        ))}
+      </Row>
+      <OpenWorkBar counts={counts} scale={scale} />
+    </StageTouch>
+  );
+}
+
+/** Two stages to a line, since six rows would push My queue off a phone's first screen. */
+function StageTiles({ stages, scale }: { stages: readonly StageCounts[]; scale: number }) {
+  const { term } = useWords();
+  const { colors } = useAppTheme();
+  return (
+    <>
+      <Row aria-hidden wrap style={[styles.legend, styles.figures]}>
+        {COLUMNS.map((status) => (
+          <Row key={status} style={styles.marked}>
+            <StatusIcon status={status} />
+            <Text style={[styles.status, { color: colors.onSurfaceVariant }]}>{term('state', status)}</Text>
+          </Row>
+        ))}
+      </Row>
+      <Row wrap style={styles.tiles}>
+        {stages.map((counts) => (
+          <StageTile key={counts.stage} counts={counts} scale={scale} />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function StageRow({ counts, scale }: StageProps) {
+  const { term } = useWords();
+  const column = useColumnStyle();
+  const { stage } = counts;
+  return (
+    <StageTouch counts={counts} style={styles.whole}>
       <Row wrap style={styles.line}>
         <Text variant="titleSmall" style={styles.name}>
           {term('stage', stage)}
@@ -68,31 +143,27 @@ function StageRow({ counts, scale }: { counts: StageCounts; scale: number }) {
         <Row style={styles.columns}>
           {COLUMNS.map((status) => (
             <View key={status} style={column}>
-              <Mono size={OPEN.includes(status) ? 16 : 14} color={colorOf(status)}>
-                {count(counts[status])}
-              </Mono>
+              <Figure counts={counts} status={status} />
             </View>
           ))}
         </Row>
       </Row>
       <OpenWorkBar counts={counts} scale={scale} />
-    </Touch>
+    </StageTouch>
   );
 }
 
-/** Each stage's four counts, over a bar of its open work. The bars share one scale, so the longest is the bottleneck. */
-export function StageChart({ stages }: { stages: readonly StageCounts[] }) {
+function StageTable({ stages, scale }: { stages: readonly StageCounts[]; scale: number }) {
   const { term } = useWords();
-  const { card, tones, colors } = useAppTheme();
+  const { colors } = useAppTheme();
   const column = useColumnStyle();
-  const scale = Math.max(1, ...stages.map((counts) => sumOf(counts)));
   const onlyStage = stages.length === 1 ? stages[0]?.stage : undefined;
   return (
-    <View style={[styles.card, { backgroundColor: card }]}>
+    <>
       <Row aria-hidden style={[styles.columns, styles.legend]}>
         {COLUMNS.map((status) => (
           <View key={status} style={column}>
-            <Icon name={STATE_LOOK[status].icon} size={16} color={tones[STATE_LOOK[status].tone].strong} />
+            <StatusIcon status={status} />
             <Text style={[styles.status, { color: colors.onSurfaceVariant }]}>
               {term('state', onlyStage ? stateFor(onlyStage, status) : status)}
             </Text>
@@ -102,6 +173,20 @@ export function StageChart({ stages }: { stages: readonly StageCounts[] }) {
       {stages.map((counts) => (
         <StageRow key={counts.stage} counts={counts} scale={scale} />
       ))}
+    </>
+  );
+}
+
+/** Each stage's four counts, over a bar of its open work. The bars share one scale, so the longest is the bottleneck. */
+export function StageChart({ stages }: { stages: readonly StageCounts[] }) {
+  const { card } = useAppTheme();
+  const { wide } = useWindowSize();
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.max(1, ...stages.map((counts) => sumOf(counts)));
+  const Stages = !wide && stages.length > 2 && fontScale <= TILES_UP_TO_FONT_SCALE ? StageTiles : StageTable;
+  return (
+    <View style={[styles.card, { backgroundColor: card }]}>
+      <Stages stages={stages} scale={scale} />
     </View>
   );
 }
@@ -112,6 +197,12 @@ const styles = StyleSheet.create({
   status: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
   stage: { justifyContent: 'center', gap: 2, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, borderTopWidth: 1 },
   line: { gap: 0 },
+  whole: { width: '100%' },
+  half: { width: '50%', gap: 0 },
+  tiles: { gap: 0, alignItems: 'stretch' },
+  tileName: { fontWeight: '700', lineHeight: 17 },
+  figures: { justifyContent: 'space-between', rowGap: 0, columnGap: SPACE.xs },
+  marked: { gap: 2 },
   // The name reaches into the first column's margin, or “Commissioning” would be broken in two on a 360 dp phone.
   name: { flexGrow: 1, flexBasis: 104, marginRight: -SPACE.l, fontWeight: '700', lineHeight: 17 },
   columns: { gap: 0, flexShrink: 1, justifyContent: 'flex-end' },

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Fill, Icon, Muted, Row, Stack, Touch } from '@/components/common';
@@ -19,12 +20,36 @@ export interface ChoicesProps<T> {
   hint?: string;
   /** `filter`: with no label on screen, for narrowing a list. `bare`: large, with no label on screen. */
   look?: 'field' | 'filter' | 'bare';
+  /** Tick-box chips that narrow the list further, on the same lines. */
+  children?: ReactNode;
 }
 
-/**
- * One of a few. All are on show, so a choice is one tap.
- * Paper's chip cannot tell a browser's screen reader that it is the chosen one, and cuts a long label short.
- */
+interface ChipProps extends Omit<Option<unknown>, 'value'> {
+  role: 'radio' | 'checkbox';
+  chosen: boolean;
+  large?: boolean;
+  onPress(): void;
+}
+
+/** Paper's chip cannot tell a browser's screen reader that it is the chosen one, and cuts a long label short. */
+export function Chip({ role, label, tone = 'info', chosen, large, onPress }: ChipProps) {
+  const { tones, colors, card } = useAppTheme();
+  const { strong, onStrong } = tones[tone];
+  const ground = { backgroundColor: chosen ? strong : card, borderColor: chosen ? strong : colors.outline };
+  const color = chosen ? onStrong : colors.onSurface;
+  const box = chosen ? 'checkbox-marked' : 'checkbox-blank-outline';
+  const icon = role === 'checkbox' ? box : chosen && 'check';
+  return (
+    <Touch role={role} aria-checked={chosen} onPress={onPress} style={[styles.chip, ground, large && styles.wide]}>
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text variant="labelLarge" style={[styles.label, { color }]}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+/** One of a few. All are on show, so a choice is one tap. */
 export function Choices<T extends string | null>({
   label,
   options,
@@ -32,30 +57,23 @@ export function Choices<T extends string | null>({
   onChange,
   error,
   hint,
-  look = 'field'
+  look = 'field',
+  children
 }: ChoicesProps<T>) {
-  const { tones, colors, card } = useAppTheme();
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap gap={look === 'filter' ? 'xs' : 's'}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        const { strong, onStrong } = tones[option.tone ?? 'info'];
-        const ground = { backgroundColor: chosen ? strong : card, borderColor: chosen ? strong : colors.outline };
-        return (
-          <Touch
-            key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, ground, look === 'bare' && styles.wide]}
-          >
-            {chosen && <Icon name="check" size={18} color={onStrong} />}
-            <Text variant="labelLarge" style={[styles.label, { color: chosen ? onStrong : colors.onSurface }]}>
-              {option.label}
-            </Text>
-          </Touch>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          tone={option.tone}
+          chosen={option.value === value}
+          large={look === 'bare'}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+      {children}
     </Row>
   );
   return (

@@ -2,7 +2,7 @@ import { currentStageOf, isAdmin, STAGE_RULES, STAGES, stateOf, type Stage, type
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Empty, MoreMenu, StateTag, Tag } from '@/components/common';
-import { Choices } from '@/components/form';
+import { Chip, Choices } from '@/components/form';
 import { byTime, ListDetail, ListScreen, RecordRow } from '@/components/navigation';
 import { MoreRows, NoMatch, SerialSearch, useUnitSearch } from '@/components/scan';
 import { WaitingTag } from '@/components/sync';
@@ -13,12 +13,12 @@ import { ChosenLabels } from './Labels';
 import { HeldTag } from './UnitRow';
 import { UnitScreen } from './UnitScreen';
 
-type Filter = Stage | 'held' | 'finished' | null;
+type Filter = Stage | 'finished' | null;
 
 const FILTERED_STAGES = STAGES.filter((stage) => !STAGE_RULES[stage].aboutPayment);
 
-function passes(unit: Unit, filter: Filter): boolean {
-  if (filter === 'held') return unit.holds.length > 0;
+function passes(unit: Unit, filter: Filter, heldOnly: boolean): boolean {
+  if (heldOnly && !unit.holds.length) return false;
   return filter === null || filter === (unit.finishedAt ? 'finished' : currentStageOf(unit));
 }
 
@@ -52,21 +52,24 @@ function UnitList() {
   const admin = isAdmin(useProfile());
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>(null);
+  const [heldOnly, setHeldOnly] = useState(false);
   const [atEnd, setAtEnd] = useState(false);
   /** The ovens chosen for labels, or null while none are being chosen. */
   const [chosen, setChosen] = useState<string[] | null>(null);
 
   const searching = query.trim() !== '';
   // An oven that is held or at a stage is open, and the phone carries every one of those.
-  const search = useUnitSearch(query, filter === 'finished' || (filter === null && (searching || atEnd)));
+  const search = useUnitSearch(
+    query,
+    !heldOnly && (filter === 'finished' || (filter === null && (searching || atEnd)))
+  );
   const units = useMemo(() => {
     const newestFirst = [...search.carried].sort(byTime(({ createdAt, id }) => createdAt + id)).reverse();
-    return [...newestFirst, ...search.older].filter((unit) => passes(unit, filter));
-  }, [filter, search.carried, search.older]);
+    return [...newestFirst, ...search.older].filter((unit) => passes(unit, filter, heldOnly));
+  }, [filter, heldOnly, search.carried, search.older]);
 
   const filters: { value: Filter; label: string }[] = [
     { value: null, label: t('common.all') },
-    { value: 'held', label: t('holds.held') },
     ...FILTERED_STAGES.map((value) => ({ value, label: term('stage', value) })),
     { value: 'finished', label: t('rows.finished') }
   ];
@@ -74,13 +77,18 @@ function UnitList() {
     chosen: ids.includes(id),
     onPress: () => setChosen(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])
   });
+  const filtered = filter !== null || heldOnly;
+  const clearFilters = () => {
+    setFilter(null);
+    setHeldOnly(false);
+  };
   const empty =
-    searching || filter ? (
+    searching || filtered ? (
       <NoMatch
         query={query}
         message={t('find.none', { text: query.trim() })}
         phoneOnly={search.phoneOnly}
-        onClearFilter={filter !== null && (() => setFilter(null))}
+        onClearFilter={filtered && clearFilters}
       />
     ) : (
       <Empty icon="toaster-oven" message={t(admin ? 'units.noneAdmin' : 'units.none')} />
@@ -105,13 +113,15 @@ function UnitList() {
       }
       search={<SerialSearch value={query} onChange={setQuery} />}
       filters={
-        <Choices<Filter>
-          look="filter"
-          label={t('units.filter')}
-          options={filters}
-          value={filter}
-          onChange={setFilter}
-        />
+        <Choices<Filter> look="filter" label={t('units.filter')} options={filters} value={filter} onChange={setFilter}>
+          <Chip
+            role="checkbox"
+            tone="bad"
+            label={t('holds.held')}
+            chosen={heldOnly}
+            onPress={() => setHeldOnly(!heldOnly)}
+          />
+        </Choices>
       }
       footer={chosen && <ChosenLabels chosen={chosen} listed={units} onChange={setChosen} />}
       items={units}
