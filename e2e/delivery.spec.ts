@@ -25,7 +25,7 @@ it("takes at most 8 taps from the dealer's home to a clean report", async () => 
   dealer.taps = 0;
   await cleanReport(dealer);
   expect(dealer.taps).toBeLessThanOrEqual(8);
-  await dealer.seesButton(/^SN-1 Inspected/);
+  await dealer.find('heading', 'Inspected').waitFor();
   await dealer.synced();
   expect(await reports()).toMatchObject([{ condition: 'ok', receiverName: 'Receiver', crateOpened: false }]);
 });
@@ -50,8 +50,10 @@ it('wants a checklist finished once it is begun, and files a report without one 
   await dealer.tap('Submit report');
   await dealer.sees('No check was answered. The report will say so.');
   await dealer.tap(/^Yes, /);
-  await dealer.tap(/^SN-1 Inspected/);
+  await dealer.find('heading', 'Inspected').waitFor();
+  await dealer.tap(/^SN-1/);
   await dealer.sees('No checklist filled in');
+  await dealer.seesButton('File a further report');
   expect(await reports()).toMatchObject([{ condition: 'ok' }]);
 });
 
@@ -79,9 +81,13 @@ it('delivers one damaged report with three photos through a reload offline and a
   await dealer.sees('While the driver is still there');
   await dealer.tap('Submit report');
   await dealer.tap('A damaged inspection needs at least one photo');
-  await dealer.addPhotos(dealer.item('Whole crate'), 2);
+  await dealer.addPhotos(dealer.item('Photos for the claim'), 2);
+  await dealer.sees('Whole crate · 2');
+  expect(await dealer.find('radio', /^Close-up/).isChecked()).toBe(true);
   await dealer.tap('Add a finding');
+  expect(await dealer.page.getByRole('button', { name: 'Camera' }).count()).toBe(1);
   await dealer.type('Place', 'Left panel');
+  await dealer.tap('Add a photo');
   await dealer.addPhotos(dealer.item('Finding 1'));
 
   await dealer.page.reload();
@@ -125,7 +131,7 @@ it('refuses a file that is no image by name, shrinks a large one, and keeps the 
     { name: 'dent.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic') },
     { name: 'crate.jpg', mimeType: 'image/jpeg', buffer: large }
   ];
-  await dealer.pickFiles('Library', files, dealer.item('Close-up'));
+  await dealer.pickFiles('Library', files, dealer.item('Photos for the claim'));
   await dealer.sees('“dent.jpg” is not a JPEG, PNG or WebP image');
   await dealer.seesButton('Photo 1 of 1');
   for (const label of DOCK_CHECKS) await dealer.answer(label, 'Yes');

@@ -10,7 +10,9 @@ async function dayInTheBasement() {
   const oven = await factory.server.oven({ serial: 'SN-1', customer: 'Łódź Пекарня 北京烤坊' }, 'dispatch');
   const technician = await factory.phoneOf('technician');
   await technician.tab('Jobs');
-  await technician.seesButton(/^SN-1 Incoming.*Ready offline/);
+  await technician.seesButton(/^SN-1/);
+  await technician.synced();
+  await technician.seesNo('Not ready offline');
   await technician.goOffline();
   await technician.tap(/^SN-1/);
   await technician.tap('Take this job');
@@ -209,4 +211,25 @@ it('stops a job with a reason, resumes it with its answers, and holds the oven f
   await technician.synced();
   const [{ attachmentIds }] = (await oven.unit()).holds;
   expect((await oven.task('installation')).attachments.map(({ id }) => id)).toEqual(attachmentIds);
+});
+
+it('opens an installation on its first question on a small phone, and fits the signature pad in landscape', async () => {
+  const oven = await factory.server.oven(
+    { serial: 'SN-1', contactName: 'Kitchen', contactPhone: '555 0100' },
+    'deliver'
+  );
+  const technician = await factory.phoneOf('technician', { viewport: { width: 360, height: 640 } });
+  await technician.tab('Jobs');
+  await technician.tap(new RegExp(`^SN-1.*${(await oven.unit()).site}`));
+  const answer = await technician.find('radio', 'Yes').boundingBox();
+  expect(answer.y + answer.height).toBeLessThan((await technician.find('button', 'Mark complete').boundingBox()).y);
+
+  await oven.fill('installation');
+  await ok(oven.act('installation', 'complete'));
+  await technician.page.setViewportSize({ width: 740, height: 360 });
+  await technician.confirm('Handover');
+  await technician.draw();
+  const pad = await technician.find('img', 'Signature pad').boundingBox();
+  expect(pad.y).toBeGreaterThan(64);
+  expect(pad.y + pad.height).toBeLessThan((await technician.find('button', 'Submit handover').boundingBox()).y);
 });

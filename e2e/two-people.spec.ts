@@ -315,7 +315,7 @@ describe('a late phone', () => {
     await dealer.tap(/^SN-1/);
     await dealer.choose(condition);
     await dealer.goOffline();
-    if (condition === 'Damaged') await dealer.addPhotos(dealer.item('Whole crate'));
+    if (condition === 'Damaged') await dealer.addPhotos(dealer.item('Photos for the claim'));
     await dealer.type('Receiver’s name', 'Receiver');
     await dealer.confirm('Submit report');
     await dealer.seesButton(/^SN-1.*Waiting to sync/);
@@ -387,7 +387,7 @@ describe('at the site', () => {
     await factory.server.oven({ serial: 'SN-1' }, 'dispatch');
     const [technician, admin] = [await factory.phoneOf('technician'), await factory.phoneOf('admin')];
     await technician.tab('Jobs');
-    await technician.tap(/^SN-1 Incoming/);
+    await technician.tap(/^SN-1/);
     await technician.tap('Cannot proceed');
     await technician.choose('Wrong fuel');
     await technician.tap('Stop the job');

@@ -29,7 +29,7 @@ it.each([
   ['shipping', '/task/u1~shipping', 'Mark delivered'],
   ['dealer', '/', 'On the way'],
   ['dealer', '/inspection/u1', 'Serial number matches this delivery'],
-  ['technician', '/jobs', 'Ready offline'],
+  ['technician', '/jobs', 'Incoming'],
   ['technician', '/task/u1~installation', 'Oven is level both ways'],
   ['technician', '/handover/u1~installation', 'Sign here'],
   ['technician', '/sync', 'Everything is synced']

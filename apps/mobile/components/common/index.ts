@@ -11,3 +11,4 @@ export * from './secondTap';
 export * from './Sheet';
 export * from './Status';
 export * from './Toast';
+export * from './Tools';

@@ -2,9 +2,10 @@ import { isStaff, myQueue, stagesOf, type Profile, type Unit } from '@ovens/doma
 import { useMemo } from 'react';
 import { Callout, Columns, Empty, Heading, IconButton, Muted } from '@/components/common';
 import { deliveryLines } from '@/components/delivery/deliveryLines';
-import { linesOf, ListScreen, type Line } from '@/components/navigation';
+import { linesOf, ListDetail, ListScreen, type Line } from '@/components/navigation';
 import { useScanToOpen } from '@/components/scan';
 import { Setbacks } from '@/components/sync';
+import { TaskScreen } from '@/components/task/TaskScreen';
 import { useProfile, useRecords, useUnits } from '@/hooks/useRecords';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
@@ -13,7 +14,7 @@ import { QueueRow } from './QueueRow';
 import { StageChart } from './StageChart';
 import { useAttention } from './useAttention';
 
-/** Few enough that the stages are still on a phone's first screen, and on a wide one as many as stand beside them. */
+/** Few enough that the stages and My queue are still on a phone's first screen, and on a wide one as many as stand beside them. */
 const MOST_ATTENTION = { narrow: 3, wide: 5 };
 
 function queueLines(units: readonly Unit[], profile: Profile): Line[] {
@@ -24,7 +25,7 @@ function queueLines(units: readonly Unit[], profile: Profile): Line[] {
   }));
 }
 
-export function DashboardScreen() {
+function Dashboard() {
   const words = useWords();
   const { t, term, count } = words;
   const { wide } = useWindowSize();
@@ -43,7 +44,7 @@ export function DashboardScreen() {
   return (
     <ListScreen
       root
-      dense={staff}
+      dense
       title={t('tabs.index')}
       subtitle={`${profile.name} · ${term('role', profile.role ?? 'admin')}`}
       actions={<IconButton icon="qrcode-scan" label={t('scan.title')} onPress={scanner.scan} />}
@@ -61,5 +62,15 @@ export function DashboardScreen() {
         <Heading aside={lines.length > 0 && <Muted>{count(lines.length)}</Muted>}>{t('dashboard.myQueue')}</Heading>
       )}
     </ListScreen>
+  );
+}
+
+/** A dealer's dashboard is their one list of deliveries, so those open beside it. */
+export function DashboardScreen() {
+  if (isStaff(useProfile())) return <Dashboard />;
+  return (
+    <ListDetail detail={<TaskScreen />}>
+      <Dashboard />
+    </ListDetail>
   );
 }

@@ -1,9 +1,6 @@
-import { isSiteStage, stateOf, taskIdOf, type QueuedOven } from '@ovens/domain';
-import { dotted, Muted, StateTag } from '@/components/common';
-import { RecordRow } from '@/components/navigation';
-import { WaitingTag } from '@/components/sync';
-import { HeldTag } from '@/components/unit';
-import { useWindowSize } from '@/hooks/useWindowSize';
+import { isSiteStage, stateOf, type QueuedOven } from '@ovens/domain';
+import { dotted, StateTag } from '@/components/common';
+import { UnitRow } from '@/components/unit';
 import { useWords } from '@/hooks/useWords';
 
 /**
@@ -11,8 +8,7 @@ import { useWords } from '@/hooks/useWords';
  * @param namesStage for someone who works several stages.
  */
 export function QueueRow({ unit, stage, since, namesStage }: QueuedOven & { namesStage: boolean }) {
-  const { term, age } = useWords();
-  const { wide } = useWindowSize();
+  const { term } = useWords();
   const state = stateOf(unit, stage);
   const oven = dotted(unit.model, unit.fuel && term('fuel', unit.fuel));
   // A test is chosen by the kind of oven, a job by its address, and the rest by whose oven it is.
@@ -20,16 +16,8 @@ export function QueueRow({ unit, stage, since, namesStage }: QueuedOven & { name
   const other = subject === unit.customer ? oven : unit.customer;
   const second = namesStage ? term('stage', stage) : other;
   return (
-    <RecordRow
-      mono
-      href={`/task/${taskIdOf(unit.id, stage)}`}
-      title={unit.serial}
-      facts={wide ? [subject, second, age(since)] : [subject, second]}
-      status={!wide && <Muted>{age(since)}</Muted>}
-    >
-      {unit.holds.length > 0 && <HeldTag />}
+    <UnitRow unit={unit} stage={stage} facts={[subject, second]} since={since}>
       {state !== 'pending' && <StateTag state={state} />}
-      <WaitingTag lane={unit.id} />
-    </RecordRow>
+    </UnitRow>
   );
 }

@@ -1,12 +1,14 @@
 import { FINDING_KINDS, SEVERITIES, SHOTS } from '@ovens/domain';
+import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import { Button, Callout, Card, Muted, Section, Stack } from '@/components/common';
+import { Button, Callout, Card, dotted, Row, Section } from '@/components/common';
 import { Choices, Input, Toggle } from '@/components/form';
 import { Place } from '@/components/navigation';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 import { photoFiles } from '@/platform/photo-files';
+import type { KeptPhoto } from '@/service/photos';
 import type { Report, ReportFinding, ReportPhoto } from './report';
 
 export interface ReportProps {
@@ -26,26 +28,59 @@ export const removalFrom =
     if (removed) await photoFiles.remove(removed.path);
   };
 
-/** The report's photos of one kind, and the buttons that add more. */
-export function ReportPhotos({
-  report,
-  update,
-  filing
-}: ReportProps & { filing: Pick<ReportPhoto, 'purpose' | 'findingId'> }) {
-  const photos = report.photos.filter(
-    ({ itemId, purpose, findingId }) => !itemId && purpose === filing.purpose && findingId === filing.findingId
-  );
+type PhotoFiling = Pick<ReportPhoto, 'purpose' | 'findingId'>;
+
+const adding = (update: ReportProps['update'], filing: PhotoFiling) => (photo: KeptPhoto) =>
+  update((now) => ({ ...now, photos: [...now.photos, { ...photo, ...filing }] }));
+
+/** The photos that are of no check and no finding. */
+const generalPhotos = ({ photos }: Report) => photos.filter(({ itemId, findingId }) => !itemId && !findingId);
+
+/** The photos of a report with no damage, and the buttons that add more. */
+export function ReportPhotos({ report, update }: ReportProps) {
   return (
     <>
-      <PhotoStrip photos={photos} removal={removalFrom(update)} />
-      <AddPhotos onPhoto={(photo) => update((now) => ({ ...now, photos: [...now.photos, { ...photo, ...filing }] }))} />
+      <PhotoStrip photos={generalPhotos(report)} removal={removalFrom(update)} />
+      <AddPhotos onPhoto={adding(update, {})} />
     </>
+  );
+}
+
+/** One camera for the whole claim. After each photo it moves on to the first shot that is still missing. */
+function ClaimPhotos({ report, update }: ReportProps) {
+  const { t, term } = useWords();
+  const [chosen, choose] = useState<(typeof SHOTS)[number] | 'other'>();
+  const photos = generalPhotos(report);
+  const taken = (shot: string) => photos.filter(({ purpose = 'other' }) => purpose === shot).length;
+  const next = chosen ?? SHOTS.find((shot) => !taken(shot)) ?? 'other';
+  const options = [...SHOTS, 'other' as const].map((value) => ({
+    value,
+    label: dotted(
+      value === 'other' ? t('inspection.otherShot') : term('purpose', value),
+      taken(value) > 0 && `${taken(value)}`
+    )
+  }));
+  const add = adding(update, next === 'other' ? {} : { purpose: next });
+  return (
+    <Card role="group" aria-label={t('inspection.shots')}>
+      <Choices
+        label={t('inspection.nextShot')}
+        hint={t('inspection.shotsHint')}
+        options={options}
+        value={next}
+        onChange={(shot) => choose(shot)}
+      />
+      <AddPhotos onPhoto={(photo) => add(photo).then(() => choose(undefined))} />
+      <PhotoStrip photos={photos} removal={removalFrom(update)} />
+    </Card>
   );
 }
 
 function FindingCard({ finding, number, ...props }: ReportProps & { finding: ReportFinding; number: number }) {
   const { t, term } = useWords();
   const { id } = finding;
+  const [addingPhotos, setAddingPhotos] = useState(false);
+  const photos = props.report.photos.filter(({ findingId }) => findingId === id);
   const change = (changes: Partial<ReportFinding>) =>
     void props.update((now) => ({
       ...now,
@@ -79,8 +114,20 @@ function FindingCard({ finding, number, ...props }: ReportProps & { finding: Rep
         value={finding.severity}
         onChange={(severity) => change({ severity })}
       />
-      <ReportPhotos {...props} filing={{ findingId: id }} />
-      <Button mode="text" tone="bad" label={t('inspection.removeFinding')} onPress={remove} />
+      <PhotoStrip photos={photos} removal={removalFrom(props.update)} />
+      {addingPhotos && <AddPhotos onPhoto={adding(props.update, { findingId: id })} />}
+      <Row wrap>
+        {!addingPhotos && (
+          <Button
+            grow
+            mode="text"
+            icon="camera-plus-outline"
+            label={t('inspection.addPhoto')}
+            onPress={() => setAddingPhotos(true)}
+          />
+        )}
+        <Button grow mode="text" tone="bad" label={t('inspection.removeFinding')} onPress={remove} />
+      </Row>
     </Card>
   );
 }
@@ -108,15 +155,7 @@ export function DamageDetail({
       />
       <Place id="attachmentIds">
         <Section title={t('inspection.shots')}>
-          <Card>
-            <Muted>{t('inspection.shotsHint')}</Muted>
-            {SHOTS.map((purpose) => (
-              <Stack key={purpose} gap="s" role="group" aria-label={term('purpose', purpose)}>
-                <Text variant="titleMedium">{term('purpose', purpose)}</Text>
-                <ReportPhotos {...props} filing={{ purpose }} />
-              </Stack>
-            ))}
-          </Card>
+          <ClaimPhotos {...props} />
         </Section>
       </Place>
       <Section title={t('inspection.findings')}>

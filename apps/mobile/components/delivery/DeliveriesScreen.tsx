@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { Card, Empty, Heading, RemoteState } from '@/components/common';
-import { linesOf, ListScreen, useIsTab } from '@/components/navigation';
+import { linesOf, ListDetail, ListScreen, useIsTab } from '@/components/navigation';
 import { BarRow } from '@/components/quality/BarRow';
+import { TaskScreen } from '@/components/task/TaskScreen';
 import { useUnits } from '@/hooks/useRecords';
 import { useRemote } from '@/hooks/useRemote';
 import { useWords } from '@/hooks/useWords';
@@ -9,7 +10,7 @@ import { reportService } from '@/service/resources';
 import { deliveryLines } from './deliveryLines';
 
 /** For the factory: what has not been inspected, by age, and which carriers damage ovens. */
-export function DeliveriesScreen() {
+function DeliveryList() {
   const words = useWords();
   const { t } = words;
   const units = useUnits();
@@ -17,6 +18,7 @@ export function DeliveriesScreen() {
   const carriers = useRemote(['carriers'], reportService.carriers);
   return (
     <ListScreen
+      dense
       root={useIsTab('deliveries')}
       title={t('tabs.deliveries')}
       {...linesOf(lines)}
@@ -42,3 +44,9 @@ export function DeliveriesScreen() {
     </ListScreen>
   );
 }
+
+export const DeliveriesScreen = () => (
+  <ListDetail detail={<TaskScreen />}>
+    <DeliveryList />
+  </ListDetail>
+);

@@ -91,6 +91,8 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const set = (changes: Partial<Report>) => void update((now) => ({ ...now, ...changes }));
   const [sign] = signsOfDamage(unit.serial, items, report);
   const damaged = report.condition === 'damaged';
+  const aboutDamage =
+    damaged || report.refused || report.findings.length > 0 || report.photos.some(({ purpose }) => purpose);
 
   const [dockItems, further] = useMemo(() => splitAtDock(items, atDelivery), [atDelivery, items]);
   const furtherShown = unfolded || damaged || report.crateOpened || further.some(({ value }) => value !== null);
@@ -185,15 +187,14 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
           <Button icon="chevron-down" label={t('inspection.moreChecks')} onPress={() => setUnfolded(true)} />
         )
       )}
-      {settings &&
-        (damaged || report.refused || report.findings.length > 0 || report.photos.some(({ purpose }) => purpose)) && (
-          <DamageDetail
-            report={report}
-            update={update}
-            atDelivery={atDelivery}
-            deadline={claimDeadline(unit.delivery?.deliveredAt ?? stamp.at, settings)}
-          />
-        )}
+      {settings && aboutDamage && (
+        <DamageDetail
+          report={report}
+          update={update}
+          atDelivery={atDelivery}
+          deadline={claimDeadline(unit.delivery?.deliveredAt ?? stamp.at, settings)}
+        />
+      )}
       <Place id="receiverName">
         <Section title={t('inspection.receiver')}>
           <Card>
@@ -209,7 +210,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
               value={report.notes}
               onChangeText={(notes) => set({ notes })}
             />
-            <ReportPhotos report={report} update={update} filing={{}} />
+            {!(settings && aboutDamage) && <ReportPhotos report={report} update={update} />}
             {signing ? (
               <SignaturePad ref={pad} strokes={report.strokes} onChange={(strokes) => set({ strokes })} />
             ) : (

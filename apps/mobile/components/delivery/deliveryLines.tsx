@@ -1,4 +1,5 @@
 import { awaitsReinspection, type Unit } from '@ovens/domain';
+import type { ComponentProps } from 'react';
 import { byTime, section, type Line } from '@/components/navigation';
 import { DecisionTag, UnitRow } from '@/components/unit';
 import type { Words } from '@/hooks/useWords';
@@ -10,12 +11,17 @@ export function deliveryLines(units: readonly Unit[], { t }: Words, forDealer: b
   const sorted = units.filter((unit) => unit.stages.shipping).sort(byTime(arrivedOrLeft));
   const undamaged = sorted.filter(({ damageCases }) => !damageCases.length);
   const at = (status: string, among = sorted) => among.filter(({ delivery }) => delivery?.status === status);
-  const row = (unit: Unit) => <UnitRow unit={unit} stage="shipping" since={arrivedOrLeft(unit)} />;
-  const toReport = (unit: Unit) => (
-    <UnitRow unit={unit} stage="shipping" since={arrivedOrLeft(unit)} to={`/inspection/${unit.id}`} />
-  );
+  // A dealer knows a delivery by where it goes, and the factory by the number that it would quote to the carrier.
+  const about = (unit: Unit): ComponentProps<typeof UnitRow> => ({
+    unit,
+    stage: 'shipping',
+    facts: [unit.customer, forDealer ? unit.site : unit.delivery?.trackingNo],
+    since: arrivedOrLeft(unit)
+  });
+  const row = (unit: Unit) => <UnitRow {...about(unit)} />;
+  const toReport = (unit: Unit) => <UnitRow {...about(unit)} to={`/inspection/${unit.id}`} />;
   const damaged = (unit: Unit) => (
-    <UnitRow unit={unit} stage="shipping" since={unit.damageCases.at(-1)?.at} plain>
+    <UnitRow {...about(unit)} since={unit.damageCases.at(-1)?.at}>
       {unit.damageCases.map((damage) => (
         <DecisionTag key={damage.id} damage={damage} />
       ))}

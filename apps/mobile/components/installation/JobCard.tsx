@@ -1,63 +1,77 @@
 import { acceptsAnswers, canBeAssigned, type Stage, type Unit } from '@ovens/domain';
 import { useState } from 'react';
-import { Linking } from 'react-native';
-import { Button, Entry, Stack, useSheet } from '@/components/common';
-import { SerialCheck } from '@/components/scan';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Card, dotted, Muted, Tool, Tools, useSheet } from '@/components/common';
+import { ScanSheet, ScanVerdict } from '@/components/scan';
 import { useAssign } from '@/components/task/TaskMenu';
 import { HoldSheet } from '@/components/unit';
-import { useToastOnFailure } from '@/hooks/useToastOnFailure';
+import { SPACE } from '@/constants/theme';
 import { useProfile, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { shell } from '@/platform/shell';
 
+const ICONS = {
+  openMaps: 'map-marker-outline',
+  call: 'phone-outline',
+  scanPlate: 'qrcode-scan',
+  damageFound: 'image-broken-variant',
+  take: 'account-check-outline'
+} as const;
+
 /** The number without its spaces and brackets, or anything after it, such as an extension. */
 const dialable = (phone: string) => (/\+?\d[\d\s().-]*/.exec(phone)?.[0] ?? '').replace(/[^\d+]/g, '');
 
-/** Where to go, and whom to ring. */
+/** Where to go and whom to ring and, on uncrating, whether it is the right oven and whether it is whole. */
 export function JobCard({ unit, stage }: { unit: Unit; stage: Stage }) {
-  const { t } = useWords();
+  const { t, term } = useWords();
   const { id } = useProfile();
-  const toastOnFailure = useToastOnFailure();
   const assign = useAssign(unit.id, stage);
-  const { site, contactName, contactPhone } = unit;
-  const open = (url: string) => () => void toastOnFailure(() => Linking.openURL(url));
-  const takeable = canBeAssigned(unit, stage) && !unit.stages[stage]?.assigneeId;
-  return (
-    <Stack gap="s">
-      <Entry icon="map-marker-outline" title={site} detail={t('job.openMaps')} onPress={open(shell.mapsUrl(site))} />
-      {(contactName || contactPhone) && (
-        <Entry
-          icon="phone-outline"
-          title={contactName ?? t('job.contact')}
-          detail={contactPhone}
-          onPress={contactPhone ? open(`tel:${dialable(contactPhone)}`) : undefined}
-        />
-      )}
-      {takeable && <Button icon="account-check-outline" label={t('job.take')} onPress={() => assign(id)} />}
-    </Stack>
-  );
-}
-
-/** Whether this is the right oven, and whether it came out of its crate whole. */
-export function Uncrating({ unit, stage }: { unit: Unit; stage: Stage }) {
-  const { t } = useWords();
-  const damage = useSheet();
+  const sheet = useSheet<'scan' | 'damage'>();
   const [scanned, setScanned] = useState<string | null>(null);
-  const atWork = useTaskPart(unit.id, stage, acceptsAnswers);
+  const uncrating = useTaskPart(unit.id, stage, acceptsAnswers) && stage === 'installation';
+  const takeable = canBeAssigned(unit, stage) && !unit.stages[stage]?.assigneeId;
+  const { site, contactName, contactPhone } = unit;
+  const contact = dotted(contactName, contactPhone);
+  const words = (tool: keyof typeof ICONS) => ({
+    icon: ICONS[tool],
+    word: t(`job.short.${tool}`),
+    label: t(`job.${tool}`)
+  });
   return (
     <>
-      {atWork && (
-        <Stack gap="s">
-          <SerialCheck label={t('job.scanPlate')} serial={unit.serial} scanned={scanned} onScan={setScanned} />
-          <Button
-            icon="image-broken-variant"
-            tone="bad"
-            label={t('job.damageFound')}
-            onPress={() => damage.show(true)}
-          />
-        </Stack>
+      <Card style={styles.card}>
+        <View style={styles.address}>
+          <Text variant="titleMedium" selectable>
+            {site}
+          </Text>
+          {contact !== '' && <Muted>{contact}</Muted>}
+        </View>
+        <Tools>
+          <Tool {...words('openMaps')} onPress={() => Linking.openURL(shell.mapsUrl(site))} />
+          {contactPhone && <Tool {...words('call')} onPress={() => Linking.openURL(`tel:${dialable(contactPhone)}`)} />}
+          {uncrating && <Tool {...words('scanPlate')} onPress={() => sheet.show('scan')} />}
+          {uncrating && <Tool {...words('damageFound')} tone="bad" onPress={() => sheet.show('damage')} />}
+          {takeable && <Tool {...words('take')} onPress={() => assign(id)} />}
+        </Tools>
+      </Card>
+      <ScanVerdict serial={unit.serial} scanned={scanned} />
+      {sheet.shown === 'scan' && (
+        <ScanSheet
+          title={t('job.scanPlate')}
+          label={term('field', 'serial')}
+          onScan={setScanned}
+          onClose={sheet.close}
+        />
       )}
-      {damage.shown && <HoldSheet unitId={unit.id} stage={stage} title={t('job.damageFound')} onClose={damage.close} />}
+      {sheet.shown === 'damage' && (
+        <HoldSheet unitId={unit.id} stage={stage} title={t('job.damageFound')} onClose={sheet.close} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.xs, gap: SPACE.xs },
+  address: { paddingTop: SPACE.xs, paddingHorizontal: SPACE.m }
+});

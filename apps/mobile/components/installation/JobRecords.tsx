@@ -1,5 +1,5 @@
 import { isClosed, isWorkable, recipeFits, SITE_STAGES, type Stage, type Task, type Unit } from '@ovens/domain';
-import { Button, Callout, Card, dotted, Fact, Mono, Muted, Section, Tag } from '@/components/common';
+import { Button, Callout, Card, dotted, Fact, Muted, Section, Tag } from '@/components/common';
 import { PhotoStrip, photosOf } from '@/components/photos';
 import { RecipeCard } from '@/components/recipe/RecipeCard';
 import { OpenItems } from '@/components/unit';
@@ -46,8 +46,6 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
               {dotted(handover.customerName, handover.customerRole, time(handover.signedAt))}
             </Fact>
             <PhotoStrip photos={photosOf([handover.signatureId])} />
-            <Muted>{t('handover.digest')}</Muted>
-            <Mono size={12}>{handover.digest.replace(/.{16}(?!$)/g, '$& ')}</Mono>
             <Button
               icon="file-pdf-box"
               label={t('documents.certificate')}

@@ -1,7 +1,8 @@
 import { jobStageOf, stateOf, type Stage, type Unit } from '@ovens/domain';
 import { useMemo } from 'react';
-import { Empty, Tag } from '@/components/common';
-import { byTime, linesOf, ListScreen, section, useIsTab } from '@/components/navigation';
+import { dotted, Empty, StateTag, Tag } from '@/components/common';
+import { byTime, linesOf, ListDetail, ListScreen, section, useIsTab } from '@/components/navigation';
+import { TaskScreen } from '@/components/task/TaskScreen';
 import { UnitRow } from '@/components/unit';
 import { useOpenedUnit, useProfile, useRecords, useUnits } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
@@ -20,20 +21,34 @@ function jobOf(unit: Unit, userId: string): { stage: Stage; group: Group } | nul
   return { stage, group: state === 'incoming' ? state : 'unassigned' };
 }
 
-function ReadyOffline({ unitId }: { unitId: string }) {
+/** Nearly every job is on the phone, so only one that would not open in a basement is marked. */
+function NotReadyTag({ unitId }: { unitId: string }) {
   const { t } = useWords();
-  useOpenedUnit(unitId, () => true);
+  const { searching } = useOpenedUnit(unitId, () => true);
   const ready = useRecords((_view, engine) => engine.isReadyOffline(unitId));
+  if (ready || searching) return null;
   return (
-    ready && (
-      <Tag tone="good" icon="cellphone-check">
-        {t('jobs.ready')}
-      </Tag>
-    )
+    <Tag tone="warn" icon="cellphone-off">
+      {t('jobs.notReady')}
+    </Tag>
   );
 }
 
-export function JobsScreen() {
+function JobRow({ unit, stage, group }: { unit: Unit; stage: Stage; group: Group }) {
+  const { term } = useWords();
+  const { id: userId } = useProfile();
+  const state = stateOf(unit, stage);
+  const { assigneeId, assigneeName, since } = unit.stages[stage] ?? {};
+  const colleague = assigneeId !== userId && assigneeName;
+  return (
+    <UnitRow unit={unit} stage={stage} facts={[unit.site, dotted(term('stage', stage), colleague)]} since={since}>
+      {state !== 'pending' && state !== group && <StateTag state={state} />}
+      <NotReadyTag unitId={unit.id} />
+    </UnitRow>
+  );
+}
+
+function JobList() {
   const { t } = useWords();
   const { id: userId } = useProfile();
   const units = useUnits();
@@ -48,16 +63,13 @@ export function JobsScreen() {
       section(
         t(`jobs.${name}`),
         jobs.filter(({ group }) => group === name),
-        ({ unit, stage }) => (
-          <UnitRow named unit={unit} stage={stage}>
-            <ReadyOffline unitId={unit.id} />
-          </UnitRow>
-        )
+        (job) => <JobRow {...job} />
       )
     );
   }, [t, units, userId]);
   return (
     <ListScreen
+      dense
       root={useIsTab('jobs')}
       title={t('jobs.title')}
       {...linesOf(lines)}
@@ -65,3 +77,9 @@ export function JobsScreen() {
     />
   );
 }
+
+export const JobsScreen = () => (
+  <ListDetail detail={<TaskScreen />}>
+    <JobList />
+  </ListDetail>
+);

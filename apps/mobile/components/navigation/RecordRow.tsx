@@ -7,7 +7,7 @@ import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useIsSelected, useOpenRecord } from './panes';
 
-type RowFact = string | false | null | undefined;
+export type RowFact = string | false | null | undefined;
 
 interface RecordRowProps {
   /** The id that the screen beside the list reads. Without one, the row always opens `href`. */

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Heading, Muted } from '@/components/common';
+import { SPACE } from '@/constants/theme';
 
-/** A line of a list that has headings and several kinds of row. */
+/** A line of a `dense` list that has headings and several kinds of row. */
 export interface Line {
   key: string;
   draw(): ReactNode;
@@ -15,7 +17,14 @@ export function section<T extends { id: string }>(
 ): Line[] {
   if (!records.length) return [];
   return [
-    { key: title, draw: () => <Heading aside={<Muted>{records.length}</Muted>}>{title}</Heading> },
+    {
+      key: title,
+      draw: () => (
+        <View style={styles.heading}>
+          <Heading aside={<Muted>{records.length}</Muted>}>{title}</Heading>
+        </View>
+      )
+    },
     ...records.map((record) => ({ key: `${title}/${record.id}`, draw: () => draw(record) }))
   ];
 }
@@ -34,3 +43,7 @@ export const byTime =
     const [first, second] = [timeOf(a) ?? '', timeOf(b) ?? ''];
     return first < second ? -1 : Number(first > second);
   };
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.s }
+});

@@ -1,6 +1,6 @@
 import { strokesHaveInk, type Point } from '@ovens/domain';
 import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
@@ -12,6 +12,9 @@ import { keepImage, type KeptPhoto } from '@/service/photos';
 
 /** Strokes are kept in these units, so that they fit any pad after a rotation or a restart. */
 const [WIDTH, HEIGHT] = [600, 300];
+/** The height of the app bar, the pad's own buttons and the footer, which the pad must fit between in landscape. */
+const AROUND_PAD = 208;
+const LEAST_HEIGHT = 120;
 
 export type Strokes = Point[][];
 export const isSigned = (strokes: Strokes) => strokesHaveInk(strokes, WIDTH);
@@ -41,6 +44,7 @@ export function SignaturePad({
 }) {
   const { t } = useWords();
   const { folder } = useLink();
+  const room = Math.max(LEAST_HEIGHT, useWindowDimensions().height - AROUND_PAD);
   const paper = useRef<View>(null);
   const [scale, setScale] = useState(1);
   const [drawing, setDrawing] = useState<Point[]>([]);
@@ -66,7 +70,7 @@ export function SignaturePad({
   }, [onChange, scale, strokes]);
 
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={[styles.pad, { maxWidth: (room * WIDTH) / HEIGHT }]}>
       <GestureDetector gesture={pen}>
         <View role="img" aria-label={t('signature.pad')} collapsable={false} style={styles.frame}>
           <View
@@ -104,6 +108,7 @@ export function SignaturePad({
 }
 
 const styles = StyleSheet.create({
+  pad: { width: '100%', alignSelf: 'center' },
   frame: { borderWidth: 1, borderColor: SIGNATURE.rule, borderRadius: RADIUS, overflow: 'hidden' },
   paper: { aspectRatio: WIDTH / HEIGHT, backgroundColor: SIGNATURE.paper },
   rule: {

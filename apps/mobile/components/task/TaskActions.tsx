@@ -1,4 +1,14 @@
-import { digestOfValues, isAction, stepsOffered, taskIdOf, type Action, type Step, type Values } from '@ovens/domain';
+import {
+  awaitsReinspection,
+  digestOfValues,
+  isAction,
+  isFirstReport,
+  stepsOffered,
+  taskIdOf,
+  type Action,
+  type Step,
+  type Values
+} from '@ovens/domain';
 import { router } from 'expo-router';
 import { useBlockers } from '@/components/checklist';
 import { Button, Callout, Sheet, useSheet } from '@/components/common';
@@ -31,13 +41,19 @@ function StepButton({
     const refused = engine.unsettledOn(task).some(({ code }) => code === 'own_input_refused');
     return refused || gateOf(step, file, task, engine).length > 0;
   });
+  // Once a delivery has its report, another is the exception, unless the factory has asked for one after a repair.
+  const further = useRecords((view) => {
+    const file = view.file(unitId);
+    const task = file?.tasks[stage];
+    return step === 'inspect' && task && !isFirstReport(task) && !file.unit.damageCases.some(awaitsReinspection);
+  });
   return (
     <Button
       grow
-      mode={last && !undoes && !blocked ? 'filled' : 'outlined'}
+      mode={last && !undoes && !blocked && !further ? 'filled' : 'outlined'}
       tone={blocked ? 'neutral' : tone}
       icon={blocked ? 'lock-outline' : undefined}
-      label={t(`actions.${step}`)}
+      label={t(further ? 'inspection.further' : `actions.${step}`)}
       caption={named && profile.name}
       onPress={onPress}
     />

@@ -2,7 +2,7 @@ import type { Stage, Unit } from '@ovens/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common';
 import { Inspections } from '@/components/delivery/Inspections';
-import { JobCard, JobRecords, TestBake, Uncrating } from '@/components/installation';
+import { JobCard, JobRecords, TestBake } from '@/components/installation';
 import { DamageCases } from '@/components/unit';
 import { useWords } from '@/hooks/useWords';
 import type { en } from '@/locales/en';
@@ -45,7 +45,7 @@ export const STAGE_VIEWS: Record<Stage, StageView> = {
   accounting: { above: [PaymentFields], below: [], records: 'other', closedBy: 'verified', subtitle: 'payment.review' },
   shipping: { above: [DamageCases, ShipmentFields, Inspections], below: [], records: 'other', closedBy: 'dispatched' },
   installation: {
-    above: [JobCard, Uncrating, DamageCases],
+    above: [JobCard, DamageCases],
     below: [JobRecords],
     records: 'visit',
     closedBy: 'completed'

@@ -1,9 +1,10 @@
-import { STAGES, stateOf, taskIdOf, type Stage, type Unit } from '@ovens/domain';
-import { router, type Href } from 'expo-router';
+import { taskIdOf, type Stage, type Unit } from '@ovens/domain';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { dotted, Entry, StateTag, Tag } from '@/components/common';
+import { dotted, Muted, Tag } from '@/components/common';
+import { RecordRow, type RowFact } from '@/components/navigation';
 import { WaitingTag } from '@/components/sync';
-import { useProfile } from '@/hooks/useRecords';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 
 export function HeldTag() {
@@ -22,36 +23,35 @@ export const useUnitLine = () => {
 
 interface UnitRowProps {
   unit: Unit;
-  /** With a stage, the row is that task's. Without, it is the unit's, and says where the unit stands. */
-  stage?: Stage;
-  /** Names the stage, for a list that holds several. */
-  named?: boolean;
-  /** Leaves out the state, for a row whose children describe it better. */
-  plain?: boolean;
-  since?: string | null;
+  /** The task that the row opens, beside the list where there is room. */
+  stage: Stage;
+  facts: [RowFact, RowFact];
+  /** When the wait began. */
+  since: string | null | undefined;
+  /** A screen to open in place of the task. */
   to?: Href;
+  /** Tags for what the list's heading does not already say. */
   children?: ReactNode;
 }
 
-export function UnitRow({ unit, stage, named = !stage, plain, since, to, children }: UnitRowProps) {
-  const { term, age } = useWords();
-  const line = useUnitLine();
-  const shown = stage ?? STAGES.findLast((candidate) => unit.stages[candidate]?.reach === 'reached');
-  const standing = shown && unit.stages[shown];
-  const { id: userId } = useProfile();
-  const assignee = standing?.assigneeId !== userId && standing?.assigneeName;
-  const from = since ?? standing?.since;
+/** An oven in a list of work: what its reader decides by, how long it has waited, and its exceptions. */
+export function UnitRow({ unit, stage, facts, since, to, children }: UnitRowProps) {
+  const { age } = useWords();
+  const { wide } = useWindowSize();
+  const taskId = taskIdOf(unit.id, stage);
+  const wait = since && age(since);
   return (
-    <Entry
+    <RecordRow
       mono
+      id={to ? undefined : taskId}
+      href={to ?? `/task/${taskId}`}
       title={unit.serial}
-      trailing={shown && !plain && <StateTag state={stateOf(unit, shown)} />}
-      detail={dotted(from && age(from), named && shown && term('stage', shown), line(unit), stage && assignee)}
-      onPress={() => router.push(to ?? (stage ? `/task/${taskIdOf(unit.id, stage)}` : `/unit/${unit.id}`))}
+      facts={wide ? [...facts, wait] : facts}
+      status={!wide && <Muted>{wait}</Muted>}
     >
       {unit.holds.length > 0 && <HeldTag />}
-      <WaitingTag lane={unit.id} />
       {children}
-    </Entry>
+      <WaitingTag lane={unit.id} />
+    </RecordRow>
   );
 }

@@ -8,11 +8,12 @@ export const installation = {
     incoming: 'Incoming',
     others: 'With others',
     none: 'No jobs. An oven shows here once it is dispatched.',
-    ready: 'Ready offline'
+    notReady: 'Not ready offline'
   },
   job: {
     openMaps: 'Open in maps',
-    contact: 'Site contact',
+    call: 'Call the site',
+    short: { openMaps: 'Maps', call: 'Call', scanPlate: 'Scan', damageFound: 'Damage', take: 'Take' },
     take: 'Take this job',
     scanPlate: 'Scan the data plate',
     damageFound: 'Damage found on uncrating',
@@ -40,7 +41,6 @@ export const installation = {
     submitSignOff: 'Submit sign-off',
     saved: '{{serial}}: signed',
     signedBy: 'Signed by',
-    digest: 'Digest of what was shown (SHA-256)',
     changed: 'now {{theirs}} (the customer saw {{mine}})',
     superseded: 'Superseded: the oven was sent back to test'
   }

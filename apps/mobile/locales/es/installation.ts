@@ -10,11 +10,12 @@ export const installation: typeof english = {
     incoming: 'En camino',
     others: 'De otras personas',
     none: 'No hay trabajos. Un horno aparece aquí al despacharse.',
-    ready: 'Listo sin conexión'
+    notReady: 'No disponible sin conexión'
   },
   job: {
     openMaps: 'Abrir en mapas',
-    contact: 'Contacto en el sitio',
+    call: 'Llamar al sitio',
+    short: { openMaps: 'Mapas', call: 'Llamar', scanPlate: 'Escanear', damageFound: 'Daños', take: 'Tomar' },
     take: 'Tomar este trabajo',
     scanPlate: 'Escanear la placa',
     damageFound: 'Daños al desembalar',
@@ -42,7 +43,6 @@ export const installation: typeof english = {
     submitSignOff: 'Enviar la firma final',
     saved: '{{serial}}: firmado',
     signedBy: 'Firmado por',
-    digest: 'Huella de lo mostrado (SHA-256)',
     changed: 'ahora {{theirs}} (el cliente vio {{mine}})',
     superseded: 'Sin validez: el horno volvió a pruebas'
   }
