@@ -27,6 +27,16 @@ it('gives a unit’s recipe its oven’s model, and refuses another', async () =
   expect((await ok(server.admin.patch(`/recipes/${id}`, { unitId: dome.id }))).model).toBe('Dome');
 });
 
+it('corrects the model of an oven’s own recipe with the oven’s, and no other recipe’s', async () => {
+  const { id: unitId } = await server.oven({ model: 'Dekc 2' });
+  const recipe = { title: 'Bake', tempC: 200, minutes: 5 };
+  const own = await ok(server.admin.post('/recipes', { ...recipe, unitId }));
+  const general = await ok(server.admin.post('/recipes', { ...recipe, model: 'Dekc 2' }));
+  await ok(server.admin.patch(`/units/${unitId}`, { model: 'Deck 2' }));
+  expect(await server.admin.all('/recipes?q=deck')).toMatchObject([{ id: own.id, model: 'Deck 2', version: 2 }]);
+  expect(await server.admin.all('/recipes?q=dekc')).toMatchObject([{ id: general.id }]);
+});
+
 it('keeps a day’s maintenance in the order of writing, also after an edit', async () => {
   const { id: unitId } = await server.oven();
   for (const [minute, id] of ['c', 'a', 'b'].entries()) {

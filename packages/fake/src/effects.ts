@@ -2,6 +2,7 @@ import {
   addressNotice,
   canSeeUnit,
   patchBetween,
+  recipeWithModel,
   STAGES,
   taskIdOf,
   type Context,
@@ -28,7 +29,8 @@ export function contextOf({ store, actor, file }: Call): Context {
 }
 
 /** Saves what the rulebook did to one unit. Gives a patch for each task whose change can be told as one. */
-export function saveEffects({ store, actor }: Call, unitId: string, before: UnitFile | null, effects: Effects) {
+export function saveEffects(call: Call, unitId: string, before: UnitFile | null, effects: Effects) {
+  const { store, actor } = call;
   const { file, events, notices } = effects;
   const unitChanged = file?.unit !== before?.unit;
   if (unitChanged) {
@@ -51,6 +53,11 @@ export function saveEffects({ store, actor }: Call, unitId: string, before: Unit
 
   for (const kind of file ? [] : (['maintenance', 'recipe'] as const)) {
     for (const record of store.list(kind)) if (record.unitId === unitId) store.put(kind, record.id, null);
+  }
+  if (before && file && before.unit.model !== file.unit.model) {
+    for (const recipe of store.list('recipe').filter((own) => own.unitId === unitId)) {
+      store.put('recipe', recipe.id, recipeWithModel(recipe, file.unit.model, contextOf(call)));
+    }
   }
   store.history.push(...events);
   for (const notice of notices) {

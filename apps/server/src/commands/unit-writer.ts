@@ -5,6 +5,7 @@ import {
   canSeeUnit,
   partIdsOf,
   patchBetween,
+  recipeWithModel,
   refuse,
   sameName,
   serialTaken,
@@ -18,7 +19,7 @@ import {
 import { followUnit } from '../store/derived';
 import { countsMovedBy } from '../store/derived/counts';
 import { deliverNotices, withdrawNotifications } from '../store/notifications.repository';
-import { deleteRecipesOf } from '../store/recipes.repository';
+import { deleteRecipesOf, recipesOf, saveRecipe } from '../store/recipes.repository';
 import type { Write } from '../shared/database/database';
 import { topic } from '../shared/events/topics';
 import { recordRemoval } from '../store/removals.repository';
@@ -52,6 +53,7 @@ export class UnitWriter {
     const { seqs, patches } = after ? await this.saveRecords(write, before, after) : { seqs: {}, patches: [] };
     if (after) await this.saveParts(write, before, after, fileKey);
     if (before) await this.takeFromSight(write, before.unit, after?.unit);
+    if (before && after && before.unit.model !== after.unit.model) await this.followModel(write, after.unit, context);
     await appendHistory(write, events);
     await deliverNotices(write, notices, context.actor, context.now);
     await followUnit(write.db, before, after);
@@ -101,6 +103,12 @@ export class UnitWriter {
       }
       const stage = tasksIn(after).find((task) => attachmentsOf(task).some((photo) => photo.id === id))?.stage ?? null;
       await insertPart(db, { id, unitId: after.unit.id, stage, fileKey: (stage && fileKey) ?? null });
+    }
+  }
+
+  private async followModel(write: Write, { id, model }: Unit, context: Context): Promise<void> {
+    for (const recipe of await recipesOf(write.db, id)) {
+      await saveRecipe(write, recipe.id, recipeWithModel(recipe, model, context));
     }
   }
 

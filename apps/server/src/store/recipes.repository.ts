@@ -14,6 +14,11 @@ export async function findRecipe(db: Db, id: string): Promise<Stored<Recipe> | n
 export const allRecipes = async (db: Db) =>
   (await db.selectFrom('recipes').select('doc').execute()).map(({ doc }) => decode<Recipe>(doc));
 
+export async function recipesOf(db: Db, unitId: string): Promise<Recipe[]> {
+  const rows = await db.selectFrom('recipes').select('doc').where('unitId', '=', unitId).execute();
+  return rows.map(({ doc }) => decode<Recipe>(doc));
+}
+
 /** Enough of the units whose serial has this text to find their recipes: one of each model, and any with its own. */
 export async function unitsStandingFor(db: Db, text: string): Promise<Pick<Unit, 'id' | 'model'>[]> {
   const matching = tailsMatching(db, text, null).innerJoin('units', 'units.id', 'serialTails.unitId');

@@ -28,6 +28,13 @@ function withOvenModel(recipe: Recipe, named: string | null | undefined, context
   return { ...recipe, model };
 }
 
+/** An oven's own recipe once that oven's model has been corrected. Otherwise a search would find it by the old one. */
+export const recipeWithModel = (recipe: Recipe, model: string, context: Context): Recipe => ({
+  ...recipe,
+  model,
+  ...revisedBy(context, recipe.version + 1)
+});
+
 /** The caller has checked that any unit named exists. */
 export function executeRecipe(recipe: Recipe | null, command: RecipeCommand, context: Context): LibraryOutcome<Recipe> {
   authorize(context.actor, null, command);
