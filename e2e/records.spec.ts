@@ -110,6 +110,17 @@ it('shows a tester who finished a stage and a hold’s photo, and keeps history 
   await tester.sees('50% (1/2)');
 });
 
+it('keeps the report and the superseded certificate on a unit that was sent back', async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' }, 'signOff');
+  await ok(oven.inspect());
+  await ok(factory.server.admin.post(`/units/${oven.id}/send-back`, { note: 'Recall' }));
+  const admin = await factory.phoneOf('admin');
+  await admin.go(`/unit/${oven.id}`);
+  const textOf = async (button) => (await readPdf(await admin.download(button))).text;
+  expect(await textOf(/^Handover certificate \(PDF\) Superseded/)).toContain('Superseded');
+  expect(await textOf(/^Report \(PDF\)/)).toContain('SN-1');
+});
+
 it('finds old ovens with a signal, keeps those that were opened, and says when one is not on the phone', async () => {
   const clock = factory.server.app.get(Clock);
   const { now } = clock;
