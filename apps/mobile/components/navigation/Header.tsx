@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useContext, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 import { Appbar, Text } from 'react-native-paper';
 import { dotted, Fill, Icon, IconButton, Row, Touch } from '@/components/common';
 import type { IconName } from '@/constants/states';
@@ -14,6 +14,9 @@ import { isStale, useOthersWait } from './stale';
 
 /** A request that takes this long shows a spinner. */
 const SLOW_MS = 700;
+/** The banner takes its height from the app bar's. Signal comes and goes, and the page must not move under a finger. */
+const HEIGHT = { bar: 66, banner: 18 };
+const MOST_FONT_SCALE = 1.3;
 
 interface CountedProps {
   icon: IconName;
@@ -84,20 +87,19 @@ function InboxBell() {
   );
 }
 
-function StaleBanner() {
+function StaleBanner({ height }: { height: number }) {
   const { t } = useWords();
   const { soft, onSoft } = useAppTheme().tones.warn;
   const offline = useQueue(isOffline);
-  const troubled = useQueue((queue) => queue.trouble !== null);
   const lastSynced = useLastSynced();
-  if (!offline && !troubled) return null;
+  const words = { variant: 'labelMedium', maxFontSizeMultiplier: MOST_FONT_SCALE } as const;
   return (
-    <Row role="status" style={[styles.banner, { backgroundColor: soft }]}>
-      <Icon name={offline ? 'wifi-off' : 'cloud-question-outline'} size={18} color={onSoft} />
-      <Text variant="labelLarge" style={{ color: onSoft }}>
+    <Row role="status" wrap style={[styles.banner, { backgroundColor: soft, minHeight: height }]}>
+      <Icon name={offline ? 'wifi-off' : 'cloud-question-outline'} size={14} color={onSoft} />
+      <Text {...words} style={[styles.strong, { color: onSoft }]}>
         {t(offline ? 'sync.offline' : 'sync.notSyncing')}
       </Text>
-      <Text variant="bodyMedium" style={{ color: onSoft }}>
+      <Text {...words} style={{ color: onSoft }}>
         {lastSynced}
       </Text>
     </Row>
@@ -122,11 +124,14 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
   const leave = useLeave();
   // The list's own header already shows the state of syncing.
   const besideList = useContext(DetailPaneContext)?.besideList;
+  const warned = useQueue((queue) => isOffline(queue) || queue.trouble !== null) && !besideList;
+  const scale = Math.min(MOST_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
+  const height = scale * (warned ? HEIGHT.bar - HEIGHT.banner : HEIGHT.bar);
   // Serials differ in their last characters, so one is never cut short.
   const longSerial = mono && title.length > 9;
   return (
     <>
-      <Appbar.Header style={{ backgroundColor: colors.background }}>
+      <Appbar.Header style={{ backgroundColor: colors.background, height }}>
         {!root && <IconButton icon={besideList ? 'close' : 'arrow-left'} label={t('common.back')} onPress={leave} />}
         <Fill style={root && styles.indent}>
           <Text
@@ -134,7 +139,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
             aria-level={1}
             variant="titleLarge"
             numberOfLines={longSerial ? 2 : 1}
-            maxFontSizeMultiplier={longSerial ? 1 : 1.3}
+            maxFontSizeMultiplier={longSerial ? 1 : MOST_FONT_SCALE}
             style={[mono ? styles.mono : styles.title, longSerial && styles.small]}
           >
             {title}
@@ -143,7 +148,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
             <Text
               variant="bodyMedium"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MOST_FONT_SCALE}
               style={{ color: colors.onSurfaceVariant }}
             >
               {subtitle}
@@ -155,7 +160,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
         {root && <InboxBell />}
         {!besideList && <SyncBadge />}
       </Appbar.Header>
-      {!besideList && <StaleBanner />}
+      {warned && <StaleBanner height={scale * HEIGHT.banner} />}
     </>
   );
 }
@@ -178,5 +183,6 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     overflow: 'hidden'
   },
-  banner: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, flexWrap: 'wrap' }
+  strong: { fontWeight: '700' },
+  banner: { paddingHorizontal: SPACE.l, rowGap: 0, alignContent: 'center' }
 });
