@@ -79,7 +79,7 @@ function JobList() {
 }
 
 export const JobsScreen = () => (
-  <ListDetail detail={<TaskScreen />}>
+  <ListDetail wideDetail detail={<TaskScreen />}>
     <JobList />
   </ListDetail>
 );
