@@ -104,3 +104,19 @@ it('draws only the rows near the window, none while hidden, and comes back to th
   await until(async () => (await rowsInView(admin))[4] === before[4], 'the same rows');
   expect(await rowsOf(admin).count()).toBeLessThan(50);
 });
+
+it('moves no row of a checklist when a hold arrives or the signal goes', async () => {
+  const oven = await factory.server.oven({ serial: 'SN-1' });
+  const tester = await factory.phoneOf('production');
+  await tester.openTask('Production', 'SN-1');
+  const place = async () => (await tester.find('radio', 'Yes').boundingBox()).y;
+  const before = await place();
+  await oven.hold('Recall');
+  await tester.sees('On hold: Recall');
+  expect(await place()).toBe(before);
+  await tester.goOffline();
+  await tester.sees('Last synced');
+  expect(await place()).toBe(before);
+  await tester.tap('Show');
+  await tester.sees(/^admin · /);
+});

@@ -8,6 +8,7 @@ import { Attempts } from './Attempts';
 import { STAGE_VIEWS, type Part, type PartProps } from './stages';
 import { TaskActions } from './TaskActions';
 import { TaskChecklist, TaskMeter, TaskNotes, TaskSections } from './TaskChecklist';
+import { ArrivedHold, useTaskHolds } from './TaskHolds';
 import { TaskMenu } from './TaskMenu';
 import { TaskSummary } from './TaskSummary';
 
@@ -19,6 +20,7 @@ function Task({ unit, stage }: PartProps) {
   const metered = useTaskPart(unit.id, stage, (task) => acceptsAnswers(task) && task.items.length > 0);
   const sectioned = useTaskPart(unit.id, stage, (task) => bySection(task.items).length > 1);
   const dense = useWindowSize().wide && metered;
+  const holds = useTaskHolds(unit, metered === true);
   const draw = (parts: Part[]) => parts.map((Part, index) => <Part key={index} unit={unit} stage={stage} />);
   return (
     <TypingScope>
@@ -30,9 +32,14 @@ function Task({ unit, stage }: PartProps) {
         subtitle={subtitle ? t(subtitle) : term('stage', stage)}
         actions={staff && <TaskMenu unit={unit} stage={stage} switchesUser={switchesUser} />}
         pinned={metered && <TaskMeter {...about} />}
-        footer={<TaskActions {...about} />}
+        footer={
+          <>
+            {holds.arrived && <ArrivedHold hold={holds.arrived} onShow={holds.place} />}
+            <TaskActions {...about} />
+          </>
+        }
       >
-        <TaskSummary unit={unit} stage={stage} />
+        <TaskSummary unit={unit} stage={stage} holds={holds.atTop} />
         {draw(above)}
         <TaskChecklist {...about} besideLast={records === 'test'} dense={dense} />
         {staff && <TaskNotes {...about} />}

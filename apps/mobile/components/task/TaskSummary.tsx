@@ -1,24 +1,14 @@
-import { followsSendBack, STAGE_RULES, stateOf, taskIdOf, type Unit } from '@ovens/domain';
+import { followsSendBack, STAGE_RULES, stateOf, taskIdOf, type Hold } from '@ovens/domain';
 import { Callout, dotted, Fill, Muted, Row, Stack, StateTag } from '@/components/common';
 import { Place } from '@/components/navigation';
 import { Setbacks, useDispatchWaits, WaitingTag } from '@/components/sync';
 import { Holds, useUnitLine } from '@/components/unit';
 import { useTaskPart } from '@/hooks/useRecords';
-import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { STAGE_VIEWS, type PartProps } from './stages';
 
-const QUIET_HOLD_MS = 2_000;
-
-/** A colleague's No holds the unit for the moment until it lands. Drawing that hold would jolt the whole checklist. */
-function LastingHolds({ unit }: { unit: Unit }) {
-  const lasting = useSettled(unit.holds, QUIET_HOLD_MS);
-  const holds = unit.holds.filter(({ id, quiet }) => !quiet || lasting.some((hold) => hold.id === id));
-  return <Holds unit={{ ...unit, holds }} />;
-}
-
 /** The top of a task: where it stands, who has it or finished it, and whatever must not be missed. */
-export function TaskSummary({ unit, stage }: PartProps) {
+export function TaskSummary({ unit, stage, holds }: PartProps & { holds: Hold[] }) {
   const { t, term, time } = useWords();
   const line = useUnitLine();
   const dispatchWaits = useDispatchWaits(unit.id);
@@ -65,7 +55,7 @@ export function TaskSummary({ unit, stage }: PartProps) {
           )}
         </Muted>
         <Setbacks lane={unit.id} taskId={taskIdOf(unit.id, stage)} />
-        <LastingHolds unit={unit} />
+        <Holds unit={{ ...unit, holds }} />
         {status === 'rejected' && <Callout tone="bad" title={term('state', state)} body={reason} />}
         {rework && status === 'in_progress' && (
           <Callout

@@ -126,6 +126,7 @@ export const task = {
     reviewed: 'Reviewed'
   },
   holds: {
+    show: 'Show',
     held: 'On hold',
     reason: 'On hold: {{reason}}',
     add: 'Put on hold',

@@ -128,6 +128,7 @@ export const task: typeof english = {
     reviewed: 'Revisado'
   },
   holds: {
+    show: 'Ver',
     held: 'Retenida',
     reason: 'Retenida: {{reason}}',
     add: 'Retener',
