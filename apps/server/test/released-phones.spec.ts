@@ -185,6 +185,20 @@ describe('against the upgraded data folder', () => {
     expect((await oven('overtaken').task('production')).status).toBe('in_progress');
   });
 
+  it('does not count a reading as seen because the phone pulled it after the Pass', async () => {
+    const phone = await phoneOf('production');
+    const key = `${namespaceOf(phone.saved)}/lazy/task/overtaken~production`;
+    const pulled = JSON.parse(phone.saved.storage[key]);
+    pulled.record.version++;
+    itemIn(pulled.record, 'Oven temperature').value = '269';
+    await phone.storage.setMany([[key, JSON.stringify(pulled)]]);
+    const engine = await phone.open();
+    await engine.sync();
+    expect(engine.status.notApplied[1].entries).toMatchObject([
+      { state: 'review', differences: [{ mine: '250', theirs: '269' }] }
+    ]);
+  });
+
   it('takes the waiting signature, even if the address was corrected since', async () => {
     await ok(server.admin.patch('/units/signed', { site: 'Harbour St' }));
     const { saved } = await phoneOf('technician');
