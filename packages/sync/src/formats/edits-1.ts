@@ -84,7 +84,9 @@ export function editsFromFormat1(replica: Replica, old: Edit1, before: LaneState
   return intentsOf(old).map((intent, index) => {
     const whole = { ...guarded(intent, old, state, profile.id, movedOn), file: old.file, title: old.title };
     // It is kept as it is even if today's schema would refuse it, so that it can be read under "Not applied".
-    const edit = editFor(replica, { ...whole, asTyped: true }, state);
+    const made = editFor(replica, { ...whole, asTyped: true }, state);
+    // A verdict was given at its own `doneAt`, and must not be dated by the moment of this migration.
+    const edit = { ...made, command: withBody(made.command, { reckonedAt: undefined }) };
     state = view.replay(state, edit.command).state;
     return { ...edit, id: index ? `${old.id}.${String(index).padStart(4, '0')}` : old.id, needs: old.needs };
   });
