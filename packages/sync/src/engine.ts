@@ -81,7 +81,7 @@ export class SyncEngine {
     this.sender = new Sender(this.replica);
     this.drafts = new Drafts(this.replica);
     this.typing = new Typing(this.replica, this.drafts);
-    this.replica.afterChanges = () => this.typing.keepOvertaken();
+    this.replica.afterChanges = (pulled) => this.typing.keepOvertaken(pulled);
     this.view = this.replica.view;
     this.status = this.currentStatus();
   }
@@ -90,15 +90,19 @@ export class SyncEngine {
   static async open(device: Device, owner: Owner): Promise<SyncEngine> {
     const engine = new SyncEngine(device, owner);
     const { replica } = engine;
-    await replica.open();
-    await engine.drafts.load();
+    // What another tab stores while this one is opening must not be missed, so it waits its turn behind the opening.
     engine.unwatch = replica.shelf.watch((keys) => {
       void replica.turn(async () => {
         await replica.cache.reread(keys);
         if (keys.some(Outbox.concerns)) await engine.reloadOutbox();
       });
     });
-    engine.publish();
+    try {
+      await replica.turn(() => replica.open().then(() => engine.drafts.load()));
+    } catch (error) {
+      engine.close();
+      throw error;
+    }
     return engine;
   }
 

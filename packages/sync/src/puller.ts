@@ -20,7 +20,7 @@ async function store(replica: Replica, page: Pull): Promise<void> {
   const whole = cache.position.whole || !more;
   await cache.advance({ scope, epoch, cursor, whole, syncedAt, clock, appVersion: device.appVersion });
   await replica.openEdited();
-  await replica.afterChanges();
+  await replica.afterChanges(true);
 }
 
 /** Fetches every change in scope since the cursor. */

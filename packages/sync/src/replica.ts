@@ -35,7 +35,7 @@ export class Replica {
   /** The edits whose bad news the server failed to take in this round, and why. */
   readonly newsPutOff = new Map<string, Trouble>();
   /** Runs in the same turn after records have arrived. */
-  afterChanges: () => Promise<void> = async () => undefined;
+  afterChanges: (pulled: boolean) => Promise<void> = async () => undefined;
   readonly shelf: Shelf;
   readonly cache: Cache;
   readonly outbox: Outbox;
@@ -122,7 +122,7 @@ export class Replica {
   async absorb(changes: Change[]): Promise<void> {
     for (const { kind, id } of changes) if (kind === 'unit') this.evicted.delete(id);
     await this.cache.apply(inScope(this.profile, changes));
-    await this.afterChanges();
+    await this.afterChanges(false);
   }
 
   /** Resolves with false if the phone has missed a write to that task. */

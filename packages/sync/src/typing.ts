@@ -90,8 +90,14 @@ export class Typing {
 
   discard = (spot: Spot) => this.drafts.set(typingKeyOf(spot), undefined);
 
-  /** Makes an edit of the text. Text that is not valid stays as typing, and this rejects with the reason. */
-  save = (spot: Spot) => this.replica.turn(() => this.commit(spot));
+  /**
+   * Makes an edit of the text. Text that is not valid stays as typing, and this rejects with the reason. So does text
+   * whose task is not on show, without rejecting: a reload of the cache closes its field although nobody has left it.
+   */
+  save = (spot: Spot): Promise<void> => {
+    const isOnShow = () => this.replica.view.task(spot.taskId) !== undefined;
+    return isOnShow() ? this.replica.turn(async () => (isOnShow() ? this.commit(spot) : undefined)) : Promise.resolve();
+  };
 
   /** Saves all typing on a task. Resolves with the reason for each text that is not valid. */
   async saveAll(taskId: string): Promise<{ spot: Spot; refusal: Refusal }[]> {
@@ -121,12 +127,17 @@ export class Typing {
     return !acceptsAnswers(task) || !task.items.some(({ id }) => id === spot.itemId);
   }
 
-  /** Moves typing that has no place left to be typed in to "Not applied", where it can be read. Call it in a turn. */
-  async keepOvertaken(): Promise<void> {
-    const { cache } = this.replica;
+  /**
+   * Moves typing that has no place left to be typed in to "Not applied", where it can be read. Call it in a turn.
+   * @param pulled only a pull shows that a task is gone. At any other time, another tab may be reloading the cache.
+   */
+  async keepOvertaken(pulled: boolean): Promise<void> {
+    const { cache, view } = this.replica;
     if (!cache.position.whole) return;
     await cache.openUnits(this.unitIds());
-    for (const { spot } of this.all()) if (this.isOvertaken(spot)) await this.commit(spot);
+    for (const { spot } of this.all()) {
+      if ((pulled || view.task(spot.taskId)) && this.isOvertaken(spot)) await this.commit(spot);
+    }
   }
 
   private async commit(spot: Spot): Promise<void> {

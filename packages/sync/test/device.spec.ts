@@ -143,4 +143,18 @@ describe('two browser tabs', () => {
     expect(server.store.history.filter(({ code }) => code === 'answered')).toHaveLength(2);
     expect([left.status, right.status]).toMatchObject(Array(2).fill({ queued: 0, notApplied: [] }));
   });
+
+  it('leave typing alone while the other tab is reloading the cache', async () => {
+    const { admin } = await factory();
+    await admin.thenSync(admin.engine.submit({ type: 'createUnit', id: 'u2', unitId: 'u2', body: unitBody('SN-2') }));
+    const spot = { taskId: 'u1~production', attempt: 1, itemId: admin.item('production', 'Oven temperature').id };
+    await admin.engine.typing.set(spot, '26');
+    await admin.storage.removeMany([...admin.storage.data.keys()].filter((key) => key.includes('/lazy/')));
+
+    await admin.start();
+    await admin.engine.fetchUnit('u2');
+    await admin.engine.typing.save(spot);
+    expect(admin.engine.typing.get(spot).text).toBe('26');
+    expect(admin.status).toMatchObject({ untold: 0, notApplied: [] });
+  });
 });
