@@ -42,7 +42,11 @@ export class Phone {
    * the app would no longer take a tap there for a glove's second one.
    */
   private async aimAt(control) {
-    await control.scrollIntoViewIfNeeded();
+    // Unlike a tap, scrolling does not look again for a control that was redrawn meanwhile.
+    await control.scrollIntoViewIfNeeded().catch((error) => {
+      if (!error.message.includes('not attached')) throw error;
+      return control.scrollIntoViewIfNeeded();
+    });
     const box = await control.boundingBox();
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     const last = this.lastTap;
