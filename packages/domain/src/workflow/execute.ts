@@ -1,4 +1,4 @@
-import { canOpen, canSeeUnit, tasksIn } from '../access';
+import { canOpen, canSeeUnit } from '../access';
 import { COMMANDS, mayCall, stageIn, type Command, type NewsReport, type UnitCommand } from '../api';
 import { STAGES, type Actor, type Stage, type UnitFile } from '../model';
 import { forbidden, notFound, Refusal, refuse } from '../refusal';
@@ -87,14 +87,6 @@ export function reportBadNews(file: UnitFile, report: NewsReport, context: Conte
   const update = new UnitUpdate(file, context, report.doneAt);
   takeBadNews(update, report);
   return update.finish();
-}
-
-/** The versions that a command produced, by record id. */
-export function versionsMade(before: UnitFile | null, after: UnitFile | null): Record<string, number> {
-  const records = (file: UnitFile | null) => (file ? [file.unit, ...tasksIn(file)] : []);
-  const known = new Map(records(before).map(({ id, version }) => [id, version]));
-  const raised = records(after).filter(({ id, version }) => known.get(id) !== version);
-  return Object.fromEntries(raised.map(({ id, version }) => [id, version]));
 }
 
 /** The body of the reply to a command that was applied. */
