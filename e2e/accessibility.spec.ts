@@ -30,6 +30,10 @@ function screens(ovens, readingKey) {
     ['/', 'Scan a label'],
     ['/units'],
     [`/units?open=${ovens.failed.id}`],
+    [`/jobs?open=${ovens.deliver.taskId('installation')}`],
+    [`/deliveries?open=${ovens.damaged.taskId('shipping')}`],
+    [`/queue/production?open=${ovens.failed.taskId('production')}`],
+    ['/attention'],
     ...[
       '/recipes',
       '/quality',
@@ -85,7 +89,8 @@ async function problemsOn({ page }, where) {
 
 it.each([
   ['light', 360],
-  ['dark', 820]
+  ['dark', 820],
+  ['light', 1280]
 ])('has no serious axe finding and no small target on any screen or sheet: %s, %i px', async (colorScheme, width) => {
   const options = { colorScheme, viewport: { width, height: 800 } };
   const ovens = await stock(factory.server);
