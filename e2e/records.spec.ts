@@ -145,10 +145,12 @@ it('finds old ovens with a signal, keeps those that were opened, and says when o
 });
 
 it('gives a queue its facts and its rows’ own filters, with the task beside it', async () => {
-  await factory.server.oven({ serial: 'SN-1' }, 'confirm');
   await (await factory.server.oven({ serial: 'SN-2' }, 'dispatch')).hold();
+  await factory.server.oven({ serial: 'SN-1' }, 'confirm');
   const shipping = await factory.phoneOf('shipping', LAPTOP);
   await shipping.openQueue('Shipping');
+  const topOf = async (row) => (await shipping.find('button', row).boundingBox()).y;
+  await until(async () => (await topOf(/^SN-1/)) < (await topOf(/^SN-2/)), 'the oven still at the dock to lead');
   await shipping.tap(/^SN-1.*Payment pending/);
   await shipping.seesButton(/^Confirm dispatch/);
   await shipping.choose('Dispatched');

@@ -1,4 +1,15 @@
-import { countedStatus, stagesOf, stateFor, stateOf, statesOf, type Stage, type State, type Unit } from '@ovens/domain';
+import {
+  countedStatus,
+  isDispatched,
+  STAGE_RULES,
+  stagesOf,
+  stateFor,
+  stateOf,
+  statesOf,
+  type Stage,
+  type State,
+  type Unit
+} from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Button, Empty, IconButton } from '@/components/common';
@@ -14,12 +25,15 @@ import { taskService } from '@/service/resources';
 import { isOffline, useQueue } from '@/store/queue';
 import { OlderRow, QueueRow } from './QueueRow';
 
-/** Open work oldest first, then finished work newest first. */
+/** Open work oldest first, then ovens that have left and wait for someone else, then finished work newest first. */
 function queueOf(units: readonly Unit[], stage: Stage, state: State | null): Unit[] {
   const listed = units.filter((unit) => countedStatus(unit, stage) && (!state || stateOf(unit, stage) === state));
   listed.sort(byTime(({ stages }) => stages[stage]?.finished?.doneAt ?? stages[stage]?.since));
-  const isDone = (unit: Unit) => countedStatus(unit, stage) === 'approved';
-  return [...listed.filter((unit) => !isDone(unit)), ...listed.filter(isDone).reverse()];
+  const hasLeft = (unit: Unit) => STAGE_RULES[stage].delivers && isDispatched(unit);
+  const isDone = (unit: Unit) =>
+    hasLeft(unit) ? unit.delivery?.status === 'verified' : countedStatus(unit, stage) === 'approved';
+  const open = listed.filter((unit) => !isDone(unit));
+  return [...open.filter((unit) => !hasLeft(unit)), ...open.filter(hasLeft), ...listed.filter(isDone).reverse()];
 }
 
 /** Whether the stage has approved tasks that are too old for the phone to carry. */
