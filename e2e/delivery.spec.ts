@@ -85,7 +85,8 @@ it('delivers one damaged report with three photos through a reload offline and a
   await dealer.sees('Whole crate · 2');
   expect(await dealer.find('radio', /^Close-up/).isChecked()).toBe(true);
   await dealer.tap('Add a finding');
-  expect(await dealer.page.getByRole('button', { name: 'Camera' }).count()).toBe(1);
+  // One is the failed check's, and the other is for all of the claim's shots.
+  expect(await dealer.page.getByRole('button', { name: 'Camera' }).count()).toBe(2);
   await dealer.type('Place', 'Left panel');
   await dealer.tap('Add a photo');
   await dealer.addPhotos(dealer.item('Finding 1'));

@@ -118,5 +118,5 @@ it('moves no row of a checklist when a hold arrives or the signal goes', async (
   await tester.sees('Last synced');
   expect(await place()).toBe(before);
   await tester.tap('Show');
-  await tester.sees(/^admin · /);
+  await tester.sees('Only an admin can release it');
 });

@@ -26,6 +26,8 @@ export const WIDTH = {
   twoPanesFrom: 800,
   columnsFrom: 660
 } as const;
+/** Text scaled beyond this counts as large. Bars that hold one line, such as the app bar, scale theirs no further. */
+export const BAR_FONT_SCALE = 1.3;
 /** Serials and readings are set in this, so that 0 and O, 1 and l cannot be confused. */
 export const MONO = 'AtkinsonMono';
 /** A signature is dark ink on white in either theme. */

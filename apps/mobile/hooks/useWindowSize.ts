@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { WIDTH } from '@/constants/theme';
+import { BAR_FONT_SCALE, WIDTH } from '@/constants/theme';
 
 /** The width of the pane that a screen is drawn in, when it shares the window with another. */
 export const PaneWidthContext = createContext<number | null>(null);
@@ -17,6 +17,7 @@ export function useWindowSize() {
     fitsTwoPanes: width >= WIDTH.twoPanesFrom,
     /** The width that this screen has, without the rail or a pane beside it. */
     contentWidth,
+    largeText: fontScale > BAR_FONT_SCALE,
     /** This screen has room for columns. Large text needs more room for the same words. */
     wide: contentWidth >= WIDTH.columnsFrom * Math.max(1, fontScale)
   };

@@ -52,7 +52,8 @@ function wordsFor(t: TFunction, language: Language) {
     reason,
     term: <G extends TermGroup>(group: G, key: Term<G>) => term(group, key, language),
     count: (value: number) => value.toLocaleString(locale),
-    time: (at: Instant) => dateTime.format(new Date(at)),
+    /** AM or PM never goes on a line without its hour. */
+    time: (at: Instant) => dateTime.format(new Date(at)).replace(/\s(?=[AP]M$)/, '\u00a0'),
     clock: (at: Instant) => clock.format(new Date(at)),
     day: (day: Day) => date.format(new Date(`${day}T00:00:00Z`)),
     age: (since: Instant) =>

@@ -2,9 +2,10 @@ import { inTheWay, isFailing, progressOf, tally, type Attachment, type Checklist
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Bar, Button, dotted, Fill, Mono, Row } from '@/components/common';
+import { Bar, Button, dotted, Fill, IconButton, Mono, Row } from '@/components/common';
 import { useAnchors } from '@/components/navigation';
-import { SPACE, TARGET } from '@/constants/theme';
+import { BAR_FONT_SCALE, SPACE, TARGET } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 
 interface MeterProps {
@@ -18,6 +19,7 @@ interface MeterProps {
 export function Meter({ items, photos, clashes = [] }: MeterProps) {
   const { t } = useWords();
   const anchors = useAnchors();
+  const { largeText } = useWindowSize();
   const progress = progressOf(items);
   const { answered, required } = tally(items);
   const failing = items.filter(isFailing).length;
@@ -29,9 +31,10 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
     lastJump.current = target?.id;
     if (target) anchors.moveTo(target.id);
   };
+  const onward = { icon: 'arrow-down', label: t('checklist.next'), onPress: jump } as const;
   const [clash] = clashes;
   return (
-    <Row gap="m" style={styles.meter}>
+    <Row gap="m" wrap={largeText} style={styles.meter}>
       <Fill
         role="progressbar"
         aria-label={t('checklist.progress')}
@@ -42,7 +45,7 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
       >
         <Row>
           <Mono>{`${progress}%`}</Mono>
-          <Text variant="bodyMedium" style={styles.words}>
+          <Text variant="bodyMedium" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.words}>
             {dotted(
               required ? t('checklist.answered', { answered, required }) : t('checklist.noneRequired'),
               failing > 0 && t('checklist.failing', { count: failing })
@@ -60,13 +63,13 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
           onPress={() => anchors.reveal(clash)}
         />
       )}
-      {next && !clash && <Button mode="text" icon="arrow-down" label={t('checklist.next')} onPress={jump} />}
+      {next && !clash && (largeText ? <IconButton {...onward} /> : <Button mode="text" {...onward} />)}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   meter: { minHeight: TARGET.main, paddingLeft: SPACE.xs },
-  words: { flex: 1 },
-  figure: { gap: SPACE.xs }
+  words: { flex: 1, minWidth: 0 },
+  figure: { gap: SPACE.xs, minWidth: '40%' }
 });

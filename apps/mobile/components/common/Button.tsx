@@ -31,7 +31,7 @@ export const Touch = ({ style, onPress, ...props }: TouchProps) => (
 );
 
 /** Runs a tap's work once at a time, and shows its failure. */
-function useTap(onPress: () => unknown) {
+export function useTap(onPress: () => unknown) {
   const toastOnFailure = useToastOnFailure();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     maxWidth: '100%'
   },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.s },
   words: { flexShrink: 1 },
   label: { fontSize: 16, fontWeight: '600', textAlign: 'center' },
   caption: { textAlign: 'center' },

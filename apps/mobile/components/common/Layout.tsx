@@ -65,8 +65,14 @@ export function Muted({ children }: { children: ReactNode }) {
   );
 }
 
+/** A headline figure is large already, and would not fit on a phone if it were doubled. */
+const MOST_MONO_SIZE = 56;
+
 export const Mono = ({ children, size = 18, color }: { children: ReactNode; size?: number; color?: string }) => (
-  <Text style={[{ fontFamily: MONO, fontSize: size, lineHeight: size * 1.35 }, color ? { color } : null]}>
+  <Text
+    maxFontSizeMultiplier={Math.max(1, MOST_MONO_SIZE / size)}
+    style={[{ fontFamily: MONO, fontSize: size, lineHeight: size * 1.35 }, color ? { color } : null]}
+  >
     {children}
   </Text>
 );

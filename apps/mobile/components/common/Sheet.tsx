@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE, WIDTH, useAppTheme } from '@/constants/theme';
+import { BAR_FONT_SCALE, SPACE, WIDTH, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { IconButton } from './Button';
 import { Row } from './Layout';
@@ -33,7 +33,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         />
         <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
           <Row style={styles.head}>
-            <Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="titleLarge"
+              maxFontSizeMultiplier={BAR_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -66,6 +72,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: SPACE.xl
   },
   head: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.s },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { padding: SPACE.l, paddingTop: SPACE.s, gap: SPACE.m }
 });

@@ -48,7 +48,7 @@ export function AttentionRow({ attention, lines = 1 }: { attention: Attention; l
         <Icon name={icon} size={20} color={tones[tone].onSoft} />
       </View>
       <Fill>
-        <Row>
+        <Row wrap style={styles.head}>
           <Text variant="titleSmall" style={styles.reason}>
             {dotted(t(`attention.reasons.${reason}`), Boolean(others) && t('attention.others', { count: others }))}
           </Text>
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1
   },
   badge: { padding: 6, borderRadius: SPACE.s },
-  reason: { flex: 1, fontWeight: '700' }
+  head: { gap: 0, columnGap: SPACE.s },
+  reason: { flexGrow: 1, maxWidth: '100%', fontWeight: '700' }
 });

@@ -16,7 +16,6 @@ const COLUMNS: readonly Status[] = [...OPEN, 'approved'];
 const COLUMN_WIDTH = { tight: 57, roomy: 88 };
 const ROOMY_FROM = 1000;
 const BAR_HEIGHT = 8;
-const TILES_UP_TO_FONT_SCALE = 1.3;
 
 const sumOf = (counts: StageCounts, statuses = OPEN) => statuses.reduce((sum, status) => sum + counts[status], 0);
 
@@ -89,8 +88,9 @@ function StatusIcon({ status }: { status: Status }) {
 
 function StageTile({ counts, scale }: StageProps) {
   const { term } = useWords();
+  const { largeText } = useWindowSize();
   return (
-    <StageTouch counts={counts} style={styles.half}>
+    <StageTouch counts={counts} style={largeText ? styles.whole : styles.half}>
       <Text variant="titleSmall" style={styles.tileName}>
         {term('stage', counts.stage)}
       </Text>
@@ -107,7 +107,10 @@ function StageTile({ counts, scale }: StageProps) {
   );
 }
 
-/** Two stages to a line, since six rows would push My queue off a phone's first screen. */
+/**
+ * Two stages to a line, since six rows would push My queue off a phone's first screen. Large text outgrows the table's
+ * columns, so it has tiles too, one to a line.
+ */
 function StageTiles({ stages, scale }: { stages: readonly StageCounts[]; scale: number }) {
   const { term } = useWords();
   const { colors } = useAppTheme();
@@ -180,10 +183,9 @@ function StageTable({ stages, scale }: { stages: readonly StageCounts[]; scale: 
 /** Each stage's four counts, over a bar of its open work. The bars share one scale, so the longest is the bottleneck. */
 export function StageChart({ stages }: { stages: readonly StageCounts[] }) {
   const { card } = useAppTheme();
-  const { wide } = useWindowSize();
-  const { fontScale } = useWindowDimensions();
+  const { wide, largeText } = useWindowSize();
   const scale = Math.max(1, ...stages.map((counts) => sumOf(counts)));
-  const Stages = !wide && stages.length > 2 && fontScale <= TILES_UP_TO_FONT_SCALE ? StageTiles : StageTable;
+  const Stages = largeText || (!wide && stages.length > 2) ? StageTiles : StageTable;
   return (
     <View style={[styles.card, { backgroundColor: card }]}>
       <Stages stages={stages} scale={scale} />
@@ -201,7 +203,7 @@ const styles = StyleSheet.create({
   half: { width: '50%', gap: 0 },
   tiles: { gap: 0, alignItems: 'stretch' },
   tileName: { fontWeight: '700', lineHeight: 17 },
-  figures: { justifyContent: 'space-between', rowGap: 0, columnGap: SPACE.xs },
+  figures: { justifyContent: 'space-between', gap: 0, columnGap: SPACE.xs },
   marked: { gap: 2 },
   // The name reaches into the first column's margin, or “Commissioning” would be broken in two on a 360 dp phone.
   name: { flexGrow: 1, flexBasis: 104, marginRight: -SPACE.l, fontWeight: '700', lineHeight: 17 },

@@ -27,20 +27,21 @@ export interface ChoicesProps<T> {
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
   role: 'radio' | 'checkbox';
   chosen: boolean;
-  large?: boolean;
+  look?: ChoicesProps<unknown>['look'];
   onPress(): void;
 }
 
 /** Paper's chip cannot tell a browser's screen reader that it is the chosen one, and cuts a long label short. */
-export function Chip({ role, label, tone = 'info', chosen, large, onPress }: ChipProps) {
+export function Chip({ role, label, tone = 'info', chosen, look = 'field', onPress }: ChipProps) {
   const { tones, colors, card } = useAppTheme();
   const { strong, onStrong } = tones[tone];
   const ground = { backgroundColor: chosen ? strong : card, borderColor: chosen ? strong : colors.outline };
   const color = chosen ? onStrong : colors.onSurface;
   const box = chosen ? 'checkbox-marked' : 'checkbox-blank-outline';
-  const icon = role === 'checkbox' ? box : chosen && 'check';
+  // A tick would widen the chosen filter, and move the others to other lines.
+  const icon = role === 'checkbox' ? box : chosen && look !== 'filter' && 'check';
   return (
-    <Touch role={role} aria-checked={chosen} onPress={onPress} style={[styles.chip, ground, large && styles.wide]}>
+    <Touch role={role} aria-checked={chosen} onPress={onPress} style={[styles.chip, ground, styles[look]]}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="labelLarge" style={[styles.label, { color }]}>
         {label}
@@ -69,7 +70,7 @@ export function Choices<T extends string | null>({
           label={option.label}
           tone={option.tone}
           chosen={option.value === value}
-          large={look === 'bare'}
+          look={look}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -121,7 +122,9 @@ const styles = StyleSheet.create({
     borderRadius: SPACE.s,
     maxWidth: '100%'
   },
-  wide: { flexGrow: 1, minHeight: TARGET.main },
+  field: {},
+  filter: { paddingHorizontal: SPACE.s },
+  bare: { flexGrow: 1, minHeight: TARGET.main },
   label: { flexShrink: 1, fontSize: 15 },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m }
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { IconButton, Row } from '@/components/common';
-import { RADIUS, TARGET, useAppTheme } from '@/constants/theme';
+import { BAR_FONT_SCALE, RADIUS, TARGET, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { VERBATIM } from './Input';
 
@@ -33,6 +33,7 @@ export function SearchField({ label, value, onChange, onSubmit, onScan }: Search
       searchAccessibilityLabel={t('common.search')}
       placeholder={label}
       placeholderTextColor={colors.onSurfaceVariant}
+      maxFontSizeMultiplier={BAR_FONT_SCALE}
       value={value}
       right={buttons}
       onChangeText={onChange}
@@ -44,7 +45,8 @@ export function SearchField({ label, value, onChange, onSubmit, onScan }: Search
 }
 
 const styles = StyleSheet.create({
-  bar: { borderWidth: 1, borderRadius: RADIUS },
+  // Paper's margins would make it taller than the app bar is while the offline banner shows.
+  bar: { height: TARGET.least, borderWidth: 1, borderRadius: RADIUS },
   input: { minHeight: TARGET.least },
   buttons: { gap: 0 }
 });

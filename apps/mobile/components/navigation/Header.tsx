@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native
 import { Appbar, Text } from 'react-native-paper';
 import { dotted, Fill, Icon, IconButton, Row, Touch } from '@/components/common';
 import type { IconName } from '@/constants/states';
-import { MONO, SPACE, useAppTheme, type Tone } from '@/constants/theme';
+import { BAR_FONT_SCALE, MONO, SPACE, useAppTheme, type Tone } from '@/constants/theme';
 import { useRecords } from '@/hooks/useRecords';
 import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
@@ -16,7 +16,6 @@ import { isStale, useOthersWait } from './stale';
 const SLOW_MS = 700;
 /** The banner takes its height from the app bar's. Signal comes and goes, and the page must not move under a finger. */
 const HEIGHT = { bar: 66, banner: 18 };
-const MOST_FONT_SCALE = 1.3;
 
 interface CountedProps {
   icon: IconName;
@@ -92,7 +91,7 @@ function StaleBanner({ height }: { height: number }) {
   const { soft, onSoft } = useAppTheme().tones.warn;
   const offline = useQueue(isOffline);
   const lastSynced = useLastSynced();
-  const words = { variant: 'labelMedium', maxFontSizeMultiplier: MOST_FONT_SCALE } as const;
+  const words = { variant: 'labelMedium', maxFontSizeMultiplier: BAR_FONT_SCALE } as const;
   return (
     <Row role="status" wrap style={[styles.banner, { backgroundColor: soft, minHeight: height }]}>
       <Icon name={offline ? 'wifi-off' : 'cloud-question-outline'} size={14} color={onSoft} />
@@ -125,7 +124,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
   // The list's own header already shows the state of syncing.
   const besideList = useContext(DetailPaneContext)?.besideList;
   const warned = useQueue((queue) => isOffline(queue) || queue.trouble !== null) && !besideList;
-  const scale = Math.min(MOST_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
+  const scale = Math.min(BAR_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
   const height = scale * (warned ? HEIGHT.bar - HEIGHT.banner : HEIGHT.bar);
   // Serials differ in their last characters, so one is never cut short.
   const longSerial = mono && title.length > 9;
@@ -133,13 +132,13 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
     <>
       <Appbar.Header style={{ backgroundColor: colors.background, height }}>
         {!root && <IconButton icon={besideList ? 'close' : 'arrow-left'} label={t('common.back')} onPress={leave} />}
-        <Fill style={root && styles.indent}>
+        <Fill style={[root && styles.indent, Boolean(search) && styles.whole]}>
           <Text
             role="heading"
             aria-level={1}
             variant="titleLarge"
             numberOfLines={longSerial ? 2 : 1}
-            maxFontSizeMultiplier={longSerial ? 1 : MOST_FONT_SCALE}
+            maxFontSizeMultiplier={longSerial ? 1 : BAR_FONT_SCALE}
             style={[mono ? styles.mono : styles.title, longSerial && styles.small]}
           >
             {title}
@@ -148,7 +147,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
             <Text
               variant="bodyMedium"
               numberOfLines={1}
-              maxFontSizeMultiplier={MOST_FONT_SCALE}
+              maxFontSizeMultiplier={BAR_FONT_SCALE}
               style={{ color: colors.onSurfaceVariant }}
             >
               {subtitle}
@@ -167,6 +166,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
 
 const styles = StyleSheet.create({
   indent: { paddingLeft: SPACE.m },
+  whole: { flexBasis: 'auto', flexShrink: 0 },
   search: { flex: 2, maxWidth: 520, marginHorizontal: SPACE.s },
   title: { fontWeight: '600' },
   mono: { fontFamily: MONO, fontSize: 19 },
@@ -184,5 +184,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden'
   },
   strong: { fontWeight: '700' },
-  banner: { paddingHorizontal: SPACE.l, rowGap: 0, alignContent: 'center' }
+  banner: { paddingHorizontal: SPACE.l, gap: 0, columnGap: SPACE.s, alignContent: 'center' }
 });

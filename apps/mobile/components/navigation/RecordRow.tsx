@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { List, Text } from 'react-native-paper';
 import { Icon, ignoringSecondTap, Mono, Row } from '@/components/common';
 import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
@@ -18,7 +18,10 @@ interface RecordRowProps {
   title: string;
   /** The title is a serial number. */
   mono?: boolean;
-  /** What the reader decides by, most telling first. An empty fact keeps its place, so that columns line up. */
+  /**
+   * What the reader decides by, most telling first. An empty fact keeps its place, so that columns line up.
+   * On a phone the third ends the title's line, so it should be short.
+   */
   facts: readonly [RowFact, RowFact, RowFact?];
   /** The record's state, at the end of the row. */
   status?: ReactNode;
@@ -37,20 +40,18 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
   const open = useOpenRecord();
 
   const name = mono ? <Mono size={16}>{title}</Mono> : <Text variant="titleMedium">{title}</Text>;
-  const cells = facts.map((fact, place) => (
-    <Text
-      key={place}
-      variant="bodyMedium"
-      numberOfLines={2}
-      style={[styles.fact, place === 0 ? styles.firstFact : { color: colors.onSurfaceVariant }]}
-    >
+  const [first, second, third] = facts;
+  const quiet = { color: colors.onSurfaceVariant };
+  const cell = (fact: RowFact, style: StyleProp<TextStyle>) => (
+    <Text variant="bodyMedium" numberOfLines={2} style={style}>
       {fact || ''}
     </Text>
-  ));
+  );
   const tags = (
     <Row wrap gap="xs" style={[styles.tags, wide ? styles.tagColumn : styles.tagsBeside]}>
       {children}
       {status}
+      {!wide && Boolean(third) && cell(third, [quiet, styles.third])}
     </Row>
   );
   const tickBox = () => (
@@ -60,8 +61,10 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
   );
   const content = wide ? (
     <Row gap="m">
-      <View style={styles.nameColumn}>{name}</View>
-      {cells}
+      <View style={mono ? styles.shortColumn : styles.longColumn}>{name}</View>
+      {cell(first, styles.longColumn)}
+      {cell(second, [quiet, styles.middleColumn])}
+      {facts.length > 2 && cell(third, [quiet, styles.shortColumn])}
       {tags}
     </Row>
   ) : (
@@ -70,7 +73,10 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
         <View style={styles.name}>{name}</View>
         {tags}
       </Row>
-      <Row>{cells}</Row>
+      <Row wrap style={styles.facts}>
+        {cell(first, styles.name)}
+        {Boolean(second) && cell(second, [quiet, styles.name, styles.atEnd])}
+      </Row>
     </View>
   );
   return (
@@ -110,10 +116,14 @@ const styles = StyleSheet.create({
   content: { flexBasis: 0, paddingLeft: SPACE.m },
   lines: { paddingVertical: SPACE.xs, gap: 2 },
   name: { maxWidth: '100%' },
-  nameColumn: { flex: 1, minWidth: 0 },
-  fact: { flex: 1, minWidth: 0 },
-  firstFact: { flex: 1.5 },
+  // Facts that do not fit side by side go one under the other, rather than have their words broken.
+  facts: { gap: 0, columnGap: SPACE.m },
+  atEnd: { marginLeft: 'auto' },
+  third: { marginLeft: SPACE.xs },
+  shortColumn: { flex: 1, minWidth: 0 },
+  middleColumn: { flex: 1.3, minWidth: 0 },
+  longColumn: { flex: 2, minWidth: 0 },
   tags: { justifyContent: 'flex-end' },
-  tagColumn: { flex: 1.8, minWidth: 0 },
+  tagColumn: { flex: 1.7, minWidth: 0 },
   tagsBeside: { flexGrow: 1, flexShrink: 1 }
 });

@@ -99,7 +99,7 @@ export function SignaturePad({
           <View style={styles.rule} />
         </View>
       </GestureDetector>
-      <Row style={styles.tools}>
+      <Row wrap style={styles.tools}>
         <Button mode="text" icon="undo" label={t('signature.undo')} onPress={() => onChange(strokes.slice(0, -1))} />
         <Button mode="text" icon="eraser" label={t('common.clear')} onPress={() => onChange([])} />
       </Row>

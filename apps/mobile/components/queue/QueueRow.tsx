@@ -44,7 +44,8 @@ export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
   };
   const [first, second] = FACTS[stage];
   const inHand = standing.status === 'pending' || standing.status === 'in_progress';
-  const colleague = inHand && standing.assigneeId !== profile.id && standing.assigneeName;
+  const beingWorked = inHand && !(STAGE_RULES[stage].delivers && isDispatched(unit));
+  const colleague = beingWorked && standing.assigneeId !== profile.id && standing.assigneeName;
   const id = taskIdOf(unit.id, stage);
   return (
     <RecordRow
@@ -52,7 +53,7 @@ export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
       id={id}
       href={`/task/${id}`}
       title={unit.serial}
-      facts={[factOf(first), factOf(second), dotted(age(standing.finished?.doneAt ?? standing.since), colleague)]}
+      facts={[factOf(first), dotted(factOf(second), colleague), age(standing.finished?.doneAt ?? standing.since)]}
       status={<StateTag state={stateOf(unit, stage)} />}
     >
       {unit.holds.length > 0 && <HeldTag />}

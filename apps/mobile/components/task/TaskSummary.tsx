@@ -1,4 +1,5 @@
 import { followsSendBack, STAGE_RULES, stateOf, taskIdOf, type Hold } from '@ovens/domain';
+import { StyleSheet } from 'react-native';
 import { Callout, dotted, Fill, Muted, Row, Stack, StateTag } from '@/components/common';
 import { Place } from '@/components/navigation';
 import { Setbacks, useDispatchWaits, WaitingTag } from '@/components/sync';
@@ -31,9 +32,9 @@ export function TaskSummary({ unit, stage, holds }: PartProps & { holds: Hold[] 
   return (
     <Place id="top">
       <Stack gap="s">
-        <Row>
+        <Row wrap>
           <StateTag state={state} />
-          <Fill>
+          <Fill style={styles.who}>
             <Muted>
               {dotted(
                 isTest && attempt !== 1 && t('records.testNumber', { number: attempt }),
@@ -77,3 +78,6 @@ export function TaskSummary({ unit, stage, holds }: PartProps & { holds: Hold[] 
     </Place>
   );
 }
+
+// Beside a tag in large text there would be room for only half a word, so the line goes under it.
+const styles = StyleSheet.create({ who: { minWidth: '50%' } });

@@ -1,11 +1,21 @@
 import { inspectionsOf, mayCall, tasksIn, type Task, type Unit } from '@ovens/domain';
-import { Button, Row, Section } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Card, Section, Tool, Tools } from '@/components/common';
+import { SPACE } from '@/constants/theme';
 import { useProfile, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { documentService } from '@/service/resources';
 
 /** A send-back moves a task's records into its attempts, and the documents made from them can still be had. */
 const recordsOf = (task: Task) => [task, ...task.attempts];
+
+interface Document {
+  /** Tells apart those that share a label. */
+  id?: string;
+  label: string;
+  caption?: string;
+  open(): Promise<unknown>;
+}
 
 export function Documents({ unit }: { unit: Unit }) {
   const { t, time } = useWords();
@@ -17,13 +27,14 @@ export function Documents({ unit }: { unit: Unit }) {
   const superseded = wasSigned && !tasks.some(({ handover }) => handover);
   const reports = mayCall(role, 'GET /inspections/:id/report.pdf') ? tasks.flatMap(inspectionsOf) : [];
 
-  const documents = [
+  const documents: Document[] = [
     unit.tested &&
       mayCall(role, 'GET /units/:id/test-record.pdf') && {
         label: t('documents.testRecord'),
         open: () => documentService.testRecord(unit)
       },
     ...reports.map(({ id, doneAt }) => ({
+      id,
       label: t('documents.report'),
       caption: time(doneAt),
       open: () => documentService.report(unit, id)
@@ -47,11 +58,15 @@ export function Documents({ unit }: { unit: Unit }) {
   if (!documents.length) return null;
   return (
     <Section title={t('units.documents')}>
-      <Row wrap>
-        {documents.map(({ open, ...words }, place) => (
-          <Button key={place} grow icon="file-pdf-box" {...words} onPress={open} />
-        ))}
-      </Row>
+      <Card style={styles.card}>
+        <Tools>
+          {documents.map(({ id, label, caption, open }) => (
+            <Tool key={id ?? label} icon="file-pdf-box" word={label} caption={caption} onPress={open} />
+          ))}
+        </Tools>
+      </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: SPACE.xs } });

@@ -1,10 +1,9 @@
 import { taskIdOf, type Stage, type Unit } from '@ovens/domain';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { dotted, Muted, Tag } from '@/components/common';
+import { dotted, Tag } from '@/components/common';
 import { RecordRow, type RowFact } from '@/components/navigation';
 import { WaitingTag } from '@/components/sync';
-import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 
 export function HeldTag() {
@@ -37,17 +36,14 @@ interface UnitRowProps {
 /** An oven in a list of work: what its reader decides by, how long it has waited, and its exceptions. */
 export function UnitRow({ unit, stage, facts, since, to, children }: UnitRowProps) {
   const { age } = useWords();
-  const { wide } = useWindowSize();
   const taskId = taskIdOf(unit.id, stage);
-  const wait = since && age(since);
   return (
     <RecordRow
       mono
       id={to ? undefined : taskId}
       href={to ?? `/task/${taskId}`}
       title={unit.serial}
-      facts={wide ? [...facts, wait] : facts}
-      status={!wide && <Muted>{wait}</Muted>}
+      facts={[...facts, since && age(since)]}
     >
       {unit.holds.length > 0 && <HeldTag />}
       {children}

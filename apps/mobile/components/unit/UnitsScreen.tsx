@@ -116,6 +116,7 @@ function UnitList() {
         <Choices<Filter> look="filter" label={t('units.filter')} options={filters} value={filter} onChange={setFilter}>
           <Chip
             role="checkbox"
+            look="filter"
             tone="bad"
             label={t('holds.held')}
             chosen={heldOnly}
