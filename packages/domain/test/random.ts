@@ -34,9 +34,10 @@ export const EVERY_KIND = [
   { key: 'burn', label: 'Burn-in', kind: 'timer', required: false, leastSeconds: 300 }
 ];
 
-/** The random work is done at 09:00. */
+/** Timed steps must fall between the making of the oven, at 09:00, and the work. */
+export const WORK_TIME = '2027-01-06T09:20:00.000Z';
 const timed = (start, rest) => `2027-01-06T${start}:00.000Z/${rest}`;
-const GOOD = {
+export const GOOD = {
   tight: ['true'],
   heat: ['250', '260,5', '270'],
   leak: ['0', '5', null],
@@ -46,10 +47,10 @@ const GOOD = {
   door: ['Shuts', null],
   decks: ['250;260', ';270;260', '255;256;257'],
   zones: ['260;265;270', null],
-  soak: [timed('08:50', 'PT300S'), timed('08:50', 'PT600S')],
-  burn: [timed('08:50', 'PT300S'), null]
+  soak: [timed('09:10', 'PT300S'), timed('09:10', 'PT600S')],
+  burn: [timed('09:10', 'PT300S'), null]
 };
-const BAD = {
+export const BAD = {
   tight: ['false', ' ', 'n/a'],
   heat: ['249.99', '271', null, 'n/a'],
   leak: ['5.01'],
@@ -59,8 +60,8 @@ const BAD = {
   door: ['Sticks'],
   decks: ['250;260.01', '265;270.5', '260', '260;260;260;260'],
   zones: ['260;260', '249;250;251', '250;255;261'],
-  soak: [timed('08:50', 'PT299S'), timed('08:50', '..'), timed('08:59', 'PT300S'), '300'],
-  burn: [timed('08:50', 'PT0S'), timed('08:50', '..')]
+  soak: [timed('09:10', 'PT299S'), timed('09:10', '..'), timed('09:19', 'PT300S'), '300'],
+  burn: [timed('09:10', 'PT0S'), timed('09:10', '..')]
 };
 
 const FORWARD = {

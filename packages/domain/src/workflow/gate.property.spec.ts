@@ -1,6 +1,6 @@
 import { ACTIONS, COMMANDS, ITEM_KINDS, requestFor, reviseTemplate, STAGE_RULES, STAGES } from '..';
 import { NOW, Oven, people } from '../../test/factory';
-import { breaches, dice, EVERY_KIND, randomWork } from '../../test/random';
+import { BAD, breaches, dice, EVERY_KIND, GOOD, randomWork, WORK_TIME } from '../../test/random';
 
 const SEEDS = 250;
 const COMMANDS_PER_SEED = 400;
@@ -22,6 +22,7 @@ it('lets no unit through a gate that it should not pass, in 100,000 random comma
   for (let seed = 1; seed <= SEEDS; seed++) {
     const random = dice(seed);
     const oven = new Oven({}, templates);
+    oven.now = WORK_TIME;
     for (let n = 0; n < COMMANDS_PER_SEED; n++) {
       const before = oven.file;
       const tasks = Object.values(before.tasks);
@@ -63,4 +64,25 @@ it('lets no unit through a gate that it should not pass, in 100,000 random comma
     }
   }
   for (const stage of STAGES.filter((name) => name !== 'accounting')) expect(passed[stage]).toBeGreaterThan(100);
+});
+
+// Random work seldom reaches a gate with just one thing wrong, and a second fault would hide a rule that is broken.
+it('passes a list with one doubtful answer only if the raw values allow it', () => {
+  const doubtful = Object.entries(BAD).flatMap(([key, values]) => values.map((value) => [key, value]));
+  let passed = 0;
+  for (const [seed, [key, value]] of doubtful.entries()) {
+    const { pick } = dice(seed + 1);
+    const oven = new Oven({}, templates);
+    oven.now = WORK_TIME;
+    for (const item of oven.task('production').items) {
+      if (item.photo) oven.photo('production', 'production', { itemId: item.id });
+      const answers = [{ itemId: item.id, value: item.key === key ? value : pick(GOOD[item.key]) }];
+      oven.edit('production', 'production', { answers });
+    }
+    const { unit } = oven;
+    if (oven.act('production', 'production', 'pass')) continue;
+    expect(breaches(unit, oven.task('production'))).toEqual([]);
+    passed++;
+  }
+  expect(passed).toBeGreaterThan(0);
 });
