@@ -4,7 +4,7 @@ import { ok, until, withFactory } from './support';
 const factory = withFactory();
 
 it('edits a template into a new variant, refusing min above max, and leaves existing tasks alone', async () => {
-  const before = await factory.server.oven({ fuel: 'propane' });
+  const before = await factory.server.oven({ fuel: 'propane', model: 'Deck 2' });
   const admin = await factory.phoneOf('admin');
   await admin.tab('Admin');
   await admin.tap(/^Templates/);

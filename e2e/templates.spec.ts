@@ -71,3 +71,34 @@ it('joins a new variant to the one that a colleague made meanwhile', async () =>
   await admin.sees('Saved as revision 2');
   expect((await inForce(path)).items).toMatchObject([{ max: 6 }, STRAPS, { label: 'Regulator packed' }]);
 });
+
+it('imports a list from a spreadsheet, shows its revision, and moves the tests not yet begun', async () => {
+  const oven = await factory.server.oven();
+  const admin = await editor('/templates/production');
+  const pick = (...rows) => {
+    const buffer = Buffer.from(['Section,Check,Type,Min,Max,Unit,Standard', ...rows].join('\r\n'));
+    return admin.pickFiles('Choose a file', { name: 'checks.csv', mimeType: 'text/csv', buffer });
+  };
+  await admin.tap('More');
+  await admin.tap('Import a list');
+  await pick('Door,Door gap,Number,4,2,mm,');
+  await admin.sees('Row 2: “Door gap”: the minimum is above the maximum');
+  await pick('Door,Door gap,Number,2,4,mm,', 'Electrical,Earth bond resistance,Number,0,0.2,Ω,IEC');
+  await admin.sees('These columns are not read: Standard');
+  await admin.type('Reason for the change (optional)', 'Our own list');
+  await admin.tap('Import 2 items');
+  await admin.sees('Saved as revision 2');
+
+  await admin.tap(/^1 test not yet begun/);
+  await admin.tap('Move 1 test');
+  await admin.sees('1 test moved');
+  expect((await oven.task('production')).items).toMatchObject([GAP, { max: 0.2 }]);
+
+  await admin.tap(/^Default.*Revision 2/);
+  await admin.tap('More');
+  await admin.tap('Revisions');
+  await admin.tap(/^Revision 2.*In force.*Admin.*Our own list/s);
+  await admin.sees('What changed');
+  await admin.sees('Removed');
+  expect(String(await admin.download('Export as CSV'))).toContain('Door,Door gap,Number,Yes,2,4,mm');
+});

@@ -5,12 +5,15 @@ import {
   type HistoryLine,
   type ImportReport,
   type Invitation,
+  type ListImportReport,
   type Page,
   type Period,
   type QualitySummary,
   type ReadingSeries,
   type RecallSearch,
   type Reading,
+  type Revision,
+  type RevisionRow,
   type TaskRow,
   type Template,
   type TestedUnit,
@@ -64,14 +67,22 @@ export const unitService = {
 
 export const taskService = { list: (query: Query) => get<Page<TaskRow>>('/tasks', query) };
 
-const variantAt = ({ stage, model, fuel }: Variant) => ({
-  path: `/templates/${stage}`,
-  query: { model: model ?? undefined, fuel: fuel ?? undefined }
+const variantAt = ({ stage, model, fuel }: Variant, under = '', query: Query = {}) => ({
+  path: `/templates/${stage}${under}`,
+  query: { model: model ?? undefined, fuel: fuel ?? undefined, ...query }
 });
 
 export const templateService = {
   save: (variant: Variant, body: object) => api<Template>({ method: 'PUT', ...variantAt(variant), body }),
-  remove: (variant: Variant) => api({ method: 'DELETE', ...variantAt(variant) })
+  remove: (variant: Variant) => api({ method: 'DELETE', ...variantAt(variant) }),
+  revisions: (variant: Variant, cursor?: string) =>
+    api<Page<RevisionRow>>({ method: 'GET', ...variantAt(variant, '/revisions', { cursor }) }),
+  revision: (variant: Variant, number: number) =>
+    api<Revision>({ method: 'GET', ...variantAt(variant, `/revisions/${number}`) }),
+  importTable: (variant: Variant, part: Blob, query: Query) =>
+    api<ListImportReport>({ method: 'POST', ...variantAt(variant, '/import', query), part }),
+  outdatedTests: () => get<{ count: number }>('/templates/outdated-tests'),
+  moveOutdatedTests: () => api<{ count: number }>({ method: 'POST', path: '/templates/outdated-tests/move', body: {} })
 };
 
 export const settingsService = { update: (body: object) => api({ method: 'PATCH', path: '/settings', body }) };
@@ -96,6 +107,10 @@ export const documentService = {
   certificate: (unit: Unit) => share(`/units/${unit.id}/certificate.pdf`, unit.serial),
   report: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/report.pdf`, unit.serial),
   labels: (unitIds: readonly string[]) => share('/units/labels.pdf', '', { ids: unitIds.join() }),
+  checklist(template: Template) {
+    const { path, query } = variantAt(template, '/export.csv', { revision: template.revision });
+    return share(path, `${template.name} ${template.revision}`, query);
+  },
   units: () => share('/units/export.csv', 'units'),
   readings: (period: Period) => share('/quality/readings.csv', '', { ...period }),
   testLog: (period: Period, format: 'pdf' | 'csv') =>

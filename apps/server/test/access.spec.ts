@@ -38,6 +38,10 @@ const RULES: [string[], string][] = [
   [['admin'], 'POST /units, PATCH /units/:id, DELETE /units/:id, GET /units/choices, POST /units/:id/send-back'],
   [['admin'], 'POST /units/import, GET /units/export.csv, GET /units/labels.pdf, GET /units/:id/evidence.pdf'],
   [['admin'], 'POST /holds/:id/release, POST /inspections/:id/decision'],
+  [['production', 'admin'], 'POST /units/:id/fuel'],
+  [['admin'], 'GET /templates/:stage/revisions, GET /templates/:stage/revisions/:revision'],
+  [['admin'], 'GET /templates/:stage/export.csv, POST /templates/:stage/import'],
+  [['admin'], 'GET /templates/outdated-tests, POST /templates/outdated-tests/move'],
   [['admin'], 'GET /templates, PUT /templates/:stage, DELETE /templates/:stage'],
   [['admin'], 'POST /recipes, PATCH /recipes/:id, DELETE /recipes/:id']
 ];

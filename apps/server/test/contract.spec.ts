@@ -324,8 +324,56 @@ describe.each(Object.keys(BACKENDS))('the %s', (name) => {
     ]);
   });
 
+  it('asks for a fuel once the model has had one, and takes a missing one from the tester', async () => {
+    const earlier = await newUnit({ model: 'Rack 5' });
+    const gas = await newUnit({ model: 'Rack 5', fuel: 'propane' });
+    const plain = { serial: 'NO-FUEL', model: 'rack 5', customer: 'Café', site: 'Dock St' };
+    expect(await refusal(admin('POST /units', plain))).toBe('422 fuel_required');
+    expect(await refusal(admin(`PATCH /units/${gas.id}`, { fuel: null }))).toBe('422 fuel_required');
+    expect((await ok(admin('GET /units/choices'))).modelsWithFuel).toContain('Rack 5');
+    await finish(earlier, 'production', {});
+    expect(await refusal(edit(earlier, 'production', { action: { type: 'pass' } }))).toBe('422 fuel_unknown');
+    await ok(tester(`POST /units/${earlier.id}/fuel`, { fuel: 'natural' }));
+    expect((await task(earlier, 'production')).template.id).toBe('production-natural');
+    // Once no unit of the model has a fuel, as after a mistake is deleted, the plain form works again.
+    for (const { id } of [earlier, gas]) await ok(admin(`DELETE /units/${id}`));
+    await ok(admin('POST /units', plain));
+  });
+
+  it('keeps each revision, and moves to the newest only the tests not yet begun', async () => {
+    const [seal, leak] = ['Seal', 'Leak'].map((label) => ({ label, kind: 'bool', required: true }));
+    const save = (body) => ok(admin('PUT /templates/production?model=Slim', body));
+    await save({ items: [seal, leak] });
+    const [blank, begun] = [await newUnit({ model: 'Slim' }), await newUnit({ model: 'Slim' })];
+    await finish(begun, 'production', {});
+    const { items } = await task(blank, 'production');
+    await save({ items: [{ ...seal, help: 'All round' }], reason: 'Audit finding' });
+
+    const first = await ok(admin('GET /templates/production/revisions?model=slim&limit=1'));
+    const second = await ok(admin(`GET /templates/production/revisions?model=slim&cursor=${first.nextCursor}`));
+    expect([...first.items, ...second.items]).toMatchObject([
+      { revision: 2, reason: 'Audit finding', itemCount: 1, by: { id: expect.any(String) } },
+      { revision: 1, reason: null }
+    ]);
+    expect((await ok(admin('GET /templates/production/revisions/2?model=Slim'))).changes).toMatchObject([
+      { is: 'changed', fields: ['help'] },
+      { is: 'removed', item: leak }
+    ]);
+    expect(await refusal(admin('GET /templates/production/revisions/3?model=Slim'))).toBe('404 not_found');
+    expect(JSON.stringify(await ok(tester('GET /templates/production?model=Slim')))).not.toContain('Audit finding');
+
+    expect(await ok(admin('GET /templates/outdated-tests'))).toEqual({ count: 1 });
+    for (const count of [1, 0]) expect(await ok(admin('POST /templates/outdated-tests/move', {}))).toEqual({ count });
+    expect((await task(begun, 'production')).template.revision).toBe(1);
+    // Answers that were on their way: one lands, and a No to the check that has gone holds the oven.
+    const answers = items.map(({ id, label }) => ({ itemId: id, value: String(label === 'Seal'), was: null }));
+    expect(await refusal(tester(`PATCH /tasks/${blank.id}~production/items`, { answers }))).toBe('422 unknown_item');
+    expect(await task(blank, 'production')).toMatchObject({ template: { revision: 2 }, items: [{ value: 'true' }] });
+    expect((await ok(admin(`GET /units/${blank.id}`))).holds).toMatchObject([{ news: { answer: { label: 'Leak' } } }]);
+  });
+
   it('keeps the instrument register, and finds ovens by instrument', async () => {
-    const unit = await newUnit({ fuel: 'natural' });
+    const unit = await newUnit({ model: 'Gas 1', fuel: 'natural' });
     const { id: itemId } = (await task(unit, 'production')).items.find(({ use }) => use === 'instruments');
     await ok(edit(unit, 'production', { answers: [{ itemId, value: 'Meter:DMM-7, Testo 87' }] }));
     const body = { tag: 'DMM-7', name: 'Multimeter', dueOn: '2999-01-01' };
@@ -338,7 +386,8 @@ describe.each(Object.keys(BACKENDS))('the %s', (name) => {
   });
 
   it('serves every route that the app needs to work offline', async () => {
-    const serverOnly = /\.(pdf|csv)$|\/(quality|deliveries|events|connect|auth\/setup|units\/import)/;
+    const serverOnly =
+      /\.(pdf|csv)$|\/(quality|deliveries|events|connect|auth\/setup|(units|templates\/:stage)\/import)/;
     const guarded = Object.entries(ROUTES).filter(
       ([route, audience]) => audience !== 'public' && !serverOnly.test(route)
     );

@@ -23,6 +23,8 @@ export * from './search';
 export * from './settings';
 export * from './templates/merge';
 export * from './templates/item';
+export { isSameWording } from './templates/keys';
+export * from './templates/revisions';
 export * from './templates/templates';
 export * from './text';
 export * from './upgrades/from-format-1';

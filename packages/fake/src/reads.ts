@@ -65,6 +65,7 @@ export const readRoutes: Handlers = {
     return pageOf(found.reverse(), page);
   },
   'GET /units/choices': ({ store }): UnitChoices => ({
+    modelsWithFuel: [...new Set(store.list('unit').flatMap(({ model, fuel }) => (fuel ? [model] : [])))].sort(),
     models: [...new Set(store.list('unit').map(({ model }) => model))],
     dealerIds: [
       ...new Set([...store.list('unit'), ...store.accounts.values()].flatMap(({ dealerId }) => dealerId ?? []))

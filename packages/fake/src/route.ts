@@ -6,7 +6,7 @@ export interface Call extends Pick<ApiRequest, 'file'> {
   /** On a public route, this may be an account with no id and no role. */
   actor: Account;
   token: string | undefined;
-  params: { id?: string; itemId?: string; stage?: string };
+  params: { id?: string; itemId?: string; stage?: string; revision?: string };
   query: object;
   body: unknown;
   headers: Record<string, string>;

@@ -10,6 +10,7 @@ import {
   type HistoryEvent,
   type Profile,
   type Records,
+  type SavedRevision,
   type SessionEnding,
   type Task,
   type TaskPatch,
@@ -35,7 +36,7 @@ export interface Row<K extends KeptKind = KeptKind> {
   id: string;
   seq: number;
   record: Kept[K] | null;
-  /** For a notification, its reader. For a template, who saved it. */
+  /** For a notification, its reader. */
   ownerId?: string;
   /** For a unit, every dealer that it has had: they are the ones told when it goes. */
   dealerIds?: (string | null)[];
@@ -57,6 +58,8 @@ export class Store {
   accounts = new Map<string, Account>();
   receipts = new Map<string, Receipt>();
   history: HistoryEvent[] = [];
+  /** Every revision of every template, oldest first. */
+  revisions: SavedRevision[] = STARTERS.map((template) => ({ template, by: null, reason: null }));
   /** The account that each token signs in. */
   readonly sessions = new Map<string, string>();
   readonly endedSessions = new Map<string, SessionEnding>();
@@ -112,6 +115,7 @@ export class Store {
       accounts: new Map(accounts),
       receipts: new Map(receipts),
       history: [...history],
+      revisions: [...this.revisions],
       seq
     };
     return { restore: () => void Object.assign(this, copy, { epoch: `epoch-${this.newId()}` }) };

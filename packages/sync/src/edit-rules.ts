@@ -66,6 +66,7 @@ function requiredPhotos(task: Task | undefined): string[] {
 const EDIT_RULES: { [T in CommandType]: EditRule<T> } = {
   createUnit: {},
   editUnit: { writes: ({ body }) => given(body, UNIT_FIELDS), standing: unitValues },
+  setFuel: {},
   deleteUnit: { covers: unitValues },
   sendBack: {},
   hold: { pace: 'urgent' },

@@ -2,6 +2,7 @@ import {
   isStaff,
   myStages,
   refuse,
+  sameName,
   scopeKeyOf,
   type Change,
   type Context,
@@ -69,6 +70,7 @@ export class Replica {
     templates: this.view.list('template'),
     settings: this.view.list('settings')[0] ?? UNKNOWN_SETTINGS,
     instruments: this.view.list('instrument'),
+    hasHadFuel: (model) => this.cache.list('unit').some((unit) => unit.fuel && sameName(unit.model, model)),
     colleague: (id) => this.cache.get('colleague', id),
     unit: (id) => this.cache.get('unit', id),
     provisional: true

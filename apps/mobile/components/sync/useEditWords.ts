@@ -52,6 +52,7 @@ export function useEditWords() {
     assign: ({ body }) => [t('edits.assign'), body.assigneeId ? nameOf(body.assigneeId) : t('task.unassigned')],
     createUnit: ({ body }) => [t('edits.createUnit'), body.serial, body.model, body.customer, body.site],
     editUnit: (command) => [t('edits.editUnit'), ...written(command)],
+    setFuel: ({ body }) => fields({ fuel: body.fuel }),
     deleteUnit: () => [t('edits.deleteUnit')],
     sendBack: ({ body }) => [t('edits.sendBack'), body.note],
     hold: ({ body }) => [t('edits.hold'), body.reason],

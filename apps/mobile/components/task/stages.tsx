@@ -7,6 +7,7 @@ import { DamageCases } from '@/components/unit';
 import { useWords } from '@/hooks/useWords';
 import type { en } from '@/locales/en';
 import { documentService } from '@/service/resources';
+import { MissingFuel } from './MissingFuel';
 import { PaymentFields, ShipmentFields } from './StageFields';
 
 export interface PartProps {
@@ -40,7 +41,13 @@ interface StageView {
 }
 
 export const STAGE_VIEWS: Record<Stage, StageView> = {
-  production: { above: [], below: [TestRecordButton], records: 'test', closedBy: 'passed', switchesUser: true },
+  production: {
+    above: [MissingFuel],
+    below: [TestRecordButton],
+    records: 'test',
+    closedBy: 'passed',
+    switchesUser: true
+  },
   crating: { above: [], below: [], records: 'other', closedBy: 'confirmed' },
   accounting: { above: [PaymentFields], below: [], records: 'other', closedBy: 'verified', subtitle: 'payment.review' },
   shipping: { above: [DamageCases, ShipmentFields, Inspections], below: [], records: 'other', closedBy: 'dispatched' },

@@ -1,22 +1,14 @@
 import { changedItemFields, keyed, type TemplateItem } from '@ovens/domain';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Callout, Card, Fill, Heading, IconButton, Muted, Stack, Tag, Touch } from '@/components/common';
+import { Callout, Card, Fill, Heading, IconButton, Muted, Tag, Touch } from '@/components/common';
+import { Place, useAnchors } from '@/components/navigation';
 import { SPACE } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import type { EditedItem } from './ItemSheet';
+import { stepped } from './placing';
 import { useItemWords } from './useItemWords';
-
-/** Moving an item past the edge of its section puts it in the next section. Only a further move reorders it. */
-function moved(items: EditedItem[], index: number, by: 1 | -1): EditedItem[] {
-  const [item, neighbour] = [items[index], items[index + by]];
-  if (!item || !neighbour) return items;
-  const crossing = (item.section ?? null) !== (neighbour.section ?? null);
-  const changes = crossing
-    ? { [index]: { ...item, section: neighbour.section } }
-    : { [index]: neighbour, [index + by]: item };
-  return Object.assign([...items], changes);
-}
 
 /** Marks an item that is not as it is in force, with the values that are. */
 function UnsavedTag({ item, inForce }: { item: TemplateItem; inForce: TemplateItem | undefined }) {
@@ -62,26 +54,36 @@ interface ItemListProps {
   items: EditedItem[];
   /** The items that a task made now would get. */
   inForce: readonly TemplateItem[];
+  /** The item that was last added or moved. Each new object scrolls to it. */
+  landed: { index: number } | null;
   onEdit(index: number): void;
   onChange(items: EditedItem[]): unknown;
 }
 
-export function ItemList({ items, inForce, onEdit, onChange }: ItemListProps) {
+export function ItemList({ items, inForce, landed, onEdit, onChange }: ItemListProps) {
   const { t } = useWords();
+  const anchors = useAnchors();
+  useEffect(() => {
+    if (!landed) return;
+    // On a phone the row has no place until the frame after it was drawn.
+    const frame = requestAnimationFrame(() => anchors.reveal(`item-${landed.index}`));
+    return () => cancelAnimationFrame(frame);
+  }, [anchors, landed]);
+
   const shown = keyed(items);
   const removed = inForce.filter(({ key }) => !shown.some((item) => item.key === key));
   return (
     <>
       {shown.map((item, index) => (
-        <Stack key={item.key} gap="s">
+        <Place key={item.key} id={`item-${index}`} style={styles.place}>
           {item.section && item.section !== shown[index - 1]?.section && <Heading>{item.section}</Heading>}
           <ItemCard
             item={item}
             inForce={inForce.find(({ key }) => key === item.key)}
             onEdit={() => onEdit(index)}
-            onMove={(by) => onChange(moved(items, index, by))}
+            onMove={(by) => onChange(stepped(items, index, by))}
           />
-        </Stack>
+        </Place>
       ))}
       {removed.length > 0 && (
         <Callout
@@ -96,6 +98,7 @@ export function ItemList({ items, inForce, onEdit, onChange }: ItemListProps) {
 }
 
 const styles = StyleSheet.create({
+  place: { gap: SPACE.s },
   item: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
   words: { padding: SPACE.m, gap: 2 }
 });

@@ -1,23 +1,55 @@
 import { ITEM_KINDS, PHOTO_RULES, templateItemSchema, type PhotoRule, type TemplateStage } from '@ovens/domain';
-import type { ReactNode } from 'react';
-import { ChoiceField, Field, FormSheet, KnownValueField, ToggleField } from '@/components/form';
+import { useFormikContext } from 'formik';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Button, Callout, ConfirmSheet, Row, Sheet, useSheet } from '@/components/common';
+import { ChoiceField, Field, Form, FormProblem, SubmitButton, KnownValueField, ToggleField } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
 import { inputOf, valuesOfItem, type EditedItem } from './itemValues';
 import { KindFields } from './KindFields';
 
 export type { EditedItem };
 
+/** Each of these keeps what has been typed. */
+export type ItemStep = 'done' | 'duplicate' | 'move';
+
 interface ItemSheetProps {
   stage: TemplateStage;
   item: Partial<EditedItem>;
   sections: string[];
+  /** With a key, typing is kept as a draft when the sheet closes. Without one, closing asks first. */
   draftKey?: string;
-  onSave(item: EditedItem): Promise<unknown>;
+  onSave(item: EditedItem, step: ItemStep): Promise<unknown>;
   onClose(): void;
   after?: ReactNode;
 }
 
-export function ItemSheet({ stage, item, sections, onSave, ...sheet }: ItemSheetProps) {
+/** The field at fault may be a screen above the button, which would then seem to do nothing. */
+function Faults() {
+  const { errors, submitCount } = useFormikContext();
+  const [first, ...others] = Object.values(errors).map(String);
+  return submitCount > 0 && first ? <Callout tone="bad" title={first} body={others.join('\n')} /> : null;
+}
+
+function Steps({ onStep, onTyped }: { onStep(step: ItemStep): void; onTyped(typed: boolean): void }) {
+  const { t } = useWords();
+  const { dirty, submitForm } = useFormikContext();
+  useEffect(() => onTyped(dirty), [dirty, onTyped]);
+  const submitThen = (step: ItemStep) => () => {
+    onStep(step);
+    return submitForm().finally(() => onStep('done'));
+  };
+  return (
+    <Row wrap>
+      <Button grow icon="content-copy" label={t('templates.duplicate')} onPress={submitThen('duplicate')} />
+      <Button grow icon="swap-vertical" label={t('templates.move')} onPress={submitThen('move')} />
+    </Row>
+  );
+}
+
+export function ItemSheet({ stage, item, sections, draftKey, onSave, onClose, after }: ItemSheetProps) {
+  const step = useRef<ItemStep>('done');
+  const [typed, setTyped] = useState(false);
+  const closing = useSheet();
   const { t, term, decimal } = useWords();
   const initial = valuesOfItem(item, decimal);
   const photoRules = [
@@ -25,27 +57,44 @@ export function ItemSheet({ stage, item, sections, onSave, ...sheet }: ItemSheet
     ...PHOTO_RULES.map((value) => ({ value, label: t(`photoRules.${value}`) }))
   ];
   return (
-    <FormSheet
-      {...sheet}
+    <Sheet
       title={t(item.label ? 'templates.editItem' : 'templates.addItem')}
-      action={t('common.done')}
-      schema={templateItemSchema}
-      initial={initial}
-      toInput={(values) => inputOf(values, initial, item, stage)}
-      onSubmit={onSave}
+      onClose={typed && !draftKey ? () => closing.show(true) : onClose}
     >
-      <Field name="label" />
-      <KnownValueField name="section" known={sections} />
-      <ChoiceField
-        name="kind"
-        label={term('field', 'kind')}
-        options={ITEM_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
-      />
-      <KindFields stage={stage} />
-      <ToggleField name="required" label={t('templates.required')} />
-      <ToggleField name="allowNa" label={t('templates.allowNa')} hint={t('templates.allowNaHint')} />
-      <ChoiceField<PhotoRule | null> name="photo" label={t('photos.photo')} options={photoRules} />
-      <Field name="help" multiline />
-    </FormSheet>
+      <Form
+        draftKey={draftKey}
+        schema={templateItemSchema}
+        initial={initial}
+        toInput={(values) => inputOf(values, initial, item, stage)}
+        onSubmit={(edited) => onSave(edited, step.current)}
+      >
+        <Field name="label" />
+        <KnownValueField name="section" known={sections} />
+        <ChoiceField
+          name="kind"
+          label={term('field', 'kind')}
+          options={ITEM_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+        />
+        <KindFields stage={stage} />
+        <ToggleField name="required" label={t('templates.required')} />
+        <ToggleField name="allowNa" label={t('templates.allowNa')} hint={t('templates.allowNaHint')} />
+        <ChoiceField<PhotoRule | null> name="photo" label={t('photos.photo')} options={photoRules} />
+        <Field name="help" multiline />
+        <Faults />
+        <FormProblem />
+        <SubmitButton label={t('common.done')} />
+        <Steps onStep={(next) => (step.current = next)} onTyped={setTyped} />
+      </Form>
+      {after}
+      {closing.shown && (
+        <ConfirmSheet
+          title={t('templates.dropTypingTitle')}
+          body={t('templates.dropTypingBody')}
+          action={t('templates.discard')}
+          onConfirm={onClose}
+          onClose={closing.close}
+        />
+      )}
+    </Sheet>
   );
 }

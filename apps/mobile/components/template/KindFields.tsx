@@ -1,11 +1,11 @@
-import type { ItemKind, ItemUse, TemplateStage } from '@ovens/domain';
+import { usesOf, type ItemKind, type ItemUse, type TemplateStage } from '@ovens/domain';
 import { useFormikContext } from 'formik';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fill, Muted, Row } from '@/components/common';
 import { ChoiceField, Field, Toggle } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
-import { linesOf, usesOf, type ItemValues, type TimeUnit } from './itemValues';
+import { linesOf, type ItemValues, type TimeUnit } from './itemValues';
 
 function YesNoFields() {
   const { t } = useWords();

@@ -1,14 +1,5 @@
-import {
-  check,
-  closestTemplate,
-  Refusal,
-  TEMPLATE_STAGES,
-  templateIdOf,
-  variantQuery,
-  type Template,
-  type Variant
-} from '@ovens/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { LIMITS, Refusal, templateIdOf, type Template, type Variant } from '@ovens/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClashSheet } from '@/components/admin/ClashSheet';
@@ -21,22 +12,23 @@ import {
   dotted,
   Fill,
   Heading,
+  MoreMenu,
   Stack,
   useSheet
 } from '@/components/common';
 import { Choices, DraftNotice, Input } from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
-import { useRecords } from '@/hooks/useRecords';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
-import { templateService } from '@/service/resources';
+import { documentService, templateService } from '@/service/resources';
 import { toast } from '@/store/toast';
 import { DraftItemSheet, type OpenedItem } from './DraftItemSheet';
 import { ItemList } from './ItemList';
+import { MissedFuels, useMissedFuels } from './MissedFuels';
 import { Preview } from './Preview';
-import { useVariantName } from './TemplatesScreen';
 import { useItemWords } from './useItemWords';
 import { mergedWith, useTemplateDraft, type KnownDraft } from './useTemplateDraft';
+import { pageAbout, useNamedVariant, useVariantName } from './variants';
 
 const MODES = ['edit', 'preview'] as const;
 
@@ -49,7 +41,10 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
   const [mode, setMode] = useState<(typeof MODES)[number]>('edit');
   const [problem, setProblem] = useState<string | null>(null);
   const itemSheet = useSheet<OpenedItem>();
+  const [landed, setLanded] = useState<{ index: number } | null>(null);
   const discarding = useSheet();
+  const missedFuels = useMissedFuels(variant);
+  const warning = useSheet();
   const clashSheet = useClashSheet();
 
   const id = templateIdOf(variant);
@@ -71,7 +66,12 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
       const keepMine = clashes && (await clashSheet.ask({ message: failure(error), clashes }));
       if (!keepMine) return setProblem(failure(error));
       const { name, items, revision } = refusal?.current as Template;
-      const settled = { ...mergedWith(mine, { name, items }, keepMine).content, was: { name, items }, revision };
+      const settled = {
+        ...mergedWith(mine, { name, items }, keepMine).content,
+        was: { name, items },
+        revision,
+        reason: mine.reason
+      };
       await set(settled);
       await save(settled);
     }
@@ -79,6 +79,7 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
 
   const editor = (
     <Stack>
+      <MissedFuels variant={variant} />
       {clashing && <Callout tone="warn" title={t('templates.clashing')} body={t('templates.clashingBody')} />}
       {orphaned && <Callout tone="warn" title={t('templates.orphaned')} />}
       {basis.starter && <Callout tone="warn" title={t('templates.starter')} body={t('templates.starterBody')} />}
@@ -88,7 +89,14 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
         value={draft.name}
         onChangeText={(name) => void set({ ...draft, name })}
       />
+      <Input
+        label={t('templates.reason')}
+        maxLength={LIMITS.paragraph}
+        value={draft.reason ?? ''}
+        onChangeText={(reason) => void set({ ...draft, reason })}
+      />
       <ItemList
+        landed={landed}
         items={draft.items}
         inForce={basis.items}
         onEdit={(index) => itemSheet.show({ draft, index })}
@@ -115,6 +123,27 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
     <Screen
       title={term('stage', variant.stage)}
       subtitle={dotted(nameOf(variant), saved && t('templates.revision', { revision: saved.revision }))}
+      actions={
+        <MoreMenu
+          actions={[
+            saved !== undefined && {
+              icon: 'history',
+              label: t('revisions.title'),
+              onPress: () => router.push(pageAbout(variant, 'revisions'))
+            },
+            {
+              icon: 'tray-arrow-up',
+              label: t('listImport.title'),
+              onPress: () => router.push(pageAbout(variant, 'import'))
+            },
+            saved !== undefined && {
+              icon: 'tray-arrow-down',
+              label: t('templates.export'),
+              onPress: () => documentService.checklist(saved)
+            }
+          ]}
+        />
+      }
       pinned={
         !wide && (
           <Choices
@@ -140,7 +169,12 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
             label={t('templates.addItem')}
             onPress={() => itemSheet.show({ draft, index: draft.items.length })}
           />
-          <Button grow mode="filled" label={t('common.save')} onPress={() => save(draft)} />
+          <Button
+            grow
+            mode="filled"
+            label={t('common.save')}
+            onPress={() => (missedFuels && !saved ? warning.show(true) : save(draft))}
+          />
         </Footer>
       }
     >
@@ -150,11 +184,15 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
       </Columns>
       {itemSheet.shown && (
         <DraftItemSheet
-          key={itemSheet.shown.index}
+          key={`${itemSheet.shown.index}/${itemSheet.shown.draft.items.length}`}
           {...itemSheet.shown}
           stage={variant.stage}
           templateId={id}
           onChange={set}
+          onLanded={(index) => {
+            setMode('edit');
+            setLanded({ index });
+          }}
           onOpen={itemSheet.show}
           onClose={itemSheet.close}
         />
@@ -168,6 +206,16 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
           onClose={discarding.close}
         />
       )}
+      {warning.shown && (
+        <ConfirmSheet
+          tone="info"
+          title={t('templates.missed')}
+          body={t('templates.missedBody', { fuels: missedFuels })}
+          action={t('templates.saveAnyway')}
+          onConfirm={() => save(draft)}
+          onClose={warning.close}
+        />
+      )}
       {clashSheet.sheet}
     </Screen>
   );
@@ -176,13 +224,12 @@ function Editor({ variant, basis }: { variant: Variant; basis: Template }) {
 /** A variant that does not exist yet starts from the closest one that does. */
 export function TemplateEditorScreen() {
   const { t } = useWords();
-  const params = useLocalSearchParams<Record<string, string>>();
-  const templates = useRecords((view) => view.list('template'));
-  const stage = TEMPLATE_STAGES.find((known) => known === params.stage);
-  const variant = stage && { stage, ...check(variantQuery, params).value };
-  const basis = variant && closestTemplate(templates, variant);
-  if (!variant || !basis) return <MissingScreen title={t('templates.title')} />;
-  return <Editor key={templateIdOf(variant)} variant={variant} basis={basis} />;
+  const named = useNamedVariant();
+  return named ? (
+    <Editor key={templateIdOf(named.variant)} {...named} />
+  ) : (
+    <MissingScreen title={t('templates.title')} />
+  );
 }
 
 const styles = StyleSheet.create({ problem: { flexBasis: '100%' } });

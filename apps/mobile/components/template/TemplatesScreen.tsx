@@ -1,7 +1,7 @@
-import { fields, TEMPLATE_STAGES, variantQuery, type Template, type TemplateStage, type Variant } from '@ovens/domain';
+import { fields, TEMPLATE_STAGES, variantQuery, type Template, type TemplateStage } from '@ovens/domain';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { dotted, Heading, Tag, useSheet } from '@/components/common';
+import { Heading, Tag, useSheet } from '@/components/common';
 import { ChoiceField, FormSheet, KnownValueField } from '@/components/form';
 import { linesOf, ListScreen, RecordRow, useIsInFront, type Line } from '@/components/navigation';
 import { FuelField } from '@/components/unit/UnitFormScreen';
@@ -9,19 +9,11 @@ import { useChoices } from '@/components/unit/useChoices';
 import { SPACE } from '@/constants/theme';
 import { useEngine, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
+import { OutdatedTests } from './OutdatedTests';
 import { draftKeyOf, hasTemplateDraft } from './useTemplateDraft';
+import { editorOf, useVariantName } from './variants';
 
 const variantSchema = variantQuery.shape({ stage: fields.choice(TEMPLATE_STAGES).required(fields.REQUIRED) });
-
-const editorOf = ({ stage, model, fuel }: Variant) => ({
-  pathname: `/templates/${stage}`,
-  params: { ...(model && { model }), ...(fuel && { fuel }) }
-});
-
-export function useVariantName() {
-  const { t, term } = useWords();
-  return ({ model, fuel }: Variant) => dotted(model, fuel && term('fuel', fuel)) || t('templates.default');
-}
 
 const StageHeading = ({ children }: { children: string }) => (
   <View style={styles.heading}>
@@ -74,6 +66,7 @@ export function TemplatesScreen() {
       dense
       title={t('templates.title')}
       {...linesOf(lines)}
+      pinned={<OutdatedTests templates={ordered} />}
       action={{ icon: 'plus', label: t('templates.newVariant'), onPress: () => adding.show(true) }}
       footer={
         adding.shown && (

@@ -1,11 +1,9 @@
 // Between a template's item and what is typed in the sheet that edits it.
 import {
-  isSiteStage,
   KIND_SETTINGS,
   parseDecimal,
   takesSetting,
-  type ItemKind,
-  type ItemUse,
+  usesOf,
   type KindSetting,
   type TemplateInput,
   type TemplateStage
@@ -21,14 +19,6 @@ export const linesOf = (text: string) =>
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean);
-
-/** The special uses that an item of this kind can have in this stage. */
-export function usesOf(stage: TemplateStage, kind: ItemKind): ItemUse[] {
-  if (stage === 'inspection') return kind === 'bool' ? ['damage'] : [];
-  if (kind !== 'text') return [];
-  if (stage === 'production') return ['instruments', 'part'];
-  return isSiteStage(stage) ? ['instruments', 'part', 'trained'] : ['part'];
-}
 
 function wholeUnitOf(seconds: number | null | undefined): TimeUnit {
   if (!seconds) return 'min';

@@ -5,6 +5,8 @@ import type { EditedItem } from './ItemSheet';
 export interface TemplateDraft {
   name: string;
   items: EditedItem[];
+  /** Why the list is being changed. */
+  reason?: string;
   /** What the changes were made to. A draft that 1.0.0 kept has only the `revision`. */
   was?: TemplateContent;
   /** The variant's revision at that time. A new variant has none. */
@@ -40,7 +42,7 @@ export function useTemplateDraft(id: string, start: TemplateContent, saved: Temp
   const kept: KnownDraft = { ...value, was: value.was ?? (overtaken ? UNKNOWN : start) };
   const merge = overtaken ? mergedWith(kept, start) : undefined;
   const clashing = Boolean(merge?.clashes.length);
-  const draft = merge && !clashing ? { ...fresh(), ...merge.content } : kept;
+  const draft = merge && !clashing ? { ...fresh(), ...merge.content, reason: kept.reason } : kept;
   return {
     draft,
     clashing,

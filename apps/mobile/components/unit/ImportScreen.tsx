@@ -1,14 +1,12 @@
 import type { ImportReport } from '@ovens/domain';
-import { useState } from 'react';
 import { Text } from 'react-native-paper';
+import { ImportErrors } from '@/components/admin/ImportErrors';
 import { Button, Callout, Card, dotted, Entry, Muted, Section } from '@/components/common';
 import { Footer, goBack, Screen } from '@/components/navigation';
+import { useTableImport } from '@/hooks/useTableImport';
 import { useWords } from '@/hooks/useWords';
-import { documents } from '@/platform/documents';
 import { unitService } from '@/service/resources';
 import { LabelButtons } from './Labels';
-
-const MOST_ERRORS = 100;
 
 function Imported({ unitIds }: Pick<ImportReport, 'unitIds'>) {
   const { t } = useWords();
@@ -29,32 +27,11 @@ function Imported({ unitIds }: Pick<ImportReport, 'unitIds'>) {
 }
 
 export function ImportScreen() {
-  const { t, reason, failure } = useWords();
-  const [picked, setPicked] = useState<{ name: string; part: Blob; report?: ImportReport; problem?: string } | null>(
-    null
-  );
-
-  const send = async (file: { name: string; part: Blob }, preview: boolean) => {
-    try {
-      const report = await unitService.importTable(file.part, preview);
-      setPicked({ ...file, report, problem: undefined });
-    } catch (error) {
-      setPicked({ ...file, problem: failure(error) });
-    }
-  };
-  const choose = async () => {
-    const file = await documents.pickTable();
-    if (file) await send(file, true);
-  };
+  const { t } = useWords();
+  const { picked, choose, confirm } = useTableImport((part) => unitService.importTable(part, true));
   const report = picked?.report;
-  const ready = picked && report && !report.errors.length && report.created > 0;
+  const ready = report && !report.errors.length && report.created > 0;
   if (report?.saved) return <Imported unitIds={report.unitIds} />;
-
-  const errorLines = (report?.errors ?? [])
-    .slice(0, MOST_ERRORS)
-    .map((error) => `${t('import.row', { row: error.row })}: ${reason(error)}`);
-  if (report && report.errorCount > errorLines.length)
-    errorLines.unshift(t('import.firstErrors', { max: MOST_ERRORS }));
 
   return (
     <Screen
@@ -69,7 +46,7 @@ export function ImportScreen() {
               grow
               mode="filled"
               label={t('import.confirm', { count: report.created })}
-              onPress={() => send(picked, false)}
+              onPress={() => confirm((part) => unitService.importTable(part, false))}
             />
           )}
         </Footer>
@@ -83,7 +60,7 @@ export function ImportScreen() {
       )}
       {picked?.problem && <Callout tone="bad" title={picked.problem} />}
       {report?.errors.length ? (
-        <Callout tone="bad" title={t('import.errors', { count: report.errorCount })} body={errorLines.join('\n')} />
+        <ImportErrors {...report} />
       ) : (
         report && (
           <Callout tone="good" title={t('import.summary', { created: report.created, unchanged: report.unchanged })} />

@@ -1,4 +1,16 @@
-import { createUnitSchema, FUELS, IDENTITY_FIELDS, isSameValue, type Body, type Fuel, type Unit } from '@ovens/domain';
+import {
+  createUnitSchema,
+  FUELS,
+  fuelRequired,
+  invalid,
+  isSameValue,
+  lockedFields,
+  needsFuel,
+  sameName,
+  type Body,
+  type Fuel,
+  type Unit
+} from '@ovens/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useFormikContext } from 'formik';
 import { Callout, Fact } from '@/components/common';
@@ -45,14 +57,14 @@ export function FuelField() {
 function LockedIdentity({ unit }: { unit: Unit }) {
   const { t, term } = useWords();
   const { values } = useFormikContext<Values>();
-  const overtaken = IDENTITY_FIELDS.filter((field) => !isSameValue(values[field], unit[field]));
+  const overtaken = lockedFields(unit).filter((field) => !isSameValue(values[field], unit[field]));
   const fields = overtaken.map((field) => term('field', field)).join(', ');
   return (
     <>
       <Callout
         tone={fields ? 'warn' : 'neutral'}
         icon="lock-outline"
-        title={t('units.locked')}
+        title={t(lockedFields(unit).includes('model') ? 'units.locked' : 'fuel.unlocked')}
         body={fields && t('units.lockedChanges', { fields })}
       />
       <Fact label={term('field', 'serial')}>{unit.serial}</Fact>
@@ -63,20 +75,24 @@ function LockedIdentity({ unit }: { unit: Unit }) {
 export function UnitForm({ unit }: { unit?: Unit }) {
   const { t } = useWords();
   const save = useSave();
-  const { models, dealerIds } = useChoices();
+  const { models, modelsWithFuel, dealerIds } = useChoices();
+  const locked = unit ? lockedFields(unit) : [];
+  const hasHadFuel = (model: string) => modelsWithFuel.some((known) => sameName(known, model));
 
   const create = async (body: Body<'createUnit'>) => {
     const id = newId();
     await save({ type: 'createUnit', id, unitId: id, body }, t('units.saved', { serial: body.serial }));
   };
-  const edit = async ({ id, serial, tested }: Unit, form: Submitted<Body<'createUnit'>, Values>) => {
+  const edit = async ({ id, serial }: Unit, form: Submitted<Body<'createUnit'>, Values>) => {
     const changes = { ...form.changes };
-    if (tested) for (const field of IDENTITY_FIELDS) delete changes[field];
+    for (const field of locked) delete changes[field];
     if (!Object.keys(changes).length) return;
     const saved = t('units.saved', { serial: changes.serial ?? serial });
     await save({ type: 'editUnit', id, unitId: id, body: { ...changes, was: form.was } }, saved);
   };
   const submit = async (body: Body<'createUnit'>, form: Submitted<Body<'createUnit'>, Values>) => {
+    const changesList = !unit || 'model' in form.changes || 'fuel' in form.changes;
+    if (changesList && !locked.includes('fuel') && needsFuel(body, { hasHadFuel })) throw invalid(fuelRequired(body));
     await (unit ? edit(unit, form) : create(body));
     goBack();
   };
@@ -96,8 +112,10 @@ export function UnitForm({ unit }: { unit?: Unit }) {
         {unit?.tested ? (
           <LockedIdentity unit={unit} />
         ) : (
+          <Field name="serial" {...VERBATIM} autoCapitalize="characters" />
+        )}
+        {!locked.includes('model') && (
           <>
-            <Field name="serial" {...VERBATIM} autoCapitalize="characters" />
             <KnownValueField name="model" known={models} />
             <FuelField />
           </>

@@ -14,6 +14,7 @@ export function useChoices(): UnitChoices {
   return useMemo(
     () => ({
       models: distinct([...units.map(({ model }) => model), ...(data?.models ?? [])]),
+      modelsWithFuel: distinct([...units.map(({ model, fuel }) => fuel && model), ...(data?.modelsWithFuel ?? [])]),
       dealerIds: distinct([...units.map(({ dealerId }) => dealerId), ...(data?.dealerIds ?? [])])
     }),
     [data, units]

@@ -84,6 +84,18 @@ export const admin = {
     addItem: 'Add item',
     editItem: 'Edit item',
     duplicate: 'Duplicate',
+    move: 'Move to…',
+    moveTitle: 'Move “{{label}}”',
+    before: 'Before {{label}}',
+    after: 'After {{label}}',
+    dropTypingTitle: 'Discard what you typed?',
+    dropTypingBody: 'To keep it, cancel and tap Done.',
+    reason: 'Reason for the change (optional)',
+    export: 'Export as CSV',
+    missed: 'Ovens with a fuel will never get this list',
+    missedBody:
+      'These fuels have a list of their own, which outranks a model’s: {{fuels}}. To reach those ovens, make a variant with both the model and the fuel.',
+    saveAnyway: 'Save anyway',
     removeItem: 'Remove item',
     removeItemTitle: 'Remove this item?',
     up: 'Move up: {{label}}',
@@ -108,6 +120,50 @@ export const admin = {
     delete: 'Delete variant',
     deleteTitle: 'Delete this variant?',
     deleteBody: 'New tasks take the next closest checklist. Existing tasks keep theirs.'
+  },
+  revisions: {
+    title: 'Revisions',
+    none: 'This variant has not been saved yet.',
+    inForce: 'In force',
+    savedBy: 'Saved by',
+    changes: 'What changed',
+    noChanges: 'No item has changed.',
+    first: 'This is the first revision.'
+  },
+  changes: { renamed: 'Renamed', added: 'Added', removed: 'Removed', changed: 'Changed', moved: 'Moved' },
+  listImport: {
+    title: 'Import a list',
+    columns:
+      'One row for each check. Columns: Label, and Kind (Yes or No, Number, Text, Choice, Several readings or Timed step). An export shows all the optional ones.',
+    example: 'Export the present list',
+    replaces: 'The file replaces the whole list, as a new revision.',
+    changes: 'What will change',
+    ignored: 'These columns are not read: {{columns}}',
+    ignoredBody: 'If one holds limits or other settings, head it as an export does.',
+    hasDraft: 'Your unsaved draft of this list is not part of the import. It is kept.',
+    confirm_one: 'Import {{count}} item',
+    confirm_other: 'Import {{count}} items'
+  },
+  outdated: {
+    title_one: '{{count}} test not yet begun has an older list',
+    title_other: '{{count}} tests not yet begun have an older list',
+    offer: 'Move to the newest revision',
+    body: 'A test with any answer or photo stays as it is. An answer that is still on a phone lands if its check is unchanged, and otherwise shows there under Not applied.',
+    move_one: 'Move {{count}} test',
+    move_other: 'Move {{count}} tests',
+    moved_one: '{{count}} test moved',
+    moved_other: '{{count}} tests moved'
+  },
+  fuel: {
+    missing: 'No fuel is set',
+    shortList: 'Gas or electric? Set it to get its checks.',
+    needed: 'Other {{model}} ovens have one. This oven cannot pass on the short list.',
+    set: 'Set fuel',
+    question: 'What does the data plate say?',
+    intro:
+      'The test moves to that fuel’s list, and keeps the answers that still apply. After this, only an admin can change the fuel.',
+    saved: 'Fuel set to {{fuel}}',
+    unlocked: 'This unit is back in test, so its model and fuel can be corrected. Its serial number stays locked.'
   },
   clash: {
     title: 'Choose what to keep',

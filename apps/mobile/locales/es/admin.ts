@@ -88,6 +88,18 @@ export const admin: typeof english = {
     addItem: 'Añadir punto',
     editItem: 'Editar punto',
     duplicate: 'Duplicar',
+    move: 'Mover a…',
+    moveTitle: 'Mover «{{label}}»',
+    before: 'Antes de {{label}}',
+    after: 'Después de {{label}}',
+    dropTypingTitle: '¿Descartar lo que escribió?',
+    dropTypingBody: 'Para conservarlo, cancele y toque Listo.',
+    reason: 'Motivo del cambio (opcional)',
+    export: 'Exportar como CSV',
+    missed: 'Los hornos con combustible nunca recibirán esta lista',
+    missedBody:
+      'Estos combustibles tienen su propia lista, que prevalece sobre la de un modelo: {{fuels}}. Para esos hornos, cree una variante con el modelo y el combustible.',
+    saveAnyway: 'Guardar de todos modos',
     removeItem: 'Quitar punto',
     removeItemTitle: '¿Quitar este punto?',
     up: 'Subir: {{label}}',
@@ -112,6 +124,51 @@ export const admin: typeof english = {
     delete: 'Eliminar variante',
     deleteTitle: '¿Eliminar esta variante?',
     deleteBody: 'Las tareas nuevas usarán la siguiente lista más parecida. Las existentes conservan la suya.'
+  },
+  revisions: {
+    title: 'Revisiones',
+    none: 'Esta variante aún no se ha guardado.',
+    inForce: 'Vigente',
+    savedBy: 'Guardada por',
+    changes: 'Qué cambió',
+    noChanges: 'No ha cambiado ningún punto.',
+    first: 'Esta es la primera revisión.'
+  },
+  changes: { renamed: 'Renombrada', added: 'Añadido', removed: 'Quitado', changed: 'Cambiado', moved: 'Movido' },
+  listImport: {
+    title: 'Importar una lista',
+    columns:
+      'Una fila por comprobación. Columnas: Comprobación y Tipo (Sí o No, Número, Texto, Elección, Varias lecturas o Paso cronometrado). Una exportación muestra todas las opcionales.',
+    example: 'Exportar la lista actual',
+    replaces: 'El archivo sustituye toda la lista, como una revisión nueva.',
+    changes: 'Qué cambiará',
+    ignored: 'Estas columnas no se leen: {{columns}}',
+    ignoredBody: 'Si alguna contiene límites u otros ajustes, póngale el encabezado de una exportación.',
+    hasDraft: 'Su borrador sin guardar de esta lista no forma parte de la importación. Se conserva.',
+    confirm_one: 'Importar {{count}} punto',
+    confirm_other: 'Importar {{count}} puntos'
+  },
+  outdated: {
+    title_one: '{{count}} prueba sin empezar tiene una lista anterior',
+    title_other: '{{count}} pruebas sin empezar tienen una lista anterior',
+    offer: 'Pasar a la revisión más reciente',
+    body: 'Una prueba con alguna respuesta o foto queda como está. Una respuesta que sigue en un teléfono se aplica si su comprobación no cambió; si no, aparece allí como no aplicada.',
+    move_one: 'Pasar {{count}} prueba',
+    move_other: 'Pasar {{count}} pruebas',
+    moved_one: '{{count}} prueba actualizada',
+    moved_other: '{{count}} pruebas actualizadas'
+  },
+  fuel: {
+    missing: 'No se ha indicado el combustible',
+    shortList: '¿Gas o eléctrico? Indíquelo para ver sus comprobaciones.',
+    needed: 'Otros hornos {{model}} tienen uno. Este horno no puede aprobarse con la lista corta.',
+    set: 'Indicar combustible',
+    question: '¿Qué dice la placa de datos?',
+    intro:
+      'La prueba pasa a la lista de ese combustible y conserva las respuestas que siguen valiendo. Después, solo un administrador puede cambiarlo.',
+    saved: 'Combustible: {{fuel}}',
+    unlocked:
+      'Esta unidad volvió a pruebas: se pueden corregir su modelo y su combustible. El número de serie sigue bloqueado.'
   },
   clash: {
     title: 'Elija qué conservar',

@@ -7,6 +7,7 @@ import {
   isUnitCommand,
   packChanges,
   Refusal,
+  renewTest,
   reportBadNews,
   stageIn,
   type Actor,
@@ -104,6 +105,22 @@ export class CommandsService {
         if (file) await this.writer.save(write, file, reportBadNews(file, report, context), context);
       }
       return {};
+    });
+  }
+
+  /** Gives how many of these units' tests it moved. One that has been begun meanwhile stays as it is. */
+  renewTests(actor: Actor, unitIds: string[]): Promise<number> {
+    return this.database.write(async (write) => {
+      const context = await fullContext(write.db, actor, this.clock.now());
+      let moved = 0;
+      for (const id of unitIds) {
+        const file = await loadFile(write.db, id, 'production');
+        const effects = file && renewTest(file, context);
+        if (!effects) continue;
+        await this.writer.save(write, file, effects, context);
+        moved++;
+      }
+      return moved;
     });
   }
 

@@ -1,5 +1,6 @@
 import { colleagueOf, type Actor, type Command, type Context, type Instant } from '@ovens/domain';
 import type { Db } from '../shared/database/schema';
+import { readFuelledModels } from '../store/derived/fuels';
 import { allInstruments } from '../store/instruments.repository';
 import { readSettings } from '../store/settings.repository';
 import { liveTemplates } from '../store/templates.repository';
@@ -28,6 +29,7 @@ export async function leanContext(db: Db, actor: Actor, now: Instant, command?: 
 export const fullContext = async (db: Db, actor: Actor, now: Instant, command?: Command): Promise<Context> => ({
   ...(await leanContext(db, actor, now, command)),
   templates: await liveTemplates(db),
+  hasHadFuel: await readFuelledModels(db),
   instruments: await allInstruments(db),
   formerAccess: await formerAccessOf(db, actor.id)
 });

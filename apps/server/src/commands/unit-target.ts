@@ -3,6 +3,7 @@ import {
   executeRefused,
   refuse,
   resultOf,
+  stageIn,
   stagesNeeded,
   taskIdIn,
   tasksIn,
@@ -18,6 +19,7 @@ import type { Write } from '../shared/database/database';
 import { dashboardChange, fileChanges, wholeUnitChanges } from '../store/changes';
 import { findPart } from '../store/parts.repository';
 import type { StoredPicture } from '../store/photos';
+import { formerTemplates } from '../store/templates.repository';
 import { loadFile } from '../store/units.repository';
 import { fullContext, leanContext } from './context';
 import type { Target } from './target';
@@ -55,7 +57,11 @@ export async function unitTarget(
     };
     const lean = only && within(await leanContext(db, actor, now, command));
     // A refused command is judged again, since finding its bad news takes the templates and the author's former roles.
-    return lean && !lean.execution.refusal ? lean : within(await fullContext(db, actor, now, command));
+    if (lean && !lean.execution.refusal) return lean;
+    const full = within(await fullContext(db, actor, now, command));
+    const stage = stageIn(command);
+    const itemHasGone = full.execution.refusal?.body.issues?.some(({ code }) => code === 'unknown_item');
+    return stage && itemHasGone ? within({ ...full.context, formerTemplates: await formerTemplates(db, stage) }) : full;
   }
 
   async function touched(after: UnitFile | null, { seqs, patches, countsMoved }: Saved, taskSeq?: number) {

@@ -55,7 +55,7 @@ function queryParameters(query?: AnyObjectSchema) {
 }
 
 function contentOf(route: Route, { body }: Operation) {
-  if (route === 'POST /units/import' || route === 'POST /instruments/:id/certificate')
+  if (route.endsWith('/import') || route === 'POST /instruments/:id/certificate')
     return { 'multipart/form-data': { schema: { type: 'object', properties: { file: FILE }, required: ['file'] } } };
   if (!body) return undefined;
   const schema = convertSchema(body);

@@ -73,6 +73,7 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'GET /units/:id/test-record.pdf': pdf('Every test attempt'),
   'GET /units/:id/evidence.pdf': pdf('The evidence for a freight claim'),
   'GET /units/:id/certificate.pdf': pdf('The handover certificate'),
+  'POST /units/:id/fuel': { summary: 'Set a missing fuel, and move the open test to its checklist' },
   'POST /units/:id/send-back': { summary: 'Send a unit back to test' },
   'POST /units/:id/holds': { summary: 'Put a unit on hold' },
   'POST /holds/:id/release': { summary: 'Release a hold' },
@@ -102,6 +103,23 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
 
   'GET /templates': { summary: 'Every checklist variant', query: pageQuery },
   'GET /templates/:stage': { summary: 'The closest checklist for a model and fuel', query: variantQuery },
+  'GET /templates/outdated-tests': { summary: 'How many tests not yet begun are on an older checklist: {count}' },
+  'POST /templates/outdated-tests/move': { summary: 'Move those tests to the newest revision: {count}' },
+  'GET /templates/:stage/revisions': { summary: 'A variant’s revisions, newest first', query: domain.revisionsQuery },
+  'GET /templates/:stage/revisions/:revision': {
+    summary: 'One revision: {template, by, reason, changes}',
+    query: variantQuery
+  },
+  'GET /templates/:stage/export.csv': {
+    summary: 'A checklist as a spreadsheet',
+    query: domain.listExportQuery,
+    gives: 'text/csv'
+  },
+  'POST /templates/:stage/import': {
+    summary: 'Save a new revision from CSV, all or nothing',
+    query: domain.listImportQuery,
+    plain: true
+  },
   'PUT /templates/:stage': { summary: 'Save a new revision', query: variantQuery, body: domain.templateSchema },
   'DELETE /templates/:stage': { summary: 'Delete a variant', query: variantQuery },
 

@@ -1,7 +1,8 @@
-import { FUELS, LANGUAGES, searchKey, term, UNIT_FIELDS } from '@ovens/domain';
+import { FUELS, LANGUAGES, LIMITS, term, UNIT_FIELDS } from '@ovens/domain';
+import { byHeading, byName } from './names';
+import type { Columns } from './read-table';
 
 export type Field = (typeof UNIT_FIELDS)[number];
-export const REQUIRED_FIELDS = ['serial', 'model', 'customer', 'site'] as const;
 
 /** Headings that people use beside a field's name and its label in each language. */
 const ALSO: Partial<Record<Field, string[]>> = {
@@ -13,19 +14,13 @@ const ALSO: Partial<Record<Field, string[]>> = {
   dealerId: ['Dealer', 'Distribuidor']
 };
 
-/** Without case, accents, spaces or punctuation. */
-const bare = (text: string) => searchKey(text).replace(/[^\p{L}\p{N}]/gu, '');
+export const UNIT_COLUMNS: Columns<Field> = {
+  required: ['serial', 'model', 'customer', 'site'],
+  fieldHeaded: byHeading(UNIT_FIELDS, ALSO),
+  mostRows: LIMITS.importRows
+};
 
-const byName = <T extends string>(values: readonly T[], namesOf: (value: T) => string[]) =>
-  new Map(values.flatMap((value) => [value, ...namesOf(value)].map((name) => [bare(name), value] as const)));
-
-const FIELDS = byName(UNIT_FIELDS, (field) => [
-  ...LANGUAGES.map((language) => term('field', field, language)),
-  ...(ALSO[field] ?? [])
-]);
-const FUEL_NAMES = byName(FUELS, (fuel) => LANGUAGES.map((language) => term('fuel', fuel, language)));
-
-export const fieldHeaded = (heading: string): Field | undefined => FIELDS.get(bare(heading));
+const findFuel = byName(FUELS, (fuel) => LANGUAGES.map((language) => term('fuel', fuel, language)));
 
 /** A fuel by its label. Anything else is left for the unit's schema to refuse. */
-export const fuelNamed = (name: string): string => FUEL_NAMES.get(bare(name)) ?? name;
+export const fuelNamed = (name: string): string => findFuel(name) ?? name;

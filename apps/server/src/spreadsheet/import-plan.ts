@@ -1,9 +1,10 @@
 import {
   check,
   createUnitSchema,
+  fuelRequired,
   identityKey,
+  needsFuel,
   sameName,
-  say,
   UNIT_FIELDS,
   type Body,
   type ImportReport,
@@ -12,9 +13,9 @@ import {
 } from '@ovens/domain';
 import { fuelNamed, type Field } from './columns';
 import type { TableRow } from './read-table';
+import { addErrors, slipped } from './row-errors';
 
 const PREVIEW_ROWS = 20;
-const MOST_ERRORS = 500;
 
 /** What Excel makes of a long run of digits. The digits are gone for good. "12E3" is not of this form. */
 const SCIENTIFIC = /^\d([.,]\d+)?E\+\d+$/i;
@@ -33,9 +34,8 @@ export interface CheckedRow {
   problems: Reason[];
 }
 
-export function checkRow({ row, values, stray }: TableRow): CheckedRow {
-  if (stray)
-    return { row, body: undefined, problems: [{ code: 'csv_extra_cells', params: { value: stray.slice(0, 60) } }] };
+export function checkRow({ row, values, stray }: TableRow<Field>): CheckedRow {
+  if (stray) return { row, body: undefined, problems: [slipped(stray)] };
   const { value, issues } = check(createUnitSchema, {
     ...values,
     ...(values.fuel && { fuel: fuelNamed(values.fuel) })
@@ -78,7 +78,11 @@ function mangling(body: Body<'createUnit'>, known: ReadonlyMap<string, Known>): 
 }
 
 /** What an import would do, given the units that exist already, by `identityKey` of their serials. */
-export function planImport(rows: CheckedRow[], known: ReadonlyMap<string, Known>) {
+export function planImport(
+  rows: CheckedRow[],
+  known: ReadonlyMap<string, Known>,
+  hadFuelBefore: (model: string) => boolean
+) {
   const report: ImportReport = {
     saved: false,
     created: 0,
@@ -90,6 +94,8 @@ export function planImport(rows: CheckedRow[], known: ReadonlyMap<string, Known>
   };
   const additions: Body<'createUnit'>[] = [];
   const firstRows = new Map<string, number>();
+  const fuelledInFile = new Set(rows.flatMap(({ body }) => (body?.fuel ? [identityKey(body.model)] : [])));
+  const hasHadFuel = (model: string) => hadFuelBefore(model) || fuelledInFile.has(identityKey(model));
 
   function problemsOf(row: number, body: Body<'createUnit'>): Reason[] {
     const { serial } = body;
@@ -100,15 +106,16 @@ export function planImport(rows: CheckedRow[], known: ReadonlyMap<string, Known>
     const mangled = unit ? [] : mangling(body, known);
     if (mangled.length) return mangled;
     if (first !== undefined) return [{ code: 'csv_repeated', params: { serial, row: first } }];
+    if (!unit && needsFuel(body, { hasHadFuel })) {
+      const { code, params } = fuelRequired(body);
+      return [{ code, params }];
+    }
     return (unit ? differences(body, unit) : []).map((field) => ({ code: 'csv_differs', params: { serial, field } }));
   }
 
   for (const { row, body, problems } of rows) {
     const found = body ? problemsOf(row, body) : problems;
-    report.errorCount += found.length;
-    for (const reason of found) {
-      if (report.errors.length < MOST_ERRORS) report.errors.push({ ...reason, row, message: say(reason) });
-    }
+    addErrors(report, row, found);
     if (!body || found.length) continue;
     const { serial, model, customer, site } = body;
     const exists = known.has(identityKey(serial));

@@ -1,9 +1,10 @@
 import { LIMITS } from '@ovens/domain';
+import { UNIT_COLUMNS } from './columns';
 import { readTable } from './read-table';
 
 const HEADER = 'serial,model,customer,site';
 const ROW = '000418,Deck 2,"Café Núñez, Ltd",Dock St';
-const read = (text) => readTable(Buffer.from(text));
+const read = async (text) => (await readTable(Buffer.from(text), UNIT_COLUMNS)).rows;
 
 it.each([
   ['a byte-order mark and CRLF', `\ufeff${HEADER}\r\n${ROW}\r\n`, 2],
@@ -46,7 +47,7 @@ it.each([
   ['nothing', '', 'No header row has these columns: Serial number, Model, Customer name, Site'],
   ['a missing column', 'serial;model;customer\nA;B;C', /these columns: Site$/],
   ['a column twice', `${HEADER},Serial no\n${ROW},1`, 'Two columns are headed “Serial number”'],
-  ['only a header', HEADER, 'no units under it'],
+  ['only a header', HEADER, 'nothing under it'],
   ['an open quote', `${HEADER}\nA,B,"C,D\nE,F,G,H`, 'Quote Not Closed'],
   ['too many rows', `${HEADER}\n${'A,B,C,D\n'.repeat(LIMITS.importRows + 1)}`, 'at most 2000']
 ])('names the cause for a file with %s', (_kind, text, cause) => expect(read(text)).rejects.toThrow(cause));

@@ -1,16 +1,28 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { LIMITS, refuse, term } from '@ovens/domain';
+import { LIMITS, refuse, term, type Term } from '@ovens/domain';
 import { CsvError, parse, type Info } from 'csv-parse';
 import { cellText } from '../common/csv';
-import { fieldHeaded, REQUIRED_FIELDS, type Field } from './columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How many rows of titles may stand above the header. */
 const TITLE_ROWS = 30;
 const SLICE_BYTES = 8 * 1024;
 
-export interface TableRow {
+/** What one kind of sheet holds. */
+export interface Columns<Field> {
+  required: readonly Field[];
+  fieldHeaded(heading: string): Field | undefined;
+  mostRows: number;
+}
+
+export interface Table<Field extends string> {
+  rows: TableRow<Field>[];
+  /** The headings that name no field. */
+  ignoredColumns: string[];
+}
+
+export interface TableRow<Field extends string> {
   /** The number that a spreadsheet shows beside it. */
   row: number;
   /** One value for each column that the file has. */
@@ -56,15 +68,15 @@ async function* linesOf(bytes: Buffer, delimiter: string): AsyncGenerator<Line> 
 }
 
 /** The header is the first row that names every required column, and it tells which separator the file uses. */
-async function findHeader(bytes: Buffer) {
-  let missing: readonly Field[] = REQUIRED_FIELDS;
+async function findHeader<Field extends Term<'field'>>(bytes: Buffer, { required, fieldHeaded }: Columns<Field>) {
+  let missing = required;
   let broken: CsvError | undefined;
   for (const delimiter of DELIMITERS) {
     try {
       for await (const { row, cells } of linesOf(bytes, delimiter)) {
         const fields = cells.map(fieldHeaded);
-        const absent = REQUIRED_FIELDS.filter((field) => !fields.includes(field));
-        if (!absent.length) return { delimiter, row, fields };
+        const absent = required.filter((field) => !fields.includes(field));
+        if (!absent.length) return { delimiter, row, fields, headings: cells };
         if (absent.length < missing.length) missing = absent;
         if (row > TITLE_ROWS) break;
       }
@@ -73,33 +85,38 @@ async function findHeader(bytes: Buffer) {
       broken ??= error;
     }
   }
-  if (broken && missing === REQUIRED_FIELDS) throw broken;
+  if (broken && missing === required) throw broken;
   throw refuse('csv_header', { columns: missing.map((field) => term('field', field)).join(', ') });
 }
 
-async function rowsOf(bytes: Buffer): Promise<TableRow[]> {
-  const { delimiter, row: headerRow, fields } = await findHeader(bytes);
+async function tableOf<Field extends Term<'field'>>(bytes: Buffer, columns: Columns<Field>): Promise<Table<Field>> {
+  const { fieldHeaded, mostRows } = columns;
+  const { delimiter, row: headerRow, fields, headings } = await findHeader(bytes, columns);
   const twice = fields.find((field, index) => field && fields.indexOf(field) < index);
   if (twice) throw refuse('csv_column_twice', { field: twice });
 
-  const rows: TableRow[] = [];
+  const rows: TableRow<Field>[] = [];
   for await (const { row, cells } of linesOf(bytes, delimiter)) {
     const headerAgain = fields.every((field, index) => !field || fieldHeaded(cells[index] ?? '') === field);
     if (row <= headerRow || headerAgain) continue;
-    if (rows.length === LIMITS.importRows) throw refuse('csv_too_many_rows', { max: LIMITS.importRows });
-    const values = fields.flatMap((field, index) => (field ? [[field, cellText(cells[index] ?? '')] as const] : []));
-    rows.push({ row, values: Object.fromEntries(values), stray: cells.slice(fields.length).find(Boolean) });
+    if (rows.length === mostRows) throw refuse('csv_too_many_rows', { max: mostRows });
+    const values: TableRow<Field>['values'] = {};
+    for (const [index, field] of fields.entries()) if (field) values[field] = cellText(cells[index] ?? '');
+    rows.push({ row, values, stray: cells.slice(fields.length).find(Boolean) });
   }
   if (!rows.length) throw refuse('csv_no_rows');
-  return rows;
+  return { rows, ignoredColumns: headings.filter((heading, index) => heading && !fields[index]) };
 }
 
-/** Reads a sheet of units as spreadsheets save it, or refuses it with the cause. */
-export async function readTable(file: Uint8Array): Promise<TableRow[]> {
+/** Reads a sheet as spreadsheets save it, or refuses it with the cause. */
+export async function readTable<Field extends Term<'field'>>(
+  file: Uint8Array,
+  columns: Columns<Field>
+): Promise<Table<Field>> {
   // Excel neither shows nor numbers a first line that names the separator.
   const text = decode(file).replace(/^sep=.\r?\n/i, '');
   try {
-    return await rowsOf(Buffer.from(text));
+    return await tableOf(Buffer.from(text), columns);
   } catch (error) {
     throw error instanceof CsvError ? refuse('csv_unreadable', { detail: error.message.slice(0, LIMITS.line) }) : error;
   }

@@ -9,6 +9,8 @@ import { csvFile, pagesOf, type CsvCell } from '../common/csv';
 import { download } from '../common/download';
 import { Database } from '../shared/database/database';
 import type { Db } from '../shared/database/schema';
+import { readFuelledModels } from '../store/derived/fuels';
+import { UNIT_COLUMNS } from './columns';
 import { checkRow, keysToLookUp, planImport, type CheckedRow } from './import-plan';
 import { readTable } from './read-table';
 import { oldestUnits, unitsBySerialKey } from './spreadsheet.repository';
@@ -17,13 +19,14 @@ const ROWS_A_TURN = 50;
 
 async function checkRows(file: Buffer): Promise<CheckedRow[]> {
   const checked: CheckedRow[] = [];
-  for (const row of await readTable(file)) {
+  for (const row of (await readTable(file, UNIT_COLUMNS)).rows) {
     if (checked.push(checkRow(row)) % ROWS_A_TURN === 0) await setImmediate();
   }
   return checked;
 }
 
-const planOn = async (db: Db, rows: CheckedRow[]) => planImport(rows, await unitsBySerialKey(db, keysToLookUp(rows)));
+const planOn = async (db: Db, rows: CheckedRow[]) =>
+  planImport(rows, await unitsBySerialKey(db, keysToLookUp(rows)), await readFuelledModels(db));
 
 @Injectable()
 export class SpreadsheetService {

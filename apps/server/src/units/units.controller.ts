@@ -47,6 +47,11 @@ export class UnitsController {
     return this.commands.run(sender, command);
   }
 
+  @Post('units/:id/fuel')
+  setFuel(@From() sender: Sender, @AsCommand('setFuel') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
   @Post('units/:id/send-back')
   sendBack(@From() sender: Sender, @AsCommand('sendBack') command: Command) {
     return this.commands.run(sender, command);

@@ -19,6 +19,7 @@ import { Database } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
 import { allUsers } from '../store/users.repository';
 import { recalledUnits } from '../store/recall.repository';
+import { readFuelledModels } from '../store/derived/fuels';
 import { historyOf } from '../store/history.repository';
 import { firstUnitOfEach, newestUnits, reachesUnits, searchUnits } from '../store/unit-lists.repository';
 import { findUnit } from '../store/units.repository';
@@ -55,8 +56,10 @@ export class UnitsService {
   async choices(): Promise<UnitChoices> {
     const { reader } = this.database;
     const withDealers = [...(await firstUnitOfEach(reader, 'dealerKey')), ...(await allUsers(reader))];
+    const models = distinct((await firstUnitOfEach(reader, 'modelKey')).map(({ model }) => model));
     return {
-      models: distinct((await firstUnitOfEach(reader, 'modelKey')).map(({ model }) => model)),
+      models,
+      modelsWithFuel: models.filter(await readFuelledModels(reader)),
       dealerIds: distinct(withDealers.map(({ dealerId }) => dealerId))
     };
   }

@@ -71,7 +71,8 @@ export class TestServer {
   async oven(fields = {}, step?): Promise<Oven> {
     const unit = {
       serial: `SN-${++this.serials}`,
-      model: 'Deck 2',
+      // A model that has had a fuel needs one, so the two kinds of oven cannot share a model.
+      model: 'fuel' in fields ? 'Deck 2 Plus' : 'Deck 2',
       customer: 'Café',
       site: 'Dock St',
       dealerId: 'D-1'

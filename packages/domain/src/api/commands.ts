@@ -28,6 +28,7 @@ export const COMMANDS = {
     creates: true
   },
   editUnit: { route: 'PATCH /units/:id', schema: input.editUnitSchema, changes: 'unit', pathNames: 'unit' },
+  setFuel: { route: 'POST /units/:id/fuel', schema: input.fuelSchema, changes: 'unit', pathNames: 'unit' },
   deleteUnit: { route: 'DELETE /units/:id', schema: input.deleteSchema, changes: 'unit', pathNames: 'unit' },
   sendBack: { route: 'POST /units/:id/send-back', schema: input.noteSchema, changes: 'unit', pathNames: 'unit' },
   hold: { route: 'POST /units/:id/holds', schema: input.holdSchema, changes: 'unit', pathNames: 'unit', creates: true },

@@ -1,5 +1,6 @@
-import type { Day, Instant, Person } from '../model';
+import type { Day, Instant, Person, TemplateItem } from '../model';
 import type { Reason } from '../messages';
+import type { TemplateChange } from '../templates/revisions';
 
 /** Days in the factory's zone, both included. */
 export interface Period {
@@ -62,16 +63,31 @@ export interface CarrierDamage {
   items: { carrier: string; inspected: number; damaged: number }[];
 }
 
+/** The first errors of an import, and how many there are in all. */
+export interface RowErrors {
+  errors: (Reason & { row: number; message: string })[];
+  errorCount: number;
+}
+
+/** `POST /templates/:stage/import`. Nothing is saved while `errors` has any, in a preview, or if nothing would change. */
+export interface ListImportReport extends RowErrors {
+  saved: boolean;
+  /** The variant's revision that is in force after this request. It is 0 while the variant does not exist. */
+  revision: number;
+  /** The list as it would be saved, and how it differs from the one that such an oven gets now. */
+  items: TemplateItem[];
+  changes: TemplateChange[];
+  /** The headings that name no field. What is under them is not read. */
+  ignoredColumns: string[];
+}
+
 /** `POST /units/import`. Nothing is saved while `errors` has any, or in a preview. */
-export interface ImportReport {
+export interface ImportReport extends RowErrors {
   saved: boolean;
   created: number;
   unchanged: number;
   /** The first rows, as they would be saved. */
   preview: { row: number; serial: string; model: string; customer: string; site: string; exists: boolean }[];
-  /** The first errors, and how many there are in all. */
-  errors: (Reason & { row: number; message: string })[];
-  errorCount: number;
   /** The new units in the file's order, once they are saved. */
   unitIds: string[];
 }
@@ -80,4 +96,6 @@ export interface ImportReport {
 export interface UnitChoices {
   models: string[];
   dealerIds: string[];
+  /** The models whose units need a fuel. */
+  modelsWithFuel: string[];
 }

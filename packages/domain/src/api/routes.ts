@@ -51,6 +51,7 @@ export const ROUTES = {
   'GET /units/:id/test-record.pdf': QUALITY,
   'GET /units/:id/evidence.pdf': ADMIN,
   'GET /units/:id/certificate.pdf': FIELD,
+  'POST /units/:id/fuel': QUALITY,
   'POST /units/:id/send-back': ADMIN,
   'POST /units/:id/holds': STAFF,
   'POST /holds/:id/release': ADMIN,
@@ -79,7 +80,13 @@ export const ROUTES = {
   'GET /deliveries/carriers': FREIGHT,
 
   'GET /templates': ADMIN,
+  'GET /templates/outdated-tests': ADMIN,
+  'POST /templates/outdated-tests/move': ADMIN,
   'GET /templates/:stage': ROLES,
+  'GET /templates/:stage/revisions': ADMIN,
+  'GET /templates/:stage/revisions/:revision': ADMIN,
+  'GET /templates/:stage/export.csv': ADMIN,
+  'POST /templates/:stage/import': ADMIN,
   'PUT /templates/:stage': ADMIN,
   'DELETE /templates/:stage': ADMIN,
 

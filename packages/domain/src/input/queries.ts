@@ -57,10 +57,21 @@ export const tasksQuery = form({
 
 export const maintenanceQuery = form({ ...page, unitId: reference() });
 export const recipesQuery = form({ ...page, q: text(), unitId: reference() });
-export const variantQuery = form({ model: optionalText(LIMITS.code), fuel: optionalChoice(FUELS) });
 export const pullQuery = form({ cursor: text(1000) });
 export const imageQuery = form({ size: choice(['thumb']) });
 export const importQuery = form({ preview: choice(['true', 'false']) });
+
+const variant = { model: optionalText(LIMITS.code), fuel: optionalChoice(FUELS) };
+export const variantQuery = form(variant);
+export const revisionsQuery = form({ ...variant, ...page });
+/** Without a `revision`, the list that such an oven gets now. */
+export const listExportQuery = form({ ...variant, revision: whole(1) });
+/** With a `revision`, the import is refused unless that one is still in force. It is 0 for a new variant. */
+export const listImportQuery = importQuery.shape({
+  ...variant,
+  revision: whole(0),
+  reason: optionalText(LIMITS.paragraph)
+});
 
 /** `ids` are unit ids, separated by commas. */
 export const labelsQuery = form({ ids: requiredText(LIMITS.labels * (LIMITS.code + 1)) });

@@ -66,6 +66,7 @@ const unitBasics = <T>(field: (max?: number) => T) => ({
 });
 export const createUnitSchema = form({ ...create, ...unitBasics(requiredText), ...unitExtras });
 export const editUnitSchema = form({ ...edit, ...unitBasics(keptText), ...unitExtras });
+export const fuelSchema = form({ ...write, fuel: choice(FUELS).required(REQUIRED) });
 
 const code =
   (pattern: RegExp, problem: 'tracking_format' | 'currency_format') =>

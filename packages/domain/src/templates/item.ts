@@ -16,10 +16,27 @@ import {
 } from '../input/fields';
 import { LIMITS } from '../limits';
 import type { Reason } from '../messages';
-import { ITEM_KINDS, ITEM_USES, PHOTO_RULES, type ItemKind, type TemplateItem } from '../model';
+import {
+  ITEM_KINDS,
+  ITEM_USES,
+  isSiteStage,
+  PHOTO_RULES,
+  type ItemKind,
+  type ItemUse,
+  type TemplateItem,
+  type TemplateStage
+} from '../model';
 import { sameName } from '../text';
 
 export const takesSetting = (kind: ItemKind, setting: KindSetting) => ITEM_KIND_RULES[kind].settings.includes(setting);
+
+/** The special uses that an item of this kind can have in this stage. */
+export function usesOf(stage: TemplateStage, kind: ItemKind): ItemUse[] {
+  if (stage === 'inspection') return kind === 'bool' ? ['damage'] : [];
+  if (kind !== 'text') return [];
+  if (stage === 'production') return ['instruments', 'part'];
+  return isSiteStage(stage) ? ['instruments', 'part', 'trained'] : ['part'];
+}
 
 /** An item as it was sent. Its other fields are checked at the same time, and may be anything. */
 type Sent = Partial<Record<keyof TemplateItem, unknown>>;

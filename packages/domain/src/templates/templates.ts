@@ -3,6 +3,7 @@ import { form, group, list, optionalText, REQUIRED, whole } from '../input/field
 import { parse } from '../input/validate';
 import { LIMITS } from '../limits';
 import {
+  FUELS,
   STAGE_RULES,
   type Fuel,
   type Instant,
@@ -14,6 +15,7 @@ import {
 import { conflict, invalid, refuse } from '../refusal';
 import { digestOf, identityKey, sameName } from '../text';
 import { settingsKept, templateItemSchema } from './item';
+import { withOwnKeys } from './keys';
 import { mergeTemplates, type TemplateContent } from './merge';
 
 const contentFields = {
@@ -25,7 +27,12 @@ const contentFields = {
  * `was` is what the editor opened. With it, the save is merged with any that a colleague has made since. With only
  * `revision`, the save is refused unless that revision is still in force.
  */
-export const templateSchema = form({ ...contentFields, revision: whole(0), was: group(contentFields) });
+export const templateSchema = form({
+  ...contentFields,
+  revision: whole(0),
+  was: group(contentFields),
+  reason: optionalText(LIMITS.paragraph)
+});
 export type TemplateInput = InferType<typeof templateSchema>;
 
 export interface Variant {
@@ -44,6 +51,10 @@ export function closestTemplate(templates: readonly Template[], { stage, model, 
     .filter((t) => t.stage === stage && (!t.fuel || t.fuel === fuel) && (!t.model || sameName(t.model, model)))
     .sort((a, b) => rank(b) - rank(a))[0];
 }
+
+/** The fuels whose ovens never get this list of a model alone, because their fuel has a list of its own. */
+export const fuelsThatMiss = (templates: readonly Template[], variant: Variant): Fuel[] =>
+  variant.model && !variant.fuel ? FUELS.filter((fuel) => closestTemplate(templates, { ...variant, fuel })?.fuel) : [];
 
 /** A key that is not given comes from the label, so the same check has the same key in every variant and revision. */
 export function keyed(items: TemplateInput['items']): TemplateItem[] {
@@ -93,8 +104,7 @@ export interface LastRevision {
   changedBy: Person;
 }
 
-/** The revision that an admin's save makes. It never writes over what a colleague saved after the editor opened. */
-export function saveOver(last: LastRevision | undefined, variant: Variant, input: TemplateInput, now: Instant) {
+function mergedRevision(last: LastRevision | undefined, variant: Variant, input: TemplateInput, now: Instant) {
   if (!last?.live) return reviseTemplate(last?.template, variant, input, now);
   const { template: current, changedBy } = last;
   if (!input.was) {
@@ -108,6 +118,14 @@ export function saveOver(last: LastRevision | undefined, variant: Variant, input
   // Two sound changes can make an unsound whole, such as one admin's minimum above the other's maximum.
   return reviseTemplate(current, variant, parse(templateSchema, content), now);
 }
+
+/** The revision that an admin's save makes. It never writes over what a colleague saved after the editor opened. */
+export const saveOver = (
+  last: LastRevision | undefined,
+  variant: Variant,
+  input: TemplateInput,
+  { now, templates }: { now: Instant; templates: readonly Template[] }
+): Template => withOwnKeys(mergedRevision(last, variant, input, now), templates);
 
 export function assertDeletable({ model, fuel }: Variant): void {
   if (!model && !fuel) throw refuse('default_template');

@@ -11,7 +11,7 @@ import { addOpenItem, closeOpenItem } from './open-items';
 import { attach, detach } from './photos';
 import { editTask } from './task-edits';
 import type { UnitUpdate } from './unit-update';
-import { editUnit } from './units';
+import { editUnit, setFuel } from './units';
 
 /** What a command left, for its reply. `task` is the one that it names. */
 interface Aftermath extends UnitFile {
@@ -50,6 +50,7 @@ const always = () => true;
 
 export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   editUnit: { apply: editUnit, result: theUnit },
+  setFuel: { apply: setFuel, result: theUnit },
   sendBack: { apply: (update, { body }) => sendBack(update, body.note), result: theUnit },
   hold: { apply: hold, result: theHold },
   releaseHold: { apply: releaseHold, result: theHold },

@@ -5,6 +5,10 @@ export interface Context {
   actor: Actor;
   now: Instant;
   templates: readonly Template[];
+  /** Revisions that are no longer in force, newest first. An answer that comes late may be to one of their items. */
+  formerTemplates?: readonly Template[];
+  /** Whether any unit of this model has a fuel. A phone knows only the units that it holds. */
+  hasHadFuel?(model: string): boolean;
   settings: FactorySettings;
   /** The whole register. */
   instruments: readonly Instrument[];

@@ -3,9 +3,10 @@ import { STAGE_RULES, STAGES, type Hold, type Stage, type Task, type Unit } from
 import type { Obstacle } from '../refusal';
 import { instrumentBlockers, type AtRegister } from '../register/calibration';
 import type { Context } from './context';
+import { fuelBlockers } from './fuel';
 
 /** Who stands at a gate. On a phone, an oven that is on its way counts as delivered, and the server judges again. */
-export type AtGate = Pick<Context, 'actor'> & AtRegister;
+export type AtGate = Pick<Context, 'actor' | 'hasHadFuel'> & AtRegister;
 
 export const missing = (field: string): Obstacle => ({ code: 'required', params: { field } });
 
@@ -60,6 +61,7 @@ export function gateBlockers(unit: Unit, task: Task, at: AtGate): Obstacle[] {
     ...holdBlockers(unit.holds.filter((hold) => !opensItsTask(hold, unit, task, at))),
     ...undone.map((stage): Obstacle => ({ code: 'stage_undone', params: { stage } })),
     ...troubleElsewhere(unit, task),
+    ...fuelBlockers(unit, task, at),
     ...shipmentGaps(task),
     ...checklistBlockers(task),
     ...instrumentBlockers(unit, task, at)

@@ -19,10 +19,15 @@ function templateFor({ context, unit }: UnitUpdate, stage: TemplateStage) {
   return closestTemplate(context.templates, { stage, model: unit.model, fuel: unit.fuel });
 }
 
-const referenceTo = ({ id, name, revision, starter }: Template): TemplateRef => ({ id, name, revision, starter });
+export const referenceTo = ({ id, name, revision, starter }: Template): TemplateRef => ({
+  id,
+  name,
+  revision,
+  starter
+});
 
 /** A blank checklist on the newest revision that fits the unit. */
-export function freshChecklist(update: UnitUpdate, stage: Stage): Pick<Task, 'template' | 'items'> {
+function freshChecklist(update: UnitUpdate, stage: Stage): Pick<Task, 'template' | 'items'> {
   const template = templateFor(update, stage);
   const taskId = taskIdOf(update.unit.id, stage);
   return {

@@ -65,7 +65,7 @@ export function takeBadNews(update: UnitUpdate, { unitId, following = false, ...
 /** An item that has left the task is looked for in its earlier attempts, and then in the stage's other checklists. */
 function finderFor({ context }: UnitUpdate, task: Task): ItemFinder {
   const inTemplates = () =>
-    context.templates
+    [...(context.formerTemplates ?? []), ...context.templates]
       .filter(({ stage }) => stage === task.stage)
       .flatMap(({ items }) => blankItems(task.id, task.id, items));
   return (itemId, attempt) => {

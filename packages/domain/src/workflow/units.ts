@@ -1,21 +1,31 @@
 import { tasksIn, viewUnit } from '../access';
 import type { Command } from '../api/commands';
-import { carriesOver, isFailing, isOutOfRange } from '../checklist';
 import { mergeFields, valuesOf } from '../merge';
-import type { ChecklistItem, Unit } from '../model';
-import { assertClear, assertVersion, conflict, invalidField, lastEditorOf, refuse } from '../refusal';
+import type { Unit } from '../model';
+import { assertClear, assertVersion, conflict, invalid, invalidField, lastEditorOf, refuse } from '../refusal';
 import { sameName } from '../text';
 import { closed, isDispatched, reopenPayment } from './actions';
 import { revisedBy, type Context } from './context';
 import { UnitUpdate, type Effects } from './unit-update';
+import { fuelRequired, needsFuel } from './fuel';
 import { holdBlockers } from './gate';
-import { freshChecklist, reach } from './lifecycle';
-import { holdDroppedAnswer } from './news-holds';
+import { reach } from './lifecycle';
+import { refitTest } from './refit';
 import { assertSeen } from './seen';
 
-/** Locked once the unit has had a verdict. */
-export const IDENTITY_FIELDS = ['serial', 'model', 'fuel'] as const;
+const IDENTITY_FIELDS = ['serial', 'model', 'fuel'] as const;
 export const UNIT_FIELDS = [...IDENTITY_FIELDS, 'customer', 'site', 'contactName', 'contactPhone', 'dealerId'] as const;
+
+/** A verdict locks what the oven is. While a send-back has its test open, the model and fuel can be corrected. */
+export function lockedFields({ tested, stages }: Unit): readonly (typeof IDENTITY_FIELDS)[number][] {
+  if (!tested) return [];
+  const isSentBack = stages.crating?.reach === 'withdrawn' && !stages.production?.sealed;
+  return isSentBack ? ['serial'] : IDENTITY_FIELDS;
+}
+
+function assertFuel(unit: Unit, context: Context): void {
+  if (needsFuel(unit, context)) throw invalid(fuelRequired(unit));
+}
 
 /** Serials are unique by `identityKey`. Whoever stores units enforces that, with this refusal. */
 export const serialTaken = (serial: string) => invalidField('serial', 'serial_taken', { serial });
@@ -44,33 +54,33 @@ export function createUnit({ id, body }: Command<'createUnit'>, context: Context
     createdBy: context.actor.id,
     ...revisedBy(context, 1)
   };
+  assertFuel(unit, context);
   const update = new UnitUpdate({ unit, tasks: {} }, context, body.doneAt);
   update.log('unit_created');
   reach(update, 'production');
   return update.finish();
 }
 
-/** Moves the test to the checklist that now fits, keeping the answers that still apply. A failing one must not vanish. */
-function refitTest(update: UnitUpdate): void {
-  const task = update.task('production');
-  const { template, items } = freshChecklist(update, 'production');
-  if (template?.id === task.template?.id) return;
-  const keep = (blank: ChecklistItem): ChecklistItem => {
-    const old = task.items.find((item) => item.id === blank.id && carriesOver(item, blank));
-    if (!old) return blank;
-    const { value, doneAt, doneBy, comments, comment, replaced } = old;
-    const outOfRange = isOutOfRange({ ...blank, value });
-    return { ...blank, value, doneAt, doneBy, comments, comment, replaced, outOfRange };
-  };
-  const attachments = task.attachments.map((photo) =>
-    items.some((item) => item.id === photo.itemId) ? photo : { ...photo, itemId: null }
-  );
-  const kept = items.map(keep);
-  update.revise('production', { template, items: kept, attachments });
-  for (const failing of task.items.filter(isFailing)) {
-    if (!kept.some(({ id, value }) => id === failing.id && value === failing.value))
-      holdDroppedAnswer(update, task, failing);
+function changeFields(update: UnitUpdate, changes: Partial<Unit>, fields: readonly (typeof UNIT_FIELDS)[number][]) {
+  const before = update.unit;
+  update.changeUnit(revisedBy(update.context, before.version + 1));
+  for (const field of fields) {
+    update.changeUnit({ [field]: changes[field] });
+    update.log('unit_changed', { params: { field, from: before[field] ?? '', to: changes[field] ?? '' } });
   }
+  if (!fields.includes('model') && !fields.includes('fuel')) return;
+  assertFuel(update.unit, update.context);
+  refitTest(update);
+}
+
+/** A tester reads a missing fuel from the data plate. Only an admin changes one that is set. */
+export function setFuel(update: UnitUpdate, { body: { fuel } }: Command<'setFuel'>): void {
+  const { unit } = update;
+  if (unit.fuel === fuel) return;
+  if (unit.fuel) throw refuse('fuel_set', { fuel: unit.fuel });
+  const readOnly = closed(update.task('production'));
+  if (readOnly) assertClear([readOnly]);
+  changeFields(update, { fuel }, ['fuel']);
 }
 
 export function editUnit(update: UnitUpdate, { body }: Command<'editUnit'>): void {
@@ -86,21 +96,16 @@ export function editUnit(update: UnitUpdate, { body }: Command<'editUnit'>): voi
     });
     if (!changed.length) return;
   }
-  const locked = IDENTITY_FIELDS.find((field) => before.tested && changed.includes(field));
+  const locked = lockedFields(before).find((field) => changed.includes(field));
   if (locked) throw invalidField(locked, 'field_locked');
 
-  update.changeUnit(revisedBy(update.context, before.version + 1));
-  for (const field of changed) {
-    update.changeUnit({ [field]: body[field] });
-    update.log('unit_changed', { params: { field, from: before[field] ?? '', to: body[field] ?? '' } });
-  }
+  changeFields(update, fields, changed);
   if (before.dealerId && !sameName(before.dealerId, update.unit.dealerId)) {
     update.changeUnit({ formerDealerIds: [...new Set([...(before.formerDealerIds ?? []), before.dealerId])] });
   }
   const { unit } = update;
   if (changed.includes('serial'))
     for (const { stage } of tasksIn(update)) update.annotate(stage, { serial: unit.serial });
-  if (changed.includes('model') || changed.includes('fuel')) refitTest(update);
 
   const newPayer = !sameName(unit.customer, before.customer) || !sameName(unit.dealerId, before.dealerId);
   const { accounting } = update.tasks;

@@ -63,7 +63,7 @@ export class Office {
   async addUnit(steps) {
     const id = this.newId();
     const dealerId = DEALERS[0];
-    await this.api('POST', '/units', { id, serial: id, model: 'M', customer: 'C', site: 'S', dealerId });
+    await this.api('POST', '/units', { id, serial: id, model: `Model of ${id}`, customer: 'C', site: 'S', dealerId });
     for (const [stage, move] of JOURNEY.slice(0, steps)) {
       const taskId = `${id}~${stage}`;
       const answers = [

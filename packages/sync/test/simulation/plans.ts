@@ -68,7 +68,8 @@ function adminWork({ below, pick }, { unit }, tag) {
   if (roll < (finished ? 40 : 4)) return { kind: 'sendBack' };
   if (roll < 6) return { kind: 'unitField', field: 'site', typed: tag };
   if (roll < 14) return { kind: 'unitField', field: 'dealerId', typed: DEALERS.find((id) => id !== unit.dealerId) };
-  if (roll < 40 && !unit.tested) return { kind: 'unitField', field: 'fuel', typed: unit.fuel ? null : 'propane' };
+  if (roll < 40 && !unit.tested)
+    return { kind: 'unitField', field: 'fuel', typed: unit.fuel === 'propane' ? 'natural' : 'propane' };
   return null;
 }
 

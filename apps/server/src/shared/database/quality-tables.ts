@@ -22,7 +22,7 @@ export interface QualityTables {
    * inspected shipments, and the damaged among them. A reading: how often it was taken.
    */
   tallies: {
-    kind: 'week' | 'model' | 'failed' | 'reading' | 'carrier';
+    kind: 'week' | 'model' | 'failed' | 'reading' | 'carrier' | 'fuelled';
     key: string;
     total: number;
     hits: number;

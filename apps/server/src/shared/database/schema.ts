@@ -101,6 +101,8 @@ export interface Schema extends QualityTables {
     stage: TemplateStage;
     live: number;
     authorId: string | null;
+    /** It is not in the `doc`, which goes to dealers' phones too. */
+    reason: string | null;
     seq: number;
     doc: string;
   };

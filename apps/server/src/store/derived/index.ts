@@ -4,11 +4,12 @@ import { taskColumns } from '../tasks.repository';
 import { everyUnitId, loadFile, unitColumns } from '../units.repository';
 import { counts } from './counts';
 import type { Derivation } from './derivation';
+import { fuels } from './fuels';
 import { quality } from './quality';
 import { detailTails, serialTails } from './tails';
 import { traces } from './traces';
 
-const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, quality, traces];
+const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, traces];
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {

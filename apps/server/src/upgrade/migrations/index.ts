@@ -4,6 +4,7 @@ import { quality } from './0002-quality';
 import { packedTasks } from './0003-packed-tasks';
 import { search } from './0004-search';
 import { register } from './0005-register';
+import { revisions } from './0006-revisions';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -11,5 +12,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0002-quality': quality,
   '0003-packed-tasks': packedTasks,
   '0004-search': search,
-  '0005-register': register
+  '0005-register': register,
+  '0006-revisions': revisions
 };

@@ -1,6 +1,7 @@
 export const history = {
   unit_created: 'Created the unit',
   unit_changed: 'Changed {{field}} from “{{from}}” to “{{to}}”',
+  test_renewed: 'Moved the test to {{name}}, revision {{revision}}',
   answered: '{{label}}: {{answer}}',
   answer_changed: '{{label}}: {{answer}} (was {{from}})',
   commented: 'Commented on “{{label}}”',

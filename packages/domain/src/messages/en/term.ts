@@ -107,6 +107,11 @@ export const term = {
   field: {
     body: 'The request body',
     options: 'Options',
+    failing: 'Failing options',
+    required: 'Required',
+    allowNa: 'May not apply',
+    photo: 'Photo',
+    use: 'Special use',
     points: 'Places',
     leastPoints: 'Readings needed',
     maxSpread: 'Widest spread',

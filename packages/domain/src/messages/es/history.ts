@@ -3,6 +3,7 @@ import type { history as english } from '../en/history';
 export const history: typeof english = {
   unit_created: 'Creó la unidad',
   unit_changed: 'Cambió {{field}} de «{{from}}» a «{{to}}»',
+  test_renewed: 'Pasó la prueba a {{name}}, revisión {{revision}}',
   answered: '{{label}}: {{answer}}',
   answer_changed: '{{label}}: {{answer}} (antes {{from}})',
   commented: 'Comentó «{{label}}»',

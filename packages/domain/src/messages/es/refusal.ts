@@ -71,6 +71,10 @@ export const refusal: typeof english = {
   deactivated: 'Esta cuenta está desactivada. Pida a un administrador que la active',
   last_admin: 'No se puede quitar ni restablecer al último administrador. Nombre antes a otro',
   unit_tested: 'Esta unidad tiene una tarea terminada y no se puede eliminar',
+  fuel_required: 'Elija el combustible: {{model}} ya ha tenido uno, y sin él este horno recibiría la lista corta',
+  fuel_unknown: 'Indique el combustible según la placa de datos: otros hornos {{model}} tienen uno',
+  fuel_set:
+    'El combustible ya figura como {{fuel}}. Si la placa de datos dice otra cosa, pida a un administrador que lo corrija',
   field_locked: '{{field}} no se puede cambiar una vez probada la unidad',
   not_reached: 'La unidad no ha llegado a {{stage}}',
   wrong_stage: 'Eso no se puede hacer en {{stage}}',
@@ -121,8 +125,8 @@ export const refusal: typeof english = {
   csv_encoding: 'El archivo no es texto UTF-8. Guárdelo como «CSV UTF-8»',
   csv_header: 'Ninguna fila de encabezado tiene estas columnas: {{columns}}',
   csv_column_twice: 'Hay dos columnas con el encabezado «{{field}}». Quite una',
-  csv_no_rows: 'El archivo tiene encabezado, pero ninguna unidad debajo',
-  csv_too_many_rows: 'Un archivo admite como máximo {{max}} unidades. Divídalo',
+  csv_no_rows: 'El archivo tiene encabezado, pero nada debajo',
+  csv_too_many_rows: 'Un archivo admite como máximo {{max}} filas',
   csv_extra_cells:
     '«{{value}}» no está bajo ningún encabezado. El texto que contiene el separador debe ir entre comillas',
   csv_scientific:
@@ -130,6 +134,10 @@ export const refusal: typeof english = {
   csv_lost_zeros:
     'El número de serie {{serial}} parece {{existing}} sin sus ceros iniciales. Dé formato de texto a la columna',
   csv_repeated: 'El número de serie {{serial}} también está en la fila {{row}}',
+  csv_other_kind: 'Un punto de tipo «{{kind}}» no admite «{{field}}». Vacíe esa celda o cambie el tipo',
+  csv_other_use: 'El uso especial «{{value}}» no corresponde a este tipo de punto en {{stage}}',
+  csv_unknown_option: '«{{value}}» figura como opción que falla, pero no está entre las opciones',
+  csv_duration: '{{field}} necesita un número y su unidad, como 90 s, 5 min o 2 h',
   csv_differs: 'El número de serie {{serial}} ya existe con otro valor en {{field}}',
   stage_failing: '{{stage}} tiene una comprobación no superada',
   stage_stopped: 'Se detuvo {{stage}}',

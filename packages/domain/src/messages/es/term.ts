@@ -109,6 +109,11 @@ export const term: typeof english = {
   field: {
     body: 'El cuerpo de la solicitud',
     options: 'Opciones',
+    failing: 'Opciones que fallan',
+    required: 'Obligatorio',
+    allowNa: 'Puede no aplicar',
+    photo: 'Foto',
+    use: 'Uso especial',
     points: 'Lugares',
     leastPoints: 'Lecturas necesarias',
     maxSpread: 'Diferencia máxima',

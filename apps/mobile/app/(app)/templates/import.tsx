@@ -1,0 +1,1 @@
+export { ListImportScreen as default } from '@/components/template/ListImportScreen';

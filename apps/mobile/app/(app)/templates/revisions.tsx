@@ -1,0 +1,1 @@
+export { RevisionsScreen as default } from '@/components/template/RevisionScreens';

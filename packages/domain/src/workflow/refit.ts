@@ -1,0 +1,76 @@
+// Moving an open test to another checklist.
+import { blankItems, carriesOver, isFailing, isOutOfRange } from '../checklist';
+import type { ChecklistItem, Task, Template, TemplateItem, UnitFile } from '../model';
+import { isSameQuestion, questionKeyOf } from '../templates/keys';
+import { closestTemplate } from '../templates/templates';
+import type { Context } from './context';
+import { referenceTo } from './lifecycle';
+import { holdDroppedAnswer } from './news-holds';
+import { UnitUpdate, type Effects } from './unit-update';
+
+const listFor = ({ unit: { model, fuel } }: UnitFile, templates: readonly Template[]) =>
+  closestTemplate(templates, { stage: 'production', model, fuel });
+
+/**
+ * An answer finds its item by key. Where the new list asks something else under a key of the old one, this test takes
+ * another key for it, or an answer that is still on a phone would land on a check that nobody made.
+ */
+function withSafeKey(next: TemplateItem, task: Task): TemplateItem {
+  const key = questionKeyOf(next);
+  const isTaken = task.items.some((old) => old.key === key || (old.key === next.key && !isSameQuestion(old, next)));
+  return isTaken ? { ...next, key } : next;
+}
+
+function withAnswerOf(task: Task, blank: ChecklistItem): ChecklistItem {
+  const old = task.items.find((item) => item.id === blank.id && carriesOver(item, blank));
+  if (!old) return blank;
+  const { value, doneAt, doneBy, comments, comment, replaced } = old;
+  const outOfRange = isOutOfRange({ ...blank, value });
+  return { ...blank, value, doneAt, doneBy, comments, comment, replaced, outOfRange };
+}
+
+/** Keeps the answers that still apply. A failing one that is dropped holds the unit. */
+function moveTest(update: UnitUpdate, template: Template): void {
+  const task = update.task('production');
+  const questions = template.items.map((item) => withSafeKey(item, task));
+  const items = blankItems(task.id, task.id, questions).map((blank) => withAnswerOf(task, blank));
+  const attachments = task.attachments.map((photo) =>
+    items.some((item) => item.id === photo.itemId) ? photo : { ...photo, itemId: null }
+  );
+  update.revise('production', { template: referenceTo(template), items, attachments });
+  for (const failing of task.items.filter(isFailing)) {
+    const isKept = items.some(({ id, value }) => id === failing.id && value === failing.value);
+    if (!isKept) holdDroppedAnswer(update, task, failing);
+  }
+}
+
+/** Follows a change of model or fuel. */
+export function refitTest(update: UnitUpdate): void {
+  const template = listFor(update, update.context.templates);
+  if (template && template.id !== update.task('production').template?.id) moveTest(update, template);
+}
+
+/** A hold for bad news shows that the test has been begun on a phone. */
+function isBegun({ unit }: UnitFile, task: Task): boolean {
+  const isTouched = ({ value, comments, replaced }: ChecklistItem) => value !== null || comments || replaced;
+  const hasNews = unit.holds.some(({ news }) => news?.stage === task.stage && news.attempt === task.attempt);
+  return task.sealed !== null || task.attachments.length > 0 || task.items.some(isTouched) || hasNews;
+}
+
+/** The list that a new test of this oven would get, if its own has another and is not yet begun. */
+export function newerListFor(file: UnitFile, templates: readonly Template[]): Template | undefined {
+  const task = file.tasks.production;
+  const newest = listFor(file, templates);
+  if (!task || !newest || isBegun(file, task)) return undefined;
+  return newest.id === task.template?.id && newest.revision === task.template.revision ? undefined : newest;
+}
+
+/** Moves a test that is not yet begun to the newest revision. Null if there is nothing to move. */
+export function renewTest(file: UnitFile, context: Context): Effects | null {
+  const template = newerListFor(file, context.templates);
+  if (!template) return null;
+  const update = new UnitUpdate(file, context);
+  moveTest(update, template);
+  update.log('test_renewed', { stage: 'production', params: { name: template.name, revision: template.revision } });
+  return update.finish();
+}
