@@ -8,5 +8,6 @@ export const authService = {
   login: open('/auth/login'),
   acceptInvite: open('/auth/accept-invite'),
   setUp: open('/auth/setup'),
+  me: (credentials: Credentials) => call(credentials, { method: 'GET', path: '/me' }),
   logout: (credentials: Credentials) => call(credentials, { method: 'POST', path: '/auth/logout', body: {} })
 };

@@ -1,5 +1,5 @@
 // The people who used this device before the present one, and the work that they left on it.
-import type { ErrorBody, Profile } from '@ovens/domain';
+import { Refusal, type ErrorBody, type Profile } from '@ovens/domain';
 import { clearShelfOfFormat1, shelvesOfFormat1 } from '@ovens/sync';
 import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
@@ -9,6 +9,7 @@ import { storage } from '@/platform/storage';
 import { authService } from '@/service/auth';
 import { clearLeftovers, removeUnusedPhotos } from '@/service/leftovers';
 import { openLink, type Link } from '@/service/link';
+import { pins } from './pins';
 import { usePreferences } from './preferences';
 import { setOnline, unsentIn } from './queue';
 import { wasShutOut } from './session-end';
@@ -63,6 +64,17 @@ async function forget(namespace: string): Promise<void> {
 /** With no signal the server is not told, and the session there runs out by itself. */
 export const revoke = (credentials: Link['credentials']) => void authService.logout(credentials).catch(() => undefined);
 
+/** A session that a PIN leads back to stays open. */
+async function revokeUnlessPinned({ folder, credentials }: Link): Promise<void> {
+  if (!(await pins.sessionOf(folder))) revoke(credentials);
+}
+
+/** Those who have a PIN keep their records, to work on with no signal. */
+async function leaversToClear(): Promise<[string, Leaver][]> {
+  const pinned = await pins.all();
+  return [...(await leavers())].filter(([namespace]) => !pinned.has(namespace));
+}
+
 /** A link that is still sending pulls the records again, so its person stays marked until it has finished. */
 async function clear(namespace: string, leaver: Leaver): Promise<void> {
   const sender = senders.get(namespace);
@@ -71,7 +83,7 @@ async function clear(namespace: string, leaver: Leaver): Promise<void> {
 }
 
 async function stopSending(link: Link, refusal: ErrorBody | null): Promise<void> {
-  const { folder, engine, credentials } = link;
+  const { folder, engine } = link;
   const earlier = (await leavers()).get(folder);
   if (senders.get(folder) !== link) return;
   senders.delete(folder);
@@ -79,7 +91,7 @@ async function stopSending(link: Link, refusal: ErrorBody | null): Promise<void>
   // Another tab may have signed this person in again.
   if (!earlier) return;
   await secrets.set(tokenKeyOf(folder), null);
-  if (!refusal) revoke(credentials);
+  await (refusal ? pins.forget(folder) : revokeUnlessPinned(link));
   const toClear = earlier.toClear || wasShutOut(refusal);
   const leaver: Leaver = { ...earlier, unsent: unsentIn(engine.status), sends: null, toClear };
   await save(folder, leaver);
@@ -107,13 +119,14 @@ export const handOver = (link: Link, wanted: Leaver['sends']) =>
     const leaver = { server: credentials.server, profile, unsent: unsentIn(engine.status), sends, toClear: false };
     if (sends) await secrets.set(tokenKeyOf(folder), credentials.token ?? null);
     await save(folder, leaver);
+    await pins.follow(folder, profile);
     link.stopListening();
     if (sends) {
       keepSending(link, leaver);
       return void link.sync();
     }
     link.close();
-    if (!signedOut) revoke(credentials);
+    if (!signedOut) await revokeUnlessPinned(link);
   });
 
 /** Ends the sending for a person who is back, since their new session sends the same queue. */
@@ -126,19 +139,48 @@ export const takeBack = (namespace: string, newToken: string) =>
     await secrets.set(tokenKeyOf(namespace), null);
     await forget(namespace);
     if (server && token && token !== newToken) revoke({ server, token });
+    // A PIN belongs to one session. Otherwise it would outlive a reset that this device had not heard of.
+    const pinned = await pins.sessionOf(namespace);
+    if (!pinned || pinned.token === newToken) return;
+    await pins.forget(namespace);
+    if (pinned.token !== token) revoke(pinned);
   });
+
+/** Gives the session that a right PIN leads back to. After the last wrong one, unsent work still goes. */
+export async function tryPin(namespace: string, digits: string) {
+  const guess = await pins.guess(namespace, digits);
+  if (!guess.right && guess.ended && !senders.has(namespace)) revoke(guess.ended);
+  return guess;
+}
+
+/** Asks the server about each session that a PIN leads back to, and drops those that it has ended. */
+export async function checkPins(): Promise<void> {
+  const check = async ([namespace, { server, token }]: [string, Link['credentials']]) => {
+    const error: unknown = await authService.me({ server, token }).catch((failure: unknown) => failure);
+    if (!(error instanceof Refusal) || error.status !== 401) return;
+    await changes.runExclusive(async () => {
+      if ((await pins.sessionOf(namespace))?.token !== token) return;
+      const earlier = wasShutOut(error.body) ? (await leavers()).get(namespace) : undefined;
+      const leaver = earlier && { ...earlier, toClear: true };
+      if (leaver) await save(namespace, leaver);
+      await pins.forget(namespace);
+      if (leaver) await clear(namespace, leaver);
+    });
+  };
+  await Promise.all([...(await pins.all())].map(check));
+}
 
 /** Comes before `clearDevice`, so that an app which is closed in the middle of that finishes it at its next start. */
 export const markForClearing = () =>
   changes.runExclusive(async () => {
-    for (const [namespace, leaver] of await leavers()) await save(namespace, { ...leaver, toClear: true });
+    for (const [namespace, leaver] of await leaversToClear()) await save(namespace, { ...leaver, toClear: true });
   });
 
-/** Leaves on the device only unsent work, whoever it belongs to. */
+/** Leaves on the device only unsent work, whoever it belongs to, and the records of those with a PIN. */
 export const clearDevice = () =>
   changes.runExclusive(async () => {
     documents.forgetShared();
-    for (const [namespace, leaver] of await leavers()) await clear(namespace, leaver);
+    for (const [namespace, leaver] of await leaversToClear()) await clear(namespace, leaver);
     for (const { namespace } of await leftUnderFirstRelease()) {
       await clearShelfOfFormat1(storage, namespace);
       await removeUnusedPhotos(namespace);

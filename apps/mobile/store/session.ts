@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { openLink, type Link } from '@/service/link';
 import { clearDevice, handOver, markForClearing, resumeOthers, revoke, takeBack } from './others';
+import { pins } from './pins';
 import { setOnline, unsentIn, useQueue } from './queue';
 import { endReasonOf, wasShutOut, type EndReason } from './session-end';
 import { storedSession, type StoredSession } from './stored-session';
@@ -76,6 +77,7 @@ export const useSession = create<SessionState>((set, get) => {
     const ended = refusal && { name: status.profile.name, because: endReasonOf(refusal), unsent: unsentIn(status) };
     const clearing = !refusal || wasShutOut(refusal);
     try {
+      await pins.forget(link.folder);
       await handOver(link, refusal ? null : 'bad news');
       if (clearing) await markForClearing();
     } finally {

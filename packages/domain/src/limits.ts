@@ -11,6 +11,7 @@ export const LIMITS = {
   /** Room for an oven in the currencies with the smallest units. */
   amount: 100_000_000_000,
   passwordMin: 8,
+  pinTries: 5,
   passwordBytes: 72,
   templateItems: 500,
   itemOptions: 20,

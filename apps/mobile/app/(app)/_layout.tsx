@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { AwaitingApproval } from '@/components/auth/AuthScreens';
 import { WithRail } from '@/components/navigation';
+import { usePinChecks } from '@/hooks/usePinChecks';
 import { usePush } from '@/hooks/usePush';
 import { useLink, useProfile } from '@/hooks/useRecords';
 
@@ -12,6 +13,7 @@ export default function AppStack() {
   const profile = useProfile();
   const { credentials } = useLink();
   usePush();
+  usePinChecks();
   if (!profile.role) return <AwaitingApproval />;
   // A new user finds the tablet on the same screen, drawn afresh, with nothing left that the last one typed.
   const screenLayout = ({ children }: { children: ReactElement }) => (

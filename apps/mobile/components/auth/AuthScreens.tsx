@@ -8,11 +8,14 @@ import { SignOutButton } from '@/components/setting/SignOutButton';
 import { useLink, useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { authService } from '@/service/auth';
+import { usePinHolders } from '@/store/pins';
 import { useQueue } from '@/store/queue';
 import { useSession, type EndedSession } from '@/store/session';
 import { AuthForm } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
 import { OthersWaiting } from './OthersWaiting';
+import { OwnPin } from './OwnPin';
+import { PinHolders } from './PinHolders';
 
 const EmailField = () => <Field name="email" {...VERBATIM} inputMode="email" autoComplete="username" />;
 
@@ -44,6 +47,7 @@ export function SignInScreen() {
   return (
     <AuthLayout title={t('auth.product')} intro={t('auth.tagline')}>
       {ended && <WhyEnded {...ended} />}
+      <PinHolders />
       <SignInForm />
       <Button label={t('auth.haveCode')} onPress={() => router.push('/invite')} />
       <Muted>{t('auth.forgot')}</Muted>
@@ -94,10 +98,14 @@ export function SwitchUserScreen() {
   const { t } = useWords();
   const { name } = useProfile();
   const count = useQueue(({ queued }) => queued);
+  const { folder } = useLink();
+  const hasPin = usePinHolders((holders) => folder in holders);
   const [hasCode, setHasCode] = useState(false);
   return (
     <AuthLayout title={t('auth.switch')} intro={t('auth.signedInAs', { name })}>
       {count > 0 && <Callout tone="info" title={t('auth.unsent', { count })} body={t('auth.keepsSending', { name })} />}
+      <PinHolders onAccepted={goBack} />
+      {!hasPin && <OwnPin />}
       {hasCode ? <CodeForm kind="invite" onAccepted={goBack} /> : <SignInForm onAccepted={goBack} />}
       <Button label={t(hasCode ? 'auth.havePassword' : 'auth.haveCode')} onPress={() => setHasCode(!hasCode)} />
       <Button mode="text" label={t('common.cancel')} onPress={goBack} />

@@ -1,5 +1,6 @@
 import { changePasswordSchema, LANGUAGES, profileSchema } from '@ovens/domain';
 import { router } from 'expo-router';
+import { OwnPin } from '@/components/auth/OwnPin';
 import { VersionEntry } from '@/components/auth/UpdateScreen';
 import { Button, Card, Columns, dotted, Entry, Muted, Section, Stack, useSheet } from '@/components/common';
 import { Choices, Field, FormSheet, PasswordField, Toggle } from '@/components/form';
@@ -84,6 +85,7 @@ export function SettingsScreen() {
               detail={credentials.server}
               onPress={() => router.push('/sync')}
             />
+            <OwnPin />
             <VersionEntry />
             <Button
               icon="account-switch-outline"

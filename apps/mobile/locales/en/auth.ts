@@ -31,6 +31,23 @@ export const auth = {
     keepsSending: 'After the switch, this device keeps sending as {{name}}.',
     havePassword: 'I have a password'
   },
+  pin: {
+    people: 'Switch with a PIN',
+    set: 'Set a PIN',
+    change: 'Change PIN',
+    offer: 'So that {{name}} can switch back on this device, with or without signal.',
+    title: 'PIN for {{name}}',
+    intro: 'It works on this device only, until you sign out or it is typed wrong {{tries}} times in a row.',
+    hint: '4 to 8 digits.',
+    saved: 'PIN set',
+    remove: 'Remove PIN',
+    removeTitle: 'Remove your PIN?',
+    removeBody: 'Switching back will then need your password and a connection.',
+    wrong_one: 'Wrong PIN. {{count}} try left',
+    wrong_other: 'Wrong PIN. {{count}} tries left',
+    ended: 'This PIN no longer works',
+    endedBody: 'Sign in with your password, and set a new one. Your unsent work is kept.'
+  },
   ended: {
     deactivated: 'An admin deactivated the account of {{name}}',
     deactivatedNext: 'Ask an admin if you still need it.',

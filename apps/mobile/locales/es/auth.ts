@@ -33,6 +33,23 @@ export const auth: typeof english = {
     keepsSending: 'Tras el cambio de usuario, este dispositivo sigue enviando como {{name}}.',
     havePassword: 'Tengo contraseña'
   },
+  pin: {
+    people: 'Cambiar con un PIN',
+    set: 'Crear un PIN',
+    change: 'Cambiar el PIN',
+    offer: 'Para que {{name}} pueda volver a entrar en este dispositivo, con o sin señal.',
+    title: 'PIN de {{name}}',
+    intro: 'Solo sirve en este dispositivo, hasta que cierre la sesión o se escriba mal {{tries}} veces seguidas.',
+    hint: 'De 4 a 8 dígitos.',
+    saved: 'PIN creado',
+    remove: 'Quitar el PIN',
+    removeTitle: '¿Quitar su PIN?',
+    removeBody: 'Para volver a entrar necesitará su contraseña y conexión.',
+    wrong_one: 'PIN incorrecto. Queda {{count}} intento',
+    wrong_other: 'PIN incorrecto. Quedan {{count}} intentos',
+    ended: 'Este PIN ya no sirve',
+    endedBody: 'Entre con su contraseña y cree uno nuevo. Su trabajo sin enviar se conserva.'
+  },
   ended: {
     deactivated: 'Un administrador desactivó la cuenta de {{name}}',
     deactivatedNext: 'Hable con un administrador si aún la necesita.',

@@ -84,3 +84,15 @@ export type InviteInput = InferType<typeof inviteSchema>;
 export type ResetInput = InferType<typeof resetSchema>;
 export type SettingsInput = InferType<typeof settingsSchema>;
 export type EditUserInput = InferType<typeof editUserSchema>;
+
+const RUNS = '01234567890 09876543210';
+const isEasilyGuessed = (pin: string) => new Set(pin).size === 1 || RUNS.includes(pin);
+
+/** A PIN for one shared device. It never reaches the server, which only checks the password. */
+export const newPinSchema = form({
+  currentPassword: exactText().required(REQUIRED),
+  pin: exactText()
+    .required(REQUIRED)
+    .matches(/^\d{4,8}$/, { message: because('pin_format'), excludeEmptyString: true })
+    .test({ message: because('pin_easy'), test: (pin) => !pin || pin.length < 4 || !isEasilyGuessed(pin) })
+});

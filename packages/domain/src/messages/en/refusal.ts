@@ -14,6 +14,8 @@ export const refusal = {
   day_in_future: '{{field}} cannot be in the future',
   not_an_email: '{{field}} must be an address such as name@example.com',
   password_short: 'The password needs at least {{min}} characters',
+  pin_format: 'A PIN has 4 to 8 digits',
+  pin_easy: 'That PIN is too easy to guess. Avoid one repeated digit, and runs such as 1234',
   password_long: 'The password can be at most {{max}} bytes long',
   tracking_format: 'The tracking number must be 4–40 letters and digits',
   amount_not_positive: 'The amount must be greater than 0',

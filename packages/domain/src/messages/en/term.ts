@@ -127,6 +127,7 @@ export const term = {
     dealerId: 'Dealer ID',
     email: 'Email',
     password: 'Password',
+    pin: 'PIN',
     currentPassword: 'Current password',
     code: 'Code',
     name: 'Name',

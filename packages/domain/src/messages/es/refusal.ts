@@ -16,6 +16,8 @@ export const refusal: typeof english = {
   day_in_future: '{{field}} no puede estar en el futuro',
   not_an_email: '{{field}} debe ser una dirección como nombre@example.com',
   password_short: 'La contraseña necesita al menos {{min}} caracteres',
+  pin_format: 'Un PIN tiene de 4 a 8 dígitos',
+  pin_easy: 'Ese PIN es muy fácil de adivinar. Evite un mismo dígito repetido y series como 1234',
   password_long: 'La contraseña puede tener como máximo {{max}} bytes',
   tracking_format: 'El número de seguimiento debe tener de 4 a 40 letras y cifras',
   amount_not_positive: 'El importe debe ser mayor que 0',

@@ -129,6 +129,7 @@ export const term: typeof english = {
     dealerId: 'ID de distribuidor',
     email: 'Correo',
     password: 'Contraseña',
+    pin: 'PIN',
     currentPassword: 'Contraseña actual',
     code: 'Código',
     name: 'Nombre',
