@@ -33,7 +33,7 @@ it('prints each serial with its model, beside a code that scans as the bare seri
   const pdf = await ok(labels(ids));
   expect((await scan(pdf)).sort()).toEqual([...serials].sort());
   const { text } = await readPdf(pdf);
-  expect(text.replace(/ /g, '')).toBe(serials.map((serial) => `Deck2Propane${serial.replace(/ /g, '')}`).join(''));
+  expect(text.replace(/ /g, '')).toBe(serials.map((serial) => `Deck2PlusPropane${serial.replace(/ /g, '')}`).join(''));
 });
 
 it('fills sheets of eight, also for several requests at once', async () => {

@@ -82,7 +82,7 @@ it('exports text that no spreadsheet runs, and that imports as it was', async ()
 
   const file = await exported();
   expect(file.toString()).toContain(
-    `\ufeff${UNIT_FIELDS.join()}\r\n000418,Deck 2,propane,"Café Núñez, Ltd",Dock St,,'+1 555 0100,D-1\r\n`
+    `\ufeff${UNIT_FIELDS.join()}\r\n000418,Deck 2 Plus,propane,"Café Núñez, Ltd",Dock St,,'+1 555 0100,D-1\r\n`
   );
   expect(
     parse(file, { bom: true })
