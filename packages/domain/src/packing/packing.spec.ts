@@ -1,4 +1,4 @@
-import { applyPatch, checklistIdsOf, packTask, patchBetween, tasksIn, unpackTask } from '..';
+import { applyPatch, checklistIdsOf, digestOf, packTask, patchBetween, tasksIn, unpackTask } from '..';
 import { Oven } from '../../test/factory';
 
 const asStored = (value) => JSON.parse(JSON.stringify(value));
@@ -25,6 +25,14 @@ it('unpacks every task of a long life as it was, from the checklists that it nam
     expect(checklistIdsOf(packed).sort()).toEqual(checklists.map(({ id }) => id).sort());
     expect(asStored(unpackTask(packed, (id) => checklists.find((list) => list.id === id)))).toEqual(asStored(task));
   }
+});
+
+it('unpacks a signed statement so that it still matches its digest', () => {
+  const task = new Oven({ fuel: 'natural' }).upTo('signOff').task('commissioning');
+  const { task: packed, checklists } = asStored(packTask(task));
+  const { handover } = unpackTask(packed, (id) => checklists.find((list) => list.id === id));
+  expect(digestOf(handover.statement)).toBe(task.handover.digest);
+  expect(JSON.stringify(packed.handover).length).toBeLessThan(JSON.stringify(handover).length * 0.6);
 });
 
 it('keeps an answer whose key is a name that every object has', () => {

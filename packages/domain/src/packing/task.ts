@@ -1,11 +1,13 @@
 import { reportIdOf } from '../ids';
 import type { Attempt, ChecklistItem, Inspection, StageRecords, Task } from '../model';
+import { packHandover, unpackHandover, type PackedHandover } from './handover';
 import { checklistOf, packItems, unpackItems, type Checklist, type PackedItems } from './items';
 
 /** An empty checklist is left out. */
 type WithPackedItems<T> = Omit<T, 'items'> & { items?: PackedItems };
 
-type WithPackedLists<T> = Omit<WithPackedItems<T>, 'inspections' | 'inspectionItems'> & {
+type WithPackedLists<T> = Omit<WithPackedItems<T>, 'inspections' | 'inspectionItems' | 'handover'> & {
+  handover?: PackedHandover | null;
   inspections?: WithPackedItems<Inspection>[];
   /** Null is an empty checklist. */
   inspectionItems?: PackedItems | null;
@@ -28,8 +30,9 @@ export function packTask(task: Task): { task: PackedTask; checklists: Checklist[
     checklists.set(checklist.id, checklist);
     return packItems(items, checklist);
   };
-  const packLists = <T extends WithLists>({ items, inspections, inspectionItems, ...rest }: T) => ({
+  const packLists = <T extends WithLists>({ items, inspections, inspectionItems, handover, ...rest }: T) => ({
     ...rest,
+    handover: handover && packHandover(handover),
     items: pack(items),
     inspections: inspections?.map((inspection) => ({ ...inspection, items: pack(inspection.items) })),
     inspectionItems: inspectionItems && (pack(inspectionItems) ?? null)
@@ -62,8 +65,10 @@ export function unpackTask(task: PackedTask, find: (id: string) => Checklist | u
     return unpackItems(packed, checklist, ownerId, task.id);
   };
   const reportId = reportIdOf(task.id);
-  const unpackLists = <T extends PackedAttempt | PackedTask>({ items, inspections, inspectionItems, ...rest }: T) => {
-    const lists: Pick<WithLists, 'items' | 'inspections' | 'inspectionItems'> = { items: unpack(items, task.id) };
+  const unpackLists = <T extends PackedAttempt | PackedTask>(packed: T) => {
+    const { items, inspections, inspectionItems, handover, ...rest } = packed;
+    const lists: Omit<WithLists, 'shipment' | 'payment'> = { items: unpack(items, task.id) };
+    if (handover !== undefined) lists.handover = handover && unpackHandover(handover);
     if (inspectionItems !== undefined) lists.inspectionItems = unpack(inspectionItems, reportId);
     if (inspections) lists.inspections = inspections.map((one) => ({ ...one, items: unpack(one.items, reportId) }));
     return { ...rest, ...lists };
