@@ -14,6 +14,7 @@ export const STATE_LOOK: Record<State, { tone: Tone; icon: IconName }> = {
   dispatched: { tone: 'info', icon: 'truck-fast-outline' },
   awaiting_inspection: { tone: 'warn', icon: 'clipboard-search-outline' },
   inspected: { tone: 'neutral', icon: 'clipboard-check-outline' },
+  refused: { tone: 'bad', icon: 'cancel' },
   awaiting_handover: { tone: 'warn', icon: 'draw-pen' },
   incoming: { tone: 'neutral', icon: 'truck-fast-outline' },
   stopped: { tone: 'bad', icon: 'close-octagon' },

@@ -1,4 +1,4 @@
-import { refuse, type UploadFile } from '@ovens/domain';
+import { refuse, type Instant, type UploadFile } from '@ovens/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { newId } from '@/platform/ids';
@@ -15,6 +15,8 @@ const ENOUGH_BYTES = 350_000;
 /** An image that is safely on the phone, under the id that its attachment will have. */
 export interface KeptPhoto extends UploadFile {
   id: string;
+  /** When it was taken or added, by the server's clock as the phone reckons it. Its form may be submitted much later. */
+  takenAt?: Instant;
 }
 
 export type PhotoSource = 'camera' | 'library';

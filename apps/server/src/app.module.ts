@@ -7,6 +7,7 @@ import { CommandsModule } from './commands/commands.module';
 import { RefusalFilter } from './common/refusal.filter';
 import { ConnectModule } from './connect/connect.module';
 import { DashboardModule } from './dashboard/dashboard.module';
+import { DeliveriesModule } from './deliveries/deliveries.module';
 import { DocumentsModule } from './documents/documents.module';
 import { EventsModule } from './events/events.module';
 import { HealthModule } from './health/health.module';
@@ -44,6 +45,7 @@ import { UsersModule } from './users/users.module';
     ProfileModule,
     QualityModule,
     RecallModule,
+    DeliveriesModule,
     RecipesModule,
     SettingsModule,
     SpreadsheetModule,

@@ -1,4 +1,5 @@
 import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -32,7 +33,12 @@ export const weekOf = (day: Day): Day => asDay(startOfISOWeek(parseISO(day)));
 
 /** The last day on which the carrier may be told of damage. Business days are Monday to Friday. */
 export const claimDeadline = (deliveredAt: Instant, settings: FactorySettings): Day =>
-  asDay(addBusinessDays(parseISO(dayOf(deliveredAt, settings.timeZone)), settings.claimBusinessDays));
+  businessDaysAfter(dayOf(deliveredAt, settings.timeZone), settings.claimBusinessDays);
+
+export const businessDaysAfter = (day: Day, days: number): Day => asDay(addBusinessDays(parseISO(day), days));
+
+/** A day that the later month lacks becomes that month's last. */
+export const monthsAfter = (day: Day, months: number): Day => asDay(addMonths(parseISO(day), months));
 
 export const daysBefore = (now: Instant, days: number): Instant =>
   new Date(Date.parse(now) - days * 86_400_000).toISOString();

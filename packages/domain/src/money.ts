@@ -16,14 +16,28 @@ export function amountText(amount: string, currency: string | null): string {
   return decimals ? `${whole}.${decimals}` : `${whole}`;
 }
 
+/** The exact sum of two amounts in one currency. */
+export function addAmounts(a: string, b: string): string {
+  const decimals = Math.max(...[a, b].map((amount) => amount.split('.')[1]?.length ?? 0));
+  const scaled = (amount: string) => {
+    const [whole, fraction = ''] = amount.split('.');
+    return BigInt(`${whole}${fraction.padEnd(decimals, '0')}`);
+  };
+  const digits = String(scaled(a) + scaled(b)).padStart(decimals + 1, '0');
+  return decimals ? `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}` : digits;
+}
+
 type Money = Partial<Pick<Payment, 'amount' | 'currency'>>;
 
-/** Only what changes is judged, so a payment that 1.0.0 stored with an odd value can still be corrected field by field. */
-export function assertMoney(stored: Money, { amount, currency }: Money): void {
+/**
+ * Only what changes is judged, so a payment that 1.0.0 stored with an odd value can still be corrected field by field.
+ * @param path what comes before the fields' names in the request.
+ */
+export function assertMoney(stored: Money, { amount, currency }: Money, path = 'payment.'): void {
   if (amount && amount !== stored.amount && Number(amount) > LIMITS.amount) {
-    throw invalidField('payment.amount', 'too_big', { field: 'amount', max: LIMITS.amount });
+    throw invalidField(`${path}amount`, 'too_big', { field: 'amount', max: LIMITS.amount });
   }
   if (currency && currency !== stored.currency && decimalsOf(currency) === undefined) {
-    throw invalidField('payment.currency', 'unknown_currency', { field: 'currency', value: currency });
+    throw invalidField(`${path}currency`, 'unknown_currency', { field: 'currency', value: currency });
   }
 }

@@ -29,6 +29,8 @@ interface EditRule<T extends CommandType> {
   photos?(state: LaneState, command: Command<T>): string[];
   /** What to call its record, where the unit's serial does not say which one it is. */
   about?(state: LaneState, command: Command<T>): string | undefined;
+  /** A carrier may be shown its time, so it carries the server's clock as this phone reckons it. */
+  timed?(command: Command<T>): boolean;
   /** An `urgent` edit does not wait for earlier ones, and a `background` edit does not hold up later ones. */
   pace?: 'urgent' | 'background';
   /** It is work at the customer's site, although it names no task there. */
@@ -44,6 +46,7 @@ const given = <T>(body: T, fields: readonly (keyof T & string)[]): Values =>
     fields.filter((field) => body[field] !== undefined)
   );
 
+const always = () => true;
 const unitValues = ({ file }: LaneState) => valuesIn(file?.unit, UNIT_FIELDS);
 const recipeValues = ({ recipe }: LaneState) => valuesIn(recipe, RECIPE_FIELDS);
 const entryValues = ({ entries }: LaneState, { id }: Command) => valuesIn(entries[id], MAINTENANCE_FIELDS);
@@ -89,14 +92,16 @@ const EDIT_RULES: { [T in CommandType]: EditRule<T> } = {
       return task ? fieldValuesOf(task) : {};
     },
     covers: (state, { id, body }, readerId) => body.action && covered(state, id, readerId, body.action.type),
-    photos: (state, { id, body }) => (body.action ? requiredPhotos(taskIn(state, id)) : [])
+    photos: (state, { id, body }) => (body.action ? requiredPhotos(taskIn(state, id)) : []),
+    timed: ({ body }) => body.action?.type === 'deliver'
   },
   assign: {},
-  attach: { pace: 'background' },
+  attach: { pace: 'background', timed: always },
   detach: { photos: (_state, { id }) => [id] },
-  inspect: { photos: (_state, { body }) => [...photoIdsIn(body), body.signatureId ?? ''] },
+  inspect: { photos: (_state, { body }) => [...photoIdsIn(body), body.signatureId ?? ''], timed: always },
   decideDamage: {},
   recordClaim: {
+    timed: always,
     writes: ({ body }) => given(body, CLAIM_FIELDS),
     standing({ file }, { id }) {
       const damage = file?.unit.damageCases.find((candidate) => candidate.id === id);

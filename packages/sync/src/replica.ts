@@ -1,4 +1,5 @@
 import {
+  CLAIM_SETTINGS,
   isStaff,
   myStages,
   refuse,
@@ -22,7 +23,7 @@ import { namespaceOf, Shelf } from './shelf';
 import { View } from './view';
 
 /** Stands in until the first pull. Nothing that the server stores depends on it. */
-const UNKNOWN_SETTINGS: FactorySettings = { companyName: '', claimBusinessDays: 5, timeZone: 'UTC' };
+const UNKNOWN_SETTINGS: FactorySettings = { ...CLAIM_SETTINGS, companyName: '', timeZone: 'UTC' };
 
 /** One user's copy of the factory on this device: cache, outbox and the view over both. */
 export class Replica {

@@ -64,6 +64,9 @@ function isReadable(command: Command, find: (itemId: string) => ChecklistItem | 
   });
 }
 
+/** An intent that brings its own time was made earlier, so the present moment says nothing about it. */
+const isTimed = (intent: Intent) => !intent.body.doneAt && ruleOf(intent).timed?.(intent) === true;
+
 /** The edit that an intent makes on this state, without its place in the queue. */
 export function editFor(replica: Replica, intent: Intent, state: LaneState): Omit<Edit, 'id' | 'needs'> {
   const { file, shown, item: itemShown, title, asTyped, ...given } = intent;
@@ -71,7 +74,7 @@ export function editFor(replica: Replica, intent: Intent, state: LaneState): Omi
   const task = taskIn(state, taskIdIn(intent) ?? '');
   const dated = withBody<Command>(asJson(given), {
     doneAt: device.now(),
-    reckonedAt: isVerdict(intent) ? replica.reckonedNow() : undefined,
+    reckonedAt: isVerdict(intent) || isTimed(intent) ? replica.reckonedNow() : undefined,
     attempt: task?.attempt,
     ...asJson(given.body)
   });
@@ -83,7 +86,7 @@ export function editFor(replica: Replica, intent: Intent, state: LaneState): Omi
   const answered = command.type === 'answer' ? command.body.answers.map(({ itemId }) => itemId) : [];
   const isNamed = (item: ChecklistItem) =>
     answered.includes(item.id) || seen?.[item.id] || seen?.[commentKeyOf(item.id)];
-  const find = (itemId: string) => items.find((item) => item.id === itemId);
+  const find = (itemId: string) => [...items, ...(task?.inspectionItems ?? [])].find((item) => item.id === itemId);
   return {
     command,
     subject: subjectOf(command),
@@ -93,7 +96,7 @@ export function editFor(replica: Replica, intent: Intent, state: LaneState): Omi
     seen,
     file,
     unreadable: (asTyped && !isReadable(command, find)) || undefined,
-    news: badNewsIn(command, task?.attempt ?? 1, find)[0]?.news
+    news: badNewsIn(command, task?.attempt ?? 1, find, state.file?.unit.serial)[0]?.news
   };
 }
 

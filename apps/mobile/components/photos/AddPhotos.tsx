@@ -3,7 +3,7 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button, Callout, dotted, Row, Stack } from '@/components/common';
-import { useLink } from '@/hooks/useRecords';
+import { useEngine, useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { interruptedImages, keepPhoto, pickImages, type KeptPhoto, type PhotoSource } from '@/service/photos';
 import { remoteData } from '@/store/session';
@@ -35,6 +35,7 @@ interface AddPhotosProps {
 export function AddPhotos({ onPhoto, single }: AddPhotosProps) {
   const { t, failure } = useWords();
   const { folder } = useLink();
+  const engine = useEngine();
   const [denied, setDenied] = useState(false);
   const [problems, setProblems] = useState<string[]>([]);
 
@@ -44,7 +45,7 @@ export function AddPhotos({ onPhoto, single }: AddPhotosProps) {
     setProblems([]);
     for (const asset of assets) {
       await keepPhoto(folder, asset)
-        .then(onPhoto)
+        .then((photo) => onPhoto({ ...photo, takenAt: engine.reckonedNow() }))
         .catch((error: unknown) => setProblems((earlier) => [...earlier, failure(error)]));
     }
   };

@@ -9,17 +9,17 @@ import type { KeptPhoto } from '@/service/photos';
 import { AddPhotos } from './AddPhotos';
 import { PhotoStrip } from './PhotoStrip';
 
-export type Filing = Pick<Body<'attach'>, 'itemId' | 'purpose'>;
+export type Filing = Pick<Body<'attach'>, 'itemId' | 'purpose' | 'inspectionId'>;
 
 export function attachIntent(
   task: Pick<Task, 'id' | 'unitId' | 'attempt'>,
-  { id, path, name, itemId, purpose }: KeptPhoto & Filing
+  { id, path, name, takenAt, itemId, purpose, inspectionId }: KeptPhoto & Filing
 ): Intent {
   return {
     type: 'attach',
     id,
     unitId: task.unitId,
-    body: { taskId: task.id, attempt: task.attempt, itemId, purpose },
+    body: { taskId: task.id, attempt: task.attempt, itemId, purpose, inspectionId, reckonedAt: takenAt },
     file: { path, name }
   };
 }

@@ -31,6 +31,8 @@ export interface Picture {
 export type Block =
   | { kind: 'heading'; text: string; badge?: Styled }
   | { kind: 'subheading'; text: string }
+  | { kind: 'paragraph'; text: Cell }
+  | { kind: 'newPage' }
   | { kind: 'facts'; facts: Fact[] }
   | { kind: 'note'; title: string; body: Cell; tone: Tone }
   | { kind: 'photos'; photos: Picture[]; perRow: number }

@@ -32,6 +32,11 @@ export class DocumentsController {
     return this.documents.certificate(actor, id);
   }
 
+  @Get('inspections/:id/claim.pdf')
+  claim(@Who() actor: Actor, @Param('id') id: string) {
+    return this.documents.claim(actor, id);
+  }
+
   @Get('inspections/:id/report.pdf')
   inspectionReport(@Who() actor: Actor, @Param('id') id: string) {
     return this.documents.inspectionReport(actor, id);

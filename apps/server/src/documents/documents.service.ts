@@ -26,6 +26,7 @@ import { countTests, loggedTests, qualitySummary, spanOf, type LoggedTest } from
 import { findUnit, loadFile } from '../store/units.repository';
 import type { Content, ImageLoader, Report } from './content';
 import { certificate } from './layouts/certificate';
+import { claimLetter } from './layouts/claim';
 import { evidencePack } from './layouts/evidence-pack';
 import { inspectionReport } from './layouts/inspection-report';
 import { unitLabels } from './layouts/labels';
@@ -71,6 +72,12 @@ export class DocumentsService {
       if (!shipping || !inspection || !canSeeInspection(actor, unit, inspection)) throw notFound();
       return inspectionReport(actor, unit, shipping, inspection, printing);
     });
+  }
+
+  async claim(actor: Actor, id: string): Promise<StreamableFile> {
+    const part = await findPart(this.database.reader, id);
+    if (!part) throw notFound();
+    return this.report(actor, part.unitId, 'shipping', (file, printing) => claimLetter(file, id, printing));
   }
 
   evidencePack(actor: Actor, unitId: string): Promise<StreamableFile> {

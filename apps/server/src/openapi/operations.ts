@@ -98,8 +98,10 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'POST /inspections': { summary: 'File a delivery inspection' },
   'GET /inspections/:id/report.pdf': pdf('The inspection report'),
   'POST /inspections/:id/decision': { summary: 'Accept, repair or return a damaged oven' },
-  'PATCH /inspections/:id/claim': { summary: 'Record that the carrier was told' },
-  'GET /deliveries/carriers': { summary: 'Damage by carrier' },
+  'PATCH /inspections/:id/claim': { summary: 'Record a freight claim’s amount and progress' },
+  'GET /inspections/:id/claim.pdf': pdf('The claim letter, followed by its evidence'),
+  'GET /deliveries/export.csv': { summary: 'The deliveries in your scope', gives: 'text/csv' },
+  'GET /deliveries/carriers': { summary: 'Damage, and the sums claimed and recovered, by carrier' },
 
   'GET /templates': { summary: 'Every checklist variant', query: pageQuery },
   'GET /templates/:stage': { summary: 'The closest checklist for a model and fuel', query: variantQuery },

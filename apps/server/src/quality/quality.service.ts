@@ -17,6 +17,7 @@ import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Database } from '../shared/database/database';
 import { TESTS_A_MILLISECOND } from '../shared/database/quality-tables';
 import { findReadings, findTests, readingsIn, type Mark, type Slice } from './quality.repository';
+import { claimTotals } from '../store/derived/claims';
 import { talliesOf } from '../store/derived/tallies';
 import { qualitySummary, spanOf } from '../store/test-log.repository';
 
@@ -85,7 +86,15 @@ export class QualityService {
 
   async carriers(): Promise<CarrierDamage> {
     const tallies = await talliesOf(this.database.reader, 'carrier').orderBy('hits', 'desc').orderBy('key').execute();
-    return { items: tallies.map(({ label, total, hits }) => ({ carrier: label, inspected: total, damaged: hits })) };
+    const totals = await claimTotals(this.database.reader);
+    return {
+      items: tallies.map(({ key, label, total, hits }) => ({
+        carrier: label,
+        inspected: total,
+        damaged: hits,
+        claims: totals.get(key) ?? []
+      }))
+    };
   }
 
   private async sliceFor({ cursor, limit, ...period }: PageQuery & Period): Promise<Slice> {

@@ -39,6 +39,14 @@ const staff =
   (value, reader) =>
     isStaff(reader) ? value : blank;
 
+/** For Shipping and admins alone. */
+const freight: FieldView<string | null | undefined> = (value, reader) =>
+  canWork(reader, 'shipping') ? value : undefined;
+
+/** For those who open the Shipping task. */
+const shipper: FieldView<string | undefined> = (value, reader) =>
+  stagesOf(reader).includes('shipping') ? value : undefined;
+
 /** Staff get the whole list, and a dealer the records that are their own. */
 const ownedBy =
   <T extends { dealerId: string | null }>(views: FieldViews<T>) =>
@@ -56,7 +64,8 @@ const DELIVERY: FieldViews<Delivery> = {
   status: everyone,
   dispatchedAt: everyone,
   deliveredAt: everyone,
-  trackingNo: (trackingNo, reader) => (stagesOf(reader).includes('shipping') ? trackingNo : undefined)
+  refusedAt: everyone,
+  trackingNo: shipper
 };
 
 const STANDING: FieldViews<Standing> = {
@@ -90,6 +99,15 @@ export const DAMAGE_CASE: FieldViews<DamageCase> = {
   id: everyone,
   dealerId: everyone,
   holdId: everyone,
+  kind: everyone,
+  damaged: everyone,
+  attempt: everyone,
+  carrier: shipper,
+  trackingNo: shipper,
+  dispatchedOn: everyone,
+  deliveredOn: everyone,
+  wrongSerial: everyone,
+  checks: everyone,
   notes: everyone,
   findings: everyone,
   attachmentIds: everyone,
@@ -98,9 +116,20 @@ export const DAMAGE_CASE: FieldViews<DamageCase> = {
   late: everyone,
   decision: everyone,
   reinspectedAt: everyone,
+  releasedAt: everyone,
+  sentBack: everyone,
   tellCarrierBy: everyone,
   carrierToldOn: everyone,
   claimReference: everyone,
+  filedOn: everyone,
+  acknowledgedOn: everyone,
+  paidOn: everyone,
+  deniedOn: everyone,
+  droppedOn: everyone,
+  amount: freight,
+  currency: freight,
+  amountBasis: freight,
+  recovered: freight,
   claimBy: everyone,
   by: everyone,
   doneAt: everyone,
@@ -122,6 +151,7 @@ export const UNIT: FieldViews<Unit> = {
   delivery: (delivery, reader) => delivery && viewFields(DELIVERY, delivery, reader),
   holds: staff([]),
   releasedHolds: staff([]),
+  held: everyone,
   damageCases: ownedBy(DAMAGE_CASE),
   openItems: staff([]),
   tested: everyone,
@@ -144,6 +174,7 @@ export const ATTACHMENT: FieldViews<Attachment> = {
   by: everyone,
   dealerId: everyone,
   doneAt: everyone,
+  inspectionId: everyone,
   uploadedAt: everyone,
   pending: everyone,
   later: everyone,
@@ -154,6 +185,8 @@ export const INSPECTION: FieldViews<Inspection> = {
   id: everyone,
   taskId: everyone,
   dealerId: everyone,
+  kind: everyone,
+  deliveredOn: everyone,
   condition: everyone,
   notes: everyone,
   receiverName: everyone,
@@ -179,6 +212,8 @@ const SHIPMENT: FieldViews<Shipment> = {
   trackingNo: everyone,
   dispatchedAt: everyone,
   deliveredAt: everyone,
+  deliveredOn: everyone,
+  refusedAt: everyone,
   deliveryStatus: everyone
 };
 

@@ -13,10 +13,14 @@ import {
 } from '../model';
 import { TASK, TASK_ROW, UNIT, viewFields } from './fields';
 import { tasksIn } from './parts';
-import { canOpen, isOwnDealer, isStaff, seesPaymentStatus } from './scope';
+import { canOpen, canWork, isOwnDealer, isStaff, seesPaymentStatus } from './scope';
 
 /** A unit as this reader gets it. The caller has checked `canSeeUnit`. */
-export const viewUnit = (actor: Actor, unit: Unit): Unit => viewFields(UNIT, unit, actor);
+export function viewUnit(actor: Actor, unit: Unit): Unit {
+  // A dealer must not pass on an oven that is held. Why it is, and what happened before it left, is not their business.
+  const warned = !isStaff(actor) && unit.holds.length > 0 && Boolean(unit.delivery?.dispatchedAt);
+  return viewFields(UNIT, warned ? { ...unit, held: true } : unit, actor);
+}
 
 /** A task as this reader gets it. The caller has checked `canOpen`. Dealers get the shipment and what is their own. */
 export const viewTask = (actor: Actor, task: Task): Task => viewFields(TASK, task, actor);
@@ -54,6 +58,7 @@ export const viewRow = (actor: Actor, row: TaskRow): TaskRow => viewFields(TASK_
  * that a person placed shows only their own photos, or naming another's would open a task that is closed to them.
  */
 export function canSeeAttachment(actor: Actor, unit: Unit, task: Pick<Task, 'stage'>, photo: Attachment): boolean {
+  if (photo.purpose === 'claim') return canWork(actor, 'shipping');
   if (!isStaff(actor)) return canOpen(actor, unit, task.stage) && isOwnDealer(actor, photo.dealerId);
   const shows = ({ attachmentIds, source, by }: Hold) =>
     attachmentIds.includes(photo.id) && (source === 'damage' || by.id === photo.by.id);

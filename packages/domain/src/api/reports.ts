@@ -58,9 +58,16 @@ export interface ReadingSeries extends Pick<Reading, 'min' | 'max' | 'unit'> {
   points: ChartPoint[];
 }
 
+/** The sums of the claims that were filed with one carrier in one currency. */
+export interface ClaimTotal {
+  currency: string;
+  claimed: string;
+  recovered: string;
+}
+
 /** `GET /deliveries/carriers`. */
 export interface CarrierDamage {
-  items: { carrier: string; inspected: number; damaged: number }[];
+  items: { carrier: string; inspected: number; damaged: number; claims: ClaimTotal[] }[];
 }
 
 /** The first errors of an import, and how many there are in all. */

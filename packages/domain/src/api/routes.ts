@@ -49,7 +49,7 @@ export const ROUTES = {
   'GET /units/:id/changes': ROLES,
   'GET /units/:id/history': ROLES,
   'GET /units/:id/test-record.pdf': QUALITY,
-  'GET /units/:id/evidence.pdf': ADMIN,
+  'GET /units/:id/evidence.pdf': FREIGHT,
   'GET /units/:id/certificate.pdf': FIELD,
   'POST /units/:id/fuel': QUALITY,
   'POST /units/:id/send-back': ADMIN,
@@ -77,7 +77,9 @@ export const ROUTES = {
   'GET /inspections/:id/report.pdf': DELIVERY,
   'POST /inspections/:id/decision': ADMIN,
   'PATCH /inspections/:id/claim': DELIVERY,
+  'GET /inspections/:id/claim.pdf': FREIGHT,
   'GET /deliveries/carriers': FREIGHT,
+  'GET /deliveries/export.csv': DELIVERY,
 
   'GET /templates': ADMIN,
   'GET /templates/outdated-tests': ADMIN,

@@ -1,8 +1,9 @@
 import { canOpen, canWork, isAdmin } from '../access';
 import { daysBefore, daysBetween } from '../calendar';
+import { lastStepOf } from '../claims';
+import { awaitsReinspection } from '../damage';
 import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Hold, type Stage, type Unit } from '../model';
 import { instrumentsDue } from '../register';
-import { awaitsReinspection } from '../workflow/holds';
 import { countedStatus } from '../workflow/standing';
 import type { Concern, Reader, ReasonRule } from './concern';
 
@@ -77,7 +78,7 @@ function undecidedDamage(unit: Unit, { actor }: Reader): OfUnit | undefined {
 function untoldCarrier(unit: Unit, { actor, today }: Reader): OfUnit | undefined {
   const stillMatters = (damage: DamageCase) =>
     isUndecided(damage) || awaitsReinspection(damage) || daysBetween(damage.tellCarrierBy, today) <= DAYS_MISSED;
-  const cases = unit.damageCases.filter((damage) => !damage.carrierToldOn && stillMatters(damage));
+  const cases = unit.damageCases.filter((damage) => damage.damaged && !lastStepOf(damage) && stillMatters(damage));
   if (!cases[0] || !handlesFreight(actor, unit)) return undefined;
   return { ...aboutDamage(cases[0], cases.length), dueOn: cases[0].tellCarrierBy };
 }

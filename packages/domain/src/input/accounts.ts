@@ -68,7 +68,11 @@ function isTimeZone(timeZone: string | undefined): boolean {
 
 export const settingsSchema = form({
   companyName: text(),
+  companyAddress: text(LIMITS.paragraph),
   claimBusinessDays: whole(1, 365),
+  claimFilingMonths: whole(1, 60),
+  claimAcknowledgeDays: whole(1, 365),
+  claimAnswerDays: whole(1, 730),
   timeZone: keptText(LIMITS.code).test({ message: because('invalid'), test: isTimeZone }),
   was: valuesSeen()
 });

@@ -10,6 +10,7 @@ import {
   ITEM_KINDS,
   LANGUAGES,
   NEWS_KINDS,
+  REPORT_KINDS,
   SEVERITIES,
   STAGES
 } from '../model';
@@ -43,7 +44,7 @@ const create = { ...write, id: id() };
 const edit = { ...write, version: whole(0), was: valuesSeen() };
 /** A digest of all that the author was shown. */
 const seen = text(LIMITS.code);
-/** When a verdict was given, by the server's clock as a phone reckons it. Instruments are judged at that moment. */
+/** When it was done, by the server's clock as a phone reckons it. Instruments and a carrier's periods go by this. */
 const reckonedAt = instant();
 /** The attempt that an edit was made for. It is never applied to another. */
 const attempt = whole(1);
@@ -80,11 +81,9 @@ export const shipmentSchema = group({
   trackingNo: parsedText(code(/^[A-Za-z0-9]{4,40}$/, 'tracking_format'))
 });
 
-export const paymentSchema = group({
-  invoiceNo: optionalText(LIMITS.code),
-  amount: parsedText(parseAmount),
-  currency: parsedText(code(/^[A-Za-z]{3}$/, 'currency_format'))
-});
+const money = { amount: parsedText(parseAmount), currency: parsedText(code(/^[A-Za-z]{3}$/, 'currency_format')) };
+
+export const paymentSchema = group({ invoiceNo: optionalText(LIMITS.code), ...money });
 
 /** An answer may carry a value, a comment or both. Its value is judged against its item later. */
 const answer = form({
@@ -141,7 +140,10 @@ export const attachSchema = form({
   taskId,
   itemId: optionalText(3 * LIMITS.code),
   attempt: whole(1).nullable(),
-  purpose: choice(ATTACHMENT_PURPOSES)
+  purpose: choice(ATTACHMENT_PURPOSES),
+  /** For the purpose `claim`: the damage case. */
+  inspectionId: id(),
+  reckonedAt
 });
 
 export const findingSchema = form({
@@ -151,10 +153,18 @@ export const findingSchema = form({
   attachmentIds
 });
 
+const optionalDay = () =>
+  day()
+    .transform((value: unknown) => value || null)
+    .nullable();
+
 export const inspectSchema = form({
   ...create,
   taskId,
   attempt,
+  reckonedAt,
+  kind: choice(REPORT_KINDS),
+  deliveredOn: optionalDay(),
   condition: choice(CONDITIONS).required(REQUIRED),
   receiverName: requiredText(),
   notes: optionalText(LIMITS.notes),
@@ -213,7 +223,12 @@ export const newsReportSchema = form({
   reason: optionalText(LIMITS.notes),
   category,
   inspectionId: id(),
-  findings: list(form({ kind: choice(FINDING_KINDS).required(REQUIRED), place: text() }), LIMITS.findings)
+  findings: list(form({ kind: choice(FINDING_KINDS).required(REQUIRED), place: text() }), LIMITS.findings),
+  report: choice(REPORT_KINDS),
+  refused: flag(),
+  wrongSerial: optionalText(),
+  checks: list(requiredText(LIMITS.line * 2), LIMITS.templateItems),
+  mismatch: flag()
 });
 
 export const badNewsSchema = form({ reports: list(newsReportSchema, LIMITS.badNewsReports).required(REQUIRED) });
@@ -225,10 +240,17 @@ export const decisionSchema = noteSchema.shape({ decision: choice(DAMAGE_DECISIO
 export const claimSchema = form({
   ...write,
   was: valuesSeen(),
-  carrierToldOn: day()
-    .transform((value: unknown) => value || null)
-    .nullable(),
-  claimReference: optionalText()
+  reckonedAt,
+  carrierToldOn: optionalDay(),
+  claimReference: optionalText(),
+  ...money,
+  amountBasis: optionalText(LIMITS.paragraph),
+  filedOn: optionalDay(),
+  acknowledgedOn: optionalDay(),
+  paidOn: optionalDay(),
+  recovered: money.amount,
+  deniedOn: optionalDay(),
+  droppedOn: optionalDay()
 });
 
 export const openItemSchema = form({ ...create, text: requiredText(LIMITS.paragraph), attachmentIds });

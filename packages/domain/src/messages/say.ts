@@ -25,16 +25,27 @@ export const sayAnswer = (item: AnsweredQuestion, language?: Language, decimal?:
 export const sayLimits = (item: Question, language: Language = 'en', decimal: Decimal = String) =>
   ITEM_KIND_RULES[item.kind].sayLimits(item, { language, decimal });
 
+/** The first thing that a reader of a damage report must know. */
+function headlineOf({ refused, wrongSerial, mismatch, report = 'arrival', findings = [] }: ReportedNews) {
+  if (refused) return 'refused';
+  if (wrongSerial) return 'wrong_oven';
+  if (mismatch) return 'mismatch';
+  const isOnlyShort = findings.length > 0 && findings.every(({ kind }) => kind === 'short');
+  return isOnlyShort && report === 'arrival' ? 'short' : report;
+}
+
 export function sayNews(news: ReportedNews, language: Language = 'en'): string {
-  const { kind, stage, reporter, answer, findings = [], reason } = news;
+  const { kind, stage, reporter, answer, findings = [], checks = [], wrongSerial, reason } = news;
   const parts = [
+    kind === 'damage' && compose(`news.damage.${headlineOf(news)}`, {}, language),
+    wrongSerial && compose('news.label', { scanned: wrongSerial }, language),
     answer && `${answer.label}: ${sayAnswer(answer, language)}`,
     ...findings.map((finding) => [term('finding', finding.kind, language), finding.place].filter(Boolean).join(': ')),
+    ...checks.map((label) => compose('news.check', { label }, language)),
     reason
   ];
   const what = parts.filter(Boolean).join('. ');
-  const key = kind === 'damage' && !what ? 'damage_alone' : kind;
-  return compose(`news.${key}`, { name: reporter, stage, what }, language);
+  return kind === 'damage' ? what : compose(`news.${kind}`, { name: reporter, stage, what }, language);
 }
 
 export const sayHold = ({ reason, news }: Pick<Hold, 'reason' | 'news'>, language: Language = 'en') =>

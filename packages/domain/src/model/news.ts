@@ -1,4 +1,4 @@
-import type { Category, FINDING_KINDS, Instant, ItemKind, NewsKind, Stage } from './vocabulary';
+import type { Category, FINDING_KINDS, Instant, ItemKind, NewsKind, ReportKind, Stage } from './vocabulary';
 
 /** Something that a person found wrong with an oven. It can be read without the task or checklist that it was for. */
 export interface BadNews {
@@ -13,6 +13,13 @@ export interface BadNews {
   category?: Category | null;
   inspectionId?: string;
   findings?: { kind: (typeof FINDING_KINDS)[number]; place?: string }[];
+  /** What else a damage report says: see `DamageCase`. */
+  report?: ReportKind;
+  refused?: boolean;
+  wrongSerial?: string | null;
+  checks?: string[];
+  /** The oven arrived sound, but is not what was ordered. */
+  mismatch?: boolean;
 }
 
 export interface ReportedNews extends BadNews {

@@ -41,8 +41,15 @@ export interface Colleague {
 export interface FactorySettings {
   /** Printed on documents. */
   companyName: string;
+  /** Where a carrier sends its answer to a claim. */
+  companyAddress: string;
   /** Business days after delivery within which the carrier must be told of damage. */
   claimBusinessDays: number;
+  /** Months after delivery within which a claim must be filed. */
+  claimFilingMonths: number;
+  /** Days after filing within which the carrier should acknowledge a claim, and then pay or deny it. */
+  claimAcknowledgeDays: number;
+  claimAnswerDays: number;
   /** The IANA zone in which days and weeks are counted and documents print times. */
   timeZone: string;
 }

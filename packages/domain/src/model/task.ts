@@ -9,6 +9,7 @@ import type {
   Instant,
   Language,
   Person,
+  ReportKind,
   SEVERITIES,
   Stage,
   Stamp,
@@ -25,8 +26,10 @@ export interface Attachment {
   attempt: number;
   purpose: AttachmentPurpose;
   by: Person;
-  /** The dealer whose photo this is. */
+  /** The dealer who took it, or whose report cites it. */
   dealerId: string | null;
+  /** For the purpose `claim`: the damage case whose claim it supports. */
+  inspectionId?: string;
   doneAt: Instant;
   uploadedAt: Instant;
   /** Still on the phone. */
@@ -44,7 +47,12 @@ export interface Shipment {
   carrier: string;
   trackingNo: string;
   dispatchedAt: Instant | null;
+  /** The earliest time that anyone has shown. */
   deliveredAt: Instant | null;
+  /** Set where only the day is known, because a report stated it. `deliveredAt` is then some time on that day. */
+  deliveredOn?: Day;
+  /** Set while the receiver's refusal stands. The oven is then still with the carrier. */
+  refusedAt?: Instant;
   deliveryStatus: DeliveryStatus;
 }
 
@@ -72,6 +80,9 @@ export interface Inspection {
   id: string;
   taskId: string;
   dealerId: string | null;
+  kind: ReportKind;
+  /** The delivery day, where its author stated it. */
+  deliveredOn?: Day;
   condition: (typeof CONDITIONS)[number];
   notes: string;
   receiverName: string;
@@ -85,9 +96,9 @@ export interface Inspection {
   /** The receiver refused the delivery. */
   refused: boolean;
   scannedSerial: string | null;
-  /** Damage found after an earlier report or on uncrating. */
+  /** Damage, in a report of the kind `hidden`. */
   concealed: boolean;
-  /** Damage reported after the day by which the carrier had to be told. */
+  /** The report was made after the day by which the carrier had to be told. */
   late: boolean;
   /** Filed by the factory for the receiver. */
   onBehalf: boolean;
@@ -234,9 +245,21 @@ export type TaskRow = Pick<
   | 'version'
 > & { held: boolean };
 
-/** The day by which the carrier must be told, and what was done about it. */
+/** What is asked of the carrier, and how far that has got. Only Shipping and admins are sent the sums. */
 export interface Claim {
   tellCarrierBy: Day;
   carrierToldOn: Day | null;
   claimReference: string | null;
+  filedOn: Day | null;
+  acknowledgedOn: Day | null;
+  paidOn: Day | null;
+  deniedOn: Day | null;
+  /** When the factory decided not to claim, or not to go on. */
+  droppedOn: Day | null;
+  amount?: string | null;
+  currency?: string | null;
+  /** How the amount is made up. */
+  amountBasis?: string | null;
+  /** In the claim's currency. */
+  recovered?: string | null;
 }

@@ -1,6 +1,6 @@
 import type { ReportedNews } from './news';
 import type { Claim, DeliveryStatus, Finding, Reach, Task } from './task';
-import type { DamageDecision, Fuel, Instant, Person, Stage, Stamp, Status } from './vocabulary';
+import type { DamageDecision, Day, Fuel, Instant, Person, ReportKind, Stage, Stamp, Status } from './vocabulary';
 
 /** Who approved a stage, and when. */
 export interface Finish {
@@ -52,11 +52,26 @@ export interface Hold extends Stamp {
   released: (Stamp & { note: string; landed?: boolean }) | null;
 }
 
-/** A damaged inspection and what came of it. Its id is the inspection's. */
+/** A report that held its oven, and what came of it. Its id is the inspection's. */
 export interface DamageCase extends Claim, Stamp {
   id: string;
   dealerId: string | null;
   holdId: string;
+  kind: ReportKind;
+  /** False where the oven arrived sound but is not what was ordered. There is then nothing to claim. */
+  damaged: boolean;
+  /** The Shipping attempt that it was made on. */
+  attempt: number;
+  /** That shipment's carrier and tracking number. Only for those who open the Shipping task. */
+  carrier?: string;
+  trackingNo?: string;
+  dispatchedOn: Day;
+  /** The day of the delivery, or of its refusal. The carrier's periods run from it. */
+  deliveredOn: Day;
+  /** The label that was scanned, if it was another oven's. */
+  wrongSerial: string | null;
+  /** The report's checks that were answered No and rule out a sound delivery. */
+  checks: string[];
   notes: string;
   findings: Finding[];
   attachmentIds: string[];
@@ -66,8 +81,12 @@ export interface DamageCase extends Claim, Stamp {
   decision: (Stamp & { type: DamageDecision; note: string }) | null;
   /** Who last changed the claim. */
   claimBy?: Person;
-  /** When an "ok" inspection followed a decision to repair. */
+  /** When the check after its repair found the oven sound. */
   reinspectedAt: Instant | null;
+  /** When its hold ended. */
+  releasedAt: Instant | null;
+  /** Its shipment has ended, because the oven went back to test. */
+  sentBack: boolean;
 }
 
 /** A point left open at the site: an optional No, or one that the technician added. */
@@ -85,6 +104,8 @@ export interface Delivery {
   status: DeliveryStatus;
   dispatchedAt: Instant | null;
   deliveredAt: Instant | null;
+  /** Set while the receiver's refusal stands. */
+  refusedAt?: Instant;
   /** Only for those who open the Shipping task. */
   trackingNo?: string;
 }
@@ -106,6 +127,8 @@ export interface Unit {
   /** The open holds. */
   holds: Hold[];
   releasedHolds: Hold[];
+  /** Tells a dealer, who is sent no holds, that a dispatched oven has one. It is never stored. Ask `isHeld`. */
+  held?: true;
   damageCases: DamageCase[];
   openItems: OpenItem[];
   /** It has had a verdict: it cannot be deleted, and its serial, model and fuel are locked. */

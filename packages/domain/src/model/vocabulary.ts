@@ -24,9 +24,9 @@ export type PhotoRule = (typeof PHOTO_RULES)[number];
 
 /**
  * What an answer feeds: the search for ovens by instrument or by a part's serial or lot, the names of those trained on a
- * handover, or, in a delivery inspection, a No that means damage.
+ * handover, or, in a delivery inspection, a No that means damage, or that the oven is not what was ordered.
  */
-export const ITEM_USES = ['instruments', 'part', 'trained', 'damage'] as const;
+export const ITEM_USES = ['instruments', 'part', 'trained', 'damage', 'order'] as const;
 export type ItemUse = (typeof ITEM_USES)[number];
 
 export const ACTIONS = [
@@ -67,6 +67,9 @@ export const ACTION_CATEGORIES = {
 export type Category = (typeof ACTION_CATEGORIES)[keyof typeof ACTION_CATEGORIES][number];
 
 export const CONDITIONS = ['ok', 'damaged'] as const;
+/** What a report's author meant it as: the check at the dock, what was found since, or the check after a repair. */
+export const REPORT_KINDS = ['arrival', 'hidden', 'after_repair'] as const;
+export type ReportKind = (typeof REPORT_KINDS)[number];
 export const FINDING_KINDS = ['damaged', 'short', 'wrong_oven'] as const;
 export const SEVERITIES = ['minor', 'major', 'unusable'] as const;
 export const DAMAGE_DECISIONS = ['accept', 'repair', 'return'] as const;
@@ -74,7 +77,7 @@ export type DamageDecision = (typeof DAMAGE_DECISIONS)[number];
 
 /** The guided shots of a damage report. Any one photo is enough to file it. */
 export const SHOTS = ['crate', 'closeup', 'label', 'receipt'] as const;
-export const ATTACHMENT_PURPOSES = ['photo', 'signature', ...SHOTS] as const;
+export const ATTACHMENT_PURPOSES = ['photo', 'signature', ...SHOTS, 'claim'] as const;
 export type AttachmentPurpose = (typeof ATTACHMENT_PURPOSES)[number];
 
 export const LANGUAGES = ['en', 'es'] as const;

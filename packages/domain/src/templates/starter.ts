@@ -1,3 +1,4 @@
+import { CLAIM_SETTINGS } from '../claims';
 import { parse } from '../input';
 import type { FactorySettings, Instant, Template } from '../model';
 import { digestOf } from '../text';
@@ -21,6 +22,6 @@ export const newerStarters = (inForce: readonly Template[], now: Instant): Templ
 
 export const starterSettings = (timeZone: string): FactorySettings => ({
   companyName: '',
-  claimBusinessDays: 5,
+  ...CLAIM_SETTINGS,
   timeZone
 });

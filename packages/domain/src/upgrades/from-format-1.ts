@@ -11,8 +11,12 @@ import {
   type TemplateRef,
   type Unit
 } from '../model';
+import { sharedWithDealer } from '../damage';
 import { lastEditorOf } from '../refusal';
 import { stallOf } from '../workflow/stall';
+import { caseFromFormat1, kindOfReport, withOrderCheck } from './deliveries-1';
+
+export { settingsFromFormat1, withOrderCheck } from './deliveries-1';
 
 type OldHandover = Omit<Handover, 'statementFormat'>;
 type WithOldHandover<T> = Omit<T, 'handover'> & { handover?: OldHandover | null };
@@ -43,11 +47,14 @@ export function taskFromFormat1(
     template: records.template && { ...records.template, starter: wasStarter(records.template) },
     items: upgradeItems(records.items),
     ...(records.inspections && {
-      inspections: records.inspections.map(({ items, ...report }) => ({
+      attachments: sharedWithDealer(records.attachments, records.inspections),
+      inspections: records.inspections.map((report, index, reports) => ({
         ...report,
-        items: upgradeItems(items, () => ({ by: report.by, doneAt: report.doneAt }))
+        kind: kindOfReport(report, index, reports),
+        items: upgradeItems(report.items, () => ({ by: report.by, doneAt: report.doneAt }))
       }))
     }),
+    ...(records.inspectionItems && { inspectionItems: withOrderCheck(records.inspectionItems) }),
     ...(handover !== undefined && { handover: handover && { ...handover, statementFormat: 1 } })
   });
   return { ...upgradeRecords(task), attempts: task.attempts.map(upgradeRecords), fieldsBy: {} };
@@ -73,11 +80,13 @@ function finishOf(task: Task | TaskOfFormat1, markedDeliveredBy?: Person): Finis
 /**
  * @param tasks those of the unit's tasks that are at hand.
  * @param markedDeliveredBy who last tapped Mark delivered, where history has it.
+ * @param timeZone the factory's. A phone may leave it out, since its copy lasts only until it has reloaded its cache.
  */
 export function unitFromFormat1(
   unit: Unit,
   tasks: readonly (Task | TaskOfFormat1)[],
-  markedDeliveredBy?: Person
+  markedDeliveredBy?: Person,
+  timeZone = 'UTC'
 ): Unit {
   const stages: Unit['stages'] = {};
   for (const stage of STAGES) {
@@ -92,7 +101,9 @@ export function unitFromFormat1(
       ...(finished && { finished })
     };
   }
-  const shipment = tasks.find((task) => task.shipment)?.shipment;
+  const shipping = tasks.find((task) => task.shipment);
+  const shipment = shipping?.shipment;
   const delivery = unit.delivery && shipment ? { ...unit.delivery, trackingNo: shipment.trackingNo } : unit.delivery;
-  return { ...unit, stages, delivery };
+  const damageCases = unit.damageCases.map((damage) => caseFromFormat1(damage, unit, shipping, timeZone));
+  return { ...unit, stages, delivery, damageCases };
 }

@@ -1,4 +1,5 @@
 import type { Action } from '../api/commands';
+import { dayOf } from '../calendar';
 import type { NoticeCode } from '../messages';
 import {
   ACTION_CATEGORIES,
@@ -10,12 +11,12 @@ import {
   type NewsKind,
   type Payment,
   type Role,
-  type Shipment,
   type Stage,
   type Task,
   type Unit
 } from '../model';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
+import { changeShipment, deliver } from './delivery';
 import type { UnitUpdate } from './unit-update';
 import { checklistBlockers, gateBlockers, missing, type AtGate } from './gate';
 import { approve, blankReport, freeze, openNext, prepare, recordCalibration, reopenTest } from './lifecycle';
@@ -39,6 +40,8 @@ interface ActionRule {
   logsRefusal?: true;
   /** Why the task, as it stands, does not take this action at all. */
   unavailable(task: Task, unit: Unit): Obstacle | null;
+  /** Although the task is past it, it was made earlier and still has something to add. */
+  stillCounts?(update: UnitUpdate, task: Task): boolean;
   /** What must be put right first. */
   blockers?(unit: Unit, task: Task, at: AtGate): Obstacle[];
   /** The field name under which a reason is required. */
@@ -69,11 +72,6 @@ function rejectTask(
   update.notify(notice, { stage, detail: why.reason, roles: ['admin', ...also], userIds: authorId ? [authorId] : [] });
 }
 
-export function changeShipment(update: UnitUpdate, changes: Partial<Shipment>): void {
-  const { shipment } = update.task('shipping');
-  if (shipment) update.revise('shipping', { shipment: { ...shipment, ...changes } });
-}
-
 export function changePayment(update: UnitUpdate, changes: Partial<Payment>): void {
   const { payment } = update.task('accounting');
   if (payment) update.revise('accounting', { payment: { ...payment, ...changes } });
@@ -90,12 +88,11 @@ export function reopenPayment(update: UnitUpdate): void {
   update.notify('payment_reopened', { stage: 'accounting', roles: ['accounting', 'shipping'] });
 }
 
-/** Mark delivered or an inspection, whichever comes first, approves Shipping and opens Installation. */
-export function deliver(update: UnitUpdate): void {
-  changeShipment(update, { deliveryStatus: 'delivered', deliveredAt: update.stamp.doneAt });
-  approve(update, 'shipping');
-  openNext(update, 'shipping');
-}
+/** A refused oven can be delivered again only once the factory has decided what is to become of it. */
+const refusalStands = ({ damageCases, delivery }: Unit): Obstacle | null =>
+  delivery?.refusedAt && damageCases.some(({ refused, decision }) => refused && !decision)
+    ? { code: 'delivery_refused' }
+    : null;
 
 export const ACTION_RULES: Record<ActionType, ActionRule> = {
   pass: {
@@ -192,9 +189,13 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
   },
   deliver: {
     covers: 'nothing',
-    unavailable: (task) => closed(task) ?? (task.sealed ? null : { code: 'not_dispatched' }),
+    unavailable: (task, unit) => closed(task) ?? (task.sealed ? refusalStands(unit) : { code: 'not_dispatched' }),
+    stillCounts({ stamp, context: { settings } }, { shipment }) {
+      const known = shipment?.deliveredAt;
+      return Boolean(known && dayOf(stamp.doneAt, settings.timeZone) < dayOf(known, settings.timeZone));
+    },
     audience: 'dealer',
-    apply: deliver
+    apply: (update) => deliver(update)
   },
   complete: {
     covers: 'everything',
@@ -248,7 +249,7 @@ export function act(update: UnitUpdate, stage: Stage, { type, reason = null, cat
   const task = update.task(stage);
   if (!STAGE_RULES[stage].steps.includes(type)) throw refuse('wrong_stage', { stage });
   const unavailable = rule.unavailable(task, update.unit);
-  if (unavailable) assertClear([unavailable]);
+  if (unavailable && !rule.stillCounts?.(update, task)) assertClear([unavailable]);
   if (rule.needs && !reason) throw invalidField('action.reason', 'required', { field: rule.needs });
   if (category && !categoriesOf(type).includes(category)) throw invalidField('action.category', 'invalid');
   assertClear(rule.blockers?.(update.unit, task, update.context) ?? []);

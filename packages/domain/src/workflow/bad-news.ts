@@ -2,6 +2,7 @@
 import type { Answer, Body, Command } from '../api/commands';
 import { stageIn } from '../api/commands';
 import { isFailing, parseAnswer, wouldFail } from '../checklist';
+import { checksAgainst, mismatchesIn, wrongSerialOf } from '../damage';
 import { STAGE_RULES, type BadNews, type ChecklistItem, type NewsKind, type Task, type UnitFile } from '../model';
 import { ACTION_RULES } from './actions';
 import { recordsOfAttempt } from './lifecycle';
@@ -11,21 +12,35 @@ export const photoIdsIn = (report: Body<'inspect'>) => [
   ...new Set([report, ...(report.findings ?? [])].flatMap((part) => part.attachmentIds ?? []))
 ];
 
-type Damage = Pick<Body<'inspect'>, 'notes' | 'findings' | 'doneAt'>;
+type Report = Pick<
+  Body<'inspect'>,
+  'kind' | 'condition' | 'notes' | 'findings' | 'doneAt' | 'refused' | 'scannedSerial'
+>;
 
-export const damageNews = (
+export function damageNews(
   inspectionId: string,
   attempt: number,
-  { notes, findings = [], doneAt }: Damage
-): BadNews => ({
-  kind: 'damage',
-  stage: 'shipping',
-  attempt,
-  doneAt,
-  inspectionId,
-  reason: notes || null,
-  findings: findings.map(({ kind, place }) => ({ kind, place }))
-});
+  { kind, condition, notes, findings = [], doneAt, refused, scannedSerial }: Report,
+  items: readonly ChecklistItem[],
+  serial: string | undefined
+): BadNews {
+  const wrongSerial = serial && wrongSerialOf(serial, scannedSerial);
+  const checks = checksAgainst(items);
+  return {
+    kind: 'damage',
+    stage: 'shipping',
+    attempt,
+    doneAt,
+    inspectionId,
+    reason: notes || null,
+    findings: findings.map((finding) => ({ kind: finding.kind, place: finding.place })),
+    ...(kind && { report: kind }),
+    ...(refused && { refused }),
+    ...(wrongSerial && { wrongSerial }),
+    ...(checks.length > 0 && { checks }),
+    ...(condition === 'ok' && { mismatch: true })
+  };
+}
 
 export function answerNews(
   about: Pick<BadNews, 'stage' | 'attempt' | 'doneAt'>,
@@ -57,18 +72,31 @@ function newsInAnswers(about: Pick<BadNews, 'stage' | 'attempt' | 'doneAt'>, ans
   });
 }
 
+function newsInReport({ id, body }: Command<'inspect'>, attempt: number, find: ItemFinder, serial?: string) {
+  const lastWords = new Map(
+    body.answers?.flatMap(({ itemId, value }) => (value === undefined ? [] : [[itemId, value]]))
+  );
+  const items = [...lastWords].flatMap(([itemId, value]) => {
+    const item = find(itemId, attempt);
+    return item ? { ...item, value: parseAnswer(item, value).value ?? null } : [];
+  });
+  const isNews = body.condition === 'damaged' ? photoIdsIn(body).length > 0 : mismatchesIn(items).length > 0;
+  return isNews ? [{ news: damageNews(id, attempt, body, items, serial), superseded: false }] : [];
+}
+
 /**
  * The bad news in a command. A Fail with no reason, or a damage report with no photo, is a form that is not finished:
  * its sender is told so at once, and it is not news yet.
  * @param attemptInHand the attempt that the command is for if it names none.
+ * @param serial the oven's, to tell whether a report scanned another's label.
  */
-export function badNewsIn(command: Command, attemptInHand: number, find: ItemFinder): NewsInEdit[] {
+export function badNewsIn(command: Command, attemptInHand: number, find: ItemFinder, serial?: string): NewsInEdit[] {
   const stage = stageIn(command);
   if (!stage) return [];
   if (command.type === 'inspect') {
-    const { body } = command;
-    if (body.condition !== 'damaged' || !photoIdsIn(body).length || !STAGE_RULES[stage].delivers) return [];
-    return [{ news: damageNews(command.id, body.attempt ?? attemptInHand, body), superseded: false }];
+    return STAGE_RULES[stage].delivers
+      ? newsInReport(command, command.body.attempt ?? attemptInHand, find, serial)
+      : [];
   }
   if (command.type !== 'answer' && command.type !== 'editTask') return [];
 

@@ -1,12 +1,16 @@
 import { attachmentsOf, inspectionsOf, viewTaskWithPayment, viewUnit } from '../access';
 import { stageIn, type Command, type UnitCommandType } from '../api';
-import { STAGE_RULES, type Actor, type Stage, type Task, type UnitFile } from '../model';
+import { STAGE_RULES, type Actor, type Instant, type Stage, type Task, type UnitFile } from '../model';
 import { notFound, refuse } from '../refusal';
 import { answer } from './answers';
 import { assign } from './assignment';
+import { cratedAt, leftAt } from './believed-time';
+import { recordClaim } from './claims';
+import { decideDamage } from './damage-cases';
 import { handover } from './handover';
 import { hold, releaseHold, sendBack } from './holds';
-import { decideDamage, inspect, recordClaim } from './inspections';
+import { inspect } from './inspections';
+import { recordsOfAttempt } from './lifecycle';
 import { addOpenItem, closeOpenItem } from './open-items';
 import { attach, detach } from './photos';
 import { editTask } from './task-edits';
@@ -26,6 +30,11 @@ export interface CommandRule<T extends UnitCommandType> {
   result(aftermath: Aftermath): object | null | undefined;
   /** It reads and changes only the task that it names, so storage need load no other, and no templates. */
   staysOnTask?(command: Command<T>): boolean;
+  /**
+   * For a command whose time a carrier may be shown: the time before which it cannot have been made. Other commands
+   * keep their phone's own time, since that is what matches bad news with its edit.
+   */
+  stepBefore?(file: UnitFile, command: Command<T>): Instant | undefined;
 }
 
 /** Creating and deleting have no unit to change, so `execute` does those itself. */
@@ -47,6 +56,18 @@ const theHold = ({ id, unit }: Aftermath) => named(id, [...unit.holds, ...unit.r
 const theOpenItem = ({ id, unit }: Aftermath) => named(id, unit.openItems);
 const theDamageCase = (aftermath: Aftermath) => named(aftermath.id, theUnit(aftermath).damageCases);
 const always = () => true;
+const sinceCreation = ({ unit }: UnitFile) => unit.createdAt;
+
+function sinceDispatch({ unit, tasks: { shipping } }: UnitFile, { body }: Command<'inspect' | 'editTask'>) {
+  const records = shipping && recordsOfAttempt(shipping, body.attempt ?? shipping.attempt);
+  return records && leftAt(unit, records);
+}
+
+function beforeAction(file: UnitFile, command: Command<'editTask'>): Instant | undefined {
+  const type = command.body.action?.type;
+  if (type === 'dispatch') return cratedAt(file);
+  return type === 'deliver' ? sinceDispatch(file, command) : undefined;
+}
 
 export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   editUnit: { apply: editUnit, result: theUnit },
@@ -57,12 +78,18 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   addOpenItem: { apply: addOpenItem, result: theOpenItem },
   closeOpenItem: { apply: closeOpenItem, result: theOpenItem },
   answer: { apply: onTask(answer), result: theTask, staysOnTask: always },
-  editTask: { apply: onTask(editTask), result: theTask, staysOnTask: ({ body }) => !body.action },
+  editTask: {
+    apply: onTask(editTask),
+    result: theTask,
+    staysOnTask: ({ body }) => !body.action,
+    stepBefore: beforeAction
+  },
   assign: { apply: onTask(assign), result: theTask, staysOnTask: always },
   attach: {
     apply: onTask(attach),
     result: ({ id, task }) => task && named(id, attachmentsOf(task)),
-    staysOnTask: always
+    staysOnTask: always,
+    stepBefore: sinceCreation
   },
   detach: { apply: detach, result: () => null },
   inspect: {
@@ -70,9 +97,10 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
       if (!STAGE_RULES[stage].delivers) throw refuse('wrong_stage', { stage });
       inspect(update, command);
     }),
-    result: ({ id, task }) => task && named(id, inspectionsOf(task))
+    result: ({ id, task }) => task && named(id, inspectionsOf(task)),
+    stepBefore: sinceDispatch
   },
-  decideDamage: { apply: decideDamage, result: theDamageCase },
-  recordClaim: { apply: recordClaim, result: theDamageCase },
+  decideDamage: { apply: decideDamage, result: theDamageCase, stepBefore: sinceCreation },
+  recordClaim: { apply: recordClaim, result: theDamageCase, stepBefore: sinceCreation },
   handover: { apply: onTask(handover), result: ({ task }) => task?.handover }
 };

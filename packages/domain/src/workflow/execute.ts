@@ -2,6 +2,7 @@ import { canOpen, canSeeUnit } from '../access';
 import { COMMANDS, mayCall, stageIn, type Command, type NewsReport, type UnitCommand } from '../api';
 import { STAGES, type Actor, type Stage, type UnitFile } from '../model';
 import { forbidden, notFound, Refusal, refuse } from '../refusal';
+import { believedTime } from './believed-time';
 import { theUnit, UNIT_COMMAND_RULES, type ChangeType, type CommandRule } from './command-rules';
 import type { Context } from './context';
 import { liftLandedHolds, takeBadNews } from './news-holds';
@@ -37,7 +38,9 @@ export function authorize(actor: Actor, file: UnitFile | null, command: Command)
 }
 
 function change(file: UnitFile, command: Command<ChangeType>, context: Context): Execution {
-  const update = new UnitUpdate(file, { ...context, made: command.body }, command.body.doneAt);
+  const dated = { ...context, made: command.body };
+  const stepBefore = ruleOf(command).stepBefore?.(file, command);
+  const update = new UnitUpdate(file, dated, stepBefore ? believedTime(dated, stepBefore) : command.body.doneAt);
   ruleOf(command).apply(update, command);
   liftLandedHolds(update);
   const refusal = update.declined;

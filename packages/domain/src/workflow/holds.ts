@@ -1,4 +1,6 @@
 import type { Command } from '../api/commands';
+import { awaitsReinspection } from '../damage';
+import type { NoticeCode } from '../messages';
 import { STAGE_RULES, STAGES, type DamageCase, type Hold, type Role, type Unit } from '../model';
 import { holdOfGroup } from '../recall';
 import { notFound, refuse } from '../refusal';
@@ -16,11 +18,19 @@ type NewHold = Pick<Hold, 'id' | 'reason' | 'source' | 'attachmentIds' | 'news' 
 export const everHeld = (unit: Unit, id: string) =>
   [...unit.holds, ...unit.releasedHolds].some((hold) => hold.id === id);
 
-export function announceHold(update: UnitUpdate, { reason: detail, news, source }: NewHold): void {
+function damageNotice({ news }: NewHold): NoticeCode {
+  if (news?.refused) return 'delivery_refused';
+  if (news?.wrongSerial) return 'wrong_oven';
+  if (news?.mismatch) return 'not_as_ordered';
+  return news?.report && news.report !== 'arrival' ? 'damage_found' : 'damaged';
+}
+
+export function announceHold(update: UnitUpdate, hold: NewHold): void {
+  const { reason: detail, news, source } = hold;
   const roles: Role[] = ['admin', ...rolesAtWork(update.unit)];
   update.log('held', { detail, news });
-  if (source === 'damage') update.notify('damaged', { detail, news, roles: [...roles, 'shipping'] });
-  else update.notify('held', { detail, news, roles });
+  if (source !== 'damage') return update.notify('held', { detail, news, roles });
+  update.notify(damageNotice(hold), { detail, news, roles: [...roles, 'shipping'], dealerId: update.unit.dealerId });
 }
 
 export function placeHold(update: UnitUpdate, hold: NewHold): void {
@@ -50,6 +60,8 @@ export function liftHold(update: UnitUpdate, id: string, note: string, landed = 
   if (landed) return update.log('news_landed', { detail: open.reason, news: open.news });
   update.log('released', { detail: note });
   update.notify('released', { detail: note, roles: rolesAtWork(update.unit) });
+  const damage = update.unit.damageCases.find(({ holdId }) => holdId === id);
+  if (damage) changeDamageCase(update, damage.id, { releasedAt: update.stamp.at });
 }
 
 export function changeDamageCase(update: UnitUpdate, id: string, changes: Partial<DamageCase>): void {
@@ -57,13 +69,13 @@ export function changeDamageCase(update: UnitUpdate, id: string, changes: Partia
   update.changeUnit({ damageCases });
 }
 
-export const awaitsReinspection = (damage: DamageCase) => damage.decision?.type === 'repair' && !damage.reinspectedAt;
-
 /** Releasing a damage hold with no decision accepts the damage. The note stays inside the factory. */
 export function releaseHold(update: UnitUpdate, { id, body: { note } }: Command<'releaseHold'>): void {
   const damage = update.unit.damageCases.find(({ holdId }) => holdId === id);
   liftHold(update, id, note);
-  if (damage && awaitsReinspection(damage) && update.unit.delivery) throw refuse('needs_reinspection');
+  if (damage && awaitsReinspection(damage)) throw refuse('needs_reinspection');
+  const { holds, delivery, dealerId } = update.unit;
+  if (!holds.length && delivery?.dispatchedAt) update.notify('cleared', { dealerId });
   if (damage && !damage.decision) {
     const type = update.unit.delivery ? 'accept' : 'return';
     changeDamageCase(update, damage.id, { decision: { ...update.stamp, type, note: '' } });
@@ -71,6 +83,18 @@ export function releaseHold(update: UnitUpdate, { id, body: { note } }: Command<
 }
 
 export const canSendBack = (unit: Unit) => unit.stages.production?.status === 'approved';
+
+/**
+ * A repair on site is overtaken by the factory's own test, so its hold ends. A case that nobody has decided keeps its
+ * hold, since whoever sent the oven back may not have seen it.
+ */
+function endShipmentCases(update: UnitUpdate, note: string): void {
+  for (const { id, holdId, decision, releasedAt, sentBack } of update.unit.damageCases) {
+    if (sentBack) continue;
+    changeDamageCase(update, id, { sentBack: true });
+    if (decision?.type === 'repair' && !releasedAt) liftHold(update, holdId, note);
+  }
+}
 
 /** Opens a new Production attempt. Later tasks are frozen and leave their queues. The payment stands. */
 export function sendBack(update: UnitUpdate, note: string): void {
@@ -87,6 +111,7 @@ export function sendBack(update: UnitUpdate, note: string): void {
       attempt: task.attempt + 1
     });
   }
+  endShipmentCases(update, note);
   reopenTest(update, note);
   update.annotate('production', { assigneeId: null, assigneeName: null, createdAt: update.stamp.at });
 }

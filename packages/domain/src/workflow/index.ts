@@ -1,13 +1,14 @@
 export { ACTION_RULES, categoriesOf, isClosed, isDispatched, takesAction } from './actions';
 export { canBeAssigned } from './assignment';
 export { badNewsIn, photoIdsIn } from './bad-news';
+export { assertClaim } from './claims';
 export { stampOf, type Context } from './context';
 export * from './execute';
 export { fuelRequired, needsFuel } from './fuel';
 export { gateBlockers, type AtGate } from './gate';
 export { handoverBlockers, voidReasons } from './handover';
-export { awaitsReinspection, canSendBack } from './holds';
-export { CLAIM_FIELDS, hasChecklist, isFirstReport, reportGaps, signsOfDamage } from './inspections';
+export { canSendBack } from './holds';
+export { hasChecklist, isFirstReport, reportGaps, signsOfDamage } from './inspections';
 export { followsSendBack, recordsOfAttempt } from './lifecycle';
 export { canDetach } from './photos';
 export { newerListFor, renewTest } from './refit';

@@ -1,30 +1,29 @@
-import { canSeeAttachment, canSeeInspection, inspectionsOf } from '../access';
+import { canSeeAttachment, inspectionsOf } from '../access';
 import type { Body, Command } from '../api/commands';
-import { assertNotFuture, claimDeadline, dayOf, latestDayAt } from '../calendar';
-import { applyAnswers, gapsIn, isFailing, isNo } from '../checklist';
+import { assertNotFuture, dayOf, latestDayAt, startOf } from '../calendar';
+import { applyAnswers, gapsIn, isNo } from '../checklist';
+import { damageIn, mismatchesIn, sharedWithDealer, wrongSerialOf } from '../damage';
 import { attachmentUrl } from '../ids';
-import { mergeFields } from '../merge';
-import { sayNews } from '../messages';
-import type { Attempt, ChecklistItem, DamageCase, Day, Inspection, Task } from '../model';
-import { assertClear, conflict, invalidField, notFound, refuse, type Obstacle } from '../refusal';
-import { digestOf, sameName } from '../text';
-import { changeShipment, deliver } from './actions';
+import type { Attempt, ChecklistItem, Day, Inspection, ReportKind, Task } from '../model';
+import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import { timeBoundsOf } from './answers';
-import { damageNews, photoIdsIn } from './bad-news';
-import { awaitsReinspection, canSendBack, changeDamageCase, liftHold, placeHold, sendBack } from './holds';
+import { photoIdsIn } from './bad-news';
+import { leftAt } from './believed-time';
+import { openDamageCase, recordRepairCheck, repairsAwaited } from './damage-cases';
+import { changeRecords, changeShipment, deliver, refuseDelivery, showArrival, type Arrival } from './delivery';
 import { blankReport, recordsOfAttempt } from './lifecycle';
 import type { UnitUpdate } from './unit-update';
 
 type Seen = Pick<Body<'inspect'>, 'refused' | 'scannedSerial'> & { findings?: readonly unknown[] };
+type Shipped = Task | Attempt;
+
+const HALF_A_DAY_MS = 12 * 3_600_000;
 
 /** Whatever in a report rules out "ok". */
 export function signsOfDamage(serial: string, items: readonly ChecklistItem[], seen: Seen): Obstacle[] {
-  const signs = items
-    .filter((item) => isFailing(item) || (item.use === 'damage' && isNo(item)))
-    .map(({ id, label }): Obstacle => ({ code: 'not_ok', params: { label }, itemId: id }));
-  if (seen.scannedSerial && !sameName(seen.scannedSerial, serial)) {
-    signs.unshift({ code: 'wrong_oven', params: { scanned: seen.scannedSerial, serial } });
-  }
+  const signs = damageIn(items).map(({ id, label }): Obstacle => ({ code: 'not_ok', params: { label }, itemId: id }));
+  const scanned = wrongSerialOf(serial, seen.scannedSerial);
+  if (scanned) signs.unshift({ code: 'wrong_oven', params: { scanned, serial } });
   return seen.refused || seen.findings?.length ? [...signs, { code: 'not_ok_findings' }] : signs;
 }
 
@@ -41,36 +40,29 @@ export const reportGaps = (
   photos: Parameters<typeof gapsIn>[1]
 ): Obstacle[] => (isFirstReport(shipment) ? items.flatMap((item) => gapsIn(item, photos)) : []);
 
-function openDamageCase(update: UnitUpdate, inspection: Inspection, attempt: number, tellCarrierBy: Day): void {
-  const { id, attachmentIds, findings, notes } = inspection;
-  const holdId = `damage-${digestOf(id).slice(0, 24)}`;
-  const damage: DamageCase = {
-    id,
-    dealerId: inspection.dealerId,
-    holdId,
-    notes,
-    findings,
-    attachmentIds,
-    refused: inspection.refused,
-    concealed: inspection.concealed,
-    late: inspection.late,
-    tellCarrierBy,
-    carrierToldOn: null,
-    claimReference: null,
-    decision: null,
-    reinspectedAt: null,
-    ...update.stamp
-  };
-  update.changeUnit({ damageCases: [...update.unit.damageCases, damage] });
-  const news = { ...damageNews(id, attempt, inspection), reporter: update.stamp.by.name };
-  placeHold(update, { id: holdId, reason: sayNews(news), news, source: 'damage', attachmentIds });
+/** What a report is. One whose sender does not say is placed by when it was made, never by when it arrived. */
+function kindOf(update: UnitUpdate, { inspections = [] }: Shipped, body: Body<'inspect'>): ReportKind {
+  const { stamp, context } = update;
+  if (body.kind) return body.kind;
+  if (body.condition === 'damaged' && body.concealed !== undefined) return body.concealed ? 'hidden' : 'arrival';
+  const followsDecision = repairsAwaited(update).some(({ decision }) => decision && decision.doneAt <= stamp.doneAt);
+  if (followsDecision && body.condition === 'ok') return 'after_repair';
+
+  const day = (instant: string) => dayOf(instant, context.settings.timeZone);
+  // The factory's report for a receiver does not make the receiver's own, on that same day, a second look.
+  const cameBefore = ({ doneAt, onBehalf }: Inspection) =>
+    onBehalf && context.actor.role === 'dealer' ? day(doneAt) < day(stamp.doneAt) : doneAt <= stamp.doneAt;
+  return inspections.some((earlier) => !earlier.refused && cameBefore(earlier)) ? 'hidden' : 'arrival';
 }
 
 /** The report's checklist, once the report has been found sound. Damage is never turned away for a gap in it. */
-function checkedItems(update: UnitUpdate, shipment: Task | Attempt, body: Body<'inspect'>): ChecklistItem[] {
+function checkedItems(update: UnitUpdate, shipment: Shipped, body: Body<'inspect'>, kind: ReportKind): ChecklistItem[] {
   const { actor } = update.context;
   const task = update.task('shipping');
-  const photos = shipment.attachments.filter((photo) => canSeeAttachment(actor, update.unit, task, photo));
+  // A report shows its photos to the dealer, so it cannot cite a claim's invoice.
+  const photos = shipment.attachments.filter(
+    (photo) => photo.purpose !== 'claim' && canSeeAttachment(actor, update.unit, task, photo)
+  );
   const own = new Map(photos.map((photo) => [photo.id, photo]));
   const cited = photoIdsIn(body);
   if (cited.some((photoId) => !own.has(photoId))) throw invalidField('attachmentIds', 'unknown_photo');
@@ -83,19 +75,72 @@ function checkedItems(update: UnitUpdate, shipment: Task | Attempt, body: Body<'
   const items = applyAnswers(blank, body.answers ?? [], update.stamp, bounds);
   if (body.condition === 'ok') {
     assertClear(signsOfDamage(update.unit.serial, items, body));
-    if (hasChecklist({ items })) assertClear(reportGaps(shipment, items, photos));
+    const mustBeWhole = kind === 'arrival' && hasChecklist({ items }) && !mismatchesIn(items).length;
+    if (mustBeWhole) assertClear(reportGaps(shipment, items, photos));
   } else if (cited.every((photoId) => own.get(photoId)?.purpose === 'signature')) {
     throw invalidField('attachmentIds', 'damage_needs_photo');
   }
   return items;
 }
 
+/** The day that a report states. Its author's phone refuses one that cannot be; the server only leaves it out of damage. */
+function statedDay(
+  update: UnitUpdate,
+  shipment: Shipped,
+  { deliveredOn, condition }: Body<'inspect'>
+): Day | undefined {
+  if (!deliveredOn) return undefined;
+  const { settings, provisional } = update.context;
+  const earliest = dayOf(leftAt(update.unit, shipment), settings.timeZone);
+  const latest = latestDayAt(update.stamp.doneAt);
+  if (deliveredOn >= earliest && deliveredOn <= latest) return deliveredOn;
+  if (condition === 'damaged' && !provisional) return undefined;
+  assertNotFuture('deliveredOn', deliveredOn, latest);
+  throw invalidField('deliveredOn', 'before_dispatch', { day: earliest });
+}
+
+/** The earliest that a report shows the oven to have been there: by its own time, or by the day that it states. */
+function arrivalShown(update: UnitUpdate, shipment: Shipped, stated: Day | undefined): Arrival {
+  const { timeZone } = update.context.settings;
+  const { doneAt } = update.stamp;
+  const known = shipment.shipment?.deliveredAt;
+  const earliest = known && known < doneAt ? known : doneAt;
+  if (!stated || stated >= dayOf(earliest, timeZone)) return { at: doneAt };
+  // Midday reads as the same day on a phone in a neighbouring zone.
+  const midday = new Date(Date.parse(startOf(stated, timeZone)) + HALF_A_DAY_MS).toISOString();
+  const left = leftAt(update.unit, shipment);
+  return { at: midday > left ? midday : left, on: stated };
+}
+
+/** Takes in what a report says of the delivery itself. A refusal is no delivery. */
+function recordDelivery(
+  update: UnitUpdate,
+  shipment: Shipped,
+  attempt: number,
+  report: Omit<Inspection, 'late'>
+): void {
+  const isPresent = attempt === update.task('shipping').attempt;
+  if (report.refused) return isPresent ? refuseDelivery(update) : undefined;
+  const refusedAt = shipment.shipment?.refusedAt;
+  if (refusedAt && report.doneAt < refusedAt) return;
+  const arrival = arrivalShown(update, shipment, report.deliveredOn);
+  if (!isPresent) return showArrival(update, attempt, arrival);
+  deliver(update, arrival);
+  changeShipment(update, { deliveryStatus: 'verified' });
+}
+
+/** A No that holds nothing must still be read by someone. */
+function passOnRemarks(update: UnitUpdate, { items }: Pick<Inspection, 'items'>): void {
+  const labels = items.filter(isNo).map(({ label }) => label);
+  if (labels.length) update.notify('answered_no', { detail: labels.join('\n'), roles: ['admin', 'shipping'] });
+}
+
 /**
- * Every inspection is kept, with the shipment that it was made on, even if the oven has been sent back since. A damaged
- * one holds the unit, and a later "ok" releases nothing.
+ * Every inspection is kept, with the shipment that it was made on, even if the oven has been sent back since. Damage, or
+ * an oven that is not what was ordered, holds the unit, and a later "ok" releases nothing.
  */
 export function inspect(update: UnitUpdate, { id, body }: Command<'inspect'>): void {
-  const { actor, settings } = update.context;
+  const { actor } = update.context;
   const { stamp, unit } = update;
   const task = update.task('shipping');
   const attempt = body.attempt ?? task.attempt;
@@ -103,15 +148,16 @@ export function inspect(update: UnitUpdate, { id, body }: Command<'inspect'>): v
   if (!shipment?.shipment?.dispatchedAt) throw refuse('not_dispatched');
   if (inspectionsOf(task).some((earlier) => earlier.id === id)) throw refuse('id_taken');
 
-  const items = checkedItems(update, shipment, body);
+  const kind = kindOf(update, shipment, body);
+  const items = checkedItems(update, shipment, body, kind);
   const attachmentIds = photoIdsIn(body);
   const damaged = body.condition === 'damaged';
-  const deliveredAt = shipment.shipment.deliveredAt ?? stamp.doneAt;
-  const tellCarrierBy = claimDeadline(deliveredAt < stamp.at ? deliveredAt : stamp.at, settings);
-  const inspection: Inspection = {
+  const report: Omit<Inspection, 'late'> = {
     id,
     taskId: task.id,
     dealerId: unit.dealerId,
+    kind,
+    deliveredOn: statedDay(update, shipment, body),
     condition: body.condition,
     receiverName: body.receiverName,
     attachmentIds,
@@ -120,66 +166,28 @@ export function inspect(update: UnitUpdate, { id, body }: Command<'inspect'>): v
     findings: (body.findings ?? []).map((finding) => ({ place: '', attachmentIds: [], ...finding })),
     notes: body.notes ?? '',
     signatureUrl: body.signatureId ? attachmentUrl(body.signatureId) : null,
-    crateOpened: body.crateOpened ?? null,
+    crateOpened: kind === 'hidden' && damaged ? true : (body.crateOpened ?? null),
     refused: body.refused ?? false,
     scannedSerial: body.scannedSerial ?? null,
-    concealed: damaged && (body.concealed ?? !isFirstReport(shipment)),
-    late: damaged && dayOf(stamp.at, settings.timeZone) > tellCarrierBy,
+    concealed: damaged && kind === 'hidden',
     onBehalf: actor.role !== 'dealer',
     by: stamp.by,
     doneAt: stamp.doneAt,
     submittedAt: stamp.at
   };
-  const inspections = [...(shipment.inspections ?? []), inspection];
-  if (shipment === task) {
-    if (task.status !== 'approved') deliver(update);
-    changeShipment(update, { deliveryStatus: 'verified' });
-    update.revise('shipping', { inspections });
-  } else {
-    const attempts = task.attempts.map((earlier) => (earlier === shipment ? { ...earlier, inspections } : earlier));
-    update.annotate('shipping', { attempts });
-  }
-  update.log('inspected', { stage: 'shipping', audience: 'dealer', params: { condition: body.condition } });
-
-  if (damaged) return openDamageCase(update, inspection, attempt, tellCarrierBy);
-  if (shipment !== task) return;
-  for (const repaired of unit.damageCases.filter(awaitsReinspection)) {
-    changeDamageCase(update, repaired.id, { reinspectedAt: stamp.at });
-  }
-}
-
-function damageCase(update: UnitUpdate, id: string): DamageCase {
-  const damage = update.unit.damageCases.find((candidate) => candidate.id === id);
-  if (!damage || !canSeeInspection(update.context.actor, update.unit, damage)) throw notFound();
-  return damage;
-}
-
-/** A decision can be changed for as long as its hold is open. */
-export function decideDamage(update: UnitUpdate, { id, body: { decision, note } }: Command<'decideDamage'>): void {
-  const { holdId, dealerId } = damageCase(update, id);
-  if (!update.unit.holds.some((hold) => hold.id === holdId)) throw refuse('already_closed');
-  changeDamageCase(update, id, { decision: { ...update.stamp, type: decision, note }, reinspectedAt: null });
-  update.log('damage_decided', { audience: 'dealer', dealerId, params: { decision }, detail: note });
-  const stillTheirs = sameName(dealerId, update.unit.dealerId);
-  update.notify('damage_decided', { detail: note, roles: ['shipping'], dealerId: stillTheirs ? dealerId : null });
-  if (decision === 'return' && canSendBack(update.unit)) sendBack(update, note);
-  if (decision !== 'repair') liftHold(update, holdId, note);
-}
-
-export const CLAIM_FIELDS = ['carrierToldOn', 'claimReference'] as const;
-
-export function recordClaim(update: UnitUpdate, { id, body: { doneAt, was, ...claim } }: Command<'recordClaim'>): void {
-  const damage = damageCase(update, id);
-  const { merged, clashed } = mergeFields(damage, claim, was);
-  if (merged.carrierToldOn !== damage.carrierToldOn) {
-    assertNotFuture('carrierToldOn', merged.carrierToldOn, latestDayAt(update.context.now));
-  }
-  if (clashed.length) update.declined = conflict(damage.claimBy ?? damage.by, { fields: clashed });
-  if (clashed.length && !Object.keys(merged).length) return;
-  changeDamageCase(update, id, { ...merged, claimBy: update.stamp.by });
-  update.log('claim_recorded', {
+  recordDelivery(update, shipment, attempt, report);
+  update.log(report.refused ? 'delivery_refused' : 'inspected', {
+    stage: 'shipping',
     audience: 'dealer',
-    dealerId: damage.dealerId,
-    detail: merged.claimReference ?? null
+    params: { condition: body.condition }
   });
+
+  const damage = damaged || mismatchesIn(items).length ? openDamageCase(update, report, attempt) : null;
+  changeRecords(update, attempt, ({ inspections = [], attachments }) => ({
+    inspections: [...inspections, { ...report, late: damage?.late ?? false }],
+    attachments: sharedWithDealer(attachments, [report])
+  }));
+  if (damage) return;
+  passOnRemarks(update, report);
+  if (kind === 'after_repair' && shipment === task) recordRepairCheck(update);
 }

@@ -71,7 +71,10 @@ function finderFor({ context }: UnitUpdate, task: Task): ItemFinder {
   return (itemId, attempt) => {
     const isIt = ({ id }: ChecklistItem) => id === itemId;
     const known = [recordsOfAttempt(task, attempt), task, ...task.attempts];
-    return known.map((records) => records?.items.find(isIt)).find(Boolean) ?? inTemplates().find(isIt);
+    return (
+      known.map((records) => records?.items.find(isIt) ?? records?.inspectionItems?.find(isIt)).find(Boolean) ??
+      inTemplates().find(isIt)
+    );
   };
 }
 
@@ -81,7 +84,7 @@ export function holdRefusedNews(update: UnitUpdate, command: Command): void {
   const task = stage && update.tasks[stage];
   if (!task) return;
   const { by } = update.stamp;
-  for (const { news, superseded } of badNewsIn(command, task.attempt, finderFor(update, task))) {
+  for (const { news, superseded } of badNewsIn(command, task.attempt, finderFor(update, task), update.unit.serial)) {
     if (!superseded && couldHaveWritten(update, news)) holdFor(update, news, by, false);
     else announceIfQuiet(update, holdIdOf(update.unit, by, news));
   }

@@ -36,6 +36,7 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
   const { reach, status, sealed } = standing;
   if (reach === 'ahead' && status === 'pending') return 'incoming';
   if (signedAfterComplete && status === 'in_progress' && sealed) return 'awaiting_handover';
+  if (delivers && unit.delivery?.refusedAt) return 'refused';
   const onTheRoad = delivers && unit.delivery ? DELIVERY_STATES[unit.delivery.status] : null;
   return onTheRoad ?? states?.[status] ?? status;
 }
@@ -44,7 +45,7 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
 export function statesOf(stage: Stage): State[] {
   const { steps, delivers, signedAfterComplete, states } = STAGE_RULES[stage];
   const found: State[] = ['pending', 'in_progress'];
-  if (delivers) return [...found, ...Object.values(DELIVERY_STATES).filter((state) => state !== null)];
+  if (delivers) return [...found, ...Object.values(DELIVERY_STATES).filter((state) => state !== null), 'refused'];
   if (signedAfterComplete) found.push('awaiting_handover');
   found.push(stateFor(stage, 'approved'));
   if (REJECTING_STEPS.some((step) => steps.includes(step))) found.push(states?.rejected ?? 'rejected');

@@ -1,4 +1,6 @@
+import { dayOf } from '../calendar';
 import { firstTimerDue, isFailing, progressOf } from '../checklist';
+import { isClaimOpen } from '../claims';
 import type { HistoryCode, NoticeCode } from '../messages';
 import {
   STAGE_RULES,
@@ -39,8 +41,8 @@ const standingOf = (task: Task, finished: Finish | undefined): Standing => ({
 
 function deliveryOf({ reach, shipment }: Task): Unit['delivery'] {
   if (reach !== 'reached' || !shipment) return null;
-  const { deliveryStatus, dispatchedAt, deliveredAt, trackingNo } = shipment;
-  return { status: deliveryStatus, dispatchedAt, deliveredAt, trackingNo };
+  const { deliveryStatus, dispatchedAt, deliveredAt, refusedAt, trackingNo } = shipment;
+  return { status: deliveryStatus, dispatchedAt, deliveredAt, refusedAt, trackingNo };
 }
 
 function differs<T extends object>(a: T | null | undefined, b: T | null): boolean {
@@ -112,6 +114,9 @@ export class UnitUpdate {
 
   log(code: HistoryCode, event: Partial<HistoryEvent> = {}): void {
     const { stage = null, audience = 'staff' } = event;
+    // Where a device's clock was corrected or not believed, what it said is kept as evidence.
+    const deviceTime = this.context.made?.doneAt;
+    const corrected = deviceTime && deviceTime !== this.stamp.doneAt && { deviceTime };
     this.events.push({
       unitId: this.unit.id,
       code,
@@ -121,7 +126,7 @@ export class UnitUpdate {
       ...event,
       stage,
       audience,
-      params: { ...(stage && { stage }), ...event.params }
+      params: { ...(stage && { stage }), ...corrected, ...event.params }
     });
   }
 
@@ -141,9 +146,15 @@ export class UnitUpdate {
   }
 
   finish(): Effects {
-    const { stages, holds, openItems, finishedAt } = this.unit;
+    const { stages, holds, openItems, damageCases, finishedAt } = this.unit;
+    const { settings, now } = this.context;
+    // A finished oven leaves the phones, and with it would go the deadlines of its claim.
+    const claiming = damageCases.some((damage) => isClaimOpen(damage, settings, dayOf(now, settings.timeZone)));
     const finished =
-      stages.commissioning?.status === 'approved' && !holds.length && openItems.every((item) => item.closed);
+      stages.commissioning?.status === 'approved' &&
+      !holds.length &&
+      !claiming &&
+      openItems.every((item) => item.closed);
     if (finished !== (finishedAt !== null)) this.changeUnit({ finishedAt: finished ? this.stamp.at : null });
     return { file: { unit: this.unit, tasks: this.tasks }, events: this.events, notices: this.notices };
   }

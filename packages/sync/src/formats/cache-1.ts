@@ -1,10 +1,12 @@
 import {
   packTask,
+  settingsFromFormat1,
   STAGES,
   taskFromFormat1,
   taskIdOf,
   unitFromFormat1,
   type CommentAuthor,
+  type FactorySettings,
   type PackedTask,
   type Task,
   type TaskOfFormat1,
@@ -66,6 +68,14 @@ async function upgraded(
   return [[...checklists], units, tasks];
 }
 
+async function upgradeSettings(shelf: Shelf): Promise<void> {
+  const stored = await shelf.get<Stored<FactorySettings>>(KEYS_1.settings);
+  if (!stored) return;
+  await shelf
+    .set(KEYS_1.settings, { ...stored, record: settingsFromFormat1(stored.record) })
+    .catch(() => shelf.remove([KEYS_1.settings]).then(() => markIncomplete(shelf)));
+}
+
 /** Rewrites the cache where it lies, so that the updated app opens with no signal. */
 export async function upgradeCache(shelf: Shelf, authorOf: CommentAuthor): Promise<void> {
   const unitKeys = await shelf.keys(KEYS_1.unit);
@@ -80,6 +90,7 @@ export async function upgradeCache(shelf: Shelf, authorOf: CommentAuthor): Promi
       await store().catch(() => markIncomplete(shelf));
     });
   }
+  await upgradeSettings(shelf);
 }
 
 export async function markIncomplete(shelf: Shelf): Promise<void> {

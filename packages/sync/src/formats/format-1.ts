@@ -8,6 +8,7 @@ export const KEYS_1 = {
   delivered: 'delivered/',
   typing: 'draft/task/',
   task: 'lazy/task/',
+  settings: 'cache/settings/settings',
   unit: 'cache/unit/'
 } as const;
 

@@ -1,10 +1,12 @@
 import {
   attachmentUrl,
+  CLAIM_STEPS,
   hasChecklist,
+  mismatchesIn,
   sameName,
   term,
   type Attachment,
-  type Claim,
+  type DamageCase,
   type Finding,
   type Inspection,
   type Shipment
@@ -14,24 +16,38 @@ import { answersTable } from './checklist';
 import { gallery } from './photos';
 import { fact, facts, muted, note, subheading, type Part, type Printing } from './printing';
 
-export const conditionOf = ({ condition }: Inspection): Styled => ({
-  text: term('condition', condition),
-  tone: condition === 'ok' ? 'good' : 'bad',
-  bold: true
-});
+export function conditionOf({ condition, items }: Inspection): Styled {
+  if (condition === 'ok' && mismatchesIn(items).length) return { text: 'Not as ordered', tone: 'bad', bold: true };
+  return { text: term('condition', condition), tone: condition === 'ok' ? 'good' : 'bad', bold: true };
+}
+
+/** What a report is, as its author meant it. */
+export function titleOf({ kind, condition, refused }: Inspection): string {
+  if (refused) return 'Refused on arrival';
+  if (kind === 'hidden') return condition === 'ok' ? 'Inspected after delivery' : 'Hidden damage reported';
+  return kind === 'after_repair' ? 'Inspected after repair' : 'Inspected on arrival';
+}
 
 export const shipmentFacts = (shipment: Shipment | undefined, { time }: Printing) => [
   fact('Carrier', shipment?.carrier),
   fact('Tracking number', shipment?.trackingNo),
   fact('Dispatched', shipment?.dispatchedAt && time(shipment.dispatchedAt)),
-  fact('Delivered', shipment?.deliveredAt && time(shipment.deliveredAt))
+  fact('Delivered', shipment?.deliveredOn ?? (shipment?.deliveredAt && time(shipment.deliveredAt))),
+  fact('Refused', shipment?.refusedAt && time(shipment.refusedAt))
 ];
 
-export const claimFacts = (claim: Claim) => [
-  fact('Tell the carrier by', claim.tellCarrierBy),
-  fact('Carrier told on', claim.carrierToldOn ?? muted('Not recorded')),
-  fact('Claim reference', claim.claimReference ?? muted('Not recorded'))
-];
+/** A claim's progress. A dealer reads this too, so it has no sums. */
+export const claimFacts = (claim: DamageCase) =>
+  claim.damaged
+    ? [
+        fact('Tell the carrier by', claim.tellCarrierBy),
+        fact('Carrier told on', claim.carrierToldOn ?? muted('Not recorded')),
+        fact('Claim reference', claim.claimReference ?? muted('Not recorded')),
+        ...CLAIM_STEPS.filter((step) => step !== 'carrierToldOn').map((step) =>
+          fact(term('claimStep', step), claim[step])
+        )
+      ]
+    : [];
 
 export const isSignatureOf = ({ signatureUrl }: Inspection, { id }: Attachment) => signatureUrl === attachmentUrl(id);
 
@@ -55,8 +71,9 @@ function statements(inspection: Inspection, serial: string): Part[] {
     scannedSerial &&
       !sameName(scannedSerial, serial) &&
       note('bad', 'Wrong oven', `The label scanned says ${scannedSerial}, not ${serial}.`),
-    concealed && note('bad', 'Hidden damage', 'Found on uncrating, or after an earlier report.'),
-    late && note('warn', 'Late report', 'It arrived after the day by which the carrier had to be told.'),
+    mismatchesIn(inspection.items).length > 0 && note('bad', 'Not as ordered', 'The oven was put on hold for this.'),
+    concealed && note('bad', 'Hidden damage', 'It was found after the delivery, once the crate was open.'),
+    late && note('warn', 'Late report', 'It was made after the day by which the carrier had to be told.'),
     crateOpened === false && note('warn', 'Crate not opened', 'This report covers the outside of the crate only.'),
     onBehalf &&
       note('plain', 'Filed on the receiver’s behalf', `${by.name}, of the factory, filed it for ${receiverName}.`),
@@ -77,12 +94,16 @@ export function arrivalParts(
   const signature = visible.find((photo) => isSignatureOf(inspection, photo));
   const answered = items.filter((item) => item.value !== null || item.comment);
   const remarks = ({ id }: Attachment) =>
-    findings.map((finding, index) => finding.attachmentIds.includes(id) && `Finding ${index + 1}`);
+    findings.map(
+      (finding, index) =>
+        finding.attachmentIds.includes(id) && [`Finding ${index + 1}`, finding.place].filter(Boolean).join(': ')
+    );
   return [
     facts(
       fact('Received by', receiverName),
       fact('Reported by', inspection.by.name),
       fact('Inspected', printing.when({ doneAt: inspection.doneAt, at: inspection.submittedAt })),
+      fact('Delivery day, as stated', inspection.deliveredOn),
       fact('Label scanned', inspection.scannedSerial),
       fact('Crate', inspection.crateOpened && 'Opened')
     ),

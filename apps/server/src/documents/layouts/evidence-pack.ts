@@ -1,6 +1,6 @@
 import { refuse, term, type Attachment, type Instant, type Unit, type UnitFile } from '@ovens/domain';
 import type { Block, Cell, Report, Styled } from '../content';
-import { arrivalParts, claimFacts, conditionOf, isSignatureOf, shipmentFacts } from './arrival';
+import { arrivalParts, claimFacts, conditionOf, isSignatureOf, shipmentFacts, titleOf } from './arrival';
 import { answersTable } from './checklist';
 import { journeysOf, type Journey, type Work } from './journeys';
 import { gallery } from './photos';
@@ -27,13 +27,19 @@ function loosePhotos({ attachments, inspections = [], shipment }: Work): [Attach
   const loose = attachments.filter(
     (photo) =>
       photo.purpose !== 'signature' &&
+      photo.purpose !== 'claim' &&
       !inspections.some((report) => report.attachmentIds.includes(photo.id) || isSignatureOf(report, photo))
   );
   const atFactory = (photo: Attachment) => photo.dealerId === null && photo.doneAt <= (shipment?.dispatchedAt ?? '');
   return [loose.filter(atFactory), loose.filter((photo) => !atFactory(photo))];
 }
 
-function stepsOf({ release, work }: Journey, shipping: Work, unit: Unit, printing: Printing): Step[] {
+function stepsOf(
+  { release, work }: Journey,
+  shipping: Work,
+  unit: Pick<Unit, 'serial' | 'damageCases'>,
+  printing: Printing
+): Step[] {
   const crating = work('crating');
   const [atDispatch, afterwards] = loosePhotos(shipping);
   const stamped = (title: string, verb: string, stamp: Work['sealed'], parts: Part[]): Step => ({
@@ -56,19 +62,21 @@ function stepsOf({ release, work }: Journey, shipping: Work, unit: Unit, printin
       checksOf(shipping),
       gallery(atDispatch, printing, { items: shipping.items, large: true })
     ]),
-    ...(shipping.inspections ?? []).map((inspection) => {
-      const claim = unit.damageCases.find(({ id }) => id === inspection.id);
-      return {
-        title: inspection.concealed ? 'Hidden damage reported' : 'Inspected on arrival',
-        badge: conditionOf(inspection),
-        by: inspection.by.name,
-        at: inspection.doneAt,
-        parts: [
-          claim && facts(...claimFacts(claim)),
-          ...arrivalParts(inspection, unit.serial, shipping.attachments, printing)
-        ]
-      };
-    })
+    ...(shipping.inspections ?? [])
+      .toSorted((a, b) => a.doneAt.localeCompare(b.doneAt))
+      .map((inspection) => {
+        const claim = unit.damageCases.find(({ id }) => id === inspection.id);
+        return {
+          title: titleOf(inspection),
+          badge: conditionOf(inspection),
+          by: inspection.by.name,
+          at: inspection.doneAt,
+          parts: [
+            claim && facts(...claimFacts(claim)),
+            ...arrivalParts(inspection, unit.serial, shipping.attachments, printing)
+          ]
+        };
+      })
   ];
   const others = gallery(afterwards, printing, { large: true });
   return others
@@ -94,6 +102,29 @@ function timeline(shipments: { title: string | null; steps: Step[] }[], { time }
     rows: steps.map((step) => ({ cells: cells(step) }))
   }));
   return { kind: 'table', columns, sections };
+}
+
+/**
+ * The evidence of the one shipment that a report was made on. It gives the dates and leaves out the factory's own
+ * deadline, since the carrier judges by its own terms.
+ */
+export function shipmentEvidence(file: UnitFile, reportId: string, printing: Printing): Part[] {
+  for (const journey of journeysOf(file)) {
+    const shipping = journey.work('shipping');
+    if (!shipping?.inspections?.some(({ id }) => id === reportId)) continue;
+    const inspections = shipping.inspections.map((report) => ({ ...report, late: false }));
+    const steps = stepsOf(
+      journey,
+      { ...shipping, inspections },
+      { serial: file.unit.serial, damageCases: [] },
+      printing
+    );
+    return [
+      timeline([{ title: null, steps }], printing),
+      ...steps.flatMap((step) => [heading(step.title, step.badge), ...step.parts])
+    ];
+  }
+  return [];
 }
 
 /** For the carrier: how the oven left and how it arrived, on every shipment. */

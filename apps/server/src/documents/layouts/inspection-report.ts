@@ -8,7 +8,7 @@ import {
   type Unit
 } from '@ovens/domain';
 import type { Report } from '../content';
-import { arrivalParts, claimFacts, conditionOf, shipmentFacts } from './arrival';
+import { arrivalParts, claimFacts, conditionOf, shipmentFacts, titleOf } from './arrival';
 import { fact, facts, heading, muted, note, ovenFacts, type Part, type Printing } from './printing';
 
 function claimParts(damage: DamageCase, { time }: Printing): Part[] {
@@ -43,7 +43,7 @@ export function inspectionReport(
   return printing.report('Delivery inspection report', unit.serial, conditionOf(inspection), [
     facts(...ovenFacts(unit), ...shipmentFacts(shipped?.shipment, printing), fact('Dealer', inspection.dealerId)),
     ...(damage ? claimParts(damage, printing) : []),
-    heading('On arrival'),
+    heading(inspection.kind === 'arrival' ? 'On arrival' : titleOf(inspection)),
     ...arrivalParts(inspection, unit.serial, photos, printing)
   ]);
 }

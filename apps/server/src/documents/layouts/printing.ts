@@ -10,8 +10,8 @@ export class Printing {
   readonly time: (instant: Instant) => string;
 
   constructor(
-    private readonly settings: FactorySettings,
-    private readonly now: Instant
+    readonly settings: FactorySettings,
+    readonly now: Instant
   ) {
     this.time = localTimeIn(settings.timeZone);
   }

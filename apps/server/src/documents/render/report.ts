@@ -77,6 +77,10 @@ async function drawBlock(flow: Flow, block: Block, load: ImageLoader): Promise<v
       return drawHeading(flow, block.text, block.badge);
     case 'subheading':
       return drawSubheading(flow, block.text);
+    case 'paragraph':
+      return flow.place(flow.row([block.text], [1]));
+    case 'newPage':
+      return flow.reserve(Infinity);
     case 'facts':
       return drawFacts(flow, block.facts);
     case 'note': {

@@ -2,6 +2,7 @@ import { tasksIn, type UnitFile } from '@ovens/domain';
 import type { Db } from '../../shared/database/schema';
 import { taskColumns } from '../tasks.repository';
 import { everyUnitId, loadFile, unitColumns } from '../units.repository';
+import { claims } from './claims';
 import { counts } from './counts';
 import type { Derivation } from './derivation';
 import { fuels } from './fuels';
@@ -9,7 +10,7 @@ import { quality } from './quality';
 import { detailTails, serialTails } from './tails';
 import { traces } from './traces';
 
-const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, traces];
+const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, claims, traces];
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {

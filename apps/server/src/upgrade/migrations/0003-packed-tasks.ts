@@ -15,6 +15,7 @@ import { decode } from '../../shared/database/docs';
 import type { Db } from '../../shared/database/schema';
 import { saveChecklists } from '../../store/checklists.repository';
 import { historyDocOf } from '../../store/history-doc';
+import { storedSettings } from '../../store/settings.repository';
 import { everyUnitId } from '../../store/units.repository';
 import type { Ddl } from '../ddl';
 import { allOrNothing, rewriteDocs } from '../rewrite';
@@ -42,7 +43,7 @@ async function upgradeUnit(unit: Unit, db: Db): Promise<Unit | null> {
   const rows = await db.selectFrom('tasks').select('doc').where('unitId', '=', unit.id).execute();
   const tasks = rows.map(({ doc }) => decode<TaskOfFormat1>(doc));
   const deliveries = unit.delivery?.deliveredAt ? await eventsOf(db, unit.id, 'deliver') : [];
-  const upgraded = unitFromFormat1(unit, tasks, deliveries.at(-1)?.by);
+  const upgraded = unitFromFormat1(unit, tasks, deliveries.at(-1)?.by, (await storedSettings(db))?.record.timeZone);
   const formerDealerIds = await formerDealerIdsOf(db, unit.id);
   return formerDealerIds.length ? { ...upgraded, formerDealerIds } : upgraded;
 }

@@ -5,6 +5,7 @@ import { packedTasks } from './0003-packed-tasks';
 import { search } from './0004-search';
 import { register } from './0005-register';
 import { revisions } from './0006-revisions';
+import { claims } from './0007-claims';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -13,5 +14,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0003-packed-tasks': packedTasks,
   '0004-search': search,
   '0005-register': register,
-  '0006-revisions': revisions
+  '0006-revisions': revisions,
+  '0007-claims': claims
 };

@@ -27,6 +27,8 @@ export const history = {
   resume: 'Resumed {{stage}}',
   unsigned: 'Left without a signature',
   inspected: 'Inspected the delivery: {{condition}}',
+  delivery_refused: 'Recorded that the delivery was refused',
+  claim_step: '{{claimStep}}: {{day}}',
   damage_decided: 'Decided on the damage: {{decision}}',
   claim_recorded: 'Recorded the freight claim',
   signed: 'Took the customer’s signature for {{stage}}',

@@ -3,6 +3,15 @@ export const news = {
   answer: '{{name}} found a failure in {{stage}}. {{what}}',
   fail: '{{name}} failed the oven in {{stage}}. Fail: {{what}}',
   stop: '{{name}} stopped {{stage}}. Could not proceed: {{what}}',
-  damage: 'Damaged on delivery. {{what}}',
-  damage_alone: 'Damaged on delivery'
+  damage: {
+    arrival: 'Damaged on delivery',
+    hidden: 'Hidden damage',
+    after_repair: 'Still damaged after repair',
+    short: 'Short on delivery',
+    refused: 'Delivery refused',
+    wrong_oven: 'Wrong oven',
+    mismatch: 'Not as ordered'
+  },
+  label: 'The label scanned says {{scanned}}',
+  check: 'Not met: {{label}}'
 };

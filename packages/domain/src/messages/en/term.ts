@@ -26,6 +26,7 @@ export const term = {
     dispatched: 'Dispatched',
     awaiting_inspection: 'Awaiting inspection',
     inspected: 'Inspected',
+    refused: 'Delivery refused',
     awaiting_handover: 'Awaiting handover',
     incoming: 'Incoming',
     stopped: 'Stopped',
@@ -75,6 +76,19 @@ export const term = {
     ok: 'OK',
     damaged: 'Damaged'
   },
+  report: {
+    arrival: 'On arrival',
+    hidden: 'Hidden damage',
+    after_repair: 'After repair'
+  },
+  claimStep: {
+    carrierToldOn: 'Carrier told',
+    filedOn: 'Claim filed',
+    acknowledgedOn: 'Claim acknowledged',
+    deniedOn: 'Claim denied',
+    droppedOn: 'Claim dropped',
+    paidOn: 'Claim paid'
+  },
   finding: {
     damaged: 'Damaged',
     short: 'Short',
@@ -102,6 +116,7 @@ export const term = {
     crate: 'Whole crate',
     closeup: 'Close-up',
     label: 'Label',
+    claim: 'In support of the claim',
     receipt: 'Carrier’s receipt'
   },
   field: {
@@ -154,6 +169,19 @@ export const term = {
     customerRole: 'Customer’s role',
     signatureId: 'Signature',
     carrierToldOn: 'Date the carrier was told',
+    reportKind: 'Kind of report',
+    deliveredOn: 'Delivery day',
+    filedOn: 'Date filed',
+    acknowledgedOn: 'Date acknowledged',
+    deniedOn: 'Date denied',
+    droppedOn: 'Date dropped',
+    paidOn: 'Date paid',
+    amountBasis: 'How the amount is made up',
+    recovered: 'Sum recovered',
+    companyAddress: 'Address',
+    claimFilingMonths: 'Months to file a claim',
+    claimAcknowledgeDays: 'Days for the carrier to acknowledge',
+    claimAnswerDays: 'Days for the carrier to answer',
     claimReference: 'Claim reference',
     text: 'Description',
     date: 'Date',

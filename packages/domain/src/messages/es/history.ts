@@ -29,6 +29,8 @@ export const history: typeof english = {
   resume: 'Reanudó {{stage}}',
   unsigned: 'Se fue sin firma',
   inspected: 'Inspeccionó la entrega: {{condition}}',
+  delivery_refused: 'Registró el rechazo de la entrega',
+  claim_step: '{{claimStep}}: {{day}}',
   damage_decided: 'Decidió sobre los daños: {{decision}}',
   claim_recorded: 'Registró la reclamación al transportista',
   signed: 'Recogió la firma del cliente para {{stage}}',

@@ -28,6 +28,7 @@ export const term: typeof english = {
     dispatched: 'Despachado',
     awaiting_inspection: 'Por inspeccionar',
     inspected: 'Inspeccionado',
+    refused: 'Entrega rechazada',
     awaiting_handover: 'Por entregar',
     incoming: 'En camino',
     stopped: 'Detenido',
@@ -77,6 +78,19 @@ export const term: typeof english = {
     ok: 'Correcto',
     damaged: 'Con daños'
   },
+  report: {
+    arrival: 'A la llegada',
+    hidden: 'Daños ocultos',
+    after_repair: 'Tras la reparación'
+  },
+  claimStep: {
+    carrierToldOn: 'Transportista avisado',
+    filedOn: 'Reclamación presentada',
+    acknowledgedOn: 'Acuse de recibo',
+    deniedOn: 'Reclamación denegada',
+    droppedOn: 'Reclamación desistida',
+    paidOn: 'Reclamación pagada'
+  },
   finding: {
     damaged: 'Dañado',
     short: 'Faltante',
@@ -104,6 +118,7 @@ export const term: typeof english = {
     crate: 'Embalaje completo',
     closeup: 'Detalle',
     label: 'Etiqueta',
+    claim: 'Justificante de la reclamación',
     receipt: 'Albarán del transportista'
   },
   field: {
@@ -156,6 +171,19 @@ export const term: typeof english = {
     customerRole: 'Cargo del cliente',
     signatureId: 'Firma',
     carrierToldOn: 'Fecha del aviso al transportista',
+    reportKind: 'Tipo de informe',
+    deliveredOn: 'Día de la entrega',
+    filedOn: 'Fecha de presentación',
+    acknowledgedOn: 'Fecha del acuse de recibo',
+    deniedOn: 'Fecha de denegación',
+    droppedOn: 'Fecha de desistimiento',
+    paidOn: 'Fecha de pago',
+    amountBasis: 'Desglose del importe',
+    recovered: 'Importe recuperado',
+    companyAddress: 'Dirección',
+    claimFilingMonths: 'Meses para presentar una reclamación',
+    claimAcknowledgeDays: 'Días del transportista para acusar recibo',
+    claimAnswerDays: 'Días del transportista para responder',
     claimReference: 'Referencia de la reclamación',
     text: 'Descripción',
     date: 'Fecha',

@@ -64,8 +64,8 @@ export class EditCheck {
   /** @param onShow the deeds that the phones show as not applied. */
   settled(history, onShow) {
     const lines = new Map();
-    for (const { doneAt, code, stage } of history) {
-      const deed = this.diary.find(doneAt);
+    for (const { doneAt, code, stage, params } of history) {
+      const deed = this.diary.find(params?.deviceTime ?? doneAt);
       if (deed && marksOf(deed).includes(code) && (code !== 'signed' || stage === deed.stage))
         lines.set(deed, (lines.get(deed) ?? 0) + 1);
     }
