@@ -106,6 +106,8 @@ export const documentService = {
   evidence: (unit: Unit) => share(`/units/${unit.id}/evidence.pdf`, unit.serial),
   certificate: (unit: Unit) => share(`/units/${unit.id}/certificate.pdf`, unit.serial),
   report: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/report.pdf`, unit.serial),
+  claim: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/claim.pdf`, unit.serial),
+  deliveries: () => share('/deliveries/export.csv', 'deliveries'),
   labels: (unitIds: readonly string[]) => share('/units/labels.pdf', '', { ids: unitIds.join() }),
   checklist(template: Template) {
     const { path, query } = variantAt(template, '/export.csv', { revision: template.revision });

@@ -1,9 +1,12 @@
 import { settingsSchema, type FactorySettings, type Term } from '@ovens/domain';
+import { Heading, Muted } from '@/components/common';
 import { Field, FormSheet, VERBATIM } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
 import { settingsService } from '@/service/resources';
 import { toast } from '@/store/toast';
 import { useMergedSave } from './useMergedSave';
+
+const CLAIM_PERIODS = ['claimBusinessDays', 'claimFilingMonths', 'claimAcknowledgeDays', 'claimAnswerDays'] as const;
 
 export function FactorySheet({ settings, onClose }: { settings: FactorySettings; onClose(): void }) {
   const { t, term } = useWords();
@@ -15,15 +18,23 @@ export function FactorySheet({ settings, onClose }: { settings: FactorySettings;
       title={t('admin.factory')}
       action={t('common.save')}
       schema={settingsSchema}
-      initial={{ ...settings, claimBusinessDays: String(settings.claimBusinessDays) }}
+      initial={{
+        ...settings,
+        ...Object.fromEntries(CLAIM_PERIODS.map((period) => [period, String(settings[period])]))
+      }}
       draftKey="factory-settings"
       onSubmit={(_all, form) => save(form).then(() => toast(t('admin.factorySaved')))}
       onClose={onClose}
       after={sheet}
     >
       <Field name="companyName" hint={t('admin.companyHint')} />
-      <Field name="claimBusinessDays" inputMode="numeric" />
+      <Field name="companyAddress" multiline hint={t('claim.addressHint')} />
       <Field name="timeZone" {...VERBATIM} hint={t('admin.zoneHint')} />
+      <Heading>{t('claim.periods')}</Heading>
+      <Muted>{t('claim.periodsHint')}</Muted>
+      {CLAIM_PERIODS.map((period) => (
+        <Field key={period} name={period} inputMode="numeric" />
+      ))}
     </FormSheet>
   );
 }

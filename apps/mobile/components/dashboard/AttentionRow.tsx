@@ -15,6 +15,9 @@ const REASON_LOOK: Record<AttentionReason, { tone: Tone; icon: IconName }> = {
   payment: { tone: 'bad', icon: 'cash-remove' },
   unsigned: { tone: 'warn', icon: 'draw-pen' },
   carrier: { tone: 'warn', icon: 'clock-alert-outline' },
+  claimToFile: { tone: 'warn', icon: 'file-clock-outline' },
+  claimUnanswered: { tone: 'warn', icon: 'email-alert-outline' },
+  claimUnacknowledged: { tone: 'warn', icon: 'email-alert-outline' },
   calibration: { tone: 'warn', icon: 'ruler-square-compass' },
   openItem: { tone: 'warn', icon: 'flag-outline' }
 };

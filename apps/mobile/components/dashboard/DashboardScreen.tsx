@@ -2,6 +2,7 @@ import { isStaff, myQueue, stagesOf, type Profile, type Unit } from '@ovens/doma
 import { useMemo } from 'react';
 import { Callout, Columns, Empty, Heading, IconButton, Muted } from '@/components/common';
 import { deliveryLines } from '@/components/delivery/deliveryLines';
+import { ExportDeliveries } from '@/components/delivery/ExportDeliveries';
 import { linesOf, ListDetail, ListScreen, type Line } from '@/components/navigation';
 import { useScanToOpen } from '@/components/scan';
 import { Setbacks } from '@/components/sync';
@@ -47,7 +48,12 @@ function Dashboard() {
       dense
       title={t('tabs.index')}
       subtitle={`${profile.name} · ${term('role', profile.role ?? 'admin')}`}
-      actions={<IconButton icon="qrcode-scan" label={t('scan.title')} onPress={scanner.scan} />}
+      actions={
+        <>
+          {!staff && <ExportDeliveries />}
+          <IconButton icon="qrcode-scan" label={t('scan.title')} onPress={scanner.scan} />
+        </>
+      }
       footer={scanner.sheet}
       {...linesOf(lines)}
       empty={<Empty icon="clipboard-check-outline" message={t('queue.none')} />}

@@ -18,10 +18,10 @@ export function useAttention() {
   const profile = useProfile();
   const units = useUnits();
   const instruments = useRecords((view) => view.list('instrument'));
-  const timeZone = useRecords((view) => view.list('settings')[0]?.timeZone ?? 'UTC');
+  const settings = useRecords((view) => view.list('settings')[0]);
   const now = useMinute();
   return useMemo(
-    () => needsAttention({ units, instruments }, profile, now, timeZone),
-    [instruments, now, profile, timeZone, units]
+    () => (settings ? needsAttention({ units, instruments }, profile, now, settings) : []),
+    [instruments, now, profile, settings, units]
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { Card, Empty, Heading, RemoteState } from '@/components/common';
+import { CarrierTotals } from '@/components/claim';
+import { Card, Empty, Heading, RemoteState, Stack } from '@/components/common';
 import { linesOf, ListDetail, ListScreen, useIsTab } from '@/components/navigation';
 import { BarRow } from '@/components/quality/BarRow';
 import { TaskScreen } from '@/components/task/TaskScreen';
@@ -8,6 +9,7 @@ import { useRemote } from '@/hooks/useRemote';
 import { useWords } from '@/hooks/useWords';
 import { reportService } from '@/service/resources';
 import { deliveryLines } from './deliveryLines';
+import { ExportDeliveries } from './ExportDeliveries';
 
 /** For the factory: what has not been inspected, by age, and which carriers damage ovens. */
 function DeliveryList() {
@@ -21,6 +23,7 @@ function DeliveryList() {
       dense
       root={useIsTab('deliveries')}
       title={t('tabs.deliveries')}
+      actions={<ExportDeliveries />}
       {...linesOf(lines)}
       empty={<Empty icon="truck-outline" message={t('deliveries.none')} />}
     >
@@ -28,14 +31,16 @@ function DeliveryList() {
         <>
           <Heading>{t('deliveries.byCarrier')}</Heading>
           <Card>
-            {carriers.data?.items.map(({ carrier, damaged, inspected }) => (
-              <BarRow
-                key={carrier}
-                label={carrier}
-                figure={t('deliveries.damagedOf', { damaged, inspected })}
-                share={damaged / inspected}
-                tone="bad"
-              />
+            {carriers.data?.items.map(({ carrier, damaged, inspected, claims }) => (
+              <Stack key={carrier} gap="xs">
+                <BarRow
+                  label={carrier}
+                  figure={t('deliveries.damagedOf', { damaged, inspected })}
+                  share={damaged / inspected}
+                  tone="bad"
+                />
+                <CarrierTotals totals={claims} />
+              </Stack>
             ))}
           </Card>
         </>

@@ -2,7 +2,8 @@ import {
   attachmentsOf,
   hasChecklist,
   inspectionsOf,
-  isAdmin,
+  mayCall,
+  mismatchesIn,
   type Inspection,
   type Task,
   type Unit
@@ -10,24 +11,30 @@ import {
 import { useState } from 'react';
 import { RecordedItems } from '@/components/checklist';
 import { Button, Card, dotted, Fact, Muted, Row, Section, Stack, Tag } from '@/components/common';
-import { PhotoStrip } from '@/components/photos';
+import { ReportedPhotos } from '@/components/photos';
 import { useProfile, useTask } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { documentService } from '@/service/resources';
 
 function Report({ unit, task, inspection }: { unit: Unit; task: Task; inspection: Inspection }) {
-  const { t, term, time } = useWords();
+  const { t, term, time, day } = useWords();
   const [open, setOpen] = useState(false);
-  const attachments = [...new Map(attachmentsOf(task).map((photo) => [photo.id, photo])).values()];
-  const { id, condition, attachmentIds, items } = inspection;
+  const { id, kind, condition, items } = inspection;
+  const isSound = condition === 'ok' && !mismatchesIn(items).length;
+  const verdict = condition === 'ok' && !isSound ? t('cases.mismatch') : term('condition', condition);
   const answered = items.filter(({ value }) => value !== null);
   return (
     <Stack gap="s">
       <Card>
         <Row wrap>
-          <Tag tone={condition === 'ok' ? 'good' : 'bad'} icon={condition === 'ok' ? 'check-circle' : 'alert-octagon'}>
-            {term('condition', condition)}
+          <Tag tone={isSound ? 'good' : 'bad'} icon={isSound ? 'check-circle' : 'alert-octagon'}>
+            {verdict}
           </Tag>
+          {(kind !== 'hidden' || inspection.concealed) && (
+            <Tag tone="neutral" icon="clipboard-text-outline">
+              {inspection.refused ? t('damage.refused') : term('report', kind)}
+            </Tag>
+          )}
           {inspection.crateOpened === false && (
             <Tag tone="neutral" icon="package-variant-closed">
               {t('inspection.notOpened')}
@@ -51,8 +58,9 @@ function Report({ unit, task, inspection }: { unit: Unit; task: Task; inspection
           )}
         </Muted>
         <Fact label={term('field', 'receiverName')}>{inspection.receiverName}</Fact>
+        <Fact label={term('field', 'deliveredOn')}>{inspection.deliveredOn && day(inspection.deliveredOn)}</Fact>
         <Fact label={term('field', 'notes')}>{inspection.notes}</Fact>
-        <PhotoStrip photos={attachments.filter((photo) => attachmentIds.includes(photo.id))} />
+        <ReportedPhotos report={inspection} known={attachmentsOf(task)} />
         <Row wrap>
           <Button
             grow
@@ -72,7 +80,7 @@ function Report({ unit, task, inspection }: { unit: Unit; task: Task; inspection
 
 export function Inspections({ unit }: { unit: Unit }) {
   const { t } = useWords();
-  const admin = isAdmin(useProfile());
+  const { role } = useProfile();
   const task = useTask(unit.id, 'shipping');
   // The reports of a shipment that was sent back are frozen with it.
   const inspections = task ? inspectionsOf(task) : [];
@@ -82,7 +90,7 @@ export function Inspections({ unit }: { unit: Unit }) {
       {inspections.map((inspection) => (
         <Report key={inspection.id} unit={unit} task={task} inspection={inspection} />
       ))}
-      {admin && (
+      {mayCall(role, 'GET /units/:id/evidence.pdf') && (
         <Button icon="file-pdf-box" label={t('documents.evidence')} onPress={() => documentService.evidence(unit)} />
       )}
     </Section>

@@ -6,11 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DangerButton, dotted, Fill, Icon, IconButton, Muted, Overlay, Row, Touch } from '@/components/common';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import type { KeptPhoto } from '@/service/photos';
 import { Photo } from './Photo';
 
 /** An attachment, or a photo that is still part of a draft. */
 export type Shown = Pick<Attachment, 'id'> &
-  Partial<Pick<Attachment, 'purpose' | 'pending' | 'later' | 'by' | 'doneAt'>>;
+  Partial<Pick<Attachment, 'purpose' | 'pending' | 'later' | 'by' | 'doneAt'>> &
+  Pick<KeptPhoto, 'takenAt'> & {
+    /** The finding or the check that it is a photo of. */
+    shows?: string;
+  };
 
 interface StripProps<T> {
   photos: readonly T[];
@@ -30,6 +35,7 @@ function Viewer<T extends Shown>({
   const photo = photos[index];
   if (!photo) return null;
   const remove = removal?.(photo);
+  const takenAt = photo.doneAt ?? photo.takenAt;
   const title = t('photos.position', { number: index + 1, total: photos.length });
   const step = (by: number) => () => onShow((index + by + photos.length) % photos.length);
   return (
@@ -40,10 +46,11 @@ function Viewer<T extends Shown>({
             <Text variant="titleMedium">
               {dotted(title, photo.purpose && photo.purpose !== 'photo' && term('purpose', photo.purpose))}
             </Text>
+            {photo.shows && <Text variant="bodyLarge">{photo.shows}</Text>}
             <Muted>
               {dotted(
                 photo.by?.name,
-                photo.doneAt && time(photo.doneAt),
+                takenAt && time(takenAt),
                 photo.later && t('photos.later'),
                 photo.pending && t('photos.pending')
               )}

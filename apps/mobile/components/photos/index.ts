@@ -4,3 +4,4 @@ export * from './KeptDraft';
 export * from './Photo';
 export * from './PhotoStrip';
 export * from './SignaturePad';
+export * from './ReportedPhotos';

@@ -1,5 +1,6 @@
 import {
   isDispatched,
+  isHeld,
   paymentStatusOf,
   seesPaymentStatus,
   STAGE_RULES,
@@ -10,6 +11,7 @@ import {
   type TaskRow,
   type Unit
 } from '@ovens/domain';
+import type { Href } from 'expo-router';
 import { dotted, StateTag, Tag } from '@/components/common';
 import { RecordRow } from '@/components/navigation';
 import { WaitingTag } from '@/components/sync';
@@ -30,7 +32,8 @@ const FACTS: Record<Stage, [FactName, FactName]> = {
   commissioning: ['site', 'model']
 };
 
-export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
+/** @param to a screen to open in place of the task. */
+export function QueueRow({ unit, stage, to }: { unit: Unit; stage: Stage; to?: Href }) {
   const { t, term, age } = useWords();
   const profile = useProfile();
   const standing = unit.stages[stage];
@@ -50,13 +53,13 @@ export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
   return (
     <RecordRow
       mono
-      id={id}
-      href={`/task/${id}`}
+      id={to ? undefined : id}
+      href={to ?? `/task/${id}`}
       title={unit.serial}
       facts={[factOf(first), dotted(factOf(second), colleague), age(standing.finished?.doneAt ?? standing.since)]}
       status={<StateTag state={stateOf(unit, stage)} />}
     >
-      {unit.holds.length > 0 && <HeldTag />}
+      {isHeld(unit) && <HeldTag />}
       {inHand && standing.failing && (
         <Tag tone="bad" icon="alert-outline">
           {t('rows.failing')}

@@ -1,4 +1,13 @@
-import { FUELS, stageIn, termOrKey, type Answer, type Command, type CommandType, type Values } from '@ovens/domain';
+import {
+  CLAIM_STEPS,
+  FUELS,
+  stageIn,
+  termOrKey,
+  type Answer,
+  type Command,
+  type CommandType,
+  type Values
+} from '@ovens/domain';
 import { valuesWritten, type Edit } from '@ovens/sync';
 import { dotted } from '@/components/common';
 import { useEngine } from '@/hooks/useRecords';
@@ -20,7 +29,8 @@ export function useEditWords() {
     technicianId: nameOf,
     unitId: (unitId) => view.unit(unitId)?.serial,
     date: day,
-    carrierToldOn: day,
+    ...Object.fromEntries(CLAIM_STEPS.map((step) => [step, day])),
+    recovered: decimal,
     amount: decimal,
     tempC: decimal,
     minutes: decimal

@@ -45,7 +45,7 @@ function AttemptCard({ attempt, title, sentBack }: { attempt: Attempt; title: st
           )}
         </Fact>
         <Fact label={t('handover.signedBy')}>{handover?.customerName}</Fact>
-        <PhotoStrip photos={attachments.filter(({ itemId }) => !itemId)} />
+        <PhotoStrip photos={attachments.filter(({ itemId, purpose }) => !itemId && purpose !== 'claim')} />
         {items.length > 0 && (
           <Button label={t(open ? 'task.hideAnswers' : 'task.showAnswers')} onPress={() => setOpen(!open)} />
         )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common';
 import { Inspections } from '@/components/delivery/Inspections';
 import { JobCard, JobRecords, TestBake } from '@/components/installation';
-import { DamageCases } from '@/components/unit';
+import { DamageCases, PastDamageCases } from '@/components/unit';
 import { useWords } from '@/hooks/useWords';
 import type { en } from '@/locales/en';
 import { documentService } from '@/service/resources';
@@ -50,12 +50,22 @@ export const STAGE_VIEWS: Record<Stage, StageView> = {
   },
   crating: { above: [], below: [], records: 'other', closedBy: 'confirmed' },
   accounting: { above: [PaymentFields], below: [], records: 'other', closedBy: 'verified', subtitle: 'payment.review' },
-  shipping: { above: [DamageCases, ShipmentFields, Inspections], below: [], records: 'other', closedBy: 'dispatched' },
+  shipping: {
+    above: [DamageCases, ShipmentFields, Inspections],
+    below: [PastDamageCases],
+    records: 'other',
+    closedBy: 'dispatched'
+  },
   installation: {
     above: [JobCard, DamageCases],
     below: [JobRecords],
     records: 'visit',
     closedBy: 'completed'
   },
-  commissioning: { above: [JobCard], below: [JobRecords, TestBake], records: 'visit', closedBy: 'signedOff' }
+  commissioning: {
+    above: [JobCard, DamageCases],
+    below: [JobRecords, TestBake],
+    records: 'visit',
+    closedBy: 'signedOff'
+  }
 };

@@ -1,23 +1,25 @@
 import {
-  assertNotFuture,
   awaitsReinspection,
   canOpen,
-  claimSchema,
+  currentCases,
   DAMAGE_DECISIONS,
   decisionSchema,
+  inspectionsOf,
   isAdmin,
-  today,
-  type Body,
+  isPastCase,
   type DamageCase,
   type Unit
 } from '@ovens/domain';
 import { Text } from 'react-native-paper';
-import { Button, Card, dotted, Fact, Muted, Row, Section, Tag, useSheet } from '@/components/common';
-import { ChoiceField, DayField, Field, FormSheet, type Submitted } from '@/components/form';
-import { PhotoStrip, photosOf } from '@/components/photos';
-import { useProfile } from '@/hooks/useRecords';
+import { Claim } from '@/components/claim';
+import { Button, Card, dotted, Fact, Muted, Row, Section, Stack, Tag, useSheet } from '@/components/common';
+import { ChoiceField, Field, FormSheet } from '@/components/form';
+import { ReportedPhotos } from '@/components/photos';
+import { useProfile, useTask } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
+import { useUnitPhotos } from './Holds';
+import { HeldTag } from './UnitRow';
 
 type CaseProps = { unit: Unit; damage: DamageCase };
 
@@ -53,95 +55,96 @@ function DecisionSheet({ unit, damage, onClose }: CaseProps & { onClose(): void 
   );
 }
 
-function ClaimSheet({ unit, damage, onClose }: CaseProps & { onClose(): void }) {
-  const { t } = useWords();
-  const save = useSave();
-  const submit = async (_all: unknown, { changes, was }: Submitted<Body<'recordClaim'>, unknown>) => {
-    if (!Object.keys(changes).length) return;
-    assertNotFuture('carrierToldOn', changes.carrierToldOn, today());
-    await save({ type: 'recordClaim', id: damage.id, unitId: unit.id, body: { ...changes, was } });
-  };
+function CaseTags({ damage }: { damage: DamageCase }) {
+  const { t, term } = useWords();
+  const { releasedAt, damaged, kind, refused, late } = damage;
   return (
-    <FormSheet
-      title={t('damage.recordClaim')}
-      action={t('common.save')}
-      schema={claimSchema}
-      initial={{ carrierToldOn: damage.carrierToldOn ?? '', claimReference: damage.claimReference ?? '' }}
-      draftKey={`claim/${damage.id}`}
-      onSubmit={submit}
-      onClose={onClose}
-    >
-      <DayField name="carrierToldOn" />
-      <Field name="claimReference" />
-    </FormSheet>
+    <Row wrap>
+      {!releasedAt && <HeldTag />}
+      <DecisionTag damage={damage} />
+      {releasedAt && damage.decision?.type === 'repair' && !damage.sentBack && (
+        <Tag tone="good" icon="check-circle">
+          {t('cases.released')}
+        </Tag>
+      )}
+      <Tag tone="neutral" icon="package-variant">
+        {damaged ? term('report', kind) : t('cases.mismatch')}
+      </Tag>
+      {refused && (
+        <Tag tone="bad" icon="cancel">
+          {t('damage.refused')}
+        </Tag>
+      )}
+      {late && (
+        <Tag tone="warn" icon="clock-alert-outline">
+          {t('damage.late')}
+        </Tag>
+      )}
+    </Row>
   );
 }
 
 function Case({ unit, damage }: CaseProps) {
-  const { t, term, day, time } = useWords();
+  const { t, term, time } = useWords();
   const profile = useProfile();
-  const sheet = useSheet<'decision' | 'claim'>();
-  const handlesFreight = canOpen(profile, unit, 'shipping');
-  const held = unit.holds.some(({ id }) => id === damage.holdId);
+  const sheet = useSheet<'decision'>();
+  const task = useTask(unit.id, 'shipping');
+  const known = useUnitPhotos(unit.id, damage.attachmentIds);
+  const { decision, reinspectedAt, releasedAt, wrongSerial } = damage;
+  const items = task && inspectionsOf(task).find(({ id }) => id === damage.id)?.items;
+  const faults = [
+    ...(wrongSerial ? [t('cases.wrongSerial', { scanned: wrongSerial })] : []),
+    ...damage.findings.map(({ kind, place, severity }) =>
+      dotted(term('finding', kind), place, term('severity', severity))
+    ),
+    ...damage.checks.map((label) => t('cases.check', { label }))
+  ];
   return (
-    <Card>
-      <Row wrap>
-        <DecisionTag damage={damage} />
-        {damage.concealed && (
-          <Tag tone="neutral" icon="package-variant">
-            {t('damage.concealed')}
-          </Tag>
+    <Stack gap="s">
+      <Card>
+        <CaseTags damage={damage} />
+        {faults.map((fault, index) => (
+          <Text key={index} variant="titleMedium">
+            {fault}
+          </Text>
+        ))}
+        {damage.notes !== '' && <Text variant="bodyLarge">{damage.notes}</Text>}
+        <Muted>{dotted(damage.by.name, time(damage.doneAt))}</Muted>
+        <ReportedPhotos report={{ ...damage, items }} known={known} />
+        {!isPastCase(unit, damage) && <Fact label={t('damage.factoryNote')}>{decision?.note}</Fact>}
+        {awaitsReinspection(damage) && <Muted>{t('damage.reinspect')}</Muted>}
+        {reinspectedAt && !releasedAt && <Muted>{t('cases.checked', { time: time(reinspectedAt) })}</Muted>}
+        {isAdmin(profile) && !releasedAt && (
+          <Button
+            mode={decision ? 'outlined' : 'filled'}
+            label={t(decision ? 'damage.change' : 'damage.decide')}
+            onPress={() => sheet.show('decision')}
+          />
         )}
-        {damage.refused && (
-          <Tag tone="bad" icon="cancel">
-            {t('damage.refused')}
-          </Tag>
-        )}
-        {damage.late && (
-          <Tag tone="warn" icon="clock-alert-outline">
-            {t('damage.late')}
-          </Tag>
-        )}
-      </Row>
-      {damage.findings.map(({ kind, place, severity }, index) => (
-        <Text key={index} variant="titleMedium">
-          {dotted(term('finding', kind), place, term('severity', severity))}
-        </Text>
-      ))}
-      {damage.notes !== '' && <Text variant="bodyLarge">{damage.notes}</Text>}
-      <Muted>{dotted(damage.by.name, time(damage.doneAt))}</Muted>
-      <PhotoStrip photos={photosOf(damage.attachmentIds)} />
-      <Fact label={t('damage.factoryNote')}>{damage.decision?.note}</Fact>
-      {awaitsReinspection(damage) && <Muted>{t('damage.reinspect')}</Muted>}
-      {handlesFreight && (
-        <>
-          <Fact label={t('damage.tellBy')}>{damage.carrierToldOn ? null : day(damage.tellCarrierBy)}</Fact>
-          <Fact label={term('field', 'carrierToldOn')}>{damage.carrierToldOn && day(damage.carrierToldOn)}</Fact>
-          <Fact label={term('field', 'claimReference')}>{damage.claimReference}</Fact>
-          {isAdmin(profile) && held && (
-            <Button
-              mode={damage.decision ? 'outlined' : 'filled'}
-              label={t(damage.decision ? 'damage.change' : 'damage.decide')}
-              onPress={() => sheet.show('decision')}
-            />
-          )}
-          <Button label={t('damage.recordClaim')} onPress={() => sheet.show('claim')} />
-        </>
-      )}
-      {sheet.shown === 'decision' && <DecisionSheet unit={unit} damage={damage} onClose={sheet.close} />}
-      {sheet.shown === 'claim' && <ClaimSheet unit={unit} damage={damage} onClose={sheet.close} />}
-    </Card>
+        {sheet.shown && <DecisionSheet unit={unit} damage={damage} onClose={sheet.close} />}
+      </Card>
+      {damage.damaged && canOpen(profile, unit, 'shipping') && <Claim unit={unit} damage={damage} />}
+    </Stack>
   );
 }
 
-export function DamageCases({ unit }: { unit: Unit }) {
-  const { t } = useWords();
-  if (!unit.damageCases.length) return null;
+function Cases({ title, unit, cases }: { title: string; unit: Unit; cases: DamageCase[] }) {
+  if (!cases.length) return null;
   return (
-    <Section title={t('damage.title')}>
-      {unit.damageCases.map((damage) => (
+    <Section title={title}>
+      {cases.map((damage) => (
         <Case key={damage.id} unit={unit} damage={damage} />
       ))}
     </Section>
   );
+}
+
+export function DamageCases({ unit }: { unit: Unit }) {
+  return <Cases title={useWords().t('damage.title')} unit={unit} cases={currentCases(unit)} />;
+}
+
+/** The cases of shipments that came back. They say nothing about the oven now, but their claims may still be open. */
+export function PastDamageCases({ unit }: { unit: Unit }) {
+  const past = unit.damageCases.filter((damage) => isPastCase(unit, damage));
+  return <Cases title={useWords().t('cases.past')} unit={unit} cases={past} />;
 }

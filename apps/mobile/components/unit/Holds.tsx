@@ -41,6 +41,9 @@ export function Holds({ unit }: { unit: Unit }) {
   const { shown } = release;
   return (
     <>
+      {unit.held && !unit.holds.length && (
+        <Callout tone="bad" icon="hand-back-right" title={t('cases.held')} body={t('cases.heldBody')} />
+      )}
       {unit.holds.map((hold) => (
         <Callout
           key={hold.id}

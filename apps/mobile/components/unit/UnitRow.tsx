@@ -1,4 +1,4 @@
-import { taskIdOf, type Stage, type Unit } from '@ovens/domain';
+import { isHeld, taskIdOf, type Stage, type Unit } from '@ovens/domain';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { dotted, Tag } from '@/components/common';
@@ -45,7 +45,7 @@ export function UnitRow({ unit, stage, facts, since, to, children }: UnitRowProp
       title={unit.serial}
       facts={[...facts, since && age(since)]}
     >
-      {unit.holds.length > 0 && <HeldTag />}
+      {isHeld(unit) && <HeldTag />}
       {children}
       <WaitingTag lane={unit.id} />
     </RecordRow>

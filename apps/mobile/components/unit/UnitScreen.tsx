@@ -9,7 +9,7 @@ import { Setbacks, WaitingTag } from '@/components/sync';
 import { useOpenedUnit, useProfile, useUnit } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
-import { DamageCases } from './DamageCases';
+import { DamageCases, PastDamageCases } from './DamageCases';
 import { Documents } from './Documents';
 import { History } from './History';
 import { Holds, HoldSheet } from './Holds';
@@ -102,6 +102,7 @@ export function UnitScreen() {
           <Details unit={unit} />
           {staff && <StopButtons unit={unit} />}
           <OpenItems unit={unit} />
+          <PastDamageCases unit={unit} />
         </Stack>
         <Timeline unit={unit} />
       </Columns>

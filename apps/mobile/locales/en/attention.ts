@@ -19,6 +19,9 @@ export const attention = {
       payment: 'Payment rejected',
       unsigned: 'Job not signed',
       carrier: 'Tell the carrier',
+      claimToFile: 'File the claim',
+      claimUnanswered: 'Carrier’s answer due',
+      claimUnacknowledged: 'Claim not acknowledged',
       calibration: 'Calibration due',
       openItem: 'Open item'
     }

@@ -21,6 +21,9 @@ export const attention: typeof english = {
       payment: 'Pago rechazado',
       unsigned: 'Trabajo sin firma',
       carrier: 'Avisar al transportista',
+      claimToFile: 'Presentar la reclamación',
+      claimUnanswered: 'Falta respuesta del transportista',
+      claimUnacknowledged: 'Falta el acuse de recibo',
       calibration: 'Vence la calibración',
       openItem: 'Pendiente en el sitio'
     }

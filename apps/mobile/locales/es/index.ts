@@ -1,6 +1,7 @@
 import { admin } from './admin';
 import { attention } from './attention';
 import { auth } from './auth';
+import { claim } from './claim';
 import { common } from './common';
 import { delivery } from './delivery';
 import { installation } from './installation';
@@ -14,6 +15,7 @@ export const es = {
   ...admin,
   ...attention,
   ...auth,
+  ...claim,
   ...common,
   ...delivery,
   ...installation,

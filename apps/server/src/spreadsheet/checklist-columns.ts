@@ -38,7 +38,8 @@ const USES: Names<ItemUse> = {
   instruments: ['Instrument IDs', 'ID de instrumentos'],
   part: ['Part serial or lot', 'Serie o lote de una pieza'],
   trained: ['People trained', 'Personas formadas'],
-  damage: ['No means damage', 'No significa daños']
+  damage: ['No means damage', 'No significa daños'],
+  order: ['Not as ordered', 'No es lo pedido']
 };
 const FLAGS: Names<'true' | 'false'> = {
   true: ['Yes', 'Y', 'X', '1', 'Sí', 'Verdadero'],

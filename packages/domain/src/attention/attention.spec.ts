@@ -1,11 +1,12 @@
-import { myQueue, needsAttention, unitFromFormat1, viewUnit } from '..';
+import { CLAIM_SETTINGS, myQueue, needsAttention, unitFromFormat1, viewUnit } from '..';
 import { NOW, Oven, people } from '../../test/factory';
 
+const SETTINGS = { ...CLAIM_SETTINGS, companyName: '', timeZone: 'UTC' };
 const daysOn = (days) => new Date(Date.parse(NOW) + days * 86_400_000).toISOString();
 const listFor = (who, units, now = NOW) => {
   const actor = people[who] ?? who;
   const seen = units.filter((unit) => actor.role !== 'dealer' || unit.dealerId === actor.dealerId);
-  return needsAttention({ instruments: [], units: seen.map((unit) => viewUnit(actor, unit)) }, actor, now, 'UTC');
+  return needsAttention({ instruments: [], units: seen.map((unit) => viewUnit(actor, unit)) }, actor, now, SETTINGS);
 };
 const ROLES = ['admin', 'production', 'crating', 'accounting', 'shipping', 'dealer', 'dealer2', 'technician'];
 const told = (oven, reason, now?) =>
@@ -136,7 +137,7 @@ it('tells admins and testers of a calibration that is due soon', () => {
     { id: 'i1', tag: 'T-1', name: 'Hipot', dueOn: '2027-01-16' },
     { id: 'i2', tag: 'T-2', name: 'Hipot', dueOn: '2027-06-01' }
   ];
-  const rowsFor = (who) => needsAttention({ instruments, units: [] }, people[who], NOW, 'UTC');
+  const rowsFor = (who) => needsAttention({ instruments, units: [] }, people[who], NOW, SETTINGS);
   expect(ROLES.filter((who) => rowsFor(who).length)).toEqual(['admin', 'production']);
   expect(rowsFor('admin')).toMatchObject([{ subject: 'T-1', daysLeft: 10, place: { instrumentId: 'i1' } }]);
 });

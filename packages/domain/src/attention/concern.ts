@@ -1,4 +1,4 @@
-import type { Actor, Day, Instant, Instrument, ReportedNews, Stage, Unit } from '../model';
+import type { Actor, Day, FactorySettings, Instant, Instrument, ReportedNews, Stage, Unit } from '../model';
 
 /** What a phone holds, already cut to its reader's scope. A reason about another kind of record adds it here. */
 export interface HeldRecords {
@@ -11,6 +11,7 @@ export interface Reader {
   now: Instant;
   /** In the factory's time zone. */
   today: Day;
+  settings: FactorySettings;
 }
 
 /** Where a concern is dealt with: a stage's task, the unit's own page, or an entry of the instrument register. */

@@ -1,5 +1,5 @@
 import { dayOf, daysBetween } from '../calendar';
-import type { Actor, Instant } from '../model';
+import type { Actor, FactorySettings, Instant } from '../model';
 import type { Concern, HeldRecords } from './concern';
 import { ATTENTION_REASONS, type AttentionReason } from './reasons';
 
@@ -20,12 +20,17 @@ const byUrgency = (a: Attention, b: Attention) =>
   rankOf(a) - rankOf(b) || (a.daysLeft ?? 0) - (b.daysLeft ?? 0) || Date.parse(a.since) - Date.parse(b.since);
 
 /** What is waiting for this person, most urgent first. It reads only records that a phone holds, so it works offline. */
-export function needsAttention(records: HeldRecords, actor: Actor, now: Instant, timeZone: string): Attention[] {
-  const today = dayOf(now, timeZone);
+export function needsAttention(
+  records: HeldRecords,
+  actor: Actor,
+  now: Instant,
+  settings: FactorySettings
+): Attention[] {
+  const today = dayOf(now, settings.timeZone);
   const reasons = Object.keys(ATTENTION_REASONS) as AttentionReason[];
   return reasons
     .flatMap((reason) =>
-      ATTENTION_REASONS[reason].find(records, { actor, now, today }).map((concern) => ({
+      ATTENTION_REASONS[reason].find(records, { actor, now, today, settings }).map((concern) => ({
         ...concern,
         id: `${reason}/${concern.id}`,
         reason,

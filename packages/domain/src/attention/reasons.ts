@@ -1,8 +1,8 @@
 import { canOpen, canWork, isAdmin } from '../access';
 import { daysBefore, daysBetween } from '../calendar';
-import { lastStepOf } from '../claims';
+import { claimDeadlines, lastStepOf, type ClaimDeadline } from '../claims';
 import { awaitsReinspection } from '../damage';
-import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Hold, type Stage, type Unit } from '../model';
+import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Day, type Hold, type Stage, type Unit } from '../model';
 import { instrumentsDue } from '../register';
 import { countedStatus } from '../workflow/standing';
 import type { Concern, Reader, ReasonRule } from './concern';
@@ -11,6 +11,9 @@ import type { Concern, Reader, ReasonRule } from './concern';
 const DAYS_TO_SIGN = 1;
 /** A missed deadline cannot be met any more. Once its case is settled, it is listed only for this long. */
 const DAYS_MISSED = 7;
+/** A claim needs a repair quote or an invoice, which can take weeks to get. */
+const DAYS_TO_PREPARE = 45;
+const DAYS_TO_CHASE = 7;
 
 type OfUnit = Omit<Concern, 'id' | 'subject' | 'place'> & { stage?: Stage };
 
@@ -83,6 +86,21 @@ function untoldCarrier(unit: Unit, { actor, today }: Reader): OfUnit | undefined
   return { ...aboutDamage(cases[0], cases.length), dueOn: cases[0].tellCarrierBy };
 }
 
+/** A claim's deadline is listed from some days ahead. A carrier's stays until it is met, since it can still be chased. */
+const claimDue = (duty: ClaimDeadline['duty'], daysAhead: number, daysAfter = Infinity) =>
+  eachUnit((unit, { actor, today, settings }) => {
+    const isNear = (dueOn: Day) => daysBetween(today, dueOn) <= daysAhead && daysBetween(dueOn, today) <= daysAfter;
+    const due = (canWork(actor, 'shipping') ? unit.damageCases : []).flatMap((damage) =>
+      claimDeadlines(damage, settings)
+        .filter((deadline) => deadline.duty === duty && isNear(deadline.dueOn))
+        .map(({ dueOn }) => ({ damage, dueOn }))
+    );
+    const [first] = due.sort((a, b) => daysBetween(b.dueOn, a.dueOn));
+    return (
+      first && { ...aboutDamage(first.damage, due.length), detail: first.damage.carrier ?? null, dueOn: first.dueOn }
+    );
+  });
+
 function unsignedJob(unit: Unit, { actor, now }: Reader): OfUnit | undefined {
   // The sign-off also signs for the installation, so the later stage is the one to open.
   const found = stalled(unit, actor, [...SITE_STAGES].reverse(), false);
@@ -118,6 +136,9 @@ export const ATTENTION_REASONS = {
   payment: { rank: 50, find: rejectedIn('accounting') },
   unsigned: { rank: 60, find: eachUnit(unsignedJob) },
   carrier: { rank: 70, find: eachUnit(untoldCarrier) },
+  claimToFile: { rank: 71, find: claimDue('file', DAYS_TO_PREPARE, DAYS_MISSED) },
+  claimUnanswered: { rank: 72, find: claimDue('answer', DAYS_TO_CHASE) },
+  claimUnacknowledged: { rank: 73, find: claimDue('acknowledge', DAYS_TO_CHASE) },
   calibration: { rank: 75, find: calibrationsDue },
   openItem: { rank: 80, find: eachUnit(openItems) }
 } satisfies Record<string, ReasonRule>;

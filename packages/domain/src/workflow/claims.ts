@@ -27,7 +27,7 @@ const NEEDS: [ClaimField, ClaimField][] = [
 ];
 
 /** Only what changes is judged, so a day that 1.0.0 let through does not stop the rest of its claim. */
-export function assertClaim(stored: DamageCase, changes: ClaimChanges, today: Day): void {
+function assertClaim(stored: DamageCase, changes: ClaimChanges, today: Day): void {
   const claim = { ...stored, ...changes };
   const changed = (field: ClaimField) => claim[field] !== stored[field];
   assertMoney(stored, changes, '');

@@ -1,0 +1,2 @@
+export * from './CarrierTotals';
+export * from './Claim';
