@@ -28,6 +28,7 @@ it('switches by name and PIN with no signal, counts tries through a restart, and
   await tablet.tap('Switch user');
   await setPin(tablet, '7391');
   await tablet.signIn(admin.email);
+  await tablet.seesButton(new RegExp(`^Pass.*${admin.name}`));
   await tablet.tap('Switch user');
   await setPin(tablet, '2580');
   await tablet.tap('Cancel');

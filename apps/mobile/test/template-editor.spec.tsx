@@ -29,7 +29,7 @@ it('puts an added item under its heading, and moves another far in one step', as
   await press('Done');
   await press('Manual');
   await press('Move to…');
-  await press('Before Gap');
+  await press('Before “Gap”');
   expect(await saved()).toEqual(['Crate: Manual', 'Crate: Gap', 'Crate: Lid', 'Crate: Straps']);
 });
 

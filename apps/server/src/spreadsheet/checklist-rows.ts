@@ -16,7 +16,7 @@ import {
   type TemplateStage
 } from '@ovens/domain';
 import { findTimeUnit, SECONDS_IN, WORDS, type CheckField } from './checklist-columns';
-import type { TableRow } from './read-table';
+import type { Table, TableRow } from './read-table';
 import { addErrors, slipped } from './row-errors';
 
 type Item = TemplateInput['items'][number];
@@ -56,9 +56,24 @@ function foreignSettings(cells: Cells, kind: ItemKind): Reason[] {
     .map((field) => ({ code: 'csv_other_kind', params: { field, kind: cells.kind ?? kind } }));
 }
 
-function readItem({ values: cells, stray }: TableRow<CheckField>, stage: TemplateStage): Item | Reason[] {
+const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** A file with another separator than the comma may come from a country where 1.200 is twelve hundred. */
+function ambiguousLimits(cells: Cells): Reason[] {
+  return (['min', 'max', 'maxSpread'] as const).flatMap((field): Reason[] => {
+    const value = cells[field] ?? '';
+    const params = { field, value, whole: value.replace(/[.,]/, ''), decimal: `${value}0` };
+    return THOUSANDS_OR_DECIMAL.test(value) ? [{ code: 'ambiguous_number', params }] : [];
+  });
+}
+
+function readItem(
+  { values: cells, stray }: TableRow<CheckField>,
+  delimiter: string,
+  stage: TemplateStage
+): Item | Reason[] {
   if (stray) return [slipped(stray)];
-  const problems: Reason[] = [];
+  const problems = delimiter === ',' ? [] : ambiguousLimits(cells);
   function wordIn<T>(field: keyof typeof WORDS, words: { find(name: string): T | undefined; listed: string }) {
     const cell = cells[field];
     const word = cell ? words.find(cell) : undefined;
@@ -91,12 +106,16 @@ function readItem({ values: cells, stray }: TableRow<CheckField>, stage: Templat
 }
 
 /** A row that is worded like an item in force takes its key, so the check keeps its chart and its history. */
-export function readItems(rows: TableRow<CheckField>[], stage: TemplateStage, inForce: readonly TemplateItem[]) {
+export function readItems(
+  { rows, delimiter }: Table<CheckField>,
+  stage: TemplateStage,
+  inForce: readonly TemplateItem[]
+) {
   const faults: RowErrors = { errors: [], errorCount: 0 };
   const items: Item[] = [];
   const unclaimed = new Set(inForce);
   for (const row of rows) {
-    const read = readItem(row, stage);
+    const read = readItem(row, delimiter, stage);
     if (Array.isArray(read)) {
       addErrors(faults, row.row, read);
       continue;

@@ -48,7 +48,7 @@ export class ChecklistSheetService {
     const basis = closestTemplate(templates, variant);
     if (!basis) throw notFound();
     const exists = basis.id === templateIdOf(variant);
-    const { items, errors, errorCount } = readItems(table.rows, variant.stage, basis.items);
+    const { items, errors, errorCount } = readItems(table, variant.stage, basis.items);
     const { ignoredColumns } = table;
     const revision = exists ? basis.revision : 0;
     const report: ListImportReport = {

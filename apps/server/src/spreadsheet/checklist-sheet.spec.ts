@@ -121,6 +121,15 @@ it('names each error by its row, and saves nothing', async () => {
   expect((await get('/templates/production?model=Bad')).model).toBeNull();
 });
 
+it('does not guess at 1.200 in a file that may use points for thousands', async () => {
+  const preview = (file) => ok(send(file, { preview: 'true' }));
+  expect(messages(await preview('Label;Kind;Min\nHipot;Number;1.200'))).toEqual([
+    '2: Minimum: “1.200” could be 1200 or 1.2000. Type one of those'
+  ]);
+  expect((await preview('Label;Kind;Min\nGap;Number;1.2000')).items).toMatchObject([{ min: 1.2 }]);
+  expect((await preview('Label,Kind,Min\nGap,Number,1.125')).items).toMatchObject([{ min: 1.125 }]);
+});
+
 it('asks a new unit’s row for a fuel once its model has had one, in the factory or in the file', async () => {
   await server.oven({ serial: 'OLD', model: 'Gas 1', customer: 'C', site: 'S' });
   await server.oven({ model: 'Gas 1', fuel: 'natural' });

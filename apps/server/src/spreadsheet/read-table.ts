@@ -18,6 +18,7 @@ export interface Columns<Field> {
 
 export interface Table<Field extends string> {
   rows: TableRow<Field>[];
+  delimiter: string;
   /** The headings that name no field. */
   ignoredColumns: string[];
 }
@@ -105,7 +106,7 @@ async function tableOf<Field extends Term<'field'>>(bytes: Buffer, columns: Colu
     rows.push({ row, values, stray: cells.slice(fields.length).find(Boolean) });
   }
   if (!rows.length) throw refuse('csv_no_rows');
-  return { rows, ignoredColumns: headings.filter((heading, index) => heading && !fields[index]) };
+  return { rows, delimiter, ignoredColumns: headings.filter((heading, index) => heading && !fields[index]) };
 }
 
 /** Reads a sheet as spreadsheets save it, or refuses it with the cause. */
