@@ -25,8 +25,13 @@ export async function settleApplied(replica: Replica, sent: StoredRequest, { cha
 }
 
 /** Each answer in a request stands or falls alone, unless the refusal is of the request as a whole. */
-function refusalsOf(sent: StoredRequest, status: number, error: ErrorBody): Map<string, [number, ErrorBody]> {
-  const byAnswer = sent.request.path.endsWith('/items') && isJudged(status);
+function refusalsOf(
+  sent: StoredRequest,
+  edits: Edit[],
+  status: number,
+  error: ErrorBody
+): Map<string, [number, ErrorBody]> {
+  const byAnswer = edits.every(({ command }) => command.type === 'answer') && isJudged(status);
   const issues = byAnswer ? (error.issues ?? []).filter((issue) => answerPositionOf(issue) >= 0) : [];
   if (!issues.length) return new Map(sent.editIds.map((id) => [id ?? '', [status, error]]));
   return new Map(
@@ -41,8 +46,9 @@ export async function settleRefused(replica: Replica, sent: StoredRequest, statu
   const { outbox } = replica;
   if (error.changes) await replica.absorb(error.changes);
   else replica.behind = true;
-  const refusals = refusalsOf(sent, status, error);
-  for (const edit of outbox.find(sent.editIds)) {
+  const edits = outbox.find(sent.editIds);
+  const refusals = refusalsOf(sent, edits, status, error);
+  for (const edit of edits) {
     const refusal = refusals.get(edit.id);
     if (refusal) await setAside(replica, edit, ...refusal);
   }

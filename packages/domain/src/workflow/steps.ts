@@ -1,6 +1,6 @@
 import { canWork } from '../access';
 import { STAGE_RULES, type ActionType, type Actor, type Stage, type Step, type Task, type UnitFile } from '../model';
-import { isClosed, isDispatched, takesAction } from './actions';
+import { ACTION_RULES, isClosed, isDispatched, takesAction } from './actions';
 import { isWorkable } from './workable';
 
 type Offer = (task: Task, file: UnitFile) => boolean;
@@ -18,8 +18,7 @@ const OFFERS: Record<Exclude<Step, ActionType>, Offer> & Partial<Record<Step, Of
   unsigned: () => false
 };
 
-export const isAction = (step: Step): step is ActionType =>
-  step !== 'inspect' && step !== 'handover' && step !== 'signOff' && step !== 'commission';
+export const isAction = (step: Step): step is ActionType => Object.hasOwn(ACTION_RULES, step);
 
 /** The buttons that a task shows this person, in order. Its gate may still block them. */
 export function stepsOffered(actor: Actor, file: UnitFile, stage: Stage): Step[] {
