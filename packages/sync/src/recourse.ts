@@ -1,5 +1,6 @@
 // What a person can do about edits that were not applied.
-import { isJudged } from '@ovens/domain';
+import { isJudged, refuse } from '@ovens/domain';
+import { dueBadNews } from './bad-news';
 import { isVerdict, laneOf, type Edit } from './edit';
 import { withBody } from './guards';
 import { notAppliedIn, withoutPhotos, type NotApplied, type Unapplied } from './not-applied';
@@ -49,9 +50,13 @@ export async function reapply(replica: Replica, { edit: { id }, state, reapplied
   if (state === 'review') await retry(replica, lane);
 }
 
-/** Deletes these edits, and nothing that was set aside after the person looked. */
+/**
+ * Deletes these edits, and nothing that was set aside after the person looked. Bad news that the server has yet to hear
+ * is not deleted, or whether it held its oven would depend on the signal.
+ */
 export async function dismiss(replica: Replica, entries: readonly Unapplied[]): Promise<void> {
   const edits = replica.outbox.find(entries.map(({ edit }) => edit.id)).filter(({ setback }) => setback);
+  if (dueBadNews(replica).some(({ edit }) => edits.includes(edit))) throw refuse('news_untold');
   await discard(replica, [...new Set(edits.flatMap((edit) => withEarlierValues(replica, edit)))]);
 }
 

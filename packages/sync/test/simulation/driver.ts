@@ -95,6 +95,6 @@ export class App {
   changesOn = ({ entry }) => changesIn(entry.differences);
   itemsOn = ({ entry }) => entry.differences.flatMap(({ question }) => question ?? []);
   reapply = ({ entry }) => this.engine.reapply(entry);
-  dismiss = (rows) => this.engine.dismiss(...rows.map(({ entry }) => entry));
+  dismiss = (rows) => isTaken(this.engine.dismiss(...rows.map(({ entry }) => entry)));
   retry = ({ group }) => this.engine.retry(group);
 }

@@ -136,11 +136,12 @@ export class People {
 
   private async dismiss(person, rows) {
     const { diary } = this.factory;
-    for (const deed of rows.map(({ doneAt }) => diary.find(doneAt))) {
+    const deeds = rows.map(({ doneAt }) => diary.find(doneAt));
+    for (const deed of deeds) {
       deed.dismissed = true;
       diary.note(person.id, 'dismisses', deed.tag);
     }
-    await person.app.dismiss(rows);
+    if (!(await person.app.dismiss(rows))) for (const deed of deeds) deed.dismissed = false;
   }
 
   async setAside(person, waiting) {

@@ -57,6 +57,7 @@ export const refusal = {
   restored: 'The server was restored from a backup. Reload and check this edit',
   storage_full: 'This device could not save that: its storage is full. Free some space and try again',
   file_missing: '“{{name}}” is no longer on this device',
+  news_untold: 'The admins have not heard of this failure yet. You can dismiss it once this device has synced',
   set_aside: 'You set this aside',
   key_reused: 'That idempotency key was used for another request',
   stale: 'Changed by {{name}}; your edit not applied',

@@ -59,6 +59,7 @@ export const refusal: typeof english = {
   restored: 'El servidor se restauró de una copia. Recargue y revise este cambio',
   storage_full: 'Este dispositivo no pudo guardarlo: no queda espacio. Libere espacio e inténtelo de nuevo',
   file_missing: '«{{name}}» ya no está en este dispositivo',
+  news_untold: 'Los administradores aún no saben de este fallo. Podrá descartarlo cuando el dispositivo se sincronice',
   set_aside: 'Usted lo apartó',
   key_reused: 'Esa clave de idempotencia ya se usó en otra solicitud',
   stale: 'Modificado por {{name}}; su cambio no se aplicó',
