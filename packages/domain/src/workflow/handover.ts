@@ -59,6 +59,10 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
   const signature = task.attachments.find((photo) => photo.id === body.signatureId);
   if (!signature) throw invalidField('signatureId', 'unknown_photo');
   if (!signature.inked) throw invalidField('signatureId', 'no_ink');
+  // The statement is built from these stages and shown to the technician, who may not open the others.
+  if (body.shown?.stages.some((shown) => shown !== stage && shown !== alsoSigns)) {
+    throw invalidField('shown.stages', 'invalid');
+  }
   assertClear(voidReasons(update, stage, body));
   const signed = statementSigned(update, stage, body);
   assertTaskSeen(update.unit, task, update.stamp.by.id, 'handover', body.seen);
