@@ -142,7 +142,7 @@ export class FakeServer {
         if (!mayCall(account.role, route)) throw turnAway(route, call, forbidden());
       }
       const restored = (headers[HEADERS.epoch] ?? store.epoch) !== store.epoch;
-      if (restored && route !== 'POST /bad-news') throw refuse('restored', undefined, 412);
+      if (restored && route !== 'POST /bad-news') throw turnAway(route, call, refuse('restored', undefined, 412));
       const result = HANDLERS[route]?.(call);
       return { status: method === 'POST' && !MAKES_NOTHING.test(path) ? 201 : 200, body: result };
     } catch (error) {

@@ -1,6 +1,5 @@
 import {
   authorize,
-  badNewsSchema,
   COMMANDS,
   commandTypeAt,
   conflict,
@@ -16,14 +15,15 @@ import {
   isUnitCommand,
   notFound,
   packChanges,
-  parse,
   partIdsOf,
   prefersChanges,
   readCommand,
+  readNewsReports,
   Refusal,
   refuse,
   reportBadNews,
   resultOf,
+  salvageCommand,
   sameName,
   serialTaken,
   taskIdIn,
@@ -72,12 +72,16 @@ function leaveRefused(call: Call, command: Command, refusal: Refusal): Refusal {
 /** For a request that is refused before it reaches its route. */
 export function turnAway(route: Route, call: Call, refusal: Refusal): Refusal {
   const type = commandTypeAt(route);
+  const command = type && salvageCommand(type, call.params, call.body);
+  return command ? leaveRefused(call, command, refusal) : refusal;
+}
+
+function commandIn(type: CommandType, call: Call): Command {
   try {
-    if (type) leaveRefused(call, readCommand(type, call.params, call.body ?? call.query, call.store.newId), refusal);
-  } catch (unreadable) {
-    if (!(unreadable instanceof Refusal)) throw unreadable;
+    return readCommand(type, call.params, call.body ?? call.query, call.store.newId);
+  } catch (error) {
+    throw error instanceof Refusal ? turnAway(COMMANDS[type].route, call, error) : error;
   }
-  return refusal;
 }
 
 function runOnUnit(call: Call, unitId: string, command: UnitCommand): Outcome {
@@ -143,7 +147,7 @@ function appliedReply(call: Call, unitId: string, command: Command, patches: Tas
 function write(type: CommandType, call: Call): unknown {
   const { store, actor, params, headers } = call;
   const sent = call.body ?? call.query;
-  const command = readCommand(type, params, sent, store.newId);
+  const command = commandIn(type, call);
   const unitId = unitIdOf(store, command);
   const key = headers[HEADERS.idempotencyKey];
   const fingerprint = digestOf([type, params, sent]);
@@ -177,10 +181,12 @@ function write(type: CommandType, call: Call): unknown {
 }
 
 function takeBadNews(call: Call): object {
-  for (const report of parse(badNewsSchema, call.body).reports) {
+  const { reports, refusal } = readNewsReports(call.body);
+  for (const report of reports) {
     const file = call.store.file(report.unitId);
     if (file) saveEffects(call, report.unitId, file, reportBadNews(file, report, contextOf(call)));
   }
+  if (refusal) throw refusal;
   return {};
 }
 

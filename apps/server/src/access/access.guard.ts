@@ -3,31 +3,22 @@ import {
   commandTypeAt,
   forbidden,
   mayCall,
+  mayCarryNews,
   needsUpdate,
   Refusal,
   refuse,
   ROUTES,
+  salvageCommand,
   updateNeeded,
-  type Command,
   type Route
 } from '@ovens/domain';
 import type { FastifyRequest } from 'fastify';
 import { CommandsService } from '../commands/commands.service';
-import { commandIn } from '../common/caller';
+import { readEarly } from '../common/caller';
 import { RateLimits } from '../shared/limits/rate-limits';
 import { SessionsService } from './sessions.service';
 
 const isListed = (route: string): route is Route => route in ROUTES;
-
-function readableCommandIn(request: FastifyRequest, route: Route): Command | undefined {
-  const type = commandTypeAt(route);
-  try {
-    return type && commandIn(request, type);
-  } catch (error) {
-    if (error instanceof Refusal) return undefined;
-    throw error;
-  }
-}
 
 /** Lets through those whom `ROUTES` names, if their app is one that this server can serve. */
 @Injectable()
@@ -55,12 +46,18 @@ export class AccessGuard implements CanActivate {
     }
     request.signedIn = session;
     await this.limits.countRequest(session.profile.id);
-    if (!outdated && mayCall(session.profile.role, route)) return true;
-
-    // The edit goes no further, so any bad news in it must hold the unit from here.
-    const refusal = outdated ? updateNeeded() : forbidden();
-    const command = readableCommandIn(request, route);
-    if (command) await this.commands.turnAway(session.profile, command, refusal);
-    throw refusal;
+    const type = commandTypeAt(route);
+    const newsType = type && mayCarryNews(type) ? type : undefined;
+    try {
+      if (outdated) throw updateNeeded();
+      if (!mayCall(session.profile.role, route)) throw forbidden();
+      if (newsType) readEarly(request, newsType);
+      return true;
+    } catch (error) {
+      // The edit goes no further, so any bad news in it must hold the unit from here.
+      const command = newsType && salvageCommand(newsType, request.params ?? {}, request.body);
+      if (command && error instanceof Refusal) await this.commands.turnAway(session.profile, command, error);
+      throw error;
+    }
   }
 }

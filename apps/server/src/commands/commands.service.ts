@@ -6,6 +6,7 @@ import {
   isJudged,
   isUnitCommand,
   packChanges,
+  readNewsReports,
   Refusal,
   renewTest,
   reportBadNews,
@@ -13,8 +14,7 @@ import {
   type Actor,
   type Applied,
   type Command,
-  type ErrorBody,
-  type NewsReport
+  type ErrorBody
 } from '@ovens/domain';
 import type { Sender } from '../common/caller';
 import { Clock } from '../shared/clock';
@@ -82,30 +82,34 @@ export class CommandsService {
 
     // Storage can refuse what the rulebook allowed, such as a serial that is taken. That write is undone, and a second
     // one saves what the refusal leaves behind.
-    const reply = await transact().catch((error: unknown) => {
-      if (error instanceof Refusal && isJudged(error.status)) return transact(error);
+    const reply = await transact().catch(async (error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+      if (isJudged(error.status)) return transact(error);
+      await this.turnAway(sender.actor, command, error);
       throw error;
     });
     if (reply instanceof Refusal) throw reply;
     return reply;
   }
 
-  /** Saves what a command leaves behind when its caller or their app is not let in. It gets no receipt. */
+  /** Saves what a command leaves behind when it is refused without being judged. It gets no receipt. */
   async turnAway(actor: Actor, command: Command, refusal: Refusal): Promise<void> {
     if (!stageIn(command)) return;
     await this.database.write(async (write) => (await this.targetOf(write, actor, command)).refuse(refusal));
   }
 
   /** The reply is the same whatever the reports did, so it tells nothing about any unit. */
-  takeBadNews(actor: Actor, reports: NewsReport[]): Promise<object> {
-    return this.database.write(async (write) => {
+  async takeBadNews(actor: Actor, body: unknown): Promise<object> {
+    const { reports, refusal } = readNewsReports(body);
+    await this.database.write(async (write) => {
       const context = await fullContext(write.db, actor, this.clock.now());
       for (const report of reports) {
         const file = await loadFile(write.db, report.unitId, report.stage);
         if (file) await this.writer.save(write, file, reportBadNews(file, report, context), context);
       }
-      return {};
     });
+    if (refusal) throw refusal;
+    return {};
   }
 
   /** Gives how many of these units' tests it moved. One that has been begun meanwhile stays as it is. */

@@ -36,6 +36,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set by the guard on every route that is not public. */
     signedIn: SignedIn;
+    /** Set by `readEarly`. */
+    command?: Command;
   }
 }
 
@@ -52,6 +54,9 @@ function senderOf({ headers, signedIn }: FastifyRequest): Sender {
   return { actor: signedIn.profile, key, epoch: header(HEADERS.epoch), queued: prefersChanges(headers), taskSeq };
 }
 
+/** The request's body as it was sent. */
+export const SentBody = () => fromRequest(({ body = {} }) => body);
+
 /** The caller's `Profile`, which is also their `Actor`. */
 export const Who = () => fromRequest((request) => request.signedIn.profile);
 
@@ -65,11 +70,17 @@ export const ValidBody = (schema: AnySchema) =>
   fromRequest(({ body }) => parse(schema, body === undefined ? {} : body));
 export const ValidQuery = (schema: AnySchema) => fromRequest(({ query }) => parse(schema, query));
 
-export const commandIn = ({ method, params, query, body = {} }: FastifyRequest, type: CommandType): Command =>
+const commandIn = ({ method, params, query, body = {} }: FastifyRequest, type: CommandType): Command =>
   readCommand(type, params ?? {}, method === 'DELETE' ? query : body, randomUUID);
 
+/** Throws now whatever `From` and `AsCommand` would throw, and keeps the command so that it is read only once. */
+export function readEarly(request: FastifyRequest, type: CommandType): void {
+  senderOf(request);
+  request.command = commandIn(request, type);
+}
+
 /** The request as the domain's `Command` of this type. */
-export const AsCommand = (type: CommandType) => fromRequest((request) => commandIn(request, type));
+export const AsCommand = (type: CommandType) => fromRequest((request) => request.command ?? commandIn(request, type));
 
 /** Whether the caller sent the protocol number, and so reads packed tasks and patches. */
 export const IsApp = () => fromRequest(({ headers }) => sendsProtocol(headers));

@@ -52,6 +52,7 @@ function readBodies(fastify: FastifyInstance): void {
 
 export async function configureHttp(fastify: FastifyInstance, log: Log): Promise<void> {
   fastify.decorateRequest('signedIn');
+  fastify.decorateRequest('command');
   readBodies(fastify);
   // It hooks each route as that is added, so it must have loaded before the first one.
   await fastify.register(compress, COMPRESSION);

@@ -1,7 +1,7 @@
 import { Controller, Delete, Get, HttpCode, Param, Patch, Post } from '@nestjs/common';
-import { badNewsSchema, pageQuery, unitsQuery, type Actor, type Command, type NewsReport } from '@ovens/domain';
+import { pageQuery, unitsQuery, type Actor, type Command } from '@ovens/domain';
 import { CommandsService } from '../commands/commands.service';
-import { AsCommand, From, ValidBody, ValidQuery, Who, type Sender } from '../common/caller';
+import { AsCommand, From, SentBody, ValidQuery, Who, type Sender } from '../common/caller';
 import type { PageQuery } from '../common/paging';
 import { UnitsService, type UnitsQuery } from './units.service';
 
@@ -64,8 +64,8 @@ export class UnitsController {
 
   @Post('bad-news')
   @HttpCode(200)
-  takeBadNews(@Who() actor: Actor, @ValidBody(badNewsSchema) { reports }: { reports: NewsReport[] }) {
-    return this.commands.takeBadNews(actor, reports);
+  takeBadNews(@Who() actor: Actor, @SentBody() body: unknown) {
+    return this.commands.takeBadNews(actor, body);
   }
 
   @Post('holds/:id/release')

@@ -113,7 +113,7 @@ function coversTaskEdit({ answers, notes, shipment, payment, action, seen, was }
   return !answers && Boolean(action ? seen : was) && (!editsFields || Boolean(was));
 }
 
-const category = optionalChoice(Object.values(ACTION_CATEGORIES).flat());
+export const categorySchema = optionalChoice(Object.values(ACTION_CATEGORIES).flat());
 
 export const editTaskSchema = form({
   ...write,
@@ -129,7 +129,7 @@ export const editTaskSchema = form({
   action: group({
     type: choice(ACTIONS).required(REQUIRED),
     reason: optionalText(LIMITS.notes),
-    category
+    category: categorySchema
   })
 });
 
@@ -221,7 +221,7 @@ export const newsReportSchema = form({
     value: requiredText(LIMITS.paragraph)
   }),
   reason: optionalText(LIMITS.notes),
-  category,
+  category: categorySchema,
   inspectionId: id(),
   findings: list(form({ kind: choice(FINDING_KINDS).required(REQUIRED), place: text() }), LIMITS.findings),
   report: choice(REPORT_KINDS),

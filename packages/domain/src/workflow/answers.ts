@@ -1,6 +1,14 @@
 import type { Answer, Command } from '../api/commands';
-import { isNotApplicable, ITEM_KIND_RULES, mergeAnswers, rivalOf, type Merged, type TimeBounds } from '../checklist';
-import type { ChecklistItem, Stage, Task } from '../model';
+import {
+  isFailing,
+  isNotApplicable,
+  ITEM_KIND_RULES,
+  mergeAnswers,
+  rivalOf,
+  type Merged,
+  type TimeBounds
+} from '../checklist';
+import type { ChecklistItem, Person, Stage, Task } from '../model';
 import { assertClear, conflict, invalid, refuse, worded, type Refusal } from '../refusal';
 import { closed } from './actions';
 import { takeIfUnassigned } from './lifecycle';
@@ -61,11 +69,18 @@ export function giveAnswers(update: UnitUpdate, task: Task, answers: Answer[]): 
   return refusalOf(merged, update);
 }
 
+/** An answer that does not say what its author saw is taken to have seen no failing answer of a colleague's. */
+function guarded(given: Answer, { items }: Task, author: Person): Answer {
+  const item = given.was === undefined ? items.find(({ id }) => id === given.itemId) : undefined;
+  return item && isFailing(item) && rivalOf(item, author).id !== author.id ? { ...given, was: null } : given;
+}
+
 /** Answers merge by item, whatever else has changed on the task. */
 export function answer(update: UnitUpdate, stage: Stage, { body }: Command<'answer'>): void {
   const task = update.task(stage);
   assertCurrent(update, task, body);
   const readOnly = closed(task);
   if (readOnly) assertClear([readOnly]);
-  update.declined = giveAnswers(update, task, body.answers);
+  const answers = body.answers.map((given) => guarded(given, task, update.stamp.by));
+  update.declined = giveAnswers(update, task, answers);
 }

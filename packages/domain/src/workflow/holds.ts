@@ -58,6 +58,8 @@ export function liftHold(update: UnitUpdate, id: string, note: string, landed = 
     releasedHolds: [...releasedHolds, { ...open, released: { ...update.stamp, note, ...(landed && { landed }) } }]
   });
   if (landed) return update.log('news_landed', { detail: open.reason, news: open.news });
+  // A quiet hold has no line of its own yet, so the history would not say what was released.
+  if (open.quiet) update.log('held', { detail: open.reason, news: open.news, by: open.by, doneAt: open.doneAt });
   update.log('released', { detail: note });
   update.notify('released', { detail: note, roles: rolesAtWork(update.unit) });
   const damage = update.unit.damageCases.find(({ holdId }) => holdId === id);

@@ -2,19 +2,31 @@
 import { canOpen, canWork, isStaff } from '../access';
 import { stageIn, type Command, type NewsReport } from '../api/commands';
 import { blankItems } from '../checklist';
+import { taskIdOf } from '../ids';
 import { sayNews } from '../messages';
-import type { Access, BadNews, ChecklistItem, Hold, Person, Task, Unit } from '../model';
+import type { Access, BadNews, ChecklistItem, Hold, Person, Stage, Task, Unit } from '../model';
 import { digestOf } from '../text';
 import { answerNews, badNewsIn, hasLanded, type ItemFinder } from './bad-news';
 import { announceHold, everHeld, liftHold, placeHold } from './holds';
 import { recordsOfAttempt } from './lifecycle';
 import type { UnitUpdate } from './unit-update';
 
-/** The same news from the same person gives the same id, however it arrives, so it never holds a unit twice. */
-function holdIdOf(unit: Unit, author: Person, news: BadNews): string {
+/**
+ * The same news from the same person gives the same id, however it arrives, so it never holds a unit twice. News with no
+ * time reads the same as a later finding of the same fault. It counts as new once its hold has lifted itself, or once
+ * the task has been worked on since that hold was released.
+ */
+function holdIdOf({ unit, tasks }: UnitUpdate, author: Person, news: BadNews): string {
   const { kind, stage, attempt, doneAt, answer, reason, inspectionId } = news;
   const what = inspectionId ?? [doneAt ?? null, answer?.itemId ?? null, answer?.value ?? reason ?? null];
-  return `news-${digestOf([unit.id, author.id, kind, stage, attempt, what]).slice(0, 24)}`;
+  const first = `news-${digestOf([unit.id, author.id, kind, stage, attempt, what]).slice(0, 24)}`;
+  if (doneAt || inspectionId) return first;
+
+  const isOver = ({ released }: Hold) => released && (released.landed || released.at < (tasks[stage]?.updatedAt ?? ''));
+  const over = new Set(unit.releasedHolds.filter(isOver).map(({ id }) => id));
+  let id = first;
+  for (let finding = 2; over.has(id); finding++) id = `${first}-${finding}`;
+  return id;
 }
 
 const canWrite = (access: Access, { dealerId }: Pick<Unit, 'dealerId'>, { kind, stage }: BadNews) =>
@@ -37,7 +49,7 @@ function announceIfQuiet(update: UnitUpdate, id: string): void {
 }
 
 function holdFor(update: UnitUpdate, news: BadNews, author: Person, quiet: boolean): void {
-  const id = holdIdOf(update.unit, author, news);
+  const id = holdIdOf(update, author, news);
   if (!quiet) announceIfQuiet(update, id);
   if (everHeld(update.unit, id) || hasLanded(news, author.id, update)) return;
   const reported = { ...news, reporter: author.name };
@@ -63,14 +75,16 @@ export function takeBadNews(update: UnitUpdate, { unitId, following = false, ...
 }
 
 /** An item that has left the task is looked for in its earlier attempts, and then in the stage's other checklists. */
-function finderFor({ context }: UnitUpdate, task: Task): ItemFinder {
+function finderFor({ context, unit, tasks }: UnitUpdate, stage: Stage): ItemFinder {
+  const task = tasks[stage];
+  const taskId = taskIdOf(unit.id, stage);
   const inTemplates = () =>
     [...(context.formerTemplates ?? []), ...context.templates]
-      .filter(({ stage }) => stage === task.stage)
-      .flatMap(({ items }) => blankItems(task.id, task.id, items));
+      .filter((template) => template.stage === stage)
+      .flatMap(({ items }) => blankItems(taskId, taskId, items));
   return (itemId, attempt) => {
     const isIt = ({ id }: ChecklistItem) => id === itemId;
-    const known = [recordsOfAttempt(task, attempt), task, ...task.attempts];
+    const known = task ? [recordsOfAttempt(task, attempt), task, ...task.attempts] : [];
     return (
       known.map((records) => records?.items.find(isIt) ?? records?.inspectionItems?.find(isIt)).find(Boolean) ??
       inTemplates().find(isIt)
@@ -78,15 +92,20 @@ function finderFor({ context }: UnitUpdate, task: Task): ItemFinder {
   };
 }
 
+/** A report that was sent with no id gets a new one at every try, and would hold the unit once for each. */
+const withSteadyId = (command: Command): Command =>
+  command.type === 'inspect' && !command.body.id ? { ...command, id: digestOf(command.body).slice(0, 24) } : command;
+
 /** Holds the unit for whatever bad news a refused command did not get onto its task. */
 export function holdRefusedNews(update: UnitUpdate, command: Command): void {
   const stage = stageIn(command);
-  const task = stage && update.tasks[stage];
-  if (!task) return;
+  if (!stage) return;
   const { by } = update.stamp;
-  for (const { news, superseded } of badNewsIn(command, task.attempt, finderFor(update, task), update.unit.serial)) {
+  const attempt = update.tasks[stage]?.attempt ?? 1;
+  const found = badNewsIn(withSteadyId(command), attempt, finderFor(update, stage), update.unit.serial);
+  for (const { news, superseded } of found) {
     if (!superseded && couldHaveWritten(update, news)) holdFor(update, news, by, false);
-    else announceIfQuiet(update, holdIdOf(update.unit, by, news));
+    else announceIfQuiet(update, holdIdOf(update, by, news));
   }
 }
 

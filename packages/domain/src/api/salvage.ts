@@ -1,0 +1,89 @@
+// A request that is not valid is refused whole, but the bad news in it must still hold the unit.
+import type { AnySchema, InferType } from 'yup';
+import { parseTaskId } from '../ids';
+import { badNewsSchema, categorySchema, check, fields, findingSchema, newsReportSchema } from '../input';
+import { LIMITS } from '../limits';
+import { ACTIONS, CONDITIONS, REPORT_KINDS } from '../model';
+import { invalid, type Refusal } from '../refusal';
+import type { Answer, Command, CommandType, NewsReport } from './commands';
+
+type Sent = Partial<Record<string, unknown>>;
+
+const ifValid = <S extends AnySchema>(schema: S, sent: unknown): InferType<S> | undefined => check(schema, sent).value;
+const fieldsOf = (sent: unknown): Sent => (typeof sent === 'object' && !Array.isArray(sent) ? { ...sent } : {});
+const entriesOf = (sent: unknown, max: number): unknown[] => (Array.isArray(sent) ? sent.slice(0, max) : []);
+const validEntries = <S extends AnySchema>(schema: S, sent: unknown, max: number) =>
+  entriesOf(sent, max).flatMap((entry): NonNullable<InferType<S>>[] => ifValid(schema, entry) ?? []);
+
+const wordsIn = (sent: unknown) => (typeof sent === 'string' ? sent.trim().slice(0, LIMITS.notes) : null);
+
+const whenIn = ({ attempt, doneAt }: Sent) => ({
+  attempt: ifValid(fields.whole(1), attempt),
+  doneAt: ifValid(fields.instant(), doneAt)
+});
+
+/** A reading sent as a JSON number, or a No sent as `false`, says plainly what was found. */
+function answerIn(sent: Sent): Answer[] {
+  const { itemId, value, superseded } = sent;
+  const isPlain = ['string', 'number', 'boolean'].includes(typeof value);
+  if (typeof itemId !== 'string' || (!isPlain && value !== null)) return [];
+  return [
+    { itemId, value: isPlain ? String(value) : null, doneAt: whenIn(sent).doneAt, superseded: superseded === true }
+  ];
+}
+
+const answersIn = ({ answers }: Sent) => entriesOf(answers, LIMITS.answersPerEdit).map(fieldsOf).flatMap(answerIn);
+
+function taskEditIn(id: string, unitId: string, sent: Sent): Command<'editTask'> {
+  const answers = answersIn(sent);
+  const action = fieldsOf(sent.action);
+  const type = ifValid(fields.choice(ACTIONS), action.type);
+  const category = ifValid(categorySchema, action.category);
+  const body = { ...whenIn(sent), answers, action: type && { type, reason: wordsIn(action.reason), category } };
+  return { type: 'editTask', id, unitId, body };
+}
+
+function reportIn(taskId: string, unitId: string, sent: Sent): Command<'inspect'> | undefined {
+  const condition = ifValid(fields.choice(CONDITIONS), sent.condition);
+  if (!condition) return undefined;
+  const id = ifValid(fields.id(), sent.id);
+  const body = {
+    ...whenIn(sent),
+    id,
+    taskId,
+    condition,
+    kind: ifValid(fields.choice(REPORT_KINDS), sent.kind),
+    receiverName: '',
+    refused: sent.refused === true,
+    scannedSerial: ifValid(fields.optionalText(), sent.scannedSerial),
+    answers: answersIn(sent),
+    notes: wordsIn(sent.notes),
+    attachmentIds: validEntries(fields.id(), sent.attachmentIds, LIMITS.photosPerReport),
+    findings: validEntries(findingSchema, sent.findings, LIMITS.findings)
+  };
+  return { type: 'inspect', id: id ?? '', unitId, body };
+}
+
+const SALVAGE: Partial<Record<CommandType, (taskId: string, unitId: string, sent: Sent) => Command | undefined>> = {
+  answer: taskEditIn,
+  editTask: taskEditIn,
+  inspect: reportIn
+};
+
+export const mayCarryNews = (type: CommandType) => Object.hasOwn(SALVAGE, type);
+
+/** The parts of a request that could be bad news, each read by itself. Never apply this command: only refuse it. */
+export function salvageCommand(type: CommandType, params: { id?: string }, body: unknown): Command | undefined {
+  const sent = fieldsOf(body);
+  const taskId = params.id ?? ifValid(fields.reference(), sent.taskId) ?? '';
+  const unitId = parseTaskId(taskId)?.unitId;
+  return unitId ? SALVAGE[type]?.(taskId, unitId, sent) : undefined;
+}
+
+/** The valid reports in a `/bad-news` body, and the refusal that names the others. */
+export function readNewsReports(body: unknown): { reports: NewsReport[]; refusal: Refusal | null } {
+  const { value, issues } = check(badNewsSchema, body);
+  const [first, ...rest] = issues;
+  const reports = value?.reports ?? validEntries(newsReportSchema, fieldsOf(body).reports, LIMITS.badNewsReports);
+  return { reports, refusal: first ? invalid(first, ...rest) : null };
+}
