@@ -82,7 +82,7 @@ it('merges a recipe, a maintenance entry and a claim with a colleague’s edits,
 
   await admin.tap('Record the claim');
   await admin.type('Claim reference', 'CL-7');
-  await ok(server.admin.patch(`/inspections/${damage.id}/claim`, { carrierToldOn: '2026-01-05' }));
+  await ok(server.admin.patch(`/inspections/${damage.id}/claim`, { carrierToldOn: damage.doneAt.slice(0, 10) }));
   await admin.tap('Save');
   await serverHas(`/units/${oven.id}`, ({ damageCases: [claim] }) => claim.carrierToldOn && claim.claimReference);
 });

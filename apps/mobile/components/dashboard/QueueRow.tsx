@@ -15,8 +15,16 @@ export function QueueRow({ unit, stage, since, namesStage }: QueuedOven & { name
   const subject = stage === 'production' ? oven : isSiteStage(stage) ? unit.site : unit.customer;
   const other = subject === unit.customer ? oven : unit.customer;
   const second = namesStage ? term('stage', stage) : other;
+  // With its work done, an oven is listed only for its hold, which is dealt with on the unit's page.
+  const isOnlyHeld = unit.stages[stage]?.status === 'approved';
   return (
-    <UnitRow unit={unit} stage={stage} facts={[subject, second]} since={since}>
+    <UnitRow
+      unit={unit}
+      stage={stage}
+      facts={[subject, second]}
+      since={since}
+      to={isOnlyHeld ? `/unit/${unit.id}` : undefined}
+    >
       {state !== 'pending' && <StateTag state={state} />}
     </UnitRow>
   );

@@ -11,7 +11,6 @@ import {
   type TaskRow,
   type Unit
 } from '@ovens/domain';
-import type { Href } from 'expo-router';
 import { dotted, StateTag, Tag } from '@/components/common';
 import { RecordRow } from '@/components/navigation';
 import { WaitingTag } from '@/components/sync';
@@ -32,8 +31,7 @@ const FACTS: Record<Stage, [FactName, FactName]> = {
   commissioning: ['site', 'model']
 };
 
-/** @param to a screen to open in place of the task. */
-export function QueueRow({ unit, stage, to }: { unit: Unit; stage: Stage; to?: Href }) {
+export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { t, term, age } = useWords();
   const profile = useProfile();
   const standing = unit.stages[stage];
@@ -53,8 +51,8 @@ export function QueueRow({ unit, stage, to }: { unit: Unit; stage: Stage; to?: H
   return (
     <RecordRow
       mono
-      id={to ? undefined : id}
-      href={to ?? `/task/${id}`}
+      id={id}
+      href={`/task/${id}`}
       title={unit.serial}
       facts={[factOf(first), dotted(factOf(second), colleague), age(standing.finished?.doneAt ?? standing.since)]}
       status={<StateTag state={stateOf(unit, stage)} />}
