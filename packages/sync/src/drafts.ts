@@ -5,6 +5,8 @@ const DRAFT = 'draft/';
 /** What a person has entered that has not become an edit yet, kept across restarts. */
 export class Drafts {
   private values = new Map<string, unknown>();
+  /** Drafts that are gone from memory and may still be in storage, where a restart would bring them back. */
+  private readonly leftOver = new Set<string>();
 
   constructor(private readonly replica: Replica) {}
 
@@ -32,8 +34,23 @@ export class Drafts {
     if (this.remember(key, value)) await this.store(key, value);
   }
 
+  /** Removes a draft from memory now, and from storage at the next `removeLeftOver`. */
+  forget(key: string): boolean {
+    const known = this.values.delete(DRAFT + key);
+    if (known) this.leftOver.add(DRAFT + key);
+    return known;
+  }
+
+  /** Call it in a turn. */
+  async removeLeftOver(): Promise<void> {
+    const keys = [...this.leftOver];
+    await this.replica.shelf.remove(keys);
+    for (const key of keys) this.leftOver.delete(key);
+  }
+
   private remember(key: string, value: unknown): boolean {
-    if (value === undefined) return this.values.delete(DRAFT + key);
+    if (value === undefined) return this.forget(key);
+    this.leftOver.delete(DRAFT + key);
     this.values.set(DRAFT + key, value);
     return true;
   }
@@ -41,6 +58,6 @@ export class Drafts {
   /** A value that a later keystroke has replaced need not be written. */
   private async store(key: string, value: unknown): Promise<void> {
     if (this.get(key) !== value) return;
-    await (value === undefined ? this.replica.shelf.remove([DRAFT + key]) : this.replica.keep([[DRAFT + key, value]]));
+    await (value === undefined ? this.removeLeftOver() : this.replica.keep([[DRAFT + key, value]]));
   }
 }

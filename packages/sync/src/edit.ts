@@ -34,6 +34,8 @@ export interface Edit {
   file?: UploadFile;
   /** It is half-typed text that is no value. It is kept to be read, and takes back no earlier value. */
   unreadable?: true;
+  /** The typing that it was made from, as its id and its text. */
+  typedAs?: string;
   news?: BadNews;
   /** What the server has been told of `news`: that this edit follows it, or that this edit is stuck. */
   told?: 'following' | 'stuck';

@@ -98,7 +98,11 @@ export class SyncEngine {
       });
     });
     try {
-      await replica.turn(() => replica.open().then(() => engine.drafts.load()));
+      await replica.turn(async () => {
+        await replica.open();
+        await engine.drafts.load();
+        engine.typing.dropSaved();
+      });
     } catch (error) {
       engine.close();
       throw error;
@@ -258,6 +262,7 @@ export class SyncEngine {
     const { replica, sender } = this;
     const unsettled = (await tellBadNews(replica)) ?? (await settleFormerKeys(replica));
     if (unsettled) return unsettled;
+    await replica.turn(() => this.drafts.removeLeftOver());
 
     // Work goes out first, unless the cache is too empty to say what must wait.
     const sent = replica.cache.position.whole ? await sender.round() : null;

@@ -37,6 +37,7 @@ export type Intent = Command & {
   title?: string;
   /** It is typing that something has overtaken. It is kept to be read, so its text need not be valid. */
   asTyped?: boolean;
+  typedAs?: Edit['typedAs'];
 };
 
 /** Each answer, comment and action is an edit of its own, so that one which is refused takes no other with it. */
@@ -69,7 +70,7 @@ const isTimed = (intent: Intent) => !intent.body.doneAt && ruleOf(intent).timed?
 
 /** The edit that an intent makes on this state, without its place in the queue. */
 export function editFor(replica: Replica, intent: Intent, state: LaneState): Omit<Edit, 'id' | 'needs'> {
-  const { file, shown, item: itemShown, title, asTyped, ...given } = intent;
+  const { file, shown, item: itemShown, title, asTyped, typedAs, ...given } = intent;
   const { profile, device } = replica;
   const task = taskIn(state, taskIdIn(intent) ?? '');
   const dated = withBody<Command>(asJson(given), {
@@ -95,6 +96,7 @@ export function editFor(replica: Replica, intent: Intent, state: LaneState): Omi
     questions: items.filter(isNamed).map(({ id, label, kind, unit }) => ({ id, label, kind, unit })),
     seen,
     file,
+    typedAs,
     unreadable: (asTyped && !isReadable(command, find)) || undefined,
     news: badNewsIn(command, task?.attempt ?? 1, find, state.file?.unit.serial)[0]?.news
   };

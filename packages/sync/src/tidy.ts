@@ -14,8 +14,8 @@ async function forgetDelivered({ outbox, device }: Replica, entries: Delivered[]
  * @param typedOn the units with unsaved typing.
  */
 export async function tidy(replica: Replica, typedOn: string[]): Promise<void> {
-  const { cache, outbox, device } = replica;
-  const since = recentSince(device.now());
+  const { cache, outbox } = replica;
+  const since = recentSince(replica.reckonedNow());
   const inUse = new Set([...outbox.laneIds(), ...typedOn, ...(await visitedUnits(replica))]);
   const idOf = ({ id }: { id: string }) => id;
   const oldUnits = cache.list('unit').filter((unit) => !isOpenOrRecent(unit, since) && !inUse.has(unit.id));

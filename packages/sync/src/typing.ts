@@ -26,6 +26,8 @@ import { submit, type Intent } from './submit';
 export type Spot = { taskId: string; attempt: number } & ({ itemId: string; comment?: boolean } | { field: TaskField });
 
 export interface Typed {
+  /** Tells it from earlier typing in the same place. Typing from 1.0.0 has none. */
+  id?: string;
   spot: Spot;
   text: string;
   /** The saved value, and for an answer its item, as they were shown when the typing began. */
@@ -41,6 +43,8 @@ export function typingKeyOf(spot: Spot): string {
   const name = 'field' in spot ? spot.field : spot.comment ? commentKeyOf(spot.itemId) : spot.itemId;
   return `${PREFIX}${spot.taskId}/${spot.attempt}/${name}`;
 }
+
+const signatureOf = ({ id, spot, text }: Typed) => `${id ?? typingKeyOf(spot)} ${text}`;
 
 const unitIdOf = ({ taskId }: Spot) => parseTaskId(taskId)?.unitId ?? '';
 
@@ -77,11 +81,11 @@ export class Typing {
 
   private shownAt(spot: Spot): Omit<Typed, 'text'> {
     const task = this.replica.view.task(spot.taskId);
-    const title = task?.serial ?? '';
-    if ('field' in spot) return { spot, title, was: (task && fieldValuesOf(task)[spot.field]) ?? null };
+    const begun = { id: this.replica.device.newId(), spot, title: task?.serial ?? '' };
+    if ('field' in spot) return { ...begun, was: (task && fieldValuesOf(task)[spot.field]) ?? null };
     const item = task?.items.find(({ id }) => id === spot.itemId);
     const was = spot.comment ? item && ownComment(item, this.replica.profile.id)?.text : item?.value;
-    return { spot, title, was: was ?? null, item };
+    return { ...begun, was: was ?? null, item };
   }
 
   /** `get` has the text at once. This resolves when storage has it. */
@@ -120,6 +124,15 @@ export class Typing {
       .filter(({ text, was }) => !isSameValue(text, was))
       .map(({ spot, item }) => obstacleFor('own_input_unsaved', 'field' in spot ? spot.field : (item ?? spot.itemId)));
 
+  /**
+   * Drops typing that became an edit just before the app was closed. Saved again later, it would pass for the person's
+   * last word. Call it in a turn, before anything is sent.
+   */
+  dropSaved(): void {
+    const saved = new Set(this.replica.outbox.all().map(({ typedAs }) => typedAs));
+    for (const typed of this.all()) if (saved.has(signatureOf(typed))) this.drafts.forget(typingKeyOf(typed.spot));
+  }
+
   private isOvertaken(spot: Spot): boolean {
     const task = this.replica.view.task(spot.taskId);
     if (!task || task.attempt !== spot.attempt || !canWork(this.replica.profile, task.stage)) return true;
@@ -144,7 +157,11 @@ export class Typing {
     const typed = this.get(spot);
     if (!typed) return;
     await this.replica.cache.openUnits([unitIdOf(spot)]);
-    const intent = { ...intentFor(typed, this.replica.profile.id), asTyped: this.isOvertaken(spot) };
+    const intent = {
+      ...intentFor(typed, this.replica.profile.id),
+      asTyped: this.isOvertaken(spot),
+      typedAs: signatureOf(typed)
+    };
     if (!isSameValue(typed.text, typed.was)) await submit(this.replica, [intent], this.blockersOf);
     // The person may have typed on meanwhile. That text now replaces what has just been saved.
     const { text } = this.get(spot) ?? typed;

@@ -174,6 +174,20 @@ describe('a verdict', () => {
   });
 });
 
+it('does not bring back typing that was saved just before the app was killed', async () => {
+  const { a, item } = await bench();
+  await a.engine.typing.set(spotOf(a, 'Oven temperature'), '255');
+  let writes = 0;
+  a.storage.beforeWrite = () => {
+    if (++writes > 1) throw new Error('killed');
+  };
+  await expect(a.engine.typing.save(spotOf(a, 'Oven temperature'))).rejects.toThrow('killed');
+  a.storage.beforeWrite = () => {};
+  await (await a.start()).sync();
+  await a.start();
+  expect([item('Oven temperature').value, a.engine.typing.all()]).toEqual(['255', []]);
+});
+
 describe("typing that a colleague's verdict overtakes", () => {
   it('is kept through a restart, and holds the unit if it fails', async () => {
     const { a, b, holds } = await filledBench();

@@ -119,6 +119,16 @@ describe('storage', () => {
     expect(tester.requests.at(-1).query.cursor).toEqual(expect.any(String));
   });
 
+  it("keeps recent news although the phone's clock is months ahead", async () => {
+    const { admin, phone } = await factory();
+    const tester = await phone('production');
+    await admin.thenSync(admin.engine.submit({ type: 'createUnit', id: 'u2', unitId: 'u2', body: unitBody('SN-2') }));
+    tester.now = () => new Date(Date.now() + 90 * 86_400_000).toISOString();
+    await tester.sync();
+    await tester.engine.tidy();
+    expect(tester.engine.view.list('notification')).toHaveLength(1);
+  });
+
   it("refuses a later release's data rather than misread it", async () => {
     const tester = await (await factory()).phone('production');
     const [key] = [...tester.storage.data.keys()].filter((name) => name.endsWith('/format'));

@@ -56,14 +56,15 @@ export class People {
   /** The person leaves the field, and clears it if the app does not take the text. */
   async finishTyping(person) {
     const { app, typing } = person;
+    await app.open(typing.unitId);
     if (typing.state === 'typed' && !app.isTyping(typing))
       this.factory.auditor.findings.fault('lost', 'typing has gone from the app', typing);
     if (!(await app.saveTyping(typing))) {
       typing.state = 'declined';
       await app.discardTyping(typing);
     }
-    // An app that failed to remove the text from its storage brings it back when it restarts.
-    if (!person.handset.dead) person.typing = null;
+    // The app keeps text whose task is not on show, and a restart brings back text that it died before removing.
+    if (!person.handset.dead && !app.isTyping(typing)) person.typing = null;
   }
 
   /** Runs whenever a person's app changes what it shows. */
