@@ -35,7 +35,7 @@ async function dayInTheBasement() {
   await technician.type('Customer’s name', '王 Иванова');
   await technician.draw();
   await technician.tap('Submit sign-off');
-  await technician.seesButton(/^SN-1 Approved.*Waiting to sync/);
+  await technician.seesButton(/^SN-1 Waiting to sync Approved/);
   return { oven, technician };
 }
 

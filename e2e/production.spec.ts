@@ -22,7 +22,7 @@ it('fails a gas oven on a reading with a photo, retests and passes it offline, a
   await tester.type('Reason', 'Manifold too high');
   await tester.tap(/^Submit Fail/);
 
-  await tester.tap(/^SN-1 Rejected.*Waiting to sync/);
+  await tester.tap(/^SN-1 Waiting to sync Rejected/);
   await tester.tap('Retest');
   await tester.type('What was reworked', 'New regulator');
   await tester.tap('Start retest');
@@ -156,7 +156,7 @@ it('holds the unit when a Fail made offline arrives after someone else has passe
   await ok(oven.act('production', 'pass', undefined, 'tester2'));
   await tester.goOnline();
   await tester.sees('This task is approved and can no longer change');
-  await tester.seesButton(/^SN-1 Approved.*On hold/);
+  await tester.seesButton(/^SN-1 On hold Approved/);
   expect((await oven.unit()).holds).toMatchObject([{ reason: expect.stringContaining('Gas leak') }]);
 });
 
