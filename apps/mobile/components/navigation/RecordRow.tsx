@@ -75,7 +75,7 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
       </Row>
       <Row wrap style={styles.facts}>
         {cell(first, styles.name)}
-        {Boolean(second) && cell(second, [quiet, styles.name, styles.atEnd])}
+        {Boolean(second) && cell(second, [quiet, styles.name])}
       </Row>
     </View>
   );
@@ -117,8 +117,7 @@ const styles = StyleSheet.create({
   lines: { paddingVertical: SPACE.xs, gap: 2 },
   name: { maxWidth: '100%' },
   // Facts that do not fit side by side go one under the other, rather than have their words broken.
-  facts: { gap: 0, columnGap: SPACE.m },
-  atEnd: { marginLeft: 'auto' },
+  facts: { justifyContent: 'space-between', gap: 0, columnGap: SPACE.m },
   third: { marginLeft: SPACE.xs },
   shortColumn: { flex: 1, minWidth: 0 },
   middleColumn: { flex: 1.3, minWidth: 0 },

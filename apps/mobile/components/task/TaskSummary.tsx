@@ -80,4 +80,4 @@ export function TaskSummary({ unit, stage, holds }: PartProps & { holds: Hold[] 
 }
 
 // Beside a tag in large text there would be room for only half a word, so the line goes under it.
-const styles = StyleSheet.create({ who: { minWidth: '50%' } });
+const styles = StyleSheet.create({ who: { minWidth: '55%' } });

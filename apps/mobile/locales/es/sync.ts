@@ -8,7 +8,7 @@ export const sync: typeof english = {
     badgeRefused: 'Hay cambios sin aplicar',
     clear: 'Todo está sincronizado',
     offline: 'Sin conexión',
-    lastSynced: 'Última sincronización {{time}}',
+    lastSynced: 'Última sinc. {{time}}',
     never: 'Aún sin sincronizar',
     now: 'Sincronizar ahora',
     safe: 'Su trabajo guardado está a salvo en este dispositivo.',
