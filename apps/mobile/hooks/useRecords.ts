@@ -6,9 +6,13 @@ import type { Link } from '@/service/link';
 import { useQueue } from '@/store/queue';
 import { useSession } from '@/store/session';
 
-/** These hooks are for screens behind the sign-in, where there is always a user. */
-export const useLink = () => useSession((session) => session.link) as Link;
-export const useProfile = () => useSession((session) => session.profile) as Profile;
+function behindSignIn<T>(part: T | null): T {
+  if (!part) throw new Error('This screen needs a signed-in user');
+  return part;
+}
+
+export const useLink = (): Link => behindSignIn(useSession((session) => session.link));
+export const useProfile = (): Profile => behindSignIn(useSession((session) => session.profile));
 export const useEngine = () => useLink().engine;
 
 /** Reads from the phone's records, and redraws only when the result, or one of its parts, is another object. */

@@ -10,6 +10,7 @@ import {
   sayHold,
   sayLimits,
   term,
+  termOrKey,
   type AnsweredQuestion,
   type Day,
   type Hold,
@@ -50,6 +51,8 @@ function wordsFor(t: TFunction, language: Language) {
     language,
     decimal,
     reason,
+    /** The word for a field that is only known by its name at run time. */
+    fieldName: (name: string) => termOrKey('field', name, language),
     term: <G extends TermGroup>(group: G, key: Term<G>) => term(group, key, language),
     count: (value: number) => value.toLocaleString(locale),
     /** AM or PM never goes on a line without its hour. */

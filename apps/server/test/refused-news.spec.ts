@@ -170,3 +170,15 @@ test('history says what was found when an admin releases a hold that nobody was 
     { code: 'held', by: { name: 'production' }, detail: expect.stringContaining('Gas leak') }
   ]);
 });
+
+it('holds the unit for a No to a check that has left every list, in a request refused before it is judged', async () => {
+  const list = (...labels) => ({ items: labels.map((label) => ({ label, kind: 'bool', required: true })) });
+  await ok(server.admin.put('/templates/production?model=Revised', list('Door shuts', 'Seal holds')));
+  const oven = await server.oven({ model: 'Revised' });
+  const { id, items } = await oven.task('production');
+  await ok(server.admin.put('/templates/production?model=Revised', list('Door shuts')));
+  await ok(server.admin.patch(`/units/${oven.id}`, { model: 'Another' }));
+  const answers = [{ itemId: items[1].id, value: 'false' }];
+  expect((await tester.patch(`/tasks/${id}/items`, { answers }, { 'x-epoch': 'old' })).status).toBe(412);
+  expect(await holdsOn(oven)).toMatchObject([{ reason: expect.stringContaining('Seal holds: No') }]);
+});

@@ -1,4 +1,4 @@
-import { settingsSchema, type FactorySettings, type Term } from '@ovens/domain';
+import { settingsSchema, type FactorySettings } from '@ovens/domain';
 import { Heading, Muted } from '@/components/common';
 import { Field, FormSheet, VERBATIM } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
@@ -9,9 +9,9 @@ import { useMergedSave } from './useMergedSave';
 const CLAIM_PERIODS = ['claimBusinessDays', 'claimFilingMonths', 'claimAcknowledgeDays', 'claimAnswerDays'] as const;
 
 export function FactorySheet({ settings, onClose }: { settings: FactorySettings; onClose(): void }) {
-  const { t, term } = useWords();
+  const { t, fieldName } = useWords();
   const { save, sheet } = useMergedSave(settingsService.update, (field) => ({
-    label: term('field', field as Term<'field'>)
+    label: fieldName(field)
   }));
   return (
     <FormSheet

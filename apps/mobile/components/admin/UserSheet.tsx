@@ -1,12 +1,4 @@
-import {
-  assertResettable,
-  canAdminister,
-  editUserSchema,
-  ROLES,
-  type Invitation,
-  type Term,
-  type User
-} from '@ovens/domain';
+import { assertResettable, canAdminister, editUserSchema, ROLES, type Invitation, type User } from '@ovens/domain';
 import { useFormikContext } from 'formik';
 import { useRef } from 'react';
 import { Button, Callout, ConfirmSheet, Sheet, useSheet } from '@/components/common';
@@ -83,7 +75,7 @@ function Actions({ user, otherAdmins, onIntent }: ActionsProps) {
 }
 
 function useFieldWords() {
-  const { t, term } = useWords();
+  const { t, term, fieldName } = useWords();
   const sayRole = (value: unknown) => {
     const role = ROLES.find((known) => known === value);
     return role ? term('role', role) : t('users.noRole');
@@ -92,7 +84,7 @@ function useFieldWords() {
   return (field: string) =>
     field === 'active'
       ? { label: t('users.active'), say: sayActive }
-      : { label: term('field', field as Term<'field'>), say: field === 'role' ? sayRole : undefined };
+      : { label: fieldName(field), say: field === 'role' ? sayRole : undefined };
 }
 
 interface UserSheetProps {

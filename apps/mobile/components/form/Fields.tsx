@@ -1,4 +1,4 @@
-import { matches, sameName, type Term } from '@ovens/domain';
+import { matches, sameName } from '@ovens/domain';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,10 +15,10 @@ const MOST_SUGGESTIONS = 8;
 
 /** A field is labelled with the word that refusals use for it, unless it is given another. */
 function useFormField<T>(name: string, givenLabel?: string, hint?: string | null) {
-  const { t, term } = useWords();
+  const { t, fieldName } = useWords();
   const { submitCount } = useFormikContext();
   const [{ value }, { error }, { setValue }] = useField<T>(name);
-  const label = givenLabel ?? term('field', name as Term<'field'>);
+  const label = givenLabel ?? fieldName(name);
   const isDraft = useIsDraft(name, label);
   return {
     value,

@@ -90,7 +90,7 @@ function Queue({ stage }: { stage: Stage }) {
       dense
       title={term('stage', stage)}
       actions={
-        stage === 'production' && (
+        STAGE_RULES[stage].testsTheOven && (
           <IconButton
             icon="account-switch-outline"
             label={t('auth.switch')}

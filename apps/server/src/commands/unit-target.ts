@@ -1,6 +1,7 @@
 import {
   execute,
   executeRefused,
+  makesPart,
   refuse,
   resultOf,
   stageIn,
@@ -32,8 +33,6 @@ export interface Upload {
   /** Of the bytes as they were sent. */
   digest: string;
 }
-
-const MAKES_PART: readonly UnitCommand['type'][] = ['hold', 'attach', 'inspect'];
 
 export async function unitTarget(
   write: Write,
@@ -80,7 +79,7 @@ export async function unitTarget(
     async apply() {
       const { execution, context } = await run();
       const { refusal, partly, ...effects } = execution;
-      if (!refusal && MAKES_PART.includes(command.type) && (await findPart(db, command.id))) throw refuse('id_taken');
+      if (!refusal && makesPart(command) && (await findPart(db, command.id))) throw refuse('id_taken');
       const saved = await writer.save(write, before, effects, context, upload?.stored.fileKey);
       if (upload && !refusal) upload.stored.used = true;
       return {
@@ -92,7 +91,9 @@ export async function unitTarget(
     },
 
     async refuse(refusal) {
-      const context = await fullContext(db, actor, now);
+      const stage = stageIn(command);
+      const former = stage ? await formerTemplates(db, stage) : [];
+      const context = { ...(await fullContext(db, actor, now)), formerTemplates: former };
       await writer.save(write, before, executeRefused(before, command, context, refusal), context);
     },
 

@@ -4,6 +4,7 @@ import type { Reason } from '../messages';
 import type { ChecklistItem, Instant, ItemComment, Person, Stamp } from '../model';
 import { invalid, type Issue } from '../refusal';
 import { isFailing, isOutOfRange, parseAnswer, wouldFail } from './judge';
+import { ITEM_KIND_RULES } from './kinds';
 import { canBeTrue, type TimeBounds } from './kinds/timer';
 
 /**
@@ -65,7 +66,10 @@ function clashes(item: ChecklistItem, value: string | null, { was, wasAt }: Answ
 
 /** A step that was stopped short is bad news, and is taken whatever its times. */
 const isImpossible = (item: ChecklistItem, value: string | null, bounds: TimeBounds) =>
-  item.kind === 'timer' && value !== null && !wouldFail(item, value) && !canBeTrue(value, item.value, bounds);
+  ITEM_KIND_RULES[item.kind].runsByItself === true &&
+  value !== null &&
+  !wouldFail(item, value) &&
+  !canBeTrue(value, item.value, bounds);
 
 /** The item after one answer, or the part of the answer that is at fault. */
 type Outcome = { item: ChecklistItem } | { part: 'value' | 'was' | 'comment'; problem: Reason };

@@ -1,12 +1,12 @@
 // Where a person goes next on a checklist.
 import type { ChecklistItem, Standing } from '../model';
 import { gapsIn, isAnswered, isFailing, isOpenPoint, isUnfinished, lacksPhoto } from './judge';
-import { timingOf } from './kinds';
+import { ITEM_KIND_RULES, timingOf } from './kinds';
 
 type Photos = Parameters<typeof gapsIn>[1];
 
 /** A timer that runs needs nothing of the person until it is time to stop it. */
-const isRunning = (item: ChecklistItem) => item.kind === 'timer' && isUnfinished(item);
+const isRunning = (item: ChecklistItem) => ITEM_KIND_RULES[item.kind].runsByItself === true && isUnfinished(item);
 
 /** Whether the person is done with an item for now. One that fails, or is a No, still asks what they saw. */
 export function isSettled(item: ChecklistItem, photos: Photos): boolean {

@@ -18,6 +18,8 @@ export interface StageRule {
   states?: Partial<Record<Status, Term<'state'>>>;
   /** What it records beside its checklist, blank. */
   records?(taskId: string): StageRecords & Pick<Task, 'unsigned'>;
+  /** It is the test of the oven itself, at a bench that testers share, on a checklist that depends on the fuel. */
+  testsTheOven?: true;
   /** Its checklist must have at least one required item. */
   needsRequiredItem?: true;
   /** It is about the money, so its task and the oven's other tasks do not stop each other. */
@@ -49,6 +51,7 @@ export const STAGE_RULES: Record<Stage, StageRule> = {
     after: [],
     opens: ['crating'],
     onSendBack: 'retested',
+    testsTheOven: true,
     needsRequiredItem: true
   },
   crating: {

@@ -20,6 +20,7 @@ import {
   ITEM_KINDS,
   ITEM_USES,
   isSiteStage,
+  STAGE_RULES,
   PHOTO_RULES,
   type ItemKind,
   type ItemUse,
@@ -34,7 +35,7 @@ export const takesSetting = (kind: ItemKind, setting: KindSetting) => ITEM_KIND_
 export function usesOf(stage: TemplateStage, kind: ItemKind): ItemUse[] {
   if (stage === 'inspection') return kind === 'bool' ? ['damage', 'order'] : [];
   if (kind !== 'text') return [];
-  if (stage === 'production') return ['instruments', 'part'];
+  if (STAGE_RULES[stage].testsTheOven) return ['instruments', 'part'];
   return isSiteStage(stage) ? ['instruments', 'part', 'trained'] : ['part'];
 }
 

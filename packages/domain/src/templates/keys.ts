@@ -1,4 +1,5 @@
 // A key names one check, in every list of its stage that has it.
+import { ITEM_KIND_RULES } from '../checklist/kinds';
 import type { Template, TemplateItem } from '../model';
 import { digestOf, searchKey } from '../text';
 
@@ -10,7 +11,7 @@ export const isSameWording = (a: Pick<TemplateItem, 'label'>, b: Pick<TemplateIt
 
 const questionOf = (item: TemplateItem) => [wordingOf(item), item.kind, item.unit ?? null, item.points ?? null];
 
-const isMeasured = ({ kind }: TemplateItem) => kind === 'number' || kind === 'readings';
+const isMeasured = ({ kind }: TemplateItem) => ITEM_KIND_RULES[kind].settings.includes('max');
 
 /**
  * Whether an answer to one means the same as an answer to the other. Their limits may differ, and one reading may

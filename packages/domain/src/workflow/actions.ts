@@ -34,6 +34,8 @@ interface ActionRule {
   covers: 'everything' | 'outcome' | 'nothing';
   /** It freezes the task's record, so the person's own entries must all be on the record first. */
   isVerdict?: true;
+  /** It leaves the task rejected. */
+  rejects?: true;
   /** The bad news that it is. */
   news?: NewsKind;
   /** The oven moves on by it, so a gate that stops it leaves a line in the history. */
@@ -109,6 +111,7 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
   },
   fail: {
     covers: 'nothing',
+    rejects: true,
     isVerdict: true,
     news: 'fail',
     unavailable: closed,
@@ -156,6 +159,7 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
   },
   reject: {
     covers: 'nothing',
+    rejects: true,
     isVerdict: true,
     unavailable: closed,
     needs: 'note',
@@ -211,6 +215,7 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
   },
   stop: {
     covers: 'nothing',
+    rejects: true,
     isVerdict: true,
     news: 'stop',
     unavailable: closed,

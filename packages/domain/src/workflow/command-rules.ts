@@ -30,6 +30,8 @@ export interface CommandRule<T extends UnitCommandType> {
   result(aftermath: Aftermath): object | null | undefined;
   /** It reads and changes only the task that it names, so storage need load no other, and no templates. */
   staysOnTask?(command: Command<T>): boolean;
+  /** It makes a record that routes name without its unit, so its id must be new to the whole factory. */
+  makesPart?: true;
   /**
    * For a command whose time a carrier may be shown: the time before which it cannot have been made. Other commands
    * keep their phone's own time, since that is what matches bad news with its edit.
@@ -73,7 +75,7 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   editUnit: { apply: editUnit, result: theUnit },
   setFuel: { apply: setFuel, result: theUnit },
   sendBack: { apply: (update, { body }) => sendBack(update, body.note), result: theUnit },
-  hold: { apply: hold, result: theHold },
+  hold: { makesPart: true, apply: hold, result: theHold },
   releaseHold: { apply: releaseHold, result: theHold },
   addOpenItem: { apply: addOpenItem, result: theOpenItem },
   closeOpenItem: { apply: closeOpenItem, result: theOpenItem },
@@ -86,6 +88,7 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   },
   assign: { apply: onTask(assign), result: theTask, staysOnTask: always },
   attach: {
+    makesPart: true,
     apply: onTask(attach),
     result: ({ id, task }) => task && named(id, attachmentsOf(task)),
     staysOnTask: always,
@@ -93,6 +96,7 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   },
   detach: { apply: detach, result: () => null },
   inspect: {
+    makesPart: true,
     apply: onTask((update, stage, command) => {
       if (!STAGE_RULES[stage].delivers) throw refuse('wrong_stage', { stage });
       inspect(update, command);

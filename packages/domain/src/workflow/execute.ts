@@ -28,6 +28,8 @@ export function stagesNeeded(command: UnitCommand): readonly Stage[] {
   return stage && isChange(command) && ruleOf(command).staysOnTask?.(command) ? [stage] : STAGES;
 }
 
+export const makesPart = (command: UnitCommand) => isChange(command) && ruleOf(command).makesPart === true;
+
 /** Checks role and scope alone. It comes before a receipt is read; `execute` checks again. */
 export function authorize(actor: Actor, file: UnitFile | null, command: Command): void {
   if (!mayCall(actor.role, COMMANDS[command.type].route)) throw forbidden();

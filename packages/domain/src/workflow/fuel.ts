@@ -1,5 +1,5 @@
 // An oven with no fuel gets the short checklist, which has no gas or electrical checks.
-import type { Task, Unit } from '../model';
+import { STAGE_RULES, type Task, type Unit } from '../model';
 import type { Obstacle, Issue } from '../refusal';
 import type { Context } from './context';
 
@@ -12,6 +12,6 @@ export const fuelRequired = ({ model }: Oven): Issue => ({ field: 'fuel', code: 
 
 /** Stops an oven that was entered before its model first had a fuel. */
 export const fuelBlockers = (unit: Unit, task: Task, known: FuelsKnown): Obstacle[] =>
-  task.stage === 'production' && needsFuel(unit, known)
+  STAGE_RULES[task.stage].testsTheOven && needsFuel(unit, known)
     ? [{ code: 'fuel_unknown', params: { field: 'fuel', model: unit.model } }]
     : [];

@@ -3,6 +3,7 @@ import { daysBefore } from '../calendar';
 import { LIMITS } from '../limits';
 import type { Term } from '../messages';
 import {
+  ACTIONS,
   STAGE_RULES,
   STAGES,
   type Actor,
@@ -13,6 +14,7 @@ import {
   type Status,
   type Unit
 } from '../model';
+import { ACTION_RULES } from './actions';
 
 /** A status in the words of its stage. */
 export type State = Term<'state'>;
@@ -26,8 +28,6 @@ const DELIVERY_STATES: Record<DeliveryStatus, State | null> = {
   delivered: 'awaiting_inspection',
   verified: 'inspected'
 };
-
-const REJECTING_STEPS = ['fail', 'reject', 'stop'] as const;
 
 export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): State {
   const standing = unit.stages[stage];
@@ -48,7 +48,8 @@ export function statesOf(stage: Stage): State[] {
   if (delivers) return [...found, ...Object.values(DELIVERY_STATES).filter((state) => state !== null), 'refused'];
   if (signedAfterComplete) found.push('awaiting_handover');
   found.push(stateFor(stage, 'approved'));
-  if (REJECTING_STEPS.some((step) => steps.includes(step))) found.push(states?.rejected ?? 'rejected');
+  if (ACTIONS.some((action) => ACTION_RULES[action].rejects && steps.includes(action)))
+    found.push(states?.rejected ?? 'rejected');
   return found;
 }
 

@@ -40,6 +40,8 @@ export interface ItemKindRule {
   settings: readonly KindSetting[];
   /** The earliest format of a customer's statement that can show such an answer truly. */
   statementFormat: number;
+  /** Once begun, it needs nothing of the person until it is time to finish it. */
+  runsByItself?: true;
   /** Reads trimmed text that is not blank into the value that is stored. */
   parse(text: string, item: Question & { label: string }): Parsed<string>;
   /** A value that is not whole is begun but not finished. It can already fail, and does not count as answered. */

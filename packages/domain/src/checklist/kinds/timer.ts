@@ -71,6 +71,7 @@ function logged(value: string): string {
 
 export const TIMER: ItemKindRule = {
   ...PLAIN,
+  runsByItself: true,
   settings: ['leastSeconds'],
   statementFormat: 2,
   parse(text, { label }) {
