@@ -13,6 +13,9 @@ export function ClaimSupport({ unit, damage }: { unit: Unit; damage: DamageCase 
   const task = useTask(unit.id, 'shipping');
   if (!task) return null;
   const photos = attachmentsOf(task).filter(({ inspectionId }) => inspectionId === damage.id);
+  const lacksReceipt = !attachmentsOf(task).some(
+    ({ id, purpose }) => purpose === 'receipt' && damage.attachmentIds.includes(id)
+  );
   const removal = (photo: Attachment) =>
     canDetach(profile, task, photo)
       ? () => engine.submit({ type: 'detach', id: photo.id, unitId: unit.id, body: {} })
@@ -21,6 +24,7 @@ export function ClaimSupport({ unit, damage }: { unit: Unit; damage: DamageCase 
     <Stack gap="s" role="group" aria-label={t('claim.support')}>
       <Text variant="titleSmall">{t('claim.support')}</Text>
       <Muted>{t('claim.supportHint')}</Muted>
+      {lacksReceipt && <Muted>{t('claim.needsReceipt')}</Muted>}
       <PhotoStrip photos={photos} removal={removal} />
       <AddPhotos
         onPhoto={(photo) => engine.submit(attachIntent(task, { ...photo, purpose: 'claim', inspectionId: damage.id }))}

@@ -30,6 +30,7 @@ export const claim = {
     clearDay: 'Clear {{field}}',
     support: 'Invoice or repair quote',
     supportHint: 'Photograph what shows the amount. Dealers do not see these.',
+    needsReceipt: 'The report has no photo of the carrier’s receipt. Carriers ask for it, so add one if you can.',
     letter: 'Claim letter (PDF)',
     needsAmount: 'Record an amount to get the claim letter.',
     needsAddress: 'The letter will not say where to answer. An admin can add the name and address in Factory settings.',

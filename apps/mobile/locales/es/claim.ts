@@ -32,6 +32,7 @@ export const claim: typeof english = {
     clearDay: 'Borrar {{field}}',
     support: 'Factura o presupuesto de reparación',
     supportHint: 'Fotografíe lo que justifica el importe. Los distribuidores no lo ven.',
+    needsReceipt: 'El informe no tiene foto del albarán. Los transportistas lo piden; añádala si puede.',
     letter: 'Carta de reclamación (PDF)',
     needsAmount: 'Registre un importe para obtener la carta de reclamación.',
     needsAddress:

@@ -144,8 +144,8 @@ it('counts damage by carrier in shipments, ignoring case', async () => {
   await shipped('Not yet inspected');
 
   expect((await ok((await server.as('shipping')).get('/deliveries/carriers'))).items).toEqual([
-    { carrier: 'Swift Haul', inspected: 2, damaged: 1 },
-    { carrier: 'Acme', inspected: 1, damaged: 0 }
+    { carrier: 'Swift Haul', inspected: 2, damaged: 1, claims: [] },
+    { carrier: 'Acme', inspected: 1, damaged: 0, claims: [] }
   ]);
 });
 
