@@ -15,7 +15,7 @@ it('asks for the server, signs in, and opens the Dashboard', async () => {
 
 it.each([
   [null, '/', 'Awaiting admin approval.'],
-  ['admin', '/', 'Commissioning'],
+  ['admin', '/', 'My queue'],
   ['admin', '/units', 'New unit'],
   ['admin', '/unit/new', 'Natural gas'],
   ['admin', '/unit/u1', 'No maintenance yet – add the first entry'],

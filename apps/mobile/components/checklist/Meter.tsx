@@ -44,7 +44,7 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
         style={styles.figure}
       >
         <Row>
-          <Mono>{`${progress}%`}</Mono>
+          {required > 0 && <Mono>{`${progress}%`}</Mono>}
           <Text variant="bodyMedium" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.words}>
             {dotted(
               required ? t('checklist.answered', { answered, required }) : t('checklist.noneRequired'),
@@ -52,7 +52,7 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
             )}
           </Text>
         </Row>
-        <Bar share={progress / 100} tone={failing ? 'bad' : required && !next ? 'good' : 'info'} height={8} />
+        {required > 0 && <Bar share={progress / 100} tone={failing ? 'bad' : next ? 'info' : 'good'} height={8} />}
       </Fill>
       {clash && (
         <Button

@@ -10,6 +10,7 @@ import { TaskScreen } from '@/components/task/TaskScreen';
 import { useProfile, useRecords, useUnits } from '@/hooks/useRecords';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
+import { useQueue } from '@/store/queue';
 import { AttentionCard } from './AttentionCard';
 import { QueueRow } from './QueueRow';
 import { StageChart } from './StageChart';
@@ -33,6 +34,7 @@ function Dashboard() {
   const profile = useProfile();
   const units = useUnits();
   const counts = useRecords((view) => view.counts());
+  const loaded = useQueue((queue) => queue.loaded);
   const attention = useAttention();
   const scanner = useScanToOpen();
   const staff = isStaff(profile);
@@ -62,7 +64,7 @@ function Dashboard() {
       {!counts.length && <Callout tone="warn" title={t('dashboard.noDealer')} />}
       <Columns>
         {attention.length > 0 && <AttentionCard all={attention} most={most} />}
-        {counts.length > 0 && <StageChart stages={counts} />}
+        {loaded && counts.length > 0 && <StageChart stages={counts} />}
       </Columns>
       {(staff || !lines.length) && (
         <Heading aside={lines.length > 0 && <Muted>{count(lines.length)}</Muted>}>{t('dashboard.myQueue')}</Heading>

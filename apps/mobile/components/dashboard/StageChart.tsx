@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import Svg, { Rect } from 'react-native-svg';
 import { Icon, Mono, Row, Touch } from '@/components/common';
 import { STATE_LOOK } from '@/constants/states';
-import { RADIUS, SPACE, useAppTheme } from '@/constants/theme';
+import { RADIUS, SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 
@@ -53,19 +53,25 @@ interface StageProps {
   scale: number;
 }
 
+/** The figures mean nothing without their icons, so the button lies over them and says each with its word. */
 function StageTouch({ counts, style, children }: { counts: StageCounts; style: ViewStyle; children: ReactNode }) {
   const { term } = useWords();
   const { colors } = useAppTheme();
   const { stage } = counts;
   const figures = STATUSES.map((status) => `${term('state', stateFor(stage, status))} ${counts[status]}`);
   return (
-    <Touch
-      aria-label={`${term('stage', stage)}: ${figures.join(', ')}`}
-      onPress={() => router.push(`/queue/${stage}`)}
-      style={[styles.stage, style, { borderColor: colors.outlineVariant }]}
-    >
-      {children}
-    </Touch>
+    <View style={[styles.stage, style, { borderColor: colors.outlineVariant }]}>
+      <View aria-hidden style={{ gap: style.gap ?? styles.stage.gap }}>
+        {children}
+      </View>
+      <Touch
+        aria-label={`${term('stage', stage)}: ${figures.join(', ')}`}
+        onPress={() => router.push(`/queue/${stage}`)}
+        style={StyleSheet.absoluteFill}
+      >
+        <View />
+      </Touch>
+    </View>
   );
 }
 
@@ -197,7 +203,14 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, overflow: 'hidden' },
   legend: { alignItems: 'flex-start', paddingVertical: 6, paddingHorizontal: SPACE.s },
   status: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
-  stage: { justifyContent: 'center', gap: 2, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, borderTopWidth: 1 },
+  stage: {
+    minHeight: TARGET.least + 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1
+  },
   line: { gap: 0 },
   whole: { width: '100%' },
   half: { width: '50%', gap: 0 },

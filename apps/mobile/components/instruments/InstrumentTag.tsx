@@ -12,7 +12,7 @@ export const INSTRUMENT_LOOK: Record<InstrumentState, { tone: Tone; icon: IconNa
   unknown: { tone: 'bad', icon: 'help-circle-outline' }
 };
 
-/** Where an instrument stands today. */
+/** Marks an instrument that cannot be used today, or soon will not. */
 export function InstrumentTag({ instrument }: { instrument: InstrumentEntry }) {
   const { t, term } = useWords();
   const today = useToday();
@@ -24,5 +24,5 @@ export function InstrumentTag({ instrument }: { instrument: InstrumentEntry }) {
       </Tag>
     );
   }
-  return <Tag {...INSTRUMENT_LOOK[state]}>{term('instrumentState', state)}</Tag>;
+  return state !== 'in_date' && <Tag {...INSTRUMENT_LOOK[state]}>{term('instrumentState', state)}</Tag>;
 }
