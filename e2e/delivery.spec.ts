@@ -218,3 +218,41 @@ it("keeps one dealer's unsent report from the next dealer on that phone, and sen
   await phone.signIn('dealer@test.example');
   await until(async () => (await reports()).length === 1);
 });
+
+it('puts the advice, the sentence and the camera on screen as Damaged is chosen, and leads each blocker to its field', async () => {
+  await factory.server.oven({ serial: 'SN-1' }, 'dispatch');
+  const dealer = await factory.phoneOf('dealer', { viewport: { width: 360, height: 740 } });
+  const isInView = async (control) => {
+    const [box, submit] = [await control.boundingBox(), await dealer.find('button', 'Submit report').boundingBox()];
+    return box.y > 0 && box.y + box.height <= submit.y;
+  };
+  await dealer.tap(/^SN-1/);
+  await dealer.choose('Damaged');
+  const urgent = [dealer.text('While the driver'), dealer.text(/^Oven SN-1 received/), dealer.find('button', 'Camera')];
+  for (const control of urgent) await until(() => isInView(control));
+  await dealer.type('What is wrong, and where', 'Dent in the door.');
+  await dealer.sees('Oven SN-1 received damaged: Dent in the door.');
+
+  await dealer.tap('Submit report');
+  await dealer.tap('Receiver’s name is required');
+  await until(() => isInView(dealer.find('textbox', 'Receiver’s name')));
+  await dealer.type('Receiver’s name', 'Receiver');
+  await dealer.tap('Submit report');
+  await dealer.tap('A damaged inspection needs at least one photo');
+  await until(() => isInView(dealer.find('button', 'Camera')));
+});
+
+it('keeps a report readable when its oven goes to another dealer before it is submitted, and holds the oven', async () => {
+  const { oven, dealer } = await dock();
+  await dealer.tap(/^SN-1/);
+  await dealer.answer('Every piece', 'Yes');
+  await dealer.choose('Damaged');
+  await dealer.addPhotos(dealer.item('Photos for the claim'));
+  await dealer.type('What is wrong, and where', 'Dented door');
+  await ok(factory.server.admin.patch(`/units/${oven.id}`, { dealerId: 'D-2' }));
+  await dealer.sees(/before this report was submitted/);
+  await until(async () => (await oven.unit()).holds.length === 1);
+  await dealer.go('/');
+  await dealer.sees(/Damaged · Every piece on the delivery receipt is here: Yes · Dented door/);
+  await dealer.page.locator('img[alt=Photo]').waitFor({ state: 'attached' });
+});

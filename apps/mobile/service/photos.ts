@@ -1,4 +1,5 @@
-import { refuse, type Instant, type UploadFile } from '@ovens/domain';
+import { refuse } from '@ovens/domain';
+import type { KeptPhoto } from '@ovens/sync';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { newId } from '@/platform/ids';
@@ -12,13 +13,7 @@ const SIZES = [
 ];
 const ENOUGH_BYTES = 350_000;
 
-/** An image that is safely on the phone, under the id that its attachment will have. */
-export interface KeptPhoto extends UploadFile {
-  id: string;
-  /** When it was taken or added, by the server's clock as the phone reckons it. Its form may be submitted much later. */
-  takenAt?: Instant;
-}
-
+export type { KeptPhoto };
 export type PhotoSource = 'camera' | 'library';
 export const pathOf = (folder: string, id: string) => `${folder}/${id}.jpg`;
 

@@ -108,6 +108,7 @@ export const documentService = {
   report: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/report.pdf`, unit.serial),
   claim: (unit: Unit, inspectionId: string) => share(`/inspections/${inspectionId}/claim.pdf`, unit.serial),
   deliveries: () => share('/deliveries/export.csv', 'deliveries'),
+  load: (loadId: string, trackingNo: string) => share(`/loads/${loadId}/report.pdf`, trackingNo),
   labels: (unitIds: readonly string[]) => share('/units/labels.pdf', '', { ids: unitIds.join() }),
   checklist(template: Template) {
     const { path, query } = variantAt(template, '/export.csv', { revision: template.revision });

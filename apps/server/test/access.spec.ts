@@ -33,6 +33,7 @@ const RULES: [string[], string][] = [
   [['dealer', 'shipping', 'admin'], 'GET /deliveries/export.csv'],
   [['dealer', 'shipping', 'admin'], 'GET /tasks/:id/shipment, GET /tasks/:id/inspections, POST /inspections'],
   [['dealer', 'shipping', 'admin'], 'GET /inspections/:id/report.pdf, PATCH /inspections/:id/claim'],
+  [['dealer', 'shipping', 'admin'], 'POST /tasks/:id/left-behind, GET /loads/:id/report.pdf'],
   [['technician', 'admin'], 'POST /handovers, GET /tasks/:id/handover, POST /units/:id/open-items'],
   [['technician', 'admin'], 'GET /units/:id/certificate.pdf'],
   [['admin'], 'GET /users, POST /users, PATCH /users/:id, POST /users/:id/reset, PATCH /settings'],

@@ -1,3 +1,4 @@
+import { loadIdOf } from '@ovens/domain';
 import { ok, photo, startServer, until } from './support';
 
 let server, oven, damagePhoto, cratePhoto, report;
@@ -48,6 +49,9 @@ async function expectShutOut(client) {
   expect((await client.post('/inspections', { taskId, condition: 'ok', receiverName: 'X' })).status).toBe(404);
   expect((await client.patch(`/inspections/${report.id}/claim`, { claimReference: 'X' })).status).toBe(404);
   expect((await client.upload({ taskId }, await photo())).status).toBe(404);
+  expect((await client.post(`/tasks/${taskId}/left-behind`, { receiverName: 'X' })).status).toBe(404);
+  const loadId = loadIdOf('D-1', { carrier: 'Freight Co', trackingNo: 'TRK1234' });
+  expect((await client.get(`/loads/${loadId}/report.pdf`)).status).toBe(404);
 }
 
 test('a dealer sees its own shipment, and never an amount, an internal note or a failed attempt', async () => {

@@ -12,6 +12,7 @@ export * from './library/maintenance';
 export type { LibraryOutcome } from './library/outcome';
 export * from './library/recipes';
 export * from './limits';
+export * from './loads';
 export * from './merge';
 export * from './messages';
 export * from './model';

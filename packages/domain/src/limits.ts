@@ -26,6 +26,7 @@ export const LIMITS = {
   recipeSteps: 100,
   importRows: 2_000,
   labels: 200,
+  ovensInLoadPdf: 200,
   testsInPdfLog: 2_000,
   pageDefault: 50,
   pageMax: 200,

@@ -99,6 +99,7 @@ const EDIT_RULES: { [T in CommandType]: EditRule<T> } = {
   attach: { pace: 'background', timed: always },
   detach: { photos: (_state, { id }) => [id] },
   inspect: { photos: (_state, { body }) => [...photoIdsIn(body), body.signatureId ?? ''], timed: always },
+  markLeftBehind: { timed: always },
   decideDamage: {},
   recordClaim: {
     timed: always,

@@ -21,6 +21,7 @@ import { fetchUnit, pull } from './puller';
 import * as recourse from './recourse';
 import { Replica } from './replica';
 import type { Interruption, Trouble } from './replies';
+import { ReportDrafts } from './report-drafts';
 import { Sender } from './sender';
 import { ownEntriesRefused, setAside } from './set-aside';
 import { judge, submit, submitEach, type Intent } from './submit';
@@ -67,6 +68,7 @@ export class SyncEngine {
   readonly view: View;
   readonly drafts: Drafts;
   readonly typing: Typing;
+  readonly reports: ReportDrafts;
   status: SyncStatus;
   private readonly replica: Replica;
   private readonly sender: Sender;
@@ -81,7 +83,11 @@ export class SyncEngine {
     this.sender = new Sender(this.replica);
     this.drafts = new Drafts(this.replica);
     this.typing = new Typing(this.replica, this.drafts);
-    this.replica.afterChanges = (pulled) => this.typing.keepOvertaken(pulled);
+    this.reports = new ReportDrafts(this.replica, this.drafts);
+    this.replica.afterChanges = async (pulled) => {
+      await this.typing.keepOvertaken(pulled);
+      await this.reports.keepOvertaken(pulled);
+    };
     this.view = this.replica.view;
     this.status = this.currentStatus();
   }
@@ -179,7 +185,7 @@ export class SyncEngine {
   visit = (unitId: string) => this.replica.turn(() => noteVisit(this.replica, unitId)).catch(() => undefined);
   /** Rises whenever the server sends changes, which is when anything read from it may be out of date. */
   arrivals = () => this.replica.cache.arrivals;
-  tidy = () => this.replica.turn(() => tidy(this.replica, this.typing.unitIds()));
+  tidy = () => this.replica.turn(() => tidy(this.replica, [...this.typing.unitIds(), ...this.reports.unitIds()]));
   /** For a sign-out: leaves on the device only the person's unsent edits, photos and drafts. */
   keepOnlyUnsent = () => this.replica.turn(() => keepOnlyUnsent(this.replica));
 

@@ -11,7 +11,7 @@ async function forgetDelivered({ outbox, device }: Replica, entries: Delivered[]
 
 /**
  * Lets go of finished work that the person has not opened, old notifications, and sent edits that are past offering again.
- * @param typedOn the units with unsaved typing.
+ * @param typedOn the units with unsaved typing or a report's draft.
  */
 export async function tidy(replica: Replica, typedOn: string[]): Promise<void> {
   const { cache, outbox } = replica;

@@ -1,5 +1,5 @@
 import { Refusal, type Obstacle } from '@ovens/domain';
-import { Entry, Sheet, useSheet } from '@/components/common';
+import { dotted, Entry, Sheet, useSheet } from '@/components/common';
 import { useSaveTyping, type Refused } from '@/components/form';
 import { useAnchors } from '@/components/navigation';
 import { placeOf } from '@/components/sync';
@@ -11,7 +11,17 @@ const clashedPlaces = () =>
     .getState()
     .notApplied.flatMap(({ entries }) => entries.filter(({ state }) => state === 'clash').map(placeOf));
 
-type Guarded = () => Promise<Obstacle[] | void> | Obstacle[] | void;
+export type Blocker = Obstacle & {
+  field?: string;
+  /** Where it leads, if not to its item or field. */
+  place?: string;
+  /** Which record it is about, on a screen that has several. */
+  about?: string;
+};
+
+export const blockersIn = ({ body }: Refusal): Blocker[] => body.blockers ?? body.issues ?? [body];
+
+type Guarded = () => Promise<Blocker[] | void> | Blocker[] | void;
 
 /** A blocked action stays tappable. It names each blocker, goes to the first, and each one leads to its place. */
 export function useBlockers() {
@@ -20,11 +30,11 @@ export function useBlockers() {
   const saveTyping = useSaveTyping();
   const sheet = useSheet<{ action: string; blockers: Refused[] }>();
 
-  const worded = (obstacle: Obstacle & { field?: string }): Refused => {
-    const id = obstacle.itemId ?? obstacle.field ?? String(obstacle.params?.field ?? 'top');
+  const worded = (obstacle: Blocker): Refused => {
+    const id = obstacle.place ?? obstacle.itemId ?? obstacle.field ?? String(obstacle.params?.field ?? 'top');
     // An entry that was refused for anything but a clash is listed at the top, since its row may have gone.
     const atTop = obstacle.code === 'own_input_refused' && !clashedPlaces().includes(id);
-    return { id: atTop ? 'top' : id, message: reason(obstacle) };
+    return { id: atTop ? 'top' : id, message: dotted(obstacle.about, reason(obstacle)) };
   };
   const block = (action: string, blockers: Refused[]) => {
     if (blockers[0]) anchors.reveal(blockers[0].id);
@@ -40,7 +50,7 @@ export function useBlockers() {
       if (obstacles?.length) block(action, obstacles.map(worded));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      block(action, (error.body.blockers ?? error.body.issues ?? [error.body]).map(worded));
+      block(action, blockersIn(error).map(worded));
     }
   }
 

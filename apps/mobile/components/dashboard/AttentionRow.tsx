@@ -19,6 +19,7 @@ const REASON_LOOK: Record<AttentionReason, { tone: Tone; icon: IconName }> = {
   claimUnanswered: { tone: 'warn', icon: 'email-alert-outline' },
   claimUnacknowledged: { tone: 'warn', icon: 'email-alert-outline' },
   calibration: { tone: 'warn', icon: 'ruler-square-compass' },
+  leftBehind: { tone: 'warn', icon: 'truck-remove-outline' },
   openItem: { tone: 'warn', icon: 'flag-outline' }
 };
 

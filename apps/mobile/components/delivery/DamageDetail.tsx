@@ -1,15 +1,16 @@
-import { FINDING_KINDS, SEVERITIES, SHOTS } from '@ovens/domain';
+import { businessDaysAfter, dayOf, FINDING_KINDS, SEVERITIES, SHOTS, type Day, type Unit } from '@ovens/domain';
+import type { KeptPhoto, Report, ReportFinding, ReportPhoto } from '@ovens/sync';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import { Button, Callout, Card, dotted, Row, Section } from '@/components/common';
+import { Button, Card, dotted, Row, Stack } from '@/components/common';
 import { Choices, Input, Toggle } from '@/components/form';
 import { Place } from '@/components/navigation';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
+import { useEngine, useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 import { photoFiles } from '@/platform/photo-files';
-import type { KeptPhoto } from '@/service/photos';
-import type { Report, ReportFinding, ReportPhoto } from './report';
+import { DamageAdvice } from './DamageAdvice';
 
 export interface ReportProps {
   report: Report;
@@ -63,6 +64,8 @@ function ClaimPhotos({ report, update }: ReportProps) {
   const add = adding(update, next === 'other' ? {} : { purpose: next });
   return (
     <Card role="group" aria-label={t('inspection.shots')}>
+      <AddPhotos onPhoto={(photo) => add(photo).then(() => choose(undefined))} />
+      <PhotoStrip photos={photos} removal={removalFrom(update)} />
       <Choices
         label={t('inspection.nextShot')}
         hint={t('inspection.shotsHint')}
@@ -70,8 +73,6 @@ function ClaimPhotos({ report, update }: ReportProps) {
         value={next}
         onChange={(shot) => choose(shot)}
       />
-      <AddPhotos onPhoto={(photo) => add(photo).then(() => choose(undefined))} />
-      <PhotoStrip photos={photos} removal={removalFrom(update)} />
     </Card>
   );
 }
@@ -103,8 +104,8 @@ function FindingCard({ finding, number, ...props }: ReportProps & { finding: Rep
         onChange={(kind) => change({ kind })}
       />
       <Input
-        label={term('field', 'place')}
-        placeholder={t('inspection.placeExample')}
+        label={finding.kind === 'short' ? t('inspection.whatIsMissing') : term('field', 'place')}
+        placeholder={finding.kind === 'short' ? undefined : t('inspection.placeExample')}
         value={finding.place}
         onChangeText={(place) => change({ place })}
       />
@@ -132,14 +133,26 @@ function FindingCard({ finding, number, ...props }: ReportProps & { finding: Rep
   );
 }
 
-/** What a freight claim will need, asked for while it can still be had. */
-export function DamageDetail({
-  atDelivery,
-  deadline,
-  ...props
-}: ReportProps & { atDelivery: boolean; deadline: string }) {
-  const { t, term, day } = useWords();
+/** The day by which the carrier must be told, from the earliest day that the oven is known to have been there. */
+function useDeadline({ delivery }: Unit, { deliveredOn }: Report): Day | undefined {
+  const engine = useEngine();
+  const settings = useRecords((view) => view.list('settings')[0]);
+  if (!settings) return undefined;
+  const known = dayOf(delivery?.deliveredAt ?? engine.reckonedNow(), settings.timeZone);
+  return businessDaysAfter(deliveredOn && deliveredOn < known ? deliveredOn : known, settings.claimBusinessDays);
+}
+
+interface DamageDetailProps extends ReportProps {
+  unit: Unit;
+  /** Keeps the places of several ovens on one screen apart. */
+  placePrefix?: string;
+}
+
+/** What a freight claim will need, in the order in which it stops being possible to get. */
+export function DamageDetail({ unit, placePrefix = '', ...props }: DamageDetailProps) {
+  const { t } = useWords();
   const { report, update } = props;
+  const deadline = useDeadline(unit, report);
   const addFinding = () =>
     update((now) => ({
       ...now,
@@ -147,33 +160,40 @@ export function DamageDetail({
     }));
   return (
     <>
-      <Callout
-        tone="warn"
-        icon="truck-alert-outline"
-        title={t(atDelivery ? 'inspection.driverTitle' : 'inspection.hiddenTitle')}
-        body={`${t(atDelivery ? 'inspection.driverBody' : 'inspection.hiddenBody')}\n${t('damage.tellBy')}: ${day(deadline)}`}
-      />
-      <Place id="attachmentIds">
-        <Section title={t('inspection.shots')}>
-          <ClaimPhotos {...props} />
-        </Section>
+      <DamageAdvice serial={unit.serial} report={report} deadline={deadline} />
+      <Place id={`${placePrefix}attachmentIds`}>
+        <ClaimPhotos {...props} />
       </Place>
-      <Section title={t('inspection.findings')}>
-        {report.findings.map((finding, index) => (
-          <FindingCard key={finding.id} {...props} finding={finding} number={index + 1} />
-        ))}
-        <Button icon="plus" label={t('inspection.addFinding')} onPress={addFinding} />
-      </Section>
-      {(atDelivery || report.refused) && (
-        <Card>
-          <Toggle
-            label={t('inspection.refuse')}
-            hint={t('inspection.refuseHint')}
-            value={report.refused}
-            onChange={(refused) => void update((now) => ({ ...now, refused }))}
-          />
-        </Card>
+      {(!report.short || report.notes !== '') && (
+        <Place id={`${placePrefix}notes`}>
+          <Card>
+            <Input
+              multiline
+              label={t('inspection.whatIsWrong')}
+              value={report.notes}
+              onChangeText={(notes) => void update((now) => ({ ...now, notes }))}
+            />
+          </Card>
+        </Place>
       )}
+      <Place id={`${placePrefix}findings`}>
+        <Stack gap="s" role="group" aria-label={t('inspection.findings')}>
+          {report.findings.map((finding, index) => (
+            <FindingCard key={finding.id} {...props} finding={finding} number={index + 1} />
+          ))}
+          <Button icon="plus" label={t('inspection.addFinding')} onPress={addFinding} />
+          {(report.kind === 'arrival' || report.refused) && (
+            <Card>
+              <Toggle
+                label={t('inspection.refuse')}
+                hint={t('inspection.refuseHint')}
+                value={report.refused}
+                onChange={(refused) => void update((now) => ({ ...now, refused }))}
+              />
+            </Card>
+          )}
+        </Stack>
+      </Place>
     </>
   );
 }

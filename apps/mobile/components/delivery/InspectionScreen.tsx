@@ -1,46 +1,45 @@
 import {
   applyAnswers,
-  claimDeadline,
   CONDITIONS,
-  hasChecklist,
   isDispatched,
-  isFirstReport,
   isStaff,
-  parse,
-  inspectSchema,
-  refuse,
-  reportGaps,
+  likelyReportKind,
+  reportKindsFor,
   signsOfDamage,
   taskIdOf,
   type Stamp,
   type Task,
   type Unit
 } from '@ovens/domain';
-import type { Intent } from '@ovens/sync';
+import { blankReport, itemsOf, reportKeyOf, reportTypingKeyOf, type Report } from '@ovens/sync';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
-import { Checklist, type DraftSink } from '@/components/checklist';
+import { Checklist, type Blocker, type DraftSink } from '@/components/checklist';
 import { Button, Callout, Card, dotted, Fact, Section } from '@/components/common';
 import { Choices, Input, Toggle, TypingScope } from '@/components/form';
-import { Footer, goBack, MissingScreen, Place, Screen } from '@/components/navigation';
-import { attachIntents, isSigned, KeptDraft, SignaturePad, type Pad } from '@/components/photos';
+import { DayInput } from '@/components/form/DayInput';
+import { LoadLink } from '@/components/load/LoadLinks';
+import { Footer, goBack, MissingScreen, Place, Screen, useAnchors } from '@/components/navigation';
+import { isSigned, KeptDraft, type Pad } from '@/components/photos';
 import { SerialCheck } from '@/components/scan';
 import { Setbacks } from '@/components/sync';
 import { useUnitLine } from '@/components/unit';
 import { useDraft } from '@/hooks/useDraft';
-import { useEngine, useOpenedUnit, useProfile, useRecords, useTask, useUnit } from '@/hooks/useRecords';
+import { useEngine, useOpenedUnit, useProfile, useTask, useUnit } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
-import type { KeptPhoto } from '@/service/photos';
+import { newId } from '@/platform/ids';
+import { useQueue } from '@/store/queue';
 import { DamageDetail, removalFrom, ReportPhotos, type ReportProps } from './DamageDetail';
-import { blankReport, bodyOf, itemsOf, splitAtDock, type Report } from './report';
-import { SubmitReport, type SoundReport } from './SubmitReport';
+import { Receiver } from './Receiver';
+import { checkReport, intentsFor, placed, splitAtDock, stampNow, type SoundReport } from './report';
+import { SubmitReport } from './SubmitReport';
 
 function useReportSink(task: Task, stamp: Stamp, update: ReportProps['update']): DraftSink {
   const { id, attempt, inspectionItems } = task;
   return useMemo(
     () => ({
-      draftKey: `report/${id}/${attempt}/typed`,
+      draftKey: reportTypingKeyOf({ id, attempt }),
       async answer(answer) {
         const item = applyAnswers(inspectionItems ?? [], [answer], stamp).find(
           (candidate) => candidate.id === answer.itemId
@@ -58,28 +57,52 @@ function useReportSink(task: Task, stamp: Stamp, update: ReportProps['update']):
   );
 }
 
+interface ConditionProps {
+  value: Report['condition'];
+  error: string | undefined;
+  onChange(condition: Report['condition']): void;
+}
+
+function Condition({ value, error, onChange }: ConditionProps) {
+  const { term } = useWords();
+  const anchors = useAnchors();
+  const choose = (condition: Report['condition']) => {
+    onChange(condition);
+    // The advice and the camera open under the choice, and must not do so below the edge of the screen.
+    if (condition === 'damaged') requestAnimationFrame(() => anchors.reveal('condition'));
+  };
+  return (
+    <Section title={term('field', 'condition')}>
+      <Place id="condition">
+        <Choices
+          look="bare"
+          label={term('field', 'condition')}
+          options={CONDITIONS.map(
+            (option) =>
+              ({ value: option, label: term('condition', option), tone: option === 'ok' ? 'good' : 'bad' }) as const
+          )}
+          value={value ?? undefined}
+          onChange={choose}
+          error={error}
+        />
+      </Place>
+    </Section>
+  );
+}
+
 function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const { t, term, reason } = useWords();
   const engine = useEngine();
   const save = useSave();
   const profile = useProfile();
   const line = useUnitLine();
-  const settings = useRecords((view) => view.list('settings')[0]);
-  const {
-    value: report,
-    resumed,
-    latest,
-    update,
-    discard,
-    startOver
-  } = useDraft(`report/${task.id}/${task.attempt}`, blankReport);
-  const [stamp] = useState<Stamp>(() => ({
-    by: profile,
-    doneAt: new Date().toISOString(),
-    at: new Date().toISOString()
-  }));
-  const [atDelivery] = useState(isFirstReport(task));
-  const [signing, setSigning] = useState(report.strokes.length > 0);
+  const draft = useDraft(reportKeyOf(task), () => blankReport(newId(), task, likelyReportKind(unit, task)));
+  const { update } = draft;
+  // A draft that 1.0.0 kept does not say what kind it is.
+  const [likelyKind] = useState(() => likelyReportKind(unit, task));
+  const kind = draft.value.kind ?? likelyKind;
+  const report = { ...draft.value, kind };
+  const [stamp] = useState(() => stampNow(engine));
   const [unfolded, setUnfolded] = useState(false);
   const pad = useRef<Pad>(null);
   const sink = useReportSink(task, stamp, update);
@@ -94,43 +117,36 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const aboutDamage =
     damaged || report.refused || report.findings.length > 0 || report.photos.some(({ purpose }) => purpose);
 
-  const [dockItems, further] = useMemo(() => splitAtDock(items, atDelivery), [atDelivery, items]);
-  const furtherShown = unfolded || damaged || report.crateOpened || further.some(({ value }) => value !== null);
+  const [dockItems, further] = useMemo(() => splitAtDock(items, kind === 'arrival'), [kind, items]);
+  const furtherShown = unfolded || report.crateOpened || further.some(({ value }) => value !== null);
 
-  const intentsFor = ({ body }: SoundReport, signature?: KeptPhoto): Intent[] => {
-    const { id, photos } = latest();
-    const images = signature ? [...photos, { ...signature, purpose: 'signature' as const }] : photos;
-    const filed = { ...body, signatureId: signature?.id };
-    return [...attachIntents(task, images), { type: 'inspect', id, unitId: unit.id, body: filed }];
-  };
-  // The app may have been closed between queueing the report and removing its draft.
-  const isFiled = () => task.inspections?.some(({ id }) => id === latest().id);
-
-  const check = () => {
-    const final = latest();
-    const answered = itemsOf(task, final.answers, stamp);
-    // Damage is never turned away for a gap in the checklist.
-    const begun = final.condition !== 'damaged' && hasChecklist({ items: answered });
-    const gaps = begun ? reportGaps(task, answered, final.photos) : [];
-    if (gaps.length) return gaps;
-    const sound = { body: parse(inspectSchema, bodyOf(task, final, stamp)), items: answered };
-    if (final.strokes.length && !isSigned(final.strokes)) throw refuse('no_ink');
-    if (!isFiled()) engine.rehearse(...intentsFor(sound));
-    return sound;
+  const check = (): SoundReport | Blocker[] => {
+    const final = { ...draft.latest(), kind };
+    if (final.strokes.length && !isSigned(final.strokes)) return [placed({ code: 'no_ink' })];
+    return checkReport(engine, task, kind === 'hidden' ? { ...final, crateOpened: true } : final);
   };
   const submit = async (sound: SoundReport) => {
-    if (!isFiled()) {
-      const signature = latest().strokes.length ? await pad.current?.capture() : undefined;
+    if (!engine.reports.isFiled(task, sound.report.id)) {
+      const signature = sound.report.strokes.length ? await pad.current?.capture() : undefined;
       await save(intentsFor(sound, signature), t('inspection.saved', { serial: unit.serial }));
     }
-    await discard();
+    await engine.reports.remove(task);
     goBack();
   };
-  const startAgain = async () => {
-    // Typing goes first, or each field would save its text into the new draft as it is taken off the screen.
-    await Promise.all(engine.drafts.keys(sink.draftKey).map((key) => engine.drafts.set(key, undefined)));
-    await startOver();
-  };
+  const startAgain = () => engine.reports.remove(task).then(draft.startOver);
+
+  const deliveryDay = (
+    <Place id="deliveredOn">
+      <Card>
+        <DayInput
+          label={term('field', 'deliveredOn')}
+          hint={t('inspection.deliveredOnHint')}
+          value={report.deliveredOn ?? ''}
+          onChange={(deliveredOn) => set({ deliveredOn })}
+        />
+      </Card>
+    </Place>
+  );
 
   return (
     <Screen
@@ -140,85 +156,81 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
       subtitle={t('inspection.title')}
       footer={
         <Footer>
-          {resumed && <KeptDraft photos={report.photos} onDiscard={startAgain} />}
+          {draft.resumed && <KeptDraft photos={report.photos} onDiscard={startAgain} />}
           <SubmitReport check={check} onSubmit={submit} />
         </Footer>
       }
     >
       <Setbacks lane={unit.id} />
+      <LoadLink unit={unit} />
       {isStaff(profile) && <Callout tone="info" title={t('inspection.filingFor')} />}
-      {!atDelivery && <Callout tone="info" title={t('inspection.second')} />}
-      <Card>
-        <Fact label={line(unit)}>{dotted(task.shipment?.carrier, task.shipment?.trackingNo)}</Fact>
-        <SerialCheck
-          label={t('inspection.scan')}
-          serial={unit.serial}
-          scanned={report.scannedSerial}
-          onScan={(scannedSerial) => set({ scannedSerial })}
-        />
-      </Card>
-      <Checklist key={report.id} items={dockItems} photos={report.photos} sink={sink} />
-      <Place id="condition">
-        <Section title={term('field', 'condition')}>
-          <Card>
-            <Choices
-              look="bare"
-              label={term('field', 'condition')}
-              options={CONDITIONS.map(
-                (value) => ({ value, label: term('condition', value), tone: value === 'ok' ? 'good' : 'bad' }) as const
-              )}
-              value={report.condition ?? undefined}
-              onChange={(condition) => set({ condition })}
-              error={sign && !damaged ? reason(sign) : undefined}
-            />
-            <Toggle
-              label={t('inspection.opened')}
-              hint={t(report.crateOpened ? 'inspection.openedHint' : 'inspection.notOpenedHint')}
-              value={report.crateOpened}
-              onChange={(crateOpened) => set({ crateOpened })}
-            />
-          </Card>
-        </Section>
-      </Place>
-      {furtherShown ? (
-        <Checklist key={`${report.id}/further`} items={further} photos={report.photos} sink={sink} />
-      ) : (
-        further.length > 0 && (
-          <Button icon="chevron-down" label={t('inspection.moreChecks')} onPress={() => setUnfolded(true)} />
-        )
-      )}
-      {settings && aboutDamage && (
-        <DamageDetail
-          report={report}
-          update={update}
-          atDelivery={atDelivery}
-          deadline={claimDeadline(unit.delivery?.deliveredAt ?? stamp.at, settings)}
-        />
-      )}
-      <Place id="receiverName">
-        <Section title={t('inspection.receiver')}>
-          <Card>
-            <Input
-              label={term('field', 'receiverName')}
-              autoComplete="name"
-              value={report.receiverName}
-              onChangeText={(receiverName) => set({ receiverName })}
-            />
-            <Input
-              multiline
-              label={term('field', 'notes')}
-              value={report.notes}
-              onChangeText={(notes) => set({ notes })}
-            />
-            {!(settings && aboutDamage) && <ReportPhotos report={report} update={update} />}
-            {signing ? (
-              <SignaturePad ref={pad} strokes={report.strokes} onChange={(strokes) => set({ strokes })} />
-            ) : (
-              <Button icon="draw-pen" label={t('inspection.addSignature')} onPress={() => setSigning(true)} />
+      {Boolean(task.inspections?.length) && <Callout tone="info" title={t('inspection.second')} />}
+      <Place id="scannedSerial">
+        <Card>
+          <Fact label={line(unit)}>
+            {dotted(
+              task.shipment?.carrier,
+              task.shipment?.trackingNo,
+              task.shipment?.pieces !== undefined && t('load.pieces', { count: task.shipment.pieces })
             )}
-          </Card>
-        </Section>
+          </Fact>
+          <Choices
+            look="filter"
+            label={term('field', 'reportKind')}
+            options={[...new Set([...reportKindsFor(unit), kind])].map((value) => ({
+              value,
+              label: term('report', value)
+            }))}
+            value={kind}
+            onChange={(chosen) => set({ kind: chosen })}
+          />
+          <SerialCheck
+            label={t('inspection.scan')}
+            serial={unit.serial}
+            scanned={report.scannedSerial}
+            onScan={(scannedSerial) => set({ scannedSerial })}
+          />
+        </Card>
       </Place>
+      <Checklist key={report.id} items={dockItems} photos={report.photos} sink={sink} />
+      <Condition
+        value={report.condition}
+        error={sign && !damaged ? reason(sign) : undefined}
+        onChange={(condition) => set({ condition })}
+      />
+      {aboutDamage && <DamageDetail unit={unit} report={report} update={update} />}
+      {kind === 'hidden' ? (
+        deliveryDay
+      ) : (
+        <Card>
+          <Toggle
+            label={t('inspection.opened')}
+            hint={t(report.crateOpened ? 'inspection.openedHint' : 'inspection.notOpenedHint')}
+            value={report.crateOpened}
+            onChange={(crateOpened) => set({ crateOpened })}
+          />
+        </Card>
+      )}
+      {furtherShown && <Checklist key={`${report.id}/further`} items={further} photos={report.photos} sink={sink} />}
+      {kind !== 'hidden' && (furtherShown || Boolean(report.deliveredOn)) && deliveryDay}
+      {!furtherShown && (
+        <Button icon="chevron-down" label={t('inspection.moreChecks')} onPress={() => setUnfolded(true)} />
+      )}
+      <Receiver key={`${report.id}/receiver`} signer={report} onChange={set} pad={pad}>
+        {!aboutDamage && (
+          <>
+            <Place id="notes">
+              <Input
+                multiline
+                label={term('field', 'notes')}
+                value={report.notes}
+                onChangeText={(notes) => set({ notes })}
+              />
+            </Place>
+            <ReportPhotos report={report} update={update} />
+          </>
+        )}
+      </Receiver>
     </Screen>
   );
 }
@@ -228,11 +240,18 @@ export function InspectionScreen() {
   const { unitId } = useLocalSearchParams<{ unitId: string }>();
   const { searching } = useOpenedUnit(unitId, (view) => view.task(taskIdOf(unitId, 'shipping')) !== undefined);
   const [unit, task] = [useUnit(unitId), useTask(unitId, 'shipping')];
-  if (!unit || !task || !isDispatched(unit))
-    return <MissingScreen title={t('inspection.title')} searching={searching} />;
+  const wasOvertaken = useQueue(({ notApplied }) => notApplied.some(({ lane }) => lane === unitId));
+  if (unit && task && isDispatched(unit)) {
+    return (
+      <TypingScope key={`${task.id}/${task.attempt}`}>
+        <Inspection unit={unit} task={task} />
+      </TypingScope>
+    );
+  }
+  if (!wasOvertaken) return <MissingScreen title={t('inspection.title')} searching={searching} />;
   return (
-    <TypingScope key={`${task.id}/${task.attempt}`}>
-      <Inspection unit={unit} task={task} />
-    </TypingScope>
+    <Screen narrow title={t('inspection.title')}>
+      <Setbacks lane={unitId} />
+    </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { useState } from 'react';
 import { RecordedItems } from '@/components/checklist';
 import { Button, Card, dotted, Fact, Muted, Row, Section, Stack, Tag } from '@/components/common';
+import { LoadPdfButton } from '@/components/load/LoadLinks';
 import { ReportedPhotos } from '@/components/photos';
 import { useProfile, useTask } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
@@ -68,6 +69,7 @@ function Report({ unit, task, inspection }: { unit: Unit; task: Task; inspection
             label={t('documents.report')}
             onPress={() => documentService.report(unit, id)}
           />
+          <LoadPdfButton task={task} inspection={inspection} />
           {answered.length > 0 && (
             <Button grow label={t(open ? 'task.hideAnswers' : 'task.showAnswers')} onPress={() => setOpen(!open)} />
           )}

@@ -1,17 +1,15 @@
-import { hasChecklist, type Body, type ChecklistItem, type Obstacle } from '@ovens/domain';
-import { useBlockers } from '@/components/checklist';
+import { hasChecklist } from '@ovens/domain';
+import { useBlockers, type Blocker } from '@/components/checklist';
 import { Button, Callout, Card, ConfirmSheet, Fact, useSheet } from '@/components/common';
 import { useWords } from '@/hooks/useWords';
+import { willHold, type SoundReport } from './report';
 
-/** A report that the rulebook would take. */
-export interface SoundReport {
-  body: Body<'inspect'>;
-  items: ChecklistItem[];
-}
+const outcomeOf = (report: SoundReport) =>
+  report.body.condition === 'ok' && willHold(report) ? 'mismatch' : report.body.condition;
 
 interface SubmitReportProps {
-  /** Gives the report as it stands or what it lacks, or throws the refusal that it would meet. */
-  check(): SoundReport | Obstacle[];
+  /** Gives the report as it stands or what is in its way. */
+  check(): SoundReport | Blocker[];
   onSubmit(report: SoundReport): Promise<void>;
 }
 
@@ -32,13 +30,14 @@ export function SubmitReport({ check, onSubmit }: SubmitReportProps) {
       {report && (
         <ConfirmSheet
           title={label}
-          body={t(`inspection.${report.body.condition}Outcome`)}
+          body={t(`inspection.${outcomeOf(report)}Outcome`)}
           action={t('inspection.confirm')}
           tone="info"
           onConfirm={() => guard(label, () => onSubmit(report))}
           onClose={question.close}
         >
           <Card>
+            <Fact label={term('field', 'reportKind')}>{report.body.kind && term('report', report.body.kind)}</Fact>
             <Fact label={term('field', 'condition')}>{term('condition', report.body.condition)}</Fact>
             <Fact label={term('field', 'receiverName')}>{report.body.receiverName}</Fact>
           </Card>

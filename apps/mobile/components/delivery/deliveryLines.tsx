@@ -1,6 +1,7 @@
-import { currentCases, isClaimClosed, type Unit } from '@ovens/domain';
+import { awaitedLoads, currentCases, isClaimClosed, type Unit } from '@ovens/domain';
 import type { ComponentProps } from 'react';
 import { ClaimTag } from '@/components/claim';
+import { LoadRow } from '@/components/load/LoadLinks';
 import { byTime, section, type Line } from '@/components/navigation';
 import { DecisionTag, UnitRow } from '@/components/unit';
 import type { Words } from '@/hooks/useWords';
@@ -41,6 +42,7 @@ export function deliveryLines(units: readonly Unit[], { t }: Words, forDealer: b
   const open = ({ damageCases }: Unit) => damageCases.some(({ releasedAt }) => !releasedAt);
   const cases = sorted.filter((unit) => currentCases(unit).length).reverse();
   return [
+    ...section(t('load.section'), awaitedLoads(units), (load) => <LoadRow load={load} namesDealer={!forDealer} />),
     ...section(t('deliveries.awaiting'), at('delivered'), forDealer ? toReport : row),
     ...section(t('deliveries.onTheWay'), at('dispatched'), forDealer ? toReport : row),
     ...section(t('deliveries.damage'), [...cases.filter(open), ...cases.filter((unit) => !open(unit))], damaged),

@@ -1,53 +1,44 @@
 import {
-  applyAnswers,
   bySection,
+  hasChecklist,
+  inspectSchema,
+  mismatchesIn,
+  parse,
+  Refusal,
+  reportGaps,
+  type Body,
   type ChecklistItem,
-  type Answer,
-  type Finding,
-  type Inspection,
   type Stamp,
   type Task
 } from '@ovens/domain';
-import type { Filing, Strokes } from '@/components/photos';
-import { newId } from '@/platform/ids';
-import type { KeptPhoto } from '@/service/photos';
+import { bodyOf, itemsOf, type Intent, type KeptPhoto, type Report, type SyncEngine } from '@ovens/sync';
+import { blockersIn, type Blocker } from '@/components/checklist';
+import { attachIntents } from '@/components/photos';
 
-export type ReportPhoto = KeptPhoto & Filing & { findingId?: string };
-export type ReportFinding = Omit<Finding, 'attachmentIds'> & { id: string };
-
-/** A delivery report while it is being written. Nothing of it leaves the phone until it is submitted. */
-export interface Report {
-  id: string;
-  answers: Answer[];
-  condition: Inspection['condition'] | null;
-  crateOpened: boolean;
-  refused: boolean;
-  scannedSerial: string | null;
-  findings: ReportFinding[];
-  photos: ReportPhoto[];
-  notes: string;
-  receiverName: string;
-  strokes: Strokes;
+/** A report that the rulebook would take. */
+export interface SoundReport {
+  task: Task;
+  report: Report;
+  body: Body<'inspect'>;
+  items: ChecklistItem[];
 }
 
-export const blankReport = (): Report => ({
-  id: newId(),
-  answers: [],
-  findings: [],
-  photos: [],
-  strokes: [],
-  condition: null,
-  crateOpened: false,
-  refused: false,
-  scannedSerial: null,
-  notes: '',
-  receiverName: ''
+/** The parts of a report's form that a blocker can lead to, where its field or item does not say. */
+const PLACES: Partial<Record<Blocker['code'], string>> = {
+  wrong_oven: 'scannedSerial',
+  not_ok_findings: 'findings',
+  no_ink: 'signatureId'
+};
+
+/** A finding's fields are named by their path, and all lead to the findings. */
+export const placed = (blocker: Blocker): Blocker => ({
+  ...blocker,
+  place: PLACES[blocker.code] ?? blocker.field?.split(/[.[]/)[0]
 });
 
-/** The checklist with the report's answers. An answer to an item that has gone since is left out. */
-export function itemsOf({ inspectionItems = [] }: Pick<Task, 'inspectionItems'>, answers: Answer[], stamp: Stamp) {
-  const asked = answers.filter(({ itemId }) => inspectionItems.some(({ id }) => id === itemId));
-  return applyAnswers(inspectionItems, asked, stamp);
+export function stampNow({ status }: SyncEngine): Stamp {
+  const now = new Date().toISOString();
+  return { by: status.profile, doneAt: now, at: now };
 }
 
 /**
@@ -65,26 +56,36 @@ export function splitAtDock(items: ChecklistItem[], atDelivery: boolean): [Check
   return [first, items.filter((item) => !first.includes(item))];
 }
 
-/** The report as the inspection's schema reads it. The schema refuses one that has no condition yet. */
-export function bodyOf(task: Task, report: Report, stamp: Stamp) {
-  const { condition, crateOpened, refused, scannedSerial, notes, receiverName, photos } = report;
-  const idsOf = (some: ReportPhoto[]) => some.map(({ id }) => id);
-  return {
-    taskId: task.id,
-    attempt: task.attempt,
-    crateOpened,
-    refused,
-    scannedSerial,
-    notes,
-    receiverName,
-    condition,
-    attachmentIds: idsOf(photos),
-    findings: report.findings.map(({ id, ...finding }) => ({
-      ...finding,
-      attachmentIds: idsOf(photos.filter(({ findingId }) => findingId === id))
-    })),
-    answers: itemsOf(task, report.answers, stamp)
-      .filter(({ value, comment }) => value !== null || comment)
-      .map(({ id, value, comment }) => ({ itemId: id, value, comment }))
-  };
+/** The uploads and the command that file a report. */
+export function intentsFor({ task, report, body }: SoundReport, signature?: KeptPhoto): Intent[] {
+  const images = signature ? [...report.photos, { ...signature, purpose: 'signature' as const }] : report.photos;
+  const filed = { ...body, signatureId: signature?.id };
+  return [...attachIntents(task, images), { type: 'inspect', id: report.id, unitId: task.unitId, body: filed }];
 }
+
+/**
+ * Gives the report as it would be filed, or what stands in its way.
+ * @param groupId shared by the reports of a load.
+ */
+export function checkReport(engine: SyncEngine, task: Task, report: Report, groupId?: string): SoundReport | Blocker[] {
+  const items = itemsOf(task, report.answers, stampNow(engine));
+  // What holds the oven is never turned away for a gap in the checklist.
+  const holds = report.condition === 'damaged' || mismatchesIn(items).length > 0;
+  const mustBeWhole = report.kind === 'arrival' && !holds && hasChecklist({ items });
+  const gaps = mustBeWhole ? reportGaps(task, items, report.photos) : [];
+  if (gaps.length) return gaps;
+  try {
+    // A load does not ask whether a crate was opened, so its reports must not say that it was not.
+    const crateOpened = groupId && !report.crateOpened ? undefined : report.crateOpened;
+    const body = parse(inspectSchema, { ...bodyOf(task, report, items), crateOpened, groupId });
+    const sound = { task, report, items, body };
+    if (!engine.reports.isFiled(task, report.id)) engine.rehearse(...intentsFor(sound));
+    return sound;
+  } catch (refusal) {
+    if (refusal instanceof Refusal) return blockersIn(refusal).map(placed);
+    throw refusal;
+  }
+}
+
+export const willHold = ({ body, items }: SoundReport) =>
+  body.condition === 'damaged' || mismatchesIn(items).length > 0;

@@ -1,5 +1,5 @@
-import type { Body, Task } from '@ovens/domain';
-import type { Intent } from '@ovens/sync';
+import type { Task } from '@ovens/domain';
+import { attachIntent, type Filing } from '@ovens/sync';
 import { useField } from 'formik';
 import { useEffect, useRef } from 'react';
 import { useIsDraft } from '@/components/form';
@@ -9,20 +9,7 @@ import type { KeptPhoto } from '@/service/photos';
 import { AddPhotos } from './AddPhotos';
 import { PhotoStrip } from './PhotoStrip';
 
-export type Filing = Pick<Body<'attach'>, 'itemId' | 'purpose' | 'inspectionId'>;
-
-export function attachIntent(
-  task: Pick<Task, 'id' | 'unitId' | 'attempt'>,
-  { id, path, name, takenAt, itemId, purpose, inspectionId }: KeptPhoto & Filing
-): Intent {
-  return {
-    type: 'attach',
-    id,
-    unitId: task.unitId,
-    body: { taskId: task.id, attempt: task.attempt, itemId, purpose, inspectionId, reckonedAt: takenAt },
-    file: { path, name }
-  };
-}
+export { attachIntent, type Filing };
 
 /** The uploads that a draft needs. Those that an interrupted submit has already queued are left out. */
 export const attachIntents = (task: Task, photos: readonly (KeptPhoto & Filing)[]) =>

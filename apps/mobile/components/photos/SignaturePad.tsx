@@ -31,6 +31,8 @@ function pathThrough(stroke: Point[]): string {
 export interface Pad {
   /** Turns what is drawn into an image on the phone. */
   capture(): Promise<KeptPhoto>;
+  /** As `capture`, for a signature that several records each keep. */
+  captureCopies(count: number): Promise<KeptPhoto[]>;
 }
 
 export function SignaturePad({
@@ -50,12 +52,17 @@ export function SignaturePad({
   const [drawing, setDrawing] = useState<Point[]>([]);
   const stroke = useRef<Point[]>([]);
 
-  useImperativeHandle(ref, () => ({
-    async capture() {
+  useImperativeHandle(ref, () => {
+    const draw = async () => {
       const uri = await captureRef(paper, { format: 'png', result: Platform.OS === 'web' ? 'data-uri' : 'tmpfile' });
-      return (await keepImage(folder, /^\w+:/.test(uri) ? uri : `file://${uri}`, 'signature.png')).photo;
-    }
-  }));
+      return /^\w+:/.test(uri) ? uri : `file://${uri}`;
+    };
+    const keep = async (uri: string) => (await keepImage(folder, uri, 'signature.png')).photo;
+    return {
+      capture: () => draw().then(keep),
+      captureCopies: (count) => draw().then((uri) => Promise.all(Array.from({ length: count }, () => keep(uri))))
+    };
+  });
 
   const pen = useMemo(() => {
     const within = (value: number, most: number) => Math.round(Math.min(most, Math.max(0, value * scale)));

@@ -1,10 +1,14 @@
 import {
+  awaitedLoads,
   countedStatus,
+  hasTrackingNo,
+  isAwaited,
   isStaff,
   sameName,
   STAGE_RULES,
   stagesOf,
   taskIdOf,
+  type Load,
   type Stage,
   type Unit
 } from '@ovens/domain';
@@ -33,7 +37,21 @@ export async function findUnit(engine: SyncEngine, serial: string): Promise<Unit
   }
 }
 
-/** Opens a serial's task in this stage, or else the user's open task on it, or else the unit. */
+/**
+ * The awaited load with this tracking number or, for a dealer, with this oven on it. Staff who scan a label are at work
+ * on that one oven, and where a truck serves several dealers the number does not say which load is meant.
+ */
+function loadNamedBy({ view, status }: SyncEngine, text: string): Load | undefined {
+  const units = view.list('unit');
+  const loads = awaitedLoads(units);
+  const unit = units.find(({ serial }) => sameName(serial, text));
+  if (unit)
+    return isStaff(status.profile) || !isAwaited(unit) ? undefined : loads.find((load) => load.units.includes(unit));
+  const [load, other] = loads.filter((candidate) => hasTrackingNo(candidate, text));
+  return other ? undefined : load;
+}
+
+/** Opens the load that a scan names, or a serial's task in this stage, or else the user's open task on it, or else the unit. */
 export function useScanToOpen(stage?: Stage) {
   const engine = useEngine();
   const { t, term, reason } = useWords();
@@ -43,6 +61,8 @@ export function useScanToOpen(stage?: Stage) {
   const open = useCallback(
     (serial: string) =>
       toastOnFailure(async () => {
+        const load = loadNamedBy(engine, serial);
+        if (load) return router.push(`/load/${load.id}`);
         const unit = await findUnit(engine, serial);
         if (typeof unit === 'string') return toast(reason({ code: unit, params: { serial } }));
         const { profile } = engine.status;

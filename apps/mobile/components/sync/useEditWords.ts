@@ -51,6 +51,11 @@ export function useEditWords() {
     return `${label}: ${question ? answer({ ...question, value: value || null }) : (value ?? BLANK)}`;
   }
 
+  const reportLines = ({ itemId, value, comment }: Answer, edit: Edit) => [
+    value && answerLine({ itemId, value }, edit),
+    comment && answerLine({ itemId, comment }, edit)
+  ];
+
   const parts: { [T in CommandType]: (command: Command<T>, edit: Edit) => Part[] } = {
     answer: ({ body }, edit) => body.answers.map((given) => answerLine(given, edit)),
     editTask: (command) => {
@@ -69,13 +74,16 @@ export function useEditWords() {
     releaseHold: ({ body }, { about }) => [t('edits.releaseHold'), about, body.note],
     addOpenItem: ({ body }) => [t('edits.addOpenItem'), body.text],
     closeOpenItem: ({ body }, { about }) => [t('edits.closeOpenItem'), about, body.note],
-    inspect: ({ body }) => [
+    inspect: ({ body }, edit) => [
       t('edits.inspect'),
-      term('condition', body.condition),
+      // A draft that was overtaken may have no condition yet.
+      body.condition && term('condition', body.condition),
+      ...(edit.questions.length ? (body.answers ?? []) : []).flatMap((given) => reportLines(given, edit)),
       ...(body.findings ?? []).map(({ kind, place }) => [term('finding', kind), place].filter(Boolean).join(': ')),
       body.notes,
       body.receiverName
     ],
+    markLeftBehind: ({ body }) => [t('edits.markLeftBehind'), body.receiverName],
     decideDamage: ({ body }) => [t('edits.decideDamage'), term('decision', body.decision), body.note],
     recordClaim: (command) => [t('edits.recordClaim'), ...written(command)],
     handover: ({ body }) => [t('edits.handover'), body.customerName, body.customerRole],

@@ -1,6 +1,7 @@
 import { amountText, canWork, isClosed, paymentStatusOf, type Unit } from '@ovens/domain';
-import { Card, Fact, Section, Tag } from '@/components/common';
+import { Card, dotted, Fact, Section, Tag } from '@/components/common';
 import { VERBATIM } from '@/components/form';
+import { LastFreight } from '@/components/load/LastFreight';
 import { useProfile, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { TaskInput, type TaskInputProps } from './TaskInput';
@@ -26,9 +27,14 @@ function PaymentTag({ unit }: { unit: Unit }) {
 export function ShipmentFields({ unit }: { unit: Unit }) {
   const { t, time } = useWords();
   const staff = canWork(useProfile(), 'shipping');
-  const task = useTaskPart(unit.id, 'shipping', (all) => ({ shipment: all.shipment, locked: !staff || isClosed(all) }));
+  const task = useTaskPart(unit.id, 'shipping', (all) => ({
+    id: all.id,
+    attempt: all.attempt,
+    shipment: all.shipment,
+    locked: !staff || isClosed(all)
+  }));
   if (!task?.shipment || !unit.delivery) return null;
-  const { carrier, trackingNo, dispatchedAt, deliveredAt } = task.shipment;
+  const { carrier, trackingNo, dispatchedAt, deliveredAt, pieces, leftBehind = [] } = task.shipment;
   const about = { unitId: unit.id, stage: 'shipping', locked: task.locked } as const;
   return (
     <Section title={t('shipment.title')}>
@@ -37,7 +43,12 @@ export function ShipmentFields({ unit }: { unit: Unit }) {
         <Fact label={t('shipment.to')}>{unit.site}</Fact>
         <StageField {...about} field="carrier" saved={carrier} />
         <StageField {...about} {...CODE} field="trackingNo" saved={trackingNo} />
+        {!task.locked && !dispatchedAt && !trackingNo && <LastFreight id={task.id} attempt={task.attempt} />}
+        <Fact label={t('load.piecesSent')}>{pieces?.toString()}</Fact>
         <Fact label={t('shipment.dispatched')}>{dispatchedAt && time(dispatchedAt)}</Fact>
+        <Fact label={t('load.wasMissing')}>
+          {leftBehind.map(({ receiverName, doneAt }) => dotted(time(doneAt), receiverName)).join('\n')}
+        </Fact>
         <Fact label={t('shipment.delivered')}>{deliveredAt && time(deliveredAt)}</Fact>
       </Card>
     </Section>

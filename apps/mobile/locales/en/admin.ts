@@ -193,6 +193,7 @@ export const admin = {
     instruments: 'Instrument IDs',
     part: 'Part serial or lot',
     trained: 'People trained',
+    pieces: 'Pieces to deliver',
     damage: 'No means damage',
     order: 'No means not as ordered'
   }

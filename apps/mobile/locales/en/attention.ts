@@ -15,6 +15,7 @@ export const attention = {
       stopped: 'Job stopped',
       damage: 'Damage undecided',
       held: 'On hold',
+      leftBehind: 'Not on the truck',
       failed: 'Test failed',
       payment: 'Payment rejected',
       unsigned: 'Job not signed',

@@ -22,7 +22,20 @@ export const delivery = {
     notOpened: 'Crate not opened',
     driverTitle: 'While the driver is still there',
     driverBody:
-      '1. Write the damage on the carrier’s receipt.\n2. Have the driver sign it.\n3. Keep the crate and packing.',
+      '1. Write it on the receipt, and have the driver sign.\n2. Take photos, and keep the crate and packing.',
+    tellBy: 'Tell the carrier by {{day}}.',
+    copy: 'Write on the carrier’s receipt',
+    sentence: {
+      damaged: 'Oven {{serial}} received damaged: {{what}}.',
+      short: 'Oven {{serial}} received short. Missing: {{what}}.',
+      refused: 'Oven {{serial}} refused because of damage: {{what}}.',
+      missing: 'Oven {{serial}} was not delivered.'
+    },
+    whatIsWrong: 'What is wrong, and where',
+    whatIsMissing: 'What is missing',
+    deliveredOnHint: 'Give it if the oven came before today. The carrier’s deadlines run from that day.',
+    mismatchOutcome:
+      'The oven is not what was ordered, so the factory is told and it is put on hold. A report cannot be changed once it is submitted.',
     hiddenTitle: 'Hidden damage',
     hiddenBody: 'Stop uncrating, and keep the crate and packing for the carrier to see.',
     shots: 'Photos for the claim',
@@ -31,7 +44,7 @@ export const delivery = {
     otherShot: 'Something else',
     addPhoto: 'Add a photo',
     further: 'File a further report',
-    findings: 'What is wrong',
+    findings: 'Findings',
     finding: 'Finding {{number}}',
     addFinding: 'Add a finding',
     removeFinding: 'Remove this finding',

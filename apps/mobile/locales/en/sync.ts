@@ -63,6 +63,7 @@ export const sync = {
     sendBack: 'Send back to test',
     hold: 'Hold',
     releaseHold: 'Hold released',
+    markLeftBehind: 'Not on the truck',
     addOpenItem: 'Open item',
     closeOpenItem: 'Open item closed',
     assign: 'Assignment',

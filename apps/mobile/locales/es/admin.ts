@@ -198,6 +198,7 @@ export const admin: typeof english = {
     instruments: 'ID de instrumentos',
     part: 'Serie o lote de una pieza',
     trained: 'Personas formadas',
+    pieces: 'Bultos por entregar',
     damage: 'No significa daños',
     order: 'No significa que no es lo pedido'
   }

@@ -17,6 +17,7 @@ export const attention: typeof english = {
       stopped: 'Trabajo detenido',
       damage: 'Daño sin decidir',
       held: 'Retenida',
+      leftBehind: 'No venía en el camión',
       failed: 'Prueba fallida',
       payment: 'Pago rechazado',
       unsigned: 'Trabajo sin firma',

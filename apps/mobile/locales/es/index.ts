@@ -5,6 +5,7 @@ import { claim } from './claim';
 import { common } from './common';
 import { delivery } from './delivery';
 import { installation } from './installation';
+import { load } from './load';
 import { register } from './register';
 import { sync } from './sync';
 import { task } from './task';
@@ -19,6 +20,7 @@ export const es = {
   ...common,
   ...delivery,
   ...installation,
+  ...load,
   ...register,
   ...sync,
   ...task,

@@ -64,6 +64,7 @@ export const sync: typeof english = {
     sendBack: 'Devolver a pruebas',
     hold: 'Retención',
     releaseHold: 'Retención liberada',
+    markLeftBehind: 'No venía en el camión',
     addOpenItem: 'Pendiente',
     closeOpenItem: 'Pendiente cerrado',
     assign: 'Asignación',

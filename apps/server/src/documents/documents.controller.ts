@@ -22,6 +22,11 @@ export class DocumentsController {
     return this.documents.testLog(period);
   }
 
+  @Get('loads/:id/report.pdf')
+  loadReport(@Who() actor: Actor, @Param('id') id: string) {
+    return this.documents.loadReport(actor, id);
+  }
+
   @Get('units/:id/evidence.pdf')
   evidencePack(@Who() actor: Actor, @Param('id') id: string) {
     return this.documents.evidencePack(actor, id);

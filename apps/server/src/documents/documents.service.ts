@@ -20,6 +20,7 @@ import { readSettings } from '../store/settings.repository';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
 import { Log } from '../shared/log';
+import { unitIdsOnLoad } from '../store/loads.repository';
 import { findPart } from '../store/parts.repository';
 import { readPhoto } from '../store/photos';
 import { countTests, loggedTests, qualitySummary, spanOf, type LoggedTest } from '../store/test-log.repository';
@@ -30,6 +31,7 @@ import { claimLetter } from './layouts/claim';
 import { evidencePack } from './layouts/evidence-pack';
 import { inspectionReport } from './layouts/inspection-report';
 import { unitLabels } from './layouts/labels';
+import { cratesOn, loadReport, type Crate } from './layouts/load-report';
 import { Printing } from './layouts/printing';
 import { testLog } from './layouts/test-log';
 import { testRecord } from './layouts/test-record';
@@ -78,6 +80,21 @@ export class DocumentsService {
     const part = await findPart(this.database.reader, id);
     if (!part) throw notFound();
     return this.report(actor, part.unitId, 'shipping', (file, printing) => claimLetter(file, id, printing));
+  }
+
+  async loadReport(actor: Actor, loadId: string): Promise<StreamableFile> {
+    const { reader } = this.database;
+    const crates: Crate[] = [];
+    for (const unitId of await unitIdsOnLoad(reader, loadId)) {
+      const file = await this.database.snapshot((db) => loadFile(db, unitId));
+      if (file) crates.push(...cratesOn(loadId, actor, file));
+    }
+    const [first, ...others] = crates;
+    if (!first) throw notFound();
+    const max = LIMITS.ovensInLoadPdf;
+    if (crates.length > max) throw refuse('load_too_large', { ovens: crates.length, max });
+    const report = loadReport([first, ...others], new Printing(await readSettings(reader), this.clock.now()));
+    return this.pdf(`load report ${report.serial}`, report);
   }
 
   evidencePack(actor: Actor, unitId: string): Promise<StreamableFile> {

@@ -97,6 +97,8 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
 
   'POST /inspections': { summary: 'File a delivery inspection' },
   'GET /inspections/:id/report.pdf': pdf('The inspection report'),
+  'POST /tasks/:id/left-behind': { summary: 'Record that an oven was not on the truck that brought its load' },
+  'GET /loads/:id/report.pdf': pdf('One load: each oven, the signature and the exceptions'),
   'POST /inspections/:id/decision': { summary: 'Accept, repair or return a damaged oven' },
   'PATCH /inspections/:id/claim': { summary: 'Record a freight claim’s amount and progress' },
   'GET /inspections/:id/claim.pdf': pdf('The claim letter, followed by its evidence'),

@@ -38,6 +38,7 @@ const USES: Names<ItemUse> = {
   instruments: ['Instrument IDs', 'ID de instrumentos'],
   part: ['Part serial or lot', 'Serie o lote de una pieza'],
   trained: ['People trained', 'Personas formadas'],
+  pieces: ['Pieces to deliver', 'Bultos por entregar'],
   damage: ['No means damage', 'No significa daños'],
   order: ['Not as ordered', 'No es lo pedido']
 };

@@ -61,6 +61,11 @@ export class TasksController {
     return this.commands.run(sender, command);
   }
 
+  @Post('tasks/:id/left-behind')
+  markLeftBehind(@From() sender: Sender, @AsCommand('markLeftBehind') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
   @Post('handovers')
   sign(@From() sender: Sender, @AsCommand('handover') command: Command) {
     return this.commands.run(sender, command);

@@ -8,6 +8,7 @@ import {
   type Delivery,
   type Finish,
   type Inspection,
+  type LeftBehind,
   type Shipment,
   type Standing,
   type Task,
@@ -65,6 +66,8 @@ const DELIVERY: FieldViews<Delivery> = {
   dispatchedAt: everyone,
   deliveredAt: everyone,
   refusedAt: everyone,
+  leftBehindAt: everyone,
+  carrier: shipper,
   trackingNo: shipper
 };
 
@@ -186,6 +189,7 @@ export const INSPECTION: FieldViews<Inspection> = {
   taskId: everyone,
   dealerId: everyone,
   kind: everyone,
+  groupId: everyone,
   deliveredOn: everyone,
   condition: everyone,
   notes: everyone,
@@ -206,6 +210,17 @@ export const INSPECTION: FieldViews<Inspection> = {
   submittedAt: everyone
 };
 
+const LEFT_BEHIND: FieldViews<LeftBehind> = {
+  groupId: everyone,
+  dealerId: everyone,
+  carrier: everyone,
+  trackingNo: everyone,
+  receiverName: everyone,
+  by: everyone,
+  doneAt: everyone,
+  at: everyone
+};
+
 const SHIPMENT: FieldViews<Shipment> = {
   taskId: everyone,
   carrier: everyone,
@@ -214,7 +229,9 @@ const SHIPMENT: FieldViews<Shipment> = {
   deliveredAt: everyone,
   deliveredOn: everyone,
   refusedAt: everyone,
-  deliveryStatus: everyone
+  deliveryStatus: everyone,
+  pieces: everyone,
+  leftBehind: (absences, reader) => absences && ownedBy(LEFT_BEHIND)(absences, reader)
 };
 
 /** Staff who open a task get all of it. A patch relies on that, since it is the same for all of them. */

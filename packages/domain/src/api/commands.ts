@@ -52,6 +52,12 @@ export const COMMANDS = {
   attach: { route: 'POST /attachments', schema: input.attachSchema, changes: 'unit', creates: true },
   detach: { route: 'DELETE /attachments/:id', schema: input.deleteSchema, changes: 'unit' },
   inspect: { route: 'POST /inspections', schema: input.inspectSchema, changes: 'unit', creates: true },
+  markLeftBehind: {
+    route: 'POST /tasks/:id/left-behind',
+    schema: input.leftBehindSchema,
+    changes: 'unit',
+    pathNames: 'task'
+  },
   decideDamage: { route: 'POST /inspections/:id/decision', schema: input.decisionSchema, changes: 'unit' },
   recordClaim: { route: 'PATCH /inspections/:id/claim', schema: input.claimSchema, changes: 'unit' },
   handover: { route: 'POST /handovers', schema: input.handoverSchema, changes: 'unit', creates: true },

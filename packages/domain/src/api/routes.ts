@@ -75,6 +75,8 @@ export const ROUTES = {
 
   'POST /inspections': DELIVERY,
   'GET /inspections/:id/report.pdf': DELIVERY,
+  'POST /tasks/:id/left-behind': DELIVERY,
+  'GET /loads/:id/report.pdf': DELIVERY,
   'POST /inspections/:id/decision': ADMIN,
   'PATCH /inspections/:id/claim': DELIVERY,
   'GET /inspections/:id/claim.pdf': FREIGHT,

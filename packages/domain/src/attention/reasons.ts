@@ -2,6 +2,7 @@ import { canOpen, canWork, isAdmin } from '../access';
 import { daysBefore, daysBetween } from '../calendar';
 import { claimDeadlines, lastStepOf, type ClaimDeadline } from '../claims';
 import { awaitsReinspection } from '../damage';
+import { isLeftBehind } from '../loads';
 import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Day, type Hold, type Stage, type Unit } from '../model';
 import { instrumentsDue } from '../register';
 import { countedStatus } from '../workflow/standing';
@@ -101,6 +102,12 @@ const claimDue = (duty: ClaimDeadline['duty'], daysAhead: number, daysAfter = In
     );
   });
 
+function leftBehind(unit: Unit, { actor }: Reader): OfUnit | undefined {
+  const { leftBehindAt, carrier, trackingNo } = unit.delivery ?? {};
+  if (!leftBehindAt || !isLeftBehind(unit) || !canWork(actor, 'shipping')) return undefined;
+  return { stage: 'shipping', since: leftBehindAt, detail: `${carrier} ${trackingNo}` };
+}
+
 function unsignedJob(unit: Unit, { actor, now }: Reader): OfUnit | undefined {
   // The sign-off also signs for the installation, so the later stage is the one to open.
   const found = stalled(unit, actor, [...SITE_STAGES].reverse(), false);
@@ -132,6 +139,7 @@ export const ATTENTION_REASONS = {
   stopped: { rank: 10, find: rejectedIn(...SITE_STAGES) },
   damage: { rank: 20, find: eachUnit(undecidedDamage) },
   held: { rank: 30, find: eachUnit(held) },
+  leftBehind: { rank: 35, find: eachUnit(leftBehind) },
   failed: { rank: 40, find: rejectedIn('production') },
   payment: { rank: 50, find: rejectedIn('accounting') },
   unsigned: { rank: 60, find: eachUnit(unsignedJob) },

@@ -163,6 +163,7 @@ export const inspectSchema = form({
   taskId,
   attempt,
   reckonedAt,
+  groupId: id(),
   kind: choice(REPORT_KINDS),
   deliveredOn: optionalDay(),
   condition: choice(CONDITIONS).required(REQUIRED),
@@ -176,6 +177,16 @@ export const inspectSchema = form({
   concealed: flag(),
   scannedSerial: optionalText(),
   signatureId: id().nullable()
+});
+
+export const leftBehindSchema = form({
+  ...write,
+  attempt,
+  reckonedAt,
+  groupId: id(),
+  receiverName: requiredText(),
+  /** The truck that it missed, if that may no longer be its shipment's. */
+  shipment: shipmentSchema
 });
 
 export const handoverSchema = form({

@@ -42,6 +42,17 @@ export interface Attachment {
 
 export type DeliveryStatus = 'queued' | 'dispatched' | 'delivered' | 'verified';
 
+/** A receiver's word that an oven was not on the truck that brought its load. */
+export interface LeftBehind extends Stamp {
+  /** Shared with the reports that were given together with it. */
+  groupId?: string;
+  dealerId: string | null;
+  /** Those of the truck that it missed. The shipment's own may be changed to the next truck's. */
+  carrier: string;
+  trackingNo: string;
+  receiverName: string;
+}
+
 export interface Shipment {
   taskId: string;
   carrier: string;
@@ -54,6 +65,9 @@ export interface Shipment {
   /** Set while the receiver's refusal stands. The oven is then still with the carrier. */
   refusedAt?: Instant;
   deliveryStatus: DeliveryStatus;
+  /** What Crating counted, fixed at dispatch. */
+  pieces?: number;
+  leftBehind?: LeftBehind[];
 }
 
 export type PaymentStatus = 'pending' | 'verified' | 'rejected';
@@ -81,6 +95,8 @@ export interface Inspection {
   taskId: string;
   dealerId: string | null;
   kind: ReportKind;
+  /** Shared by the reports that one receiver gave together for a load. */
+  groupId?: string;
   /** The delivery day, where its author stated it. */
   deliveredOn?: Day;
   condition: (typeof CONDITIONS)[number];

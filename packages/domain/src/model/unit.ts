@@ -106,7 +106,10 @@ export interface Delivery {
   deliveredAt: Instant | null;
   /** Set while the receiver's refusal stands. */
   refusedAt?: Instant;
-  /** Only for those who open the Shipping task. */
+  /** When a receiver last found it missing from its truck. */
+  leftBehindAt?: Instant;
+  /** Both only for those who open the Shipping task. */
+  carrier?: string;
   trackingNo?: string;
 }
 

@@ -24,9 +24,10 @@ export type PhotoRule = (typeof PHOTO_RULES)[number];
 
 /**
  * What an answer feeds: the search for ovens by instrument or by a part's serial or lot, the names of those trained on a
- * handover, or, in a delivery inspection, a No that means damage, or that the oven is not what was ordered.
+ * handover, the number of pieces that a receiver should get, or, in a delivery inspection, a No that means damage, or
+ * that the oven is not what was ordered.
  */
-export const ITEM_USES = ['instruments', 'part', 'trained', 'damage', 'order'] as const;
+export const ITEM_USES = ['instruments', 'part', 'trained', 'pieces', 'damage', 'order'] as const;
 export type ItemUse = (typeof ITEM_USES)[number];
 
 export const ACTIONS = [

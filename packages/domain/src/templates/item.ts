@@ -34,6 +34,7 @@ export const takesSetting = (kind: ItemKind, setting: KindSetting) => ITEM_KIND_
 /** The special uses that an item of this kind can have in this stage. */
 export function usesOf(stage: TemplateStage, kind: ItemKind): ItemUse[] {
   if (stage === 'inspection') return kind === 'bool' ? ['damage', 'order'] : [];
+  if (stage === 'crating' && kind === 'number') return ['pieces'];
   if (kind !== 'text') return [];
   if (STAGE_RULES[stage].testsTheOven) return ['instruments', 'part'];
   return isSiteStage(stage) ? ['instruments', 'part', 'trained'] : ['part'];

@@ -103,7 +103,8 @@ export function unitFromFormat1(
   }
   const shipping = tasks.find((task) => task.shipment);
   const shipment = shipping?.shipment;
-  const delivery = unit.delivery && shipment ? { ...unit.delivery, trackingNo: shipment.trackingNo } : unit.delivery;
+  const freight = shipment && { carrier: shipment.carrier, trackingNo: shipment.trackingNo };
+  const delivery = unit.delivery && { ...unit.delivery, ...freight };
   const damageCases = unit.damageCases.map((damage) => caseFromFormat1(damage, unit, shipping, timeZone));
   return { ...unit, stages, delivery, damageCases };
 }

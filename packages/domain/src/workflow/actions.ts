@@ -15,6 +15,7 @@ import {
   type Task,
   type Unit
 } from '../model';
+import { piecesIn } from '../loads';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import { changeShipment, deliver } from './delivery';
 import type { UnitUpdate } from './unit-update';
@@ -185,7 +186,8 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
     blockers: gateBlockers,
     audience: 'dealer',
     apply(update) {
-      changeShipment(update, { deliveryStatus: 'dispatched', dispatchedAt: update.stamp.doneAt });
+      const pieces = piecesIn(update.tasks.crating?.items ?? []);
+      changeShipment(update, { deliveryStatus: 'dispatched', dispatchedAt: update.stamp.doneAt, pieces });
       update.revise('shipping', { status: 'in_progress', sealed: update.stamp, inspectionItems: blankReport(update) });
       for (const stage of SITE_STAGES) prepare(update, stage);
       update.notify('dispatched', { stage: 'shipping', dealerId: update.unit.dealerId });

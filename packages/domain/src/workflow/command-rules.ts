@@ -10,6 +10,7 @@ import { decideDamage } from './damage-cases';
 import { handover } from './handover';
 import { hold, releaseHold, sendBack } from './holds';
 import { inspect } from './inspections';
+import { markLeftBehind } from './left-behind';
 import { recordsOfAttempt } from './lifecycle';
 import { addOpenItem, closeOpenItem } from './open-items';
 import { attach, detach } from './photos';
@@ -50,6 +51,12 @@ const onTask =
     apply(update, stage, command);
   };
 
+const onDelivery = <C extends Command>(apply: (update: UnitUpdate, command: C) => void) =>
+  onTask<C>((update, stage, command) => {
+    if (!STAGE_RULES[stage].delivers) throw refuse('wrong_stage', { stage });
+    apply(update, command);
+  });
+
 const named = (id: string, records: { id: string }[]) => records.find((record) => record.id === id);
 
 export const theUnit = ({ actor, unit }: Pick<Aftermath, 'actor' | 'unit'>) => viewUnit(actor, unit);
@@ -60,7 +67,10 @@ const theDamageCase = (aftermath: Aftermath) => named(aftermath.id, theUnit(afte
 const always = () => true;
 const sinceCreation = ({ unit }: UnitFile) => unit.createdAt;
 
-function sinceDispatch({ unit, tasks: { shipping } }: UnitFile, { body }: Command<'inspect' | 'editTask'>) {
+function sinceDispatch(
+  { unit, tasks: { shipping } }: UnitFile,
+  { body }: Command<'inspect' | 'editTask' | 'markLeftBehind'>
+) {
   const records = shipping && recordsOfAttempt(shipping, body.attempt ?? shipping.attempt);
   return records && leftAt(unit, records);
 }
@@ -97,13 +107,11 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   detach: { apply: detach, result: () => null },
   inspect: {
     makesPart: true,
-    apply: onTask((update, stage, command) => {
-      if (!STAGE_RULES[stage].delivers) throw refuse('wrong_stage', { stage });
-      inspect(update, command);
-    }),
+    apply: onDelivery(inspect),
     result: ({ id, task }) => task && named(id, inspectionsOf(task)),
     stepBefore: sinceDispatch
   },
+  markLeftBehind: { apply: onDelivery(markLeftBehind), result: theTask, stepBefore: sinceDispatch },
   decideDamage: { apply: decideDamage, result: theDamageCase, stepBefore: sinceCreation },
   recordClaim: { apply: recordClaim, result: theDamageCase, stepBefore: sinceCreation },
   handover: { apply: onTask(handover), result: ({ task }) => task?.handover }

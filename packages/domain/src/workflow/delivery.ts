@@ -66,21 +66,24 @@ export function deliver(update: UnitUpdate, arrival: Arrival = { at: update.stam
 }
 
 /**
- * The carrier has taken the oven away again. Mark delivered goes by the carrier's word, so it gives way to the
- * receiver's. If someone has accepted the oven in a report, or begun to install it, the delivery stands under its hold.
+ * The receiver does not have the oven. Mark delivered goes by the carrier's word, so it gives way to the receiver's.
+ * If someone has accepted the oven in a report, or begun to install it, the delivery stands, and this gives false.
  */
-export function refuseDelivery(update: UnitUpdate): void {
-  const { status, inspections = [], shipment } = update.task('shipping');
+export function takeDeliveryBack(update: UnitUpdate): boolean {
+  const { status, inspections = [] } = update.task('shipping');
   if (status === 'approved') {
     const installation = update.tasks.installation;
-    if (inspections.some(({ refused }) => !refused) || (installation && installation.status !== 'pending')) return;
+    const isInstalling = installation !== undefined && installation.status !== 'pending';
+    if (isInstalling || inspections.some(({ refused }) => !refused)) return false;
     update.revise('shipping', { status: 'in_progress' });
     if (installation) update.annotate('installation', { reach: 'ahead' });
   }
-  changeShipment(update, {
-    deliveryStatus: 'dispatched',
-    deliveredAt: null,
-    deliveredOn: undefined,
-    refusedAt: shipment?.refusedAt ?? update.stamp.doneAt
-  });
+  changeShipment(update, { deliveryStatus: 'dispatched', deliveredAt: null, deliveredOn: undefined });
+  return true;
+}
+
+/** The carrier has taken the oven away again. A delivery that stands all the same does so under its hold. */
+export function refuseDelivery(update: UnitUpdate): void {
+  const refusedAt = update.task('shipping').shipment?.refusedAt ?? update.stamp.doneAt;
+  if (takeDeliveryBack(update)) changeShipment(update, { refusedAt });
 }

@@ -1,6 +1,6 @@
 export { ACTION_RULES, categoriesOf, isClosed, isDispatched, takesAction } from './actions';
 export { canBeAssigned } from './assignment';
-export { badNewsIn, photoIdsIn } from './bad-news';
+export { badNewsIn, damageNews, photoIdsIn } from './bad-news';
 export { stampOf, type Context } from './context';
 export * from './execute';
 export { fuelRequired, needsFuel } from './fuel';

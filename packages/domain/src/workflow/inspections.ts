@@ -157,6 +157,7 @@ export function inspect(update: UnitUpdate, { id, body }: Command<'inspect'>): v
     taskId: task.id,
     dealerId: unit.dealerId,
     kind,
+    groupId: body.groupId,
     deliveredOn: statedDay(update, shipment, body),
     condition: body.condition,
     receiverName: body.receiverName,

@@ -41,8 +41,9 @@ const standingOf = (task: Task, finished: Finish | undefined): Standing => ({
 
 function deliveryOf({ reach, shipment }: Task): Unit['delivery'] {
   if (reach !== 'reached' || !shipment) return null;
-  const { deliveryStatus, dispatchedAt, deliveredAt, refusedAt, trackingNo } = shipment;
-  return { status: deliveryStatus, dispatchedAt, deliveredAt, refusedAt, trackingNo };
+  const { deliveryStatus, dispatchedAt, deliveredAt, refusedAt, carrier, trackingNo } = shipment;
+  const leftBehindAt = shipment.leftBehind?.at(-1)?.doneAt;
+  return { status: deliveryStatus, dispatchedAt, deliveredAt, refusedAt, leftBehindAt, carrier, trackingNo };
 }
 
 function differs<T extends object>(a: T | null | undefined, b: T | null): boolean {

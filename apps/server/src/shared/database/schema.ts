@@ -111,6 +111,8 @@ export interface Schema extends QualityTables {
   traces: Trace & { unitId: string; stage: Stage; position: number };
   /** One row for each claim that has been filed. Its sums are decimal text, so that no database rounds them. */
   claims: { id: string; carrierKey: string; currency: string; claimed: string; recovered: string };
+  /** The ovens that are or were on each load. */
+  loads: { loadId: string; unitId: string };
   recipes: { id: string; unitId: string | null; seq: number; doc: string };
   maintenance: { id: string; unitId: string; place: string; seq: number; doc: string };
 }

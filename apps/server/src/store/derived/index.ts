@@ -6,11 +6,12 @@ import { claims } from './claims';
 import { counts } from './counts';
 import type { Derivation } from './derivation';
 import { fuels } from './fuels';
+import { loads } from './loads';
 import { quality } from './quality';
 import { detailTails, serialTails } from './tails';
 import { traces } from './traces';
 
-const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, claims, traces];
+const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, claims, loads, traces];
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {

@@ -6,6 +6,7 @@ import { search } from './0004-search';
 import { register } from './0005-register';
 import { revisions } from './0006-revisions';
 import { claims } from './0007-claims';
+import { loads } from './0008-loads';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -15,5 +16,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0004-search': search,
   '0005-register': register,
   '0006-revisions': revisions,
-  '0007-claims': claims
+  '0007-claims': claims,
+  '0008-loads': loads
 };

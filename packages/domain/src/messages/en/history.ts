@@ -28,6 +28,7 @@ export const history = {
   unsigned: 'Left without a signature',
   inspected: 'Inspected the delivery: {{condition}}',
   delivery_refused: 'Recorded that the delivery was refused',
+  left_behind: 'Recorded that the oven was not on the truck',
   claim_step: '{{claimStep}}: {{day}}',
   damage_decided: 'Decided on the damage: {{decision}}',
   claim_recorded: 'Recorded the freight claim',

@@ -12,6 +12,7 @@ export const notice = {
   damaged: '{{serial}} arrived damaged and is on hold',
   damage_found: '{{serial}}: damage was found after delivery, and it is on hold',
   delivery_refused: '{{serial}}: the delivery was refused, and it is on hold',
+  left_behind: '{{serial}} was not on the truck that brought its load',
   wrong_oven: '{{serial}}: the crate has another oven’s label, and it is on hold',
   not_as_ordered: '{{serial}} is not what was ordered, and is on hold',
   answered_no: '{{serial}} was received as OK, but with a No to these checks',

@@ -30,6 +30,7 @@ export const history: typeof english = {
   unsigned: 'Se fue sin firma',
   inspected: 'Inspeccionó la entrega: {{condition}}',
   delivery_refused: 'Registró el rechazo de la entrega',
+  left_behind: 'Registró que el horno no venía en el camión',
   claim_step: '{{claimStep}}: {{day}}',
   damage_decided: 'Decidió sobre los daños: {{decision}}',
   claim_recorded: 'Registró la reclamación al transportista',

@@ -14,6 +14,7 @@ export const notice: typeof english = {
   damaged: '{{serial}} llegó con daños y está retenido',
   damage_found: '{{serial}}: se hallaron daños después de la entrega y está retenido',
   delivery_refused: '{{serial}}: se rechazó la entrega y está retenido',
+  left_behind: '{{serial}} no venía en el camión que trajo su carga',
   wrong_oven: '{{serial}}: el embalaje lleva la etiqueta de otro horno y está retenido',
   not_as_ordered: '{{serial}} no coincide con el pedido y está retenido',
   answered_no: '{{serial}} se recibió como correcto, pero con un No en estas comprobaciones',
