@@ -22,7 +22,7 @@ it('takes damage found after handover from the admin’s queue to a paid claim, 
   await admin.tap('Close');
 
   await admin.tap('Record the claim');
-  await admin.type('Amount', '1,250.75');
+  await admin.type('Amount', '1250.75');
   await pickToday(admin, 'Date filed');
   await admin.tap('Save');
   await admin.sees(/^Currency is required/);

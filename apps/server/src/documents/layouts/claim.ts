@@ -47,7 +47,7 @@ function whereItIs({ decision, refused }: DamageCase): string {
   if (decision?.type === 'repair') return 'We decided to have the oven repaired on site rather than replace it.';
   if (decision?.type === 'accept')
     return 'We decided to keep the oven in use rather than replace it. That does not waive this claim.';
-  return refused ? 'The oven was left in your care.' : 'The oven is on hold.';
+  return refused ? 'The oven was left in your care.' : 'We have put the oven on hold, to limit the loss.';
 }
 
 function enclosures(report: Inspection, photos: Attachment[], supporting: Attachment[]): string {
@@ -126,7 +126,7 @@ export function claimLetter(file: UnitFile, caseId: string, printing: Printing):
     ),
     { kind: 'newPage' },
     supporting.length > 0 && heading('In support of the amount'),
-    supporting.length > 0 && gallery(supporting, printing, { large: true }),
+    supporting.length > 0 && gallery(supporting, printing, { paperwork: true }),
     heading('Evidence'),
     ...shipmentEvidence(file, caseId, printing)
   ]);

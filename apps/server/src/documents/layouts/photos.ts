@@ -7,6 +7,8 @@ export interface Gallery {
   items?: readonly ChecklistItem[];
   /** Two abreast, where the photos are the evidence. */
   large?: boolean;
+  /** One to a row, where the photos are of paperwork that must be read. */
+  paperwork?: boolean;
   /** Further lines of caption. */
   remarks?(photo: Attachment): Cell;
 }
@@ -16,12 +18,12 @@ const inTimeOrder = (photos: readonly Attachment[]) => photos.toSorted((a, b) =>
 export function gallery(
   photos: readonly Attachment[],
   printing: Printing,
-  { items = [], large, remarks }: Gallery
+  { items = [], large, paperwork, remarks }: Gallery
 ): Block | null {
   if (!photos.length) return null;
   return {
     kind: 'photos',
-    perRow: large ? 2 : 3,
+    perRow: paperwork ? 1 : large ? 2 : 3,
     photos: inTimeOrder(photos).map((photo) => ({
       attachmentId: photo.id,
       caption: [
