@@ -23,7 +23,7 @@ export function parseAnswer(item: Question & { label: string }, typed: string | 
   if (!text) return { value: null };
   if (text.toLowerCase() === NOT_APPLICABLE) {
     if (item.allowNa) return { value: NOT_APPLICABLE };
-    const isFreeText = item.kind === 'text' && item.use !== 'part';
+    const isFreeText = item.kind === 'text' && item.use !== 'part' && item.use !== 'instruments';
     if (!isFreeText) return { problem: { code: 'must_apply', params: { field: item.label } } };
   }
   return ITEM_KIND_RULES[item.kind].parse(text, item);

@@ -37,16 +37,22 @@ function entryAt(instrument: Instrument, moment: Instant): InstrumentEntry {
  * The register as it stood when a verdict was given.
  *
  * A phone says when that was by the server's clock, so neither a late sync nor its own clock changes the outcome. Any
- * other caller gives at most its own time. That is believed only if the oven existed by then, and names the day alone.
+ * other caller gives at most its own time, which names the day alone and cannot come before the answers that it covers.
+ * Neither is believed from before the oven existed, or a date from before the register would let any instrument pass.
  */
-export function registerAt({ instruments, settings, now, made, provisional }: AtRegister, unit: Unit): RegisterThen {
-  const { reckonedAt, doneAt } = made ?? {};
+function registerAt(
+  { instruments, settings, now, made, provisional }: AtRegister,
+  unit: Unit,
+  task: Task
+): RegisterThen {
+  const { reckonedAt, doneAt = now } = made ?? {};
+  const believed = (time: Instant) => (time >= unit.createdAt ? earlierOf(time, now) : now);
   if (!reckonedAt) {
-    const believed = doneAt && doneAt >= unit.createdAt ? earlierOf(doneAt, now) : now;
-    return { entries: [...instruments], day: dayOf(believed, settings.timeZone) };
+    const isBeforeAnAnswer = task.items.some((item) => item.doneAt !== null && item.doneAt > doneAt);
+    return { entries: [...instruments], day: dayOf(isBeforeAnAnswer ? now : believed(doneAt), settings.timeZone) };
   }
   // On a phone, `now` comes from the very clock that is in doubt.
-  const moment = provisional ? reckonedAt : earlierOf(reckonedAt, now);
+  const moment = provisional ? reckonedAt : believed(reckonedAt);
   const entries = instruments.map((instrument) => entryAt(instrument, moment));
   const begun = entries.some(({ updatedAt }) => updatedAt <= moment);
   return { entries: begun ? entries : [], day: dayOf(moment, settings.timeZone) };
@@ -72,7 +78,7 @@ export const stopsGate = (state: InstrumentState, stage: Stage) =>
 
 /** A sealed checklist was judged when it was sealed, and can no longer be put right. */
 export function instrumentBlockers(unit: Unit, task: Task, at: AtRegister): Obstacle[] {
-  const register = registerAt(at, unit);
+  const register = registerAt(at, unit, task);
   if (task.sealed || !register.entries.length) return [];
   return task.items.flatMap((item) =>
     tagsIn(item).flatMap((typed): Obstacle[] => {
@@ -84,7 +90,7 @@ export function instrumentBlockers(unit: Unit, task: Task, at: AtRegister): Obst
 }
 
 export function calibrationOf(unit: Unit, task: Task, at: AtRegister): Calibration | undefined {
-  const register = registerAt(at, unit);
+  const register = registerAt(at, unit, task);
   const tags = withoutRepeats(task.items.flatMap(tagsIn));
   if (!tags.length || !register.entries.length) return undefined;
   return { day: register.day, instruments: tags.map((tag) => lookUp(tag, register)) };

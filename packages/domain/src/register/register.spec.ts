@@ -63,6 +63,22 @@ describe('the gate', () => {
     expect(pass(inDate, { doneAt: '2031-01-01T00:00:00.000Z' })).toBeUndefined();
   });
 
+  it('does not let a verdict be dated to before the register, or to before its own answers', () => {
+    const unknown = testedWith('banana', instrument('T-1', '2028-01-01'));
+    expect(pass(unknown, { reckonedAt: '2020-01-01T00:00:00.000Z' })).toEqual([
+      'Not in the instrument register: banana'
+    ]);
+
+    const overdue = testedWith('T-2', instrument('T-1', '2027-01-07'));
+    overdue.now = '2027-01-20T09:00:00.000Z';
+    overdue.answer('production', 'production', 'instrument', 'T-1');
+    expect(pass(overdue, { doneAt: NOW })).toEqual(['Calibration overdue: T-1 was due on 2027-01-07']);
+  });
+
+  it('does not take “n/a” for the instruments, unless the item allows it', () => {
+    expect(testedWith('T-1').answer('production', 'production', 'instrument', 'N/A').body.code).toBe('must_apply');
+  });
+
   it('is not swayed by what happened to the register between the test and its sync', () => {
     const later = '2027-01-08T09:00:00.000Z';
     const late = (typed, ...register) =>
