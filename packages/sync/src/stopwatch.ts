@@ -12,6 +12,7 @@ interface Stored {
   now: number;
   wallToServer: number;
   counted: Record<Instant, number>;
+  datedEarlyBy: Record<Instant, number | null>;
 }
 
 const KEY = 'stopwatch';
@@ -30,6 +31,8 @@ export class Stopwatch {
   private hasHeard = false;
   /** For each timer started on this device, the steady clock's reading at its start. */
   private readonly starts = new Map<Instant, number>();
+  /** How long before its true start each of them was dated. Null until the server has been heard since. */
+  private readonly datedEarlyBy = new Map<Instant, number | null>();
 
   constructor(
     private readonly clocks: Clocks,
@@ -45,12 +48,14 @@ export class Stopwatch {
   async load(): Promise<void> {
     const [text] = await this.storage.getMany([KEY]);
     if (!text) return;
-    const { now, wallToServer, counted }: Stored = JSON.parse(text);
+    const { now, wallToServer, counted, datedEarlyBy }: Stored = JSON.parse(text);
     const steady = this.clocks.steady();
     for (const [startedAt, ms] of Object.entries(counted)) {
-      if (now - Date.parse(startedAt) < LIMITS.timerSeconds * 1000) this.starts.set(startedAt, steady - ms);
+      if (now - Date.parse(startedAt) >= LIMITS.timerSeconds * 1000) continue;
+      this.starts.set(startedAt, steady - ms);
+      this.datedEarlyBy.set(startedAt, datedEarlyBy[startedAt] ?? null);
     }
-    if (this.hasHeard) return;
+    if (this.hasHeard) return void this.checkStarts(this.earliestNow(), wallToServer);
     this.steadyToServer = now - steady;
     this.wallToServer = wallToServer;
   }
@@ -58,7 +63,8 @@ export class Stopwatch {
   save(): Promise<void> {
     const steady = this.clocks.steady();
     const counted = Object.fromEntries([...this.starts].map(([startedAt, began]) => [startedAt, steady - began]));
-    const stored: Stored = { now: this.earliestNow(), wallToServer: this.wallToServer, counted };
+    const datedEarlyBy = Object.fromEntries(this.datedEarlyBy);
+    const stored: Stored = { now: this.earliestNow(), wallToServer: this.wallToServer, counted, datedEarlyBy };
     return this.storage.setMany([[KEY, JSON.stringify(stored)]]);
   }
 
@@ -67,10 +73,29 @@ export class Stopwatch {
     const isNews = (known: number) => !this.hasHeard || Math.abs(serverTime - known) > SLACK_MS;
     const worthSaving = isNews(this.earliestNow()) || isNews(this.wallNow());
     const now = isNews(this.earliestNow()) ? serverTime : Math.max(serverTime, this.earliestNow());
+    this.checkStarts(now, this.wallToServer);
     this.steadyToServer = now - this.clocks.steady();
     this.wallToServer = now - this.clocks.wall();
     this.hasHeard = true;
     return worthSaving;
+  }
+
+  /**
+   * A start is dated by the device's clock. If that turns out to have been set back, the server's time would otherwise
+   * vouch for hours from before the start.
+   */
+  private checkStarts(now: number, wallToServerThen: number): void {
+    const setBackBy = now - this.clocks.wall() - wallToServerThen;
+    for (const [startedAt, early] of this.datedEarlyBy) {
+      if (early !== null) continue;
+      const uncounted = now - Date.parse(startedAt) - this.countedSince(startedAt);
+      this.datedEarlyBy.set(startedAt, setBackBy > SLACK_MS ? Math.max(0, Math.min(setBackBy, uncounted)) : 0);
+    }
+  }
+
+  private countedSince(startedAt: Instant): number {
+    const steady = this.clocks.steady();
+    return steady - (this.starts.get(startedAt) ?? steady);
   }
 
   /** The device's clock is ahead of what can be proved: it has slept, the app was closed, or the clock was set. */
@@ -84,15 +109,18 @@ export class Stopwatch {
   start(): Instant {
     const startedAt = new Date(this.isInDoubt() ? this.wallNow() : this.earliestNow()).toISOString();
     this.starts.set(startedAt, this.clocks.steady());
+    this.datedEarlyBy.set(startedAt, null);
     return startedAt;
   }
 
   /** The whole seconds known to have passed since a start, on this device or a colleague's. */
   secondsSince(startedAt: Instant): number {
-    const steady = this.clocks.steady();
-    const counted = steady - (this.starts.get(startedAt) ?? steady);
-    return Math.floor(Math.max(counted, this.earliestNow() - Date.parse(startedAt)) / 1000);
+    const vouched = this.earliestNow() - Date.parse(startedAt) - (this.datedEarlyBy.get(startedAt) ?? 0);
+    return Math.floor(Math.max(this.countedSince(startedAt), vouched) / 1000);
   }
 
-  forget = (startedAt: Instant) => void this.starts.delete(startedAt);
+  forget(startedAt: Instant): void {
+    this.starts.delete(startedAt);
+    this.datedEarlyBy.delete(startedAt);
+  }
 }

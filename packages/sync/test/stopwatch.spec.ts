@@ -69,6 +69,23 @@ it('does not credit the night before to a step started with no signal', async ()
   expect(phone.watch.secondsSince(start)).toBe(60);
 });
 
+it.each([4 * HOUR, 12 * HOUR, 30 * HOUR])(
+  'does not credit the night before to a step started on a clock set back by %d ms',
+  async (ms) => {
+    const phone = device();
+    await phone.restart(12 * HOUR);
+    phone.time.wrongBy -= ms;
+    const start = phone.watch.start();
+    phone.run(31 * SECOND);
+    await phone.restart(0);
+    phone.contact();
+    expect(phone.watch.secondsSince(start)).toBe(31);
+    await phone.restart(HOUR);
+    phone.contact();
+    expect(phone.watch.secondsSince(start)).toBe(3631);
+  }
+);
+
 it('runs several timers at once, a colleague’s among them', () => {
   const phone = device();
   const first = phone.watch.start();

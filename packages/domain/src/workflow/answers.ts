@@ -23,13 +23,15 @@ function loggedValue(item: ChecklistItem): string {
 
 /**
  * When a timed step on this task can have run. Nobody can have begun it before the server had the unit, or the verdict
- * that ended the last attempt, except whoever made that on their own phone with no signal.
+ * that ended the last attempt, except whoever made that on their own phone with no signal. A write that has waited in
+ * a queue says when it was made, so one that does not is given no such allowance.
  */
 export function timeBoundsOf({ unit, stamp, context }: UnitUpdate, task: Task): TimeBounds | undefined {
   if (context.provisional) return undefined;
   const verdict = task.attempts.findLast(({ number }) => number < task.attempt);
-  const created = unit.createdBy === stamp.by.id ? null : unit.createdAt;
-  return { earliest: verdict && verdict.by.id !== stamp.by.id ? verdict.at : created, latest: stamp.at };
+  const mayHaveQueued = (authorId: string) => authorId === stamp.by.id && context.made?.doneAt !== undefined;
+  const created = mayHaveQueued(unit.createdBy) ? null : unit.createdAt;
+  return { earliest: verdict && !mayHaveQueued(verdict.by.id) ? verdict.at : created, latest: stamp.at };
 }
 
 function logChange(update: UnitUpdate, stage: Stage, { before, after, answer }: Merged['changes'][number]): void {

@@ -147,6 +147,19 @@ describe('a timed step', () => {
     expect(give('Soak', `${minutesOn(10)}/PT300S`).body.code).toBe('impossible_time');
   });
 
+  it('cannot be made up by whoever entered the oven or failed it, unless their write says that it waited', () => {
+    const { oven, give, item } = bench();
+    const earlier = `${minutesOn(-240)}/PT14400S`;
+    expect(oven.answer('admin', 'production', 'Soak', earlier).body.code).toBe('impossible_time');
+    const answers = [{ itemId: item('Soak').id, value: earlier }];
+    expect(oven.edit('admin', 'production', { answers, doneAt: START })).toBeNull();
+
+    oven.now = minutesOn(20);
+    oven.act('production', 'production', 'fail', 'Leak');
+    oven.act('production', 'production', 'retest');
+    expect(give('Soak', `${minutesOn(10)}/PT300S`).body.code).toBe('impossible_time');
+  });
+
   it('cannot have run before the verdict that a retest follows', () => {
     const { oven, give } = bench();
     oven.now = minutesOn(20);
