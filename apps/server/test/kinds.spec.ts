@@ -61,6 +61,13 @@ it('takes every kind of answer, and puts it in the record, the charts and the sp
   expect(csv).toMatch(/Heat-up from cold.*,31\.5,"?min"?,3,/);
 });
 
+it('names the steps that nobody timed in both forms of the test log', async () => {
+  await server.oven({ fuel: 'natural' }, 'pass');
+  const { text } = await readPdf(await ok(server.admin.get('/quality/log.pdf')));
+  expect(text).toContain('Not timed: Leak hold; Heat-up from cold to 260 °C');
+  expect(String(await ok(server.admin.get('/quality/log.csv')))).toContain('Leak hold\nHeat-up from cold to 260 °C');
+});
+
 it('moves only the starter lists that no admin has saved to a new revision, once', async () => {
   const earlier = {
     ...starterTemplates(START)[0],

@@ -1,11 +1,13 @@
 import { isTooShort, NOT_APPLICABLE, stopwatchText, timerValue, timingOf, type Instant } from '@ovens/domain';
-import { useEffect, useReducer } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
-import { Bar, Button, ConfirmSheet, Fill, Mono, Muted, Row, Stack, useSheet } from '@/components/common';
+import { Bar, Button, Callout, ConfirmSheet, Fill, Mono, Muted, Row, Stack, useSheet } from '@/components/common';
 import { useAppTheme } from '@/constants/theme';
 import { useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { keepStopwatch, stopwatch } from '@/service/stopwatch';
+import { isOffline, useQueue } from '@/store/queue';
 import { Judgement } from './Judgement';
 import { NotApplicable, useGive } from './Options';
 import type { AnswerProps } from './types';
@@ -14,9 +16,22 @@ const TICK_MS = 500;
 /** How long Start waits for the server's time, when the device's own is in doubt. */
 const ASK_SERVER_MS = 1_500;
 
+/** With no signal, nothing vouches for time spent asleep, so a screen that locked itself would hold a timer still. */
+function useAwakeWithNoSignal(isTiming: boolean): void {
+  const tag = useId();
+  const needed = useQueue((queue) => isTiming && isOffline(queue));
+  useEffect(() => {
+    if (!needed) return;
+    // Where the device will not stay awake, the time is still added at the next contact.
+    const awake = activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void awake.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
+  }, [needed, tag]);
+}
+
 /** The seconds since a start, kept up to date. Null with no start. */
 export function useSecondsSince(startedAt: Instant | null): number | null {
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useAwakeWithNoSignal(startedAt !== null);
   useEffect(() => {
     if (!startedAt) return;
     const ticking = setInterval(tick, TICK_MS);
@@ -94,7 +109,9 @@ export function Timer(props: AnswerProps) {
           action={t(`timer.confirm.${asking.shown}`)}
           onConfirm={{ stop, again: start, na: setNotApplicable }[asking.shown]}
           onClose={asking.close}
-        />
+        >
+          {asking.shown === 'stop' && stopwatch.isInDoubt() && <Callout tone="warn" title={t('timer.stopInDoubt')} />}
+        </ConfirmSheet>
       )}
     </Stack>
   );

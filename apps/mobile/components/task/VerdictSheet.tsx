@@ -3,6 +3,7 @@ import {
   digestOfValues,
   fieldValuesOf,
   isAction,
+  isUntimed,
   tally,
   tasksSignedWith,
   valuesCovered,
@@ -94,6 +95,7 @@ export function VerdictSheet({ review, signed, onConfirm, onReviewAgain, onClose
   // The verdict itself changes the task, while the sheet waits for the server's answer.
   const changed = !confirming && standing !== digestOfValues(shown);
   const tasks = isAction(step) ? [task] : tasksSignedWith(file, task.stage);
+  const untimed = task.items.filter(isUntimed).map(({ label }) => label);
   const changedKeys = earlier ? Object.keys(shown).filter((key) => shown[key] !== (earlier[key] ?? null)) : [];
 
   const confirm = async () => {
@@ -103,6 +105,7 @@ export function VerdictSheet({ review, signed, onConfirm, onReviewAgain, onClose
   return (
     <Sheet title={t(`actions.${step}`)} onClose={onClose}>
       <Summary {...review} />
+      {untimed.length > 0 && <Callout tone="warn" title={t('timer.untimed')} body={untimed.join('\n')} />}
       <ColleagueEntries entries={tasks.flatMap((each) => colleagueEntries(each, userId))} changedKeys={changedKeys} />
       <Text variant="bodyLarge">{t(signed ? 'verdict.signed' : `outcomes.${step}`)}</Text>
       {step === 'dispatch' && offline && (

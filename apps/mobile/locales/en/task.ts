@@ -108,6 +108,8 @@ export const task = {
     discardBody: 'The time counted so far no longer counts.',
     confirm: { stop: 'Yes, stop it', again: 'Yes, start again', na: 'Yes, it does not apply' },
     inDoubt: 'Time while this device slept or the app was closed is added once there is signal.',
+    stopInDoubt: 'It may have run for longer than it shows. Find signal before you stop it, and that time is added.',
+    untimed: 'Not timed',
     running: 'Timer {{time}}',
     ready: 'Timer done: {{time}}'
   },

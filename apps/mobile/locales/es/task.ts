@@ -110,6 +110,8 @@ export const task: typeof english = {
     discardBody: 'El tiempo contado hasta ahora deja de valer.',
     confirm: { stop: 'Sí, detener', again: 'Sí, empezar de nuevo', na: 'Sí, no aplica' },
     inDoubt: 'El tiempo con el dispositivo en reposo o la app cerrada se suma cuando haya señal.',
+    stopInDoubt: 'Puede llevar más tiempo del que muestra. Busque señal antes de detenerlo y ese tiempo se sumará.',
+    untimed: 'Sin cronometrar',
     running: 'Cronómetro {{time}}',
     ready: 'Tiempo cumplido: {{time}}'
   },

@@ -1,5 +1,6 @@
 // A test in lines of English, as both forms of the test log give it.
 import {
+  isUntimed,
   measuresOf,
   sayLimits,
   sayAnswer,
@@ -14,6 +15,8 @@ export const readingsAmong = (items: ChecklistItem[]) => items.filter((item) => 
 
 export const partsAmong = (items: ChecklistItem[]) =>
   items.filter(({ use, value }) => use === 'part' && value !== null);
+
+export const untimedAmong = (items: ChecklistItem[]) => items.filter(isUntimed).map(({ label }) => label);
 
 export const answerLine = (item: ChecklistItem) => `${item.label}: ${sayAnswer(item)}`;
 

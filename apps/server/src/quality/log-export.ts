@@ -3,7 +3,14 @@ import { isFailing, term, type Instant, type Period } from '@ovens/domain';
 import { csvFile, type CsvCell } from '../common/csv';
 import { download } from '../common/download';
 import { localTimeIn } from '../common/local-time';
-import { answerLine, instrumentLines, partsAmong, readingLine, readingsAmong } from '../common/test-lines';
+import {
+  answerLine,
+  instrumentLines,
+  partsAmong,
+  readingLine,
+  readingsAmong,
+  untimedAmong
+} from '../common/test-lines';
 import { Database } from '../shared/database/database';
 import { readSettings } from '../store/settings.repository';
 import { loggedTests, spanOf, type LoggedTest, type Span } from '../store/test-log.repository';
@@ -28,7 +35,8 @@ const columnsIn = (timeZone: string, time: (instant: Instant) => string): Column
   Rework: ({ attempt }) => attempt.rework,
   Instruments: ({ attempt }) => instrumentLines(attempt).join('\n'),
   Parts: ({ attempt }) => partsAmong(attempt.items).map(answerLine).join('\n'),
-  Readings: ({ attempt }) => readingsAmong(attempt.items).map(readingLine).join('\n')
+  Readings: ({ attempt }) => readingsAmong(attempt.items).map(readingLine).join('\n'),
+  'Not timed': ({ attempt }) => untimedAmong(attempt.items).join('\n')
 });
 
 @Injectable()

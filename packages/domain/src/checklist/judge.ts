@@ -37,6 +37,9 @@ export function isUnfinished(item: AnsweredQuestion): boolean {
 
 export const isAnswered = (item: AnsweredQuestion) => item.value !== null && !isUnfinished(item);
 
+/** An optional timed step that nobody ran. It does not block the gate, so the verdict and the log must point it out. */
+export const isUntimed = ({ kind, value }: AnsweredQuestion) => kind === 'timer' && value === null;
+
 export function faultOf(item: AnsweredQuestion): Fault | null {
   const value = judged(item);
   return value === null ? null : ITEM_KIND_RULES[item.kind].faultOf(value, item);

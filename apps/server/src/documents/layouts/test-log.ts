@@ -12,7 +12,14 @@ import {
   type QualitySummary,
   type Yield
 } from '@ovens/domain';
-import { answerLine, instrumentLines, partsAmong, readingLine, readingsAmong } from '../../common/test-lines';
+import {
+  answerLine,
+  instrumentLines,
+  partsAmong,
+  readingLine,
+  readingsAmong,
+  untimedAmong
+} from '../../common/test-lines';
 import type { LoggedTest } from '../../store/test-log.repository';
 import type { Cell, Report, Table } from '../content';
 import { fact, facts, heading, muted, note, type Part, type Printing } from './printing';
@@ -71,6 +78,7 @@ function recordCell({ attempt }: LoggedTest): Cell {
       'Corrected during the test',
       items.filter(wasCorrected).map(({ label }) => label)
     ),
+    listed('Not timed', untimedAmong(items)),
     listed('Open items', items.filter(isOpenPoint).map(answerLine)),
     listed('Instruments', instrumentLines(attempt)),
     listed('Parts', partsAmong(items).map(answerLine)),
