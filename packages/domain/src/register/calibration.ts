@@ -14,6 +14,7 @@ import {
   type Unit
 } from '../model';
 import type { Obstacle } from '../refusal';
+import { believedTime } from '../workflow/believed-time';
 import type { Context } from '../workflow/context';
 import { sameTag, tagsIn, withoutRepeats } from './tags';
 
@@ -24,8 +25,6 @@ export interface RegisterThen {
   entries: InstrumentEntry[];
   day: Day;
 }
-
-const earlierOf = (a: Instant, b: Instant) => (a < b ? a : b);
 
 /** An instrument that was entered after a test is judged on its first entry, since the register was only catching up. */
 function entryAt(instrument: Instrument, moment: Instant): InstrumentEntry {
@@ -40,19 +39,13 @@ function entryAt(instrument: Instrument, moment: Instant): InstrumentEntry {
  * other caller gives at most its own time, which names the day alone and cannot come before the answers that it covers.
  * Neither is believed from before the oven existed, or a date from before the register would let any instrument pass.
  */
-function registerAt(
-  { instruments, settings, now, made, provisional }: AtRegister,
-  unit: Unit,
-  task: Task
-): RegisterThen {
-  const { reckonedAt, doneAt = now } = made ?? {};
-  const believed = (time: Instant) => (time >= unit.createdAt ? earlierOf(time, now) : now);
-  if (!reckonedAt) {
-    const isBeforeAnAnswer = task.items.some((item) => item.doneAt !== null && item.doneAt > doneAt);
-    return { entries: [...instruments], day: dayOf(isBeforeAnAnswer ? now : believed(doneAt), settings.timeZone) };
+function registerAt(at: AtRegister, unit: Unit, task: Task): RegisterThen {
+  const { instruments, settings, made } = at;
+  if (!made?.reckonedAt) {
+    const lastStep = task.items.reduce((last, { doneAt }) => (doneAt && doneAt > last ? doneAt : last), unit.createdAt);
+    return { entries: [...instruments], day: dayOf(believedTime(at, lastStep), settings.timeZone) };
   }
-  // On a phone, `now` comes from the very clock that is in doubt.
-  const moment = provisional ? reckonedAt : believed(reckonedAt);
+  const moment = believedTime(at, unit.createdAt);
   const entries = instruments.map((instrument) => entryAt(instrument, moment));
   const begun = entries.some(({ updatedAt }) => updatedAt <= moment);
   return { entries: begun ? entries : [], day: dayOf(moment, settings.timeZone) };

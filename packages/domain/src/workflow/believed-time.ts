@@ -9,7 +9,10 @@ const within = (time: Instant, earliest: Instant, arrival: Instant) =>
  * When the command in hand was made. The phone's reckoning of the server's clock goes before its own. Either is
  * believed only between the step before and the command's arrival, and outside that the arrival stands.
  */
-export function believedTime({ made, now, provisional }: Context, stepBefore: Instant): Instant {
+export function believedTime(
+  { made, now, provisional }: Pick<Context, 'made' | 'now' | 'provisional'>,
+  stepBefore: Instant
+): Instant {
   // On a phone, `now` comes from the very clock that is in doubt.
   if (provisional && made?.reckonedAt) return made.reckonedAt;
   return within(made?.reckonedAt ?? made?.doneAt ?? now, stepBefore, now);
