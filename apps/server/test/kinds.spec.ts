@@ -68,6 +68,14 @@ it('names the steps that nobody timed in both forms of the test log', async () =
   expect(String(await ok(server.admin.get('/quality/log.csv')))).toContain('Leak hold\nHeat-up from cold to 260 °C');
 });
 
+it('names the oven again where its entry in the test log runs over a page', async () => {
+  const items = Array.from({ length: 70 }, (_, index) => ({ label: `Probe ${index}`, kind: 'number', required: true }));
+  await ok(server.admin.put('/templates/production', { items }));
+  const { serial } = await server.oven({}, 'pass');
+  const { pages } = await readPdf(await ok(server.admin.get('/quality/log.pdf')));
+  expect(pages.map((page) => page.includes(serial))).toEqual([true, true]);
+});
+
 it('moves only the starter lists that no admin has saved to a new revision, once', async () => {
   const earlier = {
     ...starterTemplates(START)[0],

@@ -100,8 +100,12 @@ export class Flow {
     if (tint) this.pdf.rect(PAGE.left, this.y, WIDTH, height).fill(TINT[tint]);
     if (tint && bar) this.pdf.rect(PAGE.left, this.y, 2.5, height).fill(INK[tint]);
     const baseline = this.y + PADDING.y + LEADING * 0.76;
-    for (const { x, lines } of columns) {
-      lines.slice(from, to).forEach((line, index) => this.type.draw(line, x, baseline + index * LEADING));
+    for (const [position, { x, lines }] of columns.entries()) {
+      // A row that runs over a page is named again, or its readings would seem to belong to no oven.
+      const namedAgain = position === 0 && from >= lines.length;
+      (namedAgain ? lines.slice(0, 1) : lines.slice(from, to)).forEach((line, index) =>
+        this.type.draw(line, x, baseline + index * LEADING)
+      );
     }
     this.y += height;
     if (ruled) this.rule(this.y);
