@@ -30,6 +30,7 @@ test('the demo factory has a login for every role, and ovens in every state', as
     );
     expect(units.flatMap(({ holds }) => holds.map(({ source }) => source)).sort()).toEqual(['damage', 'staff']);
     expect(units.every(({ updatedAt }) => updatedAt < new Date().toISOString())).toBe(true);
+    expect((await admin.all('/units?part=DEMO-LOT-2')).length).toBeGreaterThan(5);
     expect((await ok(admin.get('/recipes?q=neapol'))).items).toMatchObject([{ title: 'Neapolitan bake' }]);
   } finally {
     await server.stop();
