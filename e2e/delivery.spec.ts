@@ -211,7 +211,7 @@ it("keeps one dealer's unsent report from the next dealer on that phone, and sen
   await phone.goOnline();
   await phone.tap('Sign in');
   await phone.seesButton(/^Shipping: Pending 0, In progress 0, Approved 0/);
-  await phone.synced();
+  await phone.seesButton('Other people’s work on this device');
   expect([await phone.page.getByText('SN-1').count(), await reports()]).toEqual([0, []]);
   await phone.tab('Settings');
   await phone.tap('Sign out');

@@ -58,6 +58,7 @@ it('receives five ovens offline, one dented with two photos, in at most 22 taps 
   await dealer.sees('5 of 5 checked');
   expect(await dealer.valueOf('Receiver’s name')).toBe('Receiver');
   await dealer.confirm('Submit reports');
+  await dealer.seesButton(/^SN-1.*Waiting to sync/);
   await dealer.seesButton('12 edits waiting to sync');
   expect(dealer.taps).toBeLessThanOrEqual(22);
   expect(typed).toHaveBeenCalledTimes(1);
