@@ -71,9 +71,12 @@ class Simulation {
       handset.storage.maxBytes = Infinity;
       await handset.restart();
     }
-    await this.syncEveryone(2);
+    // Someone whose session had ended sends only in the second round, and the others hear of it in the third.
+    await this.syncEveryone(3);
     for (const person of people.filter(({ typing }) => typing)) {
-      auditor.edits.checkTyping(person.typing, this.factory.files);
+      // Work that waits for a delivery can hold a task open on its author's screen, so typing there is not overtaken.
+      const worksAhead = person.app.waiting().some(({ edit }) => edit.command.unitId === person.typing.unitId);
+      if (!worksAhead) auditor.edits.checkTyping(person.typing, this.factory.files);
       await this.people.finishTyping(person);
     }
     await this.syncEveryone(2);
