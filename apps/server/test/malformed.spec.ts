@@ -69,7 +69,8 @@ afterAll(() => server.stop());
 /** Real records, so that bad input gets past the lookup and reaches the rules and the database. */
 async function recordsFor(route) {
   const step = route.includes('handover') ? 'complete' : route.includes('inspections') ? 'dispatch' : undefined;
-  const oven = await server.oven({}, step);
+  // One route's bad input can give its oven a fuel, which every later oven of that model would then need.
+  const oven = await server.oven({ model: `For ${route}` }, step);
   const task = await oven.task({ complete: 'installation', dispatch: 'shipping' }[step] ?? 'production');
   const made = (path, body) => async () => (await ok(server.admin.post(path, body))).id;
   const ids = {
