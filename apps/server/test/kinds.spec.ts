@@ -35,7 +35,6 @@ it('takes every kind of answer, and puts it in the record, the charts and the sp
   await ok(oven.act('production', 'fail', 'Deck 2 runs hot'));
 
   const pdf = await ok(server.admin.get(`/units/${oven.id}/test-record.pdf`));
-  if (process.env.KINDS_PDF) require('node:fs').writeFileSync(process.env.KINDS_PDF, pdf);
   const { text } = await readPdf(pdf);
   for (const phrase of [
     'Starter limits',
