@@ -157,7 +157,7 @@ export function CrateCard({ crate, receiving }: { crate: Crate; receiving: Recei
       {report?.condition === 'damaged' && (
         <DamageDetail
           unit={unit}
-          report={{ ...report, kind: 'arrival' }}
+          report={{ ...report, kind: report.kind ?? 'arrival' }}
           update={(change) => receiving.updateReport(crate, change)}
           placePrefix={place}
         />

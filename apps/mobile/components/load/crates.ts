@@ -19,7 +19,7 @@ export const blankReceipt = (): Receipt => ({ groupId: newId(), receiverName: ''
 export interface Crate {
   unit: Unit;
   task: Task;
-  /** This person's draft of its report on arrival. */
+  /** This person's draft of its first report. */
   report: Report | undefined;
   /** What this person is about to record. */
   mark: Mark | null;
@@ -34,11 +34,14 @@ function markOf(unit: Unit, report: Report | undefined, isMissing: boolean): Mar
 }
 
 export function crateOf(unit: Unit, task: Task, draft: Report | undefined, { missingIds }: Receipt): Crate {
-  // A draft that 1.0.0 kept does not say what kind it is.
-  const isOfArrival = draft?.kind ? draft.kind === 'arrival' : isAwaited(unit);
-  const report = isOfArrival ? draft : undefined;
+  // An awaited oven shows its draft of any kind, or a tick would turn damage that the card had hidden into an OK.
+  const report = isAwaited(unit) || draft?.kind === 'arrival' ? draft : undefined;
   return { unit, task, report, mark: markOf(unit, report, missingIds.includes(unit.id)) };
 }
+
+/** Its oven has a colleague's report, and its draft holds nothing but a tick or a scan. */
+export const isNeedless = ({ unit, report, mark }: Crate) =>
+  !mark && !isAwaited(unit) && report !== undefined && !hasDetail(report);
 
 /** The report with another mark. A shortage is a finding, so choosing it adds one, for the person to fill in. */
 export function marked(report: Report, mark: Exclude<Mark, 'missing'> | null): Report {

@@ -9,7 +9,7 @@ import { useEngine, useRecords } from '@/hooks/useRecords';
 import { useSave, type SaveResult } from '@/hooks/useSave';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { newId } from '@/platform/ids';
-import { blankReceipt, crateOf, marked, type Crate, type Mark, type Receipt } from './crates';
+import { blankReceipt, crateOf, isNeedless, marked, type Crate, type Mark, type Receipt } from './crates';
 
 /** One oven's part of a receipt: its report, or with none, that it was not on the truck. */
 export interface Entry {
@@ -100,7 +100,7 @@ export function useReceiving(load: Load) {
         entries.push({ crate, sound: null });
         continue;
       }
-      const checked = checkReport(engine, task, { ...report, kind: 'arrival', receiverName }, groupId);
+      const checked = checkReport(engine, task, { ...report, kind: report.kind ?? 'arrival', receiverName }, groupId);
       if (!Array.isArray(checked)) entries.push({ crate, sound: checked });
       else if (checked.some(({ field }) => field === 'receiverName')) return checked;
       else blockers.push(...checked.map((blocker) => atCrate(crate, blocker)));
@@ -133,8 +133,7 @@ export function useReceiving(load: Load) {
     );
     const results = await Promise.all(filings);
     if (!blockers.length) {
-      // What is left of an oven that has its report is a tick that a colleague made needless.
-      for (const crate of cratesNow()) if (!crate.mark && !isAwaited(crate.unit)) await clear(crate);
+      for (const crate of cratesNow().filter(isNeedless)) await clear(crate);
       await draft.discard();
     }
     return { results, blockers };
