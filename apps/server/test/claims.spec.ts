@@ -1,3 +1,4 @@
+import { loadIdOf } from '@ovens/domain';
 import { parse } from 'csv-parse/sync';
 import { ok, photo, startServer } from './support';
 import { readPdf } from './support/pdf';
@@ -131,4 +132,42 @@ test('the evidence pack names the check after a repair as that', async () => {
   const { text } = await readPdf(await ok(shipping.get(`/units/${oven.id}/evidence.pdf`)));
   expect(text).toContain('Inspected after repair OK');
   expect(text).not.toContain('Inspected on arrival OK');
+});
+
+async function photographed(fields, body = {}) {
+  const shipped = await server.oven(fields, 'dispatch');
+  const attachmentIds = [(await shipped.photo('shipping', {}, 'dealer')).id];
+  const { id } = await ok(shipped.inspect({ condition: 'damaged', attachmentIds, ...body }));
+  await ok(shipping.patch(`/inspections/${id}/claim`, { amount: '10', currency: 'USD' }));
+  const letter = async () => readPdf(await ok(shipping.get(`/inspections/${id}/claim.pdf`)));
+  return { shipped, id, letter };
+}
+
+test('the letter names a loss although the report has only a photo', async () => {
+  const { letter } = await photographed({});
+  expect((await letter()).pages[0]).toContain('The oven was damaged, as the enclosed report and its photos show.');
+});
+
+test('a refusal stays with its own carrier and load when the oven goes out on another truck', async () => {
+  const { shipped, id, letter } = await photographed({ serial: 'SN-REFUSED' }, { refused: true });
+  await ok(server.admin.post(`/inspections/${id}/decision`, { decision: 'accept', note: 'Send it again' }));
+  const second = { carrier: 'Second Co', trackingNo: 'NEXT1' };
+  await ok(shipped.edit('shipping', { shipment: second, action: { type: 'deliver' } }));
+  expect((await letter()).text).not.toMatch(/Second Co|NEXT1|Delivered/);
+  const loadText = async (freight) =>
+    (await readPdf(await ok(shipping.get(`/loads/${loadIdOf('D-1', freight)}/report.pdf`)))).text;
+  expect(await loadText({ carrier: 'Freight Co', trackingNo: 'TRK1234' })).toContain('SN-REFUSED');
+  expect(await loadText(second)).not.toContain('Refused');
+});
+
+test('the export keeps a returned oven’s days, and says that its label was wrong', async () => {
+  const { id } = await photographed({ serial: 'SN-BACK' }, { scannedSerial: 'SN-OTHER' });
+  await ok(server.admin.post(`/inspections/${id}/decision`, { decision: 'return', note: 'We will collect it' }));
+  const csv = String(await ok((await server.as('dealer')).get('/deliveries/export.csv')));
+  expect(parse(csv, { bom: true, columns: true })[0]).toMatchObject({
+    'Serial number': 'SN-BACK',
+    Dispatched: today(),
+    Delivered: today(),
+    'What is wrong': 'The label scanned says SN-OTHER'
+  });
 });

@@ -86,7 +86,7 @@ export interface Passage extends Omit<Load, 'units'> {
  * The loads that an oven has been on. It stays on any load whose receiver reported on it or missed it, so that sending
  * it back, or giving it to another dealer or another truck, takes no evidence out of that load's record.
  */
-export function passagesOf(unit: Pick<Unit, 'dealerId'>, shipping: Task): Passage[] {
+export function passagesOf(unit: Pick<Unit, 'dealerId' | 'damageCases'>, shipping: Task): Passage[] {
   return [...shipping.attempts, shipping].flatMap((records) => {
     const { shipment, inspections = [] } = records;
     if (!shipment?.dispatchedAt) return [];
@@ -98,7 +98,11 @@ export function passagesOf(unit: Pick<Unit, 'dealerId'>, shipping: Task): Passag
       return passage;
     };
     if (records === shipping) passageOn(unit.dealerId, shipment);
-    for (const report of inspections) passageOn(report.dealerId, shipment).reports.push(report);
+    for (const report of inspections) {
+      // A refused oven may have gone out again on another truck. Its case names the one that it was refused from.
+      const { carrier, trackingNo } = unit.damageCases.find(({ id }) => id === report.id) ?? {};
+      passageOn(report.dealerId, carrier && trackingNo ? { carrier, trackingNo } : shipment).reports.push(report);
+    }
     for (const absence of shipment.leftBehind ?? []) passageOn(absence.dealerId, absence).absences.push(absence);
     return [...passages.values()];
   });

@@ -33,6 +33,8 @@ interface Delivery {
   unit: Unit;
   shipment: Partial<Shipment>;
   reports: Inspection[];
+  /** The last case of an oven that was sent back, which keeps the days of a shipment that has ended. */
+  returned?: DamageCase;
   cases: DamageCase[];
   day(instant: Instant | null | undefined): string | null;
 }
@@ -45,8 +47,9 @@ const eachCase =
   ({ cases }) =>
     cases.map((damage) => textOf(damage) ?? '').join('\n');
 
-const findingsOf = ({ findings, checks, notes }: DamageCase) =>
+const findingsOf = ({ findings, checks, notes, wrongSerial }: DamageCase) =>
   [
+    wrongSerial && `The label scanned says ${wrongSerial}`,
     ...findings.map(({ kind, place }) => `${term('finding', kind)} ${place}`.trim()),
     ...checks.map((label) => `No: ${label}`),
     notes
@@ -69,8 +72,11 @@ const COLUMNS: Column[] = [
     ({ unit }) => (unit.delivery?.dispatchedAt ? term('state', stateOf(unit, 'shipping')) : 'Back at the factory')
   ],
   ['On hold', ({ unit }) => term('answer', isHeld(unit) ? 'true' : 'false')],
-  ['Dispatched', ({ shipment, day }) => day(shipment.dispatchedAt)],
-  ['Delivered', ({ shipment, day }) => day(shipment.deliveredAt)],
+  ['Dispatched', ({ shipment, returned, day }) => returned?.dispatchedOn ?? day(shipment.dispatchedAt)],
+  [
+    'Delivered',
+    ({ shipment, returned, day }) => (returned && !returned.refused ? returned.deliveredOn : day(shipment.deliveredAt))
+  ],
   ['Received by', ({ reports }) => reports[0]?.receiverName ?? null],
   [
     'Reports',
@@ -124,6 +130,8 @@ export class DeliveryExport {
       return { unit, cases, shipment: tasks.shipping?.shipment ?? {}, reports: tasks.shipping?.inspections ?? [] };
     // A dealer is not sent a shipment that has ended, but its case names the carrier.
     const last = cases.at(-1);
-    return last ? { unit, cases, shipment: { carrier: last.carrier, trackingNo: last.trackingNo }, reports: [] } : null;
+    return last
+      ? { unit, cases, shipment: { carrier: last.carrier, trackingNo: last.trackingNo }, reports: [], returned: last }
+      : null;
   }
 }

@@ -32,6 +32,8 @@ function whatHappened(damage: DamageCase, report: Inspection, { day }: Printing)
 }
 
 const lossesOf = ({ findings, checks, wrongSerial, notes }: DamageCase): Cell => [
+  // A report needs only a photo, and a letter that names no loss is easily refused.
+  !findings.length && !wrongSerial && 'The oven was damaged, as the enclosed report and its photos show.',
   ...findings.map(
     ({ kind, place, severity }) =>
       `${[term('finding', kind), place].filter(Boolean).join(': ')} (${term('severity', severity).toLowerCase()})`

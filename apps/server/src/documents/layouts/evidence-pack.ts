@@ -1,4 +1,4 @@
-import { refuse, term, type Attachment, type Instant, type Unit, type UnitFile } from '@ovens/domain';
+import { refuse, term, type Attachment, type DamageCase, type Instant, type Unit, type UnitFile } from '@ovens/domain';
 import type { Block, Cell, Report, Styled } from '../content';
 import { arrivalParts, claimFacts, conditionOf, isSignatureOf, shipmentFacts, titleOf } from './arrival';
 import { answersTable } from './checklist';
@@ -104,6 +104,14 @@ function timeline(shipments: { title: string | null; steps: Step[] }[], { time }
   return { kind: 'table', columns, sections };
 }
 
+/** A refused oven may go out again on another truck, whose carrier and delivery would contradict the claim. */
+function asClaimed(shipment: Work['shipment'], damage: DamageCase | undefined): Work['shipment'] {
+  const { carrier, trackingNo } = damage ?? {};
+  if (!shipment || !carrier || !trackingNo) return shipment;
+  if (carrier === shipment.carrier && trackingNo === shipment.trackingNo) return shipment;
+  return { ...shipment, carrier, trackingNo, deliveredAt: null, deliveredOn: undefined };
+}
+
 /**
  * The evidence of the one shipment that a report was made on. It gives the dates and leaves out the factory's own
  * deadline, since the carrier judges by its own terms.
@@ -113,9 +121,13 @@ export function shipmentEvidence(file: UnitFile, reportId: string, printing: Pri
     const shipping = journey.work('shipping');
     if (!shipping?.inspections?.some(({ id }) => id === reportId)) continue;
     const inspections = shipping.inspections.map((report) => ({ ...report, late: false }));
+    const shipment = asClaimed(
+      shipping.shipment,
+      file.unit.damageCases.find(({ id }) => id === reportId)
+    );
     const steps = stepsOf(
       journey,
-      { ...shipping, inspections },
+      { ...shipping, shipment, inspections },
       { serial: file.unit.serial, damageCases: [] },
       printing
     );
