@@ -5,6 +5,7 @@ const factory = withFactory();
 
 it('edits a template into a new variant, refusing min above max, and leaves existing tasks alone', async () => {
   const before = await factory.server.oven({ fuel: 'propane', model: 'Deck 2' });
+  const { items } = await before.task('production');
   const admin = await factory.phoneOf('admin');
   await admin.tab('Admin');
   await admin.tap(/^Templates/);
@@ -30,12 +31,12 @@ it('edits a template into a new variant, refusing min above max, and leaves exis
   await admin.reading('Door gap', '5');
   await admin.sees('Out of range');
   await admin.tap('Save');
-  await admin.seesButton(/^Deck 2 · Propane.*28 items/);
+  await admin.seesButton(new RegExp(`^Deck 2 · Propane.*${items.length + 2} items`));
 
   const after = await factory.server.oven({ fuel: 'propane', model: 'deck 2' });
   const added = (await after.task('production')).items.slice(-3, -1);
   expect(added).toMatchObject([{ label: 'Door gap', min: 3.5, max: 4 }, { label: 'Second door gap' }]);
-  expect((await before.task('production')).items).toHaveLength(26);
+  expect((await before.task('production')).items).toEqual(items);
 });
 
 it('refuses a duplicate serial with what was typed still there, then edits, labels and deletes a unit', async () => {
