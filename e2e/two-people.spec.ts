@@ -207,7 +207,7 @@ describe('a verdict', () => {
     await ana.sees(/^Carbon monoxide.*: 900 ppm$/);
     await ana.seesButton('Some edits were not applied');
     await isHeld(oven);
-    await ben.seesButton(/^SN-1 Approved.*On hold/);
+    await ben.seesButton(/^SN-1 On hold Approved/);
   });
 
   it("keeps a colleague's half-typed note, until they dismiss it", async () => {
@@ -277,7 +277,7 @@ describe('a late phone', () => {
     const { ana, ben, oven } = await bench();
     await ana.goOffline();
     await fail(ana, 'Gas leak');
-    await ana.seesButton(/^SN-1 Rejected/);
+    await ana.seesButton(/^SN-1 Waiting to sync Rejected/);
     const { profile } = await factory.server.as('Ana');
     await ok(factory.server.admin.patch(`/users/${profile.id}`, { role: 'crating' }));
     await ana.goOnline();
@@ -299,7 +299,7 @@ describe('a late phone', () => {
     await ana.type('Customer’s name', 'Chef');
     await ana.draw();
     await ana.tap('Submit handover');
-    await ana.seesButton(/^SN-1 Approved/);
+    await ana.seesButton(/^SN-1 Waiting to sync Approved/);
     await ana.goOnline();
     await ana.sees('On hold: Recall');
     await ok(factory.server.admin.post(`/holds/${hold.id}/release`, { note: 'Not affected' }));
