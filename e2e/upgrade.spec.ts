@@ -154,14 +154,16 @@ describe('this app, when the server has a newer one', () => {
     await tester.go(`/task/${oven.taskId('production')}`);
     await tester.synced();
     serveNextBuild();
-    // The server answers as it does to any protocol that it cannot serve, until the page is of the next build.
-    let outdated = true;
-    tester.page.on('load', () => (outdated = false));
+    // From the first answer until the page is of the next build, the server answers as to a protocol that it cannot serve.
+    let answered = false;
+    let reloaded = false;
+    tester.page.on('load', () => (reloaded = true));
     await tester.page.context().route(
       ({ pathname }) => !pathname.startsWith('/app/'),
       (route) => {
         const headers = { ...route.request().headers(), [HEADERS.protocol]: String(PROTOCOL - 1) };
-        return route.continue(outdated ? { headers } : {});
+        answered ||= route.request().method() === 'PATCH';
+        return route.continue(answered && !reloaded ? { headers } : {});
       }
     );
     await tester.answer('Data plate', 'Yes');

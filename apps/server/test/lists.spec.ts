@@ -85,6 +85,7 @@ test('models and dealer IDs are offered once each, as first typed', async () => 
   await server.as('dealer2');
   expect(await ok(server.admin.get('/units/choices'))).toEqual({
     models: ['Deck 2', 'Dome'],
+    modelsWithFuel: [],
     dealerIds: ['D-1', 'D-2']
   });
 });
