@@ -29,7 +29,7 @@ it('fails a gas oven on a reading with a photo, retests and passes it offline, a
   await tester.sees(/^Failed last time: 4.2/);
   await tester.fill(items);
   await tester.confirm('Pass production');
-  await tester.seesButton(/^SN-1 Approved/);
+  await tester.seesButton(/^SN-1 Waiting to sync Approved/);
   expect((await oven.task('production')).attempts).toEqual([]);
 
   await tester.goOnline();
