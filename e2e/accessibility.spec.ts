@@ -72,7 +72,7 @@ function screens(ovens, readingKey) {
 
 async function problemsOn({ page }, where) {
   await page.getByRole('heading').first().waitFor();
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'detached' });
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'detached' });
   // A field's label slides and fades into place.
   await page.waitForTimeout(300);
   if (!(await page.evaluate('window.axe !== undefined'))) await page.evaluate(axe.source);
@@ -89,6 +89,9 @@ async function problemsOn({ page }, where) {
     ...small.map((name) => `${where}: “${name}” is under 48 px`)
   ];
 }
+
+// Each test visits every screen, which takes minutes on a busy machine.
+jest.setTimeout(600_000);
 
 it.each([
   ['light', 360],

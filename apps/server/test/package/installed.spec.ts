@@ -35,7 +35,7 @@ test('it serves the app, with every file that the page names, and the API’s ow
   const page = String(await ok(server.anonymous.get('/app/')));
   const named = [...page.matchAll(/(?:src|href)="(\/app\/[^"]+)"/g)].map(([, path]) => path);
   const worker = String(await ok(server.anonymous.get('/app/sw.js')));
-  const cached = JSON.parse(/"files":(\[.*?\])/.exec(worker)[1]);
+  const cached = [...worker.matchAll(/url:"(\/app\/[^"]+)"/g)].map(([, path]) => path);
   expect([named, cached].map((paths) => paths.some((path) => path.endsWith('.js')))).toEqual([true, true]);
   for (const path of [...named, ...cached, '/api-docs/swagger-ui-bundle.js', '/connect']) {
     const { status, body } = await server.anonymous.get(path);
