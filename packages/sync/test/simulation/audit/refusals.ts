@@ -70,6 +70,8 @@ export class RefusalCheck {
   private hasGrounds(deed, file, aside) {
     if (this.grounds.has(deed) || this.hopeless.has(deed) || isRuledOut(deed, file) || this.clashes(deed, file))
       return true;
+    // A recovery from a restore that was cut short offers a dismissed photo again, and its file has gone by then.
+    if (deed.kind === 'photo' && deed.dismissed) return true;
     // A verdict cannot go without its author's entries, nor a value without the one that it says it replaces.
     const restsOn = (other) => (isVerdict(deed) ? isEntryUnder(deed, other) : deed.cell && other.cell === deed.cell);
     const fell = [...this.grounds].flatMap(([other, time]) => (time > deed.time ? [other] : []));
