@@ -24,6 +24,7 @@ export * from './refusal';
 export * from './register';
 export * from './search';
 export * from './settings';
+export * from './sites';
 export * from './templates/merge';
 export * from './templates/item';
 export { isSameWording } from './templates/keys';
