@@ -1,5 +1,7 @@
 /** What a document says, as plain data: the layouts write it, and the rendering thread draws it. */
 
+import type { Language } from '@ovens/domain';
+
 export type Tone = 'plain' | 'muted' | 'good' | 'warn' | 'bad';
 
 export interface Styled {
@@ -41,6 +43,7 @@ export type Block =
 
 export interface Report {
   kind: 'report';
+  language: Language;
   title: string;
   serial: string;
   company: string;

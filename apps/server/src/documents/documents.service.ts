@@ -47,42 +47,42 @@ export class DocumentsService {
     private readonly log: Log
   ) {}
 
-  testRecord(actor: Actor, unitId: string): Promise<StreamableFile> {
-    return this.report(actor, unitId, 'production', ({ unit, tasks }, printing) => {
+  testRecord(actor: Actor, unitId: string, locale?: string): Promise<StreamableFile> {
+    return this.report(actor, unitId, 'production', locale, ({ unit, tasks }, printing) => {
       if (!tasks.production) throw notFound();
       return testRecord(unit, tasks.production, printing);
     });
   }
 
-  async testLog(period: Period): Promise<StreamableFile> {
+  async testLog(period: Period, locale?: string): Promise<StreamableFile> {
     const { reader } = this.database;
     const span = await spanOf(reader, period);
     const count = await countTests(reader, span);
     if (count > LIMITS.testsInPdfLog) throw refuse('log_too_long', { tests: count, max: LIMITS.testsInPdfLog });
     const tests: LoggedTest[] = [];
     for await (const page of loggedTests(reader, span)) tests.push(...page);
-    const printing = new Printing(await readSettings(reader), this.clock.now());
+    const printing = new Printing(await readSettings(reader), this.clock.now(), locale);
     const report = testLog(period, await qualitySummary(reader, period), tests, printing);
     return this.pdf(`test log ${report.serial}`, report);
   }
 
-  async inspectionReport(actor: Actor, id: string): Promise<StreamableFile> {
+  async inspectionReport(actor: Actor, id: string, locale?: string): Promise<StreamableFile> {
     const part = await findPart(this.database.reader, id);
     if (!part) throw notFound();
-    return this.report(actor, part.unitId, 'shipping', ({ unit, tasks: { shipping } }, printing) => {
+    return this.report(actor, part.unitId, 'shipping', locale, ({ unit, tasks: { shipping } }, printing) => {
       const inspection = shipping && inspectionsOf(shipping).find((candidate) => candidate.id === id);
       if (!shipping || !inspection || !canSeeInspection(actor, unit, inspection)) throw notFound();
       return inspectionReport(actor, unit, shipping, inspection, printing);
     });
   }
 
-  async claim(actor: Actor, id: string): Promise<StreamableFile> {
+  async claim(actor: Actor, id: string, locale?: string): Promise<StreamableFile> {
     const part = await findPart(this.database.reader, id);
     if (!part) throw notFound();
-    return this.report(actor, part.unitId, 'shipping', (file, printing) => claimLetter(file, id, printing));
+    return this.report(actor, part.unitId, 'shipping', locale, (file, printing) => claimLetter(file, id, printing));
   }
 
-  async loadReport(actor: Actor, loadId: string): Promise<StreamableFile> {
+  async loadReport(actor: Actor, loadId: string, locale?: string): Promise<StreamableFile> {
     const { reader } = this.database;
     const crates: Crate[] = [];
     for (const unitId of await unitIdsOnLoad(reader, loadId)) {
@@ -93,16 +93,16 @@ export class DocumentsService {
     if (!first) throw notFound();
     const max = LIMITS.ovensInLoadPdf;
     if (crates.length > max) throw refuse('load_too_large', { ovens: crates.length, max });
-    const report = loadReport([first, ...others], new Printing(await readSettings(reader), this.clock.now()));
+    const report = loadReport([first, ...others], new Printing(await readSettings(reader), this.clock.now(), locale));
     return this.pdf(`load report ${report.serial}`, report);
   }
 
-  evidencePack(actor: Actor, unitId: string): Promise<StreamableFile> {
-    return this.report(actor, unitId, 'shipping', evidencePack);
+  evidencePack(actor: Actor, unitId: string, locale?: string): Promise<StreamableFile> {
+    return this.report(actor, unitId, 'shipping', locale, evidencePack);
   }
 
-  certificate(actor: Actor, unitId: string): Promise<StreamableFile> {
-    return this.report(actor, unitId, 'installation', certificate);
+  certificate(actor: Actor, unitId: string, locale?: string): Promise<StreamableFile> {
+    return this.report(actor, unitId, 'installation', locale, certificate);
   }
 
   async labels(actor: Actor, listed: string): Promise<StreamableFile> {
@@ -124,11 +124,12 @@ export class DocumentsService {
     actor: Actor,
     unitId: string,
     stage: Stage,
+    locale: string | undefined,
     layout: (file: UnitFile, printing: Printing) => Report
   ) {
     const file = await this.database.snapshot((db) => loadFile(db, unitId));
     if (!file || !canOpen(actor, file.unit, stage)) throw notFound();
-    const report = layout(file, new Printing(await readSettings(this.database.reader), this.clock.now()));
+    const report = layout(file, new Printing(await readSettings(this.database.reader), this.clock.now(), locale));
     return this.pdf(`${report.title.toLowerCase()} ${report.serial}`, report);
   }
 

@@ -111,7 +111,7 @@ export function arrivalParts(
     findings.length > 0 && findingsTable(findings),
     !hasChecklist(inspection) && note('warn', 'No checklist', 'This report was filed without the delivery checklist.'),
     answered.length > 0 && subheading('Checklist'),
-    answersTable(answered),
+    answersTable(answered, printing),
     attachmentIds.length > 0 && subheading('Photos'),
     gallery(photos, printing, { items, remarks, large: true }),
     withheld > 0 && note('plain', `Photos held by the factory: ${withheld}`, 'Ask the factory for a copy.'),

@@ -1,7 +1,6 @@
 import {
   SITE_STAGES,
   refuse,
-  term,
   type Attachment,
   type Handover,
   type OpenItem,
@@ -9,6 +8,7 @@ import {
   type UnitFile
 } from '@ovens/domain';
 import type { Block, Report } from '../content';
+import { CERTIFICATE } from '../words/certificate';
 import { calibrationParts } from './calibration';
 import { answersTable, starterNote } from './checklist';
 import { journeysOf, type Journey } from './journeys';
@@ -21,37 +21,41 @@ function handoversOf({ work }: Journey): Handover[] {
   return [...new Map(signed.map((handover) => [handover.id, handover])).values()];
 }
 
-function openItemsTable({ statement, receivedAt }: Handover, known: OpenItem[], { time }: Printing): Block {
+function openItemsTable({ statement, receivedAt }: Handover, known: OpenItem[], printing: Printing): Block {
+  const words = printing.words(CERTIFICATE);
   const rows = statement.openItems.map((text) => {
     const closed = known.find((item) => item.text === text && (!item.closed || item.closed.at >= receivedAt))?.closed;
     return {
-      cells: [[text], [closed ? `Closed ${time(closed.doneAt)}` : { text: 'Open', bold: true, tone: 'warn' as const }]]
+      cells: [
+        [text],
+        [closed ? words.closed(printing.time(closed.doneAt)) : { text: words.open, bold: true, tone: 'warn' as const }]
+      ]
     };
   });
   const columns = [
-    { title: 'Open items at signing', share: 0.72 },
-    { title: 'Now', share: 0.28 }
+    { title: words.openAtSigning, share: 0.72 },
+    { title: words.now, share: 0.28 }
   ];
   return { kind: 'table', columns, sections: [{ title: null, rows }] };
 }
 
 function signedParts(handover: Handover, openItems: OpenItem[], printing: Printing): Part[] {
   const { statement, customerName, customerRole, signatureId, onPaper } = handover;
-  const stages = statement.checklists.map(({ stage }) => term('stage', stage).toLowerCase()).join(' and ');
-  const caption = [
-    { text: customerName, bold: true },
-    customerRole,
-    onPaper && muted('Photo of the signed paper form')
-  ];
+  const words = printing.words(CERTIFICATE);
+  const stages = statement.checklists.map(({ stage }) => printing.term('stage', stage));
+  const caption = [{ text: customerName, bold: true }, customerRole, onPaper && muted(words.paperForm)];
   return [
     ...statement.checklists.flatMap(({ stage, items }) => [
-      heading(`${term('stage', stage)} checklist`),
-      answersTable(items)
+      heading(words.checklistOf(printing.term('stage', stage))),
+      answersTable(items, printing)
     ]),
-    heading(`Acceptance of ${stages}`),
-    facts(fact('People trained', statement.trained), fact('Open items', statement.openItems.length === 0 && 'None')),
+    heading(words.acceptanceOf(stages)),
+    facts(
+      fact(words.trained, statement.trained),
+      fact(words.openItems, statement.openItems.length === 0 && words.none)
+    ),
     statement.openItems.length > 0 && openItemsTable(handover, openItems, printing),
-    subheading('Declaration and signature'),
+    subheading(words.declaration),
     {
       kind: 'signature',
       declaration: statement.declaration,
@@ -59,10 +63,10 @@ function signedParts(handover: Handover, openItems: OpenItem[], printing: Printi
       signature: { attachmentId: signatureId, caption }
     },
     facts(
-      fact('Signed', printing.when({ doneAt: handover.signedAt, at: handover.receivedAt })),
-      fact('Technician', handover.by.name)
+      fact(words.signed, printing.when({ doneAt: handover.signedAt, at: handover.receivedAt })),
+      fact(words.technician, handover.by.name)
     ),
-    note('plain', 'SHA-256 digest of the record as it was shown for signing', handover.digest)
+    note('plain', words.digest, handover.digest)
   ];
 }
 
@@ -75,15 +79,16 @@ function photoParts(
 ): Part[] {
   const done = work(stage);
   if (!done?.handover) return [];
+  const words = printing.words(CERTIFICATE);
   const photos = done.attachments.filter(
     ({ id, purpose }) => purpose !== 'signature' && !handovers.some(({ signatureId }) => signatureId === id)
   );
   const remarks = ({ id, later }: Attachment) => [
-    ...openItems.filter((item) => item.attachmentIds.includes(id)).map(({ text }) => `Open item: ${text}`),
-    later && 'Added after signing'
+    ...openItems.filter((item) => item.attachmentIds.includes(id)).map(({ text }) => words.openItem(text)),
+    later && words.addedLater
   ];
   return [
-    photos.length > 0 && heading(`${term('stage', stage)} photos`),
+    photos.length > 0 && heading(words.photosOf(printing.term('stage', stage))),
     gallery(photos, printing, { items: done.items, remarks })
   ];
 }
@@ -95,23 +100,27 @@ export function certificate(file: UnitFile, printing: Printing): Report {
   const statement = handovers.at(-1)?.statement;
   if (!journey || !statement) throw refuse('not_ready', { stage: 'installation' });
 
+  const words = printing.words(CERTIFICATE);
   const { work, sentBack } = journey;
   const dayOf = (instant: string | null | undefined) => instant && printing.day(instant);
   const commissioned = work('commissioning')?.handover?.signedAt;
   const signedLists = SITE_STAGES.map((stage) => (work(stage)?.handover ? work(stage)?.template : null));
-  const badge = sentBack ? ({ text: 'Superseded', tone: 'bad' } as const) : undefined;
-  return printing.report('Handover certificate', statement.serial, badge, [
-    sentBack && note('bad', 'Superseded', `The oven was sent back to test on ${printing.day(sentBack.doneAt)}.`),
+  const badge = sentBack ? ({ text: words.superseded, tone: 'bad' } as const) : undefined;
+  return printing.report(words.title, statement.serial, badge, [
+    sentBack && note('bad', words.superseded, words.sentBack(printing.day(sentBack.doneAt))),
     facts(
-      ...ovenFacts({ ...statement, fuel: file.unit.fuel }),
-      fact('Shipped', dayOf(work('shipping')?.shipment?.dispatchedAt)),
-      fact('Installed', dayOf(work('installation')?.sealed?.doneAt)),
-      fact('Commissioned', dayOf(commissioned) ?? { text: 'Not yet signed off', tone: 'warn' })
+      ...ovenFacts({ ...statement, fuel: file.unit.fuel }, printing),
+      fact(words.shipped, dayOf(work('shipping')?.shipment?.dispatchedAt)),
+      fact(words.installed, dayOf(work('installation')?.sealed?.doneAt)),
+      fact(words.commissioned, dayOf(commissioned) ?? { text: words.notSignedOff, tone: 'warn' })
     ),
-    starterNote(signedLists.find((template) => template?.starter)),
+    starterNote(
+      signedLists.find((template) => template?.starter),
+      printing
+    ),
     ...handovers.flatMap((handover) => signedParts(handover, file.unit.openItems, printing)),
     ...SITE_STAGES.flatMap((stage) =>
-      calibrationParts(work(stage)?.calibration, `${term('stage', stage)} instruments`)
+      calibrationParts(work(stage)?.calibration, printing, words.instrumentsOf(printing.term('stage', stage)))
     ),
     ...SITE_STAGES.flatMap((stage) => photoParts(journey, stage, handovers, file.unit.openItems, printing))
   ]);

@@ -15,10 +15,19 @@ interface Step {
 }
 
 /** This document goes to a carrier, so it takes only these fields. Comments on the factory's checklists are internal. */
-function checksOf(work: Work | undefined) {
+function checksOf(work: Work | undefined, printing: Printing) {
   const answered = (work?.items ?? []).filter(({ value }) => value !== null);
   return answersTable(
-    answered.map(({ label, kind, value, section, unit, min, max }) => ({ label, kind, value, section, unit, min, max }))
+    answered.map(({ label, kind, value, section, unit, min, max }) => ({
+      label,
+      kind,
+      value,
+      section,
+      unit,
+      min,
+      max
+    })),
+    printing
   );
 }
 
@@ -54,12 +63,12 @@ function stepsOf(
       badge: { text: term('outcome', 'pass'), tone: 'good' }
     },
     stamped('Crated', 'Confirmed', crating?.sealed, [
-      checksOf(crating),
+      checksOf(crating, printing),
       gallery(crating?.attachments ?? [], printing, { items: crating?.items, large: true })
     ]),
     stamped('Handed to the carrier', 'Dispatched', shipping.sealed, [
       facts(...shipmentFacts(shipping.shipment, printing).filter(({ label }) => label !== 'Dispatched')),
-      checksOf(shipping),
+      checksOf(shipping, printing),
       gallery(atDispatch, printing, { items: shipping.items, large: true })
     ]),
     ...(shipping.inspections ?? [])
@@ -151,7 +160,7 @@ export function evidencePack(file: UnitFile, printing: Printing): Report {
     steps
   }));
   return printing.report('Freight evidence pack', file.unit.serial, undefined, [
-    facts(...ovenFacts(file.unit)),
+    facts(...ovenFacts(file.unit, printing)),
     timeline(shipments, printing),
     ...shipments.flatMap(({ title, steps }) =>
       steps.flatMap((step) => [heading(title ? `${title}: ${step.title}` : step.title, step.badge), ...step.parts])

@@ -41,7 +41,11 @@ export function inspectionReport(
   const photos = (shipped?.attachments ?? []).filter((photo) => canSeeAttachment(actor, unit, task, photo));
   const damage = unit.damageCases.find(({ id }) => id === inspection.id);
   return printing.report('Delivery inspection report', unit.serial, conditionOf(inspection), [
-    facts(...ovenFacts(unit), ...shipmentFacts(shipped?.shipment, printing), fact('Dealer', inspection.dealerId)),
+    facts(
+      ...ovenFacts(unit, printing),
+      ...shipmentFacts(shipped?.shipment, printing),
+      fact('Dealer', inspection.dealerId)
+    ),
     ...(damage ? claimParts(damage, printing) : []),
     heading(inspection.kind === 'arrival' ? 'On arrival' : titleOf(inspection)),
     ...arrivalParts(inspection, unit.serial, photos, printing)

@@ -1,4 +1,4 @@
-import { term, type Attachment, type ChecklistItem } from '@ovens/domain';
+import type { Attachment, ChecklistItem } from '@ovens/domain';
 import type { Block, Cell } from '../content';
 import { muted, type Printing } from './printing';
 
@@ -27,7 +27,7 @@ export function gallery(
     photos: inTimeOrder(photos).map((photo) => ({
       attachmentId: photo.id,
       caption: [
-        items.find(({ id }) => id === photo.itemId)?.label ?? term('purpose', photo.purpose),
+        items.find(({ id }) => id === photo.itemId)?.label ?? printing.term('purpose', photo.purpose),
         ...(remarks?.(photo) ?? []),
         muted(`${photo.by.name}, ${printing.when({ doneAt: photo.doneAt, at: photo.uploadedAt })}`)
       ]

@@ -1,27 +1,59 @@
-import { dayOf, term, type FactorySettings, type Instant, type Stamp, type Unit } from '@ovens/domain';
-import { localTimeIn } from '../../common/local-time';
+import {
+  dayOf,
+  LANGUAGES,
+  term,
+  type Day,
+  type FactorySettings,
+  type Instant,
+  type Language,
+  type Stamp,
+  type Term,
+  type TermGroup,
+  type Unit
+} from '@ovens/domain';
 import type { Block, Fact, Report, Styled } from '../content';
+import { COMMON } from '../words/common';
+import { formatsFor, type Formats } from './formats';
 
 /** A block that may be left out. */
 export type Part = Block | false | null | undefined | '';
 
-/** One printing of a document: whose it is, when it was made, and the zone in which it gives times. */
+/** One printing of a document: whose it is, when it was made, and the language and formats of its reader. */
 export class Printing {
-  readonly time: (instant: Instant) => string;
+  readonly language: Language;
+  readonly time: Formats['time'];
+  /** Writes a day of the calendar. `day` writes the factory's day of an instant. */
+  readonly date: Formats['date'];
+  readonly decimal: Formats['decimal'];
+  readonly amount: Formats['amount'];
 
+  /** @param locale the reader's, such as `es` or `es-MX`. Without one, the words are English and dates are ISO. */
   constructor(
     readonly settings: FactorySettings,
-    readonly now: Instant
+    readonly now: Instant,
+    locale?: string
   ) {
-    this.time = localTimeIn(settings.timeZone);
+    this.language = LANGUAGES.find((language) => language === locale?.split('-')[0]) ?? 'en';
+    const formats = formatsFor(locale, settings.timeZone);
+    this.time = formats.time;
+    this.date = formats.date;
+    this.decimal = formats.decimal;
+    this.amount = formats.amount;
   }
 
-  day = (instant: Instant) => dayOf(instant, this.settings.timeZone);
+  /** The reader's half of a file in `words/`. */
+  words = <Words>(both: Record<Language, Words>): Words => both[this.language];
+
+  term = <G extends TermGroup>(group: G, key: Term<G>) => term(group, key, this.language);
+
+  day = (instant: Instant) => this.date(dayOf(instant, this.settings.timeZone));
+
+  dateIfAny = (day: Day | null | undefined) => day && this.date(day);
 
   /** The device's time, and the server's too where the two differ, as they do after work offline. */
   when({ doneAt, at }: Pick<Stamp, 'doneAt' | 'at'>): string {
     const apart = Math.abs(Date.parse(at) - Date.parse(doneAt)) >= 60_000;
-    return apart ? `${this.time(doneAt)}\nreceived ${this.time(at)}` : this.time(doneAt);
+    return apart ? `${this.time(doneAt)}\n${this.words(COMMON).received(this.time(at))}` : this.time(doneAt);
   }
 
   report(title: string, serial: string, badge: Styled | undefined, parts: Part[]): Report {
@@ -30,8 +62,9 @@ export class Printing {
       title,
       serial,
       badge,
+      language: this.language,
       company: this.settings.companyName,
-      footer: `Printed ${this.time(this.now)}. All times are in the ${this.settings.timeZone} time zone.`,
+      footer: this.words(COMMON).printed(this.time(this.now), this.settings.timeZone),
       blocks: parts.filter((part) => typeof part === 'object' && part !== null)
     };
   }
@@ -50,8 +83,14 @@ export const note = (tone: NonNullable<Styled['tone']>, title: string, ...body: 
   tone
 });
 
-export const ovenFacts = ({ model, fuel, customer, site }: Pick<Unit, 'model' | 'fuel' | 'customer' | 'site'>) => [
-  fact('Model', fuel ? `${model} · ${term('fuel', fuel)}` : model),
-  fact('Customer', customer),
-  fact('Site', site)
-];
+export function ovenFacts(
+  { model, fuel, customer, site }: Pick<Unit, 'model' | 'fuel' | 'customer' | 'site'>,
+  printing: Printing
+): Fact[] {
+  const words = printing.words(COMMON);
+  return [
+    fact(words.model, fuel ? `${model} · ${printing.term('fuel', fuel)}` : model),
+    fact(words.customer, customer),
+    fact(words.site, site)
+  ];
+}

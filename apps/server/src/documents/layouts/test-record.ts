@@ -61,7 +61,7 @@ function attemptParts(test: Test, previous: Test | undefined, printing: Printing
       fact('Verdict by', verdict?.by.name),
       fact('Verdict at', verdict && printing.when(verdict))
     ),
-    starterNote(test.template),
+    starterNote(test.template, printing),
     test.rework && note('plain', sentBack ? 'Why it was sent back to test' : 'Rework before this attempt', test.rework),
     verdict?.reason &&
       note(
@@ -72,7 +72,7 @@ function attemptParts(test: Test, previous: Test | undefined, printing: Printing
       ),
     test.notes && note('plain', 'Notes', test.notes),
     testTable(items, printing),
-    ...calibrationParts(verdict?.calibration),
+    ...calibrationParts(verdict?.calibration, printing),
     attachments.length > 0 && subheading('Photos'),
     gallery(attachments, printing, { items, remarks: ({ later }) => [later && 'Added after the verdict'] })
   ];
@@ -84,7 +84,7 @@ export function testRecord(unit: Unit, task: Task, printing: Printing): Report {
   const last = tests.at(-1);
   const badge: Styled | undefined = unit.holds.length ? { text: 'On hold', tone: 'bad' } : last && resultOf(last);
   return printing.report('Test record', unit.serial, badge, [
-    facts(...ovenFacts(unit)),
+    facts(...ovenFacts(unit, printing)),
     ...unit.holds.map((hold) => holdNote(hold, printing)),
     summary(tests, printing),
     ...tests.flatMap((test, index) => attemptParts(test, tests[index - 1], printing)),

@@ -1,0 +1,51 @@
+const en = {
+  check: 'Check',
+  answer: 'Answer',
+  limits: 'Limits',
+  byAndWhen: 'By and when',
+  starter: 'Starter limits',
+  starterWhy: 'These checks and limits came with the software. The maker had not confirmed them.',
+  comment: (text: string) => `Comment: ${text}`,
+  commentBy: (name: string, text: string) => `Comment by ${name}: ${text}`,
+  notAnswered: 'Not answered',
+  fail: 'FAIL',
+  notFinished: 'Not finished',
+  openItem: 'Open item',
+  optional: 'Optional',
+  corrected: 'Corrected',
+  replaced: (value: string, source: string) => `Replaced failing value: ${value} (${source})`,
+  timerStarted: (time: string) => `Timer started ${time}`,
+  instruments: 'Instruments',
+  tag: 'Tag',
+  instrument: 'Instrument',
+  calibrationDue: 'Calibration due',
+  onDay: (day: string) => `On ${day}`,
+  revision: (name: string, revision: number) => `${name}, revision ${revision}`
+};
+
+const es: typeof en = {
+  check: 'Comprobación',
+  answer: 'Respuesta',
+  limits: 'Límites',
+  byAndWhen: 'Quién y cuándo',
+  starter: 'Límites iniciales',
+  starterWhy: 'Estas comprobaciones y estos límites venían con el programa. El fabricante no los había confirmado.',
+  comment: (text) => `Comentario: ${text}`,
+  commentBy: (name, text) => `Comentario de ${name}: ${text}`,
+  notAnswered: 'Sin responder',
+  fail: 'FALLA',
+  notFinished: 'Sin terminar',
+  openItem: 'Pendiente',
+  optional: 'Opcional',
+  corrected: 'Corregido',
+  replaced: (value, source) => `Valor con falla sustituido: ${value} (${source})`,
+  timerStarted: (time) => `Cronómetro iniciado el ${time}`,
+  instruments: 'Instrumentos',
+  tag: 'Etiqueta',
+  instrument: 'Instrumento',
+  calibrationDue: 'Vence la calibración',
+  onDay: (day) => `El ${day}`,
+  revision: (name, revision) => `${name}, revisión ${revision}`
+};
+
+export const CHECKLIST = { en, es };
