@@ -53,6 +53,19 @@ it('unlocks model and fuel, but not the serial, from a send-back until the next 
   expect(edit(oven, { fuel: 'propane' }).body.code).toBe('field_locked');
 });
 
+it.each([
+  ['propane', []],
+  ['electric', [expect.stringMatching(/Carbon monoxide.*900/)]]
+])('lets a retest correct the fuel to %s, and holds the unit if the failed check is no longer asked', (fuel, holds) => {
+  const oven = new Oven({ fuel: 'natural' });
+  oven.answer('production', 'production', 'Carbon monoxide', '900');
+  oven.act('production', 'production', 'fail', 'Sooty flame');
+  oven.act('production', 'production', 'retest');
+  expect(edit(oven, { fuel })).toBeNull();
+  expect(oven.task('production').template.id).toBe(`production-${fuel}`);
+  expect(oven.unit.holds.map(({ reason }) => reason)).toEqual(holds);
+});
+
 it('holds the unit for CO 900 through natural, electric and natural again', () => {
   const oven = new Oven({ fuel: 'natural' });
   oven.answer('production', 'production', 'Carbon monoxide', '900');

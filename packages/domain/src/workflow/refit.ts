@@ -47,7 +47,15 @@ function moveTest(update: UnitUpdate, template: Template): void {
 /** Follows a change of model or fuel. */
 export function refitTest(update: UnitUpdate): void {
   const template = listFor(update, update.context.templates);
-  if (template && template.id !== update.task('production').template?.id) moveTest(update, template);
+  const task = update.task('production');
+  if (!template || template.id === task.template?.id) return;
+  moveTest(update, template);
+  // Otherwise an oven that failed a gas check could be called electric, and pass its retest without that check.
+  const isAskedIn = (items: readonly TemplateItem[], failed: ChecklistItem) =>
+    items.some((item) => isSameQuestion(item, failed));
+  for (const failed of task.attempts.at(-1)?.items.filter(isFailing) ?? []) {
+    if (isAskedIn(task.items, failed) && !isAskedIn(template.items, failed)) holdDroppedAnswer(update, task, failed);
+  }
 }
 
 /** A hold for bad news shows that the test has been begun on a phone. */

@@ -58,7 +58,6 @@ describe('production', () => {
     oven.must('admin', 'editUnit', { id: 'u1' }, { fuel: 'Propane' });
     expect(oven.item('production', 'Manifold pressure')).toMatchObject({ value: '3.5', outOfRange: true });
     oven.act('production', 'production', 'fail', 'x');
-    oven.act('production', 'production', 'retest');
     expect(oven.run('admin', 'editUnit', { id: 'u1' }, { fuel: 'natural' }).body.code).toBe('field_locked');
     expect(oven.run('admin', 'deleteUnit', { id: 'u1' }, {}).body.code).toBe('unit_tested');
   });

@@ -16,11 +16,10 @@ import { assertSeen } from './seen';
 const IDENTITY_FIELDS = ['serial', 'model', 'fuel'] as const;
 export const UNIT_FIELDS = [...IDENTITY_FIELDS, 'customer', 'site', 'contactName', 'contactPhone', 'dealerId'] as const;
 
-/** A verdict locks what the oven is. While a send-back has its test open, the model and fuel can be corrected. */
+/** A verdict locks what the oven is. While a send-back or a retest has its test open, the model and fuel can be corrected. */
 export function lockedFields({ tested, stages }: Unit): readonly (typeof IDENTITY_FIELDS)[number][] {
   if (!tested) return [];
-  const isSentBack = stages.crating?.reach === 'withdrawn' && !stages.production?.sealed;
-  return isSentBack ? ['serial'] : IDENTITY_FIELDS;
+  return stages.production?.sealed ? IDENTITY_FIELDS : ['serial'];
 }
 
 function assertFuel(unit: Unit, context: Context): void {
