@@ -97,7 +97,7 @@ function readItem(
   };
   if (kind) problems.push(...foreignSettings(cells, kind));
   if (kind && use && !usesOf(stage, kind).includes(use)) {
-    problems.push({ code: 'csv_other_use', params: { value: cells.use ?? use, stage } });
+    problems.push({ code: 'csv_other_use', params: { field: 'use', value: cells.use ?? use, stage } });
   }
   const { value, issues } = check(templateItemSchema, sent);
   const unsaid = issues.filter(({ field }) => !problems.some(({ params }) => params?.field === field));

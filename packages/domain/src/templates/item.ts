@@ -87,7 +87,11 @@ export const templateItemSchema = form({
   unit: optionalText(LIMITS.code),
   help: optionalText(LIMITS.paragraph),
   photo: optionalChoice(PHOTO_RULES),
-  use: optionalChoice(ITEM_USES),
+  use: optionalChoice(ITEM_USES).test((use, { parent, createError }) => {
+    const { kind, label }: Sent = parent;
+    if (use !== 'part' || kind === 'text') return true;
+    return createError({ message: because('part_needs_text', { label: String(label) }) });
+  }),
   allowNa: flag().nullable(),
   options: list(optionSchema, LIMITS.itemOptions).nullable().test(ruleFor('options', problemInOptions)),
   points: list(requiredText(LIMITS.code), LIMITS.itemPoints)

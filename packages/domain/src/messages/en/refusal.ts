@@ -30,6 +30,7 @@ export const refusal = {
   needs_passing_option: '“{{label}}” needs an option that passes',
   reserved_option: '“{{label}}”: allow Not applicable instead of listing “n/a”',
   more_than_points: '“{{label}}” asks for more readings than it has places',
+  part_needs_text: '“{{label}}” must be a text item to record a part’s serial or lot',
   needs_duration: '“{{label}}” needs a least duration',
   unknown_currency: '“{{value}}” is not a currency. Use its ISO 4217 code, such as USD',
   other_model: 'The model of {{serial}} is {{model}}. Leave this empty, or use that model',

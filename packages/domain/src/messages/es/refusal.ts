@@ -32,6 +32,7 @@ export const refusal: typeof english = {
   needs_passing_option: '«{{label}}» necesita una opción que apruebe',
   reserved_option: '«{{label}}»: permita No aplica en vez de poner «n/a» en la lista',
   more_than_points: '«{{label}}» pide más lecturas que lugares tiene',
+  part_needs_text: '«{{label}}» debe ser un punto de texto para anotar la serie o el lote de una pieza',
   needs_duration: '«{{label}}» necesita una duración mínima',
   unknown_currency: '«{{value}}» no es una moneda. Use su código ISO 4217, como USD',
   other_model: 'El modelo de {{serial}} es {{model}}. Deje esto vacío o use ese modelo',
