@@ -38,7 +38,7 @@ it('stays awake while it times with no signal, and warns before a stop that woul
   await world.sync();
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
 
-  jest.spyOn(stopwatch, 'isInDoubt').mockReturnValue(true);
+  jest.spyOn(stopwatch, 'isOwedTime').mockReturnValue(true);
   await press('Stop');
   expect(screen.getByText(/^It may have run for longer than it shows/)).toBeOnTheScreen();
   await press('Yes, stop it');

@@ -1,4 +1,4 @@
-import { LIMITS, type Instant } from '@ovens/domain';
+import { LIMITS, type Instant, type Start } from '@ovens/domain';
 import type { KeyValueStore } from './ports';
 
 export interface Clocks {
@@ -8,11 +8,18 @@ export interface Clocks {
   wall(): number;
 }
 
+/** A timer that this device is counting. */
+interface Count {
+  /** The steady clock's reading when the count began. */
+  began: number;
+  /** The latest that it can have begun, by the server's clock. Null until the server has been heard since. */
+  beganBy: number | null;
+}
+
 interface Stored {
   now: number;
   wallToServer: number;
-  counted: Record<Instant, number>;
-  datedEarlyBy: Record<Instant, number | null>;
+  counts: Record<Instant, { counted: number; beganBy: number | null }>;
 }
 
 const KEY = 'stopwatch';
@@ -21,18 +28,16 @@ const SLACK_MS = 5_000;
 
 /**
  * Times the steps of a test. It counts only time that is known to have passed: what the app has run through, and what
- * the server's clock vouches for. So setting the device's clock adds nothing and takes nothing away, and time spent
- * closed or asleep is added at the next contact.
+ * lies between two moments that the server's clock vouches for. The device's own clock never adds to a count.
  */
 export class Stopwatch {
   /** Added to the steady clock, it gives the earliest that the server's time can be. */
   private steadyToServer: number;
   private wallToServer = 0;
   private hasHeard = false;
-  /** For each timer started on this device, the steady clock's reading at its start. */
-  private readonly starts = new Map<Instant, number>();
-  /** How long before its true start each of them was dated. Null until the server has been heard since. */
-  private readonly datedEarlyBy = new Map<Instant, number | null>();
+  /** Whether the app has been in front ever since it last heard the server, so that the steady clock missed nothing. */
+  private isInStep = false;
+  private readonly counts = new Map<Instant, Count>();
 
   constructor(
     private readonly clocks: Clocks,
@@ -48,23 +53,22 @@ export class Stopwatch {
   async load(): Promise<void> {
     const [text] = await this.storage.getMany([KEY]);
     if (!text) return;
-    const { now, wallToServer, counted, datedEarlyBy }: Stored = JSON.parse(text);
+    const { now, wallToServer, counts }: Stored = JSON.parse(text);
     const steady = this.clocks.steady();
-    for (const [startedAt, ms] of Object.entries(counted)) {
-      if (now - Date.parse(startedAt) >= LIMITS.timerSeconds * 1000) continue;
-      this.starts.set(startedAt, steady - ms);
-      this.datedEarlyBy.set(startedAt, datedEarlyBy[startedAt] ?? null);
+    for (const [startedAt, { counted, beganBy }] of Object.entries(counts)) {
+      const isAbandoned = now - Date.parse(startedAt) >= LIMITS.timerSeconds * 1000;
+      if (!isAbandoned) this.counts.set(startedAt, { began: steady - counted, beganBy });
     }
-    if (this.hasHeard) return void this.checkStarts(this.earliestNow(), wallToServer);
+    if (this.hasHeard) return this.dateCounts();
     this.steadyToServer = now - steady;
     this.wallToServer = wallToServer;
   }
 
   save(): Promise<void> {
-    const steady = this.clocks.steady();
-    const counted = Object.fromEntries([...this.starts].map(([startedAt, began]) => [startedAt, steady - began]));
-    const datedEarlyBy = Object.fromEntries(this.datedEarlyBy);
-    const stored: Stored = { now: this.earliestNow(), wallToServer: this.wallToServer, counted, datedEarlyBy };
+    const stored: Stored = { now: this.earliestNow(), wallToServer: this.wallToServer, counts: {} };
+    for (const [startedAt, { began, beganBy }] of this.counts) {
+      stored.counts[startedAt] = { counted: this.clocks.steady() - began, beganBy };
+    }
     return this.storage.setMany([[KEY, JSON.stringify(stored)]]);
   }
 
@@ -73,54 +77,64 @@ export class Stopwatch {
     const isNews = (known: number) => !this.hasHeard || Math.abs(serverTime - known) > SLACK_MS;
     const worthSaving = isNews(this.earliestNow()) || isNews(this.wallNow());
     const now = isNews(this.earliestNow()) ? serverTime : Math.max(serverTime, this.earliestNow());
-    this.checkStarts(now, this.wallToServer);
     this.steadyToServer = now - this.clocks.steady();
     this.wallToServer = now - this.clocks.wall();
     this.hasHeard = true;
+    this.isInStep = true;
+    this.dateCounts();
     return worthSaving;
   }
 
-  /**
-   * A start is dated by the device's clock. If that turns out to have been set back, the server's time would otherwise
-   * vouch for hours from before the start.
-   */
-  private checkStarts(now: number, wallToServerThen: number): void {
-    const setBackBy = now - this.clocks.wall() - wallToServerThen;
-    for (const [startedAt, early] of this.datedEarlyBy) {
-      if (early !== null) continue;
-      const uncounted = now - Date.parse(startedAt) - this.countedSince(startedAt);
-      this.datedEarlyBy.set(startedAt, setBackBy > SLACK_MS ? Math.max(0, Math.min(setBackBy, uncounted)) : 0);
-    }
+  /** The app has left the screen. It may now sleep, and the clock may be set so as to hide that. */
+  loseStep(): void {
+    this.isInStep = false;
   }
 
-  private countedSince(startedAt: Instant): number {
-    const steady = this.clocks.steady();
-    return steady - (this.starts.get(startedAt) ?? steady);
+  private dateCounts(): void {
+    for (const count of this.counts.values()) count.beganBy ??= count.began + this.steadyToServer;
   }
 
   /** The device's clock is ahead of what can be proved: it has slept, the app was closed, or the clock was set. */
-  isInDoubt = () => this.wallNow() - this.earliestNow() > SLACK_MS;
+  private isBehindWall = () => this.wallNow() - this.earliestNow() > SLACK_MS;
+
+  /** Whether the server's time is known now, so that a start can be dated for certain. */
+  knowsTheTime = () => this.isInStep && Math.abs(this.wallNow() - this.earliestNow()) <= SLACK_MS;
 
   get isTiming(): boolean {
-    return this.starts.size > 0;
+    return this.counts.size > 0;
   }
 
-  /** In doubt it takes the later time. With the earlier, the next contact would credit time from before the start. */
-  start(): Instant {
-    const startedAt = new Date(this.isInDoubt() ? this.wallNow() : this.earliestNow()).toISOString();
-    this.starts.set(startedAt, this.clocks.steady());
-    this.datedEarlyBy.set(startedAt, null);
-    return startedAt;
+  /** An uncertain start is dated as well as the device can, for the record. No count relies on that date. */
+  start(): Start {
+    const uncertain = !this.knowsTheTime();
+    const startedAt = new Date(this.isBehindWall() ? this.wallNow() : this.earliestNow()).toISOString();
+    this.counts.set(startedAt, { began: this.clocks.steady(), beganBy: uncertain ? null : Date.parse(startedAt) });
+    return { startedAt, uncertain };
+  }
+
+  /** Begins to count a colleague's timer whose start is uncertain. Returns whether it is new, and so worth saving. */
+  adopt({ startedAt, uncertain }: Start): boolean {
+    if (!uncertain || this.counts.has(startedAt)) return false;
+    this.counts.set(startedAt, { began: this.clocks.steady(), beganBy: null });
+    if (this.knowsTheTime()) this.dateCounts();
+    return true;
+  }
+
+  private beganBy({ startedAt, uncertain }: Start): number | null {
+    return uncertain ? (this.counts.get(startedAt)?.beganBy ?? null) : Date.parse(startedAt);
   }
 
   /** The whole seconds known to have passed since a start, on this device or a colleague's. */
-  secondsSince(startedAt: Instant): number {
-    const vouched = this.earliestNow() - Date.parse(startedAt) - (this.datedEarlyBy.get(startedAt) ?? 0);
-    return Math.floor(Math.max(this.countedSince(startedAt), vouched) / 1000);
+  secondsSince(start: Start): number {
+    const [steady, beganBy] = [this.clocks.steady(), this.beganBy(start)];
+    const counted = steady - (this.counts.get(start.startedAt)?.began ?? steady);
+    return Math.floor(Math.max(counted, beganBy === null ? 0 : this.earliestNow() - beganBy) / 1000);
   }
 
+  /** Whether the next contact may add time that the device has slept through. */
+  isOwedTime = (start: Start) => this.beganBy(start) !== null && this.isBehindWall();
+
   forget(startedAt: Instant): void {
-    this.starts.delete(startedAt);
-    this.datedEarlyBy.delete(startedAt);
+    this.counts.delete(startedAt);
   }
 }

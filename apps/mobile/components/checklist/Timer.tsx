@@ -1,12 +1,12 @@
-import { isTooShort, NOT_APPLICABLE, stopwatchText, timerValue, timingOf, type Instant } from '@ovens/domain';
+import { isTooShort, NOT_APPLICABLE, stopwatchText, timerValue, timingOf, type Start } from '@ovens/domain';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId, useReducer } from 'react';
+import { useEffect, useId, useMemo, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 import { Bar, Button, Callout, ConfirmSheet, Fill, Mono, Muted, Row, Stack, useSheet } from '@/components/common';
 import { useAppTheme } from '@/constants/theme';
 import { useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
-import { keepStopwatch, stopwatch } from '@/service/stopwatch';
+import { followTimer, keepStopwatch, stopwatch } from '@/service/stopwatch';
 import { isOffline, useQueue } from '@/store/queue';
 import { Judgement } from './Judgement';
 import { NotApplicable, useGive } from './Options';
@@ -28,16 +28,23 @@ function useAwakeWithNoSignal(isTiming: boolean): void {
   }, [needed, tag]);
 }
 
-/** The seconds since a start, kept up to date. Null with no start. */
-export function useSecondsSince(startedAt: Instant | null): number | null {
+function runningIn(value: string | null): Start | null {
+  const timing = timingOf(value);
+  return timing?.seconds === null ? timing : null;
+}
+
+/** The seconds that a timer with this value has run, kept up to date. Null unless it is running. */
+export function useSecondsRunning(value: string | null): number | null {
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
-  useAwakeWithNoSignal(startedAt !== null);
+  const running = useMemo(() => runningIn(value), [value]);
+  useAwakeWithNoSignal(running !== null);
   useEffect(() => {
-    if (!startedAt) return;
+    if (!running) return;
+    void followTimer(running);
     const ticking = setInterval(tick, TICK_MS);
     return () => clearInterval(ticking);
-  }, [startedAt]);
-  return startedAt ? stopwatch.secondsSince(startedAt) : null;
+  }, [running]);
+  return running && stopwatch.secondsSince(running);
 }
 
 /** A step that is started and stopped. Its start is an answer, so it outlives the screen and a colleague can stop it. */
@@ -49,10 +56,11 @@ export function Timer(props: AnswerProps) {
   const give = useGive(props);
   const asking = useSheet<'stop' | 'again' | 'na'>();
   const timing = timingOf(item.value);
-  const runningSince = timing?.seconds === null ? timing.startedAt : null;
-  const stoppedFrom = timing && !runningSince ? timing.startedAt : null;
-  const seconds = useSecondsSince(runningSince) ?? timing?.seconds ?? 0;
+  const running = runningIn(item.value);
+  const stoppedFrom = timing && !running ? timing.startedAt : null;
+  const seconds = useSecondsRunning(item.value) ?? timing?.seconds ?? 0;
   const short = isTooShort(seconds, item);
+  const isOwedTime = running !== null && stopwatch.isOwedTime(running);
 
   useEffect(() => {
     if (stoppedFrom) stopwatch.forget(stoppedFrom);
@@ -63,20 +71,19 @@ export function Timer(props: AnswerProps) {
     moveOn(item.id, value);
   };
   const start = async () => {
-    if (stopwatch.isInDoubt()) await Promise.race([sync(), new Promise((done) => setTimeout(done, ASK_SERVER_MS))]);
-    const startedAt = stopwatch.start();
+    if (!stopwatch.knowsTheTime()) await Promise.race([sync(), new Promise((done) => setTimeout(done, ASK_SERVER_MS))]);
+    const started = stopwatch.start();
     await keepStopwatch();
-    await save(timerValue({ startedAt, seconds: null }));
+    await save(timerValue({ ...started, seconds: null }));
   };
   const stop = async () => {
-    if (runningSince)
-      await save(timerValue({ startedAt: runningSince, seconds: stopwatch.secondsSince(runningSince) }));
+    if (running) await save(timerValue({ ...running, seconds: stopwatch.secondsSince(running) }));
   };
   const setNotApplicable = () => give(NOT_APPLICABLE);
 
   const button = () => {
     if (!timing) return <Button mode="filled" compact={dense} icon="play" label={t('timer.start')} onPress={start} />;
-    if (!runningSince) return <Button icon="restart" label={t('timer.again')} onPress={() => asking.show('again')} />;
+    if (!running) return <Button icon="restart" label={t('timer.again')} onPress={() => asking.show('again')} />;
     return (
       <Button
         mode="filled"
@@ -101,7 +108,8 @@ export function Timer(props: AnswerProps) {
         <NotApplicable item={item} dense={dense} onChoose={timing ? () => asking.show('na') : setNotApplicable} />
       </Row>
       <Judgement item={item} />
-      {runningSince && stopwatch.isInDoubt() && <Muted>{t('timer.inDoubt')}</Muted>}
+      {isOwedTime && <Muted>{t('timer.inDoubt')}</Muted>}
+      {running?.uncertain && !isOwedTime && <Muted>{t('timer.uncertain')}</Muted>}
       {asking.shown && (
         <ConfirmSheet
           title={t(asking.shown === 'stop' ? 'timer.stopTitle' : 'timer.discardTitle')}
@@ -110,7 +118,7 @@ export function Timer(props: AnswerProps) {
           onConfirm={{ stop, again: start, na: setNotApplicable }[asking.shown]}
           onClose={asking.close}
         >
-          {asking.shown === 'stop' && stopwatch.isInDoubt() && <Callout tone="warn" title={t('timer.stopInDoubt')} />}
+          {asking.shown === 'stop' && isOwedTime && <Callout tone="warn" title={t('timer.stopInDoubt')} />}
         </ConfirmSheet>
       )}
     </Stack>

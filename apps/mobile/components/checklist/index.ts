@@ -3,7 +3,7 @@ export * from './kinds';
 export * from './Meter';
 export * from './RecordedItems';
 export * from './SectionList';
-export { useSecondsSince } from './Timer';
+export { useSecondsRunning } from './Timer';
 export * from './types';
 export { taskTyping } from './typing-stores';
 export * from './useBlockers';

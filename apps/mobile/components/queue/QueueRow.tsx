@@ -63,7 +63,7 @@ export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
           {t('rows.failing')}
         </Tag>
       )}
-      {inHand && standing.timerStartedAt && <TimerTag {...standing} />}
+      {inHand && standing.timer && <TimerTag {...standing} />}
       {payment === 'rejected' && (
         <Tag tone="bad" icon="cash-remove">
           {t('rows.unpaid')}

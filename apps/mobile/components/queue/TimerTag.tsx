@@ -1,12 +1,12 @@
 import { stopwatchText, type Standing } from '@ovens/domain';
-import { useSecondsSince } from '@/components/checklist';
+import { useSecondsRunning } from '@/components/checklist';
 import { Tag } from '@/components/common';
 import { useWords } from '@/hooks/useWords';
 
 /** Lets a tester with several ovens on heat see which is ready, without opening each. */
-export function TimerTag({ timerStartedAt, timerSeconds }: Pick<Standing, 'timerStartedAt' | 'timerSeconds'>) {
+export function TimerTag({ timer, timerSeconds }: Pick<Standing, 'timer' | 'timerSeconds'>) {
   const { t } = useWords();
-  const seconds = useSecondsSince(timerStartedAt ?? null) ?? 0;
+  const seconds = useSecondsRunning(timer ?? null) ?? 0;
   const ready = seconds >= (timerSeconds ?? 0);
   return (
     <Tag tone={ready ? 'good' : 'info'} icon={ready ? 'timer-check-outline' : 'timer-outline'}>

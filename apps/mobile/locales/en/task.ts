@@ -109,6 +109,7 @@ export const task = {
     confirm: { stop: 'Yes, stop it', again: 'Yes, start again', na: 'Yes, it does not apply' },
     inDoubt: 'Time while this device slept or the app was closed is added once there is signal.',
     stopInDoubt: 'It may have run for longer than it shows. Find signal before you stop it, and that time is added.',
+    uncertain: 'Started with no signal. Keep the app open, and stop it on the device that started it.',
     untimed: 'Not timed',
     running: 'Timer {{time}}',
     ready: 'Timer done: {{time}}'

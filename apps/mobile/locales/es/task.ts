@@ -111,6 +111,7 @@ export const task: typeof english = {
     confirm: { stop: 'Sí, detener', again: 'Sí, empezar de nuevo', na: 'Sí, no aplica' },
     inDoubt: 'El tiempo con el dispositivo en reposo o la app cerrada se suma cuando haya señal.',
     stopInDoubt: 'Puede llevar más tiempo del que muestra. Busque señal antes de detenerlo y ese tiempo se sumará.',
+    uncertain: 'Iniciado sin señal. Mantenga la app abierta y deténgalo en el dispositivo donde se inició.',
     untimed: 'Sin cronometrar',
     running: 'Cronómetro {{time}}',
     ready: 'Tiempo cumplido: {{time}}'

@@ -78,7 +78,7 @@ const STANDING: FieldViews<Standing> = {
   since: everyone,
   finished: finish,
   failing: staff(undefined),
-  timerStartedAt: staff(undefined),
+  timer: staff(undefined),
   timerSeconds: staff(undefined),
   stalledAt: staff(undefined),
   stallReason: staff(undefined),

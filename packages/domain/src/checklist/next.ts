@@ -31,11 +31,9 @@ export const inTheWay = (items: readonly ChecklistItem[], photos: Photos) =>
   items.filter((item) => isFailing(item) || gapsIn(item, photos).length > 0);
 
 /** The running timer that is due first, as a unit's summary of a task has it. */
-export function firstTimerDue(items: readonly ChecklistItem[]): Pick<Standing, 'timerStartedAt' | 'timerSeconds'> {
-  const timers = items.filter(isRunning).map(({ value, leastSeconds }) => ({
-    timerStartedAt: timingOf(value)?.startedAt ?? '',
-    timerSeconds: leastSeconds ?? 0
-  }));
-  const dueAt = (timer: (typeof timers)[number]) => Date.parse(timer.timerStartedAt) + timer.timerSeconds * 1000;
-  return timers.sort((a, b) => dueAt(a) - dueAt(b))[0] ?? {};
+export function firstTimerDue(items: readonly ChecklistItem[]): Pick<Standing, 'timer' | 'timerSeconds'> {
+  const dueAt = ({ value, leastSeconds }: ChecklistItem) =>
+    Date.parse(timingOf(value)?.startedAt ?? '') + (leastSeconds ?? 0) * 1000;
+  const [first] = items.filter(isRunning).sort((a, b) => dueAt(a) - dueAt(b));
+  return first?.value ? { timer: first.value, timerSeconds: first.leastSeconds ?? 0 } : {};
 }

@@ -19,8 +19,8 @@ export interface Standing {
   sealed: boolean;
   /** Its checklist has a failing answer. Dealers are not told. */
   failing?: boolean;
-  /** Of its running timers, the one that is due first: its start and its least duration. */
-  timerStartedAt?: Instant;
+  /** Of its running timers, the one that is due first: its value and its least duration. */
+  timer?: string;
   timerSeconds?: number;
   assigneeId: string | null;
   assigneeName: string | null;

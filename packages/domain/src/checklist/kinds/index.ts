@@ -10,7 +10,7 @@ import { TIMER } from './timer';
 export { isOutside, rangeText } from './number';
 export { isSpreadTooWide, joinReadings, readingsNeeded, splitReadings, spreadOf } from './readings';
 export { KIND_SETTINGS, type AnswerLine, type Fault, type KindSetting, type Measure, type Question } from './rule';
-export { durationText, isTooShort, stopwatchText, timerValue, timingOf, type TimeBounds } from './timer';
+export { durationText, isTooShort, stopwatchText, timerValue, timingOf, type Start, type TimeBounds } from './timer';
 
 export const ITEM_KIND_RULES: Record<ItemKind, ItemKindRule> = {
   bool: {

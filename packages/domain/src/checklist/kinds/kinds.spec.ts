@@ -128,13 +128,13 @@ describe('a timed step', () => {
   it('passes once that much time has gone by on the server, whoever stops it', () => {
     const { oven, give, blockers } = bench();
     give('Soak', `${START}/..`);
-    expect(oven.unit.stages.production).toMatchObject({ timerStartedAt: START, timerSeconds: 300 });
+    expect(oven.unit.stages.production).toMatchObject({ timer: `${START}/..`, timerSeconds: 300 });
     oven.now = minutesOn(1);
     expect(give('Soak', `${START}/PT300S`).body.code).toBe('impossible_time');
     oven.now = minutesOn(5);
     expect(oven.answer('tester2', 'production', 'Soak', `${START}/PT300S`)).toBeNull();
     expect(sayHistory(oven.events.at(-1), 'es')).toBe('Soak: 5 min (antes Cronómetro iniciado)');
-    expect(oven.unit.stages.production.timerStartedAt).toBeUndefined();
+    expect(oven.unit.stages.production.timer).toBeUndefined();
     expect(blockers()).toEqual([]);
   });
 
@@ -210,6 +210,7 @@ it.each([
   [{ kind: 'readings', points: ['Top'] }, 'needs_two'],
   [{ kind: 'readings', points: ['Top', 'Low'], leastPoints: 3 }, 'more_than_points'],
   [{ kind: 'readings', points: ['Top', 'Low'], min: 2, max: 1 }, 'min_above_max'],
+  [{ kind: 'number', use: 'part' }, 'part_needs_text'],
   [{ kind: 'timer' }, 'needs_duration']
 ])('a template refuses %j', (fields, code) => {
   expect(check(templateItemSchema, { label: 'X', required: true, ...fields }).issues).toMatchObject([{ code }]);

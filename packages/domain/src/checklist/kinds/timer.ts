@@ -4,23 +4,29 @@ import { compose, termOrKey } from '../../messages/catalog';
 import type { Instant } from '../../model';
 import { PLAIN, type ItemKindRule, type Question } from './rule';
 
-export interface Timing {
+export interface Start {
   startedAt: Instant;
+  /** It was dated by a device's own clock, which may have been set back. It is written with ISO 8601-2's "?". */
+  uncertain?: boolean;
+}
+
+export interface Timing extends Start {
   /** Null while it runs. */
   seconds: number | null;
 }
 
-const INTERVAL = /^(\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,3})?Z)\/(?:\.\.|PT(\d{1,8})S)$/;
+const INTERVAL = /^(\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,3})?Z)(\?)?\/(?:\.\.|PT(\d{1,8})S)$/;
 
 /** Null for anything that is not a timer's value. */
 export function timingOf(value: string | null): Timing | null {
-  const [, start, seconds] = INTERVAL.exec(value ?? '') ?? [];
+  const [, start, mark, seconds] = INTERVAL.exec(value ?? '') ?? [];
   if (!start || Number.isNaN(Date.parse(start))) return null;
-  return { startedAt: new Date(start).toISOString(), seconds: seconds === undefined ? null : Number(seconds) };
+  const startedAt = new Date(start).toISOString();
+  return { startedAt, uncertain: mark !== undefined, seconds: seconds === undefined ? null : Number(seconds) };
 }
 
-export const timerValue = ({ startedAt, seconds }: Timing) =>
-  `${startedAt}/${seconds === null ? '..' : `PT${seconds}S`}`;
+export const timerValue = ({ startedAt, uncertain, seconds }: Timing) =>
+  `${startedAt}${uncertain ? '?' : ''}/${seconds === null ? '..' : `PT${seconds}S`}`;
 
 /** "5:07" or "1:05:07", as a stopwatch shows it. */
 export function stopwatchText(seconds: number): string {
