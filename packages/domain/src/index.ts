@@ -32,4 +32,5 @@ export * from './templates/revisions';
 export * from './templates/templates';
 export * from './text';
 export * from './upgrades/from-format-1';
+export * from './warranty';
 export * from './workflow';

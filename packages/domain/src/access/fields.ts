@@ -48,6 +48,9 @@ const freight: FieldView<string | null | undefined> = (value, reader) =>
 const shipper: FieldView<string | undefined> = (value, reader) =>
   stagesOf(reader).includes('shipping') ? value : undefined;
 
+/** For technicians and admins alone. */
+const installers = <Value>(value: Value, reader: Access) => (canWork(reader, 'commissioning') ? value : undefined);
+
 /** Staff get the whole list, and a dealer the records that are their own. */
 const ownedBy =
   <T extends { dealerId: string | null }>(views: FieldViews<T>) =>
@@ -157,6 +160,8 @@ export const UNIT: FieldViews<Unit> = {
   held: everyone,
   damageCases: ownedBy(DAMAGE_CASE),
   openItems: staff([]),
+  warrantyEndsOn: everyone,
+  customerCopy: installers,
   tested: everyone,
   finishedAt: everyone,
   createdAt: everyone,

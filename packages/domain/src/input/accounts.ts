@@ -73,6 +73,9 @@ export const settingsSchema = form({
   claimFilingMonths: whole(1, 60),
   claimAcknowledgeDays: whole(1, 365),
   claimAnswerDays: whole(1, 730),
+  warrantyMonths: whole(1, 240).nullable(),
+  warrantyMonthsFromDispatch: whole(1, 240).nullable(),
+  servicePhone: text(LIMITS.code),
   timeZone: keptText(LIMITS.code).test({ message: because('invalid'), test: isTimeZone }),
   was: valuesSeen()
 });

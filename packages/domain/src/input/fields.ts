@@ -92,6 +92,8 @@ export const instant = () =>
 export const lowerCaseText = () => requiredText().transform(lowered);
 export const email = () => lowerCaseText().email(because('not_an_email'));
 
+export const optionalEmail = () => optionalText().transform(lowered).email(because('not_an_email'));
+
 export const list = <T>(item: yup.ISchema<T>, max: number) =>
   yup.array(item).typeError(WRONG_TYPE).max(max, because('too_many', { max }));
 

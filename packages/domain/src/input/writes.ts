@@ -29,6 +29,7 @@ import {
   keptText,
   list,
   optionalChoice,
+  optionalEmail,
   optionalText,
   parsedText,
   reference,
@@ -198,6 +199,11 @@ export const handoverSchema = form({
   attempt,
   customerName: keptText(),
   customerRole: optionalText(),
+  /** Where the certificate is mailed. */
+  customerEmail: optionalEmail(),
+  /** Shared by the ovens that one signature covers, of which there are `groupSize`. They share one mail. */
+  groupId: id(),
+  groupSize: whole(1),
   signatureId: id().required(REQUIRED),
   onPaper: flag(),
   language: choice(LANGUAGES),

@@ -50,6 +50,13 @@ export interface FactorySettings {
   /** Days after filing within which the carrier should acknowledge a claim, and then pay or deny it. */
   claimAcknowledgeDays: number;
   claimAnswerDays: number;
+  /** A warranty ends at the earlier of so many months from sign-off and so many from dispatch. Null sets no such end. */
+  warrantyMonths: number | null;
+  warrantyMonthsFromDispatch: number | null;
+  /** The number that a customer calls for service. */
+  servicePhone: string;
+  /** Whether the server has a mail server. It sets this itself, so that a phone knows it without signal. */
+  sendsMail?: boolean;
   /** The IANA zone in which days and weeks are counted and documents print times. */
   timeZone: string;
 }

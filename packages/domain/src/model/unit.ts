@@ -1,6 +1,17 @@
 import type { ReportedNews } from './news';
 import type { Claim, DeliveryStatus, Finding, Reach, Task } from './task';
-import type { DamageDecision, Day, Fuel, Instant, Person, ReportKind, Stage, Stamp, Status } from './vocabulary';
+import type {
+  DamageDecision,
+  Day,
+  Fuel,
+  Instant,
+  Language,
+  Person,
+  ReportKind,
+  Stage,
+  Stamp,
+  Status
+} from './vocabulary';
 
 /** Who approved a stage, and when. */
 export interface Finish {
@@ -93,10 +104,35 @@ export interface DamageCase extends Claim, Stamp {
 export interface OpenItem extends Stamp {
   id: string;
   text: string;
+  /** How it read before each correction. A signature that showed one of these has seen it. */
+  formerTexts?: string[];
   /** The checklist item whose No opened it. */
   itemId: string | null;
   attachmentIds: string[];
   closed: (Stamp & { note: string }) | null;
+}
+
+/**
+ * `off`: the server has no mail server. `failed`: the mail certainly did not go. `unsure`: the mail server was given
+ * all of it and never answered, so it is not sent again unless a person asks.
+ */
+export type CopyStatus = 'waiting' | 'sending' | 'sent' | 'failed' | 'unsure' | 'off';
+
+/** The mailing of an oven's certificate to its customer. */
+export interface CustomerCopy extends Stamp {
+  /** That of the handover, or of the later request, that asked for it. */
+  id: string;
+  email: string;
+  language: Language;
+  /** The ovens of one visit share one mail, which waits a while for all `groupSize` of them. */
+  groupId: string;
+  groupSize: number;
+  status: CopyStatus;
+  statusAt: Instant;
+  /** How often the mail server has put it off, or could not be reached. */
+  tries: number;
+  /** What the mail server said. */
+  problem: string | null;
 }
 
 /** What a unit says of its shipment. */
@@ -134,6 +170,10 @@ export interface Unit {
   held?: true;
   damageCases: DamageCase[];
   openItems: OpenItem[];
+  /** Fixed at sign-off. Null if the factory gave none. */
+  warrantyEndsOn?: Day | null;
+  /** Only for technicians and admins. */
+  customerCopy?: CustomerCopy;
   /** It has had a verdict: it cannot be deleted, and its serial, model and fuel are locked. */
   tested: boolean;
   /** When nothing was left to do on it. Null while it has open work. */

@@ -2,6 +2,7 @@ import { CLAIM_SETTINGS } from '../claims';
 import { parse } from '../input';
 import type { FactorySettings, Instant, Template } from '../model';
 import { digestOf } from '../text';
+import { WARRANTY_SETTINGS } from '../warranty';
 import starter from './starter.json';
 import { reviseTemplate, templateSchema, type Variant } from './templates';
 
@@ -23,5 +24,6 @@ export const newerStarters = (inForce: readonly Template[], now: Instant): Templ
 export const starterSettings = (timeZone: string): FactorySettings => ({
   companyName: '',
   ...CLAIM_SETTINGS,
+  ...WARRANTY_SETTINGS,
   timeZone
 });

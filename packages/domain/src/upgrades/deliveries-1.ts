@@ -4,6 +4,7 @@ import { dayOf } from '../calendar';
 import { checksAgainst, wrongSerialOf } from '../damage';
 import type { Attempt, ChecklistItem, DamageCase, FactorySettings, Inspection, ReportKind, Task, Unit } from '../model';
 import { leftAt } from '../workflow/believed-time';
+import { WARRANTY_SETTINGS } from '../warranty';
 
 type Shipped = Pick<Task | Attempt, 'inspections' | 'shipment' | 'sealed'>;
 type ShippingTask = Shipped & { attempt: number; attempts: (Shipped & Pick<Attempt, 'number'>)[] };
@@ -26,6 +27,7 @@ export const settingsFromFormat1 = (
   settings: Partial<FactorySettings> & Pick<FactorySettings, 'companyName' | 'timeZone'>
 ) => ({
   ...CLAIM_SETTINGS,
+  ...WARRANTY_SETTINGS,
   ...settings
 });
 

@@ -3,6 +3,7 @@ import { STAGE_RULES, type Handover, type Stage, type Task, type UnitFile } from
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import { digestOf } from '../text';
 import { closed } from './actions';
+import { afterSigning } from './after-signing';
 import { gateBlockers, type AtGate } from './gate';
 import { approve, recordCalibration, takeIfUnassigned } from './lifecycle';
 import { assertTaskSeen } from './seen';
@@ -86,4 +87,5 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
     approve(update, closing.stage, { handover: record });
     update.log('signed', { stage: closing.stage, detail: customerName });
   }
+  afterSigning(update, { ...body, id });
 }

@@ -39,6 +39,7 @@ export const history = {
   gate_refused: 'Was stopped by the gate in {{stage}}',
   open_item_added: 'Added an open item',
   open_item_closed: 'Closed the open item “{{label}}”',
+  warranty_fixed: 'Fixed the end of the warranty: {{day}}',
   news_landed: 'A hold lifted itself, because its news is now on the task',
   signature_void: 'Took a signature for {{stage}} that no longer matches the record'
 };

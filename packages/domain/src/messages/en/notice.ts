@@ -22,6 +22,7 @@ export const notice = {
   held: '{{serial}} is on hold',
   released: '{{serial}}: a hold was released',
   sent_back: '{{serial}} was sent back to test',
+  warranty_differs: '{{serial}}: the customer signed for another warranty than the factory’s settings give',
   gate_refused: '{{serial}}: a hold stopped {{stage}}',
   signature_void: '{{serial}}: the record changed after the customer signed, so a new signature is needed'
 };

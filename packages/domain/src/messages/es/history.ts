@@ -41,6 +41,7 @@ export const history: typeof english = {
   gate_refused: 'El control de {{stage}} le impidió continuar',
   open_item_added: 'Añadió un pendiente',
   open_item_closed: 'Cerró el pendiente «{{label}}»',
+  warranty_fixed: 'Fijó el fin de la garantía: {{day}}',
   news_landed: 'Una retención se levantó sola, porque su aviso ya consta en la tarea',
   signature_void: 'Recogió una firma para {{stage}} que ya no coincide con el registro'
 };

@@ -24,6 +24,7 @@ export const notice: typeof english = {
   held: '{{serial}} está retenido',
   released: '{{serial}}: se liberó una retención',
   sent_back: '{{serial}} se devolvió a pruebas',
+  warranty_differs: '{{serial}}: el cliente firmó una garantía distinta de la que dan los ajustes de la fábrica',
   gate_refused: '{{serial}}: una retención detuvo {{stage}}',
   signature_void: '{{serial}}: el registro cambió después de la firma del cliente; hace falta una nueva'
 };

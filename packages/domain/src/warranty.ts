@@ -1,0 +1,20 @@
+import { dayOf, monthsAfter } from './calendar';
+import type { Day, FactorySettings, Instant, Unit } from './model';
+
+/** A factory starts with no warranty, so none is printed until it has set its own. */
+export const WARRANTY_SETTINGS = {
+  warrantyMonths: null,
+  warrantyMonthsFromDispatch: null,
+  servicePhone: ''
+} satisfies Partial<FactorySettings>;
+
+/** The last day of the warranty of an oven that is signed off at this time: the earlier of the ends that are set. */
+export function warrantyEnd(unit: Pick<Unit, 'delivery'>, settings: FactorySettings, signedAt: Instant): Day | null {
+  const after = (start: Instant | null | undefined, months: number | null) =>
+    start && months ? [monthsAfter(dayOf(start, settings.timeZone), months)] : [];
+  const ends = [
+    ...after(signedAt, settings.warrantyMonths),
+    ...after(unit.delivery?.dispatchedAt, settings.warrantyMonthsFromDispatch)
+  ];
+  return ends.sort()[0] ?? null;
+}
