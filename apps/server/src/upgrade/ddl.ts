@@ -45,6 +45,16 @@ export class Ddl {
     await this.db.schema.alterTable(table).addColumn(column, TYPES[type]).execute();
   }
 
+  /** Makes a table `clustered`, as it is on MySQL already. The table must have no index but its key. */
+  async cluster(name: string, table: Pick<Table, 'columns' | 'primary'>): Promise<void> {
+    if (this.engine === 'mysql') return;
+    const [former, columns] = [`${name}Before`, Object.keys(table.columns).map(sql.ref)];
+    await this.db.schema.alterTable(name).renameTo(former).execute();
+    await this.createTable(name, { ...table, clustered: true });
+    await sql`insert into ${sql.table(name)} select ${sql.join(columns)} from ${sql.table(former)}`.execute(this.db);
+    await this.db.schema.dropTable(former).execute();
+  }
+
   async createTable(name: string, { columns, primary, clustered, unique = [], indexes = [] }: Table): Promise<void> {
     let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name).ifNotExists();
     for (const [column, type] of Object.entries(columns)) {

@@ -92,4 +92,8 @@ export async function packedTasks(ddl: Ddl): Promise<void> {
   await rewriteDocs(ddl.db, 'tasks', upgradeTask);
   for await (const id of everyUnitId(ddl.db)) await allOrNothing(ddl.db, (db) => shortenHistory(db, id));
   await shortenReceipts(ddl.db);
+  await ddl.cluster('receipts', {
+    columns: { userId: 'id', keyHash: 'id', fingerprint: 'id', applied: 'number', createdAt: 'word', doc: 'text' },
+    primary: ['userId', 'keyHash']
+  });
 }
