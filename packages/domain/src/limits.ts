@@ -1,8 +1,13 @@
 /** Every stated limit. Text limits count characters. */
 export const LIMITS = {
   jsonBytes: 1024 * 1024,
+  /** Every text, number, list and object in a request counts as one value. */
+  jsonValues: 20_000,
+  jsonDepth: 16,
   fileBytes: 15 * 1024 * 1024,
   filePixels: 64_000_000,
+  /** For a progressive CMYK JPEG, or an interlaced 16-bit PNG with transparency. */
+  heavyFilePixels: 48_000_000,
   code: 64,
   line: 200,
   paragraph: 2_000,

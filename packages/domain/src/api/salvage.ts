@@ -1,7 +1,8 @@
 // A request that is not valid is refused whole, but the bad news in it must still hold the unit.
 import type { AnySchema, InferType } from 'yup';
 import { parseTaskId } from '../ids';
-import { badNewsSchema, categorySchema, check, fields, findingSchema, newsReportSchema } from '../input';
+import { badNewsSchema, categorySchema, check, fields, findingSchema, ifValid, newsReportSchema } from '../input';
+import { excessIn } from '../input/size';
 import { LIMITS } from '../limits';
 import { ACTIONS, CONDITIONS, REPORT_KINDS } from '../model';
 import { invalid, type Refusal } from '../refusal';
@@ -9,8 +10,8 @@ import type { Answer, Command, CommandType, NewsReport } from './commands';
 
 type Sent = Partial<Record<string, unknown>>;
 
-const ifValid = <S extends AnySchema>(schema: S, sent: unknown): InferType<S> | undefined => check(schema, sent).value;
-const fieldsOf = (sent: unknown): Sent => (typeof sent === 'object' && !Array.isArray(sent) ? { ...sent } : {});
+const isFields = (sent: unknown): sent is Sent => typeof sent === 'object' && sent !== null && !Array.isArray(sent);
+const fieldsOf = (sent: unknown): Sent => (isFields(sent) ? sent : {});
 const entriesOf = (sent: unknown, max: number): unknown[] => (Array.isArray(sent) ? sent.slice(0, max) : []);
 const validEntries = <S extends AnySchema>(schema: S, sent: unknown, max: number) =>
   entriesOf(sent, max).flatMap((entry): NonNullable<InferType<S>>[] => ifValid(schema, entry) ?? []);
@@ -80,10 +81,24 @@ export function salvageCommand(type: CommandType, params: { id?: string }, body:
   return unitId ? SALVAGE[type]?.(taskId, unitId, sent) : undefined;
 }
 
+/** How many findings and checks each report keeps when there are too many to read. They only word its hold. */
+const FEW_DETAILS = 5;
+
+function inBrief(report: unknown): Sent {
+  const sent = fieldsOf(report);
+  const brief = Object.fromEntries(Object.keys(newsReportSchema.fields).map((name) => [name, sent[name]]));
+  return { ...brief, findings: entriesOf(sent.findings, FEW_DETAILS), checks: entriesOf(sent.checks, FEW_DETAILS) };
+}
+
+function reportsAmong(body: unknown): NewsReport[] {
+  const sent = entriesOf(fieldsOf(body).reports, LIMITS.badNewsReports);
+  return validEntries(newsReportSchema, excessIn(sent) ? sent.map(inBrief) : sent, LIMITS.badNewsReports);
+}
+
 /** The valid reports in a `/bad-news` body, and the refusal that names the others. */
 export function readNewsReports(body: unknown): { reports: NewsReport[]; refusal: Refusal | null } {
   const { value, issues } = check(badNewsSchema, body);
   const [first, ...rest] = issues;
-  const reports = value?.reports ?? validEntries(newsReportSchema, fieldsOf(body).reports, LIMITS.badNewsReports);
+  const reports = value?.reports ?? reportsAmong(body);
   return { reports, refusal: first ? invalid(first, ...rest) : null };
 }

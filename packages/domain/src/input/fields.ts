@@ -94,8 +94,12 @@ export const email = () => lowerCaseText().email(because('not_an_email'));
 
 export const optionalEmail = () => optionalText().transform(lowered).email(because('not_an_email'));
 
+/** yup checks every entry before it looks at the length, so a list that is too long is first cut to one too many. */
 export const list = <T>(item: yup.ISchema<T>, max: number) =>
-  yup.array(item).typeError(WRONG_TYPE).max(max, because('too_many', { max }));
+  asSent(yup.array(item))
+    .transform((value: unknown) => (Array.isArray(value) && value.length > max ? value.slice(0, max + 1) : value))
+    .typeError(WRONG_TYPE)
+    .max(max, because('too_many', { max }));
 
 /** yup would take a key such as `constructor` for one of its own fields. */
 function withoutInherited(value: unknown): unknown {

@@ -1,6 +1,7 @@
 import { ValidationError, type InferType, type AnySchema } from 'yup';
 import { isRefusalCode, type Reason } from '../messages';
 import { invalid, type Issue } from '../refusal';
+import { excessIn } from './size';
 
 const MOST_ISSUES = 20;
 
@@ -14,6 +15,8 @@ function issueOf(error: ValidationError): Issue {
 
 /** The clean value, without unknown keys, or one issue for each field that is wrong. */
 export function check<S extends AnySchema>(schema: S, input: unknown): { value?: InferType<S>; issues: Issue[] } {
+  const excess = excessIn(input);
+  if (excess) return { issues: [excess] };
   try {
     const value = schema.validateSync(input, { abortEarly: false, stripUnknown: true, disableStackTrace: true });
     return { value, issues: [] };
@@ -24,6 +27,17 @@ export function check<S extends AnySchema>(schema: S, input: unknown): { value?:
       if (issues.size < MOST_ISSUES && !issues.has(issue.field)) issues.set(issue.field, issue);
     }
     return { issues: [...issues.values()] };
+  }
+}
+
+/** The clean value, if it is valid. It stops at the first fault, so it is cheap where nobody is told what was wrong. */
+export function ifValid<S extends AnySchema>(schema: S, input: unknown): InferType<S> | undefined {
+  if (excessIn(input)) return undefined;
+  try {
+    return schema.validateSync(input, { stripUnknown: true, disableStackTrace: true });
+  } catch (error) {
+    if (ValidationError.isError(error)) return undefined;
+    throw error;
   }
 }
 

@@ -78,10 +78,12 @@ export function takeBadNews(update: UnitUpdate, { unitId, following = false, ...
 function finderFor({ context, unit, tasks }: UnitUpdate, stage: Stage): ItemFinder {
   const task = tasks[stage];
   const taskId = taskIdOf(unit.id, stage);
+  // These are made once, or a request full of unknown items would unpack every revision for each of them.
+  let templateItems: ChecklistItem[] | undefined;
   const inTemplates = () =>
-    [...(context.formerTemplates ?? []), ...context.templates]
+    (templateItems ??= [...(context.formerTemplates ?? []), ...context.templates]
       .filter((template) => template.stage === stage)
-      .flatMap(({ items }) => blankItems(taskId, taskId, items));
+      .flatMap(({ items }) => blankItems(taskId, taskId, items)));
   return (itemId, attempt) => {
     const isIt = ({ id }: ChecklistItem) => id === itemId;
     const known = task ? [recordsOfAttempt(task, attempt), task, ...task.attempts] : [];
