@@ -1,16 +1,20 @@
 import { randomInt } from 'node:crypto';
 import { LIMITS } from '@ovens/domain';
 import bcrypt from 'bcrypt';
+import { HEAVY_WORK } from '../shared/limits/heavy-work';
 import type { Secrets } from '../shared/secrets';
 
 const COST = 10;
 /** Checked when there is no account, so that the answer takes as long as for a wrong password. */
 const NOBODYS_HASH = bcrypt.genSaltSync(COST) + '.'.repeat(31);
 
-export const hashPassword = (password: string) => bcrypt.hash(password, COST);
+/** Nobody is known until their password has been checked, so all wait in one line. */
+const inTurn = <T>(work: () => Promise<T>) => HEAVY_WORK.passwords.take('anyone', work);
+
+export const hashPassword = (password: string) => inTurn(() => bcrypt.hash(password, COST));
 
 export async function passwordMatches(password: string, hash: string | null | undefined): Promise<boolean> {
-  const same = await bcrypt.compare(password, hash ?? NOBODYS_HASH);
+  const same = await inTurn(() => bcrypt.compare(password, hash ?? NOBODYS_HASH));
   return same && Buffer.byteLength(password) <= LIMITS.passwordBytes;
 }
 

@@ -1,10 +1,11 @@
-import { Controller, Delete, Get, Param, Post, Req } from '@nestjs/common';
+import { Controller, Delete, Get, Param, Post, Req, Res } from '@nestjs/common';
 import { imageQuery, type Actor, type Command } from '@ovens/domain';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { CommandsService } from '../commands/commands.service';
 import { AsCommand, From, ValidQuery, Who, type Sender } from '../common/caller';
+import { waitForDownload } from '../common/stalls';
 import { AttachmentsService, type Size } from './attachments.service';
-import { readForm } from '../common/multipart';
+import { withForm } from '../common/multipart';
 
 @Controller('attachments')
 export class AttachmentsController {
@@ -14,12 +15,18 @@ export class AttachmentsController {
   ) {}
 
   @Post()
-  async upload(@From() sender: Sender, @Req() request: FastifyRequest) {
-    return this.attachments.upload(sender, await readForm(request));
+  upload(@From() sender: Sender, @Req() request: FastifyRequest) {
+    return withForm(request, (form) => this.attachments.upload(sender, form));
   }
 
   @Get(':id')
-  open(@Who() actor: Actor, @Param('id') id: string, @ValidQuery(imageQuery) { size }: { size?: Size }) {
+  async open(
+    @Who() actor: Actor,
+    @Param('id') id: string,
+    @ValidQuery(imageQuery) { size }: { size?: Size },
+    @Res({ passthrough: true }) reply: FastifyReply
+  ) {
+    if (!size) await waitForDownload(actor.id, reply);
     return this.attachments.open(actor, id, size);
   }
 

@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { Injectable, StreamableFile } from '@nestjs/common';
 import { attachmentsOf, authorize, canSeeAttachment, mayCall, notFound, readCommand, type Actor } from '@ovens/domain';
 import { CommandsService } from '../commands/commands.service';
@@ -26,9 +26,9 @@ export class AttachmentsService {
     const unit = await findUnit(this.database.reader, command.unitId ?? '');
     authorize(sender.actor, unit && { unit, tasks: {} }, command);
 
-    const picture = await preparePicture(file.bytes, file.name);
+    const picture = await preparePicture(sender.actor.id, file);
     return withStoredPicture(this.files, picture, (stored) =>
-      this.commands.run(sender, command, { stored, inked: picture.inked, digest: hash('sha256', file.bytes) })
+      this.commands.run(sender, command, { stored, inked: picture.inked, digest: picture.digest })
     );
   }
 

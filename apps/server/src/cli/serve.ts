@@ -3,27 +3,30 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AuthService } from '../auth/auth.service';
 import { StartError, type Config } from '../config/config';
 
-/** A request that is still open this long after the signal is not waited for. */
-const GRACE_MS = 25_000;
+/** A connection that is still open this long after the signal is cut. Its phone sends the request again. */
+const GRACE_MS = 15_000;
+/** If the server has not stopped by then, something of its own is stuck. */
+const GIVE_UP_MS = 28_000;
 
-function stopOnSignal(app: NestFastifyApplication): void {
+function stopOnSignal(app: NestFastifyApplication, stallMs: number): void {
   let stopping = false;
   const stop = () => {
     if (stopping) return;
     stopping = true;
-    setTimeout(() => process.exit(1), GRACE_MS).unref();
+    setTimeout(() => app.getHttpServer().closeAllConnections(), Math.min(GRACE_MS, stallMs)).unref();
+    setTimeout(() => process.exit(1), GIVE_UP_MS).unref();
     void app.close().then(() => process.exit(0));
   };
   process.on('SIGTERM', stop).on('SIGINT', stop);
 }
 
 /** Listens until told to stop, and says where. */
-export async function serve(app: NestFastifyApplication, { host, port, publicUrl }: Config): Promise<void> {
+export async function serve(app: NestFastifyApplication, { host, port, publicUrl, stallMs }: Config): Promise<void> {
   await app.listen(port, host).catch(async (error: NodeJS.ErrnoException) => {
     await app.close();
     throw error.syscall ? new StartError(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}`) : error;
   });
-  stopOnSignal(app);
+  stopOnSignal(app, stallMs);
 
   const name = host === '0.0.0.0' || host === '::' ? 'localhost' : host.includes(':') ? `[${host}]` : host;
   const address = publicUrl ?? `http://${name}:${(app.getHttpServer().address() as AddressInfo).port}`;

@@ -7,6 +7,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Config } from '../config/config';
 import type { Log } from '../shared/log';
 import { refusalFor } from './refusal.filter';
+import { dropIfStalled, LONGEST_ARRIVAL_MS } from './stalls';
 
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
@@ -18,10 +19,12 @@ const COMPRESSION: FastifyCompressOptions = {
   globalDecompression: false
 };
 
-export const httpAdapter = ({ trustProxy }: Config) =>
+export const httpAdapter = ({ trustProxy, stallMs }: Config) =>
   new FastifyAdapter({
     trustProxy: typeof trustProxy === 'number' ? (_address: string, hop: number) => hop < trustProxy : trustProxy,
     bodyLimit: LIMITS.jsonBytes,
+    connectionTimeout: stallMs,
+    requestTimeout: LONGEST_ARRIVAL_MS,
     genReqId: () => randomUUID(),
     routerOptions: { maxParamLength: 3 * LIMITS.code },
     skipMiddie: true,
@@ -46,7 +49,7 @@ function readBodies(fastify: FastifyInstance): void {
   );
   void fastify.register(multipart, {
     throwFileSizeLimit: false,
-    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: LIMITS.paragraph }
+    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 20, parts: 21, fieldSize: LIMITS.paragraph }
   });
 }
 
@@ -60,6 +63,7 @@ export async function configureHttp(fastify: FastifyInstance, log: Log): Promise
   // These go with every reply, a phone's smallest too. Headers that only a page needs are in `web/`.
   fastify.addHook('onRequest', (request, reply, done) => {
     reply.headers({ 'x-request-id': request.id, 'x-content-type-options': 'nosniff', 'cache-control': 'no-store' });
+    reply.raw.on('timeout', dropIfStalled);
     done();
   });
   fastify.addHook('onResponse', ({ id, method, url, ip, signedIn }, reply, done) => {

@@ -7,6 +7,8 @@ const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|ER_DISK_FULL\w*|ER_RECORD_FILE_FU
 const NO_DATABASE =
   /^(ECONN\w+|ETIMEDOUT|EPIPE|ENOTFOUND|PROTOCOL_CONNECTION_LOST|ER_SERVER_SHUTDOWN|ER_CON_COUNT_ERROR|ER_LOCK_\w+|SQLITE_BUSY\w*)$/;
 
+const BUSY_RETRY_SECONDS = 5;
+
 export const megabytes = (bytes: number) => bytes / 2 ** 20;
 
 /** Whatever was thrown, Fastify's own errors too, in the domain's words. */
@@ -35,9 +37,12 @@ export class RefusalFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const { status, body } = refusalFor(error, reply.request.routeOptions.bodyLimit);
-    if (status >= 500) this.log.error({ requestId: reply.request.id, error: describe(error ?? {}) }, 'request failed');
+    const isBusy = body.code === 'busy';
+    if (status >= 500 && !isBusy)
+      this.log.error({ requestId: reply.request.id, error: describe(error ?? {}) }, 'request failed');
     if (reply.raw.headersSent) return void reply.raw.destroy();
     if (status === 429) reply.header('retry-after', body.params?.seconds);
+    if (isBusy) reply.header('retry-after', BUSY_RETRY_SECONDS);
     reply.removeHeader('content-disposition').header('cache-control', 'no-store');
     void reply.status(status).type('application/json; charset=utf-8').send(JSON.stringify(body));
   }

@@ -41,6 +41,7 @@ export class Config {
   readonly publicUrl?: string;
   readonly trustProxy: boolean | number | string;
   readonly rateLimit: boolean;
+  readonly stallMs: number;
   readonly logLevel: string;
   readonly admin?: { email: string; password: string };
   readonly mysql?: { url: string; caFile?: string };
@@ -58,6 +59,7 @@ export class Config {
     this.publicUrl = env.PUBLIC_URL?.replace(/\/+$/, '');
     this.trustProxy = proxiesIn(env.TRUST_PROXY);
     this.rateLimit = env.RATE_LIMIT !== 'off';
+    this.stallMs = Number(env.STALL_SECONDS) * 1000;
     this.logLevel = env.LOG_LEVEL;
     this.redisUrl = env.REDIS_URL;
     if (env.ADMIN_EMAIL && env.ADMIN_PASSWORD) this.admin = { email: env.ADMIN_EMAIL, password: env.ADMIN_PASSWORD };

@@ -49,6 +49,9 @@ export const envSchema = object({
     (proxies) => /^(true|false|\d+)$/.test(proxies) || isAddressList(proxies)
   ).default('false'),
   RATE_LIMIT: oneOf('on', 'off').default('on'),
+  STALL_SECONDS: setting('STALL_SECONDS must be a whole number from 1 to 9999', (seconds) =>
+    /^[1-9]\d{0,3}$/.test(seconds)
+  ).default('30'),
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
 
   DATA_DIR: string().test({

@@ -8,7 +8,7 @@ import {
 } from '@ovens/domain';
 import type { FastifyRequest } from 'fastify';
 import { From, ValidBody, ValidQuery, type Sender } from '../common/caller';
-import { readForm } from '../common/multipart';
+import { withForm } from '../common/multipart';
 import type { PageQuery } from '../common/paging';
 import { InstrumentsService } from './instruments.service';
 
@@ -32,7 +32,7 @@ export class InstrumentsController {
   }
 
   @Post(':id/certificate')
-  async addCertificate(@From() sender: Sender, @Param('id') id: string, @Req() request: FastifyRequest) {
-    return this.instruments.addCertificate(sender, id, (await readForm(request)).file);
+  addCertificate(@From() sender: Sender, @Param('id') id: string, @Req() request: FastifyRequest) {
+    return withForm(request, ({ file }) => this.instruments.addCertificate(sender, id, file));
   }
 }

@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   createInstrument,
@@ -57,9 +57,10 @@ export class InstrumentsService {
     return this.save(sender, ['editInstrument', id, body], (keeper) => editInstrument(named(id, keeper), body, keeper));
   }
 
-  async addCertificate(sender: Sender, id: string, { bytes, name }: Form['file']): Promise<Instrument> {
-    const request = ['addCertificate', id, hash('sha256', bytes)];
-    return withStoredPicture(this.files, await preparePicture(bytes, name), (stored) =>
+  async addCertificate(sender: Sender, id: string, file: Form['file']): Promise<Instrument> {
+    const picture = await preparePicture(sender.actor.id, file);
+    const request = ['addCertificate', id, picture.digest];
+    return withStoredPicture(this.files, picture, (stored) =>
       this.save(sender, request, async (keeper, { db }) => {
         const photoId = randomUUID();
         const instrument = withCertificate(named(id, keeper), photoId, keeper);

@@ -5,6 +5,7 @@ import { ok, until } from '../support';
 import { expectExactly } from '../support/audit';
 import { Crew } from '../support/crew';
 import { ownStorage, startProcess } from '../support/process';
+import { beginUpload } from '../support/uploads';
 
 test('SIGTERM ends streams, finishes a request that is still arriving, and exits cleanly', async () => {
   const server = await startProcess(await ownStorage());
@@ -30,6 +31,19 @@ test('SIGTERM ends streams, finishes a request that is still arriving, and exits
 
   await server.start();
   expect((await ok(server.admin.get(`/units/${id}`))).serial).toBe('SN-1');
+});
+
+test('SIGTERM cuts an upload that would never end, and still exits cleanly', async () => {
+  const server = await startProcess(await ownStorage());
+  const oven = await server.oven();
+  server.env.STALL_SECONDS = '1';
+  await server.restart();
+  const upload = beginUpload(server, server.admin, oven.taskId('production'), Buffer.alloc(10));
+  await upload.accepted;
+  const dripping = setInterval(() => void upload.send(Buffer.alloc(1)), 20);
+  const { status } = await server.stop('SIGTERM');
+  clearInterval(dripping);
+  expect([status, await upload.outcome]).toEqual([0, 'dropped']);
 });
 
 test('a stop and a few kills under writes and uploads lose and double nothing', async () => {

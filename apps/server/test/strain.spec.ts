@@ -1,0 +1,211 @@
+// No one request takes the factory down. Each test counts or holds back the heavy work, and none times it.
+import { open } from 'node:fs/promises';
+import { request } from 'node:http';
+import { LIMITS } from '@ovens/domain';
+import bcrypt from 'bcrypt';
+import sharp from 'sharp';
+import { FileStore } from '../src/shared/files/file-store';
+import { HEAVY_WORK } from '../src/shared/limits/heavy-work';
+import { ADMIN, canvas, ok, photo, startServer, until } from './support';
+import { TaskOnPhone } from './support/app';
+import { beginUpload } from './support/uploads';
+
+const { passwords, pictures, uploads, downloads } = HEAVY_WORK;
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+let server, oven, tester, taskId;
+beforeAll(async () => {
+  server = await startServer();
+  tester = await server.as('production');
+});
+beforeEach(async () => {
+  oven = await server.oven();
+  taskId = oven.taskId('production');
+  for (const { capacity } of Object.values(HEAVY_WORK)) jest.replaceProperty(capacity, 'patienceMs', 600_000);
+});
+afterEach(() => jest.restoreAllMocks());
+afterAll(() => server.stop());
+
+/** Keeps each call of a method waiting until `release`, and counts the calls. */
+function holdBack(object, method, then = object[method]) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const spy = jest.spyOn(object, method).mockImplementation(async function (...args) {
+    await released;
+    return then.apply(this, args);
+  });
+  return { release, calls: () => spy.mock.calls.length };
+}
+
+async function expectOthersServed(photoUrl) {
+  await ok(server.anonymous.get('/health'));
+  await ok(tester.get(photoUrl));
+  await ok(oven.edit('production', { notes: 'Still saving' }));
+}
+
+describe('a request with too much in it', () => {
+  test('340,000 empty answers are refused unread, and a failing answer among them still holds the oven', async () => {
+    const phone = await TaskOnPhone.open(server, oven, 'production');
+    const item = phone.task.items.find(({ kind, required }) => kind === 'bool' && required);
+    const answers = [phone.answerTo(item, 'false'), ...times(340_000, () => ({}))];
+    const { status, body } = await phone.send(answers);
+    expect(status).toBe(422);
+    expect(body.issues).toMatchObject([{ field: 'answers', code: 'too_many_values' }]);
+    expect((await oven.unit()).holds).toMatchObject([{ news: { answer: { itemId: item.id } } }]);
+  });
+
+  test('every route that reads JSON refuses it, however it is nested', async () => {
+    const deep = `{"answers":${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
+    const wide = JSON.stringify(Object.fromEntries(times(LIMITS.jsonValues + 1, (index) => [`k${index}`, 0])));
+    const readsNoJson = /logout|attachments|import|certificate/;
+    const routes = server.routes.filter((route) => /^(POST|PUT|PATCH) /.test(route) && !readsNoJson.test(route));
+    expect(routes.length).toBeGreaterThan(30);
+    for (const route of routes) {
+      const [method, path] = route.replace(':stage', 'production').replace(/:\w+/g, taskId).split(' ');
+      for (const body of [deep, wide]) {
+        const reply = await server.admin.send(method, path, body, { 'content-type': 'application/json' });
+        expect([route, reply.status < 500]).toEqual([route, true]);
+        if (reply.status === 422) expect(reply.body.code).toMatch(/^(too_deep|too_many_values)$/);
+      }
+    }
+  });
+
+  test('bad news with too many details to read still holds every oven', async () => {
+    const other = await server.oven();
+    const checks = times(LIMITS.jsonValues, () => 'Dented');
+    const report = ({ id }) => ({ unitId: id, stage: 'production', attempt: 1, kind: 'fail', reason: 'Leak', checks });
+    expect((await tester.post('/bad-news', { reports: [oven, other].map(report) })).status).toBe(422);
+    for (const held of [oven, other]) expect((await held.unit()).holds).toHaveLength(1);
+  });
+});
+
+test('200 sign-ins hash two at a time, while photos, health and saves go on', async () => {
+  const { url } = await oven.photo('production');
+  const hashing = holdBack(bcrypt, 'compare', () => true);
+  const signIns = times(200, () => server.anonymous.post('/auth/login', ADMIN));
+  await until(() => passwords.waiting === 198, 'the sign-ins to queue');
+  await expectOthersServed(url);
+  expect(hashing.calls()).toBe(2);
+  hashing.release();
+  await Promise.all(signIns.map(ok));
+});
+
+describe('pictures', () => {
+  test('20 uploads are decoded one at a time, while photos, health and saves go on', async () => {
+    const { url } = await oven.photo('production');
+    const progressive = await canvas(64, 48).jpeg({ progressive: true }).toBuffer();
+    const decoding = holdBack(sharp.prototype, 'metadata');
+    const many = times(20, () => server.admin.upload({ taskId }, progressive));
+    await until(() => pictures.waiting === 7 && uploads.waiting === 12, 'the uploads to queue');
+    const one = tester.upload({ taskId }, progressive);
+    await until(() => pictures.waiting === 8, 'the colleague’s upload to queue');
+    await expectOthersServed(url);
+    expect(decoding.calls()).toBe(1);
+
+    decoding.release();
+    await Promise.all([one, ...many].map(ok));
+    expect((await oven.task('production')).attachments).toHaveLength(22);
+  });
+
+  test('one that cannot have its turn gets a 503 that leaves its key unused', async () => {
+    const bytes = await photo();
+    const decoding = holdBack(sharp.prototype, 'metadata');
+    const first = server.admin.upload({ taskId }, bytes);
+    await until(() => decoding.calls() === 1, 'the first upload');
+    pictures.capacity.patienceMs = 1;
+    const send = () => tester.upload({ taskId }, bytes, 'photo.jpg', { 'idempotency-key': 'put-off' });
+    const { status, body, headers } = await send();
+    expect([status, body.code, headers.get('retry-after')]).toEqual([503, 'busy', '5']);
+    decoding.release();
+    await ok(first);
+    await ok(send());
+    expect((await oven.task('production')).attachments).toHaveLength(2);
+  });
+
+  test('one that would take too much memory is refused before it is decoded', async () => {
+    const bytes = await canvas(64, 48).toColourspace('cmyk').jpeg({ progressive: true }).toBuffer();
+    const claimed = { ...(await sharp(bytes).metadata()), width: 8_000, height: 7_000 };
+    jest.spyOn(sharp.prototype, 'metadata').mockResolvedValue(claimed);
+    const decoding = jest.spyOn(sharp.prototype, 'toBuffer');
+    expect((await tester.upload({ taskId }, bytes)).body).toMatchObject({
+      code: 'too_many_pixels',
+      params: { max: 48 }
+    });
+    expect(decoding).not.toHaveBeenCalled();
+  });
+
+  test('the server’s own lack of memory or disk is never blamed on the photo', async () => {
+    const bytes = await photo();
+    jest.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(new Error('VipsJpeg: Insufficient memory (case 4)'));
+    expect((await tester.upload({ taskId }, bytes)).status).toBe(503);
+
+    const handle = await open(__filename);
+    await handle.close();
+    const full = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
+    jest.spyOn(Object.getPrototypeOf(handle), 'appendFile').mockRejectedValueOnce(full);
+    expect((await tester.upload({ taskId }, bytes)).status).toBe(507);
+  });
+});
+
+describe('a connection on which nothing moves', () => {
+  let sockets;
+  const noteSocket = ({ socket }) => sockets.add(socket);
+  /** What Node does once STALL_SECONDS have passed without a byte. */
+  const timeOut = () => sockets.forEach((socket) => socket.emit('timeout'));
+  const watch = () => server.app.getHttpServer().on('request', noteSocket);
+  const unwatch = () => server.app.getHttpServer().off('request', noteSocket);
+  beforeEach(() => (sockets = new Set()));
+  afterEach(unwatch);
+
+  test('40 stalled uploads hold up nobody else, and are dropped without a refusal', async () => {
+    watch();
+    const stalled = times(40, () => beginUpload(server, server.admin, taskId, Buffer.alloc(1_000)));
+    await until(() => uploads.running === 8 && uploads.waiting === 32, 'the uploads to arrive');
+    unwatch();
+    await oven.photo('production');
+    expect([...sockets].map(({ timeout }) => timeout)).toEqual(times(40, () => 30_000));
+
+    timeOut();
+    expect(await Promise.all(stalled.map(({ outcome }) => outcome))).toEqual(times(40, () => 'dropped'));
+    await until(() => uploads.running + uploads.waiting === 0, 'their turns to end');
+  });
+
+  test('an upload that drips in is taken, and so is one that only waits for the server', async () => {
+    const bytes = await photo();
+    const decoding = holdBack(sharp.prototype, 'metadata');
+    watch();
+    const upload = beginUpload(server, tester, taskId, bytes.subarray(0, 10));
+    for (let at = 10; at < bytes.length; at += 10) await upload.send(bytes.subarray(at, at + 10));
+    upload.finish();
+    await until(() => decoding.calls() === 1, 'the whole upload');
+    timeOut();
+    decoding.release();
+    expect(await upload.outcome).toBe(201);
+  });
+
+  test('stalled downloads take four turns a person, and are dropped', async () => {
+    const { url } = await oven.photo('production');
+    // This is more than the buffers of a connection hold.
+    const large = Buffer.alloc(64 * 2 ** 20);
+    const reading = jest.spyOn(server.app.get(FileStore), 'get').mockResolvedValue(large);
+    watch();
+    const headers = { authorization: `Bearer ${server.admin.token}` };
+    const stalled = times(5, () =>
+      request(server.url + url, { headers, agent: false }, () => {})
+        .on('error', () => {})
+        .end()
+    );
+    const stuck = () => [...sockets].filter(({ writableLength }) => writableLength > 0);
+    await until(() => stuck().length === 4 && downloads.waiting === 1, 'the downloads to stall');
+    unwatch();
+    expect(reading).toHaveBeenCalledTimes(4);
+    reading.mockRestore();
+    await ok(tester.get(url));
+
+    const dropped = stuck();
+    timeOut();
+    expect([...sockets].filter(({ destroyed }) => destroyed)).toEqual(dropped);
+    await until(() => downloads.running + downloads.waiting === 0, 'their turns to end');
+    stalled.forEach((download) => download.destroy());
+  });
+});
