@@ -37,7 +37,19 @@ function keysOf(item: ChecklistItem): Pick<Trace, 'kind' | 'key' | 'entry'>[] {
 
 const isTraced = ({ use, value }: ChecklistItem) => value !== null && (use === 'part' || use === 'instruments');
 
-export const hasTraces = (task: Task) => [...task.attempts, task].some(({ items }) => items.some(isTraced));
+const earliestOf = ({ items, updatedAt }: Task) =>
+  items.reduce((earliest, { doneAt }) => (doneAt && doneAt < earliest ? doneAt : earliest), updatedAt);
+
+/** Most answers name no part or instrument and leave an open task's first day alone, so they change no trace. */
+export function mayChangeTraces(was: Task | undefined, task: Task): boolean {
+  const hasTraces = ({ items }: Task | Attempt) => items.some(isTraced);
+  if (was?.attempts !== task.attempts)
+    return [task, was ?? [], task.attempts, was?.attempts ?? []].flat().some(hasTraces);
+  if (!hasTraces(task) && !hasTraces(was)) return false;
+  if (was.sealed || task.sealed || earliestOf(was) !== earliestOf(task)) return true;
+  const [before, after] = [was.items.filter(isTraced), task.items.filter(isTraced)];
+  return before.length !== after.length || before.some((item, index) => item !== after[index]);
+}
 
 /** A recall must not miss an oven, so where the device's clock and the server's disagree, both days count. */
 function tracesOfWork(work: Task | Attempt, timeZone: string): Trace[] {

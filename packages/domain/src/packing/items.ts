@@ -1,4 +1,4 @@
-import { blankItems, withComments } from '../checklist';
+import { blankItem, blankItems, withComments } from '../checklist';
 import type { ChecklistItem, Person, TemplateItem } from '../model';
 import { digestOf } from '../text';
 
@@ -22,21 +22,53 @@ export interface PackedItems {
   answers?: Record<string, PackedAnswer>;
 }
 
+type AnswerField = Exclude<keyof ChecklistItem, keyof TemplateItem>;
+const ANSWER_FIELDS: Record<AnswerField, true> = {
+  id: true,
+  taskId: true,
+  value: true,
+  doneAt: true,
+  doneBy: true,
+  comments: true,
+  comment: true,
+  outOfRange: true,
+  replaced: true
+};
+const NOT_ASKED = new Set(Object.keys(ANSWER_FIELDS));
+const isQuestionField = (field: string): field is keyof TemplateItem => !NOT_ASKED.has(field);
+
 function questionOf(item: ChecklistItem): TemplateItem {
-  const { id, taskId, value, doneAt, doneBy, comments, comment, outOfRange, replaced, ...question } = item;
-  return question;
+  const { key, label, kind, required } = item;
+  const fields = Object.entries(item).filter(([field]) => isQuestionField(field));
+  return { ...Object.fromEntries(fields), key, label, kind, required };
 }
 
+function hasFieldsOf(item: TemplateItem, other: TemplateItem): boolean {
+  for (const field in other) {
+    if (!isQuestionField(field) || item[field] === other[field]) continue;
+    if (JSON.stringify(item[field]) !== JSON.stringify(other[field])) return false;
+  }
+  return true;
+}
+
+/** Whether two lists have the very same questions, whatever their answers. */
+export const askTheSame = (items: readonly TemplateItem[], others: readonly TemplateItem[]) =>
+  items.length === others.length &&
+  items.every((item, index) => {
+    const other = others[index];
+    return item === other || (other !== undefined && hasFieldsOf(item, other) && hasFieldsOf(other, item));
+  });
+
 /** Hashing a checklist costs more than saving an answer does, and a factory has few of them in use. */
-const known = new Map<string, Checklist>();
+const known: Checklist[] = [];
 const MOST_KNOWN = 200;
 
 export function checklistOf(items: readonly ChecklistItem[]): Checklist {
+  const found = known.find((checklist) => askTheSame(checklist.items, items));
+  if (found) return found;
   const questions = items.map(questionOf);
-  const text = JSON.stringify(questions);
-  const checklist = known.get(text) ?? { id: digestOf(questions).slice(0, 24), items: questions };
-  if (known.size >= MOST_KNOWN) known.clear();
-  known.set(text, checklist);
+  const checklist = { id: digestOf(questions).slice(0, 24), items: questions };
+  if (known.unshift(checklist) > MOST_KNOWN) known.pop();
   return checklist;
 }
 
@@ -51,14 +83,19 @@ export function packAnswer(item: ChecklistItem, usualAuthor: Person | undefined)
   return Object.keys(extras).length ? [value, time, extras] : [value, time];
 }
 
-export function unpackAnswer(item: ChecklistItem, packed: PackedAnswer, usualAuthor?: Person): ChecklistItem {
-  const [value, time, { by = usualAuthor, comments = [], replaced, outOfRange = false } = {}] = packed;
-  const doneAt = time === null ? null : new Date(time).toISOString();
-  const answered: ChecklistItem = { ...questionOf(item), id: item.id, taskId: item.taskId, value, doneAt, outOfRange };
-  if (by) answered.doneBy = by;
-  if (replaced) answered.replaced = replaced;
-  return withComments(answered, comments);
+/** Writes into an item that has just been made, since copying each would be most of the cost of reading a task. */
+function filledIn(blank: ChecklistItem, packed: PackedAnswer, usualAuthor?: Person): ChecklistItem {
+  const [value, time, { by = usualAuthor, comments, replaced, outOfRange = false } = {}] = packed;
+  blank.value = value;
+  blank.doneAt = time === null ? null : new Date(time).toISOString();
+  blank.outOfRange = outOfRange;
+  if (by) blank.doneBy = by;
+  if (replaced) blank.replaced = replaced;
+  return comments ? withComments(blank, comments) : blank;
 }
+
+export const unpackAnswer = (item: ChecklistItem, packed: PackedAnswer, usualAuthor?: Person): ChecklistItem =>
+  filledIn(blankItem(item.id, item.taskId, questionOf(item)), packed, usualAuthor);
 
 const isTouched = ({ value, doneBy, comments, replaced }: ChecklistItem) =>
   Boolean(value !== null || doneBy || comments || replaced);
@@ -77,6 +114,6 @@ export const answerIn = (answers: Record<string, PackedAnswer> | undefined, key:
 export function unpackItems(packed: PackedItems, checklist: Checklist, ownerId: string, taskId: string) {
   return blankItems(ownerId, taskId, checklist.items).map((item) => {
     const answer = answerIn(packed.answers, item.key);
-    return answer ? unpackAnswer(item, answer, packed.by) : item;
+    return answer ? filledIn(item, answer, packed.by) : item;
   });
 }

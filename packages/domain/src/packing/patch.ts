@@ -1,7 +1,7 @@
 import { progressOf } from '../checklist';
 import type { Person, Task } from '../model';
 import { lastEditorOf } from '../refusal';
-import { answerIn, checklistOf, packAnswer, unpackAnswer, type PackedAnswer } from './items';
+import { answerIn, askTheSame, packAnswer, unpackAnswer, type PackedAnswer } from './items';
 
 /** The fields that a patch can carry. A write that changes any other, such as a verdict, sends the task whole. */
 const PATCHED = ['status', 'assigneeId', 'assigneeName', 'notes', 'fieldsBy', 'shipment', 'payment'] as const;
@@ -27,7 +27,7 @@ export function patchBetween(before: Task, next: Task, seqs: Pick<TaskPatch, 'se
   const earlier = new Map<string, unknown>(Object.entries(before));
   const changed = Object.entries(next).filter(([field, value]) => value !== earlier.get(field));
   if (next.version !== before.version + 1 || changed.some(([field]) => !COVERED.has(field))) return null;
-  if (next.items !== before.items && checklistOf(next.items).id !== checklistOf(before.items).id) return null;
+  if (!askTheSame(next.items, before.items)) return null;
 
   const by = lastEditorOf(next);
   const patch: TaskPatch = { task: next.id, ...seqs, at: Date.parse(next.updatedAt), by };

@@ -1,4 +1,4 @@
-import { hasTraces, STAGES, tracesOf, type Task } from '@ovens/domain';
+import { mayChangeTraces, STAGES, tracesOf, type Task } from '@ovens/domain';
 import { readSettings } from '../settings.repository';
 import type { Derivation } from './derivation';
 
@@ -16,7 +16,7 @@ export const traces: Derivation = {
     const unitId = after.unit.id;
     for (const stage of STAGES) {
       const [was, task] = [before?.tasks[stage], after.tasks[stage]];
-      if (!task || task === was || !(hasTraces(task) || (was && hasTraces(was)))) continue;
+      if (!task || task === was || !mayChangeTraces(was, task)) continue;
       const { timeZone } = await readSettings(db);
       const tracesIn = (version: Task | undefined) => (version ? tracesOf(version, timeZone) : []);
       const found = tracesIn(task);
