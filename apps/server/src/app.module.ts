@@ -16,6 +16,7 @@ import { InstrumentsModule } from './instruments/instruments.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { ProfileModule } from './profile/profile.module';
+import { PruningModule } from './pruning/pruning.module';
 import { QualityModule } from './quality/quality.module';
 import { RecallModule } from './recall/recall.module';
 import { RecipesModule } from './recipes/recipes.module';
@@ -43,6 +44,7 @@ import { UsersModule } from './users/users.module';
     MaintenanceModule,
     NotificationsModule,
     ProfileModule,
+    PruningModule,
     QualityModule,
     RecallModule,
     DeliveriesModule,

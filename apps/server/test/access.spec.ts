@@ -15,6 +15,7 @@ const ANYONE = [...SIGNED_IN, 'anonymous'];
 const RULES: [string[], string][] = [
   [ANYONE, 'GET /health, GET /connect, POST /auth/setup, POST /auth/login, POST /auth/accept-invite'],
   [SIGNED_IN, 'GET /me, PATCH /me, POST /me/password, POST /auth/logout, GET /sync, POST /sync/receipts, GET /events'],
+  [SIGNED_IN, 'POST /sync/receipts/release'],
   [SIGNED_IN, 'POST /bad-news'],
   [STAFF, 'PATCH /tasks/:id/items'],
   [ROLES, 'GET /dashboard, GET /notifications, POST /notifications/read, GET /settings, GET /templates/:stage'],

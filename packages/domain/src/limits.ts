@@ -41,6 +41,8 @@ export const LIMITS = {
   recentDays: 30,
   /** How many of the ovens that its person opened a phone keeps, however old they are. */
   visitedUnits: 200,
+  /** How many of its person's newest notifications a phone keeps. */
+  inbox: 200,
   /** How long a phone keeps what it sent, to offer it again after a restore. */
   resendDays: 7,
   requestSeconds: 15

@@ -96,6 +96,11 @@ export const syncRoutes: Handlers = {
   'POST /sync/receipts': ({ store, actor, body }) => ({
     known: parse(receiptsSchema, body).keys.filter((key) => store.receipts.get(`${actor.id}/${key}`)?.applied)
   }),
+  // The fake does not last long enough to need pruning, so it checks the request and keeps its receipts.
+  'POST /sync/receipts/release': ({ body }) => {
+    parse(receiptsSchema, body);
+    return {};
+  },
   'GET /units/:id/changes': ({ store, actor, params, headers }) => {
     const changes = unitChanges(store, actor, params.id ?? '');
     if (!changes[0]?.record) throw notFound();

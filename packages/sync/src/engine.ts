@@ -25,7 +25,7 @@ import { ReportDrafts } from './report-drafts';
 import { Sender } from './sender';
 import { ownEntriesRefused, setAside } from './set-aside';
 import { judge, submit, submitEach, type Intent } from './submit';
-import { keepOnlyUnsent, tidy } from './tidy';
+import { keepOnlyUnsent, releaseReceipts, tidy } from './tidy';
 import { Typing } from './typing';
 import type { View } from './view';
 import { fetchVisited, noteVisit } from './visits';
@@ -185,7 +185,11 @@ export class SyncEngine {
   visit = (unitId: string) => this.replica.turn(() => noteVisit(this.replica, unitId)).catch(() => undefined);
   /** Rises whenever the server sends changes, which is when anything read from it may be out of date. */
   arrivals = () => this.replica.cache.arrivals;
-  tidy = () => this.replica.turn(() => tidy(this.replica, [...this.typing.unitIds(), ...this.reports.unitIds()]));
+  tidy = async () => {
+    const { replica, typing, reports } = this;
+    const spentKeys = await replica.turn(() => tidy(replica, [...typing.unitIds(), ...reports.unitIds()]));
+    await releaseReceipts(replica, spentKeys);
+  };
   /** For a sign-out: leaves on the device only the person's unsent edits, photos and drafts. */
   keepOnlyUnsent = () => this.replica.turn(() => keepOnlyUnsent(this.replica));
 

@@ -1,9 +1,20 @@
-import { scopeKeyOf, type Pull } from '@ovens/domain';
+import { LIMITS, scopeKeyOf, type Pull } from '@ovens/domain';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { tellBadNews } from './bad-news';
 import type { Replica } from './replica';
 import { ask, isChanges, isPull, type Interruption } from './replies';
 import { recoverFromRestore } from './restore';
+
+/** The server still has the older ones. */
+async function trimInbox({ cache }: Replica): Promise<void> {
+  const inbox = cache.list('notification');
+  if (inbox.length <= LIMITS.inbox) return;
+  const older = inbox.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)).slice(LIMITS.inbox);
+  await cache.forget(
+    'notification',
+    older.map(({ id }) => id)
+  );
+}
 
 async function store(replica: Replica, page: Pull): Promise<void> {
   const { changes, cursor, more, reset, epoch, profile, now } = page;
@@ -16,6 +27,7 @@ async function store(replica: Replica, page: Pull): Promise<void> {
     await cache.clear(scope);
   }
   await replica.absorb(changes);
+  await trimInbox(replica);
   const syncedAt = more ? cache.position.syncedAt : device.now();
   const whole = cache.position.whole || !more;
   await cache.advance({ scope, epoch, cursor, whole, syncedAt, clock, appVersion: device.appVersion });

@@ -15,7 +15,7 @@ export interface CopiedFiles {
 
 const AT_ONCE = 16;
 
-/** A file is stored before its row commits and never removed after, so any moment's rows have all their files. */
+/** A file is stored before its row commits and outlives it by a month, so any moment's rows have all their files. */
 export async function fileKeysIn(db: Db): Promise<string[]> {
   const parts = await db.selectFrom('parts').select('fileKey').distinct().where('fileKey', 'is not', null).execute();
   return parts.flatMap(({ fileKey }) => (fileKey ? [fileKey, thumbnailKeyOf(fileKey)] : []));

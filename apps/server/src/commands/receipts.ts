@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { digestOf, refuse } from '@ovens/domain';
+import { daysBefore, digestOf, refuse, type Instant } from '@ovens/domain';
 import type { Sender } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
 import type { Schema } from '../shared/database/schema';
@@ -96,6 +96,22 @@ export class Receipts {
       .execute();
     const held = new Set(rows.map(({ keyHash }) => keyHash));
     return keys.filter((key) => held.has(hashOf(key)));
+  }
+
+  /**
+   * Deletes the receipts of keys that their sender will never use again. Only the sender can know that: a phone may send a
+   * request again after months. Today's receipts stay, because a delayed copy of their request may still be on its way.
+   */
+  async release(userId: string, keys: string[], now: Instant): Promise<void> {
+    if (!keys.length) return;
+    await this.database.write(({ db }) =>
+      db
+        .deleteFrom('receipts')
+        .where('userId', '=', userId)
+        .where('keyHash', 'in', keys.map(hashOf))
+        .where('createdAt', '<', daysBefore(now, 1))
+        .execute()
+    );
   }
 
   private seal({ key }: Sender, reply: object): string {

@@ -52,7 +52,7 @@ export class UnitWriter {
     const { file: after, events, notices } = effects;
     const { seqs, patches } = after ? await this.saveRecords(write, before, after) : { seqs: {}, patches: [] };
     if (after) await this.saveParts(write, before, after, fileKey);
-    if (before) await this.takeFromSight(write, before.unit, after?.unit);
+    if (before) await this.takeFromSight(write, before.unit, after?.unit, context);
     if (before && after && before.unit.model !== after.unit.model) await this.followModel(write, after.unit, context);
     await appendHistory(write, events);
     await deliverNotices(write, notices, context.actor, context.now);
@@ -113,19 +113,14 @@ export class UnitWriter {
   }
 
   /** A unit that was deleted, or moved to another dealer, leaves those who can no longer see it. */
-  private async takeFromSight(write: Write, before: Unit, after: Unit | undefined): Promise<void> {
+  private async takeFromSight(write: Write, before: Unit, after: Unit | undefined, { now }: Context): Promise<void> {
     const dealerKey = dealerKeyOf(before);
     const leftDealer = dealerKey !== null && dealerKey !== dealerKeyOf(after);
     if (after && !leftDealer) return;
     if (leftDealer) await recordRemoval(write, topic.dealer(dealerKey), 'unit', before.id);
-    await withdrawNotifications(
-      write,
-      'unitId',
-      before.id,
-      (reader) => after !== undefined && canSeeUnit(reader, after)
-    );
+    await withdrawNotifications(write, before.id, (reader) => after !== undefined && canSeeUnit(reader, after));
     if (after) return;
-    await deleteUnit(write.db, before);
+    await deleteUnit(write.db, before, now);
     await deleteRecipesOf(write, before.id);
     await recordRemoval(write, topic.staff, 'unit', before.id);
   }

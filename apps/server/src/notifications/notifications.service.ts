@@ -6,7 +6,7 @@ import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
-import { inboxOf, markRead } from '../store/notifications.repository';
+import { inboxOf, markRead, readMarkOf } from '../store/notifications.repository';
 
 @Injectable()
 export class NotificationsService {
@@ -20,7 +20,13 @@ export class NotificationsService {
     const [before] = readCursor(cursor, 'number') ?? [Number.MAX_SAFE_INTEGER];
     const rows = await inboxOf(this.database.reader, actor.id, before, limit + 1);
     const { items, nextCursor } = pageOf(rows, limit, ({ place }) => [place]);
-    return { items: items.map(({ doc }) => decode<Notification>(doc)), nextCursor };
+    const mark = await readMarkOf(this.database.reader, actor.id);
+    const notifications = items.map(({ place, doc }) => {
+      const notification = decode<Notification>(doc);
+      const isUnderMark = mark && place <= mark.readUpTo && !notification.readAt;
+      return isUnderMark ? { ...notification, readAt: mark.readAt } : notification;
+    });
+    return { items: notifications, nextCursor };
   }
 
   read(sender: Sender, ids?: string[]): Promise<object> {

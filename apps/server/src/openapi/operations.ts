@@ -27,6 +27,11 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'POST /me/password': { summary: 'Change your password', body: domain.changePasswordSchema, plain: true },
   'GET /sync': { summary: 'What changed in your scope since a cursor', query: domain.pullQuery },
   'POST /sync/receipts': { summary: 'Which of these keys were applied', body: domain.receiptsSchema, plain: true },
+  'POST /sync/receipts/release': {
+    summary: 'Let go of the receipts of keys that you will never send or ask about again',
+    body: domain.receiptsSchema,
+    plain: true
+  },
   'GET /events': {
     summary: 'A patch for each answer, and a poke whenever else a pull would bring something',
     gives: 'text/event-stream'

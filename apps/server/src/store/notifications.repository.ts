@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addressNotice, type Actor, type Instant, type Notice, type Notification } from '@ovens/domain';
+import { addressNotice, LIMITS, type Actor, type Instant, type Notice, type Notification } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import type { Db } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
@@ -34,16 +34,33 @@ export const inboxOf = (db: Db, userId: string, before: number, limit: number) =
     .limit(limit)
     .execute();
 
-export async function markRead(write: Write, userId: string, ids: string[] | undefined, readAt: Instant) {
-  if (ids?.length === 0) return;
-  const unread = await write.db
+/**
+ * How many of a person's newest notifications phones are told about. It is more than a phone keeps, because a phone
+ * cannot tell in which order those of one moment were made.
+ */
+export const LIVE_NOTIFICATIONS = 2 * LIMITS.inbox;
+
+/** The `place` after which a person's live notifications begin. */
+export async function liveInboxStart(db: Db, userId: string): Promise<number> {
+  const newestOfTheRest = await db
     .selectFrom('notifications')
-    .select(['id', 'doc'])
+    .select('place')
     .where('userId', '=', userId)
-    .where('unread', '=', 1)
-    .$if(ids !== undefined, (query) => query.where('id', 'in', ids ?? []))
-    .execute();
-  for (const { id, doc } of unread) {
+    .orderBy('place', 'desc')
+    .limit(1)
+    .offset(LIVE_NOTIFICATIONS)
+    .executeTakeFirst();
+  return newestOfTheRest?.place ?? 0;
+}
+
+export const readMarkOf = (db: Db, userId: string) =>
+  db.selectFrom('inboxes').select(['readUpTo', 'readAt']).where('userId', '=', userId).executeTakeFirst();
+
+const unreadOf = (db: Db, userId: string) =>
+  db.selectFrom('notifications').select(['id', 'doc']).where('userId', '=', userId).where('unread', '=', 1);
+
+async function markRows(write: Write, userId: string, rows: { id: string; doc: string }[], readAt: Instant) {
+  for (const { id, doc } of rows) {
     const read: Notification = { ...JSON.parse(doc), readAt };
     const row = { unread: 0, seq: write.nextSeq(), doc: JSON.stringify(read) };
     await write.db.updateTable('notifications').set(row).where('id', '=', id).execute();
@@ -51,18 +68,38 @@ export async function markRead(write: Write, userId: string, ids: string[] | und
   }
 }
 
-/** Takes back the notifications of one user, or about one unit, except from readers who may keep them. */
+/** With no ids, the live ones are marked each by itself, and however many came before them by one mark. */
+export async function markRead(write: Write, userId: string, ids: string[] | undefined, readAt: Instant) {
+  const { db } = write;
+  if (ids?.length === 0) return;
+  if (ids) return markRows(write, userId, await unreadOf(db, userId).where('id', 'in', ids).execute(), readAt);
+  const start = await liveInboxStart(db, userId);
+  await markRows(write, userId, await unreadOf(db, userId).where('place', '>', start).execute(), readAt);
+  if (start <= ((await readMarkOf(db, userId))?.readUpTo ?? 0)) return;
+  await db.deleteFrom('inboxes').where('userId', '=', userId).execute();
+  await db.insertInto('inboxes').values({ userId, readUpTo: start, readAt }).execute();
+}
+
+/** Takes back all of one person's notifications. Only the live ones can be on a phone, so only they leave a removal. */
+export async function emptyInbox(write: Write, userId: string): Promise<void> {
+  const { db } = write;
+  const own = db.selectFrom('notifications').select('id').where('userId', '=', userId);
+  const live = await own.orderBy('place', 'desc').limit(LIVE_NOTIFICATIONS).execute();
+  await db.deleteFrom('notifications').where('userId', '=', userId).execute();
+  for (const { id } of live) await recordRemoval(write, topic.user(userId), 'notification', id);
+}
+
+/** Takes back the notifications about one unit, except from readers who may keep them. */
 export async function withdrawNotifications(
   write: Write,
-  column: 'userId' | 'unitId',
-  value: string,
-  keeps: (reader: Pick<Actor, 'role' | 'dealerId'>) => boolean = () => false
+  unitId: string,
+  keeps: (reader: Pick<Actor, 'role' | 'dealerId'>) => boolean
 ): Promise<void> {
   const rows = await write.db
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'userId')
     .select(['notifications.id', 'userId', 'role', 'dealerId'])
-    .where(column, '=', value)
+    .where('unitId', '=', unitId)
     .execute();
   for (const { id, userId, ...reader } of rows) {
     if (keeps(reader)) continue;

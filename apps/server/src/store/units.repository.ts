@@ -3,6 +3,7 @@ import {
   parseTaskId,
   STAGES,
   taskIdOf,
+  type Instant,
   type Stage,
   type Task,
   type Unit,
@@ -12,6 +13,7 @@ import type { Write } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
 import type { Db, Stored } from '../shared/database/schema';
 import { unpackRows } from './checklists.repository';
+import { discardFiles, photosOfUnit } from './parts.repository';
 
 /** A unit's records, with the change counter's value for each, by id. */
 export interface StoredFile extends UnitFile {
@@ -99,7 +101,8 @@ export async function saveUnit(write: Write, before: Unit | undefined, unit: Uni
   return row.seq;
 }
 
-export async function deleteUnit(db: Db, unit: Unit): Promise<void> {
+export async function deleteUnit(db: Db, unit: Unit, now: Instant): Promise<void> {
+  await discardFiles(db, await photosOfUnit(db, unit.id), now);
   for (const table of ['tasks', 'parts', 'history', 'maintenance'] as const) {
     await db.deleteFrom(table).where('unitId', '=', unit.id).execute();
   }

@@ -29,7 +29,8 @@ type FeedTable = DocTable | 'users' | 'removals' | 'units' | 'tasks' | 'maintena
 
 /** The counter, and for each feed whether it can have anything. Every pull asks, so it is one statement. */
 export async function tablesMoved(db: Db, { after, later, userId, topics }: FeedFilter) {
-  const { rows } = await sql<Record<'seq' | FeedTable, number>>`select seq,
+  const { rows } = await sql<Record<'seq' | 'pruned' | FeedTable, number>>`select seq,
+    exists (select 1 from pruning where oldUpTo > ${later}) as pruned,
     exists (select 1 from settings where settings.seq > ${after}) as settings,
     exists (select 1 from templates where live = 1 and templates.seq > ${after}) as templates,
     exists (select 1 from recipes where recipes.seq > ${after}) as recipes,
@@ -46,11 +47,12 @@ export async function tablesMoved(db: Db, { after, later, userId, topics }: Feed
 }
 export type Moved = Awaited<ReturnType<typeof tablesMoved>>;
 
-export const lastOldNotification = (db: Db, { userId, since }: FeedFilter) =>
+export const lastOldNotification = (db: Db, { userId, since, after }: FeedFilter) =>
   db
     .selectFrom('notifications')
     .select('place')
     .where('userId', '=', userId)
+    .where('place', '>', after)
     .where(sql<string>`doc ->> '$.createdAt'`, '<', since)
     .orderBy('place', 'desc')
     .limit(1)

@@ -2,6 +2,7 @@ import { colleagueOf, scopeOf, type Actor, type PlainChange, type Instant, type 
 import { decode } from '../shared/database/docs';
 import type { Db } from '../shared/database/schema';
 import { topicsOf } from '../shared/events/topics';
+import { liveInboxStart } from '../store/notifications.repository';
 import { profileOf } from '../store/users.repository';
 import {
   changed,
@@ -41,10 +42,14 @@ async function unitFeeds(db: Db, filter: FeedFilter, moved: Moved): Promise<Feed
   return feeds.map((entries) => ({ limit: UNITS_A_PAGE, entries }));
 }
 
-/** Notifications are made in time order, so a new cache can start after the last that is too old for it. */
+/**
+ * A phone is sent only the live notifications, however many it has missed. They are made in time order, so a new cache
+ * can also start after the last that is too old for it.
+ */
 async function notificationsDue(db: Db, filter: FeedFilter) {
-  const { after, began } = filter;
-  const old = after < began ? await lastOldNotification(db, filter) : undefined;
+  const { began, userId } = filter;
+  const after = Math.max(filter.after, await liveInboxStart(db, userId));
+  const old = after < began ? await lastOldNotification(db, { ...filter, after }) : undefined;
   return changed.notifications(db, { ...filter, after: Math.max(after, Math.min(old?.place ?? 0, began)) });
 }
 
@@ -77,11 +82,15 @@ async function recordFeeds(db: Db, filter: FeedFilter, moved: Moved): Promise<Fe
   return feeds.map((entries) => ({ limit: RECORDS_A_PAGE, entries }));
 }
 
-/** Gives the counter as it stands too. Most pulls follow one answer, so only the tables that moved are read. */
-export async function readFeeds(db: Db, actor: Actor, window: Window): Promise<{ seq: number; feeds: Feed[] }> {
+/**
+ * Gives the counter as it stands too. Most pulls follow one answer, so only the tables that moved are read. Null means
+ * that removals in this window may have been pruned, so that it cannot bring a cache up to date.
+ */
+export async function readFeeds(db: Db, actor: Actor, window: Window): Promise<{ seq: number; feeds: Feed[] } | null> {
   const later = Math.max(window.after, window.began);
   const filter: FeedFilter = { ...window, ...scopeOf(actor), later, userId: actor.id, topics: topicsOf(actor) };
   const moved = await tablesMoved(db, filter);
+  if (moved.pruned) return null;
   return {
     seq: moved.seq,
     feeds: [...(await recordFeeds(db, filter, moved)), ...(await unitFeeds(db, filter, moved))]

@@ -18,6 +18,12 @@ export class SyncController {
     return this.sync.knownReceipts(profile, keys);
   }
 
+  @Post('sync/receipts/release')
+  @HttpCode(200)
+  release(@Who() profile: Profile, @ValidBody(receiptsSchema) { keys }: { keys: string[] }) {
+    return this.sync.releaseReceipts(profile, keys);
+  }
+
   @Get('units/:id/changes')
   unit(@Who() profile: Profile, @IsApp() isApp: boolean, @Param('id') id: string) {
     return this.sync.unit(profile, isApp, id);

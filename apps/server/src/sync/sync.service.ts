@@ -21,6 +21,12 @@ import type { Window } from './feeds.repository';
 
 type Position = Omit<Window, 'since'>;
 
+interface SyncPage {
+  changes: PlainChange[];
+  upTo: number;
+  more: boolean;
+}
+
 type Sent = { changes: Change[] | PlainChange[] };
 
 /** An app gets its tasks packed. Any other caller gets them whole. */
@@ -42,9 +48,11 @@ export class SyncService {
     const reset = madeFor !== owner || after > seq;
     const from: Position = reset ? { after: 0, began: seq } : { after, began };
 
-    let page = { changes: [] as PlainChange[], upTo: seq, more: false };
+    let page: SyncPage | null = { changes: [], upTo: seq, more: false };
     if (profile.role && from.after === seq) page.changes.push(await dashboardChange(reader, profile, seq));
     else if (profile.role) page = await this.database.snapshot((db) => this.page(db, profile, from));
+    // The phone was away for longer than removals are kept. It reloads its cache, which leaves its queue alone.
+    if (!page) return this.pull(profile, isApp);
     const { changes, upTo, more } = page;
     return {
       ...asSent(changes, isApp),
@@ -67,10 +75,17 @@ export class SyncService {
     return { known: await this.receipts.known(profile.id, keys) };
   }
 
+  async releaseReceipts(profile: Profile, keys: string[]): Promise<object> {
+    await this.receipts.release(profile.id, keys, this.clock.now());
+    return {};
+  }
+
   /** Ends where the first full feed ends, so nothing before the new cursor is left out. */
-  private async page(db: Db, profile: Profile, from: Position) {
+  private async page(db: Db, profile: Profile, from: Position): Promise<SyncPage | null> {
     const since = recentSince(this.clock.now());
-    const { seq, feeds } = await readFeeds(db, profile, { ...from, since });
+    const read = await readFeeds(db, profile, { ...from, since });
+    if (!read) return null;
+    const { seq, feeds } = read;
     const upTo = Math.min(seq, ...feeds.map(({ entries, limit }) => entries[limit - 1]?.seq ?? seq));
     const entries = feeds.flatMap((feed) => feed.entries).filter((entry) => entry.seq <= upTo);
 

@@ -21,7 +21,7 @@ import { Receipts } from '../commands/receipts';
 import type { Sender } from '../common/caller';
 import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Config } from '../config/config';
-import { withdrawNotifications } from '../store/notifications.repository';
+import { emptyInbox } from '../store/notifications.repository';
 import { Database, type Write } from '../shared/database/database';
 import { Mailer } from '../shared/mail/mailer';
 import { Secrets } from '../shared/secrets';
@@ -103,7 +103,7 @@ export class UsersService {
         pushToken
       });
       if (!active) await this.sessions.endAll(write, id, 'deactivated');
-      if (scopeKeyOf(saved) !== scopeKeyOf(account)) await withdrawNotifications(write, 'userId', id);
+      if (scopeKeyOf(saved) !== scopeKeyOf(account)) await emptyInbox(write, id);
       return userOf(saved);
     });
   }

@@ -23,6 +23,7 @@ export const ROUTES = {
   'POST /me/password': 'account',
   'GET /sync': 'account',
   'POST /sync/receipts': 'account',
+  'POST /sync/receipts/release': 'account',
   'GET /events': 'account',
   'POST /bad-news': 'account',
   'GET /dashboard': ROLES,

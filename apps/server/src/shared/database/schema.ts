@@ -84,6 +84,22 @@ export interface Schema extends QualityTables {
     seq: number;
     doc: string;
   };
+  /** Notifications up to this `place` count as read, whatever their rows say. */
+  inboxes: { userId: string; readUpTo: number; readAt: string };
+  /** The files of photos that no record names any more. They are deleted once no backup can still be copying them. */
+  discardedFiles: { fileKey: string; discardedAt: string };
+  /** One row, from the first pruning on. */
+  pruning: {
+    id: number;
+    ranAt: string;
+    /** The counter stood at `markedSeq` then. It becomes `oldUpTo` once that is long enough ago. */
+    markedAt: string;
+    markedSeq: number;
+    /** Removals and read notifications up to here may be gone, so a phone that is further behind starts afresh. */
+    oldUpTo: number;
+    /** Tasks written up to here have been searched for removed photos. */
+    sweptUpTo: number;
+  };
   receipts: {
     userId: string;
     keyHash: string;

@@ -63,7 +63,7 @@ async function remake(bytes: Buffer, name: string): Promise<Picture> {
   const upright = within(sharp(bytes, { autoOrient: true, failOn: 'error' }), FULL).timeout({
     seconds: DECODING_SECONDS
   });
-  const full = await (format === 'png' ? upright.png() : onWhite(upright).jpeg({ quality: 85 }))
+  const full = await (format === 'png' ? onWhite(upright).png() : onWhite(upright).jpeg({ quality: 85 }))
     .toBuffer()
     .catch(refuse);
   const thumbnail = await onWhite(within(sharp(full), THUMBNAIL))

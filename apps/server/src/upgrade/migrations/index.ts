@@ -7,6 +7,7 @@ import { register } from './0005-register';
 import { revisions } from './0006-revisions';
 import { claims } from './0007-claims';
 import { loads } from './0008-loads';
+import { pruning } from './0009-pruning';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -17,5 +18,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0005-register': register,
   '0006-revisions': revisions,
   '0007-claims': claims,
-  '0008-loads': loads
+  '0008-loads': loads,
+  '0009-pruning': pruning
 };
