@@ -8,6 +8,7 @@ export * from './claims';
 export * from './damage';
 export * from './ids';
 export * from './input';
+export * from './jobs';
 export * from './library/maintenance';
 export type { LibraryOutcome } from './library/outcome';
 export * from './library/recipes';

@@ -3,6 +3,7 @@ import {
   CLAIM_FIELDS,
   fieldsIn,
   fieldValuesOf,
+  jobOf,
   MAINTENANCE_FIELDS,
   photoIdsIn,
   RECIPE_FIELDS,
@@ -79,6 +80,28 @@ const EDIT_RULES: { [T in CommandType]: EditRule<T> } = {
     atSite: true,
     about: ({ file }, { id }) => file?.unit.openItems.find((item) => item.id === id)?.text
   },
+  correctOpenItem: {
+    atSite: true,
+    writes: ({ body }) => given(body, ['text']),
+    standing: ({ file }, { id }) =>
+      valuesIn(
+        file?.unit.openItems.find((item) => item.id === id),
+        ['text']
+      )
+  },
+  planVisit: {
+    writes: ({ body }) => given(body, ['visitOn', 'assigneeId']),
+    standing({ file }): Values {
+      const job = file && jobOf(file.unit);
+      return job?.stage ? { visitOn: job.day, assigneeId: job.assigneeId } : {};
+    }
+  },
+  planReturn: {
+    atSite: true,
+    writes: ({ body }) => given(body, ['returnBy', 'assigneeId']),
+    standing: ({ file }) => valuesIn(file?.unit.returnVisit, ['returnBy', 'assigneeId'])
+  },
+  mailCopy: { atSite: true },
   answer: {
     writes: ({ body }) =>
       Object.fromEntries(body.answers.flatMap(({ itemId, value }) => (value === undefined ? [] : [[itemId, value]]))),

@@ -20,6 +20,8 @@ const REASON_LOOK: Record<AttentionReason, { tone: Tone; icon: IconName }> = {
   claimUnacknowledged: { tone: 'warn', icon: 'email-alert-outline' },
   calibration: { tone: 'warn', icon: 'ruler-square-compass' },
   leftBehind: { tone: 'warn', icon: 'truck-remove-outline' },
+  returnVisit: { tone: 'warn', icon: 'calendar-clock' },
+  unsentCopy: { tone: 'warn', icon: 'email-alert-outline' },
   openItem: { tone: 'warn', icon: 'flag-outline' }
 };
 

@@ -28,7 +28,10 @@ export function useEditWords() {
     fuel,
     technicianId: nameOf,
     unitId: (unitId) => view.unit(unitId)?.serial,
+    assigneeId: nameOf,
     date: day,
+    visitOn: day,
+    returnBy: day,
     ...Object.fromEntries(CLAIM_STEPS.map((step) => [step, day])),
     recovered: decimal,
     amount: decimal,
@@ -74,6 +77,10 @@ export function useEditWords() {
     releaseHold: ({ body }, { about }) => [t('edits.releaseHold'), about, body.note],
     addOpenItem: ({ body }) => [t('edits.addOpenItem'), body.text],
     closeOpenItem: ({ body }, { about }) => [t('edits.closeOpenItem'), about, body.note],
+    correctOpenItem: (command) => [t('edits.correctOpenItem'), ...written(command)],
+    planVisit: (command) => [t('edits.planVisit'), ...written(command)],
+    planReturn: (command) => [t('edits.planReturn'), ...written(command)],
+    mailCopy: ({ body }) => [t('edits.mailCopy'), body.customerEmail],
     inspect: ({ body }, edit) => [
       t('edits.inspect'),
       // A draft that was overtaken may have no condition yet.

@@ -24,6 +24,8 @@ export const attention = {
       claimUnanswered: 'Carrier’s answer due',
       claimUnacknowledged: 'Claim not acknowledged',
       calibration: 'Calibration due',
+      returnVisit: 'Return visit',
+      unsentCopy: 'Certificate not emailed',
       openItem: 'Open item'
     }
   }

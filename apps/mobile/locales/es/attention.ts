@@ -26,6 +26,8 @@ export const attention: typeof english = {
       claimUnanswered: 'Falta respuesta del transportista',
       claimUnacknowledged: 'Falta el acuse de recibo',
       calibration: 'Vence la calibración',
+      returnVisit: 'Visita de regreso',
+      unsentCopy: 'Certificado sin enviar',
       openItem: 'Pendiente en el sitio'
     }
   }

@@ -84,6 +84,10 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'POST /holds/:id/release': { summary: 'Release a hold' },
   'POST /units/:id/open-items': { summary: 'Note a point left open at the site' },
   'POST /units/:id/open-items/:itemId/close': { summary: 'Close an open item' },
+  'PATCH /units/:id/open-items/:itemId': { summary: 'Correct an open item that no customer has signed for' },
+  'PATCH /units/:id/visit': { summary: 'Set the day and the technician of a job' },
+  'PATCH /units/:id/return-visit': { summary: 'Set the due day and the owner of a return visit' },
+  'POST /units/:id/customer-copy': { summary: 'Email the certificate to the customer' },
 
   'GET /tasks': { summary: 'A queue, oldest first', query: domain.tasksQuery },
   'GET /tasks/:id': { summary: 'A task, with its checklist, photos and attempts' },

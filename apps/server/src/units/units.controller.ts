@@ -82,4 +82,24 @@ export class UnitsController {
   closeOpenItem(@From() sender: Sender, @AsCommand('closeOpenItem') command: Command) {
     return this.commands.run(sender, command);
   }
+
+  @Patch('units/:id/open-items/:itemId')
+  correctOpenItem(@From() sender: Sender, @AsCommand('correctOpenItem') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
+  @Patch('units/:id/visit')
+  planVisit(@From() sender: Sender, @AsCommand('planVisit') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
+  @Patch('units/:id/return-visit')
+  planReturn(@From() sender: Sender, @AsCommand('planReturn') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
+  @Post('units/:id/customer-copy')
+  mailCopy(@From() sender: Sender, @AsCommand('mailCopy') command: Command) {
+    return this.commands.run(sender, command);
+  }
 }

@@ -9,6 +9,7 @@ import {
   type Finish,
   type Inspection,
   type LeftBehind,
+  type OpenItem,
   type Shipment,
   type Standing,
   type Task,
@@ -142,6 +143,19 @@ export const DAMAGE_CASE: FieldViews<DamageCase> = {
   at: everyone
 };
 
+const OPEN_ITEM: FieldViews<OpenItem> = {
+  id: everyone,
+  text: everyone,
+  formerTexts: everyone,
+  itemId: everyone,
+  comment: installers,
+  attachmentIds: everyone,
+  closed: everyone,
+  by: everyone,
+  doneAt: everyone,
+  at: everyone
+};
+
 export const UNIT: FieldViews<Unit> = {
   id: everyone,
   serial: everyone,
@@ -159,7 +173,10 @@ export const UNIT: FieldViews<Unit> = {
   releasedHolds: staff([]),
   held: everyone,
   damageCases: ownedBy(DAMAGE_CASE),
-  openItems: staff([]),
+  openItems: (items, reader) => (isStaff(reader) ? items.map((item) => viewFields(OPEN_ITEM, item, reader)) : []),
+  visitOn: staff(undefined),
+  returnVisit: staff(undefined),
+  plannedBy: staff(undefined),
   warrantyEndsOn: everyone,
   customerCopy: installers,
   tested: everyone,

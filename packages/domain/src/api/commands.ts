@@ -46,6 +46,31 @@ export const COMMANDS = {
     changes: 'unit',
     pathNames: 'unit'
   },
+  correctOpenItem: {
+    route: 'PATCH /units/:id/open-items/:itemId',
+    schema: input.correctOpenItemSchema,
+    changes: 'unit',
+    pathNames: 'unit'
+  },
+  planVisit: {
+    route: 'PATCH /units/:id/visit',
+    schema: input.planVisitSchema,
+    changes: 'unit',
+    pathNames: 'unit'
+  },
+  planReturn: {
+    route: 'PATCH /units/:id/return-visit',
+    schema: input.planReturnSchema,
+    changes: 'unit',
+    pathNames: 'unit'
+  },
+  mailCopy: {
+    route: 'POST /units/:id/customer-copy',
+    schema: input.mailCopySchema,
+    changes: 'unit',
+    pathNames: 'unit',
+    creates: true
+  },
   answer: { route: 'PATCH /tasks/:id/items', schema: input.answerSchema, changes: 'unit', pathNames: 'task' },
   editTask: { route: 'PATCH /tasks/:id', schema: input.editTaskSchema, changes: 'unit', pathNames: 'task' },
   assign: { route: 'POST /tasks/:id/assign', schema: input.assignSchema, changes: 'unit', pathNames: 'task' },

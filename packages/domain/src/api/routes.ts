@@ -58,6 +58,10 @@ export const ROUTES = {
   'POST /holds/:id/release': ADMIN,
   'POST /units/:id/open-items': FIELD,
   'POST /units/:id/open-items/:itemId/close': STAFF,
+  'PATCH /units/:id/open-items/:itemId': FIELD,
+  'PATCH /units/:id/visit': FIELD,
+  'PATCH /units/:id/return-visit': FIELD,
+  'POST /units/:id/customer-copy': FIELD,
 
   'GET /tasks': ROLES,
   'GET /tasks/:id': ROLES,

@@ -103,9 +103,9 @@ it('keeps an open item listed after sign-off, until it is closed', () => {
   const oven = new Oven().upTo('complete');
   oven.must('technician', 'addOpenItem', { id: 'u1' }, { id: 'o1', text: 'Rack missing' });
   must(oven, oven.fill('technician', 'commissioning') ?? oven.sign('commissioning'));
-  expect(told(oven, 'openItem', daysOn(90))).toEqual(['admin', 'technician']);
+  expect(told(oven, 'returnVisit', daysOn(90))).toEqual(['admin', 'technician']);
   oven.must('technician', 'closeOpenItem', { id: 'u1', itemId: 'o1' }, { note: 'Fitted' });
-  expect(told(oven, 'openItem')).toEqual([]);
+  expect(told(oven, 'returnVisit')).toEqual([]);
 });
 
 it('puts the gravest reason first, and within it the longest wait', () => {

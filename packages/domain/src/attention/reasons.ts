@@ -2,9 +2,11 @@ import { canOpen, canWork, isAdmin } from '../access';
 import { daysBefore, daysBetween } from '../calendar';
 import { claimDeadlines, lastStepOf, type ClaimDeadline } from '../claims';
 import { awaitsReinspection } from '../damage';
+import { stillOpen } from '../jobs';
 import { isLeftBehind } from '../loads';
 import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Day, type Hold, type Stage, type Unit } from '../model';
 import { instrumentsDue } from '../register';
+import { canPlan } from '../workflow/planning';
 import { countedStatus } from '../workflow/standing';
 import type { Concern, Reader, ReasonRule } from './concern';
 
@@ -115,12 +117,27 @@ function unsignedJob(unit: Unit, { actor, now }: Reader): OfUnit | undefined {
 }
 
 function openItems(unit: Unit, { actor }: Reader): OfUnit | undefined {
-  const [oldest, ...others] = unit.openItems.filter(({ closed }) => !closed);
-  if (!oldest) return undefined;
+  const [oldest, ...others] = stillOpen(unit);
+  if (!oldest || unit.returnVisit) return undefined;
   const begun = SITE_STAGES.filter((stage) => countedStatus(unit, stage));
   const stages = begun.length ? begun : SITE_STAGES;
   if (!stages.some((stage) => dealsWith(actor, unit, stage))) return undefined;
   return { since: oldest.doneAt, detail: oldest.text, others: others.length };
+}
+
+function returnVisit(unit: Unit, { actor }: Reader): OfUnit | undefined {
+  const [oldest, ...others] = stillOpen(unit);
+  const visit = unit.returnVisit;
+  if (!oldest || !visit || !canPlan(actor, visit)) return undefined;
+  return { since: visit.since, dueOn: visit.returnBy, detail: oldest.text, others: others.length };
+}
+
+function unsentCopy({ customerCopy: copy }: Unit, { actor, now }: Reader): OfUnit | undefined {
+  if (copy?.status !== 'failed' && copy?.status !== 'unsure') return undefined;
+  const isTheirs = isAdmin(actor) || copy.by.id === actor.id;
+  // The customer may have been given the certificate some other way, which nothing records.
+  const isRecent = copy.statusAt >= daysBefore(now, DAYS_MISSED);
+  return isTheirs && isRecent ? { since: copy.statusAt, detail: null } : undefined;
 }
 
 /** Testers are told too, since it is their next Pass that an overdue instrument stops. */
@@ -143,11 +160,13 @@ export const ATTENTION_REASONS = {
   failed: { rank: 40, find: rejectedIn('production') },
   payment: { rank: 50, find: rejectedIn('accounting') },
   unsigned: { rank: 60, find: eachUnit(unsignedJob) },
+  returnVisit: { rank: 65, find: eachUnit(returnVisit) },
   carrier: { rank: 70, find: eachUnit(untoldCarrier) },
   claimToFile: { rank: 71, find: claimDue('file', DAYS_TO_PREPARE, DAYS_MISSED) },
   claimUnanswered: { rank: 72, find: claimDue('answer', DAYS_TO_CHASE) },
   claimUnacknowledged: { rank: 73, find: claimDue('acknowledge', DAYS_TO_CHASE) },
   calibration: { rank: 75, find: calibrationsDue },
+  unsentCopy: { rank: 78, find: eachUnit(unsentCopy) },
   openItem: { rank: 80, find: eachUnit(openItems) }
 } satisfies Record<string, ReasonRule>;
 

@@ -271,6 +271,20 @@ export const claimSchema = form({
 });
 
 export const openItemSchema = form({ ...create, text: requiredText(LIMITS.paragraph), attachmentIds });
+export const correctOpenItemSchema = form({ ...write, was: valuesSeen(), text: requiredText(LIMITS.paragraph) });
+
+const plan = { ...write, was: valuesSeen(), assigneeId: id().nullable() };
+export const planVisitSchema = form({ ...plan, visitOn: optionalDay() });
+export const planReturnSchema = form({ ...plan, returnBy: day() });
+
+export const mailCopySchema = form({
+  ...create,
+  customerEmail: optionalEmail().required(REQUIRED),
+  groupId: id(),
+  groupSize: whole(1),
+  /** The id of the unit's `customerCopy` as its author saw it, or null if it had none. */
+  replaces: id().nullable()
+});
 
 const maintenanceExtras = { technicianId: id().nullable(), parts: optionalText(LIMITS.notes) };
 

@@ -108,8 +108,18 @@ export interface OpenItem extends Stamp {
   formerTexts?: string[];
   /** The checklist item whose No opened it. */
   itemId: string | null;
+  /** What was written beside that No. Only for technicians and admins. */
+  comment?: string;
   attachmentIds: string[];
   closed: (Stamp & { note: string }) | null;
+}
+
+/** The job that open items make once their oven is signed off. It ends with the last of them. */
+export interface ReturnVisit {
+  since: Instant;
+  returnBy: Day;
+  assigneeId: string | null;
+  assigneeName: string | null;
 }
 
 /**
@@ -170,6 +180,11 @@ export interface Unit {
   held?: true;
   damageCases: DamageCase[];
   openItems: OpenItem[];
+  /** The day on which its job is to be done. */
+  visitOn?: Day | null;
+  returnVisit?: ReturnVisit;
+  /** Who last set the day or the person of either visit. */
+  plannedBy?: Person;
   /** Fixed at sign-off. Null if the factory gave none. */
   warrantyEndsOn?: Day | null;
   /** Only for technicians and admins. */

@@ -12,7 +12,9 @@ import {
   type Unit
 } from '../model';
 import { sharedWithDealer } from '../damage';
+import { needsReturnVisit, returnVisitFrom } from '../jobs';
 import { lastEditorOf } from '../refusal';
+import { withEvidence } from '../workflow/open-items';
 import { stallOf } from '../workflow/stall';
 import { caseFromFormat1, kindOfReport, withOrderCheck } from './deliveries-1';
 
@@ -106,5 +108,10 @@ export function unitFromFormat1(
   const freight = shipment && { carrier: shipment.carrier, trackingNo: shipment.trackingNo };
   const delivery = unit.delivery && { ...unit.delivery, ...freight };
   const damageCases = unit.damageCases.map((damage) => caseFromFormat1(damage, unit, shipping, timeZone));
-  return { ...unit, stages, delivery, damageCases };
+  const openItems = unit.openItems.map((open) => withEvidence(open, tasks));
+  const signedOff = stages.commissioning?.finished;
+  const returnVisit = needsReturnVisit(unit)
+    ? returnVisitFrom(signedOff?.doneAt ?? unit.updatedAt, signedOff?.by ?? null, timeZone)
+    : undefined;
+  return { ...unit, stages, delivery, damageCases, openItems, ...(returnVisit && { returnVisit }) };
 }

@@ -2,6 +2,7 @@ import type { Body } from '../api/commands';
 import type { Day } from '../model';
 import { warrantyEnd } from '../warranty';
 import { requestCopy } from './customer-copy';
+import { timeAtSite } from './planning';
 import type { UnitUpdate } from './unit-update';
 
 interface Signing extends Pick<Body<'handover'>, 'customerEmail' | 'language' | 'groupId' | 'groupSize'> {
@@ -13,11 +14,7 @@ interface Signing extends Pick<Body<'handover'>, 'customerEmail' | 'language' | 
 
 /** What the customer was shown stands, even if the factory changed its terms while the phone had no signal. */
 function fixWarranty(update: UnitUpdate, shown: Day | null | undefined): void {
-  const { settings, now, made } = update.context;
-  const claimed = made?.reckonedAt ?? update.stamp.doneAt;
-  // A phone's clock may be wrong, and no oven is signed for before it has left or after its signature has arrived.
-  const isBelievable = claimed >= (update.unit.delivery?.dispatchedAt ?? claimed) && claimed <= now;
-  const byTheSettings = warrantyEnd(update.unit, settings, isBelievable ? claimed : now);
+  const byTheSettings = warrantyEnd(update.unit, update.context.settings, timeAtSite(update));
   const warrantyEndsOn = shown === undefined ? byTheSettings : shown;
   update.changeUnit({ warrantyEndsOn });
   if (warrantyEndsOn) update.log('warranty_fixed', { params: { day: warrantyEndsOn } });

@@ -6,14 +6,16 @@ import { answer } from './answers';
 import { assign } from './assignment';
 import { cratedAt, leftAt } from './believed-time';
 import { recordClaim } from './claims';
+import { mailCopy } from './customer-copy';
 import { decideDamage } from './damage-cases';
 import { handover } from './handover';
 import { hold, releaseHold, sendBack } from './holds';
 import { inspect } from './inspections';
 import { markLeftBehind } from './left-behind';
 import { recordsOfAttempt } from './lifecycle';
-import { addOpenItem, closeOpenItem } from './open-items';
+import { addOpenItem, closeOpenItem, correctOpenItem } from './open-items';
 import { attach, detach } from './photos';
+import { planReturn, planVisit } from './planning';
 import { editTask } from './task-edits';
 import type { UnitUpdate } from './unit-update';
 import { editUnit, setFuel } from './units';
@@ -62,7 +64,7 @@ const named = (id: string, records: { id: string }[]) => records.find((record) =
 export const theUnit = ({ actor, unit }: Pick<Aftermath, 'actor' | 'unit'>) => viewUnit(actor, unit);
 const theTask = ({ actor, unit, task }: Aftermath) => task && viewTaskWithPayment(actor, unit, task);
 const theHold = ({ id, unit }: Aftermath) => named(id, [...unit.holds, ...unit.releasedHolds]);
-const theOpenItem = ({ id, unit }: Aftermath) => named(id, unit.openItems);
+const theOpenItem = (aftermath: Aftermath) => named(aftermath.id, theUnit(aftermath).openItems);
 const theDamageCase = (aftermath: Aftermath) => named(aftermath.id, theUnit(aftermath).damageCases);
 const always = () => true;
 const sinceCreation = ({ unit }: UnitFile) => unit.createdAt;
@@ -89,6 +91,10 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   releaseHold: { apply: releaseHold, result: theHold },
   addOpenItem: { apply: addOpenItem, result: theOpenItem },
   closeOpenItem: { apply: closeOpenItem, result: theOpenItem },
+  correctOpenItem: { apply: correctOpenItem, result: theOpenItem },
+  planVisit: { apply: planVisit, result: theUnit },
+  planReturn: { apply: planReturn, result: theUnit },
+  mailCopy: { apply: mailCopy, result: ({ unit }) => unit.customerCopy },
   answer: { apply: onTask(answer), result: theTask, staysOnTask: always },
   editTask: {
     apply: onTask(editTask),

@@ -6,6 +6,8 @@ import { believedTime } from './believed-time';
 import { theUnit, UNIT_COMMAND_RULES, type ChangeType, type CommandRule } from './command-rules';
 import type { Context } from './context';
 import { liftLandedHolds, takeBadNews } from './news-holds';
+import { followOpenPoints } from './open-items';
+import { followVisits } from './planning';
 import { recordRefusal } from './refused';
 import { UnitUpdate, type Effects } from './unit-update';
 import { createUnit, deleteUnit } from './units';
@@ -45,6 +47,8 @@ function change(file: UnitFile, command: Command<ChangeType>, context: Context):
   const update = new UnitUpdate(file, dated, stepBefore ? believedTime(dated, stepBefore) : command.body.doneAt);
   ruleOf(command).apply(update, command);
   liftLandedHolds(update);
+  followOpenPoints(update);
+  followVisits(update);
   const refusal = update.declined;
   if (refusal) recordRefusal(update, command, refusal);
   return { ...update.finish(), refusal, partly: refusal !== null };

@@ -2,6 +2,7 @@ export { ACTION_RULES, categoriesOf, isClosed, isDispatched, takesAction } from 
 export { canBeAssigned } from './assignment';
 export { badNewsIn, damageNews, photoIdsIn } from './bad-news';
 export { stampOf, type Context } from './context';
+export { isOnItsWay, recordMailing } from './customer-copy';
 export * from './execute';
 export { fuelRequired, needsFuel } from './fuel';
 export { gateBlockers, type AtGate } from './gate';
@@ -9,7 +10,9 @@ export { handoverBlockers, voidReasons } from './handover';
 export { canSendBack } from './holds';
 export { hasChecklist, isFirstReport, reportGaps, signsOfDamage } from './inspections';
 export { followsSendBack, recordsOfAttempt } from './lifecycle';
+export { canCorrect } from './open-items';
 export { canDetach } from './photos';
+export { canPlan } from './planning';
 export { newerListFor, renewTest } from './refit';
 export { colleagueEntries, commentKeyOf, fieldValuesOf, valuesCovered, type ColleagueEntry } from './seen';
 export * from './standing';

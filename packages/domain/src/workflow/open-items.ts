@@ -1,6 +1,16 @@
+import { tasksIn } from '../access';
 import type { Command } from '../api/commands';
 import { isOpenPoint } from '../checklist';
-import { isSiteStage, type ChecklistItem, type OpenItem, type Stage } from '../model';
+import { withoutClash } from '../merge';
+import {
+  isSiteStage,
+  type ChecklistItem,
+  type OpenItem,
+  type Stage,
+  type Statement,
+  type Task,
+  type UnitFile
+} from '../model';
 import { notFound, refuse } from '../refusal';
 import type { UnitUpdate } from './unit-update';
 
@@ -25,6 +35,27 @@ export function trackOpenPoint(update: UnitUpdate, stage: Stage, item: Checklist
   }
 }
 
+/** An open item with the comment and photos of the No that opened it, if that is on one of these tasks. */
+export function withEvidence(open: OpenItem, tasks: readonly Pick<Task, 'items' | 'attachments'>[]): OpenItem {
+  if (open.closed || !open.itemId) return open;
+  for (const { items, attachments } of tasks) {
+    const item = items.find(({ id }) => id === open.itemId);
+    if (!item || !isOpenPoint(item)) continue;
+    const comment = item.comment ?? undefined;
+    const attachmentIds = attachments.filter(({ itemId }) => itemId === item.id).map(({ id }) => id);
+    const isSame = comment === open.comment && attachmentIds.join() === open.attachmentIds.join();
+    return isSame ? open : { ...open, comment, attachmentIds };
+  }
+  return open;
+}
+
+/** A comment or a photo may come before its No, or days after it. Whoever returns to the site needs both. */
+export function followOpenPoints(update: UnitUpdate): void {
+  const before = update.unit.openItems;
+  const openItems = before.map((open) => withEvidence(open, tasksIn(update)));
+  if (openItems.some((open, index) => open !== before[index])) update.changeUnit({ openItems });
+}
+
 export function addOpenItem(update: UnitUpdate, { id, body }: Command<'addOpenItem'>): void {
   const { openItems, stages } = update.unit;
   if (!stages.installation) throw refuse('not_reached', { stage: 'installation' });
@@ -44,4 +75,28 @@ export function closeOpenItem(update: UnitUpdate, { id, body: { note } }: Comman
   const closed = { ...update.stamp, note };
   update.changeUnit({ openItems: openItems.map((open) => (open === item ? { ...open, closed } : open)) });
   update.log('open_item_closed', { params: { label: item.text }, detail: note });
+}
+
+/** A typed item can be put right until a customer has signed under it. One from a checklist follows its answer. */
+export function canCorrect(file: UnitFile, item: OpenItem): boolean {
+  const isSigned = tasksIn(file)
+    .flatMap((task) => [task, ...task.attempts])
+    .some(({ handover }) => handover && handover.receivedAt >= item.at && wasShownIn(handover.statement, item));
+  return !item.closed && !item.itemId && !isSigned;
+}
+
+const wasShownIn = ({ openItems }: Statement, { text, formerTexts = [] }: OpenItem) =>
+  [text, ...formerTexts].some((wording) => openItems.includes(wording));
+
+export function correctOpenItem(update: UnitUpdate, { id, body: { text, was } }: Command<'correctOpenItem'>): void {
+  const { openItems } = update.unit;
+  const item = openItems.find((open) => open.id === id);
+  if (!item) throw notFound();
+  if (item.text === text) return;
+  if (item.closed) throw refuse('already_closed');
+  if (!canCorrect(update, item)) throw refuse(item.itemId ? 'open_item_answered' : 'open_item_signed');
+  withoutClash(item, { text }, was);
+  const corrected = { ...item, text, formerTexts: [...new Set([...(item.formerTexts ?? []), item.text])] };
+  update.changeUnit({ openItems: openItems.map((open) => (open === item ? corrected : open)) });
+  update.log('open_item_corrected', { params: { label: item.text }, detail: text });
 }

@@ -39,6 +39,13 @@ export const history = {
   gate_refused: 'Was stopped by the gate in {{stage}}',
   open_item_added: 'Added an open item',
   open_item_closed: 'Closed the open item “{{label}}”',
+  open_item_corrected: 'Corrected the open item “{{label}}”',
+  visit_planned: 'Set the visit day: {{day}}',
+  visit_unplanned: 'Took the visit day off',
+  return_planned: 'Planned the return visit, due {{day}}',
+  copy_sent: 'Had the certificate emailed to the customer',
+  copy_failed: 'Asked for the certificate to be emailed, and it could not be sent',
+  copy_unsure: 'Asked for the certificate to be emailed, and the mail server did not confirm it',
   warranty_fixed: 'Fixed the end of the warranty: {{day}}',
   news_landed: 'A hold lifted itself, because its news is now on the task',
   signature_void: 'Took a signature for {{stage}} that no longer matches the record'

@@ -22,6 +22,11 @@ export const notice = {
   held: '{{serial}} is on hold',
   released: '{{serial}}: a hold was released',
   sent_back: '{{serial}} was sent back to test',
+  visit_moved: '{{serial}}: the visit day has changed',
+  return_visit: '{{serial}} is signed off with open items, and needs a return visit',
+  return_planned: '{{serial}}: a return visit is planned for you',
+  copy_failed: '{{serial}}: the certificate could not be emailed to the customer',
+  copy_unsure: '{{serial}}: the certificate may not have reached the customer',
   warranty_differs: '{{serial}}: the customer signed for another warranty than the factory’s settings give',
   gate_refused: '{{serial}}: a hold stopped {{stage}}',
   signature_void: '{{serial}}: the record changed after the customer signed, so a new signature is needed'

@@ -186,6 +186,7 @@ export const term = {
     warrantyMonthsFromDispatch: 'Months from dispatch',
     servicePhone: 'Service phone number',
     customerEmail: 'Customer’s email',
+    assigneeId: 'Technician',
     visitOn: 'Visit day',
     returnBy: 'Due day',
     claimReference: 'Claim reference',

@@ -41,6 +41,13 @@ export const history: typeof english = {
   gate_refused: 'El control de {{stage}} le impidió continuar',
   open_item_added: 'Añadió un pendiente',
   open_item_closed: 'Cerró el pendiente «{{label}}»',
+  open_item_corrected: 'Corrigió el pendiente «{{label}}»',
+  visit_planned: 'Fijó el día de la visita: {{day}}',
+  visit_unplanned: 'Quitó el día de la visita',
+  return_planned: 'Planificó la visita de regreso, con plazo hasta el {{day}}',
+  copy_sent: 'Hizo enviar el certificado al cliente por correo',
+  copy_failed: 'Pidió enviar el certificado por correo, y no se pudo enviar',
+  copy_unsure: 'Pidió enviar el certificado por correo, y el servidor de correo no lo confirmó',
   warranty_fixed: 'Fijó el fin de la garantía: {{day}}',
   news_landed: 'Una retención se levantó sola, porque su aviso ya consta en la tarea',
   signature_void: 'Recogió una firma para {{stage}} que ya no coincide con el registro'

@@ -24,6 +24,11 @@ export const notice: typeof english = {
   held: '{{serial}} está retenido',
   released: '{{serial}}: se liberó una retención',
   sent_back: '{{serial}} se devolvió a pruebas',
+  visit_moved: '{{serial}}: cambió el día de la visita',
+  return_visit: '{{serial}} se firmó con pendientes y necesita una visita de regreso',
+  return_planned: '{{serial}}: tiene planificada una visita de regreso',
+  copy_failed: '{{serial}}: no se pudo enviar el certificado al cliente',
+  copy_unsure: '{{serial}}: puede que el certificado no haya llegado al cliente',
   warranty_differs: '{{serial}}: el cliente firmó una garantía distinta de la que dan los ajustes de la fábrica',
   gate_refused: '{{serial}}: una retención detuvo {{stage}}',
   signature_void: '{{serial}}: el registro cambió después de la firma del cliente; hace falta una nueva'

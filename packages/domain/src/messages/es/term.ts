@@ -188,6 +188,7 @@ export const term: typeof english = {
     warrantyMonthsFromDispatch: 'Meses desde el despacho',
     servicePhone: 'Teléfono de servicio técnico',
     customerEmail: 'Correo del cliente',
+    assigneeId: 'Técnico',
     visitOn: 'Día de la visita',
     returnBy: 'Fecha límite',
     claimReference: 'Referencia de la reclamación',
