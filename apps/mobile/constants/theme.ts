@@ -18,13 +18,15 @@ export const TARGET = { least: 48, main: 56 } as const;
 /** In dp. Those that end in `From` are the least widths at which a layout applies. */
 export const WIDTH = {
   form: 720,
+  buttons: 520,
   page: 1400,
   rail: 88,
   aside: 176,
   listPane: 320,
   railFrom: 600,
   twoPanesFrom: 800,
-  columnsFrom: 660
+  columnsFrom: 660,
+  denseHalvesFrom: 1080
 } as const;
 /** Text scaled beyond this counts as large. Bars that hold one line, such as the app bar, scale theirs no further. */
 export const BAR_FONT_SCALE = 1.3;
@@ -50,15 +52,17 @@ export function buildTheme(accent: Accent, dark: boolean): AppTheme {
     soft: ground(pick(92, 24)),
     onSoft: tone(pick(12, 92))
   });
+  // At full strength, a callout's ground on a dark page is louder than the words on it.
+  const quietInDark = (hex: string) => toneOf(palette(hex), palette(hex, dark ? 26 : undefined));
   const grey = palette(ACCENTS[accent], 5);
   const main = palette(ACCENTS[accent]);
-  const [primary, secondary] = [toneOf(main), toneOf(palette(ACCENTS[accent], 20))];
+  const [primary, secondary] = [quietInDark(ACCENTS[accent]), toneOf(palette(ACCENTS[accent], 20))];
   const tones = {
     neutral: toneOf(grey),
     info: primary,
     good: toneOf(palette('#1b7a3d'), palette('#1b7a3d', 22)),
-    warn: toneOf(palette('#b07800')),
-    bad: toneOf(palette('#c4281c'))
+    warn: quietInDark('#b07800'),
+    bad: quietInDark('#c4281c')
   };
   const [page, card, ink] = [grey(pick(96, 6)), grey(pick(100, 13)), grey(pick(8, 94))];
   return {

@@ -19,6 +19,8 @@ export function useWindowSize() {
     contentWidth,
     largeText: fontScale > BAR_FONT_SCALE,
     /** This screen has room for columns. Large text needs more room for the same words. */
-    wide: contentWidth >= WIDTH.columnsFrom * Math.max(1, fontScale)
+    wide: contentWidth >= WIDTH.columnsFrom * Math.max(1, fontScale),
+    /** Each of two columns has room for a checklist's dense rows. */
+    wideHalves: contentWidth >= WIDTH.denseHalvesFrom * Math.max(1, fontScale)
   };
 }

@@ -17,15 +17,29 @@ export const Row = ({ gap = 's', wrap, style, ...props }: ViewProps & { gap?: Ga
 /** Takes the room that its row has left. */
 export const Fill = ({ style, ...props }: ViewProps) => <View {...props} style={[styles.fill, style]} />;
 
+interface ColumnsProps {
+  /** The columns end level with each other, for cards that grow to fill them. */
+  level?: boolean;
+  children: ReactNode;
+}
+
 /** Puts its children side by side where the screen is wide, and one under another where it is not. */
-export function Columns({ children }: { children: ReactNode }) {
+export function Columns({ level, children }: ColumnsProps) {
   const { wide } = useWindowSize();
   return (
-    <Stack style={wide && styles.columns}>
+    <Stack style={wide && [styles.columns, level && styles.level]}>
       {Children.map(children, (column) => column && <View style={wide && styles.fill}>{column}</View>)}
     </Stack>
   );
 }
+
+/** A label with its value at the end of the line. A long value goes under the label rather than squeeze it. */
+export const Pair = ({ label, children }: { label: ReactNode; children?: ReactNode }) => (
+  <Row wrap style={styles.pair}>
+    <View style={styles.pairLabel}>{label}</View>
+    {children ? <View style={styles.pairValue}>{children}</View> : null}
+  </Row>
+);
 
 /** Paper draws a card's children in an inner view, so the styles that arrange them are passed on to that one. */
 export function Card({ style, children, ...props }: ViewProps) {
@@ -40,7 +54,7 @@ export function Card({ style, children, ...props }: ViewProps) {
 
 export function Heading({ children, aside }: { children: string; aside?: ReactNode }) {
   return (
-    <Row style={styles.heading}>
+    <Row wrap style={styles.heading}>
       <Text role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
         {children}
       </Text>
@@ -100,6 +114,10 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, padding: SPACE.l, gap: SPACE.m },
   cardContent: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  heading: { marginTop: SPACE.s, paddingHorizontal: SPACE.xs },
-  title: { flex: 1, fontWeight: '700' }
+  level: { alignItems: 'stretch' },
+  pair: { alignItems: 'flex-start', gap: 0, columnGap: SPACE.m },
+  pairLabel: { flexGrow: 1, flexBasis: '55%' },
+  pairValue: { maxWidth: '100%' },
+  heading: { marginTop: SPACE.s, gap: 0, columnGap: SPACE.s, paddingHorizontal: SPACE.xs },
+  title: { flexGrow: 1, flexBasis: '55%', fontWeight: '700' }
 });

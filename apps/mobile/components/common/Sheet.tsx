@@ -20,8 +20,10 @@ export interface SheetProps {
 /** A bottom sheet, within reach of one hand. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useWords();
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // A dark sheet over a dimmed dark page would have no edge.
+  const ground = { backgroundColor: colors.background, borderColor: dark ? colors.outline : colors.background };
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -31,7 +33,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           onPress={ignoringSecondTap(onClose)}
           style={[styles.outside, { minHeight: insets.top + SPACE.xl }]}
         />
-        <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, ground, { paddingBottom: insets.bottom }]}>
           <Row style={styles.head}>
             <Text
               role="heading"
@@ -68,10 +70,12 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: WIDTH.form,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: SPACE.xl,
     borderTopRightRadius: SPACE.xl
   },
   head: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.s },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, fontWeight: '600' },
   content: { padding: SPACE.l, paddingTop: SPACE.s, gap: SPACE.m }
 });

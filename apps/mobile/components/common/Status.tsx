@@ -49,7 +49,7 @@ export function Callout({ tone, title, body, icon, children }: CalloutProps) {
       <Row gap="m" style={styles.top}>
         <Icon name={icon ?? CALLOUT_ICON[tone]} color={onSoft} />
         <Fill>
-          <Text variant="titleMedium" style={{ color: onSoft }}>
+          <Text variant="titleMedium" style={[styles.title, { color: onSoft }]}>
             {title}
           </Text>
           {body ? (
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
   },
   shrink: { flexShrink: 1 },
   callout: { borderRadius: RADIUS, padding: SPACE.m },
+  title: { fontWeight: '600' },
   top: { alignItems: 'flex-start' }
 });

@@ -35,7 +35,7 @@ export function AttentionCard({ all, most }: { all: readonly Attention[]; most: 
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS, overflow: 'hidden' },
+  card: { flexGrow: 1, borderRadius: RADIUS, overflow: 'hidden' },
   head: {
     alignContent: 'center',
     minHeight: TARGET.least,
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     borderBottomWidth: 1
   },
-  title: { flexGrow: 1, fontWeight: '700' },
+  title: { flexGrow: 1, flexBasis: '45%', fontWeight: '700' },
   // The card's edge cuts off the last row's rule.
-  rows: { marginBottom: -1 }
+  rows: { flexGrow: 1, marginBottom: -1 }
 });

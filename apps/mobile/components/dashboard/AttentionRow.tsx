@@ -72,6 +72,7 @@ export function AttentionRow({ attention, lines = 1 }: { attention: Attention; l
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,

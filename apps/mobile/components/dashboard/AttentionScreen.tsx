@@ -7,15 +7,16 @@ import { useWords } from '@/hooks/useWords';
 import { AttentionRow } from './AttentionRow';
 import { useAttention } from './useAttention';
 
-/** Filters for a list shorter than this would take more room than they save. */
-const FILTERS_FROM = 12;
+/** For a shorter list, or one with fewer rows to a reason, filters would take more room than they save. */
+const FILTERS_FROM = { rows: 12, rowsPerReason: 3 };
 
 export function AttentionScreen() {
   const { t, count } = useWords();
   const all = useAttention();
   const [chosen, choose] = useState<AttentionReason | null>(null);
   const reasons = [...new Set(all.map(({ reason }) => reason))];
-  const filtered = reasons.length > 1 && all.length >= FILTERS_FROM;
+  const filtered =
+    reasons.length > 1 && all.length >= Math.max(FILTERS_FROM.rows, FILTERS_FROM.rowsPerReason * reasons.length);
   // Once the last row of the chosen reason has been dealt with, the list shows them all again.
   const filter = reasons.find((reason) => filtered && reason === chosen) ?? null;
   const rowsOf = (only: AttentionReason | null) => all.filter(({ reason }) => !only || reason === only);

@@ -62,7 +62,7 @@ function Dashboard() {
     >
       <Setbacks />
       {!counts.length && <Callout tone="warn" title={t('dashboard.noDealer')} />}
-      <Columns>
+      <Columns level>
         {attention.length > 0 && <AttentionCard all={attention} most={most} />}
         {loaded && counts.length > 0 && <StageChart stages={counts} />}
       </Columns>

@@ -75,13 +75,13 @@ function StageTouch({ counts, style, children }: { counts: StageCounts; style: V
   );
 }
 
-function Figure({ counts, status }: { counts: StageCounts; status: Status }) {
+function Figure({ counts, status, large }: { counts: StageCounts; status: Status; large?: boolean }) {
   const { count } = useWords();
   const { tones, colors } = useAppTheme();
   const open = OPEN.includes(status);
   const color = open && counts[status] ? tones[STATE_LOOK[status].tone].strong : colors.onSurfaceVariant;
   return (
-    <Mono size={open ? 16 : 14} color={color}>
+    <Mono size={open ? (large ? 28 : 16) : 14} color={color}>
       {count(counts[status])}
     </Mono>
   );
@@ -139,7 +139,7 @@ function StageTiles({ stages, scale }: { stages: readonly StageCounts[]; scale: 
   );
 }
 
-function StageRow({ counts, scale }: StageProps) {
+function StageRow({ counts, scale, large }: StageProps & { large: boolean }) {
   const { term } = useWords();
   const column = useColumnStyle();
   const { stage } = counts;
@@ -152,7 +152,7 @@ function StageRow({ counts, scale }: StageProps) {
         <Row style={styles.columns}>
           {COLUMNS.map((status) => (
             <View key={status} style={column}>
-              <Figure counts={counts} status={status} />
+              <Figure counts={counts} status={status} large={large} />
             </View>
           ))}
         </Row>
@@ -166,6 +166,8 @@ function StageTable({ stages, scale }: { stages: readonly StageCounts[]; scale: 
   const { term } = useWords();
   const { colors } = useAppTheme();
   const column = useColumnStyle();
+  const { contentWidth } = useWindowSize();
+  const large = contentWidth >= ROOMY_FROM && stages.length <= 2;
   const onlyStage = stages.length === 1 ? stages[0]?.stage : undefined;
   return (
     <>
@@ -180,7 +182,7 @@ function StageTable({ stages, scale }: { stages: readonly StageCounts[]; scale: 
         ))}
       </Row>
       {stages.map((counts) => (
-        <StageRow key={counts.stage} counts={counts} scale={scale} />
+        <StageRow key={counts.stage} counts={counts} scale={scale} large={large} />
       ))}
     </>
   );
@@ -200,7 +202,7 @@ export function StageChart({ stages }: { stages: readonly StageCounts[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS, overflow: 'hidden' },
+  card: { flexGrow: 1, borderRadius: RADIUS, overflow: 'hidden' },
   legend: { alignItems: 'flex-start', paddingVertical: 6, paddingHorizontal: SPACE.s },
   status: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
   stage: {
@@ -212,7 +214,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1
   },
   line: { gap: 0 },
-  whole: { width: '100%' },
+  whole: { width: '100%', flexGrow: 1 },
   half: { width: '50%', gap: 0 },
   tiles: { gap: 0, alignItems: 'stretch' },
   tileName: { fontWeight: '700', lineHeight: 17 },

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Fill, Icon, Muted, Row, Stack, Touch } from '@/components/common';
-import { SPACE, TARGET, useAppTheme, type Tone } from '@/constants/theme';
+import { BAR_FONT_SCALE, SPACE, TARGET, useAppTheme, type Tone } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { FieldNote } from './Input';
 
 export interface Option<T> {
@@ -34,16 +35,27 @@ interface ChipProps extends Omit<Option<unknown>, 'value'> {
 /** Paper's chip cannot tell a browser's screen reader that it is the chosen one, and cuts a long label short. */
 export function Chip({ role, label, tone = 'info', chosen, look = 'field', onPress }: ChipProps) {
   const { tones, colors, card } = useAppTheme();
+  const { wide } = useWindowSize();
   const { strong, onStrong } = tones[tone];
   const ground = { backgroundColor: chosen ? strong : card, borderColor: chosen ? strong : colors.outline };
   const color = chosen ? onStrong : colors.onSurface;
   const box = chosen ? 'checkbox-marked' : 'checkbox-blank-outline';
   // A tick would widen the chosen filter, and move the others to other lines.
   const icon = role === 'checkbox' ? box : chosen && look !== 'filter' && 'check';
+  const tight = look === 'filter' && !wide;
   return (
-    <Touch role={role} aria-checked={chosen} onPress={onPress} style={[styles.chip, ground, styles[look]]}>
+    <Touch
+      role={role}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.chip, ground, tight ? styles.tight : styles[look]]}
+    >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="labelLarge" style={[styles.label, { color }]}>
+      <Text
+        variant="labelLarge"
+        maxFontSizeMultiplier={tight ? BAR_FONT_SCALE : undefined}
+        style={[styles.label, tight && styles.tightLabel, { color }]}
+      >
         {label}
       </Text>
     </Touch>
@@ -123,8 +135,11 @@ const styles = StyleSheet.create({
     maxWidth: '100%'
   },
   field: {},
-  filter: { paddingHorizontal: SPACE.s },
-  bare: { flexGrow: 1, minHeight: TARGET.main },
+  filter: {},
+  // A queue's five filters fill one line of a 360 dp phone, and the eight of Units two.
+  tight: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  tightLabel: { fontSize: 13, letterSpacing: 0 },
+  bare: { flexGrow: 1, flexBasis: '40%', minHeight: TARGET.main },
   label: { flexShrink: 1, fontSize: 15 },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m }
 });

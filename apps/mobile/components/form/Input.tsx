@@ -1,8 +1,9 @@
 import type { Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
-import { forgetLastTap } from '@/components/common';
+import { forgetLastTap, Muted } from '@/components/common';
 import { SPACE, useAppTheme } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 
 export function FieldNote({ error, hint }: { error?: string | null; hint?: string | null }) {
   const { colors } = useAppTheme();
@@ -32,11 +33,14 @@ export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck
 
 export function Input({ label, bare, error, hint, style, ...props }: InputProps) {
   const { card } = useAppTheme();
+  // Paper's floating label keeps to one line, which large text outgrows.
+  const labelAbove = useWindowSize().largeText && !bare;
   return (
     <View>
+      {labelAbove && <Muted>{label}</Muted>}
       <TextInput
         mode="outlined"
-        label={bare ? undefined : label}
+        label={bare || labelAbove ? undefined : label}
         aria-label={label}
         aria-invalid={Boolean(error)}
         error={Boolean(error)}

@@ -16,7 +16,7 @@ export function LoadRow({ load, namesDealer }: { load: Load; namesDealer: boolea
       mono
       href={`/load/${load.id}`}
       title={load.trackingNo}
-      facts={[load.carrier, namesDealer && load.dealerId]}
+      facts={[load.carrier, namesDealer && load.dealerId, null]}
       status={
         <Tag tone="info" icon="truck-outline">
           {awaited < total ? t('load.awaited', { awaited, total }) : t('load.ovens', { count: total })}

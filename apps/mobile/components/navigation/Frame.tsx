@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack } from '@/components/common';
@@ -8,6 +8,8 @@ import { Header, type HeaderProps } from './Header';
 import { useIsInFront } from './panes';
 
 export interface FrameProps extends HeaderProps {
+  /** Keeps the content to one readable column, for a form or a page of prose. */
+  narrow?: boolean;
   /** Stays under the header while the rest scrolls. */
   pinned?: ReactNode;
   /** The screen's main actions, at the thumb. Wrap them in `Footer`. */
@@ -15,8 +17,10 @@ export interface FrameProps extends HeaderProps {
   children?: ReactNode;
 }
 
+const NarrowContext = createContext(false);
+
 /** What every screen has around its content. */
-export function Frame({ pinned, footer, children, ...header }: FrameProps) {
+export function Frame({ narrow = false, pinned, footer, children, ...header }: FrameProps) {
   const { colors } = useAppTheme();
   const { left, right } = useSafeAreaInsets();
   const inFront = useIsInFront();
@@ -27,27 +31,31 @@ export function Frame({ pinned, footer, children, ...header }: FrameProps) {
     >
       <Header {...header} />
       {pinned && (
-        <Stack gap="s" style={[page.full, styles.pinned]}>
+        <Stack gap="s" style={[narrow ? page.narrow : page.full, styles.pinned]}>
           {pinned}
         </Stack>
       )}
       {children}
-      {footer}
+      <NarrowContext value={narrow}>{footer}</NarrowContext>
     </View>
   );
 }
 
+/** Its buttons span a form's column. On a wide page they keep to the right. */
 export function Footer({ children, inTab }: { children: ReactNode; inTab?: boolean }) {
   const { card, colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
-  const { hasRail } = useWindowSize();
+  const { hasRail, wide } = useWindowSize();
+  const spans = useContext(NarrowContext) || !wide;
   const ground = { backgroundColor: card, borderColor: colors.outlineVariant, paddingBottom: bottom };
   // The tab bar keeps a tab's footer clear of the home bar. With the rail there is no tab bar to do that.
   return (
     <View style={inTab && !hasRail ? null : [styles.footer, ground]}>
-      <Row wrap style={[page.narrow, styles.buttons]}>
-        {children}
-      </Row>
+      <View style={spans ? page.narrow : page.full}>
+        <Row wrap style={[styles.buttons, !spans && styles.atRight]}>
+          {children}
+        </Row>
+      </View>
     </View>
   );
 }
@@ -64,5 +72,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   pinned: { paddingVertical: SPACE.xs },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
+  atRight: { alignSelf: 'flex-end', width: '100%', maxWidth: WIDTH.buttons },
   buttons: { paddingVertical: SPACE.s, alignItems: 'stretch' }
 });

@@ -112,12 +112,12 @@ export interface HeaderProps {
   mono?: boolean;
   /** The screen is a tab, so it shows the inbox and no Back button. */
   root?: boolean;
-  /** A search field, for a screen that is wide enough to have it beside the title. */
-  search?: ReactNode;
+  /** A search field or a meter, for a screen that is wide enough to have it beside the title. */
+  middle?: ReactNode;
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, mono, root, search, actions }: HeaderProps) {
+export function Header({ title, subtitle, mono, root, middle, actions }: HeaderProps) {
   const { t } = useWords();
   const { colors } = useAppTheme();
   const leave = useLeave();
@@ -132,7 +132,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
     <>
       <Appbar.Header style={{ backgroundColor: colors.background, height }}>
         {!root && <IconButton icon={besideList ? 'close' : 'arrow-left'} label={t('common.back')} onPress={leave} />}
-        <Fill style={[root && styles.indent, Boolean(search) && styles.whole]}>
+        <Fill style={[root && styles.indent, Boolean(middle) && styles.whole]}>
           <Text
             role="heading"
             aria-level={1}
@@ -154,7 +154,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
             </Text>
           )}
         </Fill>
-        {search && <Fill style={styles.search}>{search}</Fill>}
+        {middle && <Fill style={styles.middle}>{middle}</Fill>}
         {actions}
         {root && <InboxBell />}
         {!besideList && <SyncBadge />}
@@ -167,7 +167,7 @@ export function Header({ title, subtitle, mono, root, search, actions }: HeaderP
 const styles = StyleSheet.create({
   indent: { paddingLeft: SPACE.m },
   whole: { flexBasis: 'auto', flexShrink: 0 },
-  search: { flex: 2, maxWidth: 520, marginHorizontal: SPACE.s },
+  middle: { flex: 100, maxWidth: 520, marginHorizontal: SPACE.s },
   title: { fontWeight: '600' },
   mono: { fontFamily: MONO, fontSize: 19 },
   small: { fontSize: 14, lineHeight: 17 },

@@ -16,6 +16,8 @@ interface RowsProps<T> {
   renderItem: ListRenderItem<T>;
   /** The rows are `RecordRow`s, which touch each other. */
   dense?: boolean;
+  /** Keeps the list to one readable column. */
+  narrow?: boolean;
   empty?: ReactNode;
   /** Goes after the last row. `children` go before the first. */
   end?: ReactNode;
@@ -23,7 +25,7 @@ interface RowsProps<T> {
   children?: ReactNode;
 }
 
-function Rows<T>({ items, keyOf, renderItem, dense, empty, end, onEndReached, children }: RowsProps<T>) {
+function Rows<T>({ items, keyOf, renderItem, dense, narrow, empty, end, onEndReached, children }: RowsProps<T>) {
   const { sync } = useLink();
   const { bottom } = useSafeAreaInsets();
   const inFront = useIsInFront();
@@ -31,6 +33,7 @@ function Rows<T>({ items, keyOf, renderItem, dense, empty, end, onEndReached, ch
   const scrolledTo = useRef(0);
   const [refreshing, setRefreshing] = useState(false);
   const waiting = useQueue((queue) => !queue.loaded && !isOffline(queue));
+  const column = narrow ? page.narrow : page.full;
   const refresh = () => {
     setRefreshing(true);
     void sync().finally(() => setRefreshing(false));
@@ -44,10 +47,10 @@ function Rows<T>({ items, keyOf, renderItem, dense, empty, end, onEndReached, ch
       data={items}
       keyExtractor={keyOf}
       contentContainerStyle={dense ? undefined : styles.list}
-      renderItem={(row) => <View style={[page.full, dense ? styles.denseRow : styles.row]}>{renderItem(row)}</View>}
-      ListHeaderComponent={children ? <Stack style={[page.full, styles.row]}>{children}</Stack> : null}
-      ListEmptyComponent={<View style={page.full}>{waiting ? <Loading /> : empty}</View>}
-      ListFooterComponent={<Stack style={[page.full, { paddingBottom: bottom + SPACE.xl }]}>{end}</Stack>}
+      renderItem={(row) => <View style={[column, dense ? styles.denseRow : styles.row]}>{renderItem(row)}</View>}
+      ListHeaderComponent={children ? <Stack style={[column, styles.row]}>{children}</Stack> : null}
+      ListEmptyComponent={<View style={column}>{waiting ? <Loading /> : empty}</View>}
+      ListFooterComponent={<Stack style={[column, { paddingBottom: bottom + SPACE.xl }]}>{end}</Stack>}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
@@ -85,7 +88,8 @@ export function ListScreen<T>(props: ListScreenProps<T>) {
       subtitle={subtitle}
       mono={mono}
       root={root}
-      search={wide && search}
+      narrow={props.narrow}
+      middle={wide && search}
       actions={
         <>
           {wide && action && <Button mode="filled" compact {...action} />}

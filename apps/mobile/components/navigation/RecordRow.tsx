@@ -48,7 +48,7 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
     </Text>
   );
   const tags = (
-    <Row wrap gap="xs" style={[styles.tags, wide ? styles.tagColumn : styles.tagsBeside]}>
+    <Row wrap gap="xs" style={wide ? styles.tagColumn : styles.name}>
       {children}
       {status}
       {!wide && Boolean(third) && cell(third, [quiet, styles.third])}
@@ -69,7 +69,7 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
     </Row>
   ) : (
     <View style={styles.lines}>
-      <Row wrap>
+      <Row wrap style={styles.facts}>
         <View style={styles.name}>{name}</View>
         {tags}
       </Row>
@@ -117,12 +117,11 @@ const styles = StyleSheet.create({
   lines: { paddingVertical: SPACE.xs, gap: 2 },
   name: { maxWidth: '100%' },
   // Facts that do not fit side by side go one under the other, rather than have their words broken.
-  facts: { justifyContent: 'space-between', gap: 0, columnGap: SPACE.m },
-  third: { marginLeft: SPACE.xs },
-  shortColumn: { flex: 1, minWidth: 0 },
-  middleColumn: { flex: 1.3, minWidth: 0 },
+  facts: { justifyContent: 'space-between', gap: 0, columnGap: SPACE.s },
+  // Wide enough for any age, so that the tags before it line up from row to row.
+  third: { minWidth: 60, textAlign: 'right' },
+  shortColumn: { flex: 1.15, minWidth: 0 },
+  middleColumn: { flex: 1.7, minWidth: 0 },
   longColumn: { flex: 2, minWidth: 0 },
-  tags: { justifyContent: 'flex-end' },
-  tagColumn: { flex: 1.7, minWidth: 0 },
-  tagsBeside: { flexGrow: 1, flexShrink: 1 }
+  tagColumn: { flex: 1.8, minWidth: 0, justifyContent: 'flex-end' }
 });

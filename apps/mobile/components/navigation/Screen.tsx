@@ -15,8 +15,6 @@ const scrollStyles = Platform.select<Record<'frame' | 'content', object>>({
 });
 
 interface ScreenProps extends FrameProps {
-  /** Keeps the content to one readable column, for a form or a page of prose. */
-  narrow?: boolean;
   /** Stays beside the content while that scrolls. */
   aside?: ReactNode;
 }
@@ -27,7 +25,7 @@ export function Screen({ narrow, aside, children, ...frame }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <AnchorsContext value={anchors}>
-      <Frame {...frame}>
+      <Frame narrow={narrow} {...frame}>
         <View style={styles.panes}>
           {aside && (
             <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>

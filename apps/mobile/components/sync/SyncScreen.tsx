@@ -42,6 +42,7 @@ export function SyncScreen() {
   const waiting = useMemo(() => (queue.queued ? engine.waiting() : []), [engine, queue]);
   return (
     <ListScreen
+      narrow
       title={t('sync.title')}
       subtitle={syncedAt ? t('sync.lastSynced', { time: time(syncedAt) }) : t('sync.never')}
       items={waiting}
