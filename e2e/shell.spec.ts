@@ -105,13 +105,13 @@ it('draws only the rows near the window, none while hidden, and comes back to th
   expect(await rowsOf(admin).count()).toBeLessThan(50);
 });
 
-it('moves no row of a checklist when a hold arrives or the signal goes', async () => {
+it('moves no row of a checklist when a hold comes or goes, an edit is refused, or the signal goes', async () => {
   const oven = await factory.server.oven({ serial: 'SN-1' });
   const tester = await factory.phoneOf('production');
   await tester.openTask('Production', 'SN-1');
   const place = async () => (await tester.find('radio', 'Yes').boundingBox()).y;
   const before = await place();
-  await oven.hold('Recall');
+  const hold = await oven.hold('Recall');
   await tester.sees('On hold: Recall');
   expect(await place()).toBe(before);
   await tester.goOffline();
@@ -119,4 +119,20 @@ it('moves no row of a checklist when a hold arrives or the signal goes', async (
   expect(await place()).toBe(before);
   await tester.tap('Show');
   await tester.sees('Only an admin can release it');
+
+  const underHold = await place();
+  await ok(factory.server.admin.post(`/holds/${hold.id}/release`, { note: 'Not affected' }));
+  await tester.goOnline();
+  await tester.sees('Hold released');
+  expect(await place()).toBe(underHold);
+
+  await tester.goOffline();
+  await tester.answer('Insulation', 'Yes');
+  await ok(oven.act('production', 'fail', 'Dented'));
+  await ok(oven.act('production', 'retest', 'New panel'));
+  await tester.goOnline();
+  await tester.sees('Some edits were not applied');
+  await tester.seesNo('Your edit is kept on this device.');
+  await tester.tap('Show');
+  await tester.sees('Your edit is kept on this device.');
 });

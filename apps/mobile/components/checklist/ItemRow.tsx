@@ -10,19 +10,19 @@ import {
 } from '@ovens/domain';
 import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Button, Card, dotted, Fill, IconButton, Muted, Row, Stack, Tag } from '@/components/common';
+import { Button, Card, IconButton, Muted, Stack, Tag } from '@/components/common';
 import { TypedInput } from '@/components/form';
 import { AnswerTools } from '@/components/instruments/AnswerTools';
 import { Place, useIsCurrent } from '@/components/navigation';
 import { AddPhotos, PhotoStrip } from '@/components/photos';
 import { ClashAt } from '@/components/sync';
-import { SPACE, useAppTheme } from '@/constants/theme';
+import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { ColleagueLine } from './ColleagueLine';
 import { Comments } from './Comments';
 import { ITEM_VIEWS } from './kinds';
+import { Question } from './Question';
 import type { AnswerProps, ItemPhoto } from './types';
 import { useItemTyping } from './typing-stores';
 
@@ -54,7 +54,7 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, 
   const commentStore = useItemTyping(sink, item, 'comment');
   const comment = ownComment(item, userId)?.text;
   const [opened, setOpened] = useState(() => commentStore.get() !== undefined || comment !== undefined);
-  const { Control, tapped, control: controlGoes } = ITEM_VIEWS[item.kind];
+  const { Control, tapped, control: controlSize } = ITEM_VIEWS[item.kind];
   const { attach } = sink;
 
   const isOwn = ({ by }: { by?: Person | null }) => by?.id === userId;
@@ -73,10 +73,8 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, 
     : isCurrent
       ? colors.primary
       : 'transparent';
-  const beside = dense && controlGoes === 'beside';
-  const control = <Control item={item} sink={sink} dense={dense} moveOn={moveOn} />;
   const tools = <AnswerTools item={item} sink={sink} dense={dense} moveOn={moveOn} />;
-  const toolsBeside = beside && item.use === 'part';
+  const toolsFirst = dense && item.use === 'part';
   const needsPhoto = lacksPhoto(laidOut.item, shownPhotos);
   const takesPhotos = attach !== undefined && (detailed || item.photo === 'required');
 
@@ -95,18 +93,17 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, 
   return (
     <Place id={item.id} role="group" aria-label={item.label} tabIndex={-1} style={styles.place}>
       <Card style={[styles.card, dense && styles.dense, { borderColor: edge }]}>
-        <Row style={styles.head}>
-          <Fill>
-            <Text variant="titleMedium" style={dense ? styles.denseLabel : styles.label}>
-              {item.label}
-            </Text>
-            {(item.help || !item.required) && (
-              <Muted>{dotted(!item.required && t('checklist.optional'), item.help)}</Muted>
-            )}
-            {'taskId' in sink && <ColleagueLine item={item} comments={newComments} photos={newPhotos} />}
-          </Fill>
-          {toolsBeside && tools}
-          {beside && <View style={styles.control}>{control}</View>}
+        <View style={dense ? styles.beside : styles.under}>
+          <View style={dense ? styles.questionBeside : styles.question}>
+            <Question item={item} last={last} dense={dense}>
+              {'taskId' in sink && <ColleagueLine item={item} comments={newComments} photos={newPhotos} />}
+            </Question>
+          </View>
+          {toolsFirst && tools}
+          <View style={dense && styles[controlSize]}>
+            <Control item={item} sink={sink} dense={dense} moveOn={moveOn} />
+          </View>
+          {!toolsFirst && tools}
           {attach && (
             <View style={dense ? styles.moreDense : styles.more}>
               <IconButton
@@ -116,14 +113,7 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, 
               />
             </View>
           )}
-        </Row>
-        {last?.value != null && (
-          <Tag tone={isFailing(last) ? 'warn' : 'neutral'} icon="history">
-            {t(isFailing(last) ? 'checklist.lastFailed' : 'checklist.last', { value: answer(last) })}
-          </Tag>
-        )}
-        {!beside && control}
-        {!toolsBeside && tools}
+        </View>
         {'taskId' in sink && <ClashAt taskId={sink.taskId} place={item.id} />}
         {wasCorrected(laidOut.item) && (
           <Muted>
@@ -143,22 +133,24 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, 
             saved={comment ?? ''}
           />
         )}
-        <PhotoStrip photos={shownPhotos} removal={sink.removal} />
-        {(needsPhoto || takesPhotos) && (
-          <Stack gap="s" style={dense && styles.inLine}>
-            {needsPhoto && (
-              <View>
-                <Tag tone="warn" icon="camera">
-                  {t('checklist.photoRequired')}
-                </Tag>
-              </View>
+        {(needsPhoto || takesPhotos || shownPhotos.length > 0) && (
+          <View style={dense ? styles.beside : styles.under}>
+            {(needsPhoto || shownPhotos.length > 0) && (
+              <Stack gap="s" style={dense && styles.photosBeside}>
+                <PhotoStrip photos={shownPhotos} removal={sink.removal} />
+                {needsPhoto && (
+                  <Tag tone="warn" icon="camera">
+                    {t('checklist.photoRequired')}
+                  </Tag>
+                )}
+              </Stack>
             )}
             {takesPhotos && (
-              <View style={dense && styles.rest}>
+              <View style={dense && styles.slim}>
                 <AddPhotos onPhoto={(photo) => attach(photo, item)} />
               </View>
             )}
-          </Stack>
+          </View>
         )}
         {opened && (tapped || item.kind === 'timer' || isNotApplicable(item)) && laidOut.item.value !== null && (
           <Button
@@ -177,12 +169,21 @@ const styles = StyleSheet.create({
   /** The card's own edge shows where the focus is. */
   place: { outlineWidth: 0, outlineStyle: 'solid' },
   dense: { paddingVertical: SPACE.xs, paddingRight: SPACE.s, gap: SPACE.xs },
-  control: { width: '36%', minWidth: 240, maxWidth: 360 },
-  inLine: { flexDirection: 'row', alignItems: 'center' },
-  rest: { flex: 1 },
-  moreDense: { marginHorizontal: -SPACE.xs },
-  head: { alignItems: 'flex-start' },
-  denseLabel: { fontSize: 16, lineHeight: 20, letterSpacing: 0, paddingTop: SPACE.xs },
-  label: { fontSize: 17 },
-  more: { margin: -SPACE.s, marginLeft: 0 }
+  under: { gap: SPACE.s },
+  beside: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+    columnGap: SPACE.m,
+    paddingRight: TARGET.least
+  },
+  question: { paddingRight: TARGET.least },
+  questionBeside: { flexGrow: 1, flexBasis: 110 },
+  photosBeside: { flexGrow: 1, flexBasis: 160, alignSelf: 'center' },
+  slim: { width: '42%', minWidth: 264, maxWidth: 380 },
+  broad: { width: '58%', minWidth: 350, flexGrow: 1000 },
+  more: { position: 'absolute', top: -SPACE.s, right: -SPACE.s },
+  moreDense: { position: 'absolute', top: 0, right: -SPACE.xs }
 });

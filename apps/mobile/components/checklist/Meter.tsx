@@ -22,6 +22,7 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
   const { largeText } = useWindowSize();
   const progress = progressOf(items);
   const { answered, required } = tally(items);
+  const given = items.filter(({ value }) => value !== null).length;
   const failing = items.filter(isFailing).length;
   const waiting = inTheWay(items, photos);
   const [next] = waiting;
@@ -48,11 +49,16 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
           <Text variant="bodyMedium" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.words}>
             {dotted(
               required ? t('checklist.answered', { answered, required }) : t('checklist.noneRequired'),
+              !required && `${given} / ${items.length}`,
               failing > 0 && t('checklist.failing', { count: failing })
             )}
           </Text>
         </Row>
-        {required > 0 && <Bar share={progress / 100} tone={failing ? 'bad' : next ? 'info' : 'good'} height={8} />}
+        <Bar
+          share={required ? progress / 100 : given / items.length}
+          tone={failing ? 'bad' : next || !required ? 'info' : 'good'}
+          height={8}
+        />
       </Fill>
       {clash && (
         <Button
@@ -69,7 +75,7 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
 }
 
 const styles = StyleSheet.create({
-  meter: { minHeight: TARGET.main, paddingLeft: SPACE.xs },
+  meter: { minHeight: TARGET.least, paddingLeft: SPACE.xs },
   words: { flex: 1, minWidth: 0 },
   figure: { gap: SPACE.xs, minWidth: '40%' }
 });

@@ -41,7 +41,7 @@ function Option({ label, spoken, icon, tone, chosen, dense, width, onChoose }: O
       ]}
     >
       {icon && <Icon name={icon} size={dense ? 20 : undefined} color={chosen ? color : colors.outline} />}
-      <Text style={[styles.word, { color, fontSize: width === 'even' && !dense ? 20 : 17 }]}>{label}</Text>
+      <Text style={[styles.word, { color, fontSize: dense ? 16 : width === 'even' ? 20 : 17 }]}>{label}</Text>
     </Touch>
   );
 }
@@ -99,7 +99,7 @@ export function Choice(props: AnswerProps) {
   const { item, dense } = props;
   const give = useGive(props);
   return (
-    <Row wrap role="radiogroup" aria-label={item.label} style={styles.choices}>
+    <Row wrap role="radiogroup" aria-label={item.label} gap={dense ? 'xs' : 's'} style={styles.choices}>
       {item.options?.map(({ label }) => {
         const fails = wouldFail(item, label);
         return (

@@ -36,6 +36,7 @@ export function Readings(props: AnswerProps) {
   const typed = splitReadings(field.value);
   const texts = points.map((_, index) => typed[index] ?? '');
   const needed = readingsNeeded(item);
+  const isSigned = item.min == null || item.min < 0;
   const firstBlank = Math.max(0, texts.indexOf(''));
   const entry = useFieldAt(item.id);
   const inputs = useRef<(Focusable | null)[]>([]);
@@ -60,14 +61,14 @@ export function Readings(props: AnswerProps) {
   const spread = parsed && !isNotApplicable(judged) ? spreadOf(parsed) : null;
   const tooWide = Boolean(parsed && spread && isSpreadTooWide(parsed, item));
   return (
-    <Stack gap="s">
+    <Stack gap={dense ? 'xs' : 's'}>
       <Row wrap style={styles.points}>
         {points.map((point, index) => {
           const text = texts[index] ?? '';
           const reading = parseDecimal(text, point).value;
           const outside = reading !== undefined && isOutside(reading, item);
           return (
-            <Stack key={point} gap="xs" style={styles.point}>
+            <Stack key={point} gap="xs" style={[styles.point, dense && !isSigned && styles.densePoint]}>
               <Row gap="xs">
                 <Muted>{dotted(point, item.unit)}</Muted>
                 {outside && <Icon name="alert-octagon" size={16} color={tones.bad.strong} />}
@@ -120,12 +121,13 @@ export function Readings(props: AnswerProps) {
         </Fill>
         <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
       </Row>
-      <Judgement item={judged} />
+      <Judgement item={judged} dense={dense} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   points: { alignItems: 'flex-end' },
-  point: { flexGrow: 1, flexBasis: 108, maxWidth: 200 }
+  point: { flexGrow: 1, flexBasis: 108, maxWidth: 200 },
+  densePoint: { flexBasis: 76, gap: 0 }
 });

@@ -7,9 +7,9 @@ import {
   type ChecklistItem,
   type Statement
 } from '@ovens/domain';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { Card, dotted, Fill, Mono, Muted, Row, Stack, Tag } from '@/components/common';
+import { Card, dotted, Mono, Muted, Pair, Stack, Tag } from '@/components/common';
 import { PhotoStrip } from '@/components/photos';
 import { useWords } from '@/hooks/useWords';
 import { Comments } from './Comments';
@@ -27,20 +27,19 @@ function Recorded({ item, photos }: { item: ChecklistItem | StatedItem; photos: 
   const who = full?.doneAt && dotted(full.doneBy?.name, time(full.doneAt));
   return (
     <Stack gap="xs">
-      <Row gap="m" style={styles.line}>
-        <Fill>
-          <Text variant="bodyLarge">{item.label}</Text>
-          {under &&
-            answerLines(item).map(({ text }) => (
-              <Text key={text} variant="titleMedium">
-                {text}
-              </Text>
-            ))}
-          {limits && <Muted>{t('checklist.limits', { limits })}</Muted>}
-          {who && <Muted>{who}</Muted>}
-        </Fill>
-        {!under && <Mono size={17}>{answer(item)}</Mono>}
-      </Row>
+      <View>
+        <Pair label={<Text variant="bodyLarge">{item.label}</Text>}>
+          {!under && <Mono size={17}>{answer(item)}</Mono>}
+        </Pair>
+        {under &&
+          answerLines(item).map(({ text }) => (
+            <Text key={text} variant="titleMedium">
+              {text}
+            </Text>
+          ))}
+        {limits && <Muted>{t('checklist.limits', { limits })}</Muted>}
+        {who && <Muted>{who}</Muted>}
+      </View>
       {full && isFailing(full) && (
         <Tag tone="bad" icon="alert-octagon">
           {fault ? term('fault', fault) : t('checklist.failed')}
@@ -89,4 +88,4 @@ export function RecordedItems({
   ));
 }
 
-const styles = StyleSheet.create({ line: { alignItems: 'flex-start' }, title: { fontWeight: '700' } });
+const styles = StyleSheet.create({ title: { fontWeight: '700' } });

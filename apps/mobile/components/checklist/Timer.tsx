@@ -107,7 +107,7 @@ export function Timer(props: AnswerProps) {
         {button()}
         <NotApplicable item={item} dense={dense} onChoose={timing ? () => asking.show('na') : setNotApplicable} />
       </Row>
-      <Judgement item={item} />
+      <Judgement item={item} dense={dense} />
       {isOwedTime && <Muted>{t('timer.inDoubt')}</Muted>}
       {running?.uncertain && !isOwedTime && <Muted>{t('timer.uncertain')}</Muted>}
       {asking.shown && (

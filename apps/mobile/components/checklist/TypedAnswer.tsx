@@ -78,7 +78,7 @@ export function Reading(props: AnswerProps) {
         <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
       </Row>
       <FieldNote error={error} hint={hint} />
-      <Judgement item={{ ...item, value: parsed ?? null }} />
+      <Judgement item={{ ...item, value: parsed ?? null }} dense={dense} />
     </Stack>
   );
 }

@@ -10,18 +10,18 @@ interface ItemView {
   Control(props: AnswerProps): ReactNode;
   /** It is answered with a tap. So it needs a button to clear it, and a good answer has nothing in it to read. */
   tapped: boolean;
-  /** Where its control goes in a dense row. */
-  control: 'beside' | 'under';
+  /** How much of a dense row its control takes. A broad one goes under the label if both do not fit. */
+  control: 'slim' | 'broad';
   /** Where its value goes on a record: at the end of the label's line, or under the label. */
   recorded: 'beside' | 'under';
 }
 
 /** How each kind of checklist item is drawn. */
 export const ITEM_VIEWS: Record<ItemKind, ItemView> = {
-  bool: { Control: YesNo, tapped: true, control: 'beside', recorded: 'beside' },
-  number: { Control: Reading, tapped: false, control: 'beside', recorded: 'beside' },
-  text: { Control: TextAnswer, tapped: false, control: 'beside', recorded: 'under' },
-  choice: { Control: Choice, tapped: true, control: 'under', recorded: 'under' },
-  readings: { Control: Readings, tapped: false, control: 'under', recorded: 'under' },
-  timer: { Control: Timer, tapped: false, control: 'beside', recorded: 'beside' }
+  bool: { Control: YesNo, tapped: true, control: 'slim', recorded: 'beside' },
+  number: { Control: Reading, tapped: false, control: 'slim', recorded: 'beside' },
+  text: { Control: TextAnswer, tapped: false, control: 'slim', recorded: 'under' },
+  choice: { Control: Choice, tapped: true, control: 'broad', recorded: 'under' },
+  readings: { Control: Readings, tapped: false, control: 'broad', recorded: 'under' },
+  timer: { Control: Timer, tapped: false, control: 'slim', recorded: 'beside' }
 };

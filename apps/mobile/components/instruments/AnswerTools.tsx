@@ -1,9 +1,10 @@
 // The ways to answer an item about instruments or a part, other than by typing.
 import { entriesIn, lookUp, parseTaskId, tagsIn, tagsText, type Instant, type ItemUse } from '@ovens/domain';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { AnswerProps } from '@/components/checklist/types';
 import { useItemTyping } from '@/components/checklist/typing-stores';
-import { Button, IconButton, Row, useSheet } from '@/components/common';
+import { Button, IconButton, Row, Stack, useSheet } from '@/components/common';
 import { ScanSheet } from '@/components/scan/ScanSheet';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
@@ -67,16 +68,20 @@ function InstrumentTools(props: AnswerProps) {
   };
   return (
     <>
-      <Row wrap>
-        {entries.length > 0 && (
-          <Button grow icon="format-list-checks" label={t('instruments.pick')} onPress={() => sheet.show('pick')} />
+      <Stack gap="s" style={props.dense && styles.wholeLine}>
+        <Row wrap style={styles.buttons}>
+          {entries.length > 0 && (
+            <Button grow icon="format-list-checks" label={t('instruments.pick')} onPress={() => sheet.show('pick')} />
+          )}
+          <Button grow icon="qrcode-scan" label={t('instruments.scan')} onPress={() => sheet.show('scan')} />
+          {last && (
+            <Button grow icon="history" label={t('instruments.same')} caption={last} onPress={() => answer(last)} />
+          )}
+        </Row>
+        {entries.length > 0 && tags.length > 0 && (
+          <InstrumentsUsed stage={stage} instruments={tags.map((tag) => lookUp(tag, { entries, day }))} />
         )}
-        <Button grow icon="qrcode-scan" label={t('instruments.scan')} onPress={() => sheet.show('scan')} />
-      </Row>
-      {last && <Button icon="history" label={t('instruments.same')} caption={last} onPress={() => answer(last)} />}
-      {entries.length > 0 && tags.length > 0 && (
-        <InstrumentsUsed stage={stage} instruments={tags.map((tag) => lookUp(tag, { entries, day }))} />
-      )}
+      </Stack>
       {sheet.shown === 'pick' && <PickSheet tags={tags} onPicked={picked} />}
       {sheet.shown === 'scan' && (
         <ScanSheet
@@ -116,3 +121,5 @@ export function AnswerTools(props: AnswerProps) {
   const Tools = use && kind === 'text' ? TOOLS[use] : undefined;
   return Tools ? <Tools {...props} /> : null;
 }
+
+const styles = StyleSheet.create({ wholeLine: { width: '100%' }, buttons: { alignItems: 'stretch' } });

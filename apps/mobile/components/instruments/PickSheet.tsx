@@ -1,7 +1,7 @@
 import { byTag, matches, sameTag } from '@ovens/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Fill, Icon, Mono, Muted, Sheet, Touch } from '@/components/common';
+import { Button, Fill, Icon, Mono, Muted, Row, Sheet, Touch } from '@/components/common';
 import { SearchField } from '@/components/form';
 import { RADIUS, SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { useRecords } from '@/hooks/useRecords';
@@ -55,10 +55,12 @@ export function PickSheet({ tags, onPicked }: PickProps) {
               color={colors.primary}
             />
             <Fill>
-              <Mono size={16}>{tag}</Mono>
+              <Row wrap style={styles.head}>
+                <Mono size={16}>{tag}</Mono>
+                {instrument && <InstrumentTag instrument={instrument} />}
+              </Row>
               {instrument && <Muted>{instrument.name}</Muted>}
             </Fill>
-            {instrument && <InstrumentTag instrument={instrument} />}
           </Touch>
         ))}
       <Button mode="filled" label={t('common.done')} onPress={() => onPicked(picked)} />
@@ -67,6 +69,7 @@ export function PickSheet({ tags, onPicked }: PickProps) {
 }
 
 const styles = StyleSheet.create({
+  head: { justifyContent: 'space-between', gap: 0 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-export { ClashAt, clashesOn, placeOf } from './Clash';
+export { ClashAt, clashesOn, isClashOn, placeOf } from './Clash';
 export * from './Setbacks';
 export { useEditWords } from './useEditWords';
 export * from './WaitingTag';

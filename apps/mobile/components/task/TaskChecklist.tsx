@@ -1,4 +1,4 @@
-import { acceptsAnswers, isClosed, isWorkable } from '@ovens/domain';
+import { acceptsAnswers, isClosed, isFailing, isWorkable } from '@ovens/domain';
 import { useShallow } from 'zustand/react/shallow';
 import { Checklist, Meter, RecordedItems, SectionList } from '@/components/checklist';
 import { Card, Fact, Muted, Section } from '@/components/common';
@@ -23,12 +23,15 @@ export function TaskSections({ unitId, stage }: TaskProps) {
 }
 
 export function TaskChecklist({ besideLast, dense, ...props }: TaskProps & { besideLast?: boolean; dense?: boolean }) {
+  const { t } = useWords();
   const task = useTask(props.unitId, props.stage);
   const sink = useTaskSink(props);
   if (!task) return null;
   if (!acceptsAnswers(task)) {
+    const failing = task.items.filter(isFailing).map((item) => ({ ...item, section: t('task.failingItems') }));
     return (
       <>
+        <RecordedItems items={failing} photos={task.attachments} />
         {task.sealed && task.calibration && (
           <InstrumentsUsed instruments={task.calibration.instruments} stage={task.stage} />
         )}

@@ -1,10 +1,9 @@
 import type { Hold, Unit } from '@ovens/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Button, Icon, Row } from '@/components/common';
-import { useAnchors } from '@/components/navigation';
-import { SPACE, useAppTheme } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { Callout } from '@/components/common';
+import { Holds } from '@/components/unit';
+import { RADIUS, useAppTheme } from '@/constants/theme';
 import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 
@@ -19,35 +18,36 @@ export function useTaskHolds(unit: Unit, answering: boolean) {
   const lasting = useSettled(unit.holds, QUIET_HOLD_MS);
   const holds = unit.holds.filter(({ id, quiet }) => !quiet || lasting.some((hold) => hold.id === id));
   const [placed, setPlaced] = useState(holds);
-  const isPlaced = ({ id }: Hold) => !answering || placed.some((hold) => hold.id === id);
+  const isPlaced = ({ id }: Hold) => placed.some((hold) => hold.id === id);
+  if (!answering && (holds.length !== placed.length || !holds.every(isPlaced))) setPlaced(holds);
   return {
-    atTop: holds.filter(isPlaced),
+    /** While a checklist is open, these include any that have been released since. */
+    atTop: placed.map((hold) => holds.find(({ id }) => id === hold.id) ?? hold),
     arrived: holds.findLast((hold) => !isPlaced(hold)),
     place: () => setPlaced(holds)
   };
 }
 
-/** Stands above the task's buttons, where it covers the page and moves none of it. */
-export function ArrivedHold({ hold, onShow }: { hold: Hold; onShow(): void }) {
-  const { t, hold: reasonOf } = useWords();
-  const { soft, onSoft } = useAppTheme().tones.bad;
-  const anchors = useAnchors();
-  const show = () => {
-    onShow();
-    anchors.reveal('top');
-  };
+/** A hold that is released keeps its height, so that the rows below it stay where they are. */
+function KeptHold({ unit, hold }: { unit: Unit; hold: Hold }) {
+  const { t } = useWords();
+  const { soft } = useAppTheme().tones.good;
+  const [height, setHeight] = useState<number>();
+  const isOpen = unit.holds.some(({ id }) => id === hold.id);
   return (
-    <Row role="alert" gap="m" style={[styles.notice, { backgroundColor: soft }]}>
-      <Icon name="hand-back-right" color={onSoft} />
-      <Text variant="titleSmall" numberOfLines={3} style={[styles.reason, { color: onSoft }]}>
-        {t('holds.reason', { reason: reasonOf(hold) })}
-      </Text>
-      <Button mode="text" tone="bad" label={t('holds.show')} onPress={show} />
-    </Row>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={!isOpen && [styles.released, { minHeight: height, backgroundColor: soft }]}
+    >
+      <Holds unit={{ ...unit, held: undefined, holds: isOpen ? [hold] : [] }} />
+      {!isOpen && <Callout tone="good" title={t('edits.releaseHold')} />}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingVertical: SPACE.xs },
-  reason: { flex: 1 }
-});
+export function HoldsAtTop({ unit, holds, answering }: { unit: Unit; holds: Hold[]; answering: boolean }) {
+  if (!answering) return <Holds unit={{ ...unit, holds }} />;
+  return holds.map((hold) => <KeptHold key={hold.id} unit={unit} hold={hold} />);
+}
+
+const styles = StyleSheet.create({ released: { justifyContent: 'center', borderRadius: RADIUS } });

@@ -1,26 +1,30 @@
-import { acceptsAnswers, bySection, isStaff, parseTaskId } from '@ovens/domain';
+import { acceptsAnswers, bySection, isStaff, parseTaskId, taskIdOf } from '@ovens/domain';
 import { TypingScope } from '@/components/form';
 import { MissingScreen, Screen, useRecordId } from '@/components/navigation';
+import { Setbacks } from '@/components/sync';
 import { useOpenedUnit, useProfile, useTaskPart, useUnit } from '@/hooks/useRecords';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
+import { Arrival, useTaskSetback } from './Arrivals';
 import { Attempts } from './Attempts';
 import { STAGE_VIEWS, type Part, type PartProps } from './stages';
 import { TaskActions } from './TaskActions';
 import { TaskChecklist, TaskMeter, TaskNotes, TaskSections } from './TaskChecklist';
-import { ArrivedHold, useTaskHolds } from './TaskHolds';
+import { HoldsAtTop, useTaskHolds } from './TaskHolds';
 import { TaskMenu } from './TaskMenu';
 import { TaskSummary } from './TaskSummary';
 
 function Task({ unit, stage }: PartProps) {
-  const { t, term } = useWords();
+  const { t, term, hold: reasonOf } = useWords();
   const staff = isStaff(useProfile());
   const about = { unitId: unit.id, stage };
   const { above, below, records, subtitle, switchesUser } = STAGE_VIEWS[stage];
   const metered = useTaskPart(unit.id, stage, (task) => acceptsAnswers(task) && task.items.length > 0);
   const sectioned = useTaskPart(unit.id, stage, (task) => bySection(task.items).length > 1);
   const dense = useWindowSize().wide && metered;
-  const holds = useTaskHolds(unit, metered === true);
+  const answering = metered === true;
+  const holds = useTaskHolds(unit, answering);
+  const setback = useTaskSetback(unit, stage, answering);
   const draw = (parts: Part[]) => parts.map((Part, index) => <Part key={index} unit={unit} stage={stage} />);
   return (
     <TypingScope>
@@ -31,15 +35,26 @@ function Task({ unit, stage }: PartProps) {
         title={unit.serial}
         subtitle={subtitle ? t(subtitle) : term('stage', stage)}
         actions={staff && <TaskMenu unit={unit} stage={stage} switchesUser={switchesUser} />}
-        pinned={metered && <TaskMeter {...about} />}
+        middle={dense && <TaskMeter {...about} />}
+        pinned={metered && !dense && <TaskMeter {...about} />}
         footer={
           <>
-            {holds.arrived && <ArrivedHold hold={holds.arrived} onShow={holds.place} />}
+            {setback.arrived && <Arrival icon="cloud-alert" words={t('sync.badgeRefused')} onShow={setback.place} />}
+            {holds.arrived && (
+              <Arrival
+                icon="hand-back-right"
+                words={t('holds.reason', { reason: reasonOf(holds.arrived) })}
+                onShow={holds.place}
+              />
+            )}
             <TaskActions {...about} />
           </>
         }
       >
-        <TaskSummary unit={unit} stage={stage} holds={holds.atTop} />
+        <TaskSummary unit={unit} stage={stage}>
+          {setback.atTop && <Setbacks lane={unit.id} taskId={taskIdOf(unit.id, stage)} />}
+          <HoldsAtTop unit={unit} holds={holds.atTop} answering={answering} />
+        </TaskSummary>
         {draw(above)}
         <TaskChecklist {...about} besideLast={records === 'test'} dense={dense} />
         {staff && <TaskNotes {...about} />}

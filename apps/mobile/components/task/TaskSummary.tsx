@@ -1,15 +1,16 @@
-import { followsSendBack, STAGE_RULES, stateOf, taskIdOf, type Hold } from '@ovens/domain';
+import { followsSendBack, STAGE_RULES, stateOf } from '@ovens/domain';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Callout, dotted, Fill, Muted, Row, Stack, StateTag } from '@/components/common';
 import { Place } from '@/components/navigation';
-import { Setbacks, useDispatchWaits, WaitingTag } from '@/components/sync';
-import { Holds, useUnitLine } from '@/components/unit';
+import { useDispatchWaits, WaitingTag } from '@/components/sync';
+import { useUnitLine } from '@/components/unit';
 import { useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { STAGE_VIEWS, type PartProps } from './stages';
 
 /** The top of a task: where it stands, who has it or finished it, and whatever must not be missed. */
-export function TaskSummary({ unit, stage, holds }: PartProps & { holds: Hold[] }) {
+export function TaskSummary({ unit, stage, children }: PartProps & { children: ReactNode }) {
   const { t, term, time } = useWords();
   const line = useUnitLine();
   const dispatchWaits = useDispatchWaits(unit.id);
@@ -55,8 +56,7 @@ export function TaskSummary({ unit, stage, holds }: PartProps & { holds: Hold[] 
             hasStarterLimits && t('checklist.starterLimits')
           )}
         </Muted>
-        <Setbacks lane={unit.id} taskId={taskIdOf(unit.id, stage)} />
-        <Holds unit={{ ...unit, holds }} />
+        {children}
         {status === 'rejected' && <Callout tone="bad" title={term('state', state)} body={reason} />}
         {rework && status === 'in_progress' && (
           <Callout
