@@ -1,3 +1,4 @@
+import { loadIdOf } from '@ovens/domain';
 import axe from 'axe-core';
 import { ok, withFactory } from './support';
 
@@ -24,7 +25,7 @@ async function stock(server) {
 }
 
 /** Each screen's path, then the buttons that open its sheets. */
-function screens(ovens, readingKey) {
+function screens(ovens, readingKey, loadId) {
   const task = (name, stage) => `/task/${ovens[name].taskId(stage)}`;
   return [
     ['/', 'Scan a label'],
@@ -34,17 +35,10 @@ function screens(ovens, readingKey) {
     [`/deliveries?open=${ovens.damaged.taskId('shipping')}`],
     [`/queue/production?open=${ovens.failed.taskId('production')}`],
     ['/attention'],
-    ...[
-      '/recipes',
-      '/quality',
-      '/instruments',
-      '/recall',
-      '/deliveries',
-      '/jobs',
-      '/inbox',
-      '/sync',
-      '/switch-user'
-    ].map((path) => [path]),
+    ['/deliveries', 'Damage by carrier'],
+    ...['/recipes', '/quality', '/instruments', '/recall', '/jobs', '/inbox', '/sync', '/switch-user'].map((path) => [
+      path
+    ]),
     ...['/queue/production', '/unit/new', '/unit/import', '/recipe/new', '/tests?model=Deck 2'].map((path) => [path]),
     [`/readings?key=${readingKey}`],
     ['/admin', /^Factory settings/],
@@ -63,6 +57,7 @@ function screens(ovens, readingKey) {
     [task('confirm', 'shipping')],
     [task('damaged', 'shipping'), 'Decide', 'Record the claim'],
     [`/inspection/${ovens.dispatch.id}`],
+    [`/load/${loadId}`, 'Scan a label', 'Submit reports'],
     [task('deliver', 'installation'), 'Cannot proceed', 'Add an open item'],
     [task('complete', 'commissioning')],
     [`/handover/${ovens.complete.taskId('installation')}`],
@@ -101,6 +96,7 @@ it.each([
   const options = { colorScheme, viewport: { width, height: 800 } };
   const ovens = await stock(factory.server);
   const { readings } = await ok(factory.server.admin.get('/quality'));
+  const { dealerId, delivery } = await ovens.dispatch.unit();
   const problems = await problemsOn(await factory.phoneOf('nobody', options), 'no role');
   const stranger = await factory.blankPhone(options);
   for (const path of ['/sign-in', '/invite', '/setup']) {
@@ -111,7 +107,7 @@ it.each([
 
   const admin = await factory.phoneOf('admin', options);
   await admin.seesButton(/^Production: Pending 0, In progress 1/);
-  for (const [path, ...buttons] of screens(ovens, readings[0].key)) {
+  for (const [path, ...buttons] of screens(ovens, readings[0].key, loadIdOf(dealerId, delivery))) {
     await admin.go(path);
     problems.push(...(await problemsOn(admin, path)));
     for (const button of buttons) {

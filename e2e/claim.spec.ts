@@ -41,6 +41,7 @@ it('takes damage found after handover from the admin’s queue to a paid claim, 
   await admin.sees('999.50 USD');
   await admin.synced();
   await admin.go('/deliveries');
+  await admin.tap('Damage by carrier');
   await admin.sees('1250.75 USD claimed · 999.50 USD recovered');
 
   const dealer = await factory.phoneOf('dealer');

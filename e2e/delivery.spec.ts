@@ -62,6 +62,7 @@ it('shows the carrier figures changing as reports come in', async () => {
   await ok(oven.inspect());
   const shipper = await factory.phoneOf('shipping');
   await shipper.tab('Deliveries');
+  await shipper.tap('Damage by carrier');
   await shipper.sees('0 of 1');
   const { id } = await oven.photo('shipping', {}, 'dealer');
   await ok(oven.inspect({ condition: 'damaged', attachmentIds: [id] }));

@@ -9,7 +9,7 @@ import {
   type Unit
 } from '@ovens/domain';
 import { Text } from 'react-native-paper';
-import { Button, Callout, Card, dotted, Fact, Fill, Icon, Muted, Row, Tag, useSheet } from '@/components/common';
+import { Button, Callout, Card, dotted, Fact, Fill, Icon, Muted, Pair, Row, Tag, useSheet } from '@/components/common';
 import type { IconName } from '@/constants/states';
 import { useAppTheme, type Tone } from '@/constants/theme';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
@@ -46,9 +46,10 @@ function Line({ icon, tone, label, day }: { icon: IconName; tone: Tone; label: s
     <Row>
       <Icon name={icon} size={20} color={tones[tone].strong} />
       <Fill>
-        <Text variant="bodyLarge">{label}</Text>
+        <Pair label={<Text variant="bodyLarge">{label}</Text>}>
+          <Text variant="titleMedium">{day}</Text>
+        </Pair>
       </Fill>
-      <Text variant="titleSmall">{day}</Text>
     </Row>
   );
 }

@@ -11,7 +11,8 @@ import {
 } from '@ovens/domain';
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
-import { Button, Muted, Stack } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Fill, IconButton, Muted, Row, Stack } from '@/components/common';
 import { DayField, Field, FormSheet, VERBATIM, type Submitted } from '@/components/form';
 import { useProfile } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
@@ -29,16 +30,19 @@ function StepField({ name, hint }: { name: ClaimStep; hint?: string }) {
   const [{ value }, , { setValue }] = useField<string>(name);
   return (
     <Stack gap="xs">
-      <DayField name={name} />
-      {value ? (
-        <Button
-          mode="text"
-          label={t('claim.clearDay', { field: term('field', name).toLowerCase() })}
-          onPress={() => setValue('')}
-        />
-      ) : (
-        hint && <Muted>{hint}</Muted>
-      )}
+      <Row style={styles.day}>
+        <Fill>
+          <DayField name={name} />
+        </Fill>
+        {value ? (
+          <IconButton
+            icon="close"
+            label={t('claim.clearDay', { field: term('field', name).toLowerCase() })}
+            onPress={() => setValue('')}
+          />
+        ) : null}
+      </Row>
+      {!value && hint && <Muted>{hint}</Muted>}
     </Stack>
   );
 }
@@ -124,3 +128,5 @@ export function OutcomeSheet(props: SheetProps) {
     </ClaimForm>
   );
 }
+
+const styles = StyleSheet.create({ day: { alignItems: 'flex-end' } });

@@ -15,7 +15,7 @@ import { blankReport, itemsOf, reportKeyOf, reportTypingKeyOf, type Report } fro
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { Checklist, type Blocker, type DraftSink } from '@/components/checklist';
-import { Button, Callout, Card, dotted, Fact, Section } from '@/components/common';
+import { Button, Callout, Card, Columns, dotted, Fact, Section, Stack } from '@/components/common';
 import { Choices, Input, Toggle, TypingScope } from '@/components/form';
 import { DayInput } from '@/components/form/DayInput';
 import { LoadLink } from '@/components/load/LoadLinks';
@@ -27,6 +27,7 @@ import { useUnitLine } from '@/components/unit';
 import { useDraft } from '@/hooks/useDraft';
 import { useEngine, useOpenedUnit, useProfile, useTask, useUnit } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 import { useQueue } from '@/store/queue';
@@ -96,6 +97,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
   const save = useSave();
   const profile = useProfile();
   const line = useUnitLine();
+  const { wide, wideHalves: dense } = useWindowSize();
   const draft = useDraft(reportKeyOf(task), () => blankReport(newId(), task, likelyReportKind(unit, task)));
   const { update } = draft;
   // A draft that 1.0.0 kept does not say what kind it is.
@@ -150,7 +152,7 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
 
   return (
     <Screen
-      narrow
+      narrow={!wide}
       mono
       title={unit.serial}
       subtitle={t('inspection.title')}
@@ -165,72 +167,80 @@ function Inspection({ unit, task }: { unit: Unit; task: Task }) {
       <LoadLink unit={unit} />
       {isStaff(profile) && <Callout tone="info" title={t('inspection.filingFor')} />}
       {Boolean(task.inspections?.length) && <Callout tone="info" title={t('inspection.second')} />}
-      <Place id="scannedSerial">
-        <Card>
-          <Fact label={line(unit)}>
-            {dotted(
-              task.shipment?.carrier,
-              task.shipment?.trackingNo,
-              task.shipment?.pieces !== undefined && t('load.pieces', { count: task.shipment.pieces })
-            )}
-          </Fact>
-          <Choices
-            look="filter"
-            label={term('field', 'reportKind')}
-            options={[...new Set([...reportKindsFor(unit), kind])].map((value) => ({
-              value,
-              label: term('report', value)
-            }))}
-            value={kind}
-            onChange={(chosen) => set({ kind: chosen })}
-          />
-          <SerialCheck
-            label={t('inspection.scan')}
-            serial={unit.serial}
-            scanned={report.scannedSerial}
-            onScan={(scannedSerial) => set({ scannedSerial })}
-          />
-        </Card>
-      </Place>
-      <Checklist key={report.id} items={dockItems} photos={report.photos} sink={sink} />
-      <Condition
-        value={report.condition}
-        error={sign && !damaged ? reason(sign) : undefined}
-        onChange={(condition) => set({ condition })}
-      />
-      {aboutDamage && <DamageDetail unit={unit} report={report} update={update} />}
-      {kind === 'hidden' ? (
-        deliveryDay
-      ) : (
-        <Card>
-          <Toggle
-            label={t('inspection.opened')}
-            hint={t(report.crateOpened ? 'inspection.openedHint' : 'inspection.notOpenedHint')}
-            value={report.crateOpened}
-            onChange={(crateOpened) => set({ crateOpened })}
-          />
-        </Card>
-      )}
-      {furtherShown && <Checklist key={`${report.id}/further`} items={further} photos={report.photos} sink={sink} />}
-      {kind !== 'hidden' && (furtherShown || Boolean(report.deliveredOn)) && deliveryDay}
-      {!furtherShown && (
-        <Button icon="chevron-down" label={t('inspection.moreChecks')} onPress={() => setUnfolded(true)} />
-      )}
-      <Receiver key={`${report.id}/receiver`} signer={report} onChange={set} pad={pad}>
-        {!aboutDamage && (
-          <>
-            <Place id="notes">
-              <Input
-                multiline
-                label={term('field', 'notes')}
-                value={report.notes}
-                onChangeText={(notes) => set({ notes })}
+      <Columns>
+        <Stack>
+          <Place id="scannedSerial">
+            <Card>
+              <Fact label={line(unit)}>
+                {dotted(
+                  task.shipment?.carrier,
+                  task.shipment?.trackingNo,
+                  task.shipment?.pieces !== undefined && t('load.pieces', { count: task.shipment.pieces })
+                )}
+              </Fact>
+              <Choices
+                look="filter"
+                label={term('field', 'reportKind')}
+                options={[...new Set([...reportKindsFor(unit), kind])].map((value) => ({
+                  value,
+                  label: term('report', value)
+                }))}
+                value={kind}
+                onChange={(chosen) => set({ kind: chosen })}
               />
-            </Place>
-            <ReportPhotos report={report} update={update} />
-          </>
-        )}
-      </Receiver>
+              <SerialCheck
+                label={t('inspection.scan')}
+                serial={unit.serial}
+                scanned={report.scannedSerial}
+                onScan={(scannedSerial) => set({ scannedSerial })}
+              />
+            </Card>
+          </Place>
+          <Checklist key={report.id} items={dockItems} photos={report.photos} sink={sink} dense={dense} />
+        </Stack>
+        <Stack>
+          <Condition
+            value={report.condition}
+            error={sign && !damaged ? reason(sign) : undefined}
+            onChange={(condition) => set({ condition })}
+          />
+          {aboutDamage && <DamageDetail unit={unit} report={report} update={update} />}
+          {kind === 'hidden' ? (
+            deliveryDay
+          ) : (
+            <Card>
+              <Toggle
+                label={t('inspection.opened')}
+                hint={t(report.crateOpened ? 'inspection.openedHint' : 'inspection.notOpenedHint')}
+                value={report.crateOpened}
+                onChange={(crateOpened) => set({ crateOpened })}
+              />
+            </Card>
+          )}
+          {furtherShown && (
+            <Checklist key={`${report.id}/further`} items={further} photos={report.photos} sink={sink} dense={dense} />
+          )}
+          {kind !== 'hidden' && (furtherShown || Boolean(report.deliveredOn)) && deliveryDay}
+          {!furtherShown && (
+            <Button icon="chevron-down" label={t('inspection.moreChecks')} onPress={() => setUnfolded(true)} />
+          )}
+          <Receiver key={`${report.id}/receiver`} signer={report} onChange={set} pad={pad}>
+            {!aboutDamage && (
+              <>
+                <Place id="notes">
+                  <Input
+                    multiline
+                    label={term('field', 'notes')}
+                    value={report.notes}
+                    onChangeText={(notes) => set({ notes })}
+                  />
+                </Place>
+                <ReportPhotos report={report} update={update} />
+              </>
+            )}
+          </Receiver>
+        </Stack>
+      </Columns>
     </Screen>
   );
 }

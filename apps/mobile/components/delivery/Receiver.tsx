@@ -2,7 +2,7 @@ import type { Report } from '@ovens/sync';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Button, Card, Section } from '@/components/common';
 import { Input } from '@/components/form';
-import { Place } from '@/components/navigation';
+import { Place, useAnchors } from '@/components/navigation';
 import { SignaturePad, type Pad } from '@/components/photos';
 import { useWords } from '@/hooks/useWords';
 
@@ -20,6 +20,12 @@ interface ReceiverProps {
 export function Receiver({ signer: { receiverName, strokes }, onChange, pad, children }: ReceiverProps) {
   const { t, term } = useWords();
   const [signing, setSigning] = useState(strokes.length > 0);
+  const anchors = useAnchors();
+  const openPad = () => {
+    setSigning(true);
+    // The pad is the last thing on the page, so it would open below the edge of the screen.
+    requestAnimationFrame(() => anchors.moveTo('signatureId'));
+  };
   return (
     <Place id="receiverName">
       <Section title={t('inspection.receiver')}>
@@ -35,7 +41,7 @@ export function Receiver({ signer: { receiverName, strokes }, onChange, pad, chi
             {signing ? (
               <SignaturePad ref={pad} strokes={strokes} onChange={(drawn) => onChange({ strokes: drawn })} />
             ) : (
-              <Button icon="draw-pen" label={t('inspection.addSignature')} onPress={() => setSigning(true)} />
+              <Button icon="draw-pen" label={t('inspection.addSignature')} onPress={openPad} />
             )}
           </Place>
         </Card>

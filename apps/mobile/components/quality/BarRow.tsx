@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Bar, Fill, Icon, Row, Touch } from '@/components/common';
+import { Bar, Fill, Icon, Pair, Row, Touch } from '@/components/common';
 import { SPACE, type Tone } from '@/constants/theme';
 
 interface BarRowProps {
@@ -17,9 +17,10 @@ export function BarRow({ label, figure, share, tone, onPress }: BarRowProps) {
     <>
       <Row>
         <Fill>
-          <Text variant="bodyLarge">{label}</Text>
+          <Pair label={<Text variant="bodyLarge">{label}</Text>}>
+            <Text variant="bodyLarge">{figure}</Text>
+          </Pair>
         </Fill>
-        <Text variant="titleSmall">{figure}</Text>
         {onPress && <Icon name="chevron-right" size={20} />}
       </Row>
       <Bar share={share} tone={tone} />

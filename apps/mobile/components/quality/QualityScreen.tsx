@@ -2,7 +2,19 @@ import { totalYield, yieldPercent, type Period, type QualitySummary, type Yield 
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import { Button, Card, Columns, Entry, Mono, Muted, RemoteState, Row, Section, Stack } from '@/components/common';
+import {
+  Button,
+  Card,
+  Columns,
+  Entry,
+  Mono,
+  Muted,
+  RemoteState,
+  Section,
+  Stack,
+  Tool,
+  Tools
+} from '@/components/common';
 import { Choices, DayRange } from '@/components/form';
 import { Screen, useIsTab } from '@/components/navigation';
 import { useRemote } from '@/hooks/useRemote';
@@ -52,21 +64,24 @@ function Headline({ summary, period }: Figures) {
         </Text>
         <Muted>{sayPeriod(period, words)}</Muted>
       </Stack>
-      <Row wrap>
-        <Button
-          grow
-          icon="file-pdf-box"
-          label={t('audit.logPdf')}
-          onPress={() => documentService.testLog(period, 'pdf')}
-        />
-        <Button
-          grow
-          icon="file-export-outline"
-          label={t('audit.logCsv')}
-          onPress={() => documentService.testLog(period, 'csv')}
-        />
-      </Row>
     </Card>
+  );
+}
+
+/** What else can be done from here. The test log is of the period that is shown. */
+function QualityTools({ period }: { period: Period }) {
+  const { t } = useWords();
+  return (
+    <Tools>
+      <Tool icon="text-search" word={t('recall.title')} onPress={() => router.push('/recall')} />
+      <Tool icon="ruler-square-compass" word={t('instruments.title')} onPress={() => router.push('/instruments')} />
+      <Tool icon="file-pdf-box" word={t('audit.logPdf')} onPress={() => documentService.testLog(period, 'pdf')} />
+      <Tool
+        icon="file-export-outline"
+        word={t('audit.logCsv')}
+        onPress={() => documentService.testLog(period, 'csv')}
+      />
+    </Tools>
   );
 }
 
@@ -157,28 +172,11 @@ export function QualityScreen() {
         <Stack>
           {summary && <Headline summary={summary} period={period} />}
           {(!summary || query.isError) && <RemoteState query={query} />}
+          <QualityTools period={period} />
+          {summary && <Yields summary={summary} period={period} />}
         </Stack>
-        <Stack gap="s">
-          <Entry
-            icon="text-search"
-            title={t('recall.title')}
-            detail={t('recall.detail')}
-            onPress={() => router.push('/recall')}
-          />
-          <Entry
-            icon="ruler-square-compass"
-            title={t('instruments.title')}
-            detail={t('instruments.detail')}
-            onPress={() => router.push('/instruments')}
-          />
-        </Stack>
+        {summary && <Readings summary={summary} period={period} />}
       </Columns>
-      {summary && (
-        <Columns>
-          <Yields summary={summary} period={period} />
-          <Readings summary={summary} period={period} />
-        </Columns>
-      )}
     </Screen>
   );
 }

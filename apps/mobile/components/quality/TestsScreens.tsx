@@ -1,8 +1,7 @@
 import { taskIdOf, type Reading, type TestedUnit } from '@ovens/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-import { dotted, Empty, Entry, Muted, RemoteState, Tag } from '@/components/common';
-import { ListScreen } from '@/components/navigation';
+import { useLocalSearchParams } from 'expo-router';
+import { dotted, Empty, Muted, RemoteState, Tag } from '@/components/common';
+import { ListScreen, RecordRow } from '@/components/navigation';
 import { usePaged } from '@/hooks/usePaged';
 import { useRemote } from '@/hooks/useRemote';
 import { useWords } from '@/hooks/useWords';
@@ -12,30 +11,30 @@ import { ReadingChart } from './ReadingChart';
 
 const keyOf = ({ unitId, attempt }: TestedUnit) => `${unitId}/${attempt}`;
 
-function TestRow({
-  test,
-  good,
-  children,
-  limits
-}: {
+interface TestRowProps {
   test: TestedUnit;
   good: boolean;
+  /** The verdict or the reading. */
   children: string;
-  limits?: ReactNode;
-}) {
+  /** What a reading was held to, which can change from one revision to the next. */
+  limits?: string | null;
+}
+
+function TestRow({ test, good, children, limits }: TestRowProps) {
   const { t, time } = useWords();
+  const attempt = test.attempt > 1 && t('records.testNumber', { number: test.attempt });
   return (
-    <Entry
+    <RecordRow
       mono
+      href={`/task/${taskIdOf(test.unitId, 'production')}`}
       title={test.serial}
-      detail={dotted(test.model, t('records.testNumber', { number: test.attempt }), test.by.name, time(test.at))}
-      onPress={() => router.push(`/task/${taskIdOf(test.unitId, 'production')}`)}
-    >
-      <Tag tone={good ? 'good' : 'bad'} icon={good ? 'check-circle' : 'close-octagon'}>
-        {children}
-      </Tag>
-      {limits ? <Muted>{limits}</Muted> : null}
-    </Entry>
+      facts={[dotted(test.model, test.by.name, attempt), time(test.at), limits]}
+      status={
+        <Tag tone={good ? 'good' : 'bad'} icon={good ? 'check-circle' : 'close-octagon'}>
+          {children}
+        </Tag>
+      }
+    />
   );
 }
 
@@ -46,6 +45,7 @@ export function TestsScreen() {
   const { items, more, query } = usePaged(['tests', filter], (cursor) => reportService.attempts({ ...filter, cursor }));
   return (
     <ListScreen
+      dense
       title={t('quality.tests')}
       subtitle={title}
       items={items}
@@ -75,7 +75,8 @@ export function ReadingsScreen() {
   const { series = [] } = chart.data ?? {};
   return (
     <ListScreen<Reading>
-      title={t('quality.readings')}
+      dense
+      title={t('quality.readingsShort')}
       subtitle={title}
       items={items}
       keyOf={keyOf}

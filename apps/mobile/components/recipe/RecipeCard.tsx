@@ -1,12 +1,18 @@
 import type { Recipe } from '@ovens/domain';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Card, Icon, Mono, Muted, Row, Stack } from '@/components/common';
+import { Card, Fill, Icon, Mono, Muted, Row, Stack } from '@/components/common';
 import { useRecipeWords } from './useRecipeWords';
 
 export const Steps = ({ recipe }: { recipe: Recipe }) => (
-  <Stack gap="xs">
+  <Stack gap="s">
     {recipe.steps.map((step, index) => (
-      <Text key={index} variant="bodyLarge">{`${index + 1}. ${step}`}</Text>
+      <Row key={index} style={styles.step}>
+        <Text variant="bodyLarge" style={styles.strong}>{`${index + 1}.`}</Text>
+        <Fill>
+          <Text variant="bodyLarge">{step}</Text>
+        </Fill>
+      </Row>
     ))}
   </Stack>
 );
@@ -16,20 +22,24 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
   return (
     <Card>
       <Stack gap="xs">
-        <Text variant="titleMedium">{recipe.title}</Text>
+        <Text variant="titleLarge" style={styles.strong}>
+          {recipe.title}
+        </Text>
         <Muted>{ovens}</Muted>
       </Stack>
       <Row wrap gap="l">
         <Row gap="xs">
           <Icon name="thermometer" />
-          <Mono>{temperature}</Mono>
+          <Mono size={22}>{temperature}</Mono>
         </Row>
         <Row gap="xs">
           <Icon name="timer-outline" />
-          <Mono>{time}</Mono>
+          <Mono size={22}>{time}</Mono>
         </Row>
       </Row>
       <Steps recipe={recipe} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ step: { alignItems: 'flex-start' }, strong: { fontWeight: '600' } });

@@ -82,7 +82,7 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
         <Field name="serial" {...VERBATIM} hint={t('recipes.serialHint')} />
         <Field name="tempC" inputMode="decimal" />
         <Field name="minutes" inputMode="decimal" />
-        <Field name="steps" multiline hint={t('recipes.stepsHint')} />
+        <Field name="steps" multiline numberOfLines={7} hint={t('recipes.stepsHint')} />
         {recipe && (
           <DangerButton
             label={t('recipes.delete')}

@@ -1,7 +1,7 @@
 import { sayNotice } from '@ovens/domain';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { Empty, Entry, Tag } from '@/components/common';
+import { Empty, Entry, Muted, Tag } from '@/components/common';
 import { byTime, ListScreen } from '@/components/navigation';
 import { useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
@@ -18,13 +18,14 @@ export function InboxScreen() {
   useFocusEffect(useCallback(() => void (unread && accountService.readInbox().catch(() => undefined)), [unread]));
   return (
     <ListScreen
+      narrow
       title={t('inbox.title')}
       items={items}
       keyOf={({ id }) => id}
       renderItem={({ item }) => (
         <Entry
           title={sayNotice(item, language)}
-          detail={[detail(item), time(item.createdAt)].filter(Boolean).join('\n')}
+          detail={detail(item)}
           onPress={() => router.push(item.taskId ? `/task/${item.taskId}` : `/unit/${item.unitId}`)}
         >
           {!readBefore.has(item.id) && (
@@ -32,6 +33,7 @@ export function InboxScreen() {
               {t('inbox.new')}
             </Tag>
           )}
+          <Muted>{time(item.createdAt)}</Muted>
         </Entry>
       )}
       empty={<Empty icon="bell-outline" message={t('inbox.none')} />}

@@ -78,25 +78,21 @@ export function SettingsScreen() {
               />
             </Card>
           </Section>
-          <Section title={t('settings.device')}>
-            <Entry
-              icon="cloud-sync-outline"
-              title={t('sync.title')}
-              detail={credentials.server}
-              onPress={() => router.push('/sync')}
-            />
-            <OwnPin />
-            <VersionEntry />
-            <Button
-              icon="account-switch-outline"
-              label={t('auth.switch')}
-              onPress={() => router.push('/switch-user')}
-            />
-            <SignOutButton />
+          <Section title={t('settings.appearance')}>
+            <Appearance />
           </Section>
         </Stack>
-        <Section title={t('settings.appearance')}>
-          <Appearance />
+        <Section title={t('settings.device')}>
+          <Entry
+            icon="cloud-sync-outline"
+            title={t('sync.title')}
+            detail={credentials.server}
+            onPress={() => router.push('/sync')}
+          />
+          <OwnPin />
+          <VersionEntry />
+          <Button icon="account-switch-outline" label={t('auth.switch')} onPress={() => router.push('/switch-user')} />
+          <SignOutButton />
         </Section>
       </Columns>
       {sheet.shown === 'name' && (

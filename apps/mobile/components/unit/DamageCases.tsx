@@ -19,7 +19,6 @@ import { useProfile, useTask } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { useUnitPhotos } from './Holds';
-import { HeldTag } from './UnitRow';
 
 type CaseProps = { unit: Unit; damage: DamageCase };
 
@@ -60,7 +59,6 @@ function CaseTags({ damage }: { damage: DamageCase }) {
   const { releasedAt, damaged, kind, refused, late } = damage;
   return (
     <Row wrap>
-      {!releasedAt && <HeldTag />}
       <DecisionTag damage={damage} />
       {releasedAt && damage.decision?.type === 'repair' && !damage.sentBack && (
         <Tag tone="good" icon="check-circle">

@@ -99,19 +99,17 @@ export function UnitScreen() {
         <Stack>
           <DamageCases unit={unit} />
           <Documents unit={unit} />
-          <Details unit={unit} />
+          <Timeline unit={unit} />
           {staff && <StopButtons unit={unit} />}
+        </Stack>
+        <Stack>
+          <Details unit={unit} />
           <OpenItems unit={unit} />
           <PastDamageCases unit={unit} />
+          {staff && <MaintenanceLog unitId={id} />}
+          {staff && <UnitRecipes unit={unit} />}
         </Stack>
-        <Timeline unit={unit} />
       </Columns>
-      {staff && (
-        <Columns>
-          <MaintenanceLog unitId={id} />
-          <UnitRecipes unit={unit} />
-        </Columns>
-      )}
       <History unit={unit} />
     </Screen>
   );

@@ -5,6 +5,7 @@ export const delivery = {
     damage: 'Damage cases',
     inspected: 'Inspected',
     none: 'No deliveries yet. An oven shows here once it is dispatched.',
+    noneInspected: 'No delivery has been inspected yet.',
     byCarrier: 'Damage by carrier',
     damagedOf: '{{damaged}} of {{inspected}}'
   },
@@ -65,7 +66,7 @@ export const delivery = {
   },
   damage: {
     title: 'Delivery damage',
-    undecided: 'Awaiting the factory’s decision',
+    undecided: 'Awaiting the factory',
     concealed: 'Hidden damage',
     refused: 'Delivery refused',
     late: 'Reported late',

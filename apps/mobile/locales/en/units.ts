@@ -111,6 +111,7 @@ export const units = {
     yield: '{{percent}}% ({{passed}}/{{tested}})',
     mostFailed: 'Most-failed checks',
     readings: 'Readings across units',
+    readingsShort: 'Readings',
     export: 'Export all readings (CSV)',
     tests: 'Tests',
     noTests: 'No test matches.',

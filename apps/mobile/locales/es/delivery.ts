@@ -7,6 +7,7 @@ export const delivery: typeof english = {
     damage: 'Casos de daños',
     inspected: 'Inspeccionadas',
     none: 'Aún no hay entregas. Un horno aparece aquí al despacharse.',
+    noneInspected: 'Aún no se ha inspeccionado ninguna entrega.',
     byCarrier: 'Daños por transportista',
     damagedOf: '{{damaged}} de {{inspected}}'
   },
@@ -65,7 +66,7 @@ export const delivery: typeof english = {
   },
   damage: {
     title: 'Daños en la entrega',
-    undecided: 'Esperando la decisión de la fábrica',
+    undecided: 'Pendiente de fábrica',
     concealed: 'Daños ocultos',
     refused: 'Entrega rechazada',
     late: 'Comunicado tarde',

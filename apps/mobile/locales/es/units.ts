@@ -92,7 +92,7 @@ export const units: typeof english = {
     deleteTitle: '¿Eliminar esta entrada?'
   },
   recipes: {
-    search: 'Buscar título, modelo o unidad',
+    search: 'Título, modelo o unidad',
     none: 'No hay recetas para este modelo',
     new: 'Nueva receta',
     edit: 'Editar receta',
@@ -112,6 +112,7 @@ export const units: typeof english = {
     yield: '{{percent}} % ({{passed}}/{{tested}})',
     mostFailed: 'Comprobaciones que más fallan',
     readings: 'Lecturas entre unidades',
+    readingsShort: 'Lecturas',
     export: 'Exportar las lecturas (CSV)',
     tests: 'Pruebas',
     noTests: 'Ninguna prueba coincide.',
