@@ -46,7 +46,7 @@ it('keeps a refused value in its field with the reason, through a reload, and do
   const { oven, tester, items } = await bench();
   await tester.fill(items);
   await tester.reading('Oven temperature', '1,250');
-  await tester.sees(/could be 1250 or 1.250/);
+  await tester.sees('Which do you mean by “1,250”?');
   await tester.page.reload();
   expect(await tester.valueOf(/^Oven temperature/)).toBe('1,250');
   await tester.tap(/^Pass/);

@@ -228,8 +228,8 @@ describe('a verdict', () => {
     await ana.reading('Carbon monoxide', '1,250');
     await ana.tap('Fail');
     await ana.sees('Fail is blocked');
-    await ana.tap(/^Carbon monoxide.*could be 1250 or 1.250/);
-    await ana.reading('Carbon monoxide', '1250');
+    await ana.tap(/^Carbon monoxide.*could be 1250 or 1.25/);
+    await ana.tap(/^1250 ppm/);
     await fail(ana, 'CO too high');
     await becomes('rejected');
     expect((await task()).attempts[0].items.find(({ outOfRange }) => outOfRange).value).toBe('1250');

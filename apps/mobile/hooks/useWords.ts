@@ -11,6 +11,7 @@ import {
   sayLimits,
   term,
   termOrKey,
+  unambiguous,
   type AnsweredQuestion,
   type Day,
   type Hold,
@@ -50,6 +51,8 @@ function wordsFor(t: TFunction, language: Language) {
     t,
     language,
     decimal,
+    /** A saved number as a field starts with it. Left as it is, it is read back without a question. */
+    typedNumber: (value: string | number) => decimal(unambiguous(value)),
     reason,
     /** The word for a field that is only known by its name at run time. */
     fieldName: (name: string) => termOrKey('field', name, language),

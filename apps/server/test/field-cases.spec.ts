@@ -24,6 +24,47 @@ test('a decimal comma is read as a point, and one that could be either is refuse
   expect((await ok(crated.edit('accounting', { payment: { amount: '8450,75' } }))).payment.amount).toBe('8450.75');
 });
 
+test.each(['1.250', '1,250', '1,255', '１．２５０'])(
+  'carbon monoxide of %s passes no oven by any route',
+  async (value) => {
+    const items = [
+      { label: 'Carbon monoxide', kind: 'number', required: true, max: 400 },
+      { label: 'Flue', kind: 'readings', required: false, points: ['Left', 'Right'], max: 400 }
+    ];
+    await ok(server.admin.put('/templates/production?model=Gas', { items }));
+    const oven = await server.oven({ model: 'Gas' });
+    const task = await oven.task('production');
+    const answers = [{ itemId: task.items[0].id, value }];
+    const replies = [
+      await server.admin.patch(`/tasks/${task.id}/items`, { answers }),
+      await server.admin.patch(`/tasks/${task.id}`, { version: task.version, answers, action: { type: 'pass' } }),
+      await oven.answer('production', 'Flue', `12;${value}`),
+      await server.admin.put('/templates/production?model=Gas', { items: [{ ...items[0], max: value }] })
+    ];
+    expect(replies.map(({ body }) => body.code)).toEqual(Array(4).fill('ambiguous_number'));
+    expect((await oven.act('production', 'pass')).body.code).toBe('item_unanswered');
+  }
+);
+
+test('1.250 from a queue, whose author cannot be asked, holds the unit if either meaning fails', async () => {
+  const items = [{ label: 'Carbon monoxide', kind: 'number', required: true, max: 400 }];
+  await ok(server.admin.put('/templates/production?model=Queued', { items }));
+  const oven = await server.oven({ model: 'Queued' });
+  const task = await ok(oven.answer('production', 'Carbon', '12'));
+  const late = { doneAt: task.updatedAt, answers: [{ itemId: task.items[0].id, value: '1.250', was: '12' }] };
+  expect((await server.admin.patch(`/tasks/${task.id}/items`, late)).body.code).toBe('ambiguous_number');
+  expect((await oven.act('production', 'pass')).body.code).toBe('on_hold');
+});
+
+test('a serial pasted with characters that cannot be seen is the same serial', async () => {
+  const { id } = await server.oven({ serial: 'OV-7101' });
+  for (const serial of ['OV-\u200b7101', '\u200eOV-7101', 'OV-7101\u0007', 'OV\u20117101']) {
+    const twin = await server.admin.post('/units', { serial, model: 'M', customer: 'C', site: 'S' });
+    expect(twin.body.code).toBe('serial_taken');
+    expect(await server.admin.all(`/units?q=${encodeURIComponent(serial)}`)).toMatchObject([{ id }]);
+  }
+});
+
 test('with limits of 0 to 0, 0 is an answer in range and -1 blocks Pass', async () => {
   const oven = await server.oven({ model: 'Field' });
   await ok(oven.answer('production', 'Manifold', '3.2'));

@@ -1,6 +1,6 @@
 // A load is the ovens of one dealer that travel with the same carrier and tracking number.
 import type { Attempt, ChecklistItem, Inspection, LeftBehind, Shipment, Task, Unit } from './model';
-import { TRACKING_GAPS } from './search';
+import { bareTrackingNo } from './search';
 import { digestOf, identityKey, sameName } from './text';
 
 type Freight = Pick<Shipment, 'carrier' | 'trackingNo'>;
@@ -60,8 +60,7 @@ export const awaitedLoads = (units: readonly Unit[]): Load[] =>
     .filter((group) => group.units.length > 1 && group.units.some(isAwaited))
     .map(loadOf);
 
-export const hasTrackingNo = ({ trackingNo }: Freight, text: string) =>
-  sameName(trackingNo, text.replace(TRACKING_GAPS, ''));
+export const hasTrackingNo = ({ trackingNo }: Freight, text: string) => sameName(trackingNo, bareTrackingNo(text));
 
 /** The oven that left last, whose carrier and tracking number the next one on the truck will share. */
 export function lastDispatched(units: readonly Unit[]): Unit | undefined {

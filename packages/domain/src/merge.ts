@@ -1,6 +1,6 @@
 import { parseDecimal } from './input/decimal';
 import { Refusal } from './refusal';
-import { digestOf } from './text';
+import { digestOf, visible } from './text';
 
 /** What a person can read on a record, as text, by field name or item id. Blank is null. */
 export type Values = Record<string, string | null>;
@@ -11,10 +11,11 @@ export const asText = (value: unknown): string | null =>
 export const valuesOf = <T>(record: T, fields: readonly (keyof T & string)[]): Values =>
   Object.fromEntries(fields.map((field) => [field, asText(record[field])]));
 
-/** A form may have shown a number with a decimal comma. */
+/** A form may have shown a number with a decimal comma, and it drops a code's invisible characters. */
 export function isSameValue(a: unknown, b: unknown): boolean {
   const [first, second] = [asText(a), asText(b)];
   if (first === null || second === null || first === second) return first === second;
+  if (visible(first) === visible(second)) return true;
   return parseDecimal(first, '').value === second || parseDecimal(second, '').value === first;
 }
 

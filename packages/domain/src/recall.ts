@@ -3,8 +3,8 @@ import { dayOf } from './calendar';
 import { isNotApplicable } from './checklist';
 import { LIMITS } from './limits';
 import type { Attempt, ChecklistItem, Day, Hold, Instrument, Task, Unit } from './model';
-import { codeKey, entriesIn, keysFinding, tagKey, tagsIn } from './register';
-import { digestOf } from './text';
+import { entriesIn, keysFinding, tagKey, tagsIn } from './register';
+import { digestOf, identityKey } from './text';
 
 export interface RecallSearch {
   part?: string;
@@ -26,7 +26,7 @@ export interface Trace {
 
 function keysOf(item: ChecklistItem): Pick<Trace, 'kind' | 'key' | 'entry'>[] {
   if (item.use === 'part' && item.value !== null && !isNotApplicable(item)) {
-    const keys = new Set([item.value, ...entriesIn(item.value)].map(codeKey));
+    const keys = new Set([item.value, ...entriesIn(item.value)].map(identityKey));
     return [...keys].map((key) => ({ kind: 'part', key, entry: '' }));
   }
   return tagsIn(item).flatMap((typed) => {
@@ -85,7 +85,7 @@ export interface TraceFilter extends Pick<RecallSearch, 'from' | 'to'> {
 /** An instrument is found under every tag that it has had. */
 export function traceFilterOf(search: RecallSearch, instruments: readonly Instrument[]): TraceFilter {
   const { part, instrument = '', from, to } = search;
-  if (part) return { kind: 'part', keys: [codeKey(part)], otherTags: [], from, to };
+  if (part) return { kind: 'part', keys: [identityKey(part)], otherTags: [], from, to };
   const key = tagKey(instrument);
   const tagsOfEach = instruments.map((one) => [...one.earlier, one].map(({ tag }) => tagKey(tag)));
   const keys = [...new Set([key, ...tagsOfEach.filter((tags) => tags.includes(key)).flat()])];
@@ -101,7 +101,7 @@ export const isFoundBy = ({ kind, keys, otherTags, from, to }: TraceFilter, trac
 
 /** The same search always has the same group, so a recall that was cut short can be finished from any device. */
 export function groupIdOf({ part, instrument = '', from, to }: RecallSearch): string {
-  const subject = part ? ['part', codeKey(part)] : ['instrument', tagKey(instrument)];
+  const subject = part ? ['part', identityKey(part)] : ['instrument', tagKey(instrument)];
   return digestOf([...subject, from ?? '', to ?? '']).slice(0, 32);
 }
 

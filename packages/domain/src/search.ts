@@ -1,6 +1,6 @@
 // Finding an oven by what one knows of it. The server's index, the fake and the phone all read these.
 import type { Unit } from './model';
-import { searchKey } from './text';
+import { identityKey, searchKey } from './text';
 
 /** In the order in which the server lists their matches. */
 export const SEARCH_FIELDS = ['serial', 'customer', 'site', 'model', 'trackingNo'] as const;
@@ -10,10 +10,10 @@ export const searchedText = (unit: Unit, field: SearchField): string =>
   searchKey(field === 'trackingNo' ? (unit.delivery?.trackingNo ?? '') : unit[field]);
 
 /** Tracking numbers are stored without the spaces and dashes that carriers print them with. */
-export const TRACKING_GAPS = /[\s\-‐‑–]/g;
+export const bareTrackingNo = (text: string) => identityKey(text).replace(/[ -]/g, '');
 
 export const soughtText = (query: string, field: SearchField): string =>
-  searchKey(field === 'trackingNo' ? query.replace(TRACKING_GAPS, '') : query);
+  searchKey(field === 'trackingNo' ? bareTrackingNo(query) : query);
 
 /** Gives a function that names a unit's first field with this text in it. Pass it units as their reader gets them. */
 export function fieldMatching(query: string): (unit: Unit) => SearchField | undefined {

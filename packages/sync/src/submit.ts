@@ -118,9 +118,9 @@ function needsOf({ outbox }: Replica, command: Command, state: LaneState): strin
 
 function assertSerialFree({ view }: Replica, command: Command): void {
   const serial = (command.type === 'createUnit' || command.type === 'editUnit') && command.body.serial;
-  if (serial && view.list('unit').some((unit) => unit.id !== command.id && sameName(unit.serial, serial))) {
-    throw serialTaken(serial);
-  }
+  if (!serial) return;
+  const holders = view.list('unit').filter((unit) => sameName(unit.serial, serial));
+  if (holders.length && !holders.some(({ id }) => id === command.id)) throw serialTaken(serial);
 }
 
 /** Whether the person can mend what was refused by changing what they typed. */

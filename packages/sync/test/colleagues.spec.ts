@@ -201,6 +201,6 @@ describe("typing that a colleague's verdict overtakes", () => {
       { answers: [{ value: '1,250' }] },
       { notes: 'Burner hums' }
     ]);
-    expect([holds().map(({ news }) => news.answer.value), a.engine.typing.all()]).toEqual([['900'], []]);
+    expect([holds().map(({ news }) => news.answer.value), a.engine.typing.all()]).toEqual([['900', '1.25'], []]);
   });
 });

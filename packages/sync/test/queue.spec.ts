@@ -20,7 +20,7 @@ describe('the queue', () => {
   it('refuses on the phone what the server would, and queues nothing', async () => {
     const tester = await (await factory()).phone('production');
     await expect(tester.act('production', 'pass')).rejects.toMatchObject({ body: { code: 'item_unanswered' } });
-    await expect(tester.answer('production', 'Earth bond', '1,250')).rejects.toThrow('could be 1250 or 1.250');
+    await expect(tester.answer('production', 'Earth bond', '1,250')).rejects.toThrow('could be 1250 or 1.25.');
     expect(tester.status.queued).toBe(0);
   });
 

@@ -3,6 +3,7 @@ import {
   isOutside,
   isSpreadTooWide,
   joinReadings,
+  meaningsOf,
   parseDecimal,
   readingsNeeded,
   splitReadings,
@@ -12,7 +13,7 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { dotted, Fill, Icon, Mono, Muted, Row, Stack } from '@/components/common';
-import { FieldNote } from '@/components/form';
+import { FieldNote, WhichNumber } from '@/components/form';
 import { useFieldAt, type Focusable } from '@/components/navigation';
 import { useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
@@ -30,7 +31,7 @@ export function Readings(props: AnswerProps) {
   const { t, term, decimal } = useWords();
   const { tones } = useAppTheme();
   const { item, dense } = props;
-  const { field, parsed, error, hint, setNotApplicable } = useTypedAnswer(props, item.value ?? '');
+  const { field, parsed, error, hint, answerWith, setNotApplicable } = useTypedAnswer(props, item.value ?? '');
   const points = item.points ?? [];
   const saved = splitReadings(item.value ?? '');
   const typed = splitReadings(field.value);
@@ -42,8 +43,9 @@ export function Readings(props: AnswerProps) {
   const inputs = useRef<(Focusable | null)[]>([]);
   const focused = useRef<number | null>(null);
 
-  const change = (index: number, text: string) =>
-    field.onChangeText(joinReadings(texts.map((old, at) => (at === index ? text.replaceAll(';', '') : old))));
+  const withReading = (index: number, text: string) =>
+    joinReadings(texts.map((old, at) => (at === index ? text.replaceAll(';', '') : old)));
+  const change = (index: number, text: string) => field.onChangeText(withReading(index, text));
   // The readings are saved together, or one that fails would go on the record again with each that followed it.
   const leave = (index: number) => {
     if (focused.current === index) focused.current = null;
@@ -81,7 +83,6 @@ export function Readings(props: AnswerProps) {
                       if (index === firstBlank) entry(input);
                     }}
                     label={`${item.label}: ${point}`}
-                    // A saved reading is only shown with a comma. Read again as typing, "1,125" would be ambiguous.
                     value={text === saved[index] ? decimal(text) : text}
                     aria-invalid={outside}
                     replaces={Boolean(saved[index]) && !isNotApplicable(item)}
@@ -107,7 +108,16 @@ export function Readings(props: AnswerProps) {
           );
         })}
       </Row>
-      <FieldNote error={error} hint={hint} />
+      <FieldNote error={texts.some((text) => meaningsOf(text)) ? null : error} hint={hint} />
+      {points.map((point, index) => (
+        <WhichNumber
+          key={point}
+          typed={texts[index] ?? ''}
+          about={point}
+          unit={item.unit}
+          onChoose={(text) => answerWith(withReading(index, text))}
+        />
+      ))}
       <Row>
         <Fill>
           <Row wrap>

@@ -1,9 +1,9 @@
-import { isNotApplicable } from '@ovens/domain';
+import { isNotApplicable, meaningsOf } from '@ovens/domain';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Fill, IconButton, Row, Stack } from '@/components/common';
-import { FieldNote, Input, VERBATIM } from '@/components/form';
+import { FieldNote, Input, VERBATIM, WhichNumber } from '@/components/form';
 import { useFieldAt } from '@/components/navigation';
 import { MONO, TARGET } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
@@ -52,9 +52,12 @@ export function SignButton({ min, onPress }: { min?: number | null; onPress(): v
 
 /** A reading, judged as it is typed. */
 export function Reading(props: AnswerProps) {
-  const { decimal } = useWords();
+  const { typedNumber } = useWords();
   const { item, dense } = props;
-  const { field, parsed, error, hint, setNotApplicable } = useTypedAnswer(props, decimal(item.value ?? ''));
+  const { field, parsed, error, hint, answerWith, setNotApplicable } = useTypedAnswer(
+    props,
+    typedNumber(item.value ?? '')
+  );
   const ref = useFieldAt(item.id);
   const flipSign = () => {
     field.onChangeText(withOtherSign(field.value));
@@ -77,7 +80,8 @@ export function Reading(props: AnswerProps) {
         <SignButton min={item.min} onPress={flipSign} />
         <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
       </Row>
-      <FieldNote error={error} hint={hint} />
+      <FieldNote error={meaningsOf(field.value) ? null : error} hint={hint} />
+      <WhichNumber typed={field.value} unit={item.unit} onChoose={answerWith} />
       <Judgement item={{ ...item, value: parsed ?? null }} dense={dense} />
     </Stack>
   );

@@ -14,6 +14,11 @@ export function useTypedAnswer({ item, sink, moveOn }: AnswerProps, saved: strin
   const { value: text, error, hint, onChangeText, onBlur } = useTyped({ id: item.id, store, saved });
   const notApplicable = isNotApplicable({ ...item, value: text });
   const parsed = text === saved ? item.value : parseAnswer(item, text).value;
+  /** A tapped answer goes by way of the typing. Otherwise text left in the field would be saved over it a moment later. */
+  const answerWith = (chosen: string) => {
+    onChangeText(chosen);
+    onBlur();
+  };
   return {
     error,
     hint,
@@ -27,10 +32,9 @@ export function useTypedAnswer({ item, sink, moveOn }: AnswerProps, saved: strin
       onBlur,
       onSubmitEditing: () => parsed !== undefined && moveOn(item.id, parsed)
     },
-    /** It goes by way of the typing. Otherwise text left in the field would be saved over it a moment later. */
+    answerWith,
     setNotApplicable() {
-      onChangeText(NOT_APPLICABLE);
-      onBlur();
+      answerWith(NOT_APPLICABLE);
       moveOn(item.id, NOT_APPLICABLE);
     }
   };

@@ -3,6 +3,7 @@ import {
   canWork,
   claimSchema,
   DEALER_CLAIM_FIELDS,
+  parseAmount,
   type Body,
   type ClaimField,
   type ClaimStep,
@@ -13,7 +14,7 @@ import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fill, IconButton, Muted, Row, Stack } from '@/components/common';
-import { DayField, Field, FormSheet, VERBATIM, type Submitted } from '@/components/form';
+import { DayField, Field, FormSheet, NumberField, VERBATIM, type Submitted } from '@/components/form';
 import { useProfile } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
@@ -56,12 +57,12 @@ interface ClaimFormProps extends SheetProps {
 }
 
 function ClaimForm({ unit, damage, fields, children, ...sheet }: ClaimFormProps) {
-  const { t, decimal } = useWords();
+  const { t, typedNumber } = useWords();
   const save = useSave();
   const shown = (field: ClaimField) => {
     const value = damage[field] ?? '';
     const isSum = field === 'amount' || field === 'recovered';
-    return value && isSum ? decimal(amountText(value, damage.currency ?? null)) : value;
+    return value && isSum ? typedNumber(amountText(value, damage.currency ?? null)) : value;
   };
   const submit = async (_all: unknown, { changes, was }: Submitted<Body<'recordClaim'>, unknown>) => {
     if (!Object.keys(changes).length) return;
@@ -95,7 +96,7 @@ export function ClaimSheet(props: SheetProps) {
       <Field name="claimReference" />
       {isFactory && (
         <>
-          <Field name="amount" inputMode="decimal" />
+          <NumberField name="amount" parse={parseAmount} />
           <Field name="currency" {...VERBATIM} autoCapitalize="characters" placeholder="USD" />
           <Field name="amountBasis" multiline hint={t('claim.basisHint')} />
           <StepField name="filedOn" hint={t('claim.filedHint')} />
@@ -120,7 +121,7 @@ export function OutcomeSheet(props: SheetProps) {
         <>
           <StepField name="acknowledgedOn" />
           <StepField name="paidOn" />
-          <Field name="recovered" inputMode="decimal" hint={currency} />
+          <NumberField name="recovered" parse={parseAmount} hint={currency} />
           <StepField name="deniedOn" />
         </>
       )}

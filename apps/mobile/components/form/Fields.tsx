@@ -1,4 +1,4 @@
-import { matches, sameName } from '@ovens/domain';
+import { matches, meaningsOf, sameName } from '@ovens/domain';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Choices, Toggle, type ChoicesProps } from './Choices';
 import { DayInput } from './DayInput';
 import { useIsDraft } from './Draft';
 import { Input, VERBATIM, type InputProps } from './Input';
+import { WhichNumber, type NumberParser } from './WhichNumber';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -41,6 +42,23 @@ export function Field({ name, label, last, ...props }: FieldProps) {
   const { submitForm } = useFormikContext();
   return (
     <Input {...props} {...field} onChangeText={onChange} onSubmitEditing={last ? () => void submitForm() : undefined} />
+  );
+}
+
+/** A number with two meanings gets the question in place of an error. */
+export function NumberField({ name, label, parse, ...props }: Omit<FieldProps, 'last'> & { parse?: NumberParser }) {
+  const { onChange, error, ...field } = useFormField<string>(name, label, props.hint);
+  return (
+    <Stack gap="s">
+      <Input
+        inputMode={props.keyboardType ? undefined : 'decimal'}
+        {...props}
+        {...field}
+        error={meaningsOf(field.value) ? undefined : error}
+        onChangeText={onChange}
+      />
+      <WhichNumber typed={field.value} parse={parse} onChoose={onChange} />
+    </Stack>
   );
 }
 

@@ -7,3 +7,4 @@ export * from './FormSheet';
 export * from './Input';
 export * from './SearchField';
 export * from './typing';
+export * from './WhichNumber';

@@ -1,9 +1,12 @@
+import { meaningsOf } from '@ovens/domain';
 import { createContext, useCallback, useContext, useEffect, useReducer, useState, type ReactNode } from 'react';
+import { Stack } from '@/components/common';
 import { useRecords } from '@/hooks/useRecords';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useWords } from '@/hooks/useWords';
 import { toast } from '@/store/toast';
 import { Input, type InputProps } from './Input';
+import { WhichNumber, type NumberParser } from './WhichNumber';
 
 /** A field whose text was refused, and why. */
 export interface Refused {
@@ -91,4 +94,18 @@ export function useTyped({ id, store, saved }: TypedField) {
 
 export function TypedInput({ id, store, saved, ...input }: TypedField & InputProps) {
   return <Input {...input} {...useTyped({ id, store, saved })} />;
+}
+
+export function TypedNumber({ id, store, saved, parse, ...input }: TypedField & InputProps & { parse: NumberParser }) {
+  const { error, ...field } = useTyped({ id, store, saved });
+  const choose = (text: string) => {
+    field.onChangeText(text);
+    field.onBlur();
+  };
+  return (
+    <Stack gap="s">
+      <Input inputMode="decimal" {...input} {...field} error={meaningsOf(field.value) ? null : error} />
+      <WhichNumber typed={field.value} parse={parse} onChoose={choose} />
+    </Stack>
+  );
 }

@@ -1,7 +1,16 @@
 import { createRecipeSchema, invalidField, sameName, type Body, type Recipe } from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { DangerButton } from '@/components/common';
-import { Field, Form, FormProblem, KnownValueField, SubmitButton, VERBATIM, type Submitted } from '@/components/form';
+import {
+  Field,
+  Form,
+  FormProblem,
+  KnownValueField,
+  NumberField,
+  SubmitButton,
+  VERBATIM,
+  type Submitted
+} from '@/components/form';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
 import { findUnit } from '@/components/scan';
 import { useChoices } from '@/components/unit/useChoices';
@@ -12,7 +21,7 @@ import { newId } from '@/platform/ids';
 import { useRecipe } from './RecipeScreen';
 
 function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
-  const { t, decimal } = useWords();
+  const { t, typedNumber } = useWords();
   const engine = useEngine();
   const save = useSave();
   const { models } = useChoices();
@@ -20,8 +29,8 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
     title: recipe?.title ?? '',
     model: recipe?.model ?? '',
     serial,
-    tempC: decimal(recipe?.tempC ?? ''),
-    minutes: decimal(recipe?.minutes ?? ''),
+    tempC: typedNumber(recipe?.tempC ?? ''),
+    minutes: typedNumber(recipe?.minutes ?? ''),
     steps: recipe?.steps.join('\n') ?? ''
   };
   type Values = typeof initial;
@@ -80,8 +89,8 @@ function RecipeForm({ recipe, serial }: { recipe?: Recipe; serial: string }) {
         <Field name="title" />
         <KnownValueField name="model" known={models} />
         <Field name="serial" {...VERBATIM} hint={t('recipes.serialHint')} />
-        <Field name="tempC" inputMode="decimal" />
-        <Field name="minutes" inputMode="decimal" />
+        <NumberField name="tempC" />
+        <NumberField name="minutes" />
         <Field name="steps" multiline numberOfLines={7} hint={t('recipes.stepsHint')} />
         {recipe && (
           <DangerButton

@@ -1,4 +1,4 @@
-import { sayNotice } from '@ovens/domain';
+import { sayNotice, type Notification } from '@ovens/domain';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { Empty, Entry, Muted, Tag } from '@/components/common';
@@ -6,6 +6,12 @@ import { byTime, ListScreen } from '@/components/navigation';
 import { useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { accountService } from '@/service/resources';
+
+/** Only news of a dealer that has no ovens is about no unit. */
+function placeOf({ taskId, unitId }: Notification) {
+  if (taskId) return `/task/${taskId}` as const;
+  return unitId ? (`/unit/${unitId}` as const) : '/users';
+}
 
 /** Opening the inbox marks everything as read. What was unread keeps its mark until the screen is left. */
 export function InboxScreen() {
@@ -26,7 +32,7 @@ export function InboxScreen() {
         <Entry
           title={sayNotice(item, language)}
           detail={detail(item)}
-          onPress={() => router.push(item.taskId ? `/task/${item.taskId}` : `/unit/${item.unitId}`)}
+          onPress={() => router.push(placeOf(item))}
         >
           {!readBefore.has(item.id) && (
             <Tag tone="info" icon="circle-medium">

@@ -1,4 +1,4 @@
-import { amountText, canWork, isClosed, paymentStatusOf, type Unit } from '@ovens/domain';
+import { amountText, canWork, isClosed, parseAmount, paymentStatusOf, type Unit } from '@ovens/domain';
 import { Card, dotted, Fact, Section, Tag } from '@/components/common';
 import { VERBATIM } from '@/components/form';
 import { LastFreight } from '@/components/load/LastFreight';
@@ -56,7 +56,7 @@ export function ShipmentFields({ unit }: { unit: Unit }) {
 }
 
 export function PaymentFields({ unit }: { unit: Unit }) {
-  const { t, term, decimal, time } = useWords();
+  const { t, term, typedNumber, time } = useWords();
   const task = useTaskPart(unit.id, 'accounting', (all) => ({ payment: all.payment, locked: isClosed(all) }));
   if (!task?.payment) return null;
   const { invoiceNo, amount, currency, reviewedAt } = task.payment;
@@ -69,9 +69,9 @@ export function PaymentFields({ unit }: { unit: Unit }) {
         <StageField {...about} {...VERBATIM} field="invoiceNo" saved={invoiceNo} />
         <StageField
           {...about}
-          inputMode="decimal"
+          parse={parseAmount}
           field="amount"
-          saved={amount && decimal(amountText(amount, currency))}
+          saved={amount && typedNumber(amountText(amount, currency))}
         />
         <StageField {...about} {...CODE} field="currency" saved={currency} placeholder="USD" />
         <Fact label={t('payment.reviewed')}>{reviewedAt && time(reviewedAt)}</Fact>

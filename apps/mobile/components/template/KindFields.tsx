@@ -3,7 +3,7 @@ import { useFormikContext } from 'formik';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fill, Muted, Row } from '@/components/common';
-import { ChoiceField, Field, Toggle } from '@/components/form';
+import { ChoiceField, Field, NumberField, Toggle } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
 import { linesOf, type ItemValues, type TimeUnit } from './itemValues';
 
@@ -17,12 +17,13 @@ function LimitFields() {
   return (
     <>
       <Row style={styles.fields}>
-        {['min', 'max', 'unit'].map((name) => (
+        {['min', 'max'].map((name) => (
           <Fill key={name}>
-            <Field name={name} keyboardType={name === 'unit' ? 'default' : 'numbers-and-punctuation'} />
+            <NumberField name={name} keyboardType="numbers-and-punctuation" />
           </Fill>
         ))}
       </Row>
+      <Field name="unit" />
       <Muted>{t('templates.limitsHint')}</Muted>
     </>
   );
@@ -58,7 +59,7 @@ function ReadingsFields() {
       <Field name="points" multiline hint={t('templates.pointsHint')} />
       <Field name="leastPoints" inputMode="numeric" hint={t('templates.leastPointsHint')} />
       <LimitFields />
-      <Field name="maxSpread" inputMode="decimal" hint={t('templates.spreadHint')} />
+      <NumberField name="maxSpread" hint={t('templates.spreadHint')} />
     </>
   );
 }
@@ -68,7 +69,7 @@ function TimerFields() {
   const units = (['s', 'min', 'h'] as const).map((value) => ({ value, label: t(`timeUnits.${value}`) }));
   return (
     <>
-      <Field name="leastSeconds" inputMode="decimal" hint={t('templates.timerHint')} />
+      <NumberField name="leastSeconds" hint={t('templates.timerHint')} />
       <ChoiceField<TimeUnit> name="timeUnit" label={t('templates.timeUnit')} options={units} />
     </>
   );

@@ -3,6 +3,7 @@ import {
   KIND_SETTINGS,
   parseDecimal,
   takesSetting,
+  unambiguous,
   usesOf,
   type KindSetting,
   type TemplateInput,
@@ -39,14 +40,14 @@ export function valuesOfItem(item: Partial<EditedItem>, decimal: (value: string 
     help: item.help ?? '',
     photo: item.photo ?? null,
     use: item.use ?? null,
-    min: decimal(item.min ?? ''),
-    max: decimal(item.max ?? ''),
-    maxSpread: decimal(item.maxSpread ?? ''),
+    min: decimal(unambiguous(item.min ?? '')),
+    max: decimal(unambiguous(item.max ?? '')),
+    maxSpread: decimal(unambiguous(item.maxSpread ?? '')),
     options: options.map(({ label }) => label).join('\n'),
     failing: options.filter(({ fails }) => fails).map(({ label }) => label),
     points: (item.points ?? []).join('\n'),
     leastPoints: String(item.leastPoints ?? ''),
-    leastSeconds: item.leastSeconds ? String(item.leastSeconds / SECONDS_IN[timeUnit]) : '',
+    leastSeconds: item.leastSeconds ? decimal(unambiguous(item.leastSeconds / SECONDS_IN[timeUnit])) : '',
     timeUnit
   };
 }
@@ -63,7 +64,7 @@ function secondsOf({ leastSeconds, timeUnit }: ItemValues): number | string {
 export function inputOf(values: ItemValues, initial: ItemValues, item: Partial<EditedItem>, stage: TemplateStage) {
   const { failing, timeUnit, ...fields } = values;
   const { kind, use } = values;
-  // A limit that was not touched goes back as the number it was: "1,125" typed afresh would be ambiguous.
+  // A limit that was not touched goes back as the number it was, which may have more digits than can be typed.
   const limit = (name: 'min' | 'max' | 'maxSpread') => (values[name] === initial[name] ? item[name] : values[name]);
   const settings: Record<KindSetting, unknown> = {
     min: limit('min'),

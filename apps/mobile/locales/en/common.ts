@@ -50,6 +50,11 @@ export const common = {
     older: 'Show older tasks',
     status: 'Status'
   },
+  number: {
+    which: 'Which do you mean by “{{typed}}”?',
+    whole: 'In the thousands',
+    decimal: 'With decimals'
+  },
   scan: {
     title: 'Scan a label',
     orType: 'You can type it instead.',

@@ -52,6 +52,11 @@ export const common: typeof english = {
     older: 'Mostrar tareas anteriores',
     status: 'Estado'
   },
+  number: {
+    which: '¿Qué quiere decir con «{{typed}}»?',
+    whole: 'En miles',
+    decimal: 'Con decimales'
+  },
   scan: {
     title: 'Escanear etiqueta',
     orType: 'También puede escribirlo.',

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { notFound, recipeFits, recipeMatches, searchKey, type Page, type Recipe } from '@ovens/domain';
+import { notFound, recipeFits, recipeMatches, sortKey, type Page, type Recipe } from '@ovens/domain';
 import { byPlace, pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Database } from '../shared/database/database';
 import { findUnit } from '../store/units.repository';
@@ -20,7 +20,7 @@ export class RecipesService {
     const named = q ? await unitsStandingFor(reader, q) : [];
     const rows = (await allRecipes(reader))
       .filter((recipe) => (!unit || recipeFits(recipe, unit)) && recipeMatches(recipe, q, named))
-      .map((recipe) => ({ recipe, place: `${searchKey(recipe.title).slice(0, 100)} ${recipe.id}` }))
+      .map((recipe) => ({ recipe, place: `${sortKey(recipe.title).slice(0, 100)} ${recipe.id}` }))
       .filter(({ place }) => place > after);
     const page = pageOf(rows.sort(byPlace), limit, ({ place }) => [place]);
     return { ...page, items: page.items.map(({ recipe }) => recipe) };

@@ -1,6 +1,7 @@
 import {
   identityKey,
   parseTaskId,
+  sameName,
   STAGES,
   taskIdOf,
   type Instant,
@@ -81,7 +82,6 @@ export async function findUnitBySerial(db: Db, serial: string): Promise<Unit | n
 
 /** What lists, scope and sync need of a unit, beside its document. */
 export const unitColumns = (unit: Unit) => ({
-  serialKey: identityKey(unit.serial),
   modelKey: identityKey(unit.model),
   dealerKey: dealerKeyOf(unit),
   place: unit.createdAt + unit.id,
@@ -92,12 +92,17 @@ export const unitColumns = (unit: Unit) => ({
 export async function saveUnit(write: Write, before: Unit | undefined, unit: Unit): Promise<number> {
   const { db } = write;
   const row = { ...unitColumns(unit), seq: write.nextSeq(), doc: JSON.stringify(unit) };
-  if (before) await db.updateTable('units').set(row).where('id', '=', unit.id).execute();
-  else
+  const keyed = { ...row, serialKey: identityKey(unit.serial) };
+  if (before) {
+    // A unit whose serial only 1.0.0 could tell from another's has a key of its own, until it gets another serial.
+    const changed = sameName(before.serial, unit.serial) ? row : keyed;
+    await db.updateTable('units').set(changed).where('id', '=', unit.id).execute();
+  } else {
     await db
       .insertInto('units')
-      .values({ id: unit.id, ...row })
+      .values({ id: unit.id, ...keyed })
       .execute();
+  }
   return row.seq;
 }
 

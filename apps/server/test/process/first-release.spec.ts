@@ -99,6 +99,34 @@ test('the upgrade finds authors and former dealers in history, and phones receiv
   await expectUpgraded(await factoryOf100());
 });
 
+test('serials and dealer IDs that 1.0.0 told apart by what cannot be seen are found, kept apart and reported', async () => {
+  const { env, held, finished } = await factoryOf100();
+  const dealer = await inDatabase(env, async ({ engine: { writer: db } }) => {
+    for (const [id, serial, dealerId] of [
+      [held, 'OV\u20117', 'Twin'],
+      [finished, 'OV-\u200b7', 'Twin\u200b']
+    ]) {
+      await changeDoc(db, 'units', id, (unit) => Object.assign(unit, { serial, dealerId }));
+      const keys = { serialKey: serial.toLowerCase(), dealerKey: dealerId.toLowerCase() };
+      await db.updateTable('units').set(keys).where('id', '=', id).execute();
+    }
+    await db.updateTable('users').set({ dealerId: 'twin\u200b' }).where('role', '=', 'dealer').execute();
+    return db.selectFrom('users').select('id').where('role', '=', 'dealer').executeTakeFirstOrThrow();
+  });
+  const { admin } = await startProcess(env);
+  const found = await admin.all('/units?serial=ov-7');
+  expect(Object.fromEntries(found.map(({ id, dealerId }) => [id, dealerId]))).toEqual({
+    [held]: 'Twin',
+    [finished]: 'Twin (2)'
+  });
+  expect((await admin.all('/users')).find(({ id }) => id === dealer.id).dealerId).toBe('Twin (2)');
+  const told = (await admin.all('/notifications')).filter(({ code }) => code.endsWith('look_alike'));
+  expect(told.map(({ code }) => code)).toEqual(['dealer_look_alike', 'serial_look_alike']);
+  for (const { id } of found) await ok(admin.patch(`/units/${id}`, { contactName: 'Front desk' }));
+  const third = await admin.post('/units', { serial: 'OV-7', model: 'M', customer: 'C', site: 'S' });
+  expect(third.body.code).toBe('serial_taken');
+});
+
 test('it comes to the same when it is cut short again and again, as MySQL cannot undo it', async () => {
   const factory = await factoryOf100();
   const cuts = await inDatabase(factory.env, async ({ engine }) => {

@@ -2,7 +2,7 @@ import { itemIdOf } from '../ids';
 import type { Parsed } from '../input/decimal';
 import type { Attachment, ChecklistItem, TemplateItem } from '../model';
 import type { Obstacle } from '../refusal';
-import { digestOf, identityKey } from '../text';
+import { digestOf, spellingKey, visible } from '../text';
 import { isOutside, ITEM_KIND_RULES, type Fault, type Question } from './kinds';
 
 /** A live item, or one in a signed statement. */
@@ -20,7 +20,7 @@ const judged = (item: AnsweredQuestion) => (isNotApplicable(item) ? null : item.
 /** Reads what was typed for an item. No and 0 are answers; blank is not. */
 export function parseAnswer(item: Question & { label: string }, typed: string | null): Parsed<string | null> {
   const text = typed?.trim();
-  if (!text) return { value: null };
+  if (!text || !visible(text)) return { value: null };
   if (text.toLowerCase() === NOT_APPLICABLE) {
     if (item.allowNa) return { value: NOT_APPLICABLE };
     const isFreeText = item.kind === 'text' && item.use !== 'part' && item.use !== 'instruments';
@@ -60,7 +60,7 @@ export function measuresOf(item: ChecklistItem) {
   const measures = value === null ? [] : ITEM_KIND_RULES[item.kind].measures(value, item);
   return measures.map(({ name, ...measure }) => ({
     ...measure,
-    key: name === null ? item.key : digestOf([item.key, identityKey(name)]).slice(0, 16),
+    key: name === null ? item.key : digestOf([item.key, spellingKey(name)]).slice(0, 16),
     label: name === null ? item.label : `${item.label}: ${name}`,
     outOfRange: isOutside(measure.value, measure)
   }));
@@ -70,7 +70,10 @@ export function measuresOf(item: ChecklistItem) {
 export function carriesOver(old: ChecklistItem, next: TemplateItem): boolean {
   const samePoints = JSON.stringify(old.points ?? null) === JSON.stringify(next.points ?? null);
   if (old.kind !== next.kind || old.unit !== next.unit || !samePoints) return false;
-  return isNotApplicable(old) ? next.allowNa === true : parseAnswer(next, old.value).value === old.value;
+  if (isNotApplicable(old)) return next.allowNa === true;
+  const { value, problem } = parseAnswer(next, old.value);
+  // A stored number has a decimal point, so its meaning is not in doubt.
+  return value === old.value || problem?.code === 'ambiguous_number';
 }
 
 /** An optional No: printed on the record, not blocking. */

@@ -18,7 +18,8 @@ import {
   requiredText,
   text,
   valuesSeen,
-  whole
+  whole,
+  withoutInvisible
 } from './fields';
 
 const anyPassword = () => exactText().required(REQUIRED);
@@ -45,7 +46,7 @@ export const setupSchema = acceptInviteSchema.shape({ name: requiredText() });
 export const changePasswordSchema = form({ currentPassword: anyPassword(), password: newPassword() });
 export const profileSchema = form({ name: keptText(), pushToken: optionalText(LIMITS.line) });
 
-const assignment = { role: optionalChoice(ROLES), dealerId: optionalText(LIMITS.code) };
+const assignment = { role: optionalChoice(ROLES), dealerId: optionalText(LIMITS.code).transform(withoutInvisible) };
 export const inviteSchema = form({ email: email(), name: optionalText(), ...assignment });
 export const editUserSchema = form({
   email: email().optional(),

@@ -4,7 +4,8 @@ import * as yup from 'yup';
 import { ID_PATTERN } from '../ids';
 import { LIMITS } from '../limits';
 import type { Params, Reason, RefusalCode } from '../messages';
-import { parseDecimal, type Parsed } from './decimal';
+import { parseDecimal, unambiguous, type Parsed } from './decimal';
+import { visible } from '../text';
 
 /** A yup message that is a code, so that the server and the app word it alike. */
 export const because = (code: RefusalCode, params?: Params) => (): Reason => ({ code, params });
@@ -17,13 +18,19 @@ const asSent = <S extends yup.Schema>(schema: S): S => Object.assign(schema, { t
 
 export const exactText = () => asSent(yup.string()).typeError(WRONG_TYPE);
 
-/** Trimmed text. With `.required(REQUIRED)`, text that is only spaces is missing. */
+/** Names and sentences keep their invisible characters, since Persian, Arabic and emoji are written with some. */
+const trimmed = (typed: string) => (visible(typed) ? typed.trim() : '');
+
+/** Trimmed text. With `.required(REQUIRED)`, text in which nothing can be seen is missing. */
 export const text = (max: number = LIMITS.line) =>
   exactText()
-    .transform((value: unknown) => (typeof value === 'string' ? value.trim() : value))
+    .transform((value: unknown) => (typeof value === 'string' ? trimmed(value) : value))
     .max(max, because('too_long', { max }));
 
 export const requiredText = (max?: number) => text(max).required(REQUIRED);
+
+/** For a code: `.transform(withoutInvisible)` stores only what can be seen of it. */
+export const withoutInvisible = (value: unknown) => (typeof value === 'string' ? visible(value) : value);
 
 const lowered = (value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value);
 const blankToNull = (value: unknown) => (value === '' ? null : value);
@@ -49,7 +56,7 @@ export const optionalChoice = <T extends string>(values: readonly T[]) =>
 /** Refuses what `parse` refuses, and otherwise gives its clean value. */
 export const parsedText = (parse: (typed: string) => Parsed<string>) =>
   optionalText()
-    .transform((value: unknown) => (typeof value === 'number' ? String(value) : value))
+    .transform((value: unknown) => (typeof value === 'number' ? unambiguous(value) : value))
     .transform((value: unknown) => (typeof value === 'string' ? (parse(value).value ?? value) : value))
     .test((value, context) => {
       const problem = value ? parse(value).problem : undefined;
@@ -89,7 +96,7 @@ export const instant = () =>
     .transform((value: unknown) => (isInstant(value) ? parseISO(value).toISOString() : value))
     .test({ message: because('invalid'), test: (value) => value == null || isInstant(value) });
 
-export const lowerCaseText = () => requiredText().transform(lowered);
+export const lowerCaseText = () => requiredText().transform(withoutInvisible).transform(lowered);
 export const email = () => lowerCaseText().email(because('not_an_email'));
 
 export const optionalEmail = () => optionalText().transform(lowered).email(because('not_an_email'));

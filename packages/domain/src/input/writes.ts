@@ -1,3 +1,4 @@
+import type { Schema } from 'yup';
 import { LIMITS } from '../limits';
 import {
   ACTION_CATEGORIES,
@@ -14,7 +15,7 @@ import {
   SEVERITIES,
   STAGES
 } from '../model';
-import { TRACKING_GAPS } from '../search';
+import { bareTrackingNo } from '../search';
 import { parseAmount, type Parsed } from './decimal';
 import {
   choice,
@@ -37,7 +38,8 @@ import {
   requiredText,
   text,
   valuesSeen,
-  whole
+  whole,
+  withoutInvisible
 } from './fields';
 
 const write = { doneAt: instant() };
@@ -55,14 +57,14 @@ const attachmentIds = list(id().required(REQUIRED), LIMITS.photosPerReport);
 export const deleteSchema = form({ ...write, version: whole(0), seen });
 
 const unitExtras = {
-  dealerId: optionalText(LIMITS.code),
+  dealerId: optionalText(LIMITS.code).transform(withoutInvisible),
   fuel: optionalChoice(FUELS),
   contactName: optionalText(),
   contactPhone: optionalText(LIMITS.code)
 };
-const unitBasics = <T>(field: (max?: number) => T) => ({
-  serial: field(LIMITS.code),
-  model: field(LIMITS.code),
+const unitBasics = <T extends Schema>(field: (max?: number) => T) => ({
+  serial: field(LIMITS.code).transform(withoutInvisible),
+  model: field(LIMITS.code).transform(withoutInvisible),
   customer: field(),
   site: field(LIMITS.paragraph)
 });
@@ -73,7 +75,7 @@ export const fuelSchema = form({ ...write, fuel: choice(FUELS).required(REQUIRED
 const code =
   (pattern: RegExp, problem: 'tracking_format' | 'currency_format') =>
   (typed: string): Parsed<string> => {
-    const value = typed.replace(TRACKING_GAPS, '');
+    const value = bareTrackingNo(typed);
     return pattern.test(value) ? { value: value.toUpperCase() } : { problem: { code: problem } };
   };
 
@@ -84,7 +86,7 @@ export const shipmentSchema = group({
 
 const money = { amount: parsedText(parseAmount), currency: parsedText(code(/^[A-Za-z]{3}$/, 'currency_format')) };
 
-export const paymentSchema = group({ invoiceNo: optionalText(LIMITS.code), ...money });
+export const paymentSchema = group({ invoiceNo: optionalText(LIMITS.code).transform(withoutInvisible), ...money });
 
 /** An answer may carry a value, a comment or both. Its value is judged against its item later. */
 const answer = form({

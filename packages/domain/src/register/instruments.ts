@@ -2,7 +2,19 @@
 import type { InferType } from 'yup';
 import { daysBetween } from '../calendar';
 import { attachmentUrl } from '../ids';
-import { because, day, flag, form, id, keptText, REQUIRED, requiredText, valuesSeen, whole } from '../input/fields';
+import {
+  because,
+  day,
+  flag,
+  form,
+  id,
+  keptText,
+  REQUIRED,
+  requiredText,
+  valuesSeen,
+  whole,
+  withoutInvisible
+} from '../input/fields';
 import { LIMITS } from '../limits';
 import { mergeFields } from '../merge';
 import type { Day, Instrument, InstrumentEntry } from '../model';
@@ -13,10 +25,12 @@ import { LIST_SEPARATOR, sameTag, tagKey } from './tags';
 /** A calibration that runs out within this many days needs attention. */
 export const DUE_SOON_DAYS = 30;
 
-const tag = keptText(LIMITS.code).test({
-  message: because('tag_format'),
-  test: (typed) => !typed || (tagKey(typed) !== '' && !LIST_SEPARATOR.test(typed))
-});
+const tag = keptText(LIMITS.code)
+  .transform(withoutInvisible)
+  .test({
+    message: because('tag_format'),
+    test: (typed) => !typed || (tagKey(typed) !== '' && !LIST_SEPARATOR.test(typed))
+  });
 
 export const createInstrumentSchema = form({
   id: id(),

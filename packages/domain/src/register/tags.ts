@@ -1,22 +1,16 @@
 // How the tags of instruments are read from what a tester typed or scanned.
 import { isNotApplicable } from '../checklist/judge';
 import type { ChecklistItem } from '../model';
-import { identityKey } from '../text';
+import { identityKey, visible } from '../text';
 
 /** What stands between two tags, or two lots, in one answer. */
 export const LIST_SEPARATOR = /[,;\n，、；]/;
 
-/** A label's text as it is compared. Phones and word processors turn a hyphen into other dashes. */
-export const codeKey = (text: string) => identityKey(text.replace(/[‐‑–]/g, '-')).replace(/ +/g, ' ');
-
 export const entriesIn = (typed: string | null): string[] =>
-  (typed ?? '')
-    .split(LIST_SEPARATOR)
-    .map((entry) => entry.trim())
-    .filter(Boolean);
+  (typed ?? '').split(LIST_SEPARATOR).map(visible).filter(Boolean);
 
 const wordsIn = (text: string) =>
-  codeKey(text)
+  identityKey(text)
     .split(/[\s:=/&+()]+/)
     .map((word) => word.replace(/^[#.-]+|[.-]+$/g, ''))
     .filter(Boolean);

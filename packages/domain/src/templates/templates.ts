@@ -13,7 +13,7 @@ import {
   type TemplateStage
 } from '../model';
 import { conflict, invalid, refuse } from '../refusal';
-import { digestOf, identityKey, sameName } from '../text';
+import { digestOf, sameName, spellingKey } from '../text';
 import { settingsKept, templateItemSchema } from './item';
 import { withOwnKeys } from './keys';
 import { mergeTemplates, type TemplateContent } from './merge';
@@ -42,11 +42,13 @@ export interface Variant {
 }
 
 export const templateIdOf = ({ stage, model, fuel }: Variant) =>
-  [stage, fuel ?? 'any', model && digestOf(identityKey(model)).slice(0, 16)].filter(Boolean).join('-');
+  [stage, fuel ?? 'any', model && digestOf(spellingKey(model)).slice(0, 16)].filter(Boolean).join('-');
 
 /** Model and fuel, else fuel, else model, else the default. Fuel outranks model so that no gas check is missed. */
 export function closestTemplate(templates: readonly Template[], { stage, model, fuel }: Variant): Template | undefined {
-  const rank = (template: Template) => (template.fuel ? 2 : 0) + (template.model ? 1 : 0);
+  // Two models that only look alike can each have a list. An oven then gets the one that is spelled as its own model.
+  const modelRank = (own: string) => (spellingKey(own) === spellingKey(model ?? '') ? 2 : 1);
+  const rank = (template: Template) => (template.fuel ? 3 : 0) + (template.model ? modelRank(template.model) : 0);
   return templates
     .filter((t) => t.stage === stage && (!t.fuel || t.fuel === fuel) && (!t.model || sameName(t.model, model)))
     .sort((a, b) => rank(b) - rank(a))[0];
@@ -65,7 +67,7 @@ export function keyed(items: TemplateInput['items']): TemplateItem[] {
     if (key) taken.add(key);
   });
   return items.map((item) => {
-    const base = digestOf(identityKey(item.label)).slice(0, 8);
+    const base = digestOf(spellingKey(item.label)).slice(0, 8);
     let key = item.key ?? base;
     for (let copy = 2; !item.key && taken.has(key); copy++) key = `${base}-${copy}`;
     taken.add(key);

@@ -3,6 +3,7 @@ import type { Answer, Body, Command } from '../api/commands';
 import { stageIn } from '../api/commands';
 import { isFailing, parseAnswer, wouldFail } from '../checklist';
 import { checksAgainst, mismatchesIn, wrongSerialOf } from '../damage';
+import { meaningsOf } from '../input/decimal';
 import { STAGE_RULES, type BadNews, type ChecklistItem, type NewsKind, type Task, type UnitFile } from '../model';
 import { ACTION_RULES } from './actions';
 import { recordsOfAttempt } from './lifecycle';
@@ -60,13 +61,23 @@ export interface NewsInEdit {
   superseded: boolean;
 }
 
+/**
+ * The value with which an answer fails its item, if it does. An answer that waited in a queue was made too long ago for
+ * its author to be asked what 1.250 meant, so it is bad news if either meaning is.
+ */
+function failingValue(item: ChecklistItem, typed: string | null, hasWaited: boolean): string | undefined {
+  const meanings = hasWaited && item.kind === 'number' && meaningsOf(typed ?? '');
+  const values = meanings ? [meanings.decimal, meanings.whole] : [parseAnswer(item, typed).value];
+  return values.find((value) => value && wouldFail(item, value)) ?? undefined;
+}
+
 function newsInAnswers(about: Pick<BadNews, 'stage' | 'attempt' | 'doneAt'>, answers: Answer[], find: ItemFinder) {
   const given = answers.filter(({ value }) => value !== undefined);
   const lastWords = new Map(given.map((answer) => [answer.itemId, answer]));
   return given.flatMap((answer): NewsInEdit[] => {
     const item = find(answer.itemId, about.attempt);
-    const value = item && parseAnswer(item, answer.value ?? null).value;
-    if (!item || !value || !wouldFail(item, value)) return [];
+    const value = item && failingValue(item, answer.value ?? null, about.doneAt !== undefined);
+    if (!item || !value) return [];
     const news = answerNews({ ...about, doneAt: answer.doneAt ?? about.doneAt }, item, value);
     return [{ news, superseded: answer.superseded === true || lastWords.get(item.id) !== answer }];
   });

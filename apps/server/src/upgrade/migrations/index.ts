@@ -8,6 +8,7 @@ import { revisions } from './0006-revisions';
 import { claims } from './0007-claims';
 import { loads } from './0008-loads';
 import { pruning } from './0009-pruning';
+import { lookAlikes } from './0010-look-alikes';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -19,5 +20,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0006-revisions': revisions,
   '0007-claims': claims,
   '0008-loads': loads,
-  '0009-pruning': pruning
+  '0009-pruning': pruning,
+  '0010-look-alikes': lookAlikes
 };

@@ -36,7 +36,7 @@ export const ITEM_KIND_RULES: Record<ItemKind, ItemKindRule> = {
     settings: ['options'],
     parse(text, { label: field, options }) {
       const labels = (options ?? []).map(({ label }) => label);
-      const value = labels.find((label) => sameName(label, text));
+      const value = labels.includes(text) ? text : labels.find((label) => sameName(label, text));
       return value ? { value } : { problem: { code: 'not_one_of', params: { field, values: labels.join(', ') } } };
     },
     faultOf: (value, { options }) => (options?.find(({ label }) => label === value)?.fails ? 'failing_option' : null)

@@ -1,6 +1,10 @@
 export const notice = {
   task_new: '{{serial}} is in the {{stage}} queue',
   imported: '{{serial}} and other imported units are in the {{stage}} queue',
+  serial_look_alike:
+    '{{serial}}: another unit has a serial number that looks the same. Check whether they are one oven',
+  dealer_look_alike:
+    'Dealer ID {{from}} looked the same as another, so it is now {{to}}. If they are one dealer, correct its users and units',
   task_assigned: '{{serial}}: {{stage}} is assigned to you',
   failed: '{{serial}} failed its production test',
   payment_verified: '{{serial}}: payment verified',

@@ -3,6 +3,10 @@ import type { notice as english } from '../en/notice';
 export const notice: typeof english = {
   task_new: '{{serial}} está en la cola de {{stage}}',
   imported: '{{serial}} y otras unidades importadas están en la cola de {{stage}}',
+  serial_look_alike:
+    '{{serial}}: otra unidad tiene un número de serie que se ve igual. Compruebe si son el mismo horno',
+  dealer_look_alike:
+    'El ID de distribuidor {{from}} se veía igual que otro y ahora es {{to}}. Si son el mismo distribuidor, corrija sus usuarios y unidades',
   task_assigned: '{{serial}}: se le asignó {{stage}}',
   failed: '{{serial}} no pasó la prueba de producción',
   payment_verified: '{{serial}}: pago verificado',
