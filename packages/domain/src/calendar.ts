@@ -5,14 +5,26 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Day, FactorySettings, Instant } from './model';
 import { invalidField } from './refusal';
+import { localNameOf } from './time-zones';
 
 const asDay = (date: Date): Day => formatISO(date, { representation: 'date' });
+/** The Line Islands are 14 hours ahead of UTC all year. */
+const FURTHEST_EAST_MS = 14 * 3_600_000;
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+/**
+ * A phone that lacks the zone altogether reckons in its own. The server, which accepted the zone, has it, and its
+ * days replace the phone's at the next sync.
+ */
 export function dayOf(instant: Instant, timeZone: string): Day {
   const format =
     formats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: localNameOf(timeZone),
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit'
+    });
   formats.set(timeZone, format);
   const [month, day, year] = format.format(new Date(instant)).split('/');
   return `${year}-${month}-${day}`;
@@ -22,7 +34,8 @@ export function dayOf(instant: Instant, timeZone: string): Day {
 export const today = (): Day => asDay(new Date());
 
 /** The latest date that it is anywhere. Someone who works far east of the factory may already be on it. */
-export const latestDayAt = (now: Instant): Day => dayOf(now, 'Pacific/Kiritimati');
+export const latestDayAt = (now: Instant): Day =>
+  new Date(Date.parse(now) + FURTHEST_EAST_MS).toISOString().slice(0, 10);
 
 export function assertNotFuture(field: string, day: Day | null | undefined, today: Day): void {
   if (day && day > today) throw invalidField(field, 'day_in_future');

@@ -2,6 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils';
 import type { InferType } from 'yup';
 import { LIMITS } from '../limits';
 import { ROLES } from '../model';
+import { localNameOf } from '../time-zones';
 import {
   because,
   email,
@@ -59,13 +60,7 @@ export const editUserSchema = form({
 /** With `keepSession`, admins who reset their own password stay signed in where they asked, and so can read the code. */
 export const resetSchema = form({ keepSession: flag() });
 
-function isTimeZone(timeZone: string | undefined): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
+const isTimeZone = (timeZone: string | undefined) => timeZone === undefined || localNameOf(timeZone) !== undefined;
 
 export const settingsSchema = form({
   companyName: text(),
