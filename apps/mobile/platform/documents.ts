@@ -2,12 +2,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Documents } from './types';
+import { writeWhole } from './write-whole';
 
 export const documents: Documents = {
   async share(name, mimeType, bytes) {
     const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    await file.write(new Uint8Array(bytes));
+    writeWhole(file, new Uint8Array(bytes));
     await shareAsync(file.uri, { mimeType });
   },
   forgetShared() {

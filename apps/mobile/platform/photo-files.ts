@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from './types';
+import { writeWhole } from './write-whole';
 
 /** iOS moves the documents folder at each update, so only the relative path is ever stored. */
 const fileAt = (path: string) => new File(Paths.document, 'photos', path);
@@ -11,9 +12,7 @@ export const photoFiles: PhotoFiles = {
   },
   async keep(path, uri) {
     const bytes = await new File(uri).bytes();
-    const file = fileAt(path);
-    file.create({ intermediates: true, overwrite: true });
-    await file.write(bytes);
+    writeWhole(fileAt(path), bytes);
     return bytes.length;
   },
   async list(folder) {

@@ -1,17 +1,17 @@
 import type { KeyValueStore, Siblings } from '@ovens/sync';
-import { database, under, write } from './database';
+import { read, under, write } from './database';
 
 export const storage: KeyValueStore = {
-  keys: async (prefix) => (await database()).getAllKeys('records', under(prefix)) as Promise<string[]>,
-  async entries(prefix) {
-    const { store } = (await database()).transaction('records');
-    const [keys, values] = await Promise.all([store.getAllKeys(under(prefix)), store.getAll(under(prefix))]);
-    return keys.map((key, index) => [key as string, values[index] as string]);
-  },
-  async getMany(keys) {
-    const { store } = (await database()).transaction('records');
-    return Promise.all(keys.map(async (key) => ((await store.get(key)) as string | undefined) ?? null));
-  },
+  keys: (prefix) => read('records', (store) => store.getAllKeys(under(prefix)) as Promise<string[]>),
+  entries: (prefix) =>
+    read('records', async (store) => {
+      const [keys, values] = await Promise.all([store.getAllKeys(under(prefix)), store.getAll(under(prefix))]);
+      return keys.map((key, index): [string, string] => [key as string, values[index] as string]);
+    }),
+  getMany: (keys) =>
+    read('records', (store) =>
+      Promise.all(keys.map(async (key) => ((await store.get(key)) as string | undefined) ?? null))
+    ),
   setMany: (entries) => write('records', (store) => entries.map(([key, value]) => store.put(value, key))),
   removeMany: (keys) => write('records', (store) => keys.map((key) => store.delete(key)))
 };

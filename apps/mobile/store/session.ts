@@ -95,6 +95,8 @@ export const useSession = create<SessionState>((set, get) => {
     profile: null,
     ended: null,
     async resume() {
+      // Android can draw the app afresh without restarting it. A second engine would send the same queue again.
+      if (get().signedIn) return;
       const stored = await storedSession.read();
       const link = stored && (await open(stored));
       await resumeOthers();

@@ -1,8 +1,8 @@
 import { FakeServer } from '@ovens/fake';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { secrets } from '@/platform/secrets';
+import { storage } from '@/platform/storage';
 import { useOthers } from '@/store/others';
 import { useSession } from '@/store/session';
 
@@ -50,7 +50,7 @@ export function withFake() {
   });
   afterEach(async () => {
     await act(() => useSession.getState().signOut());
-    await AsyncStorage.clear();
+    await storage.removeMany(await storage.keys(''));
     useOthers.setState({}, true);
     jest.restoreAllMocks();
   });

@@ -7,7 +7,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
-jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 jest.mock('expo-camera', () => ({ CameraView: () => null, useCameraPermissions: () => [{ granted: true }] }));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes)
@@ -15,9 +15,9 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getPendingResultAsync: jest.fn(async () => null),
-  launchCameraAsync: async () => ({
-    assets: [{ uri: 'cache/shot.heic', fileName: 'shot.heic', width: 4000, height: 3000 }]
-  })
+  launchCameraAsync: jest.fn(async () => ({
+    assets: [{ uri: 'cache/shot.heic', fileName: 'shot.heic', mimeType: 'image/heic' }]
+  }))
 }));
 
 jest.mock('expo-secure-store', () => {
@@ -29,8 +29,10 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// No call is atomic. A write that meets `limits.fileBytes` stops short: text then throws, and bytes, on Android, do not.
 jest.mock('expo-file-system', () => {
-  const disk = new Map();
+  const [disk, writtenAt] = [new Map(), new Map()];
+  const limits = { fileBytes: Infinity };
   class File {
     uri;
     constructor(...parts) {
@@ -42,10 +44,29 @@ jest.mock('expo-file-system', () => {
     get exists() {
       return disk.has(this.uri);
     }
-    create = () => disk.set(this.uri, new Uint8Array());
-    write = (bytes) => disk.set(this.uri, bytes);
-    bytes = async () => disk.get(this.uri);
-    delete = () => disk.delete(this.uri);
+    get size() {
+      return disk.get(this.uri)?.length ?? 0;
+    }
+    get lastModified() {
+      return writtenAt.get(this.uri) ?? null;
+    }
+    create({ overwrite = false } = {}) {
+      if (this.exists && !overwrite) throw new Error('The file already exists');
+      disk.set(this.uri, new Uint8Array());
+    }
+    write(content) {
+      const bytes = typeof content === 'string' ? Uint8Array.from(Buffer.from(content)) : content;
+      disk.set(this.uri, bytes.slice(0, limits.fileBytes));
+      writtenAt.set(this.uri, Date.now());
+      if (typeof content === 'string' && bytes.length > limits.fileBytes) throw new Error('ENOSPC');
+    }
+    bytesSync() {
+      return disk.get(this.uri);
+    }
+    bytes = async () => this.bytesSync();
+    delete() {
+      if (!disk.delete(this.uri)) throw new Error('The file does not exist');
+    }
   }
   class Directory {
     uri;
@@ -56,16 +77,16 @@ jest.mock('expo-file-system', () => {
     list = () => [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
     toString = () => this.uri;
   }
-  return { File, Directory, Paths: { document: 'documents', cache: new Directory('cache') }, disk };
+  return { File, Directory, Paths: { document: 'documents', cache: new Directory('cache') }, disk, limits };
 });
 
 jest.mock('expo-image-manipulator', () => {
-  const saveAsync = async ({ compress }) => {
+  const saveAsync = jest.fn(async ({ compress }) => {
     jest.requireMock('expo-file-system').disk.set('cache/shrunk.jpg', new Uint8Array(compress * 700_000));
     return { uri: 'cache/shrunk.jpg' };
-  };
-  const context = { resize: () => context, renderAsync: async () => ({ saveAsync }) };
-  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
+  });
+  const context = { resize: () => context, renderAsync: async () => ({ width: 4000, height: 3000, saveAsync }) };
+  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg', PNG: 'png' }, saveAsync };
 });
 
 jest.mock('@/service/events', () => ({ listenToServer: () => ({ reconnect() {}, stop() {} }) }));

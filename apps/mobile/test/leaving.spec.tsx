@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { HEADERS } from '@ovens/domain';
 import { namespaceOf } from '@ovens/sync';
 import { secrets } from '@/platform/secrets';
+import { storage } from '@/platform/storage';
 import { useSession } from '@/store/session';
 import { SERVER, UNIT, withFake } from './app';
 
@@ -22,14 +23,16 @@ it('leaves no shared PDF, and no photo but those of a draft, after Sign out', as
   }
 
   await act(() => useSession.getState().signOut());
-  expect([...disk.keys()]).toEqual([`documents/photos/${folder}/kept.jpg`]);
+  expect([...disk.keys()].filter((uri) => !uri.startsWith('documents/unsent/'))).toEqual([
+    `documents/photos/${folder}/kept.jpg`
+  ]);
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(UNIT.site);
   expect(await secrets.get('session')).toBeNull();
 });
 
 it('counts the edits of someone who left the device under 1.0.0', async () => {
   const namespace = namespaceOf({ server: SERVER, profile: { id: 'dealer' } });
-  await AsyncStorage.multiSet([
+  await storage.setMany([
     [`${namespace}/format`, '1'],
     [`${namespace}/edit/1`, '{}']
   ]);

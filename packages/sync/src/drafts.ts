@@ -1,6 +1,6 @@
 import type { Replica } from './replica';
 
-const DRAFT = 'draft/';
+export const DRAFT = 'draft/';
 
 /** What a person has entered that has not become an edit yet, kept across restarts. */
 export class Drafts {

@@ -12,5 +12,6 @@ export { Scheduler } from './scheduler';
 export { namespaceOf } from './shelf';
 export type { Intent } from './submit';
 export type { Spot, Typed } from './typing';
+export { isUnsentWork } from './unsent-keys';
 export type { Wait } from './waits';
 export * from './stopwatch';

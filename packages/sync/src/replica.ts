@@ -3,6 +3,7 @@ import {
   WARRANTY_SETTINGS,
   isStaff,
   myStages,
+  Refusal,
   refuse,
   sameName,
   scopeKeyOf,
@@ -99,7 +100,9 @@ export class Replica {
     for (;;) {
       try {
         return await this.shelf.setMany(entries);
-      } catch {
+      } catch (error) {
+        // Storage that names another cause is not full, and giving up the cache would gain nothing.
+        if (error instanceof Refusal) throw error;
         if (!(await this.makeRoom().catch(() => false))) throw refuse('storage_full', undefined, 507);
       }
     }

@@ -1,3 +1,4 @@
+import { refuse } from '@ovens/domain';
 import { NewerFormat } from '../src';
 import { factory, MemoryStorage, Phone, unitBody } from './phone';
 
@@ -93,6 +94,16 @@ describe('storage', () => {
       body: { code: 'storage_full' }
     });
     expect([tester.status.queued, tester.item('production', 'Data plate').value]).toEqual([0, null]);
+  });
+
+  it('gives up none of the cache for storage that is out of reach rather than full', async () => {
+    const tester = await (await factory()).phone('production');
+    const keys = await tester.storage.keys('');
+    jest.spyOn(tester.storage, 'setMany').mockRejectedValueOnce(refuse('storage_unavailable', undefined, 507));
+    await expect(tester.answer('production', 'Data plate', 'true')).rejects.toMatchObject({
+      body: { code: 'storage_unavailable' }
+    });
+    expect(await tester.storage.keys('')).toEqual(keys);
   });
 
   it('lets go of sent photos after a week, and of nothing that is unsent', async () => {

@@ -60,6 +60,8 @@ export const refusal = {
   unavailable: 'The server cannot reach its {{part}}. Try again shortly',
   disk_full: 'The server’s disk is full. Tell an admin',
   restored: 'The server was restored from a backup. Reload and check this edit',
+  storage_unavailable:
+    'This device’s storage is not answering. Close the app and open it again: what was saved is kept',
   storage_full: 'This device could not save that: its storage is full. Free some space and try again',
   file_missing: '“{{name}}” is no longer on this device',
   news_untold: 'The admins have not heard of this failure yet. You can dismiss it once this device has synced',

@@ -62,6 +62,8 @@ export const refusal: typeof english = {
   unavailable: 'El servidor no tiene acceso a: {{part}}. Inténtelo en un momento',
   disk_full: 'El disco del servidor está lleno. Avise a un administrador',
   restored: 'El servidor se restauró de una copia. Recargue y revise este cambio',
+  storage_unavailable:
+    'El almacenamiento de este dispositivo no responde. Cierre la aplicación y vuelva a abrirla: lo guardado se conserva',
   storage_full: 'Este dispositivo no pudo guardarlo: no queda espacio. Libere espacio e inténtelo de nuevo',
   file_missing: '«{{name}}» ya no está en este dispositivo',
   news_untold: 'Los administradores aún no saben de este fallo. Podrá descartarlo cuando el dispositivo se sincronice',
