@@ -1,13 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import type { IconName } from '@/constants/states';
 import { buildTheme } from '@/constants/theme';
+import { shell } from '@/platform/shell';
 import { usePreferences } from '@/store/preferences';
 import { remoteData } from '@/store/session';
 import { Icon, Toast } from './common';
@@ -21,6 +22,7 @@ const paperSettings = {
 /** Theme, gestures, keyboard and toasts, for every screen. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const { appearance, accent } = usePreferences();
+  useEffect(() => shell.setAppearance(appearance), [appearance]);
   const system = useColorScheme();
   const dark = (appearance === 'system' ? system : appearance) === 'dark';
   const theme = useMemo(() => buildTheme(accent, dark), [accent, dark]);

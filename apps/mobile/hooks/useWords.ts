@@ -79,7 +79,7 @@ function wordsFor(t: TFunction, language: Language) {
     /** Any failure, in words that say what to do. */
     failure(error: unknown): string {
       if (error instanceof Refusal) return reason(error.body);
-      if (error instanceof NoReply) return t('common.unreachable');
+      if (error instanceof NoReply) return t(error.kind === 'untrusted' ? 'trouble.untrusted' : 'common.unreachable');
       return error instanceof NewerFormat ? t('common.newerFormat') : t('common.unexpected', { detail: String(error) });
     }
   };

@@ -15,6 +15,8 @@ export const shell: Shell = {
     void navigator.storage?.persist();
   },
   setLanguage: (language) => void (document.documentElement.lang = language),
+  // In a browser each date field names its own scheme.
+  setAppearance: () => undefined,
   onKeyboardScan(listener) {
     let typed = '';
     let lastAt = 0;

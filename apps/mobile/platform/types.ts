@@ -21,6 +21,23 @@ export interface PhotoFiles extends FileStore {
   remote(url: string, headers: Record<string, string>): Promise<ImageSourcePropType>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+export interface PickedImage {
+  uri: string;
+  name: string;
+  mayBeTransparent?: boolean;
+}
+
+export interface Images {
+  /** `denied` is the camera's permission. A `stuck` picker opens again only after a restart. */
+  pick(source: PhotoSource, several: boolean): Promise<PickedImage[] | 'denied' | 'stuck'>;
+  /** What a picker that was opened at this time gave after the app had been killed. */
+  interrupted(source: PhotoSource, since: number): Promise<PickedImage[]>;
+  /** The address of an upright copy whose longer side is at most `side`. Rejects if the file is not an image. */
+  shrink(image: PickedImage, side: number, quality: number): Promise<string>;
+}
+
 export interface Documents {
   share(name: string, type: string, bytes: ArrayBuffer): Promise<void>;
   /** Deletes the copies that sharing left in the app. What the person saved elsewhere stays. */
@@ -34,6 +51,8 @@ export interface Shell {
   origin: string | null;
   start(): void;
   setLanguage(language: string): void;
+  /** Makes what the system draws, such as a date picker or the keyboard, follow the app's theme. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   /** Hears serials from a keyboard-style scanner while no field has the focus. */
   onKeyboardScan(listener: (serial: string) => void): () => void;
   mapsUrl(address: string): string;

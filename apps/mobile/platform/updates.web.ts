@@ -2,6 +2,7 @@ import { NoReply } from '@ovens/sync';
 import type { Updates } from './types';
 
 const CHECK_EVERY_MS = 60 * 60_000;
+const UNATTENDED_MS = 4 * CHECK_EVERY_MS;
 
 /** Browsers offer service workers only on HTTPS and localhost. Without one, a reload brings the newest build. */
 const workers: ServiceWorkerContainer | undefined = __DEV__ ? undefined : navigator.serviceWorker;
@@ -45,10 +46,24 @@ async function newestWorker(): Promise<ServiceWorker | null> {
   return registration?.installing ?? registration?.waiting ?? null;
 }
 
+/** A bench tablet is never closed, so it takes a waiting build once it has stood in view, untouched, for hours. */
+function updateWhenUnattended(container: ServiceWorkerContainer): void {
+  let usedAt = Date.now();
+  for (const event of ['pointerdown', 'keydown', 'visibilitychange']) {
+    document.addEventListener(event, () => (usedAt = Date.now()), true);
+  }
+  const takeIfUnattended = async () => {
+    const waiting = (await container.getRegistration())?.waiting;
+    if (waiting && !document.hidden && Date.now() - usedAt >= UNATTENDED_MS) takeOver(waiting);
+  };
+  setInterval(() => void takeIfUnattended().catch(console.warn), CHECK_EVERY_MS);
+}
+
 export const updates: Updates = {
   watch(onReady) {
     if (!workers) return;
     reloadWhenReplaced(workers);
+    updateWhenUnattended(workers);
     register(workers, onReady).catch(console.warn);
     setInterval(updates.check, CHECK_EVERY_MS);
     document.addEventListener('visibilitychange', () => document.hidden || updates.check());

@@ -20,6 +20,12 @@ export const headersOf = (credentials: Credentials) => ({
   [HEADERS.protocol]: String(PROTOCOL)
 });
 
+/** React Native puts the system's own words for a failure in the reply's text. A browser gives no cause. */
+function isDistrust(error: unknown): boolean {
+  const request = axios.isAxiosError(error) ? (error.request as XMLHttpRequest | undefined) : undefined;
+  return request?.responseType === '' && /certifi|CLEARTEXT|App Transport Security/i.test(request.responseText);
+}
+
 async function multipart({ body = {}, file, part }: HttpRequest): Promise<FormData> {
   const form = new FormData();
   for (const [name, value] of Object.entries(body)) if (value != null) form.append(name, String(value));
@@ -63,7 +69,8 @@ export async function send(credentials: Credentials, request: HttpRequest): Prom
     });
     hearServerTime(headers?.date);
     return { status, body };
-  } catch {
+  } catch (error) {
+    if (isDistrust(error)) throw new NoReply('untrusted');
     throw new NoReply(abort.signal.aborted ? 'timeout' : 'offline');
   } finally {
     clearTimeout(timer);

@@ -24,4 +24,4 @@ export const unsentIn = ({ queued, notApplied }: Pick<SyncStatus, 'queued' | 'no
 
 /** No network, or a network on which our server does not answer. */
 export const isOffline = ({ online, trouble }: QueueState) =>
-  !online || (trouble !== null && ['offline', 'timeout', 'foreign'].includes(trouble.kind));
+  !online || (trouble !== null && ['offline', 'timeout', 'untrusted', 'foreign'].includes(trouble.kind));

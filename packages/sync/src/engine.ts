@@ -58,7 +58,9 @@ const NO_ROUND: RoundStatus = { syncing: false, trouble: null, signedOut: null, 
 
 /** No later request of this round could get through. */
 const endsRound = (stop: Interruption | null) =>
-  stop?.is === 'signed_out' || stop?.is === 'outdated' || (stop?.is === 'trouble' && stop.trouble.kind === 'offline');
+  stop?.is === 'signed_out' ||
+  stop?.is === 'outdated' ||
+  (stop?.is === 'trouble' && ['offline', 'untrusted'].includes(stop.trouble.kind));
 
 /**
  * The phone's cache and queue. An edit that `submit` has resolved is applied exactly once, or stays in `notApplied`

@@ -1,6 +1,9 @@
 import type { ApiReply, ApiRequest, Instant, Profile } from '@ovens/domain';
 
-/** The device's storage. Writing one key is atomic; writing several need not be. */
+/**
+ * The device's storage. Writing one key is atomic; writing several need not be. A write that fails with anything but
+ * a `Refusal` is taken to have run out of room.
+ */
 export interface KeyValueStore {
   keys(prefix: string): Promise<string[]>;
   entries(prefix: string): Promise<[key: string, value: string][]>;
@@ -18,8 +21,9 @@ export interface FileStore {
 /** Sends with the user's token and the app's `PROTOCOL`. Any HTTP status resolves; no reply at all rejects, with `NoReply`. */
 export type Transport = (request: ApiRequest) => Promise<ApiReply>;
 
+/** With `untrusted`, the phone itself refused the connection, so a better signal will not help. */
 export class NoReply extends Error {
-  constructor(readonly kind: 'offline' | 'timeout') {
+  constructor(readonly kind: 'offline' | 'timeout' | 'untrusted') {
     super(kind);
   }
 }

@@ -11,7 +11,7 @@ import { NoReply, type Transport } from './ports';
 
 /** Why a request has to be sent again. */
 export interface Trouble {
-  kind: 'offline' | 'timeout' | 'busy' | 'server' | 'foreign' | 'storage';
+  kind: NoReply['kind'] | 'busy' | 'server' | 'foreign' | 'storage';
   /** What our own server said, if it did. */
   error?: ErrorBody;
 }

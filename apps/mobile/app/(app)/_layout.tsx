@@ -2,10 +2,12 @@ import { isAdmin, mayCall } from '@ovens/domain';
 import { Stack } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { AwaitingApproval } from '@/components/auth/AuthScreens';
+import { ReadyDocument } from '@/components/common/ReadyDocument';
 import { WithRail } from '@/components/navigation';
 import { usePinChecks } from '@/hooks/usePinChecks';
 import { usePush } from '@/hooks/usePush';
 import { useLink, useProfile } from '@/hooks/useRecords';
+import { useReturnToPhoto } from '@/hooks/useReturnToPhoto';
 
 const screens = (...names: string[]) => names.map((name) => <Stack.Screen key={name} name={name} />);
 
@@ -14,6 +16,7 @@ export default function AppStack() {
   const { credentials } = useLink();
   usePush();
   usePinChecks();
+  useReturnToPhoto();
   if (!profile.role) return <AwaitingApproval />;
   // A new user finds the tablet on the same screen, drawn afresh, with nothing left that the last one typed.
   const screenLayout = ({ children }: { children: ReactElement }) => (
@@ -43,6 +46,7 @@ export default function AppStack() {
         </Stack.Protected>
         <Stack.Protected guard={mayCall(profile.role, 'GET /instruments')}>{screens('instruments')}</Stack.Protected>
       </Stack>
+      <ReadyDocument />
     </WithRail>
   );
 }

@@ -19,6 +19,7 @@ import { ClashAt } from '@/components/sync';
 import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
+import { useInterruptedPhoto } from '@/store/interrupted-photo';
 import { ColleagueLine } from './ColleagueLine';
 import { Comments } from './Comments';
 import { ITEM_VIEWS } from './kinds';
@@ -67,7 +68,8 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, 
   const shownPhotos = photos.filter((photo) => !newPhotos.includes(photo));
   const unread = newComments.length + newPhotos.length > 0;
   const asksWhy = attach && isAmiss(laidOut.item);
-  const detailed = attach && (opened || asksWhy || comment !== undefined);
+  const photoInterrupted = useInterruptedPhoto(({ place }) => place?.itemId === item.id);
+  const detailed = attach && (opened || photoInterrupted || asksWhy || comment !== undefined);
   const edge = isAmiss(item)
     ? tones[isFailing(item) ? 'bad' : 'warn'].strong
     : isCurrent
@@ -147,7 +149,7 @@ export const ItemRow = memo(function ItemRow({ item, last, photos, sink, dense, 
             )}
             {takesPhotos && (
               <View style={dense && styles.slim}>
-                <AddPhotos onPhoto={(photo) => attach(photo, item)} />
+                <AddPhotos itemId={item.id} onPhoto={(photo) => attach(photo, item)} />
               </View>
             )}
           </View>

@@ -4,12 +4,14 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button, Muted, Stack } from '@/components/common';
+import { useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { FieldNote } from './Input';
 import type { DayInputProps } from './types';
 
 export function DayInput({ label, value, error, hint, onChange }: DayInputProps) {
-  const { t, day } = useWords();
+  const { t, day, language } = useWords();
+  const { colors, dark } = useAppTheme();
   const [open, setOpen] = useState(false);
   const pick = (date?: Date) => {
     setOpen(false);
@@ -28,6 +30,9 @@ export function DayInput({ label, value, error, hint, onChange }: DayInputProps)
         <DateTimePicker
           value={value ? parseISO(value) : new Date()}
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          themeVariant={dark ? 'dark' : 'light'}
+          accentColor={colors.primary}
+          locale={language}
           onChange={(event, date) => pick(event.type === 'set' ? date : undefined)}
         />
       )}

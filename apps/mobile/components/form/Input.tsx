@@ -1,9 +1,10 @@
 import type { Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
 import { forgetLastTap, Muted } from '@/components/common';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
+import { useWords } from '@/hooks/useWords';
 
 export function FieldNote({ error, hint }: { error?: string | null; hint?: string | null }) {
   const { colors } = useAppTheme();
@@ -31,10 +32,15 @@ export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 're
 /** For serials, codes and addresses, which the keyboard must leave alone. */
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
+/** An iPhone's number pads have no Return key. React Native adds a button above them only if it is given a word. */
+const lacksReturnKey = ({ inputMode, enterKeyHint }: Pick<InputProps, 'inputMode' | 'enterKeyHint'>) =>
+  Platform.OS === 'ios' && !enterKeyHint && ['numeric', 'decimal', 'tel'].includes(inputMode ?? '');
+
 export function Input({ label, bare, error, hint, style, ...props }: InputProps) {
   const { card } = useAppTheme();
   // Paper's floating label keeps to one line, which large text outgrows.
   const labelAbove = useWindowSize().largeText && !bare;
+  const { t } = useWords();
   return (
     <View>
       {labelAbove && <Muted>{label}</Muted>}
@@ -47,6 +53,7 @@ export function Input({ label, bare, error, hint, style, ...props }: InputProps)
         outlineStyle={styles.outline}
         numberOfLines={props.multiline ? 3 : undefined}
         onChange={forgetLastTap}
+        {...(lacksReturnKey(props) && { inputAccessoryViewButtonLabel: t('common.done') })}
         {...props}
         style={[{ backgroundColor: card }, style]}
       />

@@ -27,6 +27,8 @@ export function Frame({ narrow = false, pinned, footer, children, ...header }: F
   return (
     <View
       aria-hidden={!inFront}
+      // Otherwise each change of `aria-hidden` would move the screen's native views to another parent.
+      collapsable={false}
       style={[styles.frame, { backgroundColor: colors.background, paddingLeft: left, paddingRight: right }]}
     >
       <Header {...header} />

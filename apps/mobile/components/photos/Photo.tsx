@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Image, StyleSheet, View, type ImageStyle, type StyleProp } from 'react-native';
 import { Icon } from '@/components/common';
+import { SIGNATURE } from '@/constants/theme';
 import { useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { photoFiles } from '@/platform/photo-files';
@@ -31,7 +32,7 @@ export function Photo({ id, thumb, style }: { id: string; thumb?: boolean; style
       <Image
         accessibilityLabel={t('photos.photo')}
         source={source}
-        style={style}
+        style={[style, thumb && styles.paper]}
         resizeMode={thumb ? 'cover' : 'contain'}
         onError={() => setFailed(offline)}
       />
@@ -44,4 +45,8 @@ export function Photo({ id, thumb, style }: { id: string; thumb?: boolean; style
   );
 }
 
-const styles = StyleSheet.create({ absent: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  // A dark drawing on a transparent PNG would vanish into the dark theme.
+  paper: { backgroundColor: SIGNATURE.paper },
+  absent: { alignItems: 'center', justifyContent: 'center' }
+});

@@ -62,6 +62,11 @@ export const common = {
     use: 'Use this'
   },
   photos: {
+    interrupted: 'The app was closed while you were adding a photo',
+    takeAgain: 'The photo did not arrive. Please add it again.',
+    stuck: 'The camera and the library will not open',
+    restartKeeps: 'A restart mends this, and brings you back here. Nothing you entered is lost.',
+    restart: 'Restart the app',
     recover: 'Add the photo that you just took',
     photo: 'Photo',
     camera: 'Camera',
@@ -85,6 +90,7 @@ export const common = {
     undo: 'Undo'
   },
   documents: {
+    ready: 'Your document is ready',
     testRecord: 'Test record (PDF)',
     report: 'Report (PDF)',
     evidence: 'Evidence pack (PDF)',

@@ -49,6 +49,8 @@ export const sync = {
     photo: 'Waiting for its photo or signature to upload'
   },
   trouble: {
+    untrusted:
+      'This phone does not trust the server’s certificate. If the Wi-Fi has a sign-in page, use it first. Otherwise ask your admin: the address must be https.',
     offline: 'No connection to the server. It will be tried again.',
     timeout: 'The server took too long. It will be tried again.',
     busy: 'The server is busy. It will be tried again.',

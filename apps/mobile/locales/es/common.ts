@@ -64,6 +64,11 @@ export const common: typeof english = {
     use: 'Usar'
   },
   photos: {
+    interrupted: 'La aplicación se cerró mientras añadía una foto',
+    takeAgain: 'La foto no llegó. Vuelva a añadirla.',
+    stuck: 'La cámara y la galería no se abren',
+    restartKeeps: 'Se arregla al reiniciar, y volverá aquí. No se pierde nada de lo escrito.',
+    restart: 'Reiniciar la aplicación',
     recover: 'Añadir la foto que acaba de hacer',
     photo: 'Foto',
     camera: 'Cámara',
@@ -87,6 +92,7 @@ export const common: typeof english = {
     undo: 'Deshacer'
   },
   documents: {
+    ready: 'Su documento está listo',
     testRecord: 'Registro de pruebas (PDF)',
     report: 'Informe (PDF)',
     evidence: 'Dosier de pruebas (PDF)',

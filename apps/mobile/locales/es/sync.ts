@@ -50,6 +50,8 @@ export const sync: typeof english = {
     photo: 'Esperando a que suba su foto o firma'
   },
   trouble: {
+    untrusted:
+      'Este teléfono no confía en el certificado del servidor. Si la wifi tiene una página de acceso, úsela primero. Si no, consulte a su administrador: la dirección debe ser https.',
     offline: 'Sin conexión con el servidor. Se volverá a intentar.',
     timeout: 'El servidor tardó demasiado. Se volverá a intentar.',
     busy: 'El servidor está ocupado. Se volverá a intentar.',
