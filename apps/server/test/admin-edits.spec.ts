@@ -1,5 +1,6 @@
 import { FakeServer } from '@ovens/fake';
 import { SMTPServer } from 'smtp-server';
+import { Mailer } from '../src/shared/mail/mailer';
 import { ok, PASSWORD, startServer, until } from './support';
 import { sendTo } from './support/transport';
 
@@ -147,8 +148,9 @@ test('the code does not wait for a slow mail server, and the letter still goes',
   });
   await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve));
   const server = await startServer({ SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` });
+  server.app.get(Mailer).patienceMs = 1;
   const { mail, mailError, inviteCode } = await ok(server.admin.post('/users', { email: 'new@test.example' }));
-  expect([mail, mailError]).toEqual(['failed', expect.stringContaining('may still arrive')]);
+  expect([mail, mailError]).toEqual(['pending', undefined]);
   answer();
   await until(() => letters[0]?.includes(inviteCode));
   await Promise.all([server.stop(), new Promise((resolve) => smtp.close(resolve))]);

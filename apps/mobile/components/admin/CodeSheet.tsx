@@ -23,6 +23,7 @@ function Code({ invitation: { email, inviteCode, mail, mailError } }: { invitati
   return (
     <>
       {mail === 'sent' && <Callout tone="good" title={t('users.mailSent', { email })} />}
+      {mail === 'pending' && <Callout tone="warn" title={t('users.mailPending')} />}
       {mail === 'failed' && <Callout tone="bad" title={t('users.mailFailed')} body={mailError} />}
       <Muted>{t('users.codeIntro', { days: LIMITS.inviteDays })}</Muted>
       <Card>

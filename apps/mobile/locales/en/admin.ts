@@ -50,6 +50,7 @@ export const admin = {
     address: 'Where to use it',
     message: 'Open {{address}} and set your password. Email: {{email}} Code: {{code}}',
     mailSent: 'Emailed to {{email}}',
+    mailPending: 'The mail server is slow to answer. The email may still arrive.',
     mailFailed: 'The email could not be sent. Pass the code on yourself.'
   },
   templates: {

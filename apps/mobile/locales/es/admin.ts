@@ -53,6 +53,7 @@ export const admin: typeof english = {
     address: 'Dónde usarlo',
     message: 'Abra {{address}} y elija su contraseña. Correo: {{email}} Código: {{code}}',
     mailSent: 'Enviado a {{email}}',
+    mailPending: 'El servidor de correo tarda en responder. El mensaje aún puede llegar.',
     mailFailed: 'No se pudo enviar el correo. Entregue el código usted.'
   },
   templates: {

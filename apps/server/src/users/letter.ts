@@ -1,4 +1,5 @@
 import { LIMITS, type Invitation } from '@ovens/domain';
+import type { Posting } from '../shared/mail/mailer';
 
 export type Occasion = 'invite' | 'reset';
 
@@ -20,3 +21,9 @@ export const letterFor = (occasion: Occasion, { email, inviteCode }: Invitation,
     `The code works once, for ${LIMITS.inviteDays} days.`
   ].join('\n\n')
 });
+
+/** @param posting null if the mail server is still at it. A letter that may yet arrive has not failed. */
+export function mailOutcome(posting: Posting | null): Pick<Invitation, 'mail' | 'mailError'> {
+  if (!posting || posting.result === 'unsure') return { mail: 'pending' };
+  return posting.result === 'sent' ? { mail: 'sent' } : { mail: 'failed', mailError: posting.problem };
+}

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
@@ -25,7 +26,7 @@ import { emptyInbox } from '../store/notifications.repository';
 import { Database, type Write } from '../shared/database/database';
 import { Mailer } from '../shared/mail/mailer';
 import { Secrets } from '../shared/secrets';
-import { letterFor, type Occasion } from './letter';
+import { letterFor, mailOutcome, type Occasion } from './letter';
 import {
   countOtherAdmins,
   findAccount,
@@ -138,8 +139,9 @@ export class UsersService {
     const reply = await this.receipts.once(sender, [occasion, request], async (write) => (issued = await issue(write)));
     if (!issued || !this.config.mail) return reply;
     const from = (await findAccount(this.database.reader, sender.actor.id))?.email ?? issued.email;
-    const outcome = await this.mailer.send({ from, ...letterFor(occasion, issued, this.config.publicUrl ?? origin) });
-    const invitation = { ...issued, ...outcome };
+    const letter = { from, ...letterFor(occasion, issued, this.config.publicUrl ?? origin) };
+    const posting = await Promise.race([this.mailer.send(letter), delay(this.mailer.patienceMs, null, { ref: false })]);
+    const invitation = { ...issued, ...mailOutcome(posting) };
     await this.receipts.amend(sender, invitation);
     return invitation;
   }

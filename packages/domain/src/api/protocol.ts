@@ -32,7 +32,8 @@ export interface Session {
 /** The reply to an invite or a reset. `mail` says what became of the email. */
 export interface Invitation extends User {
   inviteCode: string;
-  mail: 'sent' | 'failed' | 'off';
+  /** `pending`: the mail server has not answered yet, and the email may still arrive. */
+  mail: 'sent' | 'pending' | 'failed' | 'off';
   mailError?: string;
 }
 

@@ -104,6 +104,8 @@ export function certificate(file: UnitFile, printing: Printing): Report {
   const { work, sentBack } = journey;
   const dayOf = (instant: string | null | undefined) => instant && printing.day(instant);
   const commissioned = work('commissioning')?.handover?.signedAt;
+  // An oven that was sent back has its old warranty until it is signed off again.
+  const warrantyEndsOn = commissioned && file.unit.warrantyEndsOn;
   const signedLists = SITE_STAGES.map((stage) => (work(stage)?.handover ? work(stage)?.template : null));
   const badge = sentBack ? ({ text: words.superseded, tone: 'bad' } as const) : undefined;
   return printing.report(words.title, statement.serial, badge, [
@@ -112,7 +114,9 @@ export function certificate(file: UnitFile, printing: Printing): Report {
       ...ovenFacts({ ...statement, fuel: file.unit.fuel }, printing),
       fact(words.shipped, dayOf(work('shipping')?.shipment?.dispatchedAt)),
       fact(words.installed, dayOf(work('installation')?.sealed?.doneAt)),
-      fact(words.commissioned, dayOf(commissioned) ?? { text: words.notSignedOff, tone: 'warn' })
+      fact(words.commissioned, dayOf(commissioned) ?? { text: words.notSignedOff, tone: 'warn' }),
+      fact(words.warrantyUntil, printing.dateIfAny(warrantyEndsOn)),
+      fact(words.service, printing.settings.servicePhone)
     ),
     starterNote(
       signedLists.find((template) => template?.starter),

@@ -129,6 +129,8 @@ export interface Schema extends QualityTables {
   claims: { id: string; carrierKey: string; currency: string; claimed: string; recovered: string };
   /** The ovens that are or were on each load. */
   loads: { loadId: string; unitId: string };
+  /** The certificates that are yet to be mailed. Rows with one `mailId` go in one mail, once one of them is due. */
+  copiesDue: { unitId: string; mailId: string; dueAt: string };
   recipes: { id: string; unitId: string | null; seq: number; doc: string };
   maintenance: { id: string; unitId: string; place: string; seq: number; doc: string };
 }

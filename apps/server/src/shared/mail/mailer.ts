@@ -1,45 +1,34 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
-import type { Invitation } from '@ovens/domain';
 import { Config } from '../../config/config';
+import type { Exchange, Letter, Posting } from './smtp';
 
-/** For the whole exchange. It is well under a phone's own timeout, so the admin gets the code however slow the mail is. */
-const PATIENCE_MS = 5_000;
-/** For each step. A slow letter is left to finish after the admin has been answered. */
-const STEP_MS = 30_000;
-
-type Outcome = Pick<Invitation, 'mail' | 'mailError'>;
-const TOO_SLOW: Outcome = {
-  mail: 'failed',
-  mailError: 'The mail server is slow to answer. The email may still arrive.'
-};
-
-export interface Letter {
-  /** The sender, unless `MAIL_FROM` names one. */
-  from: string;
-  to: string;
-  subject: string;
-  text: string;
-}
+export type { Letter, Posting };
 
 @Injectable()
 export class Mailer {
+  /** For a whole exchange. A mail server may take minutes to check a letter, and giving up sooner hides a delivery. */
+  deadlineMs = 5 * 60_000;
+  /** How long a request waits for its letter. It is under a phone's own timeout, and the letter goes on without it. */
+  patienceMs = 10_000;
+
   constructor(private readonly config: Config) {}
 
-  send(letter: Letter): Promise<Outcome> {
-    return Promise.race([this.deliver(letter), delay(PATIENCE_MS, TOO_SLOW, { ref: false })]);
-  }
-
-  private async deliver(letter: Letter): Promise<Outcome> {
+  /** The letter's `from` is the sender unless `MAIL_FROM` names one. Whatever the mail server does, this resolves. */
+  async send(letter: Letter, { signal, beforeHandingOver }: Partial<Exchange> = {}): Promise<Posting> {
     const { mail } = this.config;
-    if (!mail) return { mail: 'off' };
-    const { createTransport } = await import('nodemailer');
-    const timeouts = { connectionTimeout: STEP_MS, greetingTimeout: STEP_MS, socketTimeout: STEP_MS };
+    if (!mail) return { result: 'refused', problem: 'SMTP_URL is not set' };
+    const { post } = await import('./smtp');
+    const ending = new AbortController();
+    const end = () => ending.abort();
+    const deadline = setTimeout(end, this.deadlineMs).unref();
+    signal?.addEventListener('abort', end);
+    if (signal?.aborted) end();
     try {
-      await createTransport({ url: mail.url, ...timeouts }).sendMail({ ...letter, from: mail.from ?? letter.from });
-      return { mail: 'sent' };
-    } catch (error) {
-      return { mail: 'failed', mailError: (error as Error).message };
+      const from = mail.from ?? letter.from;
+      return await post(mail.url, { ...letter, from }, { signal: ending.signal, beforeHandingOver });
+    } finally {
+      clearTimeout(deadline);
+      signal?.removeEventListener('abort', end);
     }
   }
 }

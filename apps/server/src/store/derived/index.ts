@@ -3,6 +3,7 @@ import type { Db } from '../../shared/database/schema';
 import { taskColumns } from '../tasks.repository';
 import { everyUnitId, loadFile, unitColumns } from '../units.repository';
 import { claims } from './claims';
+import { copies } from './copies';
 import { counts } from './counts';
 import type { Derivation } from './derivation';
 import { fuels } from './fuels';
@@ -11,7 +12,7 @@ import { quality } from './quality';
 import { detailTails, serialTails } from './tails';
 import { traces } from './traces';
 
-const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, claims, loads, traces];
+const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, claims, loads, traces, copies];
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {

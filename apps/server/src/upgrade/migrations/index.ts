@@ -9,6 +9,7 @@ import { claims } from './0007-claims';
 import { loads } from './0008-loads';
 import { pruning } from './0009-pruning';
 import { lookAlikes } from './0010-look-alikes';
+import { copies } from './0011-copies';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -21,5 +22,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0007-claims': claims,
   '0008-loads': loads,
   '0009-pruning': pruning,
-  '0010-look-alikes': lookAlikes
+  '0010-look-alikes': lookAlikes,
+  '0011-copies': copies
 };
