@@ -2,7 +2,7 @@
 export const LIMITS = {
   jsonBytes: 1024 * 1024,
   /** Every text, number, list and object in a request counts as one value. */
-  jsonValues: 20_000,
+  jsonValues: 40_000,
   jsonDepth: 16,
   fileBytes: 15 * 1024 * 1024,
   filePixels: 64_000_000,

@@ -6,6 +6,7 @@ import { LIMITS } from '@ovens/domain';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Config } from '../config/config';
 import type { Log } from '../shared/log';
+import { cutLongLists } from './long-lists';
 import { refusalFor } from './refusal.filter';
 import { dropIfStalled, LONGEST_ARRIVAL_MS } from './stalls';
 
@@ -41,8 +42,8 @@ export const httpAdapter = ({ trustProxy, stallMs }: Config) =>
 function readBodies(fastify: FastifyInstance): void {
   const parseJson = fastify.getDefaultJsonParser('error', 'error');
   fastify.removeAllContentTypeParsers();
-  fastify.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text ? parseJson(request, text, done) : done(null, undefined)
+  fastify.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) =>
+    bytes.length ? parseJson(request, cutLongLists(bytes).toString(), done) : done(null, undefined)
   );
   fastify.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes.length ? bytes : undefined)

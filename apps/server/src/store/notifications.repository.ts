@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addressNotice, LIMITS, type Actor, type Instant, type Notice, type Notification } from '@ovens/domain';
+import { addressNotice, LIMITS, type Actor, type Instant, type Notice } from '@ovens/domain';
+import { sql } from 'kysely';
 import type { Write } from '../shared/database/database';
 import type { Db } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
@@ -57,15 +58,19 @@ export const readMarkOf = (db: Db, userId: string) =>
   db.selectFrom('inboxes').select(['readUpTo', 'readAt']).where('userId', '=', userId).executeTakeFirst();
 
 const unreadOf = (db: Db, userId: string) =>
-  db.selectFrom('notifications').select(['id', 'doc']).where('userId', '=', userId).where('unread', '=', 1);
+  db.selectFrom('notifications').select('id').where('userId', '=', userId).where('unread', '=', 1);
 
-async function markRows(write: Write, userId: string, rows: { id: string; doc: string }[], readAt: Instant) {
-  for (const { id, doc } of rows) {
-    const read: Notification = { ...JSON.parse(doc), readAt };
-    const row = { unread: 0, seq: write.nextSeq(), doc: JSON.stringify(read) };
-    await write.db.updateTable('notifications').set(row).where('id', '=', id).execute();
-    write.poke(topic.user(userId));
-  }
+/** One statement, since every other save waits for it. Each row takes a counter value of its own. */
+async function markRows(write: Write, userId: string, rows: { id: string }[], readAt: Instant): Promise<void> {
+  if (!rows.length) return;
+  const ids = rows.map(({ id }) => id);
+  const seqs = ids.map((id) => sql`when ${id} then ${write.nextSeq()}`);
+  await write.db
+    .updateTable('notifications')
+    .set({ unread: 0, seq: sql`case id ${sql.join(seqs, sql` `)} end`, doc: sql`json_set(doc, '$.readAt', ${readAt})` })
+    .where('id', 'in', ids)
+    .execute();
+  write.poke(topic.user(userId));
 }
 
 /** With no ids, the live ones are marked each by itself, and however many came before them by one mark. */

@@ -1,7 +1,7 @@
 // A request that is not valid is refused whole, but the bad news in it must still hold the unit.
 import type { AnySchema, InferType } from 'yup';
 import { parseTaskId } from '../ids';
-import { badNewsSchema, categorySchema, check, fields, findingSchema, ifValid, newsReportSchema } from '../input';
+import { badNewsSchema, categorySchema, check, fields, findingSchema, newsReportSchema } from '../input';
 import { excessIn } from '../input/size';
 import { LIMITS } from '../limits';
 import { ACTIONS, CONDITIONS, REPORT_KINDS } from '../model';
@@ -10,6 +10,8 @@ import type { Answer, Command, CommandType, NewsReport } from './commands';
 
 type Sent = Partial<Record<string, unknown>>;
 
+const ifValid = <S extends AnySchema>(schema: S, sent: unknown): InferType<S> | undefined =>
+  check(schema, sent, { abortEarly: true }).value;
 const isFields = (sent: unknown): sent is Sent => typeof sent === 'object' && sent !== null && !Array.isArray(sent);
 const fieldsOf = (sent: unknown): Sent => (isFields(sent) ? sent : {});
 const entriesOf = (sent: unknown, max: number): unknown[] => (Array.isArray(sent) ? sent.slice(0, max) : []);
@@ -81,7 +83,9 @@ export function salvageCommand(type: CommandType, params: { id?: string }, body:
   return unitId ? SALVAGE[type]?.(taskId, unitId, sent) : undefined;
 }
 
-/** How many findings and checks each report keeps when there are too many to read. They only word its hold. */
+/** Naming every fault among more values than this would keep other people waiting. */
+const MANY_VALUES = 3_000;
+/** How many findings and checks each report keeps when a request that large is not valid. They only word its hold. */
 const FEW_DETAILS = 5;
 
 function inBrief(report: unknown): Sent {
@@ -90,15 +94,16 @@ function inBrief(report: unknown): Sent {
   return { ...brief, findings: entriesOf(sent.findings, FEW_DETAILS), checks: entriesOf(sent.checks, FEW_DETAILS) };
 }
 
-function reportsAmong(body: unknown): NewsReport[] {
+function reportsAmong(body: unknown, isLarge: boolean): NewsReport[] {
   const sent = entriesOf(fieldsOf(body).reports, LIMITS.badNewsReports);
-  return validEntries(newsReportSchema, excessIn(sent) ? sent.map(inBrief) : sent, LIMITS.badNewsReports);
+  return validEntries(newsReportSchema, isLarge ? sent.map(inBrief) : sent, LIMITS.badNewsReports);
 }
 
 /** The valid reports in a `/bad-news` body, and the refusal that names the others. */
 export function readNewsReports(body: unknown): { reports: NewsReport[]; refusal: Refusal | null } {
-  const { value, issues } = check(badNewsSchema, body);
+  const isLarge = excessIn(body, MANY_VALUES) !== undefined;
+  const { value, issues } = check(badNewsSchema, body, { abortEarly: isLarge });
   const [first, ...rest] = issues;
-  const reports = value?.reports ?? reportsAmong(body);
+  const reports = value?.reports ?? reportsAmong(body, isLarge);
   return { reports, refusal: first ? invalid(first, ...rest) : null };
 }

@@ -13,12 +13,19 @@ function issueOf(error: ValidationError): Issue {
   return { field, code: isRefusalCode(given?.code) ? given.code : fallback, params: { ...given?.params, field: name } };
 }
 
-/** The clean value, without unknown keys, or one issue for each field that is wrong. */
-export function check<S extends AnySchema>(schema: S, input: unknown): { value?: InferType<S>; issues: Issue[] } {
+/**
+ * The clean value, without unknown keys, or one issue for each field that is wrong.
+ * @param abortEarly gives only the first issue, which costs far less where there may be thousands.
+ */
+export function check<S extends AnySchema>(
+  schema: S,
+  input: unknown,
+  { abortEarly = false } = {}
+): { value?: InferType<S>; issues: Issue[] } {
   const excess = excessIn(input);
   if (excess) return { issues: [excess] };
   try {
-    const value = schema.validateSync(input, { abortEarly: false, stripUnknown: true, disableStackTrace: true });
+    const value = schema.validateSync(input, { abortEarly, stripUnknown: true, disableStackTrace: true });
     return { value, issues: [] };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
@@ -27,17 +34,6 @@ export function check<S extends AnySchema>(schema: S, input: unknown): { value?:
       if (issues.size < MOST_ISSUES && !issues.has(issue.field)) issues.set(issue.field, issue);
     }
     return { issues: [...issues.values()] };
-  }
-}
-
-/** The clean value, if it is valid. It stops at the first fault, so it is cheap where nobody is told what was wrong. */
-export function ifValid<S extends AnySchema>(schema: S, input: unknown): InferType<S> | undefined {
-  if (excessIn(input)) return undefined;
-  try {
-    return schema.validateSync(input, { stripUnknown: true, disableStackTrace: true });
-  } catch (error) {
-    if (ValidationError.isError(error)) return undefined;
-    throw error;
   }
 }
 
