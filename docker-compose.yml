@@ -14,6 +14,7 @@ services:
     environment:
       DOMAIN: ${DOMAIN:?set DOMAIN in .env}
       UPSTREAMS: server:8000
+      ADMIN_SOCKET: /tmp/admin.sock
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - caddy:/data

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:https';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -11,7 +11,7 @@ import { freePort, program } from '../support/services';
 
 /** Another address on loopback, so that the log can tell the client from the proxy. */
 const CLIENT = '127.0.0.7';
-let servers, port, ca;
+let servers, port, ca, home, settings;
 
 async function send(path, { body, headers, ...options } = {} as never) {
   const authorization = `Bearer ${servers[0].admin.token}`;
@@ -26,15 +26,19 @@ beforeAll(async () => {
   const env = { ...(await ownStorage()), TRUST_PROXY: '127.0.0.1', LOG_LEVEL: 'info' };
   servers = [await startProcess(env), await startProcess(env)];
   port = await freePort();
-  const home = temporaryFolder();
+  home = temporaryFolder();
   const config = readFileSync(join(ROOT, 'Caddyfile'), 'utf8')
-    .replace('admin off', 'admin off\nlocal_certs\ndefault_bind 127.0.0.1\nauto_https disable_redirects')
+    .replace(
+      'skip_install_trust',
+      'skip_install_trust\nlocal_certs\ndefault_bind 127.0.0.1\nauto_https disable_redirects'
+    )
     .replace('{$DOMAIN} {', '{$DOMAIN} {\ntls internal');
   for (const line of ['skip_install_trust', 'local_certs', 'tls internal']) expect(config).toContain(line);
   writeFileSync(join(home, 'Caddyfile'), config);
 
   const UPSTREAMS = servers.map(({ url }) => new URL(url).host).join(' ');
-  const settings = { HOME: home, XDG_DATA_HOME: home, DOMAIN: `ovens.localhost:${port}`, UPSTREAMS };
+  const ADMIN_SOCKET = join(home, 'admin.sock');
+  settings = { HOME: home, XDG_DATA_HOME: home, DOMAIN: `ovens.localhost:${port}`, UPSTREAMS, ADMIN_SOCKET };
   const caddy = launch([program('caddy'), 'run'], settings, home);
   const root = join(home, 'caddy/pki/authorities/local/root.crt');
   await until(() => caddy.over || (caddy.output.includes('serving initial configuration') && existsSync(root)));
@@ -80,6 +84,16 @@ test('a photo of several megabytes goes up and comes back', async () => {
   expect(reply.statusCode).toBe(201);
   const { url } = JSON.parse(String(await buffer(reply)));
   expect((await sharp(await buffer(await send(url))).metadata()).width).toBeGreaterThan(1_000);
+});
+
+test('a reload, as systemd asks for it, takes up a changed Caddyfile through a private socket', async () => {
+  const file = join(home, 'Caddyfile');
+  writeFileSync(file, readFileSync(file, 'utf8').replace('max-age=31536000', 'max-age=600'));
+  const reload = launch([program('caddy'), 'reload', '--config', file, '--force'], settings, home);
+  expect(await reload.ended).toMatchObject({ status: 0 });
+  const header = async () => (await send('/health')).resume().headers['strict-transport-security'];
+  await until(async () => (await header().catch(() => '')) === 'max-age=600', 'the new header');
+  expect(statSync(settings.ADMIN_SOCKET).mode & 0o077).toBe(0);
 });
 
 test('with one server stopped, every request is still answered', async () => {
