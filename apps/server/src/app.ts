@@ -21,9 +21,9 @@ const CORS = {
 
 /** The whole server on migrated data. It starts with `init` or `listen`, and `close` finishes what is in flight. */
 export async function createApp(config: Config): Promise<NestFastifyApplication> {
+  await upgrade(config);
   const database = await Database.open(config);
   try {
-    await upgrade(database, config);
     const root = { module: AppModule, imports: [SharedModule.over(config, database)] };
     const options = { logger: false as const, bodyParser: false, abortOnError: false };
     const app = await NestFactory.create<NestFastifyApplication>(root, httpAdapter(config), options);

@@ -32,6 +32,11 @@ const SUBCOMMANDS: Record<string, Subcommand> = {
     summary: 'Check a backup, keep the present data, and put the backup in its place',
     run: async (env, backup = '') => (await import('./cli/data')).restoreCommand(new Config(env), backup)
   },
+  'restore-files': {
+    takes: '<backup>',
+    summary: 'Put back, from a backup, photos that the server has lost. The server may be running',
+    run: async (env, backup = '') => (await import('./cli/data')).restoreFilesCommand(new Config(env), backup)
+  },
   move: {
     summary: 'Copy the SQLite factory in DATA_DIR to DATABASE_URL and S3_*',
     run: async (env) => (await import('./cli/data')).moveCommand(new Config(env))
@@ -45,7 +50,7 @@ const SUBCOMMANDS: Record<string, Subcommand> = {
 
 const usage = () =>
   Object.entries(SUBCOMMANDS).reduce(
-    (text, [name, { takes = '', summary }]) => `${text}\n  ${`${name} ${takes}`.padEnd(24)}${summary}`,
+    (text, [name, { takes = '', summary }]) => `${text}\n  ${`${name} ${takes}`.padEnd(26)}${summary}`,
     'Commands:'
   );
 

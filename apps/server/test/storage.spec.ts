@@ -10,6 +10,7 @@ test.each([
   [{ DATABASE_URL: 'postgres://db.example/ovens' }, 'DATABASE_URL must be an address that starts with mysql://'],
   [{ ADMIN_EMAIL: 'a@test.example' }, 'ADMIN_EMAIL is set, so ADMIN_PASSWORD must be set too'],
   [{ ADMIN_EMAIL: 'a@test.example', ADMIN_PASSWORD: 'short' }, 'ADMIN_PASSWORD must have 8 to 72 bytes'],
+  [{ SERVICE_TIMEOUT: '2' }, 'SERVICE_TIMEOUT must be a whole number of seconds from 3 to 600'],
   [{ PORT: 'http' }, 'PORT must be a number'],
   [{ TRUST_PROXY: 'yes' }, 'TRUST_PROXY must be'],
   [{ RATE_LIMIT: 'false' }, 'RATE_LIMIT must be one of: on, off']

@@ -4,12 +4,17 @@ import { StartError } from '../config/config';
 import { readState, type Database } from '../shared/database/database';
 import { migrate, migrationState } from '../upgrade/migrate';
 import { filePathIn, filesFolderIn, syncFolder } from '../shared/files/folder-store';
-import { copyFiles, fileKeysIn, type Digests } from './files';
+import { PRIVATE_FOLDER } from '../shared/files/private';
+import { absentFrom, copyFiles, fileKeysIn, type Digests } from './files';
 import { databaseDigestIn, isBackup, readManifest, writeManifest, type Manifest } from './manifest';
 import { atOneMoment, copyRows, tablesOf } from './rows';
 import { withStorage, type Storage } from './storage';
 
-export type Backup = Manifest & { folder: string };
+export interface Backup extends Manifest {
+  folder: string;
+  /** Files that the server has lost. This backup has them only because the one before it had. */
+  rescued: string[];
+}
 
 /** A time that sorts, and that any file system takes as a name. */
 export const stampOf = (time: Date) => time.toISOString().replace(/[:.]/g, '-');
@@ -25,7 +30,7 @@ async function shareFiles(parent: string, folder: string, keys: string[]): Promi
   for (const key of keys.filter((candidate) => candidate in files)) {
     const path = filePathIn(folder, key);
     folders.add(dirname(path));
-    await mkdir(dirname(path), { recursive: true });
+    await mkdir(dirname(path), { recursive: true, mode: PRIVATE_FOLDER });
     await link(filePathIn(last, key), path).catch(() => {});
   }
   for (const path of [...folders, filesFolderIn(folder)]) await syncFolder(path);
@@ -62,18 +67,19 @@ export async function takeBackup(source: Storage, parent: string, suffix = ''): 
   if (!migrations.length) throw new StartError('The database is empty. Run this with the same settings as the server');
 
   const now = new Date();
-  await mkdir(parent, { recursive: true, mode: 0o700 });
+  await mkdir(parent, { recursive: true, mode: PRIVATE_FOLDER });
   const unfinished = await mkdtemp(join(parent, '.unfinished-'));
   try {
     const contents = await fill(unfinished, source, migrations);
     const database = await databaseDigestIn(unfinished);
     const manifest: Manifest = { takenAt: now.toISOString(), migrations, database, ...contents };
+    const rescued = await absentFrom(source.files, Object.keys(manifest.files));
     await writeManifest(unfinished, manifest);
     await syncFolder(unfinished);
     const folder = join(parent, stampOf(now) + suffix);
     await rename(unfinished, folder);
     await syncFolder(parent);
-    return { ...manifest, folder };
+    return { ...manifest, folder, rescued };
   } finally {
     await rm(unfinished, { recursive: true, force: true });
   }

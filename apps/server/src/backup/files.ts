@@ -44,18 +44,29 @@ async function copyFile(from: FileStore, to: FileStore, key: string, known?: str
   return digest;
 }
 
+async function forEachKey(keys: string[], work: (key: string) => Promise<void>): Promise<void> {
+  for (let start = 0; start < keys.length; start += AT_ONCE) {
+    // All settle first, so that nothing is still being written when a failed copy is cleared away.
+    const outcomes = await Promise.allSettled(keys.slice(start, start + AT_ONCE).map(work));
+    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+  }
+}
+
+export async function absentFrom(store: FileStore, keys: string[]): Promise<string[]> {
+  const absent: string[] = [];
+  await forEachKey(keys, async (key) => {
+    if (!(await store.has(key))) absent.push(key);
+  });
+  return absent.sort();
+}
+
 /** Copies the files that `to` lacks or has damaged, and reads each back. One that matches `known` is not fetched. */
 export async function copyFiles(from: FileStore, to: FileStore, keys: string[], known: Digests = {}) {
   const copied: CopiedFiles = { files: {}, missing: [] };
-  const copy = async (key: string) => {
+  await forEachKey(keys, async (key) => {
     const digest = await copyFile(from, to, key, known[key]);
     if (digest) copied.files[key] = digest;
     else copied.missing.push(key);
-  };
-  for (let start = 0; start < keys.length; start += AT_ONCE) {
-    // All settle first, so that nothing is still being written when a failed copy is cleared away.
-    const outcomes = await Promise.allSettled(keys.slice(start, start + AT_ONCE).map(copy));
-    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
-  }
+  });
   return copied;
 }

@@ -7,6 +7,7 @@ import { StartError } from '../config/config';
 import { MIGRATIONS } from '../upgrade/migrations';
 import { sqliteFileIn } from '../shared/database/sqlite';
 import { FolderStore } from '../shared/files/folder-store';
+import { PRIVATE_FILE } from '../shared/files/private';
 import { digestOf, type CopiedFiles } from './files';
 
 /** What a backup holds. It is written last, so a folder without one is no backup. */
@@ -33,7 +34,7 @@ const manifestIn = (folder: string) => join(folder, 'backup.json');
 export const isBackup = (folder: string) => existsSync(manifestIn(folder));
 
 export const writeManifest = (folder: string, manifest: Manifest) =>
-  writeFile(manifestIn(folder), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
+  writeFile(manifestIn(folder), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true, mode: PRIVATE_FILE });
 
 export async function readManifest(folder: string): Promise<Manifest> {
   if (!isBackup(folder)) throw new StartError(`${folder} is not a finished backup: it has no backup.json`);

@@ -46,9 +46,7 @@ export async function move(config: Config): Promise<CopiedFiles> {
   return withStorage(config, async (target) => {
     await assertEmpty(target.database);
     await target.files.check();
-    return withStorage(folder, async (source) => {
-      await upgrade(source.database, { ...config, s3: undefined });
-      return copy(source, target);
-    });
+    await upgrade({ dataDir: config.dataDir, backupDir: config.backupDir });
+    return withStorage(folder, (source) => copy(source, target));
   });
 }

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { StartError, type Config } from '../config/config';
 import { readState } from '../shared/database/database';
 import { migrate, migrationState, NewerData } from '../upgrade/migrate';
-import { sqliteFileIn } from '../shared/database/sqlite';
+import { SQLITE_ENDINGS, sqliteFileIn } from '../shared/database/sqlite';
 import { FolderStore } from '../shared/files/folder-store';
+import { PRIVATE_FILE, PRIVATE_FOLDER } from '../shared/files/private';
 import { ACCOUNT_TABLES, endSessionsAndCodes, followsOn, withdrawOutgrownNotices } from './accounts';
 import { stampOf, takeBackup } from './backup';
 import { copyFiles } from './files';
@@ -30,8 +31,8 @@ export interface Restored {
 
 async function setAside(dataDir: string): Promise<Replaced> {
   const folder = join(dataDir, `replaced-${stampOf(new Date())}`);
-  await mkdir(folder, { mode: 0o700 });
-  for (const ending of ['-wal', '-shm', '']) {
+  await mkdir(folder, { mode: PRIVATE_FOLDER });
+  for (const ending of SQLITE_ENDINGS) {
     const file = sqliteFileIn(dataDir) + ending;
     if (existsSync(file)) await rename(file, sqliteFileIn(folder) + ending);
   }
@@ -55,11 +56,11 @@ async function keepPresent(config: Config): Promise<Replaced | undefined> {
 
 /** Runs `work` on a copy of the backup's database, brought up to this release. The backup itself is only read. */
 async function withCopy<T>(folder: string, dataDir: string, work: (copy: Storage) => Promise<T>): Promise<T> {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  await mkdir(dataDir, { recursive: true, mode: PRIVATE_FOLDER });
   const scratch = await mkdtemp(join(dataDir, '.restoring-'));
   try {
     await copyFile(sqliteFileIn(folder), sqliteFileIn(scratch));
-    await chmod(sqliteFileIn(scratch), 0o600);
+    await chmod(sqliteFileIn(scratch), PRIVATE_FILE);
     return await withStorage({ dataDir: scratch }, async ({ database }) => {
       await migrate(database.engine);
       return work({ database, files: await FolderStore.open(folder) });

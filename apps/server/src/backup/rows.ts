@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Kysely } from 'kysely';
 import { StartError } from '../config/config';
 import type { Database } from '../shared/database/database';
@@ -24,7 +25,14 @@ class Checksum {
   }
 }
 
-const rowsOf = (db: AnyDb, table: string) => db.selectFrom(table).selectAll().stream(BATCH_ROWS);
+/** SQLite never yields by itself, and MySQL ends a connection that is not pinged meanwhile. */
+async function* rowsOf(db: AnyDb, table: string) {
+  let count = 0;
+  for await (const row of db.selectFrom(table).selectAll().stream(BATCH_ROWS)) {
+    yield row;
+    if (++count % BATCH_ROWS === 0) await setImmediate();
+  }
+}
 
 async function copyTable(from: AnyDb, to: AnyDb, table: string): Promise<void> {
   const [read, written] = [new Checksum(), new Checksum()];

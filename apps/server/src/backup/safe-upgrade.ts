@@ -1,20 +1,29 @@
 import { StartError, type Config } from '../config/config';
-import type { Database } from '../shared/database/database';
+import { Database } from '../shared/database/database';
 import { migrate, migrationState } from '../upgrade/migrate';
-import { openFileStore } from '../shared/files/open';
+import type { Place, Storage } from './storage';
 
-/** Brings the data up to this release. Data that an earlier release wrote is backed up first, or left alone. */
-export async function upgrade(database: Database, config: Pick<Config, 's3' | 'dataDir' | 'backupDir'>): Promise<void> {
-  const { done, pending } = await migrationState(database.engine);
-  if (done.length && pending.length) {
-    const { takeBackup, UnfinishedUpgrade } = await import('./backup');
-    const source = { database, files: await openFileStore(config) };
-    const backup = await takeBackup(source, config.backupDir, '-before-upgrade').catch((error: Error) => {
-      if (error instanceof UnfinishedUpgrade) return undefined;
-      throw new StartError(`The data was not upgraded, because no backup could be put in BACKUP_DIR: ${error.message}`);
-    });
-    if (backup) console.log(`Upgrading the data. A backup of it is in ${backup.folder}`);
-    else console.log('Finishing an upgrade that was cut short. Its backup was made when it began.');
-  }
-  await migrate(database.engine);
+async function backUpFirst(source: Storage, backupDir: string): Promise<void> {
+  const { takeBackup, UnfinishedUpgrade } = await import('./backup');
+  const backup = await takeBackup(source, backupDir, '-before-upgrade').catch((error: Error) => {
+    if (error instanceof UnfinishedUpgrade) return undefined;
+    throw new StartError(`The data was not upgraded, because no backup could be put in BACKUP_DIR: ${error.message}`);
+  });
+  if (backup) console.log(`Upgrading the data. A backup of it is in ${backup.folder}`);
+  else console.log('Finishing an upgrade that was cut short. Its backup was made when it began.');
+}
+
+/**
+ * Brings the data up to this release. Data that an earlier release wrote is backed up first, or left alone. It has
+ * connections of its own, because a migration may take longer than a request is allowed to.
+ */
+export async function upgrade(place: Place & Pick<Config, 'backupDir'>): Promise<void> {
+  const database = await Database.open(place);
+  const { done, pending } = await migrationState(database.engine).finally(() => database.close());
+  if (!pending.length) return;
+  const { withStorage } = await import('./storage');
+  await withStorage(place, async (storage) => {
+    if (done.length) await backUpFirst(storage, place.backupDir);
+    await migrate(storage.database.engine);
+  });
 }

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
-import { StartError, type Config } from '../config/config';
+import { StartError, type Config, type Service } from '../config/config';
 import { Database } from '../shared/database/database';
 import { sqliteFileIn } from '../shared/database/sqlite';
 import type { FileStore } from '../shared/files/file-store';
@@ -15,7 +15,18 @@ export interface Storage {
   files: FileStore;
 }
 
-export async function withStorage<T>(place: Place, work: (storage: Storage) => Promise<T>): Promise<T> {
+/** To empty or index a large table takes far longer than anything that a request does. */
+const BULK_PATIENCE = 60;
+
+const patient = <S extends Service>(service?: S) =>
+  service && { ...service, deadlineMs: service.deadlineMs * BULK_PATIENCE };
+
+/** Opens a factory for work on the whole of it: a backup, a restore, a move or an upgrade. */
+export async function withStorage<T>(
+  { dataDir, mysql, s3 }: Place,
+  work: (storage: Storage) => Promise<T>
+): Promise<T> {
+  const place = { dataDir, mysql: patient(mysql), s3: patient(s3) };
   const database = await Database.open(place);
   try {
     return await work({ database, files: await openFileStore(place) });

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { takeBackup } from '../backup/backup';
 import type { CopiedFiles } from '../backup/files';
 import { move } from '../backup/move';
+import { putBackFiles } from '../backup/put-back';
 import { restore } from '../backup/restore';
 import { assertExists, withStorage } from '../backup/storage';
 import { StartError, type Config } from '../config/config';
@@ -21,11 +22,20 @@ const failure = (outcome: string) => (error: Error) => {
 
 const countOf = ({ files }: CopiedFiles) => `${Object.keys(files).length} files`;
 
+const MOST_NAMED = 20;
+
+/** Says nothing if there are no such files. */
+function lostFiles(keys: string[], advice: string): string[] {
+  if (!keys.length) return [];
+  const named = keys.slice(0, MOST_NAMED).map((key) => `  ${key}`);
+  if (keys.length > MOST_NAMED) named.push(`  and ${keys.length - MOST_NAMED} more`);
+  return [`But ${keys.length} files that records name are missing from the file store:`, ...named, advice];
+}
+
 /** The rest is worth having, so the command finishes. It fails all the same, so that someone looks. */
-function reportMissing({ missing }: CopiedFiles): void {
-  if (!missing.length) return;
-  const some = missing.slice(0, 10).join(', ');
-  throw new StartError(`But ${missing.length} files that records name were missing from the file store: ${some}`);
+function reportMissing({ missing }: CopiedFiles, more: string[] = []): void {
+  const lines = [...lostFiles(missing, 'If another backup has them, run the command: restore-files <backup>'), ...more];
+  if (lines.length) throw new StartError(lines.join('\n'));
 }
 
 export async function backupCommand(config: Config, parent = config.backupDir): Promise<void> {
@@ -34,7 +44,8 @@ export async function backupCommand(config: Config, parent = config.backupDir): 
     failure('No backup was made.')
   );
   console.log(`Backed up the database and ${countOf(backup)} to ${backup.folder}`);
-  reportMissing(backup);
+  const advice = `This backup has them from the one before. To put them back, run the command: restore-files ${backup.folder}`;
+  reportMissing(backup, lostFiles(backup.rescued, advice));
 }
 
 export async function restoreCommand(config: Config, folder: string): Promise<void> {
@@ -47,6 +58,13 @@ export async function restoreCommand(config: Config, folder: string): Promise<vo
   console.log(ACCOUNTS[accounts]);
   console.log('Start the server. Each phone will offer to send again what it sent after the backup.');
   reportMissing(manifest);
+}
+
+export async function restoreFilesCommand(config: Config, folder: string): Promise<void> {
+  assertExists(config);
+  const copied = await putBackFiles(resolve(folder), config).catch(failure('Not every file was put back.'));
+  console.log(`Put back ${countOf(copied)}.`);
+  reportMissing(copied);
 }
 
 export async function moveCommand(config: Config): Promise<void> {

@@ -4,7 +4,21 @@ import { envSchema, type ValidEnv } from './env';
 
 export type Env = Record<string, string | undefined>;
 
-export interface S3Config {
+/** A service on another machine, and how long its answer is waited for. */
+export interface Service {
+  deadlineMs: number;
+}
+
+export interface MysqlConfig extends Service {
+  url: string;
+  caFile?: string;
+}
+
+export interface RedisConfig extends Service {
+  url: string;
+}
+
+export interface S3Config extends Service {
   bucket: string;
   endpoint?: string;
   region: string;
@@ -44,8 +58,8 @@ export class Config {
   readonly stallMs: number;
   readonly logLevel: string;
   readonly admin?: { email: string; password: string };
-  readonly mysql?: { url: string; caFile?: string };
-  readonly redisUrl?: string;
+  readonly mysql?: MysqlConfig;
+  readonly redis?: RedisConfig;
   readonly s3?: S3Config;
   readonly mail?: { url: string; from?: string };
 
@@ -61,9 +75,10 @@ export class Config {
     this.rateLimit = env.RATE_LIMIT !== 'off';
     this.stallMs = Number(env.STALL_SECONDS) * 1000;
     this.logLevel = env.LOG_LEVEL;
-    this.redisUrl = env.REDIS_URL;
     if (env.ADMIN_EMAIL && env.ADMIN_PASSWORD) this.admin = { email: env.ADMIN_EMAIL, password: env.ADMIN_PASSWORD };
-    if (env.DATABASE_URL) this.mysql = { url: env.DATABASE_URL, caFile: env.DATABASE_CA_FILE };
+    const deadlineMs = Number(env.SERVICE_TIMEOUT) * 1000;
+    if (env.DATABASE_URL) this.mysql = { url: env.DATABASE_URL, caFile: env.DATABASE_CA_FILE, deadlineMs };
+    if (env.REDIS_URL) this.redis = { url: env.REDIS_URL, deadlineMs };
     if (env.SMTP_URL) this.mail = { url: env.SMTP_URL, from: env.MAIL_FROM };
     if (env.S3_BUCKET && env.S3_ACCESS_KEY_ID && env.S3_SECRET_ACCESS_KEY) {
       this.s3 = {
@@ -71,7 +86,8 @@ export class Config {
         endpoint: env.S3_ENDPOINT,
         region: env.S3_REGION ?? 'us-east-1',
         accessKeyId: env.S3_ACCESS_KEY_ID,
-        secretAccessKey: env.S3_SECRET_ACCESS_KEY
+        secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+        deadlineMs
       };
     }
   }

@@ -64,6 +64,10 @@ export const envSchema = object({
   ADMIN_EMAIL: setting('ADMIN_EMAIL must be an email address', suitsAccount('email')),
   ADMIN_PASSWORD: setting('ADMIN_PASSWORD must have 8 to 72 bytes', suitsAccount('password')),
 
+  SERVICE_TIMEOUT: setting(
+    'SERVICE_TIMEOUT must be a whole number of seconds from 3 to 600',
+    (seconds) => /^\d+$/.test(seconds) && Number(seconds) >= 3 && Number(seconds) <= 600
+  ).default('15'),
   DATABASE_URL: address('mysql'),
   DATABASE_CA_FILE: setting('DATABASE_CA_FILE names ${value}, which is not there', existsSync),
   REDIS_URL: address('redis', 'rediss'),

@@ -8,17 +8,26 @@ const without = (part: string) => (cause: unknown) =>
 
 @Injectable()
 export class HealthService {
+  private checking?: Promise<unknown>;
+
   constructor(
     private readonly database: Database,
     private readonly files: FileStore
   ) {}
 
-  /** Redis and mail are left out: the server works without them. */
+  /** Anyone may ask, so those who ask at the same time share one check. */
   async check(): Promise<{ status: 'ok' }> {
-    await Promise.all([
+    await (this.checking ??= this.checkParts().finally(() => (this.checking = undefined)));
+    return { status: 'ok' };
+  }
+
+  /** Redis and mail are left out: the server works without them. */
+  private checkParts(): Promise<unknown> {
+    return Promise.all([
       readState(this.database.reader).catch(without('database')),
+      // A write of nothing takes the lock that every save needs, and touches no disk.
+      this.database.write(async () => {}).catch(without('database')),
       this.files.check().catch(without('file store'))
     ]);
-    return { status: 'ok' };
   }
 }

@@ -1,5 +1,5 @@
 import { Global, Module, type DynamicModule, type OnApplicationShutdown, type Provider } from '@nestjs/common';
-import { Config } from '../config/config';
+import { Config, type RedisConfig } from '../config/config';
 import { Clock } from './clock';
 import { Database } from './database/database';
 import { Bus } from './events/bus';
@@ -11,10 +11,10 @@ import { Mailer } from './mail/mailer';
 import { Redis } from './redis';
 import { Secrets } from './secrets';
 
-const redisAt = (url: string): Provider => ({
+const redisAt = (config: RedisConfig): Provider => ({
   provide: Redis,
   inject: [Secrets, Log],
-  useFactory: (secrets: Secrets, log: Log) => Redis.open(url, `ovens:${secrets.digest('redis').slice(0, 12)}`, log)
+  useFactory: (secrets: Secrets, log: Log) => Redis.open(config, `ovens:${secrets.digest('redis').slice(0, 12)}`, log)
 });
 
 /** What every feature may inject. */
@@ -30,7 +30,7 @@ export class SharedModule implements OnApplicationShutdown {
       { provide: Log, useValue: openLog(config) },
       { provide: Secrets, useFactory: () => Secrets.read(database.reader) },
       { provide: FileStore, useFactory: () => openFileStore(config) },
-      ...(config.redisUrl ? [redisAt(config.redisUrl)] : []),
+      ...(config.redis ? [redisAt(config.redis)] : []),
       Bus,
       Clock,
       Mailer,

@@ -14,6 +14,7 @@ export async function migrationState({ writer }: Engine): Promise<{ done: string
     .execute(writer)
     .catch((error: Error & { code?: string }) => {
       if (error.code === 'ER_NO_SUCH_TABLE' || error.message.startsWith('no such table')) return { rows: [] };
+      if (error instanceof StartError) throw error;
       throw new StartError(`The database cannot be read: ${error.message || error.code}`);
     });
   const done = rows.map(({ name }) => name);

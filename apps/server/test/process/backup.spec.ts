@@ -104,6 +104,18 @@ describe('on SQLite and a folder', () => {
     expect(manifestOf(join(parent, readdirSync(parent)[0])).missing).toEqual([key]);
   });
 
+  test('photos that vanish after a backup are named by the next, which keeps them and can put them back', async () => {
+    const [env, parent] = [{ DATA_DIR: copyOf(backup) }, temporaryFolder()];
+    const { files } = manifestOf(await backUp(env, parent));
+    rmSync(join(env.DATA_DIR, 'files'), { recursive: true });
+    const { status, output } = await command(env, 'backup', parent);
+    expect([status, Object.keys(files).filter((key) => output.includes(key)).length]).toEqual([1, 2]);
+
+    const [, second] = /run the command: restore-files (.+)/.exec(output);
+    expect(await succeed(env, 'restore-files', second)).toContain('Put back 2 files');
+    expect(manifestOf(await backUp(env, temporaryFolder())).files).toEqual(files);
+  });
+
   test('backups go to the data folder by default, for its owner alone', () => {
     expect(backup).toBe(join(server.env.DATA_DIR, 'backups', basename(backup)));
     expect(statSync(backup).mode & 0o077).toBe(0);

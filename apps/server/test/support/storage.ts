@@ -18,6 +18,8 @@ async function onMysql(statement) {
 export async function emptyStorage() {
   const env: Record<string, string> = { DATA_DIR: await mkdtemp(join(tmpdir(), 'ovens-')) };
   for (const [name, value] of Object.entries(process.env)) if (name.startsWith('TEST_S3_')) env[name.slice(5)] = value;
+  // A busy machine must not miss a deadline. The tests of deadlines set their own.
+  env.SERVICE_TIMEOUT = '120';
   const database = `ovens_${randomUUID().replaceAll('-', '')}`;
   if (TEST_DATABASE_URL) {
     await onMysql(`create database ${database}`);

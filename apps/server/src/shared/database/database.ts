@@ -2,7 +2,7 @@ import type { Stage, TaskPatch } from '@ovens/domain';
 import { Mutex } from 'async-mutex';
 import { CompiledQuery } from 'kysely';
 import type { Config } from '../../config/config';
-import type { Engine } from './engine';
+import { DatabaseAway, type Engine } from './engine';
 import type { Db } from './schema';
 
 export interface SharedPatch {
@@ -96,6 +96,8 @@ export class Database {
       for (const settle of outcomes) settle();
       if (topics.size || patches.length) this.announce([...topics], patches);
     } catch (error) {
+      // Otherwise those who are waiting would sit through one deadline for each commit that is ahead of theirs.
+      if (error instanceof DatabaseAway) jobs.push(...this.waiting.splice(0));
       for (const job of jobs) job.reject(error);
     }
   }

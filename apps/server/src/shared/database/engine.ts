@@ -1,5 +1,14 @@
 import type { Db } from './schema';
 
+/** The database cannot be reached, or has missed a deadline. A request that meets this answers 503. */
+export class DatabaseAway extends Error {
+  readonly code = 'ECONNABORTED';
+
+  constructor({ message, code }: Error & { code?: string }) {
+    super(message || code);
+  }
+}
+
 /** All that differs between SQLite and MySQL once the tables exist. */
 export interface Engine {
   name: 'sqlite' | 'mysql';

@@ -1,6 +1,7 @@
 import { access, constants, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { FileStore } from './file-store';
+import { PRIVATE_FILE, PRIVATE_FOLDER } from './private';
 
 export const filesFolderIn = (dataDir: string) => join(dataDir, 'files');
 const pathIn = (root: string, key: string) => join(root, key.slice(0, 2), key);
@@ -20,16 +21,16 @@ export class FolderStore extends FileStore {
 
   static async open(dataDir: string): Promise<FolderStore> {
     const root = filesFolderIn(dataDir);
-    await mkdir(root, { recursive: true, mode: 0o700 });
+    await mkdir(root, { recursive: true, mode: PRIVATE_FOLDER });
     return new FolderStore(root);
   }
 
   async put(key: string, bytes: Buffer): Promise<void> {
     const path = this.pathOf(key);
     const unfinished = `${path}.part`;
-    if (await mkdir(dirname(path), { recursive: true })) await syncFolder(this.root);
+    if (await mkdir(dirname(path), { recursive: true, mode: PRIVATE_FOLDER })) await syncFolder(this.root);
     try {
-      await writeFile(unfinished, bytes, { flush: true });
+      await writeFile(unfinished, bytes, { flush: true, mode: PRIVATE_FILE });
       await rename(unfinished, path);
     } catch (error) {
       await rm(unfinished, { force: true });
@@ -40,6 +41,13 @@ export class FolderStore extends FileStore {
 
   get(key: string): Promise<Buffer> {
     return readFile(this.pathOf(key));
+  }
+
+  has(key: string): Promise<boolean> {
+    return access(this.pathOf(key)).then(
+      () => true,
+      (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? false : Promise.reject(error))
+    );
   }
 
   remove(key: string): Promise<void> {

@@ -1,7 +1,10 @@
 import type { Config } from '../../config/config';
 import type { FileStore } from './file-store';
-import { FolderStore } from './folder-store';
+import { filesFolderIn, FolderStore } from './folder-store';
+import { makePrivate } from './private';
 
 export async function openFileStore({ s3, dataDir }: Pick<Config, 's3' | 'dataDir'>): Promise<FileStore> {
-  return s3 ? new (await import('./s3-store')).S3Store(s3) : FolderStore.open(dataDir);
+  if (s3) return new (await import('./s3-store')).S3Store(s3);
+  makePrivate(filesFolderIn(dataDir));
+  return FolderStore.open(dataDir);
 }
