@@ -1,16 +1,15 @@
 # Packs the project and installs the package, as `npm run test:package` does.
-FROM node:20-bookworm AS build
+FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN mkdir /opt/ovens && npm pack --pack-destination /opt/ovens
-WORKDIR /opt/ovens
-RUN echo '{ "allowScripts": { "better-sqlite3": true, "bcrypt": true, "@scarf/scarf": false } }' > package.json \
-  && npm install --no-audit --no-fund ./oven-production-*.tgz && rm ./*.tgz
+RUN npm pack && mkdir /opt/ovens && tar -xzf oven-production-*.tgz -C /opt/ovens --strip-components=1
+WORKDIR /opt/ovens/dist
+RUN npm ci --no-audit --no-fund
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 COPY --from=build /opt/ovens /opt/ovens
-RUN install -d -o node -g node -m 700 /data
-ENV PATH=/opt/ovens/node_modules/.bin:$PATH NODE_ENV=production HOST=0.0.0.0 PORT=8000 DATA_DIR=/data
+RUN install -d -o node -g node -m 700 /data && ln -s /opt/ovens/bin/oven-production.mjs /usr/local/bin/oven-production
+ENV NODE_ENV=production HOST=0.0.0.0 PORT=8000 DATA_DIR=/data
 USER node
 WORKDIR /data
 VOLUME /data

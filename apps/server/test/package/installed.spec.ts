@@ -1,34 +1,52 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ADMIN, ok } from '../support';
 import { everythingIn } from '../support/audit';
-import { launch, refusal, ROOT, startProcess, temporaryFolder } from '../support/process';
+import { folderStorage, launch, refusal, ROOT, startProcess, temporaryFolder } from '../support/process';
 
-const home = temporaryFolder();
-const [installed, program] = ['oven-production', '.bin/oven-production'].map((at) => join(home, 'node_modules', at));
-const npm = (cwd, ...args) => execFileSync('npm', args, { cwd, stdio: 'pipe' });
+const [home, installed] = [temporaryFolder(), temporaryFolder()];
+const program = join(installed, 'bin/oven-production.mjs');
+const modules = join(installed, 'dist/node_modules');
+const execute = (cwd, name, ...args) => execFileSync(name, args, { cwd, stdio: 'pipe' });
+const packagesIn = (lockfile) => JSON.parse(readFileSync(lockfile, 'utf8')).packages;
 const run = (...args) => launch([program, ...args], {}, home).ended;
 let server;
 
+/** The steps of docs/running.md, and of the Dockerfile. */
 beforeAll(async () => {
-  npm(ROOT, 'pack', '--pack-destination', home);
+  execute(ROOT, 'npm', 'pack', '--pack-destination', home);
   const [tarball] = readdirSync(home);
-  const allowScripts = { 'better-sqlite3': true, bcrypt: true, '@scarf/scarf': false };
-  writeFileSync(join(home, 'package.json'), JSON.stringify({ allowScripts }));
-  npm(home, 'install', '--no-audit', '--no-fund', `./${tarball}`);
+  execute(home, 'tar', '-xzf', tarball, '-C', installed, '--strip-components=1');
+  execute(join(installed, 'dist'), 'npm', 'ci', '--no-audit', '--no-fund');
   server = await startProcess({}, [program], home);
 }, 1_200_000);
 
 test('the package holds what was built, and brings no workspace, Expo or build tool with it', () => {
-  expect(readdirSync(join(installed, 'dist')).sort()).toEqual(['server', 'web']);
-  const unwanted = ['@ovens', 'expo', 'react-native', 'esbuild', 'husky', 'oven-production/apps'];
-  expect(unwanted.filter((name) => existsSync(join(home, 'node_modules', name)))).toEqual([]);
+  const built = ['node_modules', 'package-lock.json', 'package.json', 'server', 'web'];
+  expect([readdirSync(join(installed, 'dist')).sort(), existsSync(join(installed, 'apps'))]).toEqual([built, false]);
+  const unwanted = ['@ovens', 'expo', 'react-native', 'esbuild', 'husky'];
+  expect(unwanted.filter((name) => existsSync(join(modules, name)))).toEqual([]);
+});
+
+test('it installs the very versions that were tested, and names no registry', () => {
+  const tested = packagesIn(join(ROOT, 'package-lock.json'));
+  const paths = Object.keys(packagesIn(join(modules, '.package-lock.json')));
+  const versionAt = (path) => JSON.parse(readFileSync(join(installed, 'dist', path, 'package.json'), 'utf8')).version;
+  expect(paths).toContain('node_modules/fastify');
+  expect(paths.filter((path) => versionAt(path) !== tested[path]?.version)).toEqual([]);
+  expect(readFileSync(join(installed, 'dist/package-lock.json'), 'utf8')).not.toContain('"resolved"');
 });
 
 test('it keeps its data where it is run, and never inside node_modules', async () => {
   expect(existsSync(join(home, 'data/ovens.db'))).toBe(true);
-  expect(await launch([program], { PORT: '0' }, installed).ended).toEqual(refusal('DATA_DIR must be set'));
+  expect(await launch([program], { PORT: '0' }, modules).ended).toEqual(refusal('DATA_DIR must be set'));
+});
+
+test('in a checkout, a SIGTERM to `npm start` reaches the server, and npm waits for it', async () => {
+  const env = { ...folderStorage(), HOME: home, npm_config_update_notifier: 'false' };
+  const started = await startProcess(env, ['npm', 'start'], ROOT);
+  expect((await started.stop('SIGTERM')).status).toBe(0);
 });
 
 test('it serves the app, with every file that the page names, and the API’s own pages', async () => {
