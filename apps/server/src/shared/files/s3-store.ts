@@ -59,10 +59,9 @@ export class S3Store extends FileStore {
 
   /** A bucket that can be seen may still refuse uploads, so until one has gone through, this tries one. */
   async check(): Promise<void> {
-    if (this.tookLastUpload) {
-      await this.s3.headBucket({ Bucket: this.bucket }, this.deadline()).catch(unreachable);
-      return;
-    }
+    // This comes first, because some stores would answer an upload to a mistyped bucket by making that bucket.
+    await this.s3.headBucket({ Bucket: this.bucket }, this.deadline()).catch(unreachable);
+    if (this.tookLastUpload) return;
     await this.put(PROBE, Buffer.from(PROBE));
     await this.remove(PROBE);
   }
