@@ -3,11 +3,11 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import type { IconName } from '@/constants/states';
 import { buildTheme } from '@/constants/theme';
+import { KeyboardProvider } from '@/platform/keyboard';
+import { GestureRoot } from '@/platform/pen';
 import { shell } from '@/platform/shell';
 import { usePreferences } from '@/store/preferences';
 import { remoteData } from '@/store/session';
@@ -31,7 +31,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
     return { ...base, colors: { ...base.colors, background: theme.colors.background } };
   }, [dark, theme]);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <QueryClientProvider client={remoteData}>
           <PaperProvider theme={theme} settings={paperSettings}>
@@ -41,6 +41,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
           </PaperProvider>
         </QueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

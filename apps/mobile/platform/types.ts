@@ -1,5 +1,7 @@
+import type { Point } from '@ovens/domain';
 import type { FileStore } from '@ovens/sync';
-import type { ImageSourcePropType } from 'react-native';
+import type { ReactElement, RefObject } from 'react';
+import type { ImageSourcePropType, View } from 'react-native';
 
 /** What each `.web.ts` twin in this folder must match. */
 
@@ -65,3 +67,24 @@ export interface Updates {
   /** Starts the app again in the newest build. Null where the app cannot update itself. */
   install: (() => Promise<void>) | null;
 }
+
+/** What a finger draws on. Points count from its top left corner. */
+export interface PenProps {
+  onPoint(point: Point): void;
+  onLift(): void;
+  children: ReactElement;
+}
+
+/** A drawing, both as it stands on the screen and as an SVG path. */
+interface Drawing {
+  view: RefObject<View | null>;
+  path: string;
+  width: number;
+  height: number;
+  paper: string;
+  ink: string;
+  thickness: number;
+}
+
+/** Resolves with the address of a PNG. */
+export type PictureOf = (drawing: Drawing) => Promise<string>;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import icon from '@/assets/icon.png';
 import { Muted, Stack } from '@/components/common';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
 
 /** The frame of every screen that has no signed-in user behind it. */
 export function AuthLayout({ title, intro, children }: { title: string; intro?: string; children?: ReactNode }) {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_FONT_SCALE, SPACE, WIDTH, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';

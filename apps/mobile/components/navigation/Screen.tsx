@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Empty, Loading } from '@/components/common';
 import { SPACE, WIDTH } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
 import { isOffline, useQueue } from '@/store/queue';
 import { Anchors, AnchorsContext } from './anchors';
 import { Frame, page, type FrameProps } from './Frame';

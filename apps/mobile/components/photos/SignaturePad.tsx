@@ -1,13 +1,12 @@
 import { strokesHaveInk, type Point } from '@ovens/domain';
 import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { captureRef } from 'react-native-view-shot';
 import { Button, Row, Stack } from '@/components/common';
 import { RADIUS, SIGNATURE, SPACE } from '@/constants/theme';
 import { useLink } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
+import { Pen, pictureOf } from '@/platform/pen';
 import { keepImage, type KeptPhoto } from '@/service/photos';
 
 /** Strokes are kept in these units, so that they fit any pad after a rotation or a restart. */
@@ -15,6 +14,7 @@ const [WIDTH, HEIGHT] = [600, 300];
 /** The height of the app bar, the pad's own buttons and the footer, which the pad must fit between in landscape. */
 const AROUND_PAD = 208;
 const LEAST_HEIGHT = 120;
+const THICKNESS = 4;
 
 export type Strokes = Point[][];
 export const isSigned = (strokes: Strokes) => strokesHaveInk(strokes, WIDTH);
@@ -52,11 +52,11 @@ export function SignaturePad({
   const [drawing, setDrawing] = useState<Point[]>([]);
   const stroke = useRef<Point[]>([]);
 
+  const path = [...strokes, drawing].map(pathThrough).join('');
+
   useImperativeHandle(ref, () => {
-    const draw = async () => {
-      const uri = await captureRef(paper, { format: 'png', result: Platform.OS === 'web' ? 'data-uri' : 'tmpfile' });
-      return /^\w+:/.test(uri) ? uri : `file://${uri}`;
-    };
+    const look = { paper: SIGNATURE.paper, ink: SIGNATURE.ink, thickness: THICKNESS };
+    const draw = () => pictureOf({ ...look, view: paper, path, width: WIDTH, height: HEIGHT });
     const keep = async (uri: string) => (await keepImage(folder, uri, 'signature.png')).photo;
     return {
       capture: () => draw().then(keep),
@@ -72,13 +72,12 @@ export function SignaturePad({
       if (stroke.current.length) onChange([...strokes, stroke.current]);
       setDrawing((stroke.current = []));
     };
-    // The pen starts at a distance of 0. Otherwise the page would take the touch and scroll.
-    return Gesture.Pan().runOnJS(true).minDistance(0).maxPointers(1).onBegin(draw).onUpdate(draw).onFinalize(lift);
+    return { onPoint: draw, onLift: lift };
   }, [onChange, scale, strokes]);
 
   return (
     <Stack gap="xs" style={[styles.pad, { maxWidth: (room * WIDTH) / HEIGHT }]}>
-      <GestureDetector gesture={pen}>
+      <Pen {...pen}>
         <View role="img" aria-label={t('signature.pad')} collapsable={false} style={styles.frame}>
           <View
             ref={paper}
@@ -93,10 +92,10 @@ export function SignaturePad({
               style={StyleSheet.absoluteFill}
             >
               <Path
-                d={[...strokes, drawing].map(pathThrough).join('')}
+                d={path}
                 fill="none"
                 stroke={SIGNATURE.ink}
-                strokeWidth={4}
+                strokeWidth={THICKNESS}
                 strokeLinecap="round"
                 strokeLinejoin="round"
               />
@@ -105,7 +104,7 @@ export function SignaturePad({
           {/* The line is outside the captured view. Otherwise the server would count it as ink. */}
           <View style={styles.rule} />
         </View>
-      </GestureDetector>
+      </Pen>
       <Row wrap style={styles.tools}>
         <Button mode="text" icon="undo" label={t('signature.undo')} onPress={() => onChange(strokes.slice(0, -1))} />
         <Button mode="text" icon="eraser" label={t('common.clear')} onPress={() => onChange([])} />
