@@ -7,8 +7,8 @@ import { buildIfStale } from './freshness.mjs';
 import { npm, ROOT } from './run.mjs';
 
 const COMPRESSIBLE = /\.(js|css|json|svg|ttf|wasm)$/;
-/** The highest setting takes many times as long, for a few percent. */
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+/** The highest setting takes twice as long, for one percent. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 async function compress(file) {
   const bytes = await readFile(file);

@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { ROOT } from './run.mjs';
 
-const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|test|__tests__|expo-env\.d\.ts|.*\.spec\.tsx?)$/;
+const NOT_SOURCE = /^(\..*|node_modules|dist|generated|android|ios|test|__tests__|expo-env\.d\.ts|.*\.spec\.tsx?)$/;
 const STAMP = '.built-from';
 
 /** The source files in a folder, at any depth. */

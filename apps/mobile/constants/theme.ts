@@ -1,5 +1,6 @@
 import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities';
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 /** None is red or green: those two mean fail and pass. */
 export const ACCENTS = { flame: '#1f5fbf', steel: '#00677d', copper: '#a85a00', violet: '#6b4fbb' } as const;

@@ -3,9 +3,11 @@ import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import { cutIcons } from './cut-icons.mjs';
 import { appFolder, expo, resolve } from './expo.mjs';
 
 const out = join(appFolder, 'dist');
+process.env.CUT_ICONS = await cutIcons();
 expo(['export', '--platform', 'web', '--output-dir', 'dist']);
 // The barcode reader would otherwise fetch this from a CDN.
 const reader = createRequire(resolve('barcode-detector'));
