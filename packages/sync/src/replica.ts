@@ -25,7 +25,13 @@ import { namespaceOf, Shelf } from './shelf';
 import { View } from './view';
 
 /** Stands in until the first pull. Nothing that the server stores depends on it. */
-const UNKNOWN_SETTINGS: FactorySettings = { ...CLAIM_SETTINGS, ...WARRANTY_SETTINGS, companyName: '', timeZone: 'UTC' };
+const UNKNOWN_SETTINGS: FactorySettings = {
+  ...CLAIM_SETTINGS,
+  ...WARRANTY_SETTINGS,
+  companyName: '',
+  timeZone: 'UTC',
+  paper: 'a4'
+};
 
 /** One user's copy of the factory on this device: cache, outbox and the view over both. */
 export class Replica {

@@ -1,6 +1,6 @@
-import { settingsSchema, type FactorySettings } from '@ovens/domain';
+import { PAPERS, settingsSchema, type FactorySettings } from '@ovens/domain';
 import { Heading, Muted } from '@/components/common';
-import { Field, FormSheet, VERBATIM } from '@/components/form';
+import { ChoiceField, Field, FormSheet, VERBATIM } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
 import { settingsService } from '@/service/resources';
 import { toast } from '@/store/toast';
@@ -30,6 +30,7 @@ export function FactorySheet({ settings, onClose }: { settings: FactorySettings;
       <Field name="companyName" hint={t('admin.companyHint')} />
       <Field name="companyAddress" multiline hint={t('claim.addressHint')} />
       <Field name="timeZone" {...VERBATIM} hint={t('admin.zoneHint')} />
+      <ChoiceField name="paper" options={PAPERS.map((value) => ({ value, label: t(`admin.paper.${value}`) }))} />
       <Heading>{t('claim.periods')}</Heading>
       <Muted>{t('claim.periodsHint')}</Muted>
       {CLAIM_PERIODS.map((period) => (

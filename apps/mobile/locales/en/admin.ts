@@ -11,6 +11,7 @@ export const admin = {
     factoryDetail: 'Company name, claim deadline, time zone',
     factorySaved: 'Factory settings saved',
     companyHint: 'Printed on documents.',
+    paper: { a4: 'A4', letter: 'Letter' },
     zoneHint: 'Such as America/Chicago or Europe/Madrid.',
     connect: 'Connect a phone',
     connectDetail: 'Show this server’s QR code'

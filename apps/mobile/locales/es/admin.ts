@@ -13,6 +13,7 @@ export const admin: typeof english = {
     factoryDetail: 'Empresa, plazo de reclamación, zona horaria',
     factorySaved: 'Ajustes de la fábrica guardados',
     companyHint: 'Se imprime en los documentos.',
+    paper: { a4: 'A4', letter: 'Carta' },
     zoneHint: 'Por ejemplo, America/Mexico_City o Europe/Madrid.',
     connect: 'Conectar un teléfono',
     connectDetail: 'Mostrar el código QR del servidor'

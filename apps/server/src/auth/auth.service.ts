@@ -10,6 +10,7 @@ import { Secrets } from '../shared/secrets';
 import { findAccount, findAccountByEmail, hasUsers, saveAccount, type Account } from '../store/users.repository';
 import { hashCode, hashPassword, passwordMatches, setupCode } from '../access/credentials';
 import { SessionsService } from '../access/sessions.service';
+import { learnFromDevice } from './first-device';
 
 export type Login = InferType<typeof loginSchema>;
 export type Acceptance = InferType<typeof acceptInviteSchema>;
@@ -39,7 +40,7 @@ export class AuthService implements OnModuleInit {
     return (await hasUsers(this.database.reader)) ? undefined : setupCode(this.secrets);
   }
 
-  async setUp({ email, name, code, password }: Setup, address: string): Promise<Session> {
+  async setUp({ email, name, code, password, device }: Setup, address: string): Promise<Session> {
     const right = await this.limits.guess('set-up', address, async () => {
       const expected = await this.pendingSetupCode();
       return (expected && hashCode(this.secrets, code) === hashCode(this.secrets, expected)) || undefined;
@@ -49,11 +50,12 @@ export class AuthService implements OnModuleInit {
     return this.database.write(async (write) => {
       const admin = await this.addFirstAdmin(write, email, name, passwordHash);
       if (!admin) throw refuse('bad_code');
+      await learnFromDevice(write, admin, device);
       return this.sessions.open(write, admin);
     });
   }
 
-  async logIn({ email, password }: Login, address: string): Promise<Session> {
+  async logIn({ email, password, device }: Login, address: string): Promise<Session> {
     const known = await this.limits.guess(email, address, async () => {
       const account = await findAccountByEmail(this.database.reader, email);
       return (await passwordMatches(password, account?.passwordHash)) && account?.active ? account : undefined;
@@ -63,6 +65,7 @@ export class AuthService implements OnModuleInit {
       // A reset may have come while the password was being checked.
       const account = await findAccount(write.db, known.id);
       if (!account?.active || account.passwordHash !== known.passwordHash) throw badCredentials();
+      await learnFromDevice(write, account, device);
       return this.sessions.open(write, account);
     });
   }

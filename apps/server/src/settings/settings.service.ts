@@ -15,13 +15,14 @@ export class SettingsService implements OnModuleInit {
     private readonly clock: Clock
   ) {}
 
-  /** A new factory starts with the starter checklists, in the machine's time zone. */
+  /** A new factory starts with the starter checklists, and the machine's time zone until an admin's device gives its own. */
   async onModuleInit(): Promise<void> {
     if (await storedSettings(this.database.reader)) return;
     const { starterSettings, starterTemplates } = await import('@ovens/domain/starter');
     await this.database.write(async (write) => {
       if (await storedSettings(write.db)) return;
-      await saveSettings(write, starterSettings(Intl.DateTimeFormat().resolvedOptions().timeZone));
+      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+      await saveSettings(write, { ...starterSettings(timeZone), awaitsDevice: true });
       for (const template of starterTemplates(this.clock.now())) await saveTemplate(write, template, null);
     });
   }

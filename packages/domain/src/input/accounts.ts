@@ -1,14 +1,16 @@
 import { utf8ToBytes } from '@noble/hashes/utils';
 import type { InferType } from 'yup';
 import { LIMITS } from '../limits';
-import { ROLES } from '../model';
+import { PAPERS, ROLES } from '../model';
 import { localNameOf } from '../time-zones';
 import {
   because,
+  choice,
   email,
   exactText,
   flag,
   form,
+  group,
   keptText,
   list,
   lowerCaseText,
@@ -34,7 +36,10 @@ const newPassword = () =>
       test: (value) => utf8ToBytes(value ?? '').length <= LIMITS.passwordBytes
     });
 
-export const loginSchema = form({ email: lowerCaseText(), password: anyPassword() });
+/** Where a device says that it is. A zone or region that the server does not know is ignored, and stops no sign-in. */
+const device = () => group({ timeZone: optionalText(), region: optionalText() }).default(undefined).optional();
+
+export const loginSchema = form({ email: lowerCaseText(), password: anyPassword(), device: device() });
 
 export const acceptInviteSchema = form({
   email: email(),
@@ -43,7 +48,7 @@ export const acceptInviteSchema = form({
   name: optionalText()
 });
 
-export const setupSchema = acceptInviteSchema.shape({ name: requiredText() });
+export const setupSchema = acceptInviteSchema.shape({ name: requiredText(), device: device() });
 export const changePasswordSchema = form({ currentPassword: anyPassword(), password: newPassword() });
 export const profileSchema = form({ name: keptText(), pushToken: optionalText(LIMITS.line) });
 
@@ -73,6 +78,7 @@ export const settingsSchema = form({
   warrantyMonthsFromDispatch: whole(1, 240).nullable(),
   servicePhone: text(LIMITS.code),
   timeZone: keptText(LIMITS.code).test({ message: because('invalid'), test: isTimeZone }),
+  paper: choice(PAPERS),
   was: valuesSeen()
 });
 
@@ -83,6 +89,7 @@ export const receiptsSchema = form({
   keys: list(reference().required(REQUIRED), LIMITS.receiptKeys).required(REQUIRED)
 });
 
+export type DevicePlace = NonNullable<InferType<typeof loginSchema>['device']>;
 export type InviteInput = InferType<typeof inviteSchema>;
 export type ResetInput = InferType<typeof resetSchema>;
 export type SettingsInput = InferType<typeof settingsSchema>;

@@ -1,5 +1,5 @@
 import type { ReportedNews } from './news';
-import type { Day, Instant, Role, Stage, Stamp, Status } from './vocabulary';
+import type { Day, Instant, Role, Stage, Stamp, Status, Paper } from './vocabulary';
 import type { HistoryCode, NoticeCode, Params } from '../messages';
 
 interface Versioned {
@@ -59,6 +59,10 @@ export interface FactorySettings {
   sendsMail?: boolean;
   /** The IANA zone in which days and weeks are counted and documents print times. */
   timeZone: string;
+  /** The size of every PDF. */
+  paper: Paper;
+  /** Set while the zone and paper are a new server's own guess, which the first admin's device replaces. */
+  awaitsDevice?: true;
 }
 
 /** One line of a unit's history. */

@@ -81,6 +81,9 @@ export const SHOTS = ['crate', 'closeup', 'label', 'receipt'] as const;
 export const ATTACHMENT_PURPOSES = ['photo', 'signature', ...SHOTS, 'claim'] as const;
 export type AttachmentPurpose = (typeof ATTACHMENT_PURPOSES)[number];
 
+export const PAPERS = ['a4', 'letter'] as const;
+export type Paper = (typeof PAPERS)[number];
+
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 

@@ -25,5 +25,6 @@ export const starterSettings = (timeZone: string): FactorySettings => ({
   companyName: '',
   ...CLAIM_SETTINGS,
   ...WARRANTY_SETTINGS,
-  timeZone
+  timeZone,
+  paper: 'a4'
 });

@@ -28,6 +28,7 @@ export const settingsFromFormat1 = (
 ) => ({
   ...CLAIM_SETTINGS,
   ...WARRANTY_SETTINGS,
+  paper: 'a4' as const,
   ...settings
 });
 

@@ -216,6 +216,7 @@ export const term = {
     max: 'Maximum',
     companyName: 'Company name',
     claimBusinessDays: 'Business days to tell the carrier',
+    paper: 'Paper size',
     timeZone: 'Time zone'
   }
 };

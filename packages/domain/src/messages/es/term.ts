@@ -218,6 +218,7 @@ export const term: typeof english = {
     max: 'Máximo',
     companyName: 'Nombre de la empresa',
     claimBusinessDays: 'Días hábiles para avisar al transportista',
+    paper: 'Tamaño del papel',
     timeZone: 'Zona horaria'
   }
 };
