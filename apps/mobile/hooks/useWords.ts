@@ -27,14 +27,14 @@ import { NewerFormat, NoReply } from '@ovens/sync';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
-import { getLocales } from 'expo-localization';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { localeFor } from '@/locales/locale';
 
 const DATE_LOCALES = { en: enUS, es };
 
 function wordsFor(t: TFunction, language: Language) {
-  const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+  const locale = localeFor(language);
   const format = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options);
   const [dateTime, date] = [
     format({ dateStyle: 'medium', timeStyle: 'short' }),

@@ -39,11 +39,12 @@ export async function send(credentials: Credentials, request: HttpRequest): Prom
   const data = uploads ? await multipart(request) : request.body;
   const abort = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const keepAlive = () => {
+  const allow = (seconds: number) => {
     clearTimeout(timer);
-    timer = setTimeout(() => abort.abort(), LIMITS.requestSeconds * 1000);
+    timer = setTimeout(() => abort.abort(), seconds * 1000);
   };
-  keepAlive();
+  const keepAlive = () => allow(LIMITS.requestSeconds);
+  allow(request.binary ? LIMITS.fileSeconds : LIMITS.requestSeconds);
   try {
     const {
       status,

@@ -22,6 +22,8 @@ import {
   type User,
   type Variant
 } from '@ovens/domain';
+import i18n from 'i18next';
+import { localeFor } from '@/locales/locale';
 import { documents } from '@/platform/documents';
 import { api, get } from './api';
 import type { HttpRequest } from './http';
@@ -96,7 +98,8 @@ export const reportService = {
 };
 
 async function share(path: string, title: string, query?: Query): Promise<void> {
-  const bytes = await api<ArrayBuffer>({ method: 'GET', path, query, binary: true });
+  const headers = { 'Accept-Language': localeFor(i18n.language) };
+  const bytes = await api<ArrayBuffer>({ method: 'GET', path, query, headers, binary: true });
   const name = `${title.replace(/[^\w.-]+/g, '_')}${title && '-'}${path.split('/').at(-1)}`;
   await documents.share(name, name.endsWith('.pdf') ? 'application/pdf' : 'text/csv', bytes);
 }

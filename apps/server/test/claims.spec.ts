@@ -158,6 +158,10 @@ test('a refusal stays with its own carrier and load when the oven goes out on an
     (await readPdf(await ok(shipping.get(`/loads/${loadIdOf('D-1', freight)}/report.pdf`)))).text;
   expect(await loadText({ carrier: 'Freight Co', trackingNo: 'TRK1234' })).toContain('SN-REFUSED');
   expect(await loadText(second)).not.toContain('Refused');
+  const { text } = await readPdf(await ok(shipping.get(`/units/${shipped.id}/evidence.pdf`)));
+  expect(text).toMatch(
+    /Carrier Freight Co Tracking number TRK1234 .*Delivery refused.*Sent again after the refusal Carrier Second Co Tracking number NEXT1 Delivered/
+  );
 });
 
 test('the export keeps a returned oven’s days, and says that its label was wrong', async () => {

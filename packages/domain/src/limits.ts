@@ -33,6 +33,8 @@ export const LIMITS = {
   labels: 200,
   ovensInLoadPdf: 200,
   testsInPdfLog: 2_000,
+  /** How long the app waits for a file's first byte. A PDF is sent only once it is whole. */
+  fileSeconds: 300,
   pageDefault: 50,
   pageMax: 200,
   receiptKeys: 1_000,

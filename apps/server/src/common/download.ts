@@ -10,7 +10,9 @@ export function download(name: string, extension: keyof typeof TYPES, content: A
     .replace(/[^\p{L}\p{N}]+/gu, '-')
     .replace(/-$/, '')}.${extension}`;
   const ascii = file.replace(/[^\w.-]/g, '_');
-  return new StreamableFile(Readable.from(content, { objectMode: false }), {
+  // A stream goes as it is, so that a reader who leaves before the first byte still closes it.
+  const stream = content instanceof Readable ? content : Readable.from(content, { objectMode: false });
+  return new StreamableFile(stream, {
     type: TYPES[extension],
     disposition: `attachment; filename="${ascii}"; filename*=UTF-8''${encodeURIComponent(file)}`
   });

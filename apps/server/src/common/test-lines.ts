@@ -1,4 +1,4 @@
-// A test in lines of English, as both forms of the test log give it.
+// A test in lines of text, as both forms of the test log give it.
 import {
   isUntimed,
   measuresOf,
@@ -8,7 +8,9 @@ import {
   term,
   type Attempt,
   type ChecklistItem,
-  type InstrumentUsed
+  type Day,
+  type InstrumentUsed,
+  type Language
 } from '@ovens/domain';
 
 export const readingsAmong = (items: ChecklistItem[]) => items.filter((item) => measuresOf(item).length > 0);
@@ -18,18 +20,33 @@ export const partsAmong = (items: ChecklistItem[]) =>
 
 export const untimedAmong = (items: ChecklistItem[]) => items.filter(isUntimed).map(({ label }) => label);
 
-export const answerLine = (item: ChecklistItem) => `${item.label}: ${sayAnswer(item)}`;
-
-export function readingLine(item: ChecklistItem): string {
-  const limits = sayLimits(item);
-  return limits ? `${answerLine(item)} (${limits})` : answerLine(item);
+interface Reader {
+  language: Language;
+  decimal(value: string): string;
+  date(day: Day): string;
 }
 
-function instrumentLine({ tag, dueOn, state }: InstrumentUsed): string {
-  const remarks = [dueOn && `due ${dueOn}`, state !== 'in_date' && term('instrumentState', state).toLowerCase()];
-  return `${tag} (${remarks.filter(Boolean).join(', ')})`;
-}
+const DUE: Record<Language, string> = { en: 'due', es: 'vence el' };
 
-/** A test from before the register has its instruments as they were typed. */
-export const instrumentLines = ({ calibration, items }: Attempt): string[] =>
-  calibration?.instruments.map(instrumentLine) ?? items.flatMap(tagsIn);
+export function testLinesFor({ language, decimal, date }: Reader) {
+  const answerLine = (item: ChecklistItem) => `${item.label}: ${sayAnswer(item, language, decimal)}`;
+
+  function readingLine(item: ChecklistItem): string {
+    const limits = sayLimits(item, language, decimal);
+    return limits ? `${answerLine(item)} (${limits})` : answerLine(item);
+  }
+
+  function instrumentLine({ tag, dueOn, state }: InstrumentUsed): string {
+    const remarks = [
+      dueOn && `${DUE[language]} ${date(dueOn)}`,
+      state !== 'in_date' && term('instrumentState', state, language).toLowerCase()
+    ];
+    return `${tag} (${remarks.filter(Boolean).join(', ')})`;
+  }
+
+  /** A test from before the register has its instruments as they were typed. */
+  const instrumentLines = ({ calibration, items }: Attempt): string[] =>
+    calibration?.instruments.map(instrumentLine) ?? items.flatMap(tagsIn);
+
+  return { answerLine, readingLine, instrumentLines };
+}

@@ -1,6 +1,6 @@
 /** What a document says, as plain data: the layouts write it, and the rendering thread draws it. */
 
-import type { Language } from '@ovens/domain';
+import type { Language, Paper } from '@ovens/domain';
 
 export type Tone = 'plain' | 'muted' | 'good' | 'warn' | 'bad';
 
@@ -44,6 +44,7 @@ export type Block =
 export interface Report {
   kind: 'report';
   language: Language;
+  paper: Paper;
   title: string;
   serial: string;
   company: string;
@@ -54,6 +55,8 @@ export interface Report {
 
 export interface Labels {
   kind: 'labels';
+  language: Language;
+  paper: Paper;
   title: string;
   company: string;
   labels: { serial: string; model: string; fuel: string | null }[];

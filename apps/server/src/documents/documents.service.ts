@@ -35,7 +35,10 @@ import { cratesOn, loadReport, type Crate } from './layouts/load-report';
 import { Printing } from './layouts/printing';
 import { testLog } from './layouts/test-log';
 import { testRecord } from './layouts/test-record';
-import { PdfRenderer } from './pdf-renderer';
+import { PdfRenderer, sizeOf, type Size } from './pdf-renderer';
+
+/** A document of more tests or ovens than this is large, and its records are not read until its turn comes. */
+const FEW = 25;
 
 @Injectable()
 export class DocumentsService {
@@ -59,11 +62,11 @@ export class DocumentsService {
     const span = await spanOf(reader, period);
     const count = await countTests(reader, span);
     if (count > LIMITS.testsInPdfLog) throw refuse('log_too_long', { tests: count, max: LIMITS.testsInPdfLog });
-    const tests: LoggedTest[] = [];
-    for await (const page of loggedTests(reader, span)) tests.push(...page);
-    const printing = new Printing(await readSettings(reader), this.clock.now(), locale);
-    const report = testLog(period, await qualitySummary(reader, period), tests, printing);
-    return this.pdf(`test log ${report.serial}`, report);
+    return this.pdf(count > FEW ? 'large' : 'small', async () => {
+      const tests: LoggedTest[] = [];
+      for await (const page of loggedTests(reader, span)) tests.push(...page);
+      return testLog(period, await qualitySummary(reader, period), tests, await this.printing(locale));
+    });
   }
 
   async inspectionReport(actor: Actor, id: string, locale?: string): Promise<StreamableFile> {
@@ -83,9 +86,14 @@ export class DocumentsService {
   }
 
   async loadReport(actor: Actor, loadId: string, locale?: string): Promise<StreamableFile> {
-    const { reader } = this.database;
+    const unitIds = await unitIdsOnLoad(this.database.reader, loadId);
+    const compose = () => this.composeLoadReport(actor, loadId, unitIds, locale);
+    return unitIds.length > FEW ? this.pdf('large', compose) : this.composed(await compose());
+  }
+
+  private async composeLoadReport(actor: Actor, loadId: string, unitIds: string[], locale?: string): Promise<Report> {
     const crates: Crate[] = [];
-    for (const unitId of await unitIdsOnLoad(reader, loadId)) {
+    for (const unitId of unitIds) {
       const file = await this.database.snapshot((db) => loadFile(db, unitId));
       if (file) crates.push(...cratesOn(loadId, actor, file));
     }
@@ -93,8 +101,7 @@ export class DocumentsService {
     if (!first) throw notFound();
     const max = LIMITS.ovensInLoadPdf;
     if (crates.length > max) throw refuse('load_too_large', { ovens: crates.length, max });
-    const report = loadReport([first, ...others], new Printing(await readSettings(reader), this.clock.now(), locale));
-    return this.pdf(`load report ${report.serial}`, report);
+    return loadReport([first, ...others], await this.printing(locale));
   }
 
   evidencePack(actor: Actor, unitId: string, locale?: string): Promise<StreamableFile> {
@@ -105,7 +112,7 @@ export class DocumentsService {
     return this.report(actor, unitId, 'installation', locale, certificate);
   }
 
-  async labels(actor: Actor, listed: string): Promise<StreamableFile> {
+  async labels(actor: Actor, listed: string, locale?: string): Promise<StreamableFile> {
     const { reader } = this.database;
     const ids = listed.split(',').flatMap((id) => id.trim() || []);
     if (!ids.length) throw invalidField('ids', 'required');
@@ -116,10 +123,9 @@ export class DocumentsService {
       if (!unit || !canSeeUnit(actor, unit)) throw notFound();
       units.push(unit);
     }
-    return this.pdf('labels', unitLabels(units, await readSettings(reader)));
+    return this.composed(unitLabels(units, await this.printing(locale)));
   }
 
-  /** Everything that can be refused is settled here, before the first byte is sent. */
   private async report(
     actor: Actor,
     unitId: string,
@@ -129,12 +135,24 @@ export class DocumentsService {
   ) {
     const file = await this.database.snapshot((db) => loadFile(db, unitId));
     if (!file || !canOpen(actor, file.unit, stage)) throw notFound();
-    const report = layout(file, new Printing(await readSettings(this.database.reader), this.clock.now(), locale));
-    return this.pdf(`${report.title.toLowerCase()} ${report.serial}`, report);
+    return this.composed(layout(file, await this.printing(locale)));
   }
 
-  private pdf(name: string, content: Content): StreamableFile {
-    return download(name, 'pdf', this.renderer.render(content, this.loadImage));
+  private async printing(locale: string | undefined): Promise<Printing> {
+    return new Printing(await readSettings(this.database.reader), this.clock.now(), locale);
+  }
+
+  private composed(content: Content): Promise<StreamableFile> {
+    return this.pdf(sizeOf(content), async () => content);
+  }
+
+  private async pdf(size: Size, compose: () => Promise<Content>): Promise<StreamableFile> {
+    const { content, file } = await this.renderer.render(size, compose, this.loadImage);
+    return download(
+      content.kind === 'report' ? `${content.title.toLowerCase()} ${content.serial}` : 'labels',
+      'pdf',
+      file
+    );
   }
 
   /** One lost photo must not cost the whole record, which says that it is missing. */

@@ -90,7 +90,7 @@ describe('the test record', () => {
   });
 
   it('keeps the longest text whole and inside the margins, and marks what no font has', async () => {
-    const oven = await server.oven({ serial: 'W'.repeat(64), site: '坊'.repeat(2000), customer: 'A\u0000B 😀' });
+    const oven = await server.oven({ serial: 'W'.repeat(64), site: '坊'.repeat(2000), customer: 'A\u0000B 𓀀' });
     const words = Array.from({ length: 1500 }, (_, index) => `w${index}`);
     const [item] = (await oven.task('production')).items;
     await ok(

@@ -1,62 +1,71 @@
-import { on } from 'node:events';
-import { MessageChannel, Worker } from 'node:worker_threads';
+import { randomUUID } from 'node:crypto';
+import { open, unlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { Log } from '../shared/log';
 import type { Content, ImageLoader } from './content';
-import type { Job, Progress } from './render/messages';
-import { workerFile } from './worker-file';
+import { Press } from './press';
 
-const IDLE_MS = 15_000;
+export type Size = 'small' | 'large';
 
-/** Draws PDFs on a thread that lives only while they are being asked for, so they cost other requests no time and an idle server no memory. */
+/** A photo and a label each take about as long to draw as this many characters. */
+const WEIGHT = { photo: 1500, label: 1000, small: 60_000 };
+
+export function sizeOf(content: Content): Size {
+  const extra =
+    content.kind === 'labels'
+      ? content.labels.length * WEIGHT.label
+      : content.blocks.reduce((sum, block) => sum + (block.kind === 'photos' ? block.photos.length : 0), 0) *
+        WEIGHT.photo;
+  return JSON.stringify(content).length + extra > WEIGHT.small ? 'large' : 'small';
+}
+
+/** Keeps the bytes in a file with no name, which goes when the stream is closed or the server dies. */
+async function spool(bytes: AsyncIterable<Uint8Array>): Promise<Readable> {
+  const path = join(tmpdir(), `oven-pdf-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    await unlink(path);
+    await writeFile(file, bytes);
+    return file.createReadStream({ start: 0 });
+  } catch (error) {
+    await file.close();
+    throw error;
+  }
+}
+
+/** Small and large documents each have a press, so that a certificate never waits for a year's test log. */
 @Injectable()
 export class PdfRenderer implements OnApplicationShutdown {
-  private worker: Worker | undefined;
-  private jobs = 0;
-  private idle: NodeJS.Timeout | undefined;
+  private readonly presses: Record<Size, Press>;
 
-  constructor(private readonly log: Log) {}
-
-  /** The file's bytes as they are made. A reader that stops ends the job. */
-  async *render(content: Content, load: ImageLoader): AsyncGenerator<Uint8Array> {
-    const { port1: port, port2 } = new MessageChannel();
-    const job: Job = { content, port: port2 };
-    clearTimeout(this.idle);
-    this.jobs++;
-    try {
-      const messages = on(port, 'message', { close: ['close'] }) as AsyncIterable<[Progress]>;
-      this.thread().postMessage(job, [port2]);
-      for await (const [progress] of messages) {
-        if (progress.kind === 'done') return;
-        if (progress.kind === 'failed') throw progress.error;
-        if (progress.kind === 'bytes') yield progress.bytes;
-        else port.postMessage(await load(progress.attachmentId, progress.pixels));
-      }
-      throw new Error('The PDF thread ended before the document did');
-    } finally {
-      port.close();
-      if (--this.jobs === 0) this.idle = setTimeout(() => void this.stop(), IDLE_MS).unref();
-    }
+  constructor(log: Log) {
+    this.presses = {
+      small: new Press({ waiting: 30, seconds: 60, megabytes: 128, niceness: 5 }, log),
+      large: new Press({ waiting: 3, seconds: 240, megabytes: 192, niceness: 10 }, log)
+    };
   }
 
-  onApplicationShutdown(): Promise<void> {
-    return this.stop();
-  }
-
-  private thread(): Worker {
-    if (this.worker) return this.worker;
-    const worker = new Worker(workerFile());
-    worker.on('error', ({ stack }: Error) => this.log.error({ error: { stack } }, 'the PDF thread failed'));
-    worker.on('exit', () => {
-      if (this.worker === worker) this.worker = undefined;
+  /**
+   * The whole file, made before its first byte is sent: a failure is then a clear answer rather than half a PDF, and
+   * a slow download holds up nobody.
+   * @param compose is called when the document's turn comes, so those that wait hold no records in memory.
+   */
+  render(
+    size: Size,
+    compose: () => Promise<Content>,
+    load: ImageLoader
+  ): Promise<{ content: Content; file: Readable }> {
+    const press = this.presses[size];
+    return press.inTurn(async () => {
+      const content = await compose();
+      return { content, file: await spool(press.draw(content, load)) };
     });
-    return (this.worker = worker);
   }
 
-  private async stop(): Promise<void> {
-    const { worker } = this;
-    clearTimeout(this.idle);
-    this.worker = undefined;
-    await worker?.terminate();
+  async onApplicationShutdown(): Promise<void> {
+    await Promise.all(Object.values(this.presses).map((press) => press.stop()));
   }
 }

@@ -3,19 +3,14 @@ import { isFailing, term, type Instant, type Period } from '@ovens/domain';
 import { csvFile, type CsvCell } from '../common/csv';
 import { download } from '../common/download';
 import { localTimeIn } from '../common/local-time';
-import {
-  answerLine,
-  instrumentLines,
-  partsAmong,
-  readingLine,
-  readingsAmong,
-  untimedAmong
-} from '../common/test-lines';
+import { partsAmong, readingsAmong, testLinesFor, untimedAmong } from '../common/test-lines';
 import { Database } from '../shared/database/database';
 import { readSettings } from '../store/settings.repository';
 import { loggedTests, spanOf, type LoggedTest, type Span } from '../store/test-log.repository';
 
 type Columns = Record<string, (test: LoggedTest) => CsvCell>;
+
+const { answerLine, readingLine, instrumentLines } = testLinesFor({ language: 'en', decimal: String, date: String });
 
 const columnsIn = (timeZone: string, time: (instant: Instant) => string): Columns => ({
   [`Verdict at (${timeZone})`]: ({ attempt }) => time(attempt.doneAt),

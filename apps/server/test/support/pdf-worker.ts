@@ -5,7 +5,7 @@ import { buildSync } from 'esbuild';
 const built = join(__dirname, '../../../../.cache/pdf.worker.mjs');
 let fresh = false;
 
-/** Stands in for `documents/worker-file.ts`. A thread runs outside Jest, so its TypeScript is bundled on first use. */
+/** Stands in for `documents/worker-file.ts`. The process runs outside Jest, so its TypeScript is bundled on first use. */
 export function workerFile() {
   if (fresh) return built;
   // Renamed into place, because test files run side by side.

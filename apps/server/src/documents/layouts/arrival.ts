@@ -4,80 +4,98 @@ import {
   hasChecklist,
   mismatchesIn,
   sameName,
-  term,
   type Attachment,
   type DamageCase,
   type Finding,
   type Inspection,
   type Shipment
 } from '@ovens/domain';
-import type { Block, Styled } from '../content';
+import type { Block, Fact, Styled } from '../content';
+import { ARRIVAL } from '../words/arrival';
+import { COMMON } from '../words/common';
 import { answersTable } from './checklist';
 import { gallery } from './photos';
-import { fact, facts, muted, note, subheading, type Part, type Printing } from './printing';
+import { fact, facts, muted, note, subheading, type Part, own, type Printing } from './printing';
 
-export function conditionOf({ condition, items }: Inspection): Styled {
-  if (condition === 'ok' && mismatchesIn(items).length) return { text: 'Not as ordered', tone: 'bad', bold: true };
-  return { text: term('condition', condition), tone: condition === 'ok' ? 'good' : 'bad', bold: true };
+export function conditionOf({ condition, items }: Inspection, printing: Printing): Styled {
+  const words = printing.words(ARRIVAL);
+  if (condition === 'ok' && mismatchesIn(items).length) return { text: words.notAsOrdered, tone: 'bad', bold: true };
+  return { text: printing.term('condition', condition), tone: condition === 'ok' ? 'good' : 'bad', bold: true };
 }
 
 /** What a report is, as its author meant it. */
-export function titleOf({ kind, condition, refused }: Inspection): string {
-  if (refused) return 'Refused on arrival';
-  if (kind === 'hidden') return condition === 'ok' ? 'Inspected after delivery' : 'Hidden damage reported';
-  return kind === 'after_repair' ? 'Inspected after repair' : 'Inspected on arrival';
+export function titleOf({ kind, condition, refused }: Inspection, printing: Printing): string {
+  const words = printing.words(ARRIVAL);
+  if (refused) return words.refusedOnArrival;
+  if (kind === 'hidden') return condition === 'ok' ? words.afterDelivery : words.hiddenReported;
+  return kind === 'after_repair' ? words.afterRepair : words.onArrival;
 }
 
-export const shipmentFacts = (shipment: Shipment | undefined, { time }: Printing) => [
-  fact('Carrier', shipment?.carrier),
-  fact('Tracking number', shipment?.trackingNo),
-  fact('Dispatched', shipment?.dispatchedAt && time(shipment.dispatchedAt)),
-  fact('Delivered', shipment?.deliveredOn ?? (shipment?.deliveredAt && time(shipment.deliveredAt))),
-  fact('Refused', shipment?.refusedAt && time(shipment.refusedAt))
-];
+export function shipmentFacts(shipment: Shipment | undefined, printing: Printing): Fact[] {
+  const words = printing.words(ARRIVAL);
+  const common = printing.words(COMMON);
+  return [
+    fact(common.carrier, shipment?.carrier),
+    fact(common.trackingNo, shipment?.trackingNo),
+    fact(words.dispatched, shipment?.dispatchedAt && printing.time(shipment.dispatchedAt)),
+    fact(
+      words.delivered,
+      printing.dateIfAny(shipment?.deliveredOn) ?? (shipment?.deliveredAt && printing.time(shipment.deliveredAt))
+    ),
+    fact(words.refused, shipment?.refusedAt && printing.time(shipment.refusedAt))
+  ];
+}
 
 /** A claim's progress. A dealer reads this too, so it has no sums. */
-export const claimFacts = (claim: DamageCase) =>
-  claim.damaged
-    ? [
-        fact('Tell the carrier by', claim.tellCarrierBy),
-        fact('Carrier told on', claim.carrierToldOn ?? muted('Not recorded')),
-        fact('Claim reference', claim.claimReference ?? muted('Not recorded')),
-        ...CLAIM_STEPS.filter((step) => step !== 'carrierToldOn').map((step) =>
-          fact(term('claimStep', step), claim[step])
-        )
-      ]
-    : [];
+export function claimFacts(claim: DamageCase, printing: Printing): Fact[] {
+  const words = printing.words(ARRIVAL);
+  if (!claim.damaged) return [];
+  return [
+    fact(words.tellCarrierBy, printing.dateIfAny(claim.tellCarrierBy)),
+    fact(words.carrierToldOn, printing.dateIfAny(claim.carrierToldOn) ?? muted(words.notRecorded)),
+    fact(words.claimReference, claim.claimReference ?? muted(words.notRecorded)),
+    ...CLAIM_STEPS.filter((step) => step !== 'carrierToldOn').map((step) =>
+      fact(printing.term('claimStep', step), printing.dateIfAny(claim[step]))
+    )
+  ];
+}
 
 export const isSignatureOf = ({ signatureUrl }: Inspection, { id }: Attachment) => signatureUrl === attachmentUrl(id);
 
-function findingsTable(findings: Finding[]): Block {
+function findingsTable(findings: Finding[], printing: Printing): Block {
+  const words = printing.words(ARRIVAL);
   const columns = [
-    { title: 'Finding', share: 0.12 },
-    { title: 'Kind', share: 0.2 },
-    { title: 'Place', share: 0.46 },
-    { title: 'Severity', share: 0.22 }
+    { title: words.finding, share: 0.12 },
+    { title: words.kind, share: 0.2 },
+    { title: words.place, share: 0.46 },
+    { title: words.severity, share: 0.22 }
   ];
   const rows = findings.map(({ kind, place, severity }, index) => ({
-    cells: [[String(index + 1)], [term('finding', kind)], [place], [{ text: term('severity', severity), bold: true }]]
+    cells: [
+      [String(index + 1)],
+      [printing.term('finding', kind)],
+      [place],
+      [{ text: printing.term('severity', severity), bold: true }]
+    ]
   }));
   return { kind: 'table', columns, sections: [{ title: null, rows }] };
 }
 
-function statements(inspection: Inspection, serial: string): Part[] {
+function statements(inspection: Inspection, serial: string, printing: Printing): Part[] {
+  const words = printing.words(ARRIVAL);
+  const common = printing.words(COMMON);
   const { refused, scannedSerial, crateOpened, concealed, late, onBehalf, by, receiverName, notes } = inspection;
   return [
-    refused && note('bad', 'Delivery refused', 'The receiver did not accept the oven.'),
+    refused && note('bad', words.deliveryRefused, words.notAccepted),
     scannedSerial &&
       !sameName(scannedSerial, serial) &&
-      note('bad', 'Wrong oven', `The label scanned says ${scannedSerial}, not ${serial}.`),
-    mismatchesIn(inspection.items).length > 0 && note('bad', 'Not as ordered', 'The oven was put on hold for this.'),
-    concealed && note('bad', 'Hidden damage', 'It was found after the delivery, once the crate was open.'),
-    late && note('warn', 'Late report', 'It was made after the day by which the carrier had to be told.'),
-    crateOpened === false && note('warn', 'Crate not opened', 'This report covers the outside of the crate only.'),
-    onBehalf &&
-      note('plain', 'Filed on the receiver’s behalf', `${by.name}, of the factory, filed it for ${receiverName}.`),
-    notes && note('plain', 'Notes', notes)
+      note('bad', words.wrongOven, words.labelSays(scannedSerial, serial)),
+    mismatchesIn(inspection.items).length > 0 && note('bad', words.notAsOrdered, words.heldForThis),
+    concealed && note('bad', words.hidden, words.hiddenWhy),
+    late && note('warn', words.late, words.lateWhy),
+    crateOpened === false && note('warn', words.notOpened, words.notOpenedWhy),
+    onBehalf && note('plain', words.onBehalf, words.filedFor(own(by.name), own(receiverName))),
+    notes && note('plain', common.notes, notes)
   ];
 }
 
@@ -88,6 +106,8 @@ export function arrivalParts(
   visible: Attachment[],
   printing: Printing
 ): Part[] {
+  const words = printing.words(ARRIVAL);
+  const common = printing.words(COMMON);
   const { attachmentIds, findings, items, receiverName } = inspection;
   const photos = visible.filter((photo) => attachmentIds.includes(photo.id) && !isSignatureOf(inspection, photo));
   const withheld = attachmentIds.filter((id) => !visible.some((photo) => photo.id === id)).length;
@@ -96,26 +116,27 @@ export function arrivalParts(
   const remarks = ({ id }: Attachment) =>
     findings.map(
       (finding, index) =>
-        finding.attachmentIds.includes(id) && [`Finding ${index + 1}`, finding.place].filter(Boolean).join(': ')
+        finding.attachmentIds.includes(id) &&
+        [`${words.finding} ${index + 1}`, finding.place].filter(Boolean).join(': ')
     );
   return [
     facts(
-      fact('Received by', receiverName),
-      fact('Reported by', inspection.by.name),
-      fact('Inspected', printing.when({ doneAt: inspection.doneAt, at: inspection.submittedAt })),
-      fact('Delivery day, as stated', inspection.deliveredOn),
-      fact('Label scanned', inspection.scannedSerial),
-      fact('Crate', inspection.crateOpened && 'Opened')
+      fact(words.receivedBy, receiverName),
+      fact(words.reportedBy, inspection.by.name),
+      fact(words.inspected, printing.when({ doneAt: inspection.doneAt, at: inspection.submittedAt })),
+      fact(words.statedDay, printing.dateIfAny(inspection.deliveredOn)),
+      fact(words.labelScanned, inspection.scannedSerial),
+      fact(words.crate, inspection.crateOpened && words.opened)
     ),
-    ...statements(inspection, serial),
-    findings.length > 0 && findingsTable(findings),
-    !hasChecklist(inspection) && note('warn', 'No checklist', 'This report was filed without the delivery checklist.'),
-    answered.length > 0 && subheading('Checklist'),
+    ...statements(inspection, serial, printing),
+    findings.length > 0 && findingsTable(findings, printing),
+    !hasChecklist(inspection) && note('warn', words.noChecklist, words.noChecklistWhy),
+    answered.length > 0 && subheading(words.checklist),
     answersTable(answered, printing),
-    attachmentIds.length > 0 && subheading('Photos'),
+    attachmentIds.length > 0 && subheading(common.photos),
     gallery(photos, printing, { items, remarks, large: true }),
-    withheld > 0 && note('plain', `Photos held by the factory: ${withheld}`, 'Ask the factory for a copy.'),
-    signature && subheading('Receiver’s signature'),
+    withheld > 0 && note('plain', words.withheld(withheld), words.askFactory),
+    signature && subheading(words.signature),
     signature && {
       kind: 'signature',
       onPaper: false,

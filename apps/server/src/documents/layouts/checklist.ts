@@ -16,7 +16,7 @@ import {
 } from '@ovens/domain';
 import type { Cell, Styled, Table } from '../content';
 import { CHECKLIST } from '../words/checklist';
-import { muted, note, type Part, type Printing } from './printing';
+import { muted, note, own, type Part, type Printing } from './printing';
 
 /** What a live item and an item of a signed statement have in common. */
 type Answered = AnsweredQuestion & Pick<ChecklistItem, 'label' | 'section' | 'comments'> & { comment?: string | null };
@@ -36,7 +36,7 @@ export function starterNote(template: TemplateRef | null | undefined, printing: 
 function commentLines({ comments, comment }: Answered, printing: Printing): Styled[] {
   const words = printing.words(CHECKLIST);
   if (!comments) return comment ? [muted(words.comment(comment))] : [];
-  return comments.map(({ by, text }) => muted(by ? words.commentBy(by.name, text) : words.comment(text)));
+  return comments.map(({ by, text }) => muted(by ? words.commentBy(own(by.name), own(text)) : words.comment(text)));
 }
 
 const checkCell = (item: Answered, printing: Printing): Cell => [
@@ -112,7 +112,7 @@ export function testTable(items: readonly ChecklistItem[], printing: Printing): 
     const judged = judgement(item, printing);
     const tone = judged?.tone === 'muted' ? undefined : judged?.tone;
     const replaced = (item.replaced ?? []).map(({ value, by, doneAt }): Styled => {
-      const source = [by?.name, doneAt && time(doneAt)].filter(Boolean).join(', ');
+      const source = [by && own(by.name), doneAt && time(doneAt)].filter(Boolean).join(', ');
       return { text: words.replaced(answerText({ ...item, value }, printing), source), tone: 'warn' };
     });
     const stamp: Cell = item.doneAt ? [item.doneBy?.name, muted(time(item.doneAt))] : [];

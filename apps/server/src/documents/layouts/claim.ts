@@ -5,66 +5,72 @@ import {
   notFound,
   recordsOfAttempt,
   refuse,
-  term,
   type Attachment,
   type DamageCase,
   type Inspection,
   type UnitFile
 } from '@ovens/domain';
 import type { Block, Cell, Report } from '../content';
+import { CLAIM } from '../words/claim';
+import { COMMON } from '../words/common';
 import { shipmentEvidence } from './evidence-pack';
 import { gallery } from './photos';
-import { fact, facts, heading, muted, note, subheading, type Printing } from './printing';
+import { fact, facts, heading, muted, note, subheading, own, type Printing } from './printing';
 
 const paragraph = (...text: Cell): Block => ({ kind: 'paragraph', text });
 const sentences = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' ');
 
-function whatHappened(damage: DamageCase, report: Inspection, { day }: Printing): string {
-  const { deliveredOn } = damage;
-  const reportedOn = day(report.doneAt);
-  if (damage.refused)
-    return `On ${reportedOn} the receiver, ${report.receiverName}, refused the delivery, for the reasons below.`;
-  if (damage.kind === 'arrival') {
-    return `You delivered it on ${deliveredOn}. The receiver, ${report.receiverName}, found what follows on arrival, and it was reported on ${reportedOn}.`;
-  }
-  const when = damage.kind === 'hidden' ? 'once the crate was open' : 'after a repair';
-  return `You delivered it on ${deliveredOn}. What follows was found ${when}, and reported on ${reportedOn}.`;
+function whatHappened(damage: DamageCase, report: Inspection, printing: Printing): string {
+  const words = printing.words(CLAIM);
+  const deliveredOn = printing.date(damage.deliveredOn);
+  const receiver = own(report.receiverName);
+  const reportedOn = printing.day(report.doneAt);
+  if (damage.refused) return words.refusedOn(reportedOn, receiver);
+  if (damage.kind === 'arrival') return words.foundOnArrival(deliveredOn, receiver, reportedOn);
+  const when = damage.kind === 'hidden' ? words.onceOpen : words.afterRepair;
+  return words.foundLater(deliveredOn, when, reportedOn);
 }
 
-const lossesOf = ({ findings, checks, wrongSerial, notes }: DamageCase): Cell => [
-  // A report needs only a photo, and a letter that names no loss is easily refused.
-  !findings.length && !wrongSerial && 'The oven was damaged, as the enclosed report and its photos show.',
-  ...findings.map(
-    ({ kind, place, severity }) =>
-      `${[term('finding', kind), place].filter(Boolean).join(': ')} (${term('severity', severity).toLowerCase()})`
-  ),
-  wrongSerial && `The crate that was delivered is labelled ${wrongSerial}.`,
-  ...checks.map((label) => `Not met on inspection: ${label}`),
-  notes && `The receiver’s notes: ${notes}`
-];
+function lossesOf({ findings, checks, wrongSerial, notes }: DamageCase, printing: Printing): Cell {
+  const words = printing.words(CLAIM);
+  return [
+    // A report needs only a photo, and a letter that names no loss is easily refused.
+    !findings.length && !wrongSerial && words.damaged,
+    ...findings.map(
+      ({ kind, place, severity }) =>
+        `${[printing.term('finding', kind), place].filter(Boolean).join(': ')} (${printing.term('severity', severity).toLowerCase()})`
+    ),
+    wrongSerial && words.labelled(wrongSerial),
+    ...checks.map((label) => words.notMet(label)),
+    notes && words.receiversNotes(notes)
+  ];
+}
 
 /** A carrier may ask to inspect the goods, and expects the claimant to limit the loss. */
-function whereItIs({ decision, refused }: DamageCase): string {
-  if (decision?.type === 'return') return 'We decided to have the oven returned to our factory.';
-  if (decision?.type === 'repair') return 'We decided to have the oven repaired on site rather than replace it.';
-  if (decision?.type === 'accept')
-    return 'We decided to keep the oven in use rather than replace it. That does not waive this claim.';
-  return refused ? 'The oven was left in your care.' : 'We have put the oven on hold, to limit the loss.';
+function whereItIs({ decision, refused }: DamageCase, printing: Printing): string {
+  const words = printing.words(CLAIM);
+  if (decision?.type === 'return') return words.returned;
+  if (decision?.type === 'repair') return words.repaired;
+  if (decision?.type === 'accept') return words.kept;
+  return refused ? words.leftWithYou : words.held;
 }
 
-function enclosures(report: Inspection, photos: Attachment[], supporting: Attachment[]): string {
+function enclosures(report: Inspection, photos: Attachment[], supporting: Attachment[], printing: Printing): string {
+  const words = printing.words(CLAIM);
   const cited = photos.filter(({ id }) => report.attachmentIds.includes(id));
   const listed = [
-    supporting.length > 0 && `documents in support of the amount (${supporting.length})`,
-    'the record of the oven’s test, crating and dispatch',
-    `the delivery report with its photos (${cited.length})`,
-    cited.some(({ purpose }) => purpose === 'receipt') && 'a photo of your delivery receipt'
+    supporting.length > 0 && words.enclosedSupport(supporting.length),
+    words.enclosedRecord,
+    words.enclosedReport(cited.length),
+    cited.some(({ purpose }) => purpose === 'receipt') && words.enclosedReceipt
   ];
-  return `Enclosed: ${listed.filter(Boolean).join('; ')}.`;
+  return words.enclosed(listed.filter(Boolean).join('; '));
 }
 
 /** A written claim: it identifies the shipment, holds the carrier liable and demands a definite sum. The evidence follows. */
 export function claimLetter(file: UnitFile, caseId: string, printing: Printing): Report {
+  const words = printing.words(CLAIM);
+  const common = printing.words(COMMON);
   const { unit, tasks } = file;
   const { settings } = printing;
   const damage = unit.damageCases.find(({ id }) => id === caseId);
@@ -74,62 +80,54 @@ export function claimLetter(file: UnitFile, caseId: string, printing: Printing):
   if (!damage.damaged) throw refuse('nothing_to_claim');
   assertClear(claimLetterGaps(damage).map((field) => ({ code: 'claim_lacks', params: { field } })));
 
-  const { carrier, trackingNo, dispatchedOn, carrierToldOn, amountBasis } = damage;
-  const sum = `${amountText(damage.amount ?? '', damage.currency ?? null)} ${damage.currency}`;
+  const { carrier, trackingNo, carrierToldOn, amountBasis } = damage;
+  const dispatchedOn = printing.date(damage.dispatchedOn);
+  const sum = `${printing.amount(amountText(damage.amount ?? '', damage.currency ?? null))} ${damage.currency}`;
   const supporting = shipped.attachments.filter(({ inspectionId }) => inspectionId === caseId);
-  const toFillIn = muted('Not set: see Factory settings');
-  return printing.report('Freight claim', unit.serial, undefined, [
+  const toFillIn = muted(words.notSet);
+  return printing.report(words.title, unit.serial, undefined, [
     facts(
+      fact(words.claimant, [settings.companyName, settings.companyAddress].filter(Boolean).join('\n') || toFillIn),
+      fact(words.toCarrier, `${carrier}\n${words.department}`),
+      fact(words.date, printing.dateIfAny(damage.filedOn) ?? printing.day(printing.now))
+    ),
+    subheading(words.shipment),
+    facts(
+      fact(common.trackingNo, trackingNo),
+      fact(words.handedOver, dispatchedOn),
       fact(
-        'Claimant and shipper',
-        [settings.companyName, settings.companyAddress].filter(Boolean).join('\n') || toFillIn
+        damage.refused ? words.refused : words.delivered,
+        damage.refused ? printing.day(report.doneAt) : printing.date(damage.deliveredOn)
       ),
-      fact('To the carrier', `${carrier}\nFreight claims`),
-      fact('Date', damage.filedOn ?? printing.day(printing.now))
+      fact(words.goods, words.goodsAre(own(unit.model), unit.serial)),
+      fact(words.shippedFor, `${unit.customer}\n${unit.site}`),
+      fact(common.dealer, damage.dealerId),
+      fact(words.reference, damage.claimReference)
     ),
-    subheading('The shipment'),
-    facts(
-      fact('Tracking number', trackingNo),
-      fact('Handed to you', dispatchedOn),
-      fact(damage.refused ? 'Refused' : 'Delivered', damage.refused ? printing.day(report.doneAt) : damage.deliveredOn),
-      fact('Goods', `Commercial oven, crated\n${unit.model}, serial ${unit.serial}`),
-      fact('Shipped for', `${unit.customer}\n${unit.site}`),
-      fact('Dealer', damage.dealerId),
-      fact('Claim reference', damage.claimReference)
-    ),
-    subheading('The loss or damage'),
+    subheading(words.loss),
     paragraph(
       sentences(
-        `This oven passed its final test and was crated before we handed it to you on ${dispatchedOn}.`,
+        words.leftSound(dispatchedOn),
         whatHappened(damage, report, printing),
-        carrierToldOn && `You were told on ${carrierToldOn}.`
+        carrierToldOn && words.toldOn(printing.date(carrierToldOn))
       )
     ),
-    paragraph(...lossesOf(damage)),
-    subheading('Our claim'),
-    note(
-      'plain',
-      `We hold ${carrier} liable for this loss or damage, and demand payment of ${sum}.`,
-      amountBasis ? `The amount is made up as follows: ${amountBasis}` : null
-    ),
+    paragraph(...lossesOf(damage, printing)),
+    subheading(words.ourClaim),
+    note('plain', words.demand(own(carrier ?? ''), sum), amountBasis ? words.basis(amountBasis) : null),
     paragraph(
       sentences(
-        whereItIs(damage),
-        'If you wish to inspect the oven or its packing, tell us at once.',
-        `Please acknowledge this claim in writing within ${settings.claimAcknowledgeDays} days,`,
-        `and pay it or give your reasons in writing within ${settings.claimAnswerDays} days.`
+        whereItIs(damage, printing),
+        words.mayInspect,
+        words.answerWithin(settings.claimAcknowledgeDays, settings.claimAnswerDays)
       )
     ),
-    paragraph(enclosures(report, shipped.attachments, supporting)),
-    facts(
-      ...['Signed for the claimant', 'Name and position', 'Phone or email'].map((label) =>
-        fact(label, `\u00a0\n${'_'.repeat(26)}`)
-      )
-    ),
+    paragraph(enclosures(report, shipped.attachments, supporting, printing)),
+    facts(...[words.signature, words.signer, words.contact].map((label) => fact(label, `\u00a0\n${'_'.repeat(26)}`))),
     { kind: 'newPage' },
-    supporting.length > 0 && heading('In support of the amount'),
+    supporting.length > 0 && heading(words.support),
     supporting.length > 0 && gallery(supporting, printing, { paperwork: true }),
-    heading('Evidence'),
+    heading(words.evidence),
     ...shipmentEvidence(file, caseId, printing)
   ]);
 }

@@ -1,5 +1,15 @@
-import { refuse, term, type Attachment, type DamageCase, type Instant, type Unit, type UnitFile } from '@ovens/domain';
+import {
+  refuse,
+  type Attachment,
+  type DamageCase,
+  type Inspection,
+  type Instant,
+  type Unit,
+  type UnitFile
+} from '@ovens/domain';
 import type { Block, Cell, Report, Styled } from '../content';
+import { EVIDENCE_PACK } from '../words/evidence-pack';
+import { COMMON } from '../words/common';
 import { arrivalParts, claimFacts, conditionOf, isSignatureOf, shipmentFacts, titleOf } from './arrival';
 import { answersTable } from './checklist';
 import { journeysOf, type Journey, type Work } from './journeys';
@@ -13,6 +23,14 @@ interface Step {
   at: Instant | undefined;
   parts: Part[];
 }
+
+/** One carrier's part of a shipment. */
+interface Leg {
+  shipment: Work['shipment'];
+  endedBy?: string;
+}
+
+const inTimeOrder = (reports: Inspection[]) => reports.toSorted((a, b) => a.doneAt.localeCompare(b.doneAt));
 
 /** This document goes to a carrier, so it takes only these fields. Comments on the factory's checklists are internal. */
 function checksOf(work: Work | undefined, printing: Printing) {
@@ -43,65 +61,94 @@ function loosePhotos({ attachments, inspections = [], shipment }: Work): [Attach
   return [loose.filter(atFactory), loose.filter((photo) => !atFactory(photo))];
 }
 
+/** A refused oven may go out again on another truck, whose carrier and delivery would contradict the claim. */
+function asClaimed(shipment: Work['shipment'], damage: DamageCase | undefined): Work['shipment'] {
+  const { carrier, trackingNo } = damage ?? {};
+  if (!shipment || !carrier || !trackingNo) return shipment;
+  if (carrier === shipment.carrier && trackingNo === shipment.trackingNo) return shipment;
+  return { ...shipment, carrier, trackingNo, deliveredAt: null, deliveredOn: undefined, refusedAt: undefined };
+}
+
+/** The carriers that had the oven, in order. Each but the last ends with the report that refused it. */
+function legsOf({ shipment, inspections = [] }: Work, cases: DamageCase[]): Leg[] {
+  const refusals = inTimeOrder(inspections).flatMap(({ id }) =>
+    cases.filter((damage) => damage.id === id && damage.refused)
+  );
+  const legs = [
+    ...refusals.map((damage) => ({ shipment: asClaimed(shipment, damage), endedBy: damage.id })),
+    { shipment }
+  ];
+  const freightOf = (leg: Leg | undefined) => JSON.stringify([leg?.shipment?.carrier, leg?.shipment?.trackingNo]);
+  return legs.filter((leg, index) => index === legs.length - 1 || freightOf(leg) !== freightOf(legs[index + 1]));
+}
+
 function stepsOf(
   { release, work }: Journey,
   shipping: Work,
   unit: Pick<Unit, 'serial' | 'damageCases'>,
   printing: Printing
 ): Step[] {
+  const words = printing.words(EVIDENCE_PACK);
+  const common = printing.words(COMMON);
   const crating = work('crating');
   const [atDispatch, afterwards] = loosePhotos(shipping);
-  const stamped = (title: string, verb: string, stamp: Work['sealed'], parts: Part[]): Step => ({
+  const legs = legsOf(shipping, unit.damageCases);
+  const freight = (leg: Leg | undefined) =>
+    facts(...shipmentFacts(leg?.shipment && { ...leg.shipment, dispatchedAt: null }, printing));
+  const sentAgainAfter = ({ id }: Inspection): Step[] =>
+    legs.flatMap(({ endedBy }, index) =>
+      endedBy === id ? { title: words.sentAgain, by: undefined, at: undefined, parts: [freight(legs[index + 1])] } : []
+    );
+  const stamped = (title: string, byLabel: string, stamp: Work['sealed'], parts: Part[]): Step => ({
     title,
     by: stamp?.by.name,
     at: stamp?.doneAt,
-    parts: [facts(fact(`${verb} by`, stamp?.by.name), fact('Time', stamp && printing.when(stamp))), ...parts]
+    parts: [facts(fact(byLabel, stamp?.by.name), fact(common.time, stamp && printing.when(stamp))), ...parts]
   });
   const steps: Step[] = [
     {
-      ...stamped('Released from final test', 'Passed', release, []),
-      badge: { text: term('outcome', 'pass'), tone: 'good' }
+      ...stamped(words.released, words.passedBy, release, []),
+      badge: { text: printing.term('outcome', 'pass'), tone: 'good' }
     },
-    stamped('Crated', 'Confirmed', crating?.sealed, [
+    stamped(words.crated, words.confirmedBy, crating?.sealed, [
       checksOf(crating, printing),
       gallery(crating?.attachments ?? [], printing, { items: crating?.items, large: true })
     ]),
-    stamped('Handed to the carrier', 'Dispatched', shipping.sealed, [
-      facts(...shipmentFacts(shipping.shipment, printing).filter(({ label }) => label !== 'Dispatched')),
+    stamped(words.handedOver, words.dispatchedBy, shipping.sealed, [
+      freight(legs[0]),
       checksOf(shipping, printing),
       gallery(atDispatch, printing, { items: shipping.items, large: true })
     ]),
-    ...(shipping.inspections ?? [])
-      .toSorted((a, b) => a.doneAt.localeCompare(b.doneAt))
-      .map((inspection) => {
-        const claim = unit.damageCases.find(({ id }) => id === inspection.id);
-        return {
-          title: titleOf(inspection),
-          badge: conditionOf(inspection),
-          by: inspection.by.name,
-          at: inspection.doneAt,
-          parts: [
-            claim && facts(...claimFacts(claim)),
-            ...arrivalParts(inspection, unit.serial, shipping.attachments, printing)
-          ]
-        };
-      })
+    ...inTimeOrder(shipping.inspections ?? []).flatMap((inspection) => {
+      const claim = unit.damageCases.find(({ id }) => id === inspection.id);
+      const report = {
+        title: titleOf(inspection, printing),
+        badge: conditionOf(inspection, printing),
+        by: inspection.by.name,
+        at: inspection.doneAt,
+        parts: [
+          claim && facts(...claimFacts(claim, printing)),
+          ...arrivalParts(inspection, unit.serial, shipping.attachments, printing)
+        ]
+      };
+      return [report, ...sentAgainAfter(inspection)];
+    })
   ];
   const others = gallery(afterwards, printing, { large: true });
-  return others
-    ? [...steps, { title: 'Other photos after dispatch', by: undefined, at: undefined, parts: [others] }]
-    : steps;
+  return others ? [...steps, { title: words.otherPhotos, by: undefined, at: undefined, parts: [others] }] : steps;
 }
 
-function timeline(shipments: { title: string | null; steps: Step[] }[], { time }: Printing): Block {
+function timeline(shipments: { title: string | null; steps: Step[] }[], printing: Printing): Block {
+  const words = printing.words(EVIDENCE_PACK);
+  const common = printing.words(COMMON);
   const columns = [
-    { title: 'Time', share: 0.22 },
-    { title: 'Step', share: 0.36 },
-    { title: 'By', share: 0.27 },
-    { title: 'Result', share: 0.15 }
+    { title: common.time, share: 0.24 },
+    { title: words.step, share: 0.34 },
+    { title: words.by, share: 0.27 },
+    { title: common.result, share: 0.15 }
   ];
   const cells = ({ at, title, by, badge }: Step): Cell[] => [
-    [at && time(at)],
+    [at && printing.time(at)],
     [title],
     [by],
     [badge && { ...badge, bold: true }]
@@ -111,14 +158,6 @@ function timeline(shipments: { title: string | null; steps: Step[] }[], { time }
     rows: steps.map((step) => ({ cells: cells(step) }))
   }));
   return { kind: 'table', columns, sections };
-}
-
-/** A refused oven may go out again on another truck, whose carrier and delivery would contradict the claim. */
-function asClaimed(shipment: Work['shipment'], damage: DamageCase | undefined): Work['shipment'] {
-  const { carrier, trackingNo } = damage ?? {};
-  if (!shipment || !carrier || !trackingNo) return shipment;
-  if (carrier === shipment.carrier && trackingNo === shipment.trackingNo) return shipment;
-  return { ...shipment, carrier, trackingNo, deliveredAt: null, deliveredOn: undefined };
 }
 
 /**
@@ -150,16 +189,17 @@ export function shipmentEvidence(file: UnitFile, reportId: string, printing: Pri
 
 /** For the carrier: how the oven left and how it arrived, on every shipment. */
 export function evidencePack(file: UnitFile, printing: Printing): Report {
+  const words = printing.words(EVIDENCE_PACK);
   const shipped = journeysOf(file).flatMap((journey) => {
     const shipping = journey.work('shipping');
     return shipping?.shipment?.dispatchedAt ? [stepsOf(journey, shipping, file.unit, printing)] : [];
   });
   if (!shipped.length) throw refuse('not_dispatched');
   const shipments = shipped.map((steps, index) => ({
-    title: shipped.length > 1 ? `Shipment ${index + 1}` : null,
+    title: shipped.length > 1 ? words.shipment(index + 1) : null,
     steps
   }));
-  return printing.report('Freight evidence pack', file.unit.serial, undefined, [
+  return printing.report(words.title, file.unit.serial, undefined, [
     facts(...ovenFacts(file.unit, printing)),
     timeline(shipments, printing),
     ...shipments.flatMap(({ title, steps }) =>

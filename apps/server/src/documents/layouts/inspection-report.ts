@@ -1,29 +1,24 @@
-import {
-  canSeeAttachment,
-  term,
-  type Actor,
-  type DamageCase,
-  type Inspection,
-  type Task,
-  type Unit
-} from '@ovens/domain';
+import { canSeeAttachment, type Actor, type DamageCase, type Inspection, type Task, type Unit } from '@ovens/domain';
 import type { Report } from '../content';
+import { INSPECTION_REPORT } from '../words/inspection-report';
+import { COMMON } from '../words/common';
 import { arrivalParts, claimFacts, conditionOf, shipmentFacts, titleOf } from './arrival';
 import { fact, facts, heading, muted, note, ovenFacts, type Part, type Printing } from './printing';
 
-function claimParts(damage: DamageCase, { time }: Printing): Part[] {
+function claimParts(damage: DamageCase, printing: Printing): Part[] {
+  const words = printing.words(INSPECTION_REPORT);
   const { decision, reinspectedAt } = damage;
   return [
-    heading('Claim and decision'),
-    facts(...claimFacts(damage), fact('Inspected again after repair', reinspectedAt && time(reinspectedAt))),
+    heading(words.claim),
+    facts(...claimFacts(damage, printing), fact(words.reinspected, reinspectedAt && printing.time(reinspectedAt))),
     decision
       ? note(
           'plain',
-          `The factory’s decision: ${term('decision', decision.type)}`,
+          words.decision(printing.term('decision', decision.type)),
           decision.note,
-          muted(`${decision.by.name}, ${time(decision.doneAt)}`)
+          muted(printing.byAndWhen(decision))
         )
-      : note('warn', 'Awaiting the factory’s decision', 'The oven is on hold until then.')
+      : note('warn', words.awaiting, words.heldUntil)
   ];
 }
 
@@ -35,19 +30,21 @@ export function inspectionReport(
   inspection: Inspection,
   printing: Printing
 ): Report {
+  const words = printing.words(INSPECTION_REPORT);
+  const common = printing.words(COMMON);
   const shipped = [...task.attempts, task].find(({ inspections }) =>
     inspections?.some(({ id }) => id === inspection.id)
   );
   const photos = (shipped?.attachments ?? []).filter((photo) => canSeeAttachment(actor, unit, task, photo));
   const damage = unit.damageCases.find(({ id }) => id === inspection.id);
-  return printing.report('Delivery inspection report', unit.serial, conditionOf(inspection), [
+  return printing.report(words.title, unit.serial, conditionOf(inspection, printing), [
     facts(
       ...ovenFacts(unit, printing),
       ...shipmentFacts(shipped?.shipment, printing),
-      fact('Dealer', inspection.dealerId)
+      fact(common.dealer, inspection.dealerId)
     ),
     ...(damage ? claimParts(damage, printing) : []),
-    heading(inspection.kind === 'arrival' ? 'On arrival' : titleOf(inspection)),
+    heading(inspection.kind === 'arrival' ? words.onArrival : titleOf(inspection, printing)),
     ...arrivalParts(inspection, unit.serial, photos, printing)
   ]);
 }

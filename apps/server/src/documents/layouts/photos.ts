@@ -1,6 +1,6 @@
 import type { Attachment, ChecklistItem } from '@ovens/domain';
 import type { Block, Cell } from '../content';
-import { muted, type Printing } from './printing';
+import { muted, own, type Printing } from './printing';
 
 export interface Gallery {
   /** The checklist whose labels caption the photos. */
@@ -29,7 +29,7 @@ export function gallery(
       caption: [
         items.find(({ id }) => id === photo.itemId)?.label ?? printing.term('purpose', photo.purpose),
         ...(remarks?.(photo) ?? []),
-        muted(`${photo.by.name}, ${printing.when({ doneAt: photo.doneAt, at: photo.uploadedAt })}`)
+        muted(`${own(photo.by.name)}, ${printing.when({ doneAt: photo.doneAt, at: photo.uploadedAt })}`)
       ]
     }))
   };

@@ -56,6 +56,8 @@ export class Printing {
     return apart ? `${this.time(doneAt)}\n${this.words(COMMON).received(this.time(at))}` : this.time(doneAt);
   }
 
+  byAndWhen = ({ by, doneAt }: Pick<Stamp, 'by' | 'doneAt'>) => `${own(by.name)}, ${this.time(doneAt)}`;
+
   report(title: string, serial: string, badge: Styled | undefined, parts: Part[]): Report {
     return {
       kind: 'report',
@@ -63,12 +65,16 @@ export class Printing {
       serial,
       badge,
       language: this.language,
+      paper: this.settings.paper,
       company: this.settings.companyName,
       footer: this.words(COMMON).printed(this.time(this.now), this.settings.timeZone),
       blocks: parts.filter((part) => typeof part === 'object' && part !== null)
     };
   }
 }
+
+/** A user's text within a sentence. Without this, a name in Arabic would turn round the date that follows it. */
+export const own = (text: string) => `\u2068${text}\u2069`;
 
 export const fact = (label: string, value: Fact['value']): Fact => ({ label, value });
 export const facts = (...list: Fact[]): Block => ({ kind: 'facts', facts: list });
@@ -89,7 +95,7 @@ export function ovenFacts(
 ): Fact[] {
   const words = printing.words(COMMON);
   return [
-    fact(words.model, fuel ? `${model} · ${printing.term('fuel', fuel)}` : model),
+    fact(words.model, fuel ? `${own(model)} · ${printing.term('fuel', fuel)}` : model),
     fact(words.customer, customer),
     fact(words.site, site)
   ];

@@ -2,7 +2,6 @@ import {
   byTag,
   isFailing,
   isOpenPoint,
-  term,
   totalYield,
   wasCorrected,
   yieldPercent,
@@ -12,41 +11,41 @@ import {
   type QualitySummary,
   type Yield
 } from '@ovens/domain';
-import {
-  answerLine,
-  instrumentLines,
-  partsAmong,
-  readingLine,
-  readingsAmong,
-  untimedAmong
-} from '../../common/test-lines';
+import { partsAmong, readingsAmong, testLinesFor, untimedAmong } from '../../common/test-lines';
 import type { LoggedTest } from '../../store/test-log.repository';
 import type { Cell, Report, Table } from '../content';
-import { fact, facts, heading, muted, note, type Part, type Printing } from './printing';
+import { CHECKLIST } from '../words/checklist';
+import { TEST_LOG } from '../words/test-log';
+import { COMMON } from '../words/common';
+import { fact, facts, heading, muted, note, type Part, own, type Printing } from './printing';
 
 type Row = Table['sections'][number]['rows'][number];
 
-function titledTable(title: string, columns: Record<string, number>, rows: Row[]): Part[] {
+function titledTable(title: string, columns: [title: string, share: number][], rows: Row[]): Part[] {
   const table: Table = {
     kind: 'table',
-    columns: Object.entries(columns).map(([name, share]) => ({ title: name, share })),
+    columns: columns.map(([name, share]) => ({ title: name, share })),
     sections: [{ title: null, rows }]
   };
   return rows.length ? [heading(title), table] : [];
 }
 
-const rowOf = (...values: (string | number | null)[]): Row => ({ cells: values.map((value) => [String(value ?? '')]) });
-const percent = (counts: Yield) => `${yieldPercent(counts)}%`;
+const rowOf = (...values: (string | number | null | undefined)[]): Row => ({
+  cells: values.map((value) => [String(value ?? '')])
+});
+const percent = (counts: Yield, { decimal }: Printing) => `${decimal(yieldPercent(counts))}%`;
 const listed = (title: string, lines: string[]) => lines.length > 0 && `${title}: ${lines.join('; ')}`;
 
-function periodText({ from, to }: Period): string {
-  if (from && to) return `${from} to ${to}`;
-  if (from) return `From ${from}`;
-  return to ? `Up to ${to}` : 'All tests';
+function periodText(period: Period, printing: Printing): string {
+  const words = printing.words(TEST_LOG);
+  const [from, to] = [period.from, period.to].map(printing.dateIfAny);
+  if (from && to) return words.between(from, to);
+  if (from) return words.from(from);
+  return to ? words.upTo(to) : words.all;
 }
 
 /** One row for each instrument and due date, so a calibration within the period shows as two. */
-function instrumentRows(tests: LoggedTest[]): Row[] {
+function instrumentRows(tests: LoggedTest[], printing: Printing): Row[] {
   const uses = new Map<string, InstrumentUsed & { days: Day[] }>();
   for (const { calibration } of tests.map(({ attempt }) => attempt)) {
     if (!calibration) continue;
@@ -58,50 +57,60 @@ function instrumentRows(tests: LoggedTest[]): Row[] {
     }
   }
   return [...uses.values()].sort(byTag).map(({ tag, name, dueOn, state, days }) => ({
-    ...rowOf(tag, name, dueOn, days.length, days.sort().at(-1) ?? null, term('instrumentState', state)),
+    ...rowOf(
+      tag,
+      name,
+      printing.dateIfAny(dueOn),
+      days.length,
+      printing.dateIfAny(days.sort().at(-1)),
+      printing.term('instrumentState', state)
+    ),
     tone: state === 'in_date' ? undefined : 'bad'
   }));
 }
 
-function recordCell({ attempt }: LoggedTest): Cell {
+function recordCell({ attempt }: LoggedTest, printing: Printing): Cell {
+  const words = printing.words(TEST_LOG);
+  const { answerLine, readingLine, instrumentLines } = testLinesFor(printing);
   const { items, reason, rework, template, result } = attempt;
   const [failing, readings] = [items.filter(isFailing), readingsAmong(items)];
-  const failures = listed('Failing', failing.map(readingLine));
+  const failures = listed(words.failing, failing.map(readingLine));
   const goodReadings = readings.filter((item) => !isFailing(item)).map(readingLine);
   return [
-    template && { text: `${template.name}, revision ${template.revision}`, bold: true },
-    template?.starter && { text: 'On starter limits, which the maker had not confirmed', tone: 'warn' },
+    template && { text: printing.words(CHECKLIST).revision(own(template.name), template.revision), bold: true },
+    template?.starter && { text: words.starter, tone: 'warn' },
     failures && { text: failures, tone: 'bad', bold: true },
-    reason && `${result === 'fail' ? 'Why it failed' : 'Remark'}: ${reason}`,
-    rework && `Before this attempt: ${rework}`,
+    reason && `${result === 'fail' ? words.whyFailed : words.remark}: ${reason}`,
+    rework && `${words.before}: ${rework}`,
     listed(
-      'Corrected during the test',
+      words.corrected,
       items.filter(wasCorrected).map(({ label }) => label)
     ),
-    listed('Not timed', untimedAmong(items)),
-    listed('Open items', items.filter(isOpenPoint).map(answerLine)),
-    listed('Instruments', instrumentLines(attempt)),
-    listed('Parts', partsAmong(items).map(answerLine)),
+    listed(words.untimed, untimedAmong(items)),
+    listed(words.openItems, items.filter(isOpenPoint).map(answerLine)),
+    listed(words.instruments, instrumentLines(attempt)),
+    listed(words.parts, partsAmong(items).map(answerLine)),
     ...goodReadings.map(muted)
   ];
 }
 
 function testRow(test: LoggedTest, printing: Printing): Row {
+  const words = printing.words(TEST_LOG);
   const { unit, attempt } = test;
   const passed = attempt.result === 'pass';
   return {
     cells: [
-      [{ text: unit.serial, bold: true }, unit.model, unit.fuel && muted(term('fuel', unit.fuel))],
+      [{ text: unit.serial, bold: true }, unit.model, unit.fuel && muted(printing.term('fuel', unit.fuel))],
       [
         {
-          text: `${term('outcome', attempt.outcome)}, attempt ${attempt.number}`,
+          text: words.verdictOf(printing.term('outcome', attempt.outcome), attempt.number),
           bold: true,
           tone: passed ? 'good' : 'bad'
         },
         attempt.by.name,
         muted(printing.when(attempt))
       ],
-      recordCell(test)
+      recordCell(test, printing)
     ],
     tone: passed ? undefined : 'bad'
   };
@@ -109,41 +118,59 @@ function testRow(test: LoggedTest, printing: Printing): Row {
 
 /** A period's figures, the instruments used in it, and then every test, oldest first. */
 export function testLog(period: Period, summary: QualitySummary, tests: LoggedTest[], printing: Printing): Report {
+  const words = printing.words(TEST_LOG);
+  const common = printing.words(COMMON);
   const total = totalYield(summary.byModel);
   const failed = tests.filter(({ attempt }) => attempt.result === 'fail').length;
   const unchecked = tests.filter(({ attempt }) => !attempt.calibration).length;
-  const headline = total.tested ? { text: `First-pass yield ${percent(total)}` } : undefined;
-  return printing.report('Test log', periodText(period), headline, [
+  const headline = total.tested ? { text: words.headline(percent(total, printing)) } : undefined;
+  return printing.report(words.title, periodText(period, printing), headline, [
     facts(
-      fact('Ovens tested for the first time', String(total.tested)),
-      fact('Of those, passed', String(total.passedFirstTime)),
-      fact('Tests, with retests', `${tests.length}, of which ${failed} failed`)
+      fact(words.firstTests, String(total.tested)),
+      fact(words.ofThosePassed, String(total.passedFirstTime)),
+      fact(words.withRetests, words.ofWhichFailed(tests.length, failed))
     ),
-    !tests.length && note('plain', 'No test had its verdict in this period'),
-    unchecked > 0 &&
-      note(
-        'warn',
-        `Not checked against the instrument register: ${unchecked} of ${tests.length} tests`,
-        'They name no instrument, or were made while the register was empty.'
-      ),
+    !tests.length && note('plain', words.none),
+    unchecked > 0 && note('warn', words.unchecked(unchecked, tests.length), words.uncheckedWhy),
     ...titledTable(
-      'First-pass yield by model',
-      { Model: 0.46, Tested: 0.18, Passed: 0.18, Yield: 0.18 },
-      summary.byModel.map((counts) => rowOf(counts.model, counts.tested, counts.passedFirstTime, percent(counts)))
+      words.byModel,
+      [
+        [common.model, 0.46],
+        [words.tested, 0.18],
+        [words.passed, 0.18],
+        [words.yield, 0.18]
+      ],
+      summary.byModel.map((counts) =>
+        rowOf(counts.model, counts.tested, counts.passedFirstTime, percent(counts, printing))
+      )
     ),
     ...titledTable(
-      'Most-failed checks',
-      { Check: 0.82, Failures: 0.18 },
+      words.mostFailed,
+      [
+        [words.check, 0.82],
+        [words.failures, 0.18]
+      ],
       summary.mostFailed.map(({ label, failures }) => rowOf(label, failures))
     ),
     ...titledTable(
-      'Instruments used',
-      { Tag: 0.14, Instrument: 0.3, 'Calibration due': 0.17, Tests: 0.09, 'Last used': 0.14, 'When used': 0.16 },
-      instrumentRows(tests)
+      words.instrumentsUsed,
+      [
+        [words.tag, 0.14],
+        [words.instrument, 0.27],
+        [words.due, 0.17],
+        [words.tests, 0.11],
+        [words.lastUsed, 0.15],
+        [words.whenUsed, 0.16]
+      ],
+      instrumentRows(tests, printing)
     ),
     ...titledTable(
-      'Tests',
-      { Oven: 0.16, Verdict: 0.2, Record: 0.64 },
+      words.tests,
+      [
+        [common.oven, 0.16],
+        [words.verdict, 0.23],
+        [words.record, 0.61]
+      ],
       tests.map((test) => testRow(test, printing))
     )
   ]);

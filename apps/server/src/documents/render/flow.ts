@@ -1,5 +1,6 @@
 import type { Cell, Tone } from '../content';
-import { INK, LEADING, PADDING, PAGE, RULE, TEXT_SIZE, TINT, WIDTH } from './theme';
+import type { COMMON } from '../words/common';
+import { INK, LEADING, PADDING, MARGIN, RULE, TEXT_SIZE, TINT } from './theme';
 import { Typesetter, type Line } from './typesetter';
 
 /** Wrapped cells side by side. Every line of text on a page is part of a row. */
@@ -23,14 +24,22 @@ export const roomFor = (row: Row) => heightOf(row.depth > KEPT_LINES ? 3 : row.d
 /** The place reached on the page. It turns pages, and never leaves a heading at the foot of one. */
 export class Flow {
   readonly type: Typesetter;
-  y: number = PAGE.top;
+  /** The room between the side margins, and how far down text may go. */
+  readonly width: number;
+  readonly bottom: number;
+  y: number = MARGIN.top;
   /** Drawn again at the top of each new page: the head of the table in hand. */
   repeated: Row | null = null;
   private waiting: { height: number; draw(): void }[] = [];
 
-  constructor(readonly pdf: PDFKit.PDFDocument) {
+  constructor(
+    readonly pdf: PDFKit.PDFDocument,
+    readonly words: typeof COMMON.en
+  ) {
     this.type = new Typesetter(pdf);
     pdf.addPage();
+    this.width = pdf.page.width - 2 * MARGIN.left;
+    this.bottom = pdf.page.height - MARGIN.bottom;
   }
 
   lines(cell: Cell, room: number, size = TEXT_SIZE): Line[] {
@@ -40,10 +49,10 @@ export class Flow {
   }
 
   row(cells: Cell[], shares: number[], look: Pick<Row, 'tint' | 'bar' | 'ruled'> = {}): Row {
-    let left: number = PAGE.left;
+    let left: number = MARGIN.left;
     const inset = PADDING.x * (look.bar ? 2 : 1);
     const columns = cells.map((cell, index) => {
-      const width = WIDTH * (shares[index] ?? 0);
+      const width = this.width * (shares[index] ?? 0);
       const column = { x: left + inset, lines: this.lines(cell, width - inset - PADDING.x) };
       left += width;
       return column;
@@ -60,7 +69,7 @@ export class Flow {
   reserve(height: number): void {
     const waiting = this.waiting.splice(0);
     const needed = waiting.reduce((sum, part) => sum + part.height, height);
-    if (this.y + needed > PAGE.bottom && this.y > PAGE.top) this.turnPage();
+    if (this.y + needed > this.bottom && this.y > MARGIN.top) this.turnPage();
     for (const part of waiting) part.draw();
   }
 
@@ -68,7 +77,7 @@ export class Flow {
     this.reserve(roomFor(row));
     for (let from = 0; from < row.depth;) {
       if (from > 0) this.turnPage();
-      const room = Math.max(1, Math.floor((PAGE.bottom - this.y - 2 * PADDING.y + 0.01) / LEADING));
+      const room = Math.max(1, Math.floor((this.bottom - this.y - 2 * PADDING.y + 0.01) / LEADING));
       const to = Math.min(row.depth, from + room);
       this.paint(row, from, to);
       from = to;
@@ -81,24 +90,24 @@ export class Flow {
 
   /** Space between blocks, left out at the top of a page. */
   gap(height: number): void {
-    if (this.y > PAGE.top) this.y += height;
+    if (this.y > MARGIN.top) this.y += height;
   }
 
   rule(y: number, colour = RULE, weight = 0.5): void {
-    this.pdf.moveTo(PAGE.left, y).lineTo(PAGE.left + WIDTH, y);
+    this.pdf.moveTo(MARGIN.left, y).lineTo(MARGIN.left + this.width, y);
     this.pdf.lineWidth(weight).stroke(colour);
   }
 
   private turnPage(): void {
     this.pdf.addPage();
-    this.y = PAGE.top;
+    this.y = MARGIN.top;
     if (this.repeated) this.paint(this.repeated, 0, this.repeated.depth);
   }
 
   private paint({ columns, tint, bar, ruled }: Row, from: number, to: number): void {
     const height = heightOf(to - from);
-    if (tint) this.pdf.rect(PAGE.left, this.y, WIDTH, height).fill(TINT[tint]);
-    if (tint && bar) this.pdf.rect(PAGE.left, this.y, 2.5, height).fill(INK[tint]);
+    if (tint) this.pdf.rect(MARGIN.left, this.y, this.width, height).fill(TINT[tint]);
+    if (tint && bar) this.pdf.rect(MARGIN.left, this.y, 2.5, height).fill(INK[tint]);
     const baseline = this.y + PADDING.y + LEADING * 0.76;
     for (const [position, { x, lines }] of columns.entries()) {
       // A row that runs over a page is named again, or its readings would seem to belong to no oven.

@@ -1,11 +1,11 @@
 import type { Labels, Styled } from '../content';
-import { PAGE, RULE } from './theme';
+import { RULE, SHEETS } from './theme';
 import { Typesetter } from './typesetter';
 
-/** Eight to a sheet, 105 × 74 mm each. */
+/** Eight to a sheet, 105 × 74 mm each on A4 and 4¼ × 2¾ in on Letter. */
 const ACROSS = 2;
 const DOWN = 4;
-const LABEL = { width: PAGE.width / ACROSS, height: PAGE.height / DOWN, margin: 22, code: 104 };
+const LABEL = { margin: 22, code: 104 };
 
 interface Box {
   x: number;
@@ -25,11 +25,12 @@ function drawFitted(type: Typesetter, text: Styled, largest: number, { x, y, wid
   }
 }
 
-export async function drawLabels(pdf: PDFKit.PDFDocument, { company, labels }: Labels): Promise<void> {
+export async function drawLabels(pdf: PDFKit.PDFDocument, { company, labels, paper }: Labels): Promise<void> {
   // Loaded here so that reports do not wait for it.
   const { default: bwip } = await import('bwip-js/node');
   const type = new Typesetter(pdf);
-  const { width, height, margin, code } = LABEL;
+  const { margin, code } = LABEL;
+  const [width, height] = [SHEETS[paper].width / ACROSS, SHEETS[paper].height / DOWN];
 
   labels.forEach(({ serial, model, fuel }, index) => {
     const place = index % (ACROSS * DOWN);

@@ -1,13 +1,9 @@
-import type { MessagePort } from 'node:worker_threads';
 import type { Content } from '../content';
 
-/** One document for the rendering thread, with a channel of its own. */
-export interface Job {
-  content: Content;
-  port: MessagePort;
-}
+/** What the server sends a drawing process: a document, or the answer to `image`, which is a JPEG or null. */
+export type Order = { kind: 'draw'; content: Content } | { kind: 'image'; image: Uint8Array | null };
 
-/** What the thread sends back. It waits for an answer to `image`: a JPEG, or null. */
+/** What the process sends back. */
 export type Progress =
   | { kind: 'bytes'; bytes: Uint8Array }
   | { kind: 'image'; attachmentId: string; pixels: number }

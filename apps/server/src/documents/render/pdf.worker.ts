@@ -1,30 +1,32 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
-import { parentPort } from 'node:worker_threads';
 import PDFDocument from 'pdfkit';
-import type { ImageLoader } from '../content';
+import type { Content, ImageLoader } from '../content';
 import { drawLabels } from './labels';
-import type { Job, Progress } from './messages';
+import type { Order, Progress } from './messages';
 import { drawReport } from './report';
+import { SHEETS } from './theme';
 
-async function render({ content, port }: Job): Promise<void> {
-  const send = (progress: Progress) => port.postMessage(progress);
+const send = (progress: Progress) => process.send?.(progress);
+
+async function render(content: Content): Promise<void> {
   try {
+    const { width, height } = SHEETS[content.paper];
     const pdf = new PDFDocument({
-      size: 'A4',
+      size: [width, height],
       margin: 0,
-      lang: 'en',
+      lang: content.language,
       autoFirstPage: false,
       bufferPages: true,
       displayTitle: true,
       info: { Title: content.kind === 'report' ? `${content.title} ${content.serial}` : content.title }
     });
     const load: ImageLoader = async (attachmentId, pixels) => {
-      // What is written so far leaves first, so a slow reader holds back the photos and little piles up.
+      // What is written so far leaves first, or every photo would pile up in this process.
       if (pdf.readableLength) send({ kind: 'bytes', bytes: pdf.read(pdf.readableLength) as Buffer });
       send({ kind: 'image', attachmentId, pixels });
-      const [image] = await once(port, 'message');
-      return image as Uint8Array | null;
+      const [answer] = (await once(process, 'message')) as [Order];
+      return answer.kind === 'image' ? answer.image : null;
     };
 
     await (content.kind === 'report' ? drawReport(pdf, content, load) : drawLabels(pdf, content));
@@ -36,4 +38,10 @@ async function render({ content, port }: Job): Promise<void> {
   }
 }
 
-parentPort?.on('message', (job: Job) => void render(job));
+process.on('message', (order: Order) => {
+  if (order.kind === 'draw') void render(order.content);
+});
+
+// A service manager signals every process of the server at once. This one ends when the server lets go of it, so that
+// the document in hand is finished.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

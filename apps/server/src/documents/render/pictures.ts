@@ -1,6 +1,6 @@
 import type { Block, ImageLoader, Picture } from '../content';
 import { roomFor, type Flow } from './flow';
-import { PADDING, PAGE, RULE, WIDTH } from './theme';
+import { MARGIN, PADDING, RULE } from './theme';
 
 /** About 200 dots an inch. */
 const PIXELS_A_POINT = 2.8;
@@ -15,7 +15,7 @@ async function drawPicture(flow: Flow, { attachmentId }: Picture, { x, width, he
   const { pdf, type, y } = flow;
   const image = await load(attachmentId, Math.round(Math.max(width, height) * PIXELS_A_POINT));
   if (image) pdf.image(Buffer.from(image), x, y, { fit: [width, height], align: 'center', valign: 'center' });
-  else type.draw({ text: 'The image could not be read', size: 8, tone: 'bad' }, x + 10, y + height / 2);
+  else type.draw(type.shrink({ text: flow.words.unreadable, tone: 'bad' }, 8, width - 20), x + 10, y + height / 2);
   pdf.rect(x, y, width, height).lineWidth(0.5).stroke(RULE);
 }
 
@@ -24,7 +24,7 @@ export async function drawPhotos(
   { photos, perRow }: Extract<Block, { kind: 'photos' }>,
   load: ImageLoader
 ) {
-  const width = WIDTH / perRow - 2 * PADDING.x;
+  const width = flow.width / perRow - 2 * PADDING.x;
   const height = width * 0.75;
   for (let start = 0; start < photos.length; start += perRow) {
     const shown = photos.slice(start, start + perRow);
@@ -35,7 +35,12 @@ export async function drawPhotos(
     flow.reserve(4 + height + roomFor(captions));
     flow.y += 4;
     for (const [index, photo] of shown.entries()) {
-      await drawPicture(flow, photo, { x: PAGE.left + PADDING.x + (index * WIDTH) / perRow, width, height }, load);
+      await drawPicture(
+        flow,
+        photo,
+        { x: MARGIN.left + PADDING.x + (index * flow.width) / perRow, width, height },
+        load
+      );
     }
     flow.y += height;
     flow.place(captions);
@@ -45,7 +50,7 @@ export async function drawPhotos(
 /** The words agreed to, the signature and its caption stay on one page. A signed paper form is shown large. */
 export async function drawSignature(flow: Flow, block: Extract<Block, { kind: 'signature' }>, load: ImageLoader) {
   const frame = {
-    x: PAGE.left + PADDING.x,
+    x: MARGIN.left + PADDING.x,
     ...(block.onPaper ? { width: 360, height: 400 } : { width: 240, height: 100 })
   };
   const caption = flow.row([block.signature.caption], [1]);

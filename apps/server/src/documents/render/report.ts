@@ -1,24 +1,34 @@
 import type { Block, Fact, ImageLoader, Report, Styled, Table } from '../content';
+import { COMMON } from '../words/common';
 import { Flow } from './flow';
 import { drawPhotos, drawSignature } from './pictures';
-import { INK, PADDING, PAGE, TINT, WIDTH } from './theme';
+import { INK, MARGIN, PADDING, TINT } from './theme';
 
-const LEFT = PAGE.left + PADDING.x;
-const RIGHT = PAGE.left + WIDTH - PADDING.x;
+const LEFT = MARGIN.left + PADDING.x;
 const FACTS_A_ROW = 3;
 
-function drawBadge({ pdf, type }: Flow, badge: Styled, size: number, baseline: number): void {
-  const line = { ...badge, size, bold: true };
-  const width = type.width(line) + 1.6 * size;
-  pdf.roundedRect(RIGHT - width, baseline - 1.25 * size, width, 1.8 * size, 2).fill(TINT[badge.tone ?? 'plain']);
-  type.draw(line, RIGHT - width + 0.8 * size, baseline);
+const roomIn = ({ width }: Flow) => width - 2 * PADDING.x;
+
+type Placed = Styled & { size: number; baseline: number };
+
+/** A bold line, made smaller where it would run into its badge or the margin. */
+function drawTitled(flow: Flow, title: Placed, badge?: Placed): void {
+  const { pdf, type } = flow;
+  const set = (placed: Placed, room: number) => type.shrink({ ...placed, bold: true }, placed.size, room);
+  const label = badge && set(badge, roomIn(flow) / 2);
+  const width = label ? type.width(label) + 1.6 * badge.size : 0;
+  type.draw(set(title, roomIn(flow) - width - PADDING.x), LEFT, title.baseline);
+  if (!label) return;
+  const { size, baseline } = badge;
+  const left = LEFT + roomIn(flow) - width;
+  pdf.roundedRect(left, baseline - 1.25 * size, width, 1.8 * size, 2).fill(TINT[label.tone]);
+  type.draw(label, left + 0.8 * size, baseline);
 }
 
 function drawTitle(flow: Flow, { title, serial, badge }: Report): void {
   flow.y += 22;
-  flow.type.draw({ text: title, size: 22, bold: true }, LEFT, flow.y);
-  if (badge) drawBadge(flow, badge, 11, flow.y - 4);
-  for (const line of flow.lines([{ text: serial, tone: 'muted' }], RIGHT - LEFT, 15)) {
+  drawTitled(flow, { text: title, size: 22, baseline: flow.y }, badge && { ...badge, size: 11, baseline: flow.y - 4 });
+  for (const line of flow.lines([{ text: serial, tone: 'muted' }], roomIn(flow), 15)) {
     flow.y += 22;
     flow.type.draw(line, LEFT, flow.y);
   }
@@ -28,8 +38,7 @@ function drawTitle(flow: Flow, { title, serial, badge }: Report): void {
 function drawHeading(flow: Flow, text: string, badge?: Styled): void {
   flow.keepWithNext(44, () => {
     flow.gap(16);
-    flow.type.draw({ text, size: 13, bold: true }, LEFT, flow.y + 15);
-    if (badge) drawBadge(flow, badge, 9, flow.y + 13);
+    drawTitled(flow, { text, size: 13, baseline: flow.y + 15 }, badge && { ...badge, size: 9, baseline: flow.y + 13 });
     flow.rule(flow.y + 23, INK.plain, 0.9);
     flow.y += 28;
   });
@@ -38,7 +47,7 @@ function drawHeading(flow: Flow, text: string, badge?: Styled): void {
 function drawSubheading(flow: Flow, text: string): void {
   flow.keepWithNext(26, () => {
     flow.gap(10);
-    flow.type.draw({ text, size: 10.5, bold: true }, LEFT, flow.y + 11);
+    drawTitled(flow, { text, size: 10.5, baseline: flow.y + 11 });
     flow.y += 16;
   });
 }
@@ -100,23 +109,25 @@ async function drawBlock(flow: Flow, block: Block, load: ImageLoader): Promise<v
 /** Drawn last, when the number of pages is known. */
 function drawMargins(flow: Flow, { company, title, serial, footer }: Report): void {
   const { pdf, type } = flow;
+  const right = LEFT + roomIn(flow);
   const { count } = pdf.bufferedPageRange();
-  const subject = type.clip({ text: `${title} · ${serial}`, tone: 'muted' }, 8, WIDTH * 0.55);
-  const maker = type.clip({ text: company, bold: true }, 9, WIDTH * 0.4);
+  const subject = type.clip({ text: `${title} · ${serial}`, tone: 'muted' }, 8, flow.width * 0.55);
+  const maker = type.clip({ text: company, bold: true }, 9, flow.width * 0.4);
+  const printed = type.shrink({ text: footer, tone: 'muted' }, 8, flow.width * 0.8);
   for (let page = 0; page < count; page++) {
     pdf.switchToPage(page);
-    const number = { text: `Page ${page + 1} of ${count}`, size: 8, tone: 'muted' as const };
+    const number = type.shrink({ text: flow.words.page(page + 1, count), tone: 'muted' }, 8, flow.width * 0.16);
     type.draw(maker, LEFT, 42);
-    type.draw(subject, RIGHT - type.width(subject), 42);
+    type.draw(subject, right - type.width(subject), 42);
     flow.rule(50);
-    flow.rule(PAGE.bottom + 12);
-    type.draw({ text: footer, size: 8, tone: 'muted' }, LEFT, PAGE.bottom + 26);
-    type.draw(number, RIGHT - type.width(number), PAGE.bottom + 26);
+    flow.rule(flow.bottom + 12);
+    type.draw(printed, LEFT, flow.bottom + 26);
+    type.draw(number, right - type.width(number), flow.bottom + 26);
   }
 }
 
 export async function drawReport(pdf: PDFKit.PDFDocument, report: Report, load: ImageLoader): Promise<void> {
-  const flow = new Flow(pdf);
+  const flow = new Flow(pdf, COMMON[report.language]);
   drawTitle(flow, report);
   for (const block of report.blocks) await drawBlock(flow, block, load);
   flow.reserve(0);

@@ -1,8 +1,13 @@
+import type { Paper } from '@ovens/domain';
 import type { Tone } from '../content';
 
-/** A4, in points. */
-export const PAGE = { width: 595.28, height: 841.89, left: 46, top: 66, bottom: 782 } as const;
-export const WIDTH = PAGE.width - 2 * PAGE.left;
+/** In points. */
+export const SHEETS: Record<Paper, { width: number; height: number }> = {
+  a4: { width: 595.28, height: 841.89 },
+  letter: { width: 612, height: 792 }
+};
+
+export const MARGIN = { left: 46, top: 66, bottom: 60 } as const;
 
 export const TEXT_SIZE = 9;
 export const LEADING = 12.5;

@@ -1,104 +1,28 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
 import { LineBreaker } from 'linebreak';
-import type { Styled } from '../content';
+import type { Styled, Tone } from '../content';
+import { Faces, registerFont, type Face } from './faces';
+import { directionsBetween, directionsIn, runsOf, type Run } from './runs';
+import { Shaper } from './shaper';
 import { INK } from './theme';
+import { wrapWords } from './wrapping';
 
-/** In order of preference. Noto Sans has Latin, Greek and Cyrillic; Noto Sans SC adds Chinese, kana, ≥ and ≤. */
-const FACES = {
-  regular: ['noto-sans/400Regular/NotoSans_400Regular.ttf', 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'],
-  bold: ['noto-sans/600SemiBold/NotoSans_600SemiBold.ttf', 'noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf']
-} as const;
-
-const { resolve } = createRequire(import.meta.url);
-
-const REPLACEMENT = '\ufffd';
-const graphemes = new Intl.Segmenter();
-
-export interface Line extends Styled {
+/** Text that is ready to draw. */
+export interface Line {
+  /** From left to right. */
+  runs: Run[];
   size: number;
+  tone: Tone;
+  /** How far right of its place the line starts. */
+  indent: number;
 }
 
+/** Of the characters that cannot be seen, joiners, direction marks and isolates stay. Overrides could disguise a name. */
 const printable = (text: string) =>
   text
     .normalize('NFC')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/(?![\u200c-\u200f\u2066-\u2069])\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/(?!\n)\p{Cc}/gu, ' ');
-
-/** Measures, wraps and draws text, changing font wherever the first one lacks a character. */
-export class Typesetter {
-  // Opened for each document: fontkit's glyph cache, once a subset has been through it, gives wrong text to copy.
-  private readonly fonts = new Map<string, Font>();
-
-  constructor(private readonly pdf: PDFKit.PDFDocument) {}
-
-  width(line: Line): number {
-    return this.runs(line).reduce((sum, run) => sum + this.pdf.font(run.face, line.size).widthOfString(run.text), 0);
-  }
-
-  wrap(styled: Styled, size: number, room: number): Line[] {
-    const line = (text: string): Line => ({ ...styled, size, text: text.trimEnd() });
-    const fits = (text: string) => this.width(line(text)) <= room;
-    return printable(styled.text)
-      .split('\n')
-      .flatMap((paragraph) => {
-        const lines: Line[] = [];
-        let text = '';
-        for (const word of wordsOf(paragraph)) {
-          const pieces = fits(word) ? [word] : Array.from(graphemes.segment(word), ({ segment }) => segment);
-          for (const piece of pieces) {
-            if (text && !fits(text + piece)) {
-              lines.push(line(text));
-              text = '';
-            }
-            text += piece;
-          }
-        }
-        return [...lines, line(text)];
-      });
-  }
-
-  /** As much of the text as one line holds. */
-  clip(styled: Styled, size: number, room: number): Line {
-    const [first, ...rest] = this.wrap(styled, size, room - size);
-    return { ...styled, size, text: `${first?.text ?? ''}${rest.length ? '…' : ''}` };
-  }
-
-  draw(line: Line, x: number, baseline: number): void {
-    this.pdf.fillColor(INK[line.tone ?? 'plain']);
-    for (const { face, text } of this.runs(line)) {
-      this.pdf.font(face, line.size).text(text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
-      x += this.pdf.widthOfString(text);
-    }
-  }
-
-  private runs({ text, bold }: Styled): { face: string; text: string }[] {
-    const faces = FACES[bold ? 'bold' : 'regular'];
-    const runs: { face: string; text: string }[] = [];
-    for (const character of text) {
-      const found = faces.find((face) => this.font(face).hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
-      const run = found ? { face: found, text: character } : { face: faces[0], text: REPLACEMENT };
-      const last = runs.at(-1);
-      if (last?.face === run.face) last.text += run.text;
-      else runs.push(run);
-    }
-    return runs;
-  }
-
-  private font(face: string): Font {
-    let font = this.fonts.get(face);
-    if (!font) {
-      font = create(readFileSync(resolve(`@expo-google-fonts/${face}`))) as Font;
-      this.fonts.set(face, font);
-      // pdfkit takes a font that fontkit has opened, although its types do not say so.
-      // @ts-expect-error PDFKit takes a font that fontkit has opened, which its published types leave out.
-      this.pdf.registerFont(face, font);
-    }
-    return font;
-  }
-}
 
 function* wordsOf(paragraph: string): Generator<string> {
   const breaker = new LineBreaker(paragraph);
@@ -106,5 +30,84 @@ function* wordsOf(paragraph: string): Generator<string> {
   for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
     yield paragraph.slice(start, next.position);
     start = next.position;
+  }
+}
+
+const needsShaping = ({ face, text, rightToLeft }: Run) => face.shaped || rightToLeft || /\p{M}/u.test(text);
+
+/** Measures, wraps and draws text in any script and either direction. */
+export class Typesetter {
+  private readonly regular = new Faces(false);
+  private readonly bold = new Faces(true);
+  private readonly registered = new Set<Face>();
+  private readonly shaper: Shaper;
+
+  constructor(private readonly pdf: PDFKit.PDFDocument) {
+    this.shaper = new Shaper(pdf);
+  }
+
+  width({ runs, size }: Pick<Line, 'runs' | 'size'>): number {
+    const widthOf = (run: Run) =>
+      needsShaping(run) ? this.shaper.width(run, size) : this.use(run.face, size).widthOfString(run.text);
+    return runs.reduce((sum, run) => sum + widthOf(run), 0);
+  }
+
+  wrap({ text, bold, tone = 'plain' }: Styled, size: number, room: number): Line[] {
+    const faces = bold ? this.bold : this.regular;
+    return printable(text)
+      .split('\n')
+      .flatMap((paragraph) => {
+        const spans = wrapWords(wordsOf(paragraph), room, this.ruler(faces, size));
+        const directions = directionsIn(paragraph);
+        const isFlushRight = spans.length > 1 && directions?.paragraphs[0]?.level === 1;
+        return spans.map(([start, end]) => {
+          const words = paragraph.slice(start, end).trimEnd();
+          const runs = runsOf(words, faces, directionsBetween(directions, start, start + words.length));
+          return { runs, size, tone, indent: isFlushRight ? room - this.width({ runs, size }) : 0 };
+        });
+      });
+  }
+
+  /** As much of the text as one line holds. */
+  clip(styled: Styled, size: number, room: number): Line {
+    const faces = styled.bold ? this.bold : this.regular;
+    const text = printable(styled.text).replaceAll('\n', ' ');
+    const [first, second] = wrapWords(wordsOf(text), room - size, this.ruler(faces, size));
+    const shown = second ? `${text.slice(0, first?.[1]).trimEnd()}…` : text;
+    return { runs: runsOf(shown, faces, directionsIn(shown)), size, tone: styled.tone ?? 'plain', indent: 0 };
+  }
+
+  /** The text whole on one line, smaller than `largest` if it has to be. */
+  shrink(styled: Styled, largest: number, room: number): Line {
+    const line = this.clip(styled, largest, Infinity);
+    return { ...line, size: Math.min(largest, (largest * room) / this.width(line)) };
+  }
+
+  draw({ runs, size, tone, indent }: Line, left: number, baseline: number): void {
+    let x = left + indent;
+    this.pdf.fillColor(INK[tone]);
+    for (const run of runs) {
+      if (needsShaping(run)) x += this.shaper.draw(run, size, x, baseline);
+      else {
+        this.use(run.face, size).text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+        x += this.pdf.widthOfString(run.text);
+      }
+    }
+  }
+
+  /** Measures a paragraph's words and letters, each only once. */
+  private ruler(faces: Faces, size: number): (text: string) => number {
+    const widths = new Map<string, number>();
+    return (text) => {
+      const width = widths.get(text) ?? this.width({ runs: runsOf(text, faces, directionsIn(text)), size });
+      widths.set(text, width);
+      return width;
+    };
+  }
+
+  private use(face: Face, size: number): PDFKit.PDFDocument {
+    if (!this.registered.has(face)) registerFont(this.pdf, face.id, face.font);
+    this.registered.add(face);
+    return this.pdf.font(face.id, size);
   }
 }

@@ -2,8 +2,7 @@
 const en = {
   printed: (time: string, zone: string) => `Printed ${time}. All times are in the ${zone} time zone.`,
   received: (time: string) => `received ${time}`,
-  page: 'Page',
-  pageOf: 'of',
+  page: (page: number, pages: number) => `Page ${page} of ${pages}`,
   unreadable: 'The image could not be read',
   model: 'Model',
   customer: 'Customer',
@@ -22,8 +21,7 @@ const en = {
 const es: typeof en = {
   printed: (time, zone) => `Impreso el ${time}. Todas las horas son de la zona horaria ${zone}.`,
   received: (time) => `recibido ${time}`,
-  page: 'Página',
-  pageOf: 'de',
+  page: (page, pages) => `Página ${page} de ${pages}`,
   unreadable: 'No se pudo leer la imagen',
   model: 'Modelo',
   customer: 'Cliente',
