@@ -32,7 +32,7 @@ it('takes damage found after handover from the admin’s queue to a paid claim, 
   await admin.addPhotos(admin.item('Invoice or repair quote'));
   await admin.synced();
   const letter = await readPdf(await admin.download('Claim letter (PDF)'));
-  expect(letter.text).toMatch(/demand payment of 1250\.75 USD.*In support of the amount/);
+  expect(letter.text).toMatch(/demand payment of 1,250\.75 USD.*In support of the amount/);
 
   await admin.tap('Record the outcome');
   await pickToday(admin, 'Date paid');

@@ -19,8 +19,8 @@ export class DocumentsController {
   }
 
   @Get('quality/log.pdf')
-  testLog(@ValidQuery(periodQuery) period: Period, @Locale() locale?: string) {
-    return this.documents.testLog(period, locale);
+  testLog(@Who() actor: Actor, @ValidQuery(periodQuery) period: Period, @Locale() locale?: string) {
+    return this.documents.testLog(actor, period, locale);
   }
 
   @Get('loads/:id/report.pdf')

@@ -57,12 +57,12 @@ export class DocumentsService {
     });
   }
 
-  async testLog(period: Period, locale?: string): Promise<StreamableFile> {
+  async testLog(actor: Actor, period: Period, locale?: string): Promise<StreamableFile> {
     const { reader } = this.database;
     const span = await spanOf(reader, period);
     const count = await countTests(reader, span);
     if (count > LIMITS.testsInPdfLog) throw refuse('log_too_long', { tests: count, max: LIMITS.testsInPdfLog });
-    return this.pdf(count > FEW ? 'large' : 'small', async () => {
+    return this.pdf(actor, count > FEW ? 'large' : 'small', async () => {
       const tests: LoggedTest[] = [];
       for await (const page of loggedTests(reader, span)) tests.push(...page);
       return testLog(period, await qualitySummary(reader, period), tests, await this.printing(locale));
@@ -88,7 +88,7 @@ export class DocumentsService {
   async loadReport(actor: Actor, loadId: string, locale?: string): Promise<StreamableFile> {
     const unitIds = await unitIdsOnLoad(this.database.reader, loadId);
     const compose = () => this.composeLoadReport(actor, loadId, unitIds, locale);
-    return unitIds.length > FEW ? this.pdf('large', compose) : this.composed(await compose());
+    return unitIds.length > FEW ? this.pdf(actor, 'large', compose) : this.composed(actor, await compose());
   }
 
   private async composeLoadReport(actor: Actor, loadId: string, unitIds: string[], locale?: string): Promise<Report> {
@@ -123,7 +123,7 @@ export class DocumentsService {
       if (!unit || !canSeeUnit(actor, unit)) throw notFound();
       units.push(unit);
     }
-    return this.composed(unitLabels(units, await this.printing(locale)));
+    return this.composed(actor, unitLabels(units, await this.printing(locale)));
   }
 
   private async report(
@@ -135,19 +135,19 @@ export class DocumentsService {
   ) {
     const file = await this.database.snapshot((db) => loadFile(db, unitId));
     if (!file || !canOpen(actor, file.unit, stage)) throw notFound();
-    return this.composed(layout(file, await this.printing(locale)));
+    return this.composed(actor, layout(file, await this.printing(locale)));
   }
 
   private async printing(locale: string | undefined): Promise<Printing> {
     return new Printing(await readSettings(this.database.reader), this.clock.now(), locale);
   }
 
-  private composed(content: Content): Promise<StreamableFile> {
-    return this.pdf(sizeOf(content), async () => content);
+  private composed(actor: Actor, content: Content): Promise<StreamableFile> {
+    return this.pdf(actor, sizeOf(content), async () => content);
   }
 
-  private async pdf(size: Size, compose: () => Promise<Content>): Promise<StreamableFile> {
-    const { content, file } = await this.renderer.render(size, compose, this.loadImage);
+  private async pdf(actor: Actor, size: Size, compose: () => Promise<Content>): Promise<StreamableFile> {
+    const { content, file } = await this.renderer.render(actor.id, size, compose, this.loadImage);
     return download(
       content.kind === 'report' ? `${content.title.toLowerCase()} ${content.serial}` : 'labels',
       'pdf',

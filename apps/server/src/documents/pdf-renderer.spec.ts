@@ -40,8 +40,11 @@ afterEach(() => jest.useRealTimers());
 describe('a press', () => {
   let press;
   const start = (limits?) =>
-    (press = new Press({ waiting: 2, seconds: 600, megabytes: 128, niceness: 1, ...limits }, log));
-  const print = (content, load = () => photo()) => press.inTurn(() => isWhole(press.draw(content, load)));
+    (press = new Press(
+      { waiting: 2, eachWaiting: 2, waitSeconds: 6000, seconds: 600, megabytes: 128, niceness: 1, ...limits },
+      log
+    ));
+  const print = (content, load = () => photo()) => press.inTurn('user', () => isWhole(press.draw(content, load)));
   afterEach(() => press.stop());
 
   it('has a process only while it is needed, which runs below the server', async () => {
@@ -91,19 +94,20 @@ describe('the renderer', () => {
     expect([...small, ...large].map(sizeOf)).toEqual(['small', 'small', 'large', 'large', 'large']);
   });
 
-  it('prints small documents while a large one is in hand, lets three wait unread, and refuses more', async () => {
+  it('prints small documents while a large one is in hand, lets six wait unread, and refuses more', async () => {
     const held = heldPhoto();
     const compose = jest.fn(async () => report);
-    const large = Array.from({ length: 4 }, () => renderer.render('large', compose, held.load));
+    const large = [...'aaabbcc'].map((user) => renderer.render(user, 'large', compose, held.load));
     await held.asked;
-    await expect(renderer.render('large', compose, held.load)).rejects.toMatchObject({
-      status: 429,
-      body: { code: 'pdfs_busy' }
+    await expect(renderer.render('d', 'large', compose, held.load)).rejects.toMatchObject({
+      status: 503,
+      body: { code: 'busy' }
     });
 
     // Nobody reads the first file until the second is done, as with a stalled download.
     const small = () =>
       renderer.render(
+        'a',
         'small',
         async () => report,
         () => photo()

@@ -43,8 +43,14 @@ export class PdfRenderer implements OnApplicationShutdown {
 
   constructor(log: Log) {
     this.presses = {
-      small: new Press({ waiting: 30, seconds: 60, megabytes: 128, niceness: 5 }, log),
-      large: new Press({ waiting: 3, seconds: 240, megabytes: 192, niceness: 10 }, log)
+      small: new Press(
+        { waiting: 40, eachWaiting: 10, waitSeconds: 60, seconds: 60, megabytes: 128, niceness: 5 },
+        log
+      ),
+      large: new Press(
+        { waiting: 6, eachWaiting: 2, waitSeconds: 120, seconds: 180, megabytes: 192, niceness: 10 },
+        log
+      )
     };
   }
 
@@ -54,12 +60,13 @@ export class PdfRenderer implements OnApplicationShutdown {
    * @param compose is called when the document's turn comes, so those that wait hold no records in memory.
    */
   render(
+    userId: string,
     size: Size,
     compose: () => Promise<Content>,
     load: ImageLoader
   ): Promise<{ content: Content; file: Readable }> {
     const press = this.presses[size];
-    return press.inTurn(async () => {
+    return press.inTurn(userId, async () => {
       const content = await compose();
       return { content, file: await spool(press.draw(content, load)) };
     });

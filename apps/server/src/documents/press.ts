@@ -2,15 +2,17 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { on, once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
 import { refuse } from '@ovens/domain';
-import { Mutex } from 'async-mutex';
+import { busy, Turns } from '../shared/limits/turns';
 import type { Log } from '../shared/log';
 import type { Content, ImageLoader } from './content';
 import type { Order, Progress } from './render/messages';
 import { workerFile } from './worker-file';
 
 export interface PressLimits {
-  /** How many documents may wait behind the one in hand. */
+  /** How many documents may wait behind the one in hand, in all and for one person, and for how long. */
   waiting: number;
+  eachWaiting: number;
+  waitSeconds: number;
   /** How long one document may take, and how much heap. */
   seconds: number;
   megabytes: number;
@@ -19,32 +21,31 @@ export interface PressLimits {
 }
 
 const IDLE_MS = 15_000;
-const RETRY_SECONDS = 10;
 
 /**
  * Draws one document at a time in a process of its own, which lives only while it is needed. A document that outgrows
  * its memory or time ends that process and nothing else, and the next gets a new one.
  */
 export class Press {
-  private readonly turns = new Mutex();
+  private readonly turns: Turns;
   private child: ChildProcess | undefined;
-  private documents = 0;
   private idle: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly limits: PressLimits,
     private readonly log: Log
-  ) {}
+  ) {
+    this.turns = new Turns({ atOnce: 1, eachWaiting: limits.eachWaiting, patienceMs: limits.waitSeconds * 1000 });
+  }
 
-  /** Runs `work` when those before it are done, or refuses at once if too many wait. */
-  async inTurn<T>(work: () => Promise<T>): Promise<T> {
-    if (this.documents > this.limits.waiting) throw refuse('pdfs_busy', { seconds: RETRY_SECONDS }, 429);
+  /** Runs `work` in its turn, or rejects with `busy`. */
+  async inTurn<T>(userId: string, work: () => Promise<T>): Promise<T> {
+    if (this.turns.waiting >= this.limits.waiting) throw busy();
     clearTimeout(this.idle);
-    this.documents++;
     try {
-      return await this.turns.runExclusive(work);
+      return await this.turns.take(userId, work);
     } finally {
-      if (--this.documents === 0) this.idle = setTimeout(() => void this.stop(), IDLE_MS).unref();
+      if (!this.turns.running) this.idle = setTimeout(() => void this.stop(), IDLE_MS).unref();
     }
   }
 

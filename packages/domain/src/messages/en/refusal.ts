@@ -113,7 +113,6 @@ export const refusal = {
   period_backwards: 'The period ends before it starts',
   one_search: 'Search by one thing at a time: a part, an instrument, or a serial or other text',
   log_too_long: 'This period has {{tests}} tests, and a PDF holds {{max}}. Choose a shorter period, or take the CSV',
-  pdfs_busy: 'The server is busy with other PDFs. Try again shortly',
   pdf_too_heavy: 'This PDF needs more memory or time than the server allows. For a test log, choose a shorter period',
   load_too_large: 'This load has {{ovens}} ovens, and a PDF holds {{max}}. Open each oven’s own report',
   on_hold: 'On hold: {{reason}}',

@@ -116,7 +116,6 @@ export const refusal: typeof english = {
   period_backwards: 'El período termina antes de empezar',
   one_search: 'Busque una sola cosa cada vez: una pieza, un instrumento, o un número de serie u otro texto',
   log_too_long: 'Este período tiene {{tests}} pruebas y un PDF admite {{max}}. Elija un período más corto o use el CSV',
-  pdfs_busy: 'El servidor está ocupado con otros PDF. Inténtelo en un momento',
   pdf_too_heavy:
     'Este PDF necesita más memoria o tiempo de lo que permite el servidor. Para un diario de pruebas, elija un período más corto',
   load_too_large: 'Esta carga tiene {{ovens}} hornos y un PDF admite {{max}}. Abra el informe de cada horno',
