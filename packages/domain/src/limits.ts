@@ -1,7 +1,7 @@
 /** Every stated limit. Text limits count characters. */
 export const LIMITS = {
   jsonBytes: 1024 * 1024,
-  /** Every text, number, list and object in a request counts as one value. */
+  /** Every text, number, list and object in a request counts as one. A long template must fit beside its `was`. */
   jsonValues: 40_000,
   jsonDepth: 16,
   fileBytes: 15 * 1024 * 1024,
