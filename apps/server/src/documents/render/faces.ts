@@ -7,7 +7,7 @@ interface Family {
   /** Its files are named after this, and its package in `@expo-google-fonts` too. */
   name: string;
   serves: RegExp;
-  /** Its letters join, stack or change places, so HarfBuzz has to set them. */
+  /** Its letters join, stack or change places, so its glyphs do not answer to them one by one. */
   shaped: boolean;
   bold?: string;
 }
@@ -54,8 +54,6 @@ const { resolve } = createRequire(import.meta.url);
 
 /** One font file, opened. */
 export interface Face {
-  /** The name under which the document knows it. */
-  id: string;
   file: string;
   font: Font;
   shaped: boolean;
@@ -64,10 +62,7 @@ export interface Face {
 export const hasCharacter = ({ font }: Face, character: string) =>
   font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 
-/**
- * Finds the font for each character, and opens only those that it needs. Each document has its own, since fontkit's
- * glyph cache, once a subset has been through it, gives wrong text to copy.
- */
+/** Finds the font for each character of one document, and opens only those that it needs. */
 export class Faces {
   private readonly opened = new Map<Family, Face>();
   private readonly found = new Map<string, Face | undefined>();
@@ -93,22 +88,9 @@ export class Faces {
       const weight = this.bold ? bold : '400Regular';
       const folder = name.toLowerCase().replaceAll(' ', '-');
       const file = resolve(`@expo-google-fonts/${folder}/${weight}/${name.replaceAll(' ', '')}_${weight}.ttf`);
-      face = { id: `${name} ${weight} ${shaped}`, file, font: openFont(file), shaped };
+      face = { file, font: create(readFileSync(file)) as Font, shaped };
       this.opened.set(family, face);
     }
     return face;
   }
-}
-
-export function openFont(file: string): Font {
-  const font = create(readFileSync(file)) as Font;
-  const layout = font.layout.bind(font);
-  // The `ccmp` feature draws a letter such as ị in two parts, and its dot would be missing from copied text.
-  font.layout = (text) => layout(text, { ccmp: false });
-  return font;
-}
-
-export function registerFont(pdf: PDFKit.PDFDocument, id: string, font: Font): void {
-  // @ts-expect-error PDFKit takes a font that fontkit has opened, which its published types leave out.
-  pdf.registerFont(id, font);
 }

@@ -21,6 +21,14 @@ const heightOf = (lines: number) => lines * LEADING + 2 * PADDING.y;
 /** The room that a row needs before it can start. */
 export const roomFor = (row: Row) => heightOf(row.depth > KEPT_LINES ? 3 : row.depth);
 
+/**
+ * Pages stay open until their number is known, and PDFKit keeps each drawing operator of an open page in a buffer of
+ * its own. Unless they are joined, those of a long test log take hundreds of megabytes.
+ */
+function packPage({ page: { content } }: PDFKit.PDFDocument): void {
+  if ('buffer' in content && Array.isArray(content.buffer)) content.buffer = [Buffer.concat(content.buffer)];
+}
+
 /** The place reached on the page. It turns pages, and never leaves a heading at the foot of one. */
 export class Flow {
   readonly type: Typesetter;
@@ -99,6 +107,7 @@ export class Flow {
   }
 
   private turnPage(): void {
+    packPage(this.pdf);
     this.pdf.addPage();
     this.y = MARGIN.top;
     if (this.repeated) this.paint(this.repeated, 0, this.repeated.depth);

@@ -1,8 +1,8 @@
 import { LineBreaker } from 'linebreak';
 import type { Styled, Tone } from '../content';
-import { Faces, registerFont, type Face } from './faces';
+import { Faces } from './faces';
 import { directionsBetween, directionsIn, runsOf, type Run } from './runs';
-import { Shaper } from './shaper';
+import { RunPainter } from './run-painter';
 import { INK } from './theme';
 import { wrapWords } from './wrapping';
 
@@ -33,23 +33,18 @@ function* wordsOf(paragraph: string): Generator<string> {
   }
 }
 
-const needsShaping = ({ face, text, rightToLeft }: Run) => face.shaped || rightToLeft || /\p{M}/u.test(text);
-
 /** Measures, wraps and draws text in any script and either direction. */
 export class Typesetter {
   private readonly regular = new Faces(false);
   private readonly bold = new Faces(true);
-  private readonly registered = new Set<Face>();
-  private readonly shaper: Shaper;
+  private readonly painter: RunPainter;
 
   constructor(private readonly pdf: PDFKit.PDFDocument) {
-    this.shaper = new Shaper(pdf);
+    this.painter = new RunPainter(pdf);
   }
 
   width({ runs, size }: Pick<Line, 'runs' | 'size'>): number {
-    const widthOf = (run: Run) =>
-      needsShaping(run) ? this.shaper.width(run, size) : this.use(run.face, size).widthOfString(run.text);
-    return runs.reduce((sum, run) => sum + widthOf(run), 0);
+    return runs.reduce((sum, run) => sum + this.painter.width(run, size), 0);
   }
 
   wrap({ text, bold, tone = 'plain' }: Styled, size: number, room: number): Line[] {
@@ -86,13 +81,7 @@ export class Typesetter {
   draw({ runs, size, tone, indent }: Line, left: number, baseline: number): void {
     let x = left + indent;
     this.pdf.fillColor(INK[tone]);
-    for (const run of runs) {
-      if (needsShaping(run)) x += this.shaper.draw(run, size, x, baseline);
-      else {
-        this.use(run.face, size).text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
-        x += this.pdf.widthOfString(run.text);
-      }
-    }
+    for (const run of runs) x += this.painter.draw(run, size, x, baseline);
   }
 
   /** Measures a paragraph's words and letters, each only once. */
@@ -103,11 +92,5 @@ export class Typesetter {
       widths.set(text, width);
       return width;
     };
-  }
-
-  private use(face: Face, size: number): PDFKit.PDFDocument {
-    if (!this.registered.has(face)) registerFont(this.pdf, face.id, face.font);
-    this.registered.add(face);
-    return this.pdf.font(face.id, size);
   }
 }
