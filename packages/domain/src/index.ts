@@ -25,6 +25,7 @@ export * from './refusal';
 export * from './register';
 export * from './search';
 export * from './settings';
+export * from './site-checks';
 export * from './sites';
 export * from './templates/merge';
 export * from './templates/item';

@@ -1,6 +1,6 @@
 // A site is one customer's kitchen at one address. Its ovens are installed in one visit.
-import { bySerial } from './loads';
-import type { Unit } from './model';
+import { bySerial, isLeftBehind } from './loads';
+import { SITE_STAGES, type Actor, type Unit } from './model';
 import { digestOf, searchKey } from './text';
 import { jobStageOf } from './workflow/standing';
 
@@ -43,4 +43,23 @@ export function sitesAmong(units: readonly Unit[]): Site[] {
 export function jobsAtSite(units: readonly Unit[], at: Addressed): Unit[] {
   const key = keyOf(at);
   return units.filter((unit) => jobStageOf(unit) !== null && keyOf(unit) === key).sort(bySerial);
+}
+
+export type LeftOutReason = 'held' | 'stopped' | 'colleague' | 'not_delivered';
+
+/**
+ * Why an oven is not part of a visit unless the technician puts it in. They may not be standing in front of it, and the
+ * site's answers must not reach an oven that nobody has looked at.
+ */
+export function whyLeftOut(unit: Unit, atSite: readonly Unit[], actor: Actor): LeftOutReason | null {
+  const standings = SITE_STAGES.flatMap((stage) => unit.stages[stage] ?? []).filter(
+    ({ status }) => status !== 'approved'
+  );
+  const isOnItsWay = ({ stages }: Unit) => stages.installation?.reach === 'ahead';
+  // With no signal a phone may not have heard of any delivery, so being on its way counts only beside an oven that has come.
+  const isBehind = isOnItsWay(unit) && unit.stages.installation?.status === 'pending' && !atSite.every(isOnItsWay);
+  if (unit.holds.some(({ quiet }) => !quiet)) return 'held';
+  if (standings.some(({ status }) => status === 'rejected')) return 'stopped';
+  if (isBehind || isLeftBehind(unit) || unit.delivery?.refusedAt) return 'not_delivered';
+  return standings.some(({ assigneeId }) => assigneeId && assigneeId !== actor.id) ? 'colleague' : null;
 }

@@ -34,7 +34,8 @@ export function withValuesSeen(command: Command, state: LaneState, readerId: str
 /** The command as if its author had made it on this state. */
 export function rebased(command: Command, state: LaneState, readerId: string): Command {
   if (command.type !== 'answer') return withValuesSeen(withBody(command, { was: undefined }), state, readerId);
-  const answers = command.body.answers.map(({ was, wasAt, ...answer }) => answer);
+  // An answer for a whole site becomes one for this oven, since its author has now looked at this one.
+  const answers = command.body.answers.map(({ was, wasAt, groupId, ...answer }) => answer);
   return withValuesSeen(withBody(command, { answers }), state, readerId);
 }
 

@@ -1,7 +1,7 @@
 import {
+  isAmiss,
   isFailing,
   isNotApplicable,
-  isOpenPoint,
   lacksPhoto,
   ownComment,
   wasCorrected,
@@ -32,8 +32,6 @@ interface ItemRowProps extends AnswerProps {
   last?: ChecklistItem;
   photos: readonly ItemPhoto[];
 }
-
-const isAmiss = (item: ChecklistItem) => isFailing(item) || isOpenPoint(item);
 
 /**
  * The item and photos that the row has made room for. They follow the person's own answers and taps, but not a

@@ -1,4 +1,11 @@
-import { ITEM_KINDS, PHOTO_RULES, templateItemSchema, type PhotoRule, type TemplateStage } from '@ovens/domain';
+import {
+  isSiteStage,
+  ITEM_KINDS,
+  PHOTO_RULES,
+  templateItemSchema,
+  type PhotoRule,
+  type TemplateStage
+} from '@ovens/domain';
 import { useFormikContext } from 'formik';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Button, Callout, ConfirmSheet, Row, Sheet, useSheet } from '@/components/common';
@@ -78,6 +85,9 @@ export function ItemSheet({ stage, item, sections, draftKey, onSave, onClose, af
         <KindFields stage={stage} />
         <ToggleField name="required" label={t('templates.required')} />
         <ToggleField name="allowNa" label={t('templates.allowNa')} hint={t('templates.allowNaHint')} />
+        {isSiteStage(stage) && (
+          <ToggleField name="aboutSite" label={term('field', 'aboutSite')} hint={t('templates.aboutSiteHint')} />
+        )}
         <ChoiceField<PhotoRule | null> name="photo" label={t('photos.photo')} options={photoRules} />
         <Field name="help" multiline />
         <Faults />

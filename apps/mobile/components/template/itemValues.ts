@@ -35,6 +35,7 @@ export function valuesOfItem(item: Partial<EditedItem>, decimal: (value: string 
     kind: item.kind ?? 'bool',
     required: item.required ?? true,
     allowNa: item.allowNa ?? false,
+    aboutSite: item.aboutSite ?? false,
     section: item.section ?? '',
     unit: item.unit ?? '',
     help: item.help ?? '',
@@ -81,6 +82,7 @@ export function inputOf(values: ItemValues, initial: ItemValues, item: Partial<E
     ...Object.fromEntries(KIND_SETTINGS.map((name) => [name, takesSetting(kind, name) ? settings[name] : null])),
     unit: kind === initial.kind || takesSetting(kind, 'min') ? values.unit : null,
     use: fitsUse ? use : null,
-    allowNa: values.allowNa || null
+    allowNa: values.allowNa || null,
+    aboutSite: values.aboutSite || null
   };
 }

@@ -34,6 +34,10 @@ export function useItemWords() {
       say: ({ leastSeconds }) => (leastSeconds ? durationText(leastSeconds) : none)
     },
     allowNa: { label: t('templates.allowNa'), say: ({ allowNa }) => term('answer', allowNa ? 'true' : 'false') },
+    aboutSite: {
+      label: term('field', 'aboutSite'),
+      say: ({ aboutSite }) => term('answer', aboutSite ? 'true' : 'false')
+    },
     kind: { label: term('field', 'kind'), say: ({ kind }) => t(`kinds.${kind}`) },
     required: { label: t('templates.required'), say: ({ required }) => need(required) },
     photo: { label: t('photos.photo'), say: ({ photo }) => (photo ? t(`photoRules.${photo}`) : none) },
@@ -48,6 +52,7 @@ export function useItemWords() {
       limits(item),
       need(item.required),
       item.allowNa === true && t('templates.allowNa'),
+      item.aboutSite === true && term('field', 'aboutSite'),
       item.photo === 'required' && t('checklist.photoRequired')
     );
 

@@ -108,6 +108,7 @@ export const admin = {
       'Limits are inclusive, and either may be blank. A reading outside them blocks the gate, required or not.',
     allowNa: 'May not apply',
     allowNaHint: 'Adds the answer “Not applicable”, which counts as answered.',
+    aboutSiteHint: 'Answered once on a site visit, and recorded on each oven. For access, hood, supply and training.',
     optionsHint: 'One to a line. An option that fails blocks the gate, required or not.',
     optionFails: '“{{label}}” fails',
     failingOption: '{{label}} (fails)',

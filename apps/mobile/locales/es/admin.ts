@@ -112,6 +112,8 @@ export const admin: typeof english = {
       'Los límites se incluyen y pueden quedar en blanco. Una lectura fuera de ellos bloquea el control, sea o no obligatoria.',
     allowNa: 'Puede no aplicar',
     allowNaHint: 'Añade la respuesta «No aplica», que cuenta como respondida.',
+    aboutSiteHint:
+      'Se responde una vez por visita y se registra en cada horno. Para acceso, campana, suministro y formación.',
     optionsHint: 'Una por línea. Una opción que falla impide avanzar, sea o no obligatorio el punto.',
     optionFails: '«{{label}}» falla',
     failingOption: '{{label}} (falla)',

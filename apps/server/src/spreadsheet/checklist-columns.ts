@@ -56,7 +56,8 @@ export const WORDS = {
   photo: wordsOf([...PHOTO_RULES, 'none'], PHOTOS),
   use: wordsOf(ITEM_USES, USES),
   required: wordsOf(['true', 'false'], FLAGS),
-  allowNa: wordsOf(['true', 'false'], FLAGS)
+  allowNa: wordsOf(['true', 'false'], FLAGS),
+  aboutSite: wordsOf(['true', 'false'], FLAGS)
 };
 
 export const SECONDS_IN = { h: 3600, min: 60, s: 1 };
@@ -96,7 +97,8 @@ const CELLS: Record<CheckField, (item: TemplateItem) => CsvCell> = {
   allowNa: ({ allowNa }) => yesOrNo(allowNa),
   photo: ({ photo }) => (photo ? PHOTOS[photo][0] : null),
   use: ({ use }) => (use ? USES[use][0] : null),
-  help: ({ help }) => help ?? null
+  help: ({ help }) => help ?? null,
+  aboutSite: ({ aboutSite }) => yesOrNo(aboutSite)
 };
 const FIELDS = Object.keys(CELLS) as CheckField[];
 
@@ -115,6 +117,7 @@ export const CHECK_COLUMNS: Columns<CheckField> = {
     unit: ['Units'],
     leastSeconds: ['Duration', 'Duración'],
     allowNa: ['Allow N/A'],
+    aboutSite: ['Site item', 'Once per site'],
     help: ['Instructions', 'Instrucciones']
   }),
   mostRows: LIMITS.templateItems

@@ -2,6 +2,7 @@
 import {
   check,
   isSameWording,
+  isSiteStage,
   KIND_SETTINGS,
   parseDecimal,
   sameName,
@@ -90,6 +91,7 @@ function readItem(
     photo: photo === 'none' ? null : photo,
     required: wordIn('required', WORDS.required) !== 'false',
     allowNa: wordIn('allowNa', WORDS.allowNa) === 'true',
+    aboutSite: wordIn('aboutSite', WORDS.aboutSite) === 'true',
     help: cells.help?.replace(/\r\n?/g, '\n'),
     options: optionsIn(cells, problems),
     points: entriesIn(cells.points),
@@ -98,6 +100,9 @@ function readItem(
   if (kind) problems.push(...foreignSettings(cells, kind));
   if (kind && use && !usesOf(stage, kind).includes(use)) {
     problems.push({ code: 'csv_other_use', params: { field: 'use', value: cells.use ?? use, stage } });
+  }
+  if (sent.aboutSite && !isSiteStage(stage)) {
+    problems.push({ code: 'no_site_in_stage', params: { label: cells.label ?? '', stage } });
   }
   const { value, issues } = check(templateItemSchema, sent);
   const unsaid = issues.filter(({ field }) => !problems.some(({ params }) => params?.field === field));

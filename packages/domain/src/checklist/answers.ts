@@ -3,7 +3,8 @@ import { LIMITS } from '../limits';
 import type { Reason } from '../messages';
 import type { ChecklistItem, Instant, ItemComment, Person, Stamp } from '../model';
 import { invalid, type Issue } from '../refusal';
-import { isFailing, isOutOfRange, parseAnswer, wouldFail } from './judge';
+import { isAboutSite } from './about-site';
+import { isAmiss, isFailing, isOutOfRange, parseAnswer, wouldFail } from './judge';
 import { ITEM_KIND_RULES } from './kinds';
 import { canBeTrue, type TimeBounds } from './kinds/timer';
 
@@ -53,11 +54,17 @@ function colleagueAnswer({ value, doneBy, doneAt, replaced = [] }: ChecklistItem
 export const colleagueAnsweredAt = (item: ChecklistItem | undefined, personId: string): Instant | null =>
   (item && colleagueAnswer(item, personId)?.doneAt) ?? null;
 
+/** A colleague has answered No, or given another answer that fails. */
+export const hasColleagueNo = (item: ChecklistItem, personId: string) =>
+  isAmiss(item) && colleagueAnswer(item, personId) !== undefined;
+
 /**
  * Whether writing this value would replace an answer that its author never saw. A colleague's failing answer must have
  * been seen itself, or someone who takes back their own No would take back the colleague's with it.
  */
-function clashes(item: ChecklistItem, value: string | null, { was, wasAt }: Answer, by: Person): boolean {
+function clashes(item: ChecklistItem, value: string | null, { was, wasAt, groupId }: Answer, by: Person): boolean {
+  // Whoever answers for a whole site is not looking at this oven, whatever their phone knew of it.
+  if (groupId && value !== item.value && hasColleagueNo(item, by.id)) return true;
   if (was === undefined || value === item.value) return false;
   if ((parseAnswer(item, was).value ?? was) !== item.value) return true;
   const answeredAt = colleagueAnsweredAt(item, by.id);
@@ -80,6 +87,9 @@ function answerItem(before: ChecklistItem, answer: Answer, stamp: Stamp, bounds?
   if (answer.value !== undefined) {
     const { value, problem } = parseAnswer(before, answer.value);
     if (problem) return { part: 'value', problem };
+    if (answer.groupId && !isAboutSite(before)) {
+      return { part: 'value', problem: { code: 'not_about_site', params: { label: before.label } } };
+    }
     if (clashes(before, value, answer, stamp.by)) {
       return { part: 'was', problem: { code: 'stale', params: { name: rivalOf(before, stamp.by).name } } };
     }

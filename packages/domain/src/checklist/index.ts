@@ -1,3 +1,4 @@
+export * from './about-site';
 export * from './answers';
 export * from './ink';
 export * from './judge';

@@ -79,6 +79,8 @@ export function carriesOver(old: ChecklistItem, next: TemplateItem): boolean {
 /** An optional No: printed on the record, not blocking. */
 export const isOpenPoint = (item: ChecklistItem) => !item.required && isNo(item);
 
+export const isAmiss = (item: ChecklistItem) => isFailing(item) || isOpenPoint(item);
+
 /** It failed at some point in this attempt, and no longer does. */
 export const wasCorrected = (item: ChecklistItem) => Boolean(item.replaced?.length) && !isFailing(item);
 

@@ -99,6 +99,8 @@ const answer = form({
   wasAt: instant().nullable(),
   /** The author has answered this item again since, so this is not their last word. */
   superseded: flag(),
+  /** Shared by the copies of one answer that was given for a whole site. */
+  groupId: id(),
   comment: optionalText(LIMITS.paragraph),
   /** The author's own comment that this one replaces. Null adds another, and left out it replaces their latest. */
   commentWas: optionalText(LIMITS.paragraph)

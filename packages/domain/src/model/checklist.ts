@@ -20,6 +20,8 @@ export interface TemplateItem {
   use?: ItemUse | null;
   /** The answer "n/a" is taken. It counts as answered, and does not fail. */
   allowNa?: boolean | null;
+  /** It asks about the kitchen, so one answer on a site visit is recorded on each oven. Ask `isAboutSite`. */
+  aboutSite?: boolean | null;
   /** For a choice. */
   options?: ItemOption[] | null;
   /** For several readings: where each is taken, such as "Deck 1". `min` and `max` judge each one. */

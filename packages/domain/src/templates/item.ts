@@ -1,5 +1,5 @@
 import type { InferType, TestContext } from 'yup';
-import { ITEM_KIND_RULES, KIND_SETTINGS, NOT_APPLICABLE, type KindSetting } from '../checklist';
+import { canBeAboutSite, ITEM_KIND_RULES, KIND_SETTINGS, NOT_APPLICABLE, type KindSetting } from '../checklist';
 import {
   because,
   choice,
@@ -70,6 +70,19 @@ function problemInOptions(sent: (Partial<InferType<typeof optionSchema>> | null)
   return problemInNames(labels) ?? (options.every((option) => option?.fails) ? { code: 'needs_passing_option' } : null);
 }
 
+function isFitForSite({ label, kind, section, photo, use }: Sent): boolean {
+  const known = ITEM_KINDS.find((candidate) => candidate === kind);
+  // An unknown kind has an error of its own.
+  if (!known) return true;
+  return canBeAboutSite({
+    label: String(label),
+    kind: known,
+    section: String(section ?? ''),
+    photo: PHOTO_RULES.find((rule) => rule === photo),
+    use: ITEM_USES.find((candidate) => candidate === use)
+  });
+}
+
 export const templateItemSchema = form({
   key: id().nullable(),
   label: requiredText(LIMITS.line * 2),
@@ -93,6 +106,13 @@ export const templateItemSchema = form({
     return createError({ message: because('part_needs_text', { label: String(label) }) });
   }),
   allowNa: flag().nullable(),
+  aboutSite: flag()
+    .nullable()
+    .test((aboutSite, { parent, createError }) => {
+      const item: Sent = parent;
+      if (!aboutSite || isFitForSite(item)) return true;
+      return createError({ message: because('not_about_site', { label: String(item.label) }) });
+    }),
   options: list(optionSchema, LIMITS.itemOptions).nullable().test(ruleFor('options', problemInOptions)),
   points: list(requiredText(LIMITS.code), LIMITS.itemPoints)
     .nullable()
@@ -115,7 +135,7 @@ export function settingsKept(item: InferType<typeof templateItemSchema>): Omit<T
   const { label, kind, required } = item;
   const foreign: string[] = KIND_SETTINGS.filter((setting) => !takesSetting(kind, setting));
   const options = item.options?.map((option) => (option.fails ? option : { label: option.label }));
-  const fields = Object.entries({ ...item, options, allowNa: item.allowNa || null });
+  const fields = Object.entries({ ...item, options, allowNa: item.allowNa || null, aboutSite: item.aboutSite || null });
   const given = fields.filter(([field, value]) => value != null && !foreign.includes(field));
   return { ...Object.fromEntries(given), label, kind, required };
 }

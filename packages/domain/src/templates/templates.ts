@@ -4,6 +4,7 @@ import { parse } from '../input/validate';
 import { LIMITS } from '../limits';
 import {
   FUELS,
+  isSiteStage,
   STAGE_RULES,
   type Fuel,
   type Instant,
@@ -85,6 +86,11 @@ export function reviseTemplate(
   const { stage, model = null, fuel = null } = variant;
   if (stage !== 'inspection' && STAGE_RULES[stage].needsRequiredItem && !items.some((item) => item.required)) {
     throw invalid({ field: 'items', code: 'needs_required_item', params: { stage } });
+  }
+  const misplaced = isSiteStage(stage) ? -1 : items.findIndex(({ aboutSite }) => aboutSite);
+  if (misplaced >= 0) {
+    const params = { label: items[misplaced]?.label ?? '', stage };
+    throw invalid({ field: `items[${misplaced}].aboutSite`, code: 'no_site_in_stage', params });
   }
   return {
     id: templateIdOf(variant),

@@ -41,7 +41,8 @@ function logChange(update: UnitUpdate, stage: Stage, { before, after, answer }: 
     update.log('commented', { ...line, params: { label }, detail: answer.comment ?? null });
   }
   if (after.value === before.value && after.doneBy === before.doneBy) return;
-  const params = { label, answer: loggedValue(after) };
+  const { groupId } = answer;
+  const params = { label, answer: loggedValue(after), ...(groupId && { groupId }) };
   if (before.value === null || before.value === after.value) update.log('answered', { ...line, params });
   else update.log('answer_changed', { ...line, params: { ...params, from: loggedValue(before) } });
   trackOpenPoint(update, stage, after);

@@ -35,6 +35,9 @@ export const refusal = {
   needs_duration: '“{{label}}” needs a least duration',
   unknown_currency: '“{{value}}” is not a currency. Use its ISO 4217 code, such as USD',
   other_model: 'The model of {{serial}} is {{model}}. Leave this empty, or use that model',
+  not_about_site:
+    '“{{label}}” must be answered for each oven. Readings, timed steps, leak checks, the data plate, parts, instruments and required photos cannot be about the site',
+  no_site_in_stage: '“{{label}}” cannot be about the site, because {{stage}} is not done there',
   min_above_max: '“{{label}}”: the minimum is above the maximum',
   duplicate_key: '“{{label}}” has the same key as another item',
   needs_required_item: 'A {{stage}} checklist needs at least one required item',

@@ -125,6 +125,7 @@ export const term = {
     failing: 'Failing options',
     required: 'Required',
     allowNa: 'May not apply',
+    aboutSite: 'About the site',
     photo: 'Photo',
     use: 'Special use',
     points: 'Places',

@@ -37,6 +37,9 @@ export const refusal: typeof english = {
   needs_duration: '«{{label}}» necesita una duración mínima',
   unknown_currency: '«{{value}}» no es una moneda. Use su código ISO 4217, como USD',
   other_model: 'El modelo de {{serial}} es {{model}}. Deje esto vacío o use ese modelo',
+  not_about_site:
+    '«{{label}}» debe responderse para cada horno. Las lecturas, los pasos cronometrados, las pruebas de fugas, la placa, las piezas, los instrumentos y las fotos obligatorias no pueden ser del sitio',
+  no_site_in_stage: '«{{label}}» no puede ser del sitio, porque {{stage}} no se hace allí',
   min_above_max: '«{{label}}»: el mínimo es mayor que el máximo',
   duplicate_key: '«{{label}}» tiene la misma clave que otro punto',
   needs_required_item: 'Una lista de {{stage}} necesita al menos un punto obligatorio',

@@ -127,6 +127,7 @@ export const term: typeof english = {
     failing: 'Opciones que fallan',
     required: 'Obligatorio',
     allowNa: 'Puede no aplicar',
+    aboutSite: 'Sobre el sitio',
     photo: 'Foto',
     use: 'Uso especial',
     points: 'Lugares',
