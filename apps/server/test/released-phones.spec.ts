@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { digestOf, HEADERS, PROTOCOL, statementFor } from '@ovens/domain';
+import { digestOf, HEADERS, PROTOCOL, statementInFormat1 } from '@ovens/domain';
 import { clearShelfOfFormat1, namespaceOf, NoReply, shelvesOfFormat1, SyncEngine } from '@ovens/sync';
 import { MemoryStorage } from '../../../packages/sync/test/phone';
 import { ok, Oven, startServer } from './support';
@@ -87,7 +87,7 @@ describe('with no signal, the updated app', () => {
     const engine = await (await phoneOf('technician')).open();
     await engine.openUnit('signing');
     const { mark } = engine.drafts.get('handover/signing~installation/1');
-    expect(digestOf(statementFor(engine.view.file('signing'), 'installation', 'en'))).toBe(mark.digest);
+    expect(digestOf(statementInFormat1(engine.view.file('signing'), 'installation', 'en'))).toBe(mark.digest);
   });
 
   it.each(PEOPLE)('ends with the same storage for the %s, whichever write it is killed at', async (who) => {

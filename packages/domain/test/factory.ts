@@ -16,6 +16,7 @@ export const people = {
   dealer: person('dealer', 'dealer', 'D-1'),
   dealer2: person('dealer2', 'dealer', 'D-2'),
   technician: person('technician', 'technician'),
+  technician2: person('technician2', 'technician'),
   nobody: person('nobody', null)
 };
 

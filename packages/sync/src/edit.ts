@@ -52,6 +52,8 @@ export interface Setback {
   error: ErrorBody;
   /** The phone's own rulebook refused it too, so the phone can tell when the cause has gone. */
   foreseen: boolean;
+  /** Its work was done already when it was refused. */
+  forestalled?: true;
   at: Instant;
 }
 

@@ -1,6 +1,7 @@
 import {
   refuse,
   type AtGate,
+  type AtSigning,
   type Command,
   type ErrorBody,
   type Instant,
@@ -23,7 +24,7 @@ import { Replica } from './replica';
 import type { Interruption, Trouble } from './replies';
 import { ReportDrafts } from './report-drafts';
 import { Sender } from './sender';
-import { ownEntriesRefused, setAside } from './set-aside';
+import { discardMoot, ownEntriesRefused, setAside } from './set-aside';
 import { judge, submit, submitEach, type Intent } from './submit';
 import { keepOnlyUnsent, releaseReceipts, tidy } from './tidy';
 import { Typing } from './typing';
@@ -89,6 +90,7 @@ export class SyncEngine {
     this.replica.afterChanges = async (pulled) => {
       await this.typing.keepOvertaken(pulled);
       await this.reports.keepOvertaken(pulled);
+      await discardMoot(this.replica);
     };
     this.view = this.replica.view;
     this.status = this.currentStatus();
@@ -176,6 +178,9 @@ export class SyncEngine {
 
   /** What a gate must know to say what would stop this person now. */
   atGate = (): AtGate => ({ ...this.replica.context(), made: { reckonedAt: this.reckonedNow() } });
+
+  /** What a statement must know to show the warranty that a signature now would give. */
+  atSigning = (): AtSigning => ({ settings: this.replica.context().settings, now: this.reckonedNow() });
 
   /** Reads a unit's tasks from storage. Until then the view has the unit without them. */
   openUnit = (unitId: string) => this.replica.turn(() => this.replica.cache.openUnits([unitId]));

@@ -1,6 +1,7 @@
 import { isJudged, type ErrorBody, type Obstacle } from '@ovens/domain';
 import { attemptOf, isEntry, laneOf, type Edit } from './edit';
 import { valuesWritten } from './edit-rules';
+import { isAchieved, mootEdits } from './moot';
 import { supersededAmong, supersededBy } from './overwrites';
 import type { Replica } from './replica';
 
@@ -34,6 +35,7 @@ export async function setAside(replica: Replica, edit: Edit, status: number, giv
     status,
     error,
     foreseen: foreseen ?? isForeseen(replica, edit),
+    forestalled: isAchieved(replica, edit) || undefined,
     at: device.now()
   };
   await outbox.put([...restingOn(replica, edit), edit].map((fallen) => ({ ...fallen, setback })));
@@ -54,6 +56,13 @@ export async function discard(replica: Replica, edits: Edit[]): Promise<void> {
   for (const edit of edits) await leaveRequest(replica, edit);
   await replica.outbox.remove(edits);
   for (const { file } of edits) if (file) await replica.device.files.remove(file.path);
+}
+
+/** Takes away the cards that have nothing left to offer, with the earlier values that they hide. Call it in a turn. */
+export async function discardMoot(replica: Replica): Promise<void> {
+  const withHidden = (edit: Edit) => [...supersededBy(edit, replica.outbox.setAsideIn(laneOf(edit))), edit];
+  const moot = new Set(mootEdits(replica).flatMap(withHidden));
+  if (moot.size) await discard(replica, [...moot]);
 }
 
 /** Names an answer, comment or field among a verdict's blockers, and leads to its place on the screen. */

@@ -18,6 +18,7 @@ import {
 import { isEntry, isVerdict, laneOf, subjectOf, type Edit } from './edit';
 import { ruleOf, valuesWritten } from './edit-rules';
 import { covering, withBody, withValuesSeen } from './guards';
+import { isAchieved } from './moot';
 import { supersededBy } from './overwrites';
 import { taskIn, type LaneState } from './replay';
 import type { Replica } from './replica';
@@ -173,7 +174,9 @@ export async function submit(replica: Replica, intents: Intent[], unsaved: (verd
     const edit: Edit = { ...step.edit, id, needs: needsOf(replica, step.edit.command, before) };
     if (overtakenBy) {
       const { current, items, ...error } = overtakenBy.body;
-      await outbox.put([{ ...edit, setback: { status: overtakenBy.status, error, foreseen: true, at: device.now() } }]);
+      const forestalled = isAchieved(replica, edit) || undefined;
+      const setback = { status: overtakenBy.status, error, foreseen: true, forestalled, at: device.now() };
+      await outbox.put([{ ...edit, setback }]);
     } else {
       await outbox.append(edit);
       view.advance(lane, edit.command, after);

@@ -115,6 +115,17 @@ describe('bad news', () => {
       });
     });
 
+    it('lands too if the phone had not heard of the delivery, and its hold then lifts itself', async () => {
+      const { admin, phone, unit } = await yard({ dispatched: true });
+      const technician = await phone('technician');
+      await technician.fill('installation');
+      await technician.act('installation', 'complete');
+      await technician.answer('commissioning', 'gas joints', 'false');
+      await admin.thenSync(admin.act('shipping', 'deliver'));
+      await technician.sync();
+      expect([unit().holds, unit().stages.commissioning.failing, technician.unapplied]).toEqual([[], true, []]);
+    });
+
     it('reaches the admins from behind a hold, and outlasts its release', async () => {
       const { technician, unit, api, toldToAdmin } = await leakFound();
       await api('POST', '/units/u1/holds', { id: 'h1', reason: 'Recall' });

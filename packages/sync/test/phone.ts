@@ -1,5 +1,6 @@
-import { HEADERS, PROTOCOL, signedStatement, taskIdOf } from '@ovens/domain';
+import { HEADERS, PROTOCOL, taskIdOf } from '@ovens/domain';
 import { FakeServer, Unreachable } from '@ovens/fake';
+import { signedStatement } from '../../domain/test/signing';
 import { goodValue } from '../../domain/test/values';
 import { NoReply, SyncEngine } from '../src';
 

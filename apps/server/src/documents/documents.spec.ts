@@ -235,6 +235,35 @@ describe('the evidence pack', () => {
 });
 
 describe('the certificate', () => {
+  it.each([1, 2])('prints an optional No as a No under the signed digest, in format %i', async (statementFormat) => {
+    const oven = await server.oven({}, 'complete');
+    await oven.fill('commissioning');
+    await ok(oven.answer('commissioning', 'Test bake', 'false'));
+    const { digest } = await ok(oven.sign('commissioning', { statementFormat }));
+    const { text } = await open('technician', `/units/${oven.id}/certificate.pdf`);
+    expectInOrder(text, 'Open items at signing', 'Test bake came out evenly: No', digest);
+  });
+
+  it('holds no comment of a stopped visit, and no photo that the customer was not shown', async () => {
+    const oven = await server.oven({}, 'deliver');
+    const route = (await oven.task('installation')).items.find(({ label }) => label.startsWith('Route in'));
+    await ok(
+      oven.edit('installation', { answers: [{ itemId: route.id, value: 'false', comment: 'floor still wet' }] })
+    );
+    await ok(oven.act('installation', 'stop', 'Site not ready'));
+    await ok(oven.act('installation', 'resume'));
+    const attachmentIds = [(await oven.photo('installation')).id];
+    const hold = await ok(server.admin.post(`/units/${oven.id}/holds`, { reason: 'Dent', attachmentIds }));
+    await ok(server.admin.post(`/holds/${hold.id}/release`, { note: 'Cosmetic' }));
+    await oven.fill('installation');
+    await ok(oven.act('installation', 'complete'));
+    await ok(oven.sign('installation'));
+    await oven.photo('installation');
+    const { text } = await open('technician', `/units/${oven.id}/certificate.pdf`);
+    expect(text).toContain('Route in is clear');
+    expect(text).not.toMatch(/floor still wet|Installation photos/);
+  });
+
   it('is not ready until signed, then prints what was signed whatever changes later', async () => {
     const oven = await server.oven({ customer: BAKERY }, 'complete');
     const path = `/units/${oven.id}/certificate.pdf`;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { digestOfValues, signedStatement, STAGE_RULES, valuesCovered } from '@ovens/domain';
+import { digestOfValues, STAGE_RULES, valuesCovered } from '@ovens/domain';
+import { signedStatement } from '../../../../packages/domain/test/signing';
 import { ok, type Client } from './client';
 import { goodValue } from './oven';
 import { signature } from './images';

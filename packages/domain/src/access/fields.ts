@@ -270,6 +270,7 @@ export const TASK: FieldViews<Task> = {
   assigneeName: staff(null),
   authorId: staff(null),
   notes: staff(''),
+  scannedSerial: staff(undefined),
   fieldsBy: staff({}),
   progress: everyone,
   template: everyone,

@@ -3,6 +3,8 @@ export interface Point {
   y: number;
 }
 
+/** The longer side, in pixels, at which an image is tested for ink. */
+export const INK_SIDE = 400;
 /** A mark must reach across this share of the pad's longer side. A tap does not. */
 const LEAST_SPAN = 0.06;
 /** How far from the paper's grey, out of 255, a pixel must be to count as ink. */

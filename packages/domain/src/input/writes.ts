@@ -113,8 +113,9 @@ export const answerSchema = form({ ...write, attempt, answers: answers.required(
 const versionUnless = (isCovered: (body: Record<string, unknown>) => boolean) =>
   whole(0).test({ message: REQUIRED, test: (version, { parent }) => version !== undefined || isCovered(parent) });
 
-function coversTaskEdit({ answers, notes, shipment, payment, action, seen, was }: Record<string, unknown>): boolean {
-  const editsFields = [notes, shipment, payment].some((field) => field !== undefined);
+function coversTaskEdit(body: Record<string, unknown>): boolean {
+  const { answers, notes, scannedSerial, shipment, payment, action, seen, was } = body;
+  const editsFields = [notes, scannedSerial, shipment, payment].some((field) => field !== undefined);
   return !answers && Boolean(action ? seen : was) && (!editsFields || Boolean(was));
 }
 
@@ -129,6 +130,8 @@ export const editTaskSchema = form({
   attempt,
   answers,
   notes: text(LIMITS.notes),
+  /** It cannot be emptied, so a wrong scan is put right only by a right one. */
+  scannedSerial: keptText(LIMITS.paragraph),
   shipment: shipmentSchema,
   payment: paymentSchema,
   action: group({
@@ -222,7 +225,9 @@ export const handoverSchema = form({
     comments: list(
       form({ itemId: reference().required(REQUIRED), text: requiredText(LIMITS.commentsPerItem * LIMITS.paragraph) }),
       STAGES.length * LIMITS.templateItems
-    ).required(REQUIRED)
+    ).required(REQUIRED),
+    photoIds: list(id().required(REQUIRED), STAGES.length * LIMITS.templateItems),
+    warrantyEndsOn: day().nullable()
   })
 });
 

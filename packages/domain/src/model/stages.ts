@@ -36,6 +36,8 @@ export interface StageRule {
   atSite?: true;
   /** A phone may work on it while the oven is still on its way. */
   workedAhead?: true;
+  /** The oven's data plate is scanned on its task. */
+  scansPlate?: true;
   /** It is done once it is marked complete, and signed for afterwards. */
   signedAfterComplete?: true;
   /** Its signature also closes this stage, if that is still unsigned. */
@@ -107,13 +109,14 @@ export const STAGE_RULES: Record<Stage, StageRule> = {
   },
   installation: {
     role: 'technician',
-    steps: ['stop', 'complete', 'resume', 'unsigned', 'handover', 'commission'],
+    steps: ['stop', 'complete', 'unlock', 'resume', 'unsigned', 'handover', 'commission'],
     after: ['production', 'crating', 'shipping'],
     opens: ['commissioning'],
     onSendBack: 'withdrawn',
     states: { rejected: 'stopped' },
     atSite: true,
     workedAhead: true,
+    scansPlate: true,
     signedAfterComplete: true,
     records: siteRecords
   },

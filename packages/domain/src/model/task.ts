@@ -144,11 +144,17 @@ export interface Statement {
   trained: string | null;
   language: Language;
   declaration: string;
+  /** Format 2: the photos that were on show with the checks. A certificate prints no others. */
+  photoIds?: string[];
+  /** Format 2, at sign-off. Null if the factory gives no warranty. */
+  warrantyEndsOn?: Day | null;
 }
 
 export interface Handover {
   id: string;
   taskId: string;
+  /** Shared by the ovens that one signature covered. */
+  groupId?: string;
   customerName: string;
   customerRole: string | null;
   signatureId: string;
@@ -219,6 +225,8 @@ export interface Task extends StageRecords {
   /** Whoever created the task by their action. */
   authorId: string | null;
   notes: string;
+  /** What the last scan of the oven's data plate read. While it is another oven's serial, no gate opens. */
+  scannedSerial?: string | null;
   /** Who last wrote each field. */
   fieldsBy: Partial<Record<TaskField, Person>>;
   progress: number;

@@ -28,7 +28,7 @@ export interface Standing {
   status: Status;
   /** The checklist is closed. While the status is in_progress, that means dispatched or awaiting handover. */
   sealed: boolean;
-  /** Its checklist has a failing answer. Dealers are not told. */
+  /** Its checklist has a failing answer, or another oven's plate was scanned. Dealers are not told. */
   failing?: boolean;
   /** Of its running timers, the one that is due first: its value and its least duration. */
   timer?: string;

@@ -42,6 +42,7 @@ export const ACTIONS = [
   'dispatch',
   'deliver',
   'complete',
+  'unlock',
   'stop',
   'resume',
   'unsigned'
@@ -52,7 +53,15 @@ export type ActionType = (typeof ACTIONS)[number];
 export type Step = ActionType | 'handover' | 'signOff' | 'commission' | 'inspect';
 
 /** What is typed on a task beside its checklist. */
-export const TASK_FIELDS = ['notes', 'carrier', 'trackingNo', 'invoiceNo', 'amount', 'currency'] as const;
+export const TASK_FIELDS = [
+  'notes',
+  'carrier',
+  'trackingNo',
+  'invoiceNo',
+  'amount',
+  'currency',
+  'scannedSerial'
+] as const;
 export type TaskField = (typeof TASK_FIELDS)[number];
 
 /** A failing answer, a Fail, a Cannot proceed and a damage report. */

@@ -4,7 +4,16 @@ import { lastEditorOf } from '../refusal';
 import { answerIn, askTheSame, packAnswer, unpackAnswer, type PackedAnswer } from './items';
 
 /** The fields that a patch can carry. A write that changes any other, such as a verdict, sends the task whole. */
-const PATCHED = ['status', 'assigneeId', 'assigneeName', 'notes', 'fieldsBy', 'shipment', 'payment'] as const;
+const PATCHED = [
+  'status',
+  'assigneeId',
+  'assigneeName',
+  'notes',
+  'scannedSerial',
+  'fieldsBy',
+  'shipment',
+  'payment'
+] as const;
 /** The fields that follow from the rest of a patch. */
 const DERIVED = ['items', 'progress', 'version', 'updatedAt', 'updatedBy', 'updatedByName'] as const;
 const COVERED = new Set<string>([...PATCHED, ...DERIVED]);

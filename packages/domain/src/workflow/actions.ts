@@ -17,6 +17,7 @@ import {
 } from '../model';
 import { piecesIn } from '../loads';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
+import { giveTo } from './assignment';
 import { changeShipment, deliver } from './delivery';
 import type { UnitUpdate } from './unit-update';
 import { checklistBlockers, gateBlockers, missing, type AtGate } from './gate';
@@ -211,9 +212,16 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
     blockers: gateBlockers,
     apply(update, { assigneeId, assigneeName }) {
       update.revise('installation', { status: 'in_progress', sealed: update.stamp });
-      openNext(update, 'installation');
+      // After a reopening, commissioning is in its queue already, and opening it again would wipe its answers.
+      if (update.task('commissioning').reach !== 'reached') openNext(update, 'installation');
       if (!update.task('commissioning').assigneeId) update.annotate('commissioning', { assigneeId, assigneeName });
     }
+  },
+  unlock: {
+    covers: 'nothing',
+    unavailable: (task) => closed(task) ?? (task.sealed ? null : { code: 'not_complete' }),
+    needs: 'reason',
+    apply: (update) => update.revise('installation', { sealed: null, calibration: undefined })
   },
   stop: {
     covers: 'nothing',
@@ -230,7 +238,12 @@ export const ACTION_RULES: Record<ActionType, ActionRule> = {
   resume: {
     covers: 'outcome',
     unavailable: notRejected,
-    apply: (update, { stage }) => update.revise(stage, { status: 'in_progress', reason: null })
+    apply(update, { stage }) {
+      update.revise(stage, { status: 'in_progress', reason: null });
+      const { actor } = update.context;
+      // An admin who lets a job go on is not the one who will do it.
+      if (actor.role === STAGE_RULES[stage].role) giveTo(update, stage, actor);
+    }
   },
   unsigned: {
     covers: 'nothing',

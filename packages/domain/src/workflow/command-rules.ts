@@ -1,6 +1,6 @@
 import { attachmentsOf, inspectionsOf, viewTaskWithPayment, viewUnit } from '../access';
 import { stageIn, type Command, type UnitCommandType } from '../api';
-import { STAGE_RULES, type Actor, type Instant, type Stage, type Task, type UnitFile } from '../model';
+import { isSiteStage, STAGE_RULES, type Actor, type Instant, type Stage, type Task, type UnitFile } from '../model';
 import { notFound, refuse } from '../refusal';
 import { answer } from './answers';
 import { assign } from './assignment';
@@ -102,7 +102,7 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
     staysOnTask: ({ body }) => !body.action,
     stepBefore: beforeAction
   },
-  assign: { apply: onTask(assign), result: theTask, staysOnTask: always },
+  assign: { apply: onTask(assign), result: theTask, staysOnTask: (command) => !isSiteStage(stageIn(command)) },
   attach: {
     makesPart: true,
     apply: onTask(attach),

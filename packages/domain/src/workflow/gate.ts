@@ -4,6 +4,7 @@ import type { Obstacle } from '../refusal';
 import { instrumentBlockers, type AtRegister } from '../register/calibration';
 import type { Context } from './context';
 import { fuelBlockers } from './fuel';
+import { wrongPlate } from './plate';
 
 /** Who stands at a gate. On a phone, an oven that is on its way counts as delivered, and the server judges again. */
 export type AtGate = Pick<Context, 'actor' | 'hasHadFuel'> & AtRegister;
@@ -32,8 +33,11 @@ function isDone({ stages, delivery }: Unit, stage: Stage, provisional = false): 
  * first. If its hold stopped Mark complete, commissioning would never open and the leak could never reach its task. So
  * that one step goes through, and the hold stays on until the leak is on the task.
  */
-function opensItsTask({ quiet, by, news }: Hold, unit: Unit, task: Task, { actor }: AtGate): boolean {
-  if (!quiet || !news || by.id !== actor.id) return false;
+function opensItsTask({ quiet, by, news }: Hold, unit: Unit, task: Task, { actor, made }: AtGate): boolean {
+  if (!news || by.id !== actor.id) return false;
+  // The hold is not quiet if the phone had yet to hear of the delivery. Both times are then that one phone's.
+  const cameAfter = made?.doneAt !== undefined && news.doneAt !== undefined && made.doneAt <= news.doneAt;
+  if (!quiet && !cameAfter) return false;
   return STAGE_RULES[task.stage].opens.includes(news.stage) && unit.stages[news.stage]?.reach === 'ahead';
 }
 
@@ -62,6 +66,7 @@ export function gateBlockers(unit: Unit, task: Task, at: AtGate): Obstacle[] {
     ...undone.map((stage): Obstacle => ({ code: 'stage_undone', params: { stage } })),
     ...troubleElsewhere(unit, task),
     ...fuelBlockers(unit, task, at),
+    ...wrongPlate(task),
     ...shipmentGaps(task),
     ...checklistBlockers(task),
     ...instrumentBlockers(unit, task, at)

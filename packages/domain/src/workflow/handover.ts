@@ -1,5 +1,5 @@
 import type { Body, Command } from '../api/commands';
-import { STAGE_RULES, type Handover, type Stage, type Task, type UnitFile } from '../model';
+import { STAGE_RULES, type Handover, type OpenItem, type Stage, type Task, type UnitFile } from '../model';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
 import { digestOf } from '../text';
 import { closed } from './actions';
@@ -7,7 +7,8 @@ import { afterSigning } from './after-signing';
 import { gateBlockers, type AtGate } from './gate';
 import { approve, recordCalibration, takeIfUnassigned } from './lifecycle';
 import { assertTaskSeen } from './seen';
-import { shownNow, STATEMENT_FORMATS, statementFormatFor, tasksSignedWith } from './statement';
+import { tasksSignedWith, type AtSigning } from './shown';
+import { earliestFormatFor, NEWEST_FORMAT, sayOpenItem, STATEMENT_FORMATS, wasShownAs } from './statement';
 import type { UnitUpdate } from './unit-update';
 import { assertCurrent } from './workable';
 
@@ -22,28 +23,41 @@ export function handoverBlockers({ unit }: UnitFile, task: Task, at: AtGate): Ob
 type Signed = Pick<Body<'handover'>, 'statementFormat' | 'language' | 'shown' | 'digest'>;
 
 /** The statement that the customer signed, made again from the record and from the parts that the phone sent. */
-function statementSigned(file: UnitFile, stage: Stage, signed: Signed) {
-  const { statementFormat = statementFormatFor(file, stage), language = 'en', shown } = signed;
-  const build = STATEMENT_FORMATS[statementFormat];
-  if (!build) throw invalidField('statementFormat', 'invalid');
-  const statement = build(file, shown ?? shownNow(file, stage), language);
+function statementSigned(file: UnitFile, stage: Stage, signed: Signed, at: AtSigning) {
+  // A caller who sends a digest and names no format was written when there was only one.
+  const unnamed = signed.digest || signed.shown ? earliestFormatFor(file, stage) : NEWEST_FORMAT;
+  const { statementFormat = unnamed, language = 'en', shown } = signed;
+  const format = STATEMENT_FORMATS[statementFormat];
+  if (!format) throw invalidField('statementFormat', 'invalid');
+  const statement = format.build(file, shown ?? format.shown(file, stage, at), language);
   return { statement, statementFormat, digest: digestOf(statement) };
+}
+
+/** Each line that was shown accounts for one open item, so a second one with the same words is still unseen. */
+function openItemsUnseen({ unit }: UnitFile, listed: readonly string[]): OpenItem[] {
+  const unseen = unit.openItems.filter(({ closed }) => !closed);
+  for (const text of listed) {
+    const index = unseen.findIndex((item) => wasShownAs(item, text));
+    if (index >= 0) unseen.splice(index, 1);
+  }
+  return unseen;
 }
 
 /**
  * Why a signature no longer stands: an answer, the serial or the model differs from the record, or an open item was
  * added unseen. A corrected address, a comment, or an open item closed since leaves it standing.
  */
-export function voidReasons(file: UnitFile, stage: Stage, signed: Signed): Obstacle[] {
-  const now = shownNow(file, stage);
-  const shown = signed.shown ?? now;
-  const { digest, statementFormat } = statementSigned(file, stage, signed);
-  const unseen = [...now.openItems];
-  for (const text of shown.openItems) if (unseen.includes(text)) unseen.splice(unseen.indexOf(text), 1);
-  const whole = now.stages.every((closing) => shown.stages.includes(closing));
-  const showsAll = statementFormat >= statementFormatFor(file, stage);
+export function voidReasons(file: UnitFile, stage: Stage, signed: Signed, at: AtSigning): Obstacle[] {
+  const { shown } = signed;
+  const { digest, statementFormat } = statementSigned(file, stage, signed, at);
+  const unseen = shown ? openItemsUnseen(file, shown.openItems) : [];
+  const whole = !shown || tasksSignedWith(file, stage).every((closing) => shown.stages.includes(closing.stage));
+  const showsAll = statementFormat >= earliestFormatFor(file, stage);
   if (!unseen.length && whole && showsAll && digest === (signed.digest ?? digest)) return [];
-  const added = unseen.map((label): Obstacle => ({ code: 'open_item_unseen', params: { label } }));
+  const added = unseen.map((item): Obstacle => ({
+    code: 'open_item_unseen',
+    params: { label: sayOpenItem(item, signed.language ?? 'en') }
+  }));
   return [{ code: 'record_changed' }, ...added];
 }
 
@@ -64,8 +78,8 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
   if (body.shown?.stages.some((shown) => shown !== stage && shown !== alsoSigns)) {
     throw invalidField('shown.stages', 'invalid');
   }
-  assertClear(voidReasons(update, stage, body));
-  const signed = statementSigned(update, stage, body);
+  assertClear(voidReasons(update, stage, body, update.context));
+  const signed = statementSigned(update, stage, body, update.context);
   assertTaskSeen(update.unit, task, update.stamp.by.id, 'handover', body.seen);
 
   takeIfUnassigned(update, stage);
@@ -74,6 +88,7 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
     const record: Handover = {
       id,
       taskId: closing.id,
+      groupId: body.groupId,
       customerName,
       customerRole: body.customerRole ?? null,
       signatureId: signature.id,
@@ -87,5 +102,6 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
     approve(update, closing.stage, { handover: record });
     update.log('signed', { stage: closing.stage, detail: customerName });
   }
-  afterSigning(update, { ...body, id });
+  // A caller who says nothing of what was shown is given the warranty that the settings make.
+  afterSigning(update, { ...body, id, warrantyShown: body.shown && signed.statement.warrantyEndsOn });
 }

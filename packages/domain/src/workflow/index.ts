@@ -11,19 +11,14 @@ export { canSendBack } from './holds';
 export { hasChecklist, isFirstReport, reportGaps, signsOfDamage } from './inspections';
 export { followsSendBack, recordsOfAttempt } from './lifecycle';
 export { canCorrect } from './open-items';
+export { wrongPlate } from './plate';
 export { canDetach } from './photos';
 export { canPlan } from './planning';
 export { newerListFor, renewTest } from './refit';
 export { colleagueEntries, commentKeyOf, fieldValuesOf, valuesCovered, type ColleagueEntry } from './seen';
 export * from './standing';
-export {
-  shownNow,
-  STATEMENT_FORMATS,
-  signedStatement,
-  statementFor,
-  statementFormatFor,
-  tasksSignedWith
-} from './statement';
+export { shownInFormat1, tasksSignedWith, type AtSigning } from './shown';
+export { offerFor, sayOpenItem, statedOpenItems, STATEMENT_FORMATS, statementInFormat1, type Offer } from './statement';
 export * from './steps';
 export { fieldEdit, fieldsIn } from './task-edits';
 export type { Effects } from './unit-update';

@@ -48,6 +48,7 @@ export const blankWork = (unitId: string, stage: Stage) => ({
   result: null,
   reason: null,
   notes: '',
+  scannedSerial: undefined,
   fieldsBy: {},
   template: null,
   items: [],

@@ -16,8 +16,8 @@ import { ACTION_RULES } from './actions';
 
 export const commentKeyOf = (itemId: string) => `${itemId}#comment`;
 
-export const fieldValuesOf = ({ notes, shipment, payment }: Task): Values =>
-  valuesOf<Partial<Record<TaskField, unknown>>>({ notes, ...shipment, ...payment }, TASK_FIELDS);
+export const fieldValuesOf = ({ notes, scannedSerial, shipment, payment }: Task): Values =>
+  valuesOf<Partial<Record<TaskField, unknown>>>({ notes, scannedSerial, ...shipment, ...payment }, TASK_FIELDS);
 
 /** The reader's own photos do not count, because a verdict does not wait for those that it does not need. */
 const othersPhotos = ({ attachments }: Task, readerId: string) =>

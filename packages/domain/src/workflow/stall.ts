@@ -10,7 +10,9 @@ export function stallOf(task: Stallable): Pick<Standing, 'stalledAt' | 'stallRea
   if (status === 'rejected') {
     return { stalledAt: attempts.at(-1)?.doneAt ?? task.updatedAt, stallReason: reason ?? undefined };
   }
-  if (status === 'approved') return { stalledAt: undefined, stallReason: undefined };
-  const completed = STAGE_RULES[stage].signedAfterComplete ? sealed : null;
+  const { signedAfterComplete } = STAGE_RULES[stage];
+  const isReopened = signedAfterComplete && !sealed;
+  if (status === 'approved' || isReopened) return { stalledAt: undefined, stallReason: undefined };
+  const completed = signedAfterComplete ? sealed : null;
   return { stalledAt: (completed ?? unsigned[0])?.doneAt, stallReason: unsigned.at(-1)?.reason ?? undefined };
 }

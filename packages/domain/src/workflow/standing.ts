@@ -33,9 +33,11 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
   const standing = unit.stages[stage];
   const { workedAhead, delivers, signedAfterComplete, states } = STAGE_RULES[stage];
   if (!standing || standing.reach === 'withdrawn' || (standing.reach === 'ahead' && !workedAhead)) return 'not_reached';
-  const { reach, status, sealed } = standing;
+  const { reach, status, sealed, stalledAt, failing } = standing;
   if (reach === 'ahead' && status === 'pending') return 'incoming';
-  if (signedAfterComplete && status === 'in_progress' && sealed) return 'awaiting_handover';
+  // Commissioning has no Mark complete. It waits once it was ready to be signed and nobody did.
+  const isUnsigned = stalledAt !== undefined && !failing && unit.stages.installation?.sealed;
+  if (status === 'in_progress' && (signedAfterComplete ? sealed : isUnsigned)) return 'awaiting_handover';
   if (delivers && unit.delivery?.refusedAt) return 'refused';
   const onTheRoad = delivers && unit.delivery ? DELIVERY_STATES[unit.delivery.status] : null;
   return onTheRoad ?? states?.[status] ?? status;
@@ -43,10 +45,10 @@ export function stateOf(unit: Pick<Unit, 'stages' | 'delivery'>, stage: Stage): 
 
 /** Every state that a task in this stage's queue can be in, in the order of the work. */
 export function statesOf(stage: Stage): State[] {
-  const { steps, delivers, signedAfterComplete, states } = STAGE_RULES[stage];
+  const { steps, delivers, atSite, states } = STAGE_RULES[stage];
   const found: State[] = ['pending', 'in_progress'];
   if (delivers) return [...found, ...Object.values(DELIVERY_STATES).filter((state) => state !== null), 'refused'];
-  if (signedAfterComplete) found.push('awaiting_handover');
+  if (atSite) found.push('awaiting_handover');
   found.push(stateFor(stage, 'approved'));
   if (ACTIONS.some((action) => ACTION_RULES[action].rejects && steps.includes(action)))
     found.push(states?.rejected ?? 'rejected');
@@ -57,7 +59,7 @@ export function statesOf(stage: Stage): State[] {
 export function jobStageOf({ stages }: Pick<Unit, 'stages'>): Stage | null {
   const { installation, commissioning } = stages;
   if (!installation || installation.reach === 'withdrawn' || commissioning?.status === 'approved') return null;
-  const begun = commissioning?.reach === 'reached' && commissioning.status !== 'pending';
+  const begun = installation.sealed && commissioning?.reach === 'reached' && commissioning.status !== 'pending';
   return installation.status === 'approved' || begun ? 'commissioning' : 'installation';
 }
 

@@ -1,5 +1,7 @@
-import { digestOf, signedStatement, statementFor } from '..';
-import { Oven } from '../../test/factory';
+import { digestOf, statedOpenItems, statementInFormat1 } from '..';
+import { NOW, Oven } from '../../test/factory';
+import { signedStatement } from '../../test/signing';
+import { starterSettings } from '../templates/starter';
 
 function shownToCustomer() {
   const oven = new Oven().upTo('complete');
@@ -19,7 +21,7 @@ describe('a signature', () => {
     expect(sign()).toBeNull();
     expect(oven.task('commissioning').handover).toMatchObject({
       digest: signed.digest,
-      statementFormat: 1,
+      statementFormat: 2,
       statement: { site: 'Dock St', openItems: ['Crumb tray missing'] }
     });
   });
@@ -42,8 +44,69 @@ it('makes a statement of format 1 as 1.0.0 did, so that a signature waiting on a
   const item = { id: 'i', label: 'Level', kind: 'bool', value: 'true', comment: 'Shimmed' };
   const unit = { serial: 'S', model: 'M', customer: 'C', site: 'Here', openItems: [{ text: 'Tray', closed: null }] };
   const file = { unit, tasks: { installation: { stage: 'installation', items: [item] } } };
-  expect(['en', 'es'].map((language) => digestOf(statementFor(file, 'installation', language)))).toEqual([
+  expect(['en', 'es'].map((language) => digestOf(statementInFormat1(file, 'installation', language)))).toEqual([
     'c857195094ad240bc61de1a343d22e85151fad2a5ec937f6a6537785946ab9f6',
     'f6d9ced56bafc9d3bde454a45dbd0ac7a9c259d9fd85b57fe3a89f262cfaa2bf'
   ]);
+});
+
+it.each([1, 2])(
+  'reads an optional No as a No among the open items of format %i, and leaves the digest',
+  (statementFormat) => {
+    const oven = new Oven().upTo('deliver');
+    oven.answer('technician', 'installation', 'Protective film', 'false');
+    oven.fill('technician', 'installation');
+    oven.act('technician', 'installation', 'complete');
+    expect(oven.sign('installation')).toBeNull();
+    oven.fill('technician', 'commissioning');
+    oven.answer('technician', 'commissioning', 'Test bake', 'false');
+    oven.must('technician', 'addOpenItem', { id: 'u1' }, { text: 'Crumb tray missing' });
+    expect(oven.sign('commissioning', { statementFormat })).toBeNull();
+
+    const { statement, digest } = oven.task('commissioning').handover;
+    expect(statedOpenItems(statement, oven.unit.openItems).map(({ text }) => text)).toEqual([
+      'Crumb tray missing',
+      'Protective film is off and the work area is tidy: No',
+      'Test bake came out evenly: No'
+    ]);
+    expect(digestOf(statement)).toBe(digest);
+  }
+);
+
+it('shows the customer no comment or photo of a stop, a hold or an open item that is past', () => {
+  const oven = new Oven().upTo('deliver');
+  const [route, level] = ['Route in', 'level'].map((label) => oven.item('installation', label).id);
+  const answers = [
+    { itemId: route, value: 'false', comment: 'floor still wet' },
+    { itemId: level, value: 'true', comment: 'Shimmed' }
+  ];
+  oven.edit('technician', 'installation', { answers });
+  const photo = (itemId?) => oven.photo('technician', 'installation', { itemId });
+  const [, shims] = [photo(route), photo(level), photo()];
+  oven.act('technician', 'installation', 'stop', 'Wet floor');
+  oven.act('technician', 'installation', 'resume');
+  oven.must('technician', 'hold', { id: 'u1' }, { id: 'h1', reason: 'Dent', attachmentIds: [photo()] });
+  oven.release();
+  oven.must('technician', 'addOpenItem', { id: 'u1' }, { id: 'tray', text: 'Tray', attachmentIds: [photo()] });
+  oven.must('admin', 'closeOpenItem', { id: 'u1', itemId: 'tray' }, { note: 'Found' });
+  const finished = photo();
+  oven.fill('technician', 'installation');
+  oven.act('technician', 'installation', 'complete');
+  const signed = signedStatement(oven.file, 'installation');
+  photo();
+  expect(oven.sign('installation', signed)).toBeNull();
+
+  const { checklists, photoIds } = oven.task('installation').handover.statement;
+  expect(checklists[0].items.flatMap(({ comment }) => comment ?? [])).toEqual(['Shimmed']);
+  expect(photoIds).toEqual([shims, finished]);
+});
+
+it('fixes the warranty that was shown at sign-off, and shows none for an installation alone', () => {
+  const oven = new Oven().upTo('complete');
+  const at = { settings: { ...starterSettings('UTC'), warrantyMonths: 12 }, now: NOW };
+  expect(signedStatement(oven.file, 'installation', 'en', at).shown).not.toHaveProperty('warrantyEndsOn');
+  oven.fill('technician', 'commissioning');
+  expect(oven.sign('commissioning', signedStatement(oven.file, 'commissioning', 'en', at))).toBeNull();
+  expect(oven.task('commissioning').handover.statement.warrantyEndsOn).toBe('2028-01-06');
+  expect(oven.unit.warrantyEndsOn).toBe('2028-01-06');
 });

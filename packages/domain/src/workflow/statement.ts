@@ -1,30 +1,30 @@
-import type { Body } from '../api/commands';
-import { isNotApplicable, ITEM_KIND_RULES } from '../checklist';
-import { STAGE_RULES, type Language, type Stage, type Statement, type Task, type UnitFile } from '../model';
+import { isNo, isNotApplicable, ITEM_KIND_RULES } from '../checklist';
+import { term } from '../messages';
+import type { Language, OpenItem, Stage, Statement, UnitFile } from '../model';
 import { digestOf } from '../text';
+import { shownInFormat1, shownInFormat2, tasksSignedWith, type AtSigning, type Shown } from './shown';
 
-/** The parts of a statement that may change after the signing without making the signature void. */
-export type Shown = NonNullable<Body<'handover'>['shown']>;
+/** A check is worded as what should be so. Listed alone among the open items, it would read as if it were. */
+const answeredNo = (label: string, language: Language) => `${label}: ${term('answer', 'false', language)}`;
 
-/** The tasks that one signature on this stage closes. Sign-off takes in a handover that is still due. */
-export function tasksSignedWith({ tasks }: UnitFile, stage: Stage): Task[] {
-  const { alsoSigns } = STAGE_RULES[stage];
-  const earlier = alsoSigns && tasks[alsoSigns];
-  return [earlier?.status === 'approved' ? undefined : earlier, tasks[stage]].filter((task) => task !== undefined);
-}
+export const sayOpenItem = ({ text, itemId }: Pick<OpenItem, 'text' | 'itemId'>, language: Language) =>
+  itemId ? answeredNo(text, language) : text;
 
-export function shownNow(file: UnitFile, stage: Stage): Shown {
-  const { customer, site, openItems } = file.unit;
-  const tasks = tasksSignedWith(file, stage);
-  const items = tasks.flatMap((task) => task.items);
-  return {
-    customer,
-    site,
-    stages: tasks.map((task) => task.stage),
-    // They are sorted because they may reach the server in another order than they were made in.
-    openItems: openItems.flatMap(({ closed, text }) => (closed ? [] : [text])).sort(),
-    comments: items.flatMap(({ id, comment }) => (comment ? [{ itemId: id, text: comment }] : []))
-  };
+/** Whether a statement that lists this text has shown this open item, as it reads now or before a correction. */
+export const wasShownAs = ({ text, formerTexts = [] }: OpenItem, shown: string) =>
+  text === shown || formerTexts.includes(shown);
+
+/**
+ * A statement's open items as they must be read, each with the unit's records that it may stand for. A statement lists
+ * a No by its check's label alone, and stays so, because that is what its digest is of.
+ */
+export function statedOpenItems(statement: Statement, known: readonly OpenItem[], language = statement.language) {
+  const checks = statement.checklists.flatMap(({ items }) => items);
+  return statement.openItems.map((listed) => {
+    const records = known.filter((item) => wasShownAs(item, listed));
+    const isCheck = records.some(({ itemId }) => itemId) || checks.some((item) => item.label === listed && isNo(item));
+    return { text: isCheck ? answeredNo(listed, language) : listed, records };
+  });
 }
 
 const DECLARATION_1: Record<Language, string> = {
@@ -56,7 +56,15 @@ function statement1(file: UnitFile, shown: Shown, language: Language): Statement
   };
 }
 
-/** Format 1, with what several readings and a timed step are read by. Without it, "251;258" would name no deck. */
+const DECLARATION_2: Record<Language, string> = {
+  en: 'Each oven listed is handed over to us as recorded, apart from the open items listed. Its checks and readings were here for me to read.',
+  es: 'Cada horno indicado se nos entrega según lo registrado, salvo los pendientes indicados. He podido leer aquí sus comprobaciones y lecturas.'
+};
+
+/**
+ * Format 1, with the photos, the warranty, and what several readings and a timed step are read by. Without the last,
+ * "251;258" would name no deck.
+ */
 function statement2(file: UnitFile, shown: Shown, language: Language): Statement {
   const first = statement1(file, shown, language);
   const commented = new Set(shown.comments.map(({ itemId }) => itemId));
@@ -68,34 +76,45 @@ function statement2(file: UnitFile, shown: Shown, language: Language): Statement
     });
     return { stage, items: withSettings };
   });
-  return { ...first, checklists };
+  const { photoIds = [], warrantyEndsOn } = shown;
+  const warranty = warrantyEndsOn !== undefined && { warrantyEndsOn };
+  return { ...first, checklists, declaration: DECLARATION_2[language], photoIds, ...warranty };
 }
+
+interface StatementFormat {
+  shown(file: UnitFile, stage: Stage, at: AtSigning): Shown;
+  build(file: UnitFile, shown: Shown, language: Language): Statement;
+}
+
+const FORMAT_1: StatementFormat = { shown: shownInFormat1, build: statement1 };
+const FORMAT_2: StatementFormat = { shown: shownInFormat2, build: statement2 };
+export const NEWEST_FORMAT = 2;
 
 /**
  * Each way in which a statement has ever been made. A signature that waits on a phone is checked in the format that
  * its customer was shown, so a released format never changes: new wording or content is a new number.
  */
-export const STATEMENT_FORMATS: Record<number, typeof statement1 | undefined> = { 1: statement1, 2: statement2 };
+export const STATEMENT_FORMATS: Record<number, StatementFormat | undefined> = {
+  1: FORMAT_1,
+  [NEWEST_FORMAT]: FORMAT_2
+};
 
 /** The earliest format that shows these tasks truly. A caller who knows only format 1 can still sign for older lists. */
-export function statementFormatFor(file: UnitFile, stage: Stage): number {
+export function earliestFormatFor(file: UnitFile, stage: Stage): number {
   const items = tasksSignedWith(file, stage).flatMap((task) => task.items);
   const given = items.filter((item) => item.value !== null && !isNotApplicable(item));
   return Math.max(1, ...given.map(({ kind }) => ITEM_KIND_RULES[kind].statementFormat));
 }
 
-/** What the customer is shown now. */
-export function statementFor(file: UnitFile, stage: Stage, language: Language): Statement {
-  const format = statementFormatFor(file, stage);
-  const build = STATEMENT_FORMATS[format];
-  if (!build) throw new Error(`A kind of item asks for statement format ${format}, which does not exist`);
-  return build(file, shownNow(file, stage), language);
+/** What the customer is shown now, and the part of a handover's body that says so. */
+export function offerFor(file: UnitFile, stage: Stage, language: Language, at: AtSigning) {
+  const shown = FORMAT_2.shown(file, stage, at);
+  const statement = FORMAT_2.build(file, shown, language);
+  return { statement, signed: { language, statementFormat: NEWEST_FORMAT, shown, digest: digestOf(statement) } };
 }
 
-/** The part of a handover's body that says which statement the customer signed. */
-export const signedStatement = (file: UnitFile, stage: Stage, language: Language) => ({
-  language,
-  statementFormat: statementFormatFor(file, stage),
-  shown: shownNow(file, stage),
-  digest: digestOf(statementFor(file, stage, language))
-});
+export type Offer = ReturnType<typeof offerFor>;
+
+/** What 1.0.0 would show now. A signature that it left on a phone has only the digest of that. */
+export const statementInFormat1 = (file: UnitFile, stage: Stage, language: Language) =>
+  statement1(file, shownInFormat1(file, stage), language);

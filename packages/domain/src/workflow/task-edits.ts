@@ -1,6 +1,7 @@
 import type { Body, Command } from '../api/commands';
+import { wrongSerialOf } from '../damage';
 import { mergeFields } from '../merge';
-import { TASK_FIELDS, type Stage, type Task, type TaskField } from '../model';
+import { STAGE_RULES, TASK_FIELDS, type Stage, type Task, type TaskField } from '../model';
 import { amountText, assertMoney } from '../money';
 import { assertClear, conflict, lastEditorOf, refuse, type Refusal } from '../refusal';
 import { act, changePayment, closed } from './actions';
@@ -14,19 +15,18 @@ import { assertCurrent } from './workable';
 
 type Fields = Partial<Record<TaskField, string | null>>;
 
-export const fieldsIn = ({
-  notes,
-  shipment,
-  payment
-}: Pick<Body<'editTask'>, 'notes' | 'shipment' | 'payment'>): Fields => ({
+type FieldEdit = Pick<Body<'editTask'>, 'notes' | 'scannedSerial' | 'shipment' | 'payment'>;
+
+export const fieldsIn = ({ notes, scannedSerial, shipment, payment }: FieldEdit): Fields => ({
   ...(notes !== undefined && { notes }),
+  ...(scannedSerial !== undefined && { scannedSerial }),
   ...shipment,
   ...payment
 });
 
 /** The part of a task's edit that writes one field. */
-export function fieldEdit(field: TaskField, text: string): Pick<Body<'editTask'>, 'notes' | 'shipment' | 'payment'> {
-  if (field === 'notes') return { notes: text };
+export function fieldEdit(field: TaskField, text: string): FieldEdit {
+  if (field === 'notes' || field === 'scannedSerial') return { [field]: text };
   return field === 'carrier' || field === 'trackingNo'
     ? { shipment: { [field]: text } }
     : { payment: { [field]: text } };
@@ -42,7 +42,8 @@ function writeShipment(update: UnitUpdate, stage: Stage, { carrier, trackingNo }
   update.log('shipment_changed', { stage, audience: 'stage', detail });
 }
 
-function writePayment(update: UnitUpdate, stage: Stage, { notes, carrier, trackingNo, ...invoice }: Fields): void {
+function writePayment(update: UnitUpdate, stage: Stage, fields: Fields): void {
+  const { notes, scannedSerial, carrier, trackingNo, ...invoice } = fields;
   if (!Object.keys(invoice).length) return;
   assertMoney(update.task(stage).payment ?? {}, invoice);
   changePayment(update, invoice);
@@ -56,7 +57,12 @@ function writePayment(update: UnitUpdate, stage: Stage, { notes, carrier, tracki
 function writeFields(update: UnitUpdate, task: Task, body: Body<'editTask'>): Refusal | null {
   const { stage } = task;
   if ((body.shipment && !task.shipment) || (body.payment && !task.payment)) throw refuse('wrong_stage', { stage });
-  const { merged, clashed } = mergeFields(fieldValuesOf(task), fieldsIn(body), body.was);
+  const { scannedSerial } = body;
+  if (scannedSerial && !STAGE_RULES[stage].scansPlate) throw refuse('wrong_stage', { stage });
+  // A scan of the wrong oven must stop this one, whatever a colleague has scanned meanwhile.
+  const isWrong = wrongSerialOf(task.serial, scannedSerial) !== null;
+  const was = body.was && isWrong ? { ...body.was, scannedSerial: task.scannedSerial } : body.was;
+  const { merged, clashed } = mergeFields(fieldValuesOf(task), fieldsIn(body), was);
   const written = TASK_FIELDS.filter((field) => merged[field] !== undefined);
   if (written.length) {
     takeIfUnassigned(update, stage);
@@ -67,6 +73,10 @@ function writeFields(update: UnitUpdate, task: Task, body: Body<'editTask'>): Re
     update.revise(stage, { notes: merged.notes });
     update.log('notes_changed', { stage, audience: 'stage', detail: merged.notes });
   }
+  if (merged.scannedSerial) {
+    update.revise(stage, { scannedSerial: merged.scannedSerial });
+    update.log('plate_scanned', { stage, audience: 'stage', detail: merged.scannedSerial });
+  }
   writeShipment(update, stage, merged);
   writePayment(update, stage, merged);
 
@@ -76,12 +86,12 @@ function writeFields(update: UnitUpdate, task: Task, body: Body<'editTask'>): Re
 
 /** Applies the answers and fields, then the action. With answers or an action it is all or nothing. */
 export function editTask(update: UnitUpdate, stage: Stage, { body }: Command<'editTask'>): void {
-  const { answers = [], notes, shipment, payment, action } = body;
+  const { answers = [], notes, scannedSerial, shipment, payment, action } = body;
   const task = update.task(stage);
   assertCurrent(update, task, body);
   if (action) assertTaskSeen(update.unit, task, update.stamp.by.id, action.type, body.seen);
 
-  const writes = answers.length > 0 || notes !== undefined || shipment || payment;
+  const writes = answers.length > 0 || notes !== undefined || scannedSerial || shipment || payment;
   const readOnly = closed(task);
   if (readOnly && (writes || !action)) assertClear([readOnly]);
 

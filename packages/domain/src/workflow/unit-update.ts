@@ -17,6 +17,7 @@ import {
 } from '../model';
 import { notFound, type Refusal } from '../refusal';
 import { revisedBy, stampOf, type Context } from './context';
+import { wrongPlate } from './plate';
 import { stallOf } from './stall';
 
 export interface Effects {
@@ -30,7 +31,7 @@ const standingOf = (task: Task, finished: Finish | undefined): Standing => ({
   reach: task.reach,
   status: task.status,
   sealed: task.sealed !== null,
-  failing: task.items.some(isFailing),
+  failing: task.items.some(isFailing) || wrongPlate(task).length > 0,
   ...firstTimerDue(task.items),
   assigneeId: task.assigneeId,
   assigneeName: task.assigneeName,

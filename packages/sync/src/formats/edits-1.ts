@@ -4,7 +4,7 @@ import {
   commentKeyOf,
   digestOf,
   parseTaskId,
-  shownNow,
+  shownInFormat1,
   STATEMENT_FORMATS,
   type Command,
   type UnitFile,
@@ -50,13 +50,13 @@ function withStatementShown(command: Command<'handover'>, file: UnitFile | null)
   const { taskId, language = 'en', digest } = command.body;
   const stage = parseTaskId(taskId)?.stage;
   if (!file || !stage) return command;
-  const now = shownNow(file, stage);
+  const now = shownInFormat1(file, stage);
   const items = now.stages.flatMap((signed) => file.tasks[signed]?.items ?? []);
   const comments = items.flatMap(({ id, comments = [] }) =>
     comments.slice(-1).map(({ text }) => ({ itemId: id, text }))
   );
   const shown = { ...now, comments };
-  const isSigned = digestOf(STATEMENT_FORMATS[1]?.(file, shown, language)) === digest;
+  const isSigned = digestOf(STATEMENT_FORMATS[1]?.build(file, shown, language)) === digest;
   return isSigned ? withBody(command, { statementFormat: 1, shown }) : command;
 }
 

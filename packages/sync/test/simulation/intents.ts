@@ -1,4 +1,5 @@
-import { fieldEdit, signedStatement } from '@ovens/domain';
+import { fieldEdit } from '@ovens/domain';
+import { signedStatement } from '../../../domain/test/signing';
 
 const taskIdOf = ({ unitId, stage }) => `${unitId}~${stage}`;
 const itemIdOf = (deed, key) => key && `${taskIdOf(deed)}~${key}`;

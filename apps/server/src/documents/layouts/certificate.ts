@@ -1,6 +1,8 @@
 import {
   SITE_STAGES,
   refuse,
+  sayOpenItem,
+  statedOpenItems,
   type Attachment,
   type Handover,
   type OpenItem,
@@ -23,8 +25,8 @@ function handoversOf({ work }: Journey): Handover[] {
 
 function openItemsTable({ statement, receivedAt }: Handover, known: OpenItem[], printing: Printing): Block {
   const words = printing.words(CERTIFICATE);
-  const rows = statement.openItems.map((text) => {
-    const closed = known.find((item) => item.text === text && (!item.closed || item.closed.at >= receivedAt))?.closed;
+  const rows = statedOpenItems(statement, known, printing.language).map(({ text, records }) => {
+    const closed = records.find((item) => !item.closed || item.closed.at >= receivedAt)?.closed;
     return {
       cells: [
         [text],
@@ -70,23 +72,17 @@ function signedParts(handover: Handover, openItems: OpenItem[], printing: Printi
   ];
 }
 
-function photoParts(
-  { work }: Journey,
-  stage: Stage,
-  handovers: Handover[],
-  openItems: OpenItem[],
-  printing: Printing
-): Part[] {
+/** Only the photos that the customer was shown. The others stay on the task. */
+function photoParts({ work }: Journey, stage: Stage, openItems: OpenItem[], printing: Printing): Part[] {
   const done = work(stage);
   if (!done?.handover) return [];
   const words = printing.words(CERTIFICATE);
-  const photos = done.attachments.filter(
-    ({ id, purpose }) => purpose !== 'signature' && !handovers.some(({ signatureId }) => signatureId === id)
-  );
-  const remarks = ({ id, later }: Attachment) => [
-    ...openItems.filter((item) => item.attachmentIds.includes(id)).map(({ text }) => words.openItem(text)),
-    later && words.addedLater
-  ];
+  const { photoIds = [] } = done.handover.statement;
+  const photos = done.attachments.filter(({ id }) => photoIds.includes(id));
+  const remarks = ({ id }: Attachment) =>
+    openItems
+      .filter((item) => item.attachmentIds.includes(id))
+      .map((item) => words.openItem(sayOpenItem(item, printing.language)));
   return [
     photos.length > 0 && heading(words.photosOf(printing.term('stage', stage))),
     gallery(photos, printing, { items: done.items, remarks })
@@ -126,6 +122,6 @@ export function certificate(file: UnitFile, printing: Printing): Report {
     ...SITE_STAGES.flatMap((stage) =>
       calibrationParts(work(stage)?.calibration, printing, words.instrumentsOf(printing.term('stage', stage)))
     ),
-    ...SITE_STAGES.flatMap((stage) => photoParts(journey, stage, handovers, file.unit.openItems, printing))
+    ...SITE_STAGES.flatMap((stage) => photoParts(journey, stage, file.unit.openItems, printing))
   ]);
 }

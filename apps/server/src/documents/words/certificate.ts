@@ -24,8 +24,7 @@ const en = {
   paperForm: 'Photo of the signed paper form',
   signed: 'Signed',
   technician: 'Technician',
-  digest: 'SHA-256 digest of the record as it was shown for signing',
-  addedLater: 'Added after signing'
+  digest: 'SHA-256 digest of the record as it was shown for signing'
 };
 
 const es: typeof en = {
@@ -54,8 +53,7 @@ const es: typeof en = {
   paperForm: 'Foto del formulario firmado en papel',
   signed: 'Firmado',
   technician: 'Técnico',
-  digest: 'Huella SHA-256 del registro tal como se mostró para la firma',
-  addedLater: 'Añadida después de la firma'
+  digest: 'Huella SHA-256 del registro tal como se mostró para la firma'
 };
 
 export const CERTIFICATE = { en, es };

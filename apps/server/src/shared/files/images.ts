@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { imageHasInk, invalidField, LIMITS } from '@ovens/domain';
+import { imageHasInk, INK_SIDE, invalidField, LIMITS } from '@ovens/domain';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { HEAVY_WORK } from '../limits/heavy-work';
 import { busy } from '../limits/turns';
@@ -11,7 +11,7 @@ sharp.concurrency(1);
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 /** The longer side, in pixels, of what is kept. */
-const [FULL, THUMBNAIL, INK] = [4096, 320, 400];
+const [FULL, THUMBNAIL] = [4096, 320];
 
 const DECODING_SECONDS = 60;
 /** A PDF that has begun cannot be refused any more, so its pictures wait longer than an upload does. */
@@ -69,7 +69,7 @@ async function remake(bytes: Buffer, name: string): Promise<Picture> {
   const thumbnail = await onWhite(within(sharp(full), THUMBNAIL))
     .jpeg({ quality: 75 })
     .toBuffer();
-  const grey = await onWhite(within(sharp(full), INK))
+  const grey = await onWhite(within(sharp(full), INK_SIDE))
     .greyscale()
     .raw({ depth: 'uchar' })
     .toBuffer({ resolveWithObject: true });

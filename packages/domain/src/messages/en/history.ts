@@ -23,6 +23,8 @@ export const history = {
   dispatch: 'Confirmed dispatch',
   deliver: 'Marked the oven delivered',
   complete: 'Marked the installation complete',
+  unlock: 'Reopened the installation checklist',
+  plate_scanned: 'Scanned the data plate',
   stop: 'Could not proceed with {{stage}}',
   resume: 'Resumed {{stage}}',
   unsigned: 'Left without a signature',

@@ -134,6 +134,7 @@ export const term = {
     rework: 'What was reworked',
     leastSeconds: 'Least duration',
     serial: 'Serial number',
+    scannedSerial: 'Scanned data plate',
     model: 'Model',
     fuel: 'Fuel',
     customer: 'Customer name',

@@ -25,6 +25,8 @@ export const history: typeof english = {
   dispatch: 'Confirmó el despacho',
   deliver: 'Marcó el horno como entregado',
   complete: 'Marcó la instalación como terminada',
+  unlock: 'Reabrió la lista de instalación',
+  plate_scanned: 'Escaneó la placa',
   stop: 'No pudo continuar con {{stage}}',
   resume: 'Reanudó {{stage}}',
   unsigned: 'Se fue sin firma',

@@ -136,6 +136,7 @@ export const term: typeof english = {
     rework: 'Qué se corrigió',
     leastSeconds: 'Duración mínima',
     serial: 'Número de serie',
+    scannedSerial: 'Placa escaneada',
     model: 'Modelo',
     fuel: 'Combustible',
     customer: 'Cliente',

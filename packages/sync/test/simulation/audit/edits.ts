@@ -27,6 +27,8 @@ function isInPlace(deed, file) {
 export class EditCheck {
   /** Deeds whose value was in place when they arrived. They need leave no line in the history. */
   private inPlace = new Set();
+  /** Each unit as it stood whenever one of its checklists was closed, by task and attempt. */
+  private closed = new Map();
 
   constructor(
     private findings,
@@ -36,6 +38,23 @@ export class EditCheck {
   arrived({ deeds, before, after }) {
     for (const deed of deeds)
       if ([before, after].some((files) => isInPlace(deed, files[deed.unitId]))) this.inPlace.add(deed);
+    for (const file of [before, after].flatMap(Object.values)) {
+      for (const task of Object.values(file?.tasks ?? {}).filter(({ sealed }) => sealed)) {
+        const key = `${file.unit.id} ${task.stage} ${task.attempt}`;
+        this.closed.set(key, (this.closed.get(key) ?? new Set()).add(file));
+      }
+    }
+  }
+
+  /** The same work reached the server by another edit, so the phone need not go on showing this one. */
+  private wentAnotherWay(deed) {
+    return [...(this.closed.get(`${deed.unitId} ${deed.stage} ${deed.attempt}`) ?? [])].some((file) => {
+      const { status, handover } = file.tasks[deed.stage];
+      if (deed.kind === 'handover' || deed.signature) return Boolean(handover);
+      if (['pass', 'confirm', 'verify'].includes(deed.action)) return status === 'approved';
+      if (['dispatch', 'complete'].includes(deed.action)) return status !== 'rejected';
+      return Boolean(deed.cell) && isInPlace(deed, file);
+    });
   }
 
   backup() {
@@ -57,6 +76,7 @@ export class EditCheck {
 
   /** Once a phone has caught up, typing that has no place left to be typed in must have become an edit. */
   checkTyping(deed, files) {
+    if (this.wentAnotherWay(deed)) return;
     if (deed.state === 'typed' && isRuledOut({ ...deed, invalid: false }, files[deed.unitId], true))
       this.findings.fault('lost', 'typing was overtaken and is not on show', deed);
   }
@@ -73,6 +93,7 @@ export class EditCheck {
       const times = lines.get(deed) ?? 0;
       if (times > 1) this.findings.fault('doubled', `applied ${times} times`, deed);
       if (times > 0 || this.inPlace.has(deed)) this.findings.count('edits applied');
+      else if (this.wentAnotherWay(deed)) this.findings.count('edits done another way');
       else if (deed.state === 'saved' && !onShow.includes(deed) && !deed.dismissed && !this.isReplaced(deed))
         this.findings.fault('lost', 'neither applied nor on show', deed);
     }
