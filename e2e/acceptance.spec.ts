@@ -140,6 +140,7 @@ it('check 10: sign-off with a signature approves the task and raises the approve
   await technician.type('Customer’s name', 'Chef');
   await technician.draw();
   await technician.tap('Submit sign-off');
+  await technician.tap('Done');
   await technician.seesButton(/^SN-1001 Approved/);
   await becomes(unit, 'commissioning', 'approved');
   await technician.tap('Back');

@@ -61,6 +61,8 @@ function screens(ovens, readingKey, loadId) {
     [task('deliver', 'installation'), 'Cannot proceed', 'Add an open item'],
     [task('complete', 'commissioning')],
     [`/handover/${ovens.complete.taskId('installation')}`],
+    [`/visit/${ovens.deliver.id}`],
+    [`/visit/${ovens.deliver.id}/installation?ovens=${ovens.deliver.id},${ovens.dispatch.id}`],
     [task('signOff', 'commissioning')]
   ];
 }

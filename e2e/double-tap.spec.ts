@@ -78,6 +78,8 @@ it.each([120, 300])("takes each step once, when every tap is a glove's two, %i m
   await oven.fill('installation');
   await admin.sees('100%');
   await take('complete', 'Mark complete', /^Yes, /);
+  await take('unlock', 'Reopen', 'Reopen the checklist', () => admin.type('Reason', 'Wrong answer'));
+  await take('complete', 'Mark complete', /^Yes, /);
   await oven.fill('commissioning');
 
   for (const [stage, button, submit] of [
@@ -91,6 +93,7 @@ it.each([120, 300])("takes each step once, when every tap is a glove's two, %i m
     await admin.type('Customer’s name', 'Chef');
     await admin.draw();
     await take('signed', submit);
+    await twice('Done');
     await atQueue(stage);
   }
   expect(ACTIONS.filter((action) => !taken.includes(action))).toEqual(['unsigned']);

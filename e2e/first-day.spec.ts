@@ -94,6 +94,7 @@ it('takes one oven from the printed set-up link to sign-off, by tapping alone', 
     await technician.type('Customer’s name', 'Chef');
     await technician.draw();
     await technician.tap(submit);
+    await technician.tap('Done');
     await technician.seesButton(/^SN-1 Approved/);
   };
   await technician.fill(checklist('installation'));

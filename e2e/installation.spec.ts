@@ -30,11 +30,11 @@ async function dayInTheBasement() {
     await technician.tap('Go to commissioning');
   }
   await technician.confirm('Sign-off');
-  await technician.sees('One signature closes both the installation and the commissioning.');
-  await technician.sees(/^1\. .*Protective film/);
+  await technician.sees(/^1\. Protective film.*: No$/);
   await technician.type('Customer’s name', '王 Иванова');
   await technician.draw();
   await technician.tap('Submit sign-off');
+  await technician.tap('Done');
   await technician.seesButton(/^SN-1 Waiting to sync Approved/);
   return { oven, technician };
 }
@@ -152,19 +152,19 @@ describe('the signature', () => {
     await until(async () => (await oven.task('installation')).status === 'approved');
   });
 
-  it('can be a photo of a signed paper form, but not of a blank one', async () => {
-    const { oven, technician } = await handover();
-    const submit = async (buffer) => {
-      await technician.choose('Signed on paper');
-      await technician.pickFiles('Library', { name: 'form.png', mimeType: 'image/png', buffer });
-      await technician.seesButton('Photo 1 of 1');
-      await technician.tap('Submit handover');
-    };
-    await submit(await photo('#ffffff', 600, 400));
+  it('can be a photo of a signed paper form, and a blank one is refused at once with no signal', async () => {
+    const { oven, technician, refused } = await handover();
+    const pick = (buffer) => technician.pickFiles('Library', { name: 'form.png', mimeType: 'image/png', buffer });
+    await technician.goOffline();
+    await technician.choose('Signed on paper');
+    await pick(await photo('#ffffff', 600, 400));
     await technician.sees(/^The signature is empty/);
-    await technician.confirm('Handover');
-    await technician.type('Customer’s name', 'Chef');
-    await submit(await signature());
+    await refused();
+    await pick(await signature());
+    await technician.seesButton('Photo 1 of 1');
+    await technician.tap('Submit handover');
+    await technician.sees('Thank you, Chef');
+    await technician.goOnline();
     await until(async () => (await oven.task('installation')).status === 'approved');
     expect((await oven.task('installation')).handover.onPaper).toBe(true);
   });
@@ -174,7 +174,8 @@ describe('the signature', () => {
     await technician.tap('No signature today');
     await technician.choose('Nobody to sign');
     await technician.tap('Record it');
-    await technician.seesButton(/^SN-1 Awaiting handover/);
+    await technician.tap(/^SN-1 Awaiting handover/);
+    await technician.sees('No signature today');
     await technician.synced();
     expect((await oven.task('installation')).unsigned).toMatchObject([{ category: 'nobody_to_sign' }]);
   });
@@ -190,7 +191,7 @@ it('keeps the button of a certificate that a send-back superseded', async () => 
   expect((await readPdf(await technician.download('Handover certificate (PDF)'))).text).toContain('Superseded');
 });
 
-it('stops a job with a reason, resumes it with its answers, and holds the oven for damage found on uncrating', async () => {
+it('stops and resumes a job, blocks it on a scan of the wrong plate, and holds the oven for damage on uncrating', async () => {
   const oven = await factory.server.oven({ serial: 'SN-1' }, 'deliver');
   const technician = await factory.phoneOf('technician');
   await technician.openTask('Installation', 'SN-1');
@@ -202,6 +203,19 @@ it('stops a job with a reason, resumes it with its answers, and holds the oven f
   await technician.tap('Resume');
   await technician.sees('1 of 12 required');
   await technician.sees('Visit 1');
+
+  const scan = async (serial) => {
+    await technician.tap('Scan the data plate');
+    await technician.type('Serial number', serial);
+    await technician.page.keyboard.press('Enter');
+  };
+  await scan('SN-77');
+  await technician.sees('Wrong oven: the label says SN-77, not SN-1');
+  await technician.page.reload();
+  await technician.tap('Mark complete');
+  await technician.tap(/^Wrong oven/);
+  await scan('SN-1');
+  await technician.seesNo(/^Wrong oven/);
 
   await technician.tap('Damage found on uncrating');
   await technician.type('Reason', 'Cracked stone');

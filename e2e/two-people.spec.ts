@@ -299,6 +299,7 @@ describe('a late phone', () => {
     await ana.type('Customer’s name', 'Chef');
     await ana.draw();
     await ana.tap('Submit handover');
+    await ana.tap('Done');
     await ana.seesButton(/^SN-1 Waiting to sync Approved/);
     await ana.goOnline();
     await ana.sees('On hold: Recall');

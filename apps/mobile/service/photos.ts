@@ -36,3 +36,11 @@ export async function keepPhoto(folder: string, image: PickedImage): Promise<Kep
   }
   return { id, path: pathOf(folder, id), name };
 }
+
+/** A picture belongs to one oven's record, so one that is about several ovens is kept once for each. */
+export async function copiesOf(folder: string, photo: KeptPhoto, count: number): Promise<KeptPhoto[]> {
+  const uri = await photoFiles.uriOf(photo.path);
+  if (!uri) throw refuse('file_missing', { name: photo.name });
+  const copy = async () => ({ ...photo, ...(await keepImage(folder, uri, photo.name)).photo });
+  return Promise.all(Array.from({ length: count }, copy));
+}

@@ -33,6 +33,8 @@ it.each([
   ['technician', '/jobs', 'Incoming'],
   ['technician', '/task/u1~installation', 'Oven is level both ways'],
   ['technician', '/handover/u1~installation', 'Sign here'],
+  ['technician', '/visit/u1', 'Which ovens are you working on?'],
+  ['technician', '/visit/u1/installation?ovens=u1', 'Answer these once'],
   ['technician', '/sync', 'Everything is synced']
 ])('draws for %s at %s', async (role, path, words) => {
   await dispatch(world);

@@ -1,8 +1,10 @@
 import type { Obstacle, Statement } from '@ovens/domain';
-import { Callout } from '@/components/common';
+import { Callout, dotted } from '@/components/common';
 import { useWords } from '@/hooks/useWords';
 
 interface VoidNoticeProps {
+  /** The oven's serial, where the signature is for several. */
+  about: string | false;
   reasons: readonly Obstacle[];
   signed?: Statement;
   now: Statement;
@@ -14,7 +16,7 @@ const itemsOf = ({ checklists }: Statement) =>
   );
 
 /** Says that a signature no longer stands, and what has changed since the customer gave it. */
-export function VoidNotice({ reasons, signed, now }: VoidNoticeProps) {
+export function VoidNotice({ about, reasons, signed, now }: VoidNoticeProps) {
   const { t, term, answer, reason } = useWords();
   const [first, ...others] = reasons;
   if (!first) return null;
@@ -31,5 +33,5 @@ export function VoidNotice({ reasons, signed, now }: VoidNoticeProps) {
       compare(item.label, say(before), say(after));
     }
   }
-  return <Callout tone="bad" title={reason(first)} body={lines.join('\n')} />;
+  return <Callout tone="bad" title={dotted(about, reason(first))} body={lines.join('\n')} />;
 }

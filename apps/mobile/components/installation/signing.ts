@@ -1,36 +1,82 @@
-import { signedStatement, statementFor, type Language, type Stage, type Statement, type UnitFile } from '@ovens/domain';
+import {
+  offerFor,
+  statementInFormat1,
+  voidReasons,
+  type AtSigning,
+  type Language,
+  type Obstacle,
+  type Offer,
+  type Statement,
+  type Task,
+  type UnitFile
+} from '@ovens/domain';
 import type { Strokes } from '@/components/photos';
 import type { KeptPhoto } from '@/service/photos';
 
-type Signed = ReturnType<typeof signedStatement>;
+/** One oven's task that is to be signed for. */
+export interface Oven {
+  file: UnitFile;
+  task: Task;
+}
 
-/** A signature, with the statement that was on screen when it was begun. Release 1.0.0 kept only that one's digest. */
-export interface Mark extends Partial<Signed> {
-  digest: string;
-  statement?: Statement;
+/** What a mark was put under, for one oven. */
+export interface Covered {
+  statement: Statement;
+  signed: Partial<Offer['signed']>;
+}
+
+export interface Mark {
   strokes: Strokes;
   paper: KeptPhoto | null;
+  /** The statement of each oven that was on screen when the mark was begun, by `keyOf`. */
+  covers?: Record<string, Covered>;
+  /** Release 1.0.0 kept only the digest of its one statement. */
+  digest?: string;
 }
 
 /** A handover while it is being filled in. Nothing of it leaves the phone until it is submitted. */
 export interface Signing {
   customerName: string;
   customerRole: string;
+  customerEmail?: string;
   how: 'screen' | 'paper';
   mark: Mark | null;
 }
 
-export const blankMark = (file: UnitFile, stage: Stage, language: Language): Mark => ({
-  ...signedStatement(file, stage, language),
-  statement: statementFor(file, stage, language),
-  strokes: [],
-  paper: null
-});
+export const keyOf = ({ id, attempt }: Task) => `${id}/${attempt}`;
 
-/** The part of a handover's body that says what this mark was put under. */
-export const signedBy = ({ digest, statementFormat, shown, language }: Mark, reading: Language) => ({
-  digest,
-  statementFormat,
-  shown,
-  language: language ?? reading
+function coveredBy({ covers, digest }: Mark, { file, task }: Oven, language: Language): Covered | undefined {
+  if (!digest) return covers?.[keyOf(task)];
+  return { statement: statementInFormat1(file, task.stage, language), signed: { digest, language } };
+}
+
+/** An oven with what the customer is shown of it, and with any reason why their mark does not stand for that. */
+export interface ShownOven extends Oven, Covered {
+  whyVoid: Obstacle[];
+  /** The statement that a void mark was put under. */
+  voided?: Statement;
+}
+
+/** A mark that is void for one oven is void for all, so that the customer signs once more and not oven by oven. */
+export function showOvens(ovens: readonly Oven[], mark: Mark | null, language: Language, at: AtSigning): ShownOven[] {
+  const judged = ovens.map((oven) => {
+    const covered = mark ? coveredBy(mark, oven, language) : undefined;
+    const uncovered: Obstacle[] = mark ? [{ code: 'record_changed' }] : [];
+    return {
+      oven,
+      covered,
+      whyVoid: covered ? voidReasons(oven.file, oven.task.stage, covered.signed, at) : uncovered
+    };
+  });
+  const stands = judged.every(({ whyVoid }) => !whyVoid.length);
+  return judged.map(({ oven, covered, whyVoid }) => {
+    if (covered && stands) return { ...oven, ...covered, whyVoid };
+    return { ...oven, ...offerFor(oven.file, oven.task.stage, language, at), whyVoid, voided: covered?.statement };
+  });
+}
+
+export const blankMark = (ovens: readonly ShownOven[]): Mark => ({
+  strokes: [],
+  paper: null,
+  covers: Object.fromEntries(ovens.map(({ task, statement, signed }) => [keyOf(task), { statement, signed }]))
 });

@@ -120,15 +120,15 @@ export function TaskActions(props: TaskProps) {
       router.push(step === 'inspect' ? `/inspection/${unitId}` : `/task/${taskIdOf(unitId, 'commissioning')}`);
     });
 
-  const confirm = async (review: Review, shown: Values) => {
+  const confirm = async (review: Review) => {
     const { step, task } = review;
     if (isAction(step)) await guard(t(`actions.${step}`), () => act(review, { type: step }));
-    else router.push(`/handover/${task.id}?seen=${digestOfValues(shown)}`);
+    else router.push(`/handover/${task.id}?seen=${digestOfValues(valuesOf(review, profile.id))}`);
     verdict.close();
   };
-  const reviewAgain = ({ step }: Review, shown: Values) => {
+  const reviewAgain = (review: Review) => {
     verdict.close();
-    return begin(step, shown);
+    return begin(review.step, valuesOf(review, profile.id));
   };
 
   const [asked, reviewed] = [why.shown, verdict.shown];
@@ -150,9 +150,9 @@ export function TaskActions(props: TaskProps) {
       {asked && <ReasonSheet {...props} type={asked.step} onAct={(action) => act(asked, action)} onClose={why.close} />}
       {reviewed && (
         <VerdictSheet
-          review={reviewed}
-          onConfirm={(shown) => confirm(reviewed, shown)}
-          onReviewAgain={(shown) => reviewAgain(reviewed, shown)}
+          reviews={[reviewed]}
+          onConfirm={() => confirm(reviewed)}
+          onReviewAgain={() => reviewAgain(reviewed)}
           onClose={verdict.close}
         />
       )}

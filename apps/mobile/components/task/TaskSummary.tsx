@@ -25,6 +25,7 @@ export function TaskSummary({ unit, stage, children }: PartProps & { children: R
   const isTest = records === 'test';
   const hasStarterLimits = (isTest || STAGE_RULES[stage].atSite === true) && template?.starter === true;
   const state = stateOf(unit, stage);
+  const { stallReason } = unit.stages[stage] ?? {};
   const closer = () => {
     if (handover) return dotted(t('closedBy.signedOff', { name: handover.by.name }), time(handover.signedAt));
     if (!sealed || status === 'rejected') return null;
@@ -58,6 +59,9 @@ export function TaskSummary({ unit, stage, children }: PartProps & { children: R
         </Muted>
         {children}
         {status === 'rejected' && <Callout tone="bad" title={term('state', state)} body={reason} />}
+        {state === 'awaiting_handover' && stallReason && (
+          <Callout tone="warn" icon="pen-off" title={t('actions.unsigned')} body={stallReason} />
+        )}
         {rework && status === 'in_progress' && (
           <Callout
             tone={task.sentBack ? 'warn' : 'info'}

@@ -12,7 +12,7 @@ import {
   type UnitFile,
   type Values
 } from '@ovens/domain';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 import { Button, Callout, Card, dotted, Fact, Mono, Muted, Sheet } from '@/components/common';
 import { useEditWords } from '@/components/sync';
@@ -68,45 +68,65 @@ function Summary({ file: { unit }, task }: Review) {
   );
 }
 
+function Reviewed({ review }: { review: Review }) {
+  const { t } = useWords();
+  const { id: userId } = useProfile();
+  const { step, file, task, earlier } = review;
+  const shown = valuesOf(review, userId);
+  const tasks = isAction(step) ? [task] : tasksSignedWith(file, task.stage);
+  const untimed = task.items.filter(isUntimed).map(({ label }) => label);
+  const changedKeys = earlier ? Object.keys(shown).filter((key) => shown[key] !== (earlier[key] ?? null)) : [];
+  return (
+    <>
+      <Summary {...review} />
+      {untimed.length > 0 && <Callout tone="warn" title={t('timer.untimed')} body={untimed.join('\n')} />}
+      <ColleagueEntries entries={tasks.flatMap((each) => colleagueEntries(each, userId))} changedKeys={changedKeys} />
+    </>
+  );
+}
+
 interface VerdictSheetProps {
-  review: Review;
+  /** One for each oven, all of the same step. Their `valuesOf` are all that the verdict may cover. */
+  reviews: readonly Review[];
   /** The customer has signed already, so confirming submits the signature. */
   signed?: boolean;
-  /** @param shown the values that this sheet drew, which are all that the verdict may cover. */
-  onConfirm(shown: Values): Promise<unknown>;
-  /** The task has changed, and the person asks to see it again. */
-  onReviewAgain(shown: Values): Promise<unknown>;
+  /** What stands under the tasks, such as the ovens that are left out. */
+  children?: ReactNode;
+  onConfirm(): Promise<unknown>;
+  /** A task has changed, and the person asks to see it again. */
+  onReviewAgain(): Promise<unknown>;
   onClose(): void;
 }
 
-/** Puts a task before the person who is about to close it, with all that colleagues have put on it. */
-export function VerdictSheet({ review, signed, onConfirm, onReviewAgain, onClose }: VerdictSheetProps) {
+/** Puts tasks before the person who is about to close them, with all that colleagues have put on them. */
+export function VerdictSheet({ reviews, signed, children, onConfirm, onReviewAgain, onClose }: VerdictSheetProps) {
   const { t } = useWords();
   const { id: userId, name } = useProfile();
   const offline = useQueue(isOffline);
   const [confirming, setConfirming] = useState(false);
-  const { step, file, task, earlier } = review;
-  const shown = valuesOf(review, userId);
-  const standing = useRecords((view) => {
-    const now = view.file(task.unitId);
-    const current = now?.tasks[task.stage];
-    return now && current && digestOfValues(valuesOf({ step, file: now, task: current }, userId));
-  });
+  const digestOf = (review: Review) => digestOfValues(valuesOf(review, userId));
+  const stand = useRecords((view) =>
+    reviews.every((review) => {
+      const file = view.file(review.task.unitId);
+      const task = file?.tasks[review.task.stage];
+      return file && task && digestOf({ ...review, file, task }) === digestOf(review);
+    })
+  );
   // The verdict itself changes the task, while the sheet waits for the server's answer.
-  const changed = !confirming && standing !== digestOfValues(shown);
-  const tasks = isAction(step) ? [task] : tasksSignedWith(file, task.stage);
-  const untimed = task.items.filter(isUntimed).map(({ label }) => label);
-  const changedKeys = earlier ? Object.keys(shown).filter((key) => shown[key] !== (earlier[key] ?? null)) : [];
+  const changed = !confirming && !stand;
+  const step = reviews[0]?.step;
+  if (!step) return null;
 
   const confirm = async () => {
     setConfirming(true);
-    await onConfirm(shown).finally(() => setConfirming(false));
+    await onConfirm().finally(() => setConfirming(false));
   };
   return (
     <Sheet title={t(`actions.${step}`)} onClose={onClose}>
-      <Summary {...review} />
-      {untimed.length > 0 && <Callout tone="warn" title={t('timer.untimed')} body={untimed.join('\n')} />}
-      <ColleagueEntries entries={tasks.flatMap((each) => colleagueEntries(each, userId))} changedKeys={changedKeys} />
+      {reviews.map((review) => (
+        <Reviewed key={review.task.id} review={review} />
+      ))}
+      {children}
       <Text variant="bodyLarge">{t(signed ? 'verdict.signed' : `outcomes.${step}`)}</Text>
       {step === 'dispatch' && offline && (
         <Callout tone="bad" title={t('sync.notCleared')} body={t('verdict.noSignal')} />
@@ -114,7 +134,7 @@ export function VerdictSheet({ review, signed, onConfirm, onReviewAgain, onClose
       {changed && <Callout tone="bad" icon="account-multiple" title={t('verdict.changed')} />}
       {/* Each button has a key of its own, so that a press which began on one cannot end on the other. */}
       {changed ? (
-        <Button key="again" mode="filled" label={t('verdict.again')} onPress={() => onReviewAgain(shown)} />
+        <Button key="again" mode="filled" label={t('verdict.again')} onPress={onReviewAgain} />
       ) : (
         <Button
           key="yes"

@@ -48,6 +48,7 @@ export const STEP_VIEWS: { [S in Step]: StepView<S> } = {
   deliver: { asks: 'review', tone: 'info' },
   inspect: { asks: 'screen', tone: 'info' },
   complete: { asks: 'review', tone: 'info', stays: true },
+  unlock: { asks: 'reason', tone: 'info', stays: true, undoes: true },
   stop: { asks: 'reason', tone: 'bad' },
   resume: { asks: 'nothing', tone: 'info', stays: true },
   unsigned: { asks: 'reason', tone: 'bad' },

@@ -10,6 +10,7 @@ import { register } from './register';
 import { sync } from './sync';
 import { task } from './task';
 import { units } from './units';
+import { visit } from './visit';
 
 export const en = {
   ...admin,
@@ -23,5 +24,6 @@ export const en = {
   ...register,
   ...sync,
   ...task,
-  ...units
+  ...units,
+  ...visit
 };

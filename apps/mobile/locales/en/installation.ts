@@ -13,7 +13,17 @@ export const installation = {
   job: {
     openMaps: 'Open in maps',
     call: 'Call the site',
-    short: { openMaps: 'Maps', call: 'Call', scanPlate: 'Scan', damageFound: 'Damage', take: 'Take' },
+    short: {
+      openMaps: 'Maps',
+      call: 'Call',
+      scanPlate: 'Scan',
+      damageFound: 'Damage',
+      take: 'Take',
+      visit: 'Visit',
+      installation: 'Installation'
+    },
+    visit: 'Visit all the ovens at this site',
+    installation: 'Installation of this oven',
     take: 'Take this job',
     scanPlate: 'Scan the data plate',
     damageFound: 'Damage found on uncrating',
@@ -30,7 +40,6 @@ export const installation = {
   },
   handover: {
     turn: 'Turn the screen to the customer',
-    both: 'One signature closes both the installation and the commissioning.',
     checked: '{{stage}}: what was checked',
     agreement: 'What you agree to',
     trained: 'People trained',
@@ -39,7 +48,6 @@ export const installation = {
     paper: 'Signed on paper',
     submit: 'Submit handover',
     submitSignOff: 'Submit sign-off',
-    saved: '{{serial}}: signed',
     signedBy: 'Signed by',
     changed: 'now {{theirs}} (the customer saw {{mine}})',
     superseded: 'Superseded: the oven was sent back to test'

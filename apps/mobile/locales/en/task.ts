@@ -32,6 +32,7 @@ export const task = {
     deliver: 'Mark delivered',
     inspect: 'File inspection',
     complete: 'Mark complete',
+    unlock: 'Reopen',
     stop: 'Cannot proceed',
     resume: 'Resume',
     unsigned: 'No signature today',
@@ -44,6 +45,8 @@ export const task = {
     retest: 'The checklist starts blank, with the last readings alongside.',
     reject: 'The oven cannot be dispatched until the payment is verified.',
     reopen: 'The payment goes back to pending.',
+    unlock:
+      'The answers can be changed again, and your reason goes on the record. Nothing can be signed until it is marked complete again.',
     stop: 'Admins are told as soon as this phone has a signal. Your answers are kept for the next visit.',
     unsigned: 'This is recorded, and the job stays open.'
   },
@@ -52,6 +55,7 @@ export const task = {
     retest: 'Start retest',
     reject: 'Reject payment',
     reopen: 'Reopen payment',
+    unlock: 'Reopen the checklist',
     stop: 'Stop the job',
     unsigned: 'Record it'
   },

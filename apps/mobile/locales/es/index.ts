@@ -10,6 +10,7 @@ import { register } from './register';
 import { sync } from './sync';
 import { task } from './task';
 import { units } from './units';
+import { visit } from './visit';
 
 /** Model-translated from the English. */
 export const es = {
@@ -24,5 +25,6 @@ export const es = {
   ...register,
   ...sync,
   ...task,
-  ...units
+  ...units,
+  ...visit
 };

@@ -15,7 +15,17 @@ export const installation: typeof english = {
   job: {
     openMaps: 'Abrir en mapas',
     call: 'Llamar al sitio',
-    short: { openMaps: 'Mapas', call: 'Llamar', scanPlate: 'Escanear', damageFound: 'Daños', take: 'Tomar' },
+    short: {
+      openMaps: 'Mapas',
+      call: 'Llamar',
+      scanPlate: 'Escanear',
+      damageFound: 'Daños',
+      take: 'Tomar',
+      visit: 'Visita',
+      installation: 'Instalación'
+    },
+    visit: 'Visita de todos los hornos del sitio',
+    installation: 'Instalación de este horno',
     take: 'Tomar este trabajo',
     scanPlate: 'Escanear la placa',
     damageFound: 'Daños al desembalar',
@@ -32,7 +42,6 @@ export const installation: typeof english = {
   },
   handover: {
     turn: 'Muestre la pantalla al cliente',
-    both: 'Una sola firma cierra la instalación y la puesta en marcha.',
     checked: '{{stage}}: lo comprobado',
     agreement: 'Lo que usted acepta',
     trained: 'Personas formadas',
@@ -41,7 +50,6 @@ export const installation: typeof english = {
     paper: 'Firmado en papel',
     submit: 'Enviar la entrega',
     submitSignOff: 'Enviar la firma final',
-    saved: '{{serial}}: firmado',
     signedBy: 'Firmado por',
     changed: 'ahora {{theirs}} (el cliente vio {{mine}})',
     superseded: 'Sin validez: el horno volvió a pruebas'

@@ -34,6 +34,7 @@ export const task: typeof english = {
     deliver: 'Marcar entregado',
     inspect: 'Inspeccionar',
     complete: 'Marcar terminada',
+    unlock: 'Reabrir',
     stop: 'No puedo seguir',
     resume: 'Reanudar',
     unsigned: 'Hoy no hay firma',
@@ -46,6 +47,8 @@ export const task: typeof english = {
     retest: 'La lista empieza en blanco, con las últimas lecturas al lado.',
     reject: 'El horno no se puede despachar hasta verificar el pago.',
     reopen: 'El pago vuelve a quedar pendiente.',
+    unlock:
+      'Las respuestas se pueden volver a cambiar y su motivo queda registrado. No se puede firmar hasta marcarla terminada de nuevo.',
     stop: 'Se avisa a los administradores en cuanto este teléfono tenga señal. Sus respuestas se guardan para la próxima visita.',
     unsigned: 'Queda registrado y el trabajo sigue abierto.'
   },
@@ -54,6 +57,7 @@ export const task: typeof english = {
     retest: 'Empezar la prueba',
     reject: 'Rechazar el pago',
     reopen: 'Reabrir el pago',
+    unlock: 'Reabrir la lista',
     stop: 'Detener el trabajo',
     unsigned: 'Registrarlo'
   },

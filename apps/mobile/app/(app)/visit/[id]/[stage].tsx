@@ -1,0 +1,1 @@
+export { VisitChecksScreen as default } from '@/components/visit/VisitChecksScreen';

@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button, dotted, Entry, Icon, Stack } from '@/components/common';
+import { Footer, Screen } from '@/components/navigation';
+import { Setbacks, WaitingTag } from '@/components/sync';
+import { SPACE, useAppTheme } from '@/constants/theme';
+import { useWords } from '@/hooks/useWords';
+import type { Oven } from './signing';
+
+/** The phone is still in the customer's hands, so this shows their own ovens and nobody else's. */
+export function ThankYou({ ovens, onDone }: { ovens: readonly Oven[]; onDone(): void }) {
+  const { t } = useWords();
+  const { tones } = useAppTheme();
+  const signed = ovens.filter(({ task }) => task.handover);
+  const name = signed[0]?.task.handover?.customerName;
+  return (
+    <Screen
+      narrow
+      title={t('actions.handover')}
+      footer={
+        <Footer>
+          <Button grow mode="filled" label={t('common.done')} onPress={onDone} />
+        </Footer>
+      }
+    >
+      {name && (
+        <Stack gap="s" style={styles.thanks}>
+          <Icon name="check-circle" size={72} color={tones.good.strong} />
+          <Text role="heading" aria-level={2} variant="headlineMedium" style={[styles.centred, styles.strong]}>
+            {t('signing.thanks', { name })}
+          </Text>
+          <Text variant="bodyLarge" style={styles.centred}>
+            {t('signing.handBack')}
+          </Text>
+        </Stack>
+      )}
+      <Stack gap="s">
+        {ovens.map(({ file: { unit }, task }) => (
+          <Entry
+            key={task.id}
+            icon={task.handover ? 'check' : 'pen-off'}
+            title={dotted(unit.model, unit.serial)}
+            detail={t(task.handover ? 'signing.signedFor' : 'signing.notSignedFor')}
+            trailing={<WaitingTag lane={unit.id} />}
+          />
+        ))}
+      </Stack>
+      {ovens.map(({ task }) => (
+        <Setbacks key={task.id} lane={task.unitId} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  thanks: { alignItems: 'center', paddingVertical: SPACE.xl },
+  centred: { textAlign: 'center' },
+  strong: { fontWeight: '700' }
+});

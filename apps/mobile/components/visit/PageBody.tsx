@@ -1,0 +1,104 @@
+import { acceptsAnswers, taskIdOf, type Action, type Stage } from '@ovens/domain';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Checklist, RecordedItems, type DraftSink } from '@/components/checklist';
+import { Button, Callout, Card, Row, Tools, useSheet } from '@/components/common';
+import { JobRecords, PlateVerdict, TestBake, UncratingTools } from '@/components/installation';
+import type { Oven } from '@/components/installation/signing';
+import { Setbacks } from '@/components/sync';
+import { actionIntent, useTaskSink } from '@/components/task/edits';
+import { ReasonSheet } from '@/components/task/ReasonSheet';
+import { TaskNotes } from '@/components/task/TaskChecklist';
+import { TaskSummary } from '@/components/task/TaskSummary';
+import { DamageCases, Holds } from '@/components/unit';
+import { SPACE } from '@/constants/theme';
+import { useEngine } from '@/hooks/useRecords';
+import { useWords } from '@/hooks/useWords';
+import type { Page } from './pages';
+
+/** Stops those of these ovens that are still being worked on. The others in the visit go on. */
+function CannotProceed({ ovens, label }: { ovens: readonly Oven[]; label: string }) {
+  const engine = useEngine();
+  const sheet = useSheet();
+  const tasks = ovens.map(({ task }) => task).filter(acceptsAnswers);
+  const [first] = tasks;
+  if (!first) return null;
+  const stop = (action: Action) => Promise.all(tasks.map((task) => engine.submit(actionIntent(task, action))));
+  return (
+    <>
+      <Button grow tone="bad" label={label} onPress={() => sheet.show(true)} />
+      {sheet.shown && (
+        <ReasonSheet unitId={first.unitId} stage={first.stage} type="stop" onAct={stop} onClose={sheet.close} />
+      )}
+    </>
+  );
+}
+
+interface BodyProps {
+  page: Page;
+  dense: boolean;
+}
+
+export function SiteBody({ page, ovens, sink, dense }: BodyProps & { ovens: readonly Oven[]; sink: DraftSink }) {
+  const { t } = useWords();
+  const serials = ovens.flatMap(({ task }) => (acceptsAnswers(task) ? task.serial : [])).join(', ');
+  return (
+    <>
+      <Callout
+        tone="info"
+        icon="storefront-outline"
+        title={t('visit.once')}
+        body={t('visit.recordedOn', { serials })}
+      />
+      <Checklist items={page.items} photos={page.photos} sink={sink} dense={dense} />
+      {ovens.map(({ task }) => (
+        <Setbacks key={task.id} lane={task.unitId} />
+      ))}
+      <Row>
+        <CannotProceed ovens={ovens} label={t('visit.stopAll')} />
+      </Row>
+    </>
+  );
+}
+
+export function OvenBody({ page, oven, stage, dense }: BodyProps & { oven: Oven; stage: Stage }) {
+  const { t } = useWords();
+  const { unit } = oven.file;
+  const sink = useTaskSink({ unitId: unit.id, stage });
+  const isOpen = acceptsAnswers(oven.task);
+  return (
+    <>
+      <TaskSummary unit={unit} stage={stage}>
+        <Setbacks lane={unit.id} taskId={oven.task.id} />
+        <Holds unit={{ ...unit, holds: unit.holds.filter(({ quiet }) => !quiet) }} />
+      </TaskSummary>
+      {isOpen && stage === 'installation' && (
+        <Card style={styles.tools}>
+          <Tools>
+            <UncratingTools unit={unit} stage={stage} />
+          </Tools>
+        </Card>
+      )}
+      <PlateVerdict unit={unit} stage={stage} />
+      <DamageCases unit={unit} />
+      {isOpen ? (
+        <Checklist key={oven.task.attempt} items={page.items} photos={page.photos} sink={sink} dense={dense} />
+      ) : (
+        <RecordedItems items={page.items} photos={page.photos} />
+      )}
+      <TaskNotes unitId={unit.id} stage={stage} />
+      <JobRecords unit={unit} stage={stage} />
+      {stage === 'commissioning' && <TestBake unit={unit} stage={stage} />}
+      <Row wrap>
+        <CannotProceed ovens={[oven]} label={t('visit.stopOne', { serial: unit.serial })} />
+        <Button
+          grow
+          label={t('visit.openTask', { serial: unit.serial })}
+          onPress={() => router.push(`/task/${taskIdOf(unit.id, stage)}`)}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { padding: SPACE.xs } });

@@ -1,0 +1,43 @@
+export const visit = {
+  visit: {
+    title: 'Site visit',
+    which: 'Which ovens are you working on?',
+    whichHint: 'What you answer for the site is recorded on each ticked oven. Untick one that is not in front of you.',
+    cautions: { held: 'On hold', colleague: 'With {{name}}', not_delivered: 'Not delivered' },
+    failing: 'A check fails',
+    openTask: 'Open {{serial}} alone',
+    install: 'Go to installation',
+    ovens_one: '{{count}} oven',
+    ovens_other: '{{count}} ovens',
+    allDone: 'Every oven here is signed off.',
+    noneHere: 'No oven of this visit is at this stage. Go back to see where each one stands.',
+    site: 'The site',
+    stuck: 'Blocked',
+    once: 'Answer these once',
+    recordedOn: 'They are recorded on {{serials}}.',
+    soFar: 'So far: {{answers}}',
+    onlyFor: 'Only for {{serials}}.',
+    apart: '{{answers}}. That stays, and is changed on that oven’s own page.',
+    next: 'Go on to',
+    stopAll: 'Cannot proceed with any',
+    stopOne: 'Cannot proceed with {{serial}}',
+    leftOut: 'Not ready, and left out',
+    more_one: 'and {{count}} more',
+    more_other: 'and {{count}} more'
+  },
+  signing: {
+    seeChecks_one: 'See its check',
+    seeChecks_other: 'See all {{count}} checks',
+    leftOpen: 'Left open',
+    nothingOpen: 'Nothing is left open',
+    warranty: 'Warranty',
+    until: 'Until {{day}}',
+    service: 'For service, call {{phone}}',
+    without: '{{serial}} is not part of this',
+    emailHint: 'Optional. The certificate is mailed to this address.',
+    thanks: 'Thank you, {{name}}',
+    handBack: 'Please hand this back to your technician.',
+    signedFor: 'Signed for',
+    notSignedFor: 'Not signed for'
+  }
+};
