@@ -2,7 +2,7 @@ import { currentStageOf, stateOf } from '@ovens/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, dotted, Empty, Heading, RemoteState, Stack, Tag } from '@/components/common';
+import { dotted, Empty, Heading, IconButton, RemoteState, Stack, Tag } from '@/components/common';
 import { ListScreen, RecordRow } from '@/components/navigation';
 import { SPACE, WIDTH } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
@@ -78,14 +78,17 @@ export function RecallScreen() {
         <RemoteState query={query} />
       </Stack>
       {search && ovens.length > 0 && (
-        <Stack gap="xs" style={styles.form}>
-          <Heading>{t('recall.found', { count: ovens.length, subject })}</Heading>
-          <Button
-            icon="file-export-outline"
-            label={t('recall.export')}
-            onPress={() => documentService.recall(search)}
-          />
-        </Stack>
+        <Heading
+          aside={
+            <IconButton
+              icon="tray-arrow-down"
+              label={t('recall.export')}
+              onPress={() => documentService.recall(search)}
+            />
+          }
+        >
+          {t('recall.found', { count: ovens.length, subject })}
+        </Heading>
       )}
     </ListScreen>
   );

@@ -49,6 +49,7 @@ function Revisions({ variant, inForce }: { variant: Variant; inForce: number | u
   );
   return (
     <ListScreen
+      narrow
       title={t('revisions.title')}
       subtitle={dotted(term('stage', variant.stage), nameOf(variant))}
       items={items}
