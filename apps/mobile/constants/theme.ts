@@ -23,7 +23,7 @@ export const WIDTH = {
   page: 1400,
   rail: 88,
   aside: 176,
-  listPane: 320,
+  listPane: 352,
   railFrom: 600,
   twoPanesFrom: 800,
   columnsFrom: 660,

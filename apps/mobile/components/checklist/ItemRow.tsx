@@ -175,15 +175,16 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
-    gap: SPACE.xs,
+    rowGap: SPACE.xs,
     columnGap: SPACE.m,
     paddingRight: TARGET.least
   },
   question: { paddingRight: TARGET.least },
-  questionBeside: { flexGrow: 1, flexBasis: 110 },
+  // The question takes what is left of its line. A broad control grows only once it has a line of its own.
+  questionBeside: { flexGrow: 1000, flexBasis: 110 },
   photosBeside: { flexGrow: 1, flexBasis: 160, alignSelf: 'center' },
   slim: { width: '42%', minWidth: 264, maxWidth: 380 },
-  broad: { width: '58%', minWidth: 350, flexGrow: 1000 },
+  broad: { width: '58%', minWidth: 360, flexGrow: 1 },
   more: { position: 'absolute', top: -SPACE.s, right: -SPACE.s },
   moreDense: { position: 'absolute', top: 0, right: -SPACE.xs }
 });

@@ -33,7 +33,7 @@ export function Question({ item, last, dense, children }: QuestionProps) {
       {last?.value == null ? (
         children
       ) : (
-        <Row wrap style={styles.history}>
+        <Row wrap="close" style={styles.history}>
           <Tag tone={isFailing(last) ? 'warn' : 'neutral'} icon="history">
             {t(isFailing(last) ? 'checklist.lastFailed' : 'checklist.last', { value: answer(last) })}
           </Tag>
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   label: { fontSize: 17 },
   denseLabel: { fontSize: 16, lineHeight: 20, letterSpacing: 0, paddingTop: SPACE.xs },
   denseHelp: { fontSize: 13, lineHeight: 16, letterSpacing: 0 },
-  history: { gap: 0, columnGap: SPACE.s, paddingTop: SPACE.xs },
+  history: { paddingTop: SPACE.xs },
   rest: { flex: 1, minWidth: '35%' }
 });

@@ -10,8 +10,17 @@ export const Stack = ({ gap = 'm', style, ...props }: ViewProps & { gap?: Gap })
   <View {...props} style={[{ gap: SPACE[gap] }, style]} />
 );
 
-export const Row = ({ gap = 's', wrap, style, ...props }: ViewProps & { gap?: Gap; wrap?: boolean }) => (
-  <View {...props} style={[styles.row, { gap: SPACE[gap] }, wrap && styles.wrap, style]} />
+interface RowProps extends ViewProps {
+  gap?: Gap;
+  /** `close` leaves no gap between the lines. A browser would let a style's `gap` override its `columnGap`. */
+  wrap?: boolean | 'close';
+}
+
+export const Row = ({ gap = 's', wrap, style, ...props }: RowProps) => (
+  <View
+    {...props}
+    style={[styles.row, wrap === 'close' ? { columnGap: SPACE[gap] } : { gap: SPACE[gap] }, wrap && styles.wrap, style]}
+  />
 );
 
 /** Takes the room that its row has left. */
@@ -35,7 +44,7 @@ export function Columns({ level, children }: ColumnsProps) {
 
 /** A label with its value at the end of the line. A long value goes under the label rather than squeeze it. */
 export const Pair = ({ label, children }: { label: ReactNode; children?: ReactNode }) => (
-  <Row wrap style={styles.pair}>
+  <Row wrap="close" gap="m" style={styles.pair}>
     <View style={styles.pairLabel}>{label}</View>
     {children ? <View style={styles.pairValue}>{children}</View> : null}
   </Row>
@@ -54,7 +63,7 @@ export function Card({ style, children, ...props }: ViewProps) {
 
 export function Heading({ children, aside }: { children: string; aside?: ReactNode }) {
   return (
-    <Row wrap style={styles.heading}>
+    <Row wrap="close" style={styles.heading}>
       <Text role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
         {children}
       </Text>
@@ -115,9 +124,9 @@ const styles = StyleSheet.create({
   cardContent: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   level: { alignItems: 'stretch' },
-  pair: { alignItems: 'flex-start', gap: 0, columnGap: SPACE.m },
-  pairLabel: { flexGrow: 1, flexBasis: '55%' },
+  pair: { alignItems: 'flex-start' },
+  pairLabel: { flexGrow: 1, flexBasis: '45%' },
   pairValue: { maxWidth: '100%' },
-  heading: { marginTop: SPACE.s, gap: 0, columnGap: SPACE.s, paddingHorizontal: SPACE.xs },
+  heading: { marginTop: SPACE.s, paddingHorizontal: SPACE.xs },
   title: { flexGrow: 1, flexBasis: '55%', fontWeight: '700' }
 });

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 
 /** Three tools that are named in full fit across a small phone. */
-const PHRASE_WIDTH = 104;
+const PHRASE_WIDTH = 88;
 
 interface ToolProps {
   icon: IconName;

@@ -54,7 +54,7 @@ export function AttentionRow({ attention, lines = 1 }: { attention: Attention; l
         <Icon name={icon} size={20} color={tones[tone].onSoft} />
       </View>
       <Fill>
-        <Row wrap style={styles.head}>
+        <Row wrap="close">
           <Text variant="titleSmall" style={styles.reason}>
             {dotted(t(`attention.reasons.${reason}`), Boolean(others) && t('attention.others', { count: others }))}
           </Text>
@@ -81,6 +81,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1
   },
   badge: { padding: 6, borderRadius: SPACE.s },
-  head: { gap: 0, columnGap: SPACE.s },
   reason: { flexGrow: 1, maxWidth: '100%', fontWeight: '700' }
 });

@@ -100,7 +100,7 @@ function StageTile({ counts, scale }: StageProps) {
       <Text variant="titleSmall" style={styles.tileName}>
         {term('stage', counts.stage)}
       </Text>
-      <Row wrap style={styles.figures}>
+      <Row wrap="close" gap="xs" style={styles.figures}>
         {COLUMNS.map((status) => (
           <Row key={status} style={styles.marked}>
             <StatusIcon status={status} />
@@ -122,7 +122,7 @@ function StageTiles({ stages, scale }: { stages: readonly StageCounts[]; scale: 
   const { colors } = useAppTheme();
   return (
     <>
-      <Row aria-hidden wrap style={[styles.legend, styles.figures]}>
+      <Row aria-hidden wrap="close" gap="xs" style={[styles.legend, styles.figures]}>
         {COLUMNS.map((status) => (
           <Row key={status} style={styles.marked}>
             <StatusIcon status={status} />
@@ -202,7 +202,7 @@ export function StageChart({ stages }: { stages: readonly StageCounts[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderRadius: RADIUS, overflow: 'hidden' },
+  card: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS, overflow: 'hidden' },
   legend: { alignItems: 'flex-start', paddingVertical: 6, paddingHorizontal: SPACE.s },
   status: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
   stage: {
@@ -214,11 +214,11 @@ const styles = StyleSheet.create({
     borderTopWidth: 1
   },
   line: { gap: 0 },
-  whole: { width: '100%', flexGrow: 1 },
+  whole: { width: '100%' },
   half: { width: '50%', gap: 0 },
   tiles: { gap: 0, alignItems: 'stretch' },
   tileName: { fontWeight: '700', lineHeight: 17 },
-  figures: { justifyContent: 'space-between', gap: 0, columnGap: SPACE.xs },
+  figures: { justifyContent: 'space-between' },
   marked: { gap: 2 },
   // The name reaches into the first column's margin, or “Commissioning” would be broken in two on a 360 dp phone.
   name: { flexGrow: 1, flexBasis: 104, marginRight: -SPACE.l, fontWeight: '700', lineHeight: 17 },

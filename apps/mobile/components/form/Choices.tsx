@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%'
   },
   field: {},
-  filter: {},
+  filter: { paddingHorizontal: SPACE.s },
   // A queue's five filters fill one line of a 360 dp phone, and the eight of Units two.
   tight: { flexGrow: 1, paddingHorizontal: SPACE.xs },
   tightLabel: { fontSize: 13, letterSpacing: 0 },

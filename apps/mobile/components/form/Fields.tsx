@@ -1,7 +1,7 @@
 import { matches, meaningsOf, sameName } from '@ovens/domain';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { dotted, IconButton, ignoringSecondTap, Row, Stack } from '@/components/common';
 import { SPACE, TARGET } from '@/constants/theme';
@@ -65,18 +65,14 @@ export function NumberField({ name, label, parse, ...props }: Omit<FieldProps, '
 export function PasswordField(props: FieldProps) {
   const { t } = useWords();
   const [shown, setShown] = useState(false);
-  return (
-    <View>
-      <Field {...VERBATIM} {...props} secureTextEntry={!shown} contentStyle={styles.password} />
-      <View style={styles.eye}>
-        <IconButton
-          icon={shown ? 'eye-off-outline' : 'eye-outline'}
-          label={t(shown ? 'auth.hide' : 'auth.show')}
-          onPress={() => setShown(!shown)}
-        />
-      </View>
-    </View>
+  const eye = (
+    <IconButton
+      icon={shown ? 'eye-off-outline' : 'eye-outline'}
+      label={t(shown ? 'auth.hide' : 'auth.show')}
+      onPress={() => setShown(!shown)}
+    />
   );
+  return <Field {...VERBATIM} {...props} secureTextEntry={!shown} contentStyle={styles.password} button={eye} />;
 }
 
 /** Picks one of the values already in use, or adds one by typing it. */
@@ -130,6 +126,5 @@ export function DayField({ name }: { name: string }) {
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%' },
   chipLabel: { flexShrink: 1, fontSize: 15, minWidth: SPACE.l, marginVertical: 14 },
-  password: { paddingRight: TARGET.main },
-  eye: { position: 'absolute', top: SPACE.s, right: SPACE.xs }
+  password: { paddingRight: TARGET.main }
 });

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
 import { forgetLastTap, Muted } from '@/components/common';
@@ -25,6 +25,8 @@ export interface InputProps extends Omit<TextInputProps, 'label' | 'error' | 're
   label: string;
   /** The label is already on screen, so only screen readers get it. */
   bare?: boolean;
+  /** Lies over the field's right end. Paper's own is too small for a glove. */
+  button?: ReactNode;
   error?: string | null;
   hint?: string | null;
 }
@@ -36,7 +38,7 @@ export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck
 const lacksReturnKey = ({ inputMode, enterKeyHint }: Pick<InputProps, 'inputMode' | 'enterKeyHint'>) =>
   Platform.OS === 'ios' && !enterKeyHint && ['numeric', 'decimal', 'tel'].includes(inputMode ?? '');
 
-export function Input({ label, bare, error, hint, style, ...props }: InputProps) {
+export function Input({ label, bare, button, error, hint, style, ...props }: InputProps) {
   const { card } = useAppTheme();
   // Paper's floating label keeps to one line, which large text outgrows.
   const labelAbove = useWindowSize().largeText && !bare;
@@ -44,25 +46,29 @@ export function Input({ label, bare, error, hint, style, ...props }: InputProps)
   return (
     <View>
       {labelAbove && <Muted>{label}</Muted>}
-      <TextInput
-        mode="outlined"
-        label={bare || labelAbove ? undefined : label}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        error={Boolean(error)}
-        outlineStyle={styles.outline}
-        numberOfLines={props.multiline ? 3 : undefined}
-        onChange={forgetLastTap}
-        {...(lacksReturnKey(props) && { inputAccessoryViewButtonLabel: t('common.done') })}
-        {...props}
-        style={[{ backgroundColor: card }, style]}
-      />
+      <View>
+        <TextInput
+          mode="outlined"
+          label={bare || labelAbove ? undefined : label}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          error={Boolean(error)}
+          outlineStyle={styles.outline}
+          numberOfLines={props.multiline ? 3 : undefined}
+          onChange={forgetLastTap}
+          {...(lacksReturnKey(props) && { inputAccessoryViewButtonLabel: t('common.done') })}
+          {...props}
+          style={[{ backgroundColor: card }, style]}
+        />
+        {button && <View style={styles.button}>{button}</View>}
+      </View>
       <FieldNote error={error} hint={hint} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  button: { position: 'absolute', bottom: 0, right: SPACE.xs },
   outline: { borderRadius: SPACE.s },
   note: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs }
 });

@@ -55,7 +55,7 @@ export function PickSheet({ tags, onPicked }: PickProps) {
               color={colors.primary}
             />
             <Fill>
-              <Row wrap style={styles.head}>
+              <Row wrap="close" style={styles.head}>
                 <Mono size={16}>{tag}</Mono>
                 {instrument && <InstrumentTag instrument={instrument} />}
               </Row>
@@ -69,7 +69,7 @@ export function PickSheet({ tags, onPicked }: PickProps) {
 }
 
 const styles = StyleSheet.create({
-  head: { justifyContent: 'space-between', gap: 0 },
+  head: { justifyContent: 'space-between' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

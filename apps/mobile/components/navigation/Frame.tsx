@@ -47,14 +47,17 @@ export function Frame({ narrow = false, pinned, footer, children, ...header }: F
 export function Footer({ children, inTab }: { children: ReactNode; inTab?: boolean }) {
   const { card, colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
-  const { hasRail, wide } = useWindowSize();
+  const { hasRail, wide, largeText } = useWindowSize();
   const spans = useContext(NarrowContext) || !wide;
   const ground = { backgroundColor: card, borderColor: colors.outlineVariant, paddingBottom: bottom };
   // The tab bar keeps a tab's footer clear of the home bar. With the rail there is no tab bar to do that.
   return (
     <View style={inTab && !hasRail ? null : [styles.footer, ground]}>
       <View style={spans ? page.narrow : page.full}>
-        <Row wrap style={[styles.buttons, !spans && styles.atRight]}>
+        <Row
+          wrap
+          style={[styles.buttons, !spans && [styles.atRight, { maxWidth: largeText ? WIDTH.form : WIDTH.buttons }]]}
+        >
           {children}
         </Row>
       </View>
@@ -74,6 +77,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   pinned: { paddingVertical: SPACE.xs },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
-  atRight: { alignSelf: 'flex-end', width: '100%', maxWidth: WIDTH.buttons },
+  atRight: { alignSelf: 'flex-end', width: '100%' },
   buttons: { paddingVertical: SPACE.s, alignItems: 'stretch' }
 });

@@ -93,7 +93,7 @@ function StaleBanner({ height }: { height: number }) {
   const lastSynced = useLastSynced();
   const words = { variant: 'labelMedium', maxFontSizeMultiplier: BAR_FONT_SCALE } as const;
   return (
-    <Row role="status" wrap style={[styles.banner, { backgroundColor: soft, minHeight: height }]}>
+    <Row role="status" wrap="close" style={[styles.banner, { backgroundColor: soft, minHeight: height }]}>
       <Icon name={offline ? 'wifi-off' : 'cloud-question-outline'} size={14} color={onSoft} />
       <Text {...words} style={[styles.strong, { color: onSoft }]}>
         {t(offline ? 'sync.offline' : 'sync.notSyncing')}
@@ -184,5 +184,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden'
   },
   strong: { fontWeight: '700' },
-  banner: { paddingHorizontal: SPACE.l, gap: 0, columnGap: SPACE.s, alignContent: 'center' }
+  banner: { paddingHorizontal: SPACE.l, alignContent: 'center' }
 });

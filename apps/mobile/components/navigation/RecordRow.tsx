@@ -60,7 +60,7 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
     </View>
   );
   const content = wide ? (
-    <Row gap="m">
+    <Row>
       <View style={mono ? styles.shortColumn : styles.longColumn}>{name}</View>
       {cell(first, styles.longColumn)}
       {cell(second, [quiet, styles.middleColumn])}
@@ -69,11 +69,11 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
     </Row>
   ) : (
     <View style={styles.lines}>
-      <Row wrap style={styles.facts}>
+      <Row wrap="close" style={styles.facts}>
         <View style={styles.name}>{name}</View>
         {tags}
       </Row>
-      <Row wrap style={styles.facts}>
+      <Row wrap="close" style={styles.facts}>
         {cell(first, styles.name)}
         {Boolean(second) && cell(second, [quiet, styles.name])}
       </Row>
@@ -117,11 +117,11 @@ const styles = StyleSheet.create({
   lines: { paddingVertical: SPACE.xs, gap: 2 },
   name: { maxWidth: '100%' },
   // Facts that do not fit side by side go one under the other, rather than have their words broken.
-  facts: { justifyContent: 'space-between', gap: 0, columnGap: SPACE.s },
+  facts: { justifyContent: 'space-between' },
   // Wide enough for any age, so that the tags before it line up from row to row.
-  third: { minWidth: 60, textAlign: 'right' },
-  shortColumn: { flex: 1.15, minWidth: 0 },
-  middleColumn: { flex: 1.7, minWidth: 0 },
-  longColumn: { flex: 2, minWidth: 0 },
-  tagColumn: { flex: 1.8, minWidth: 0, justifyContent: 'flex-end' }
+  third: { minWidth: 60, paddingLeft: SPACE.xs, textAlign: 'right' },
+  shortColumn: { flex: 1, minWidth: 0 },
+  middleColumn: { flex: 1.45, minWidth: 0 },
+  longColumn: { flex: 1.95, minWidth: 0 },
+  tagColumn: { flex: 1.6, minWidth: 0, justifyContent: 'flex-end' }
 });

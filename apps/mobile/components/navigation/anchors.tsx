@@ -10,6 +10,7 @@ export class Anchors {
   private readonly places = new Map<string, View>();
   private readonly fields = new Map<string, Focusable>();
   private readonly listeners = new Set<() => void>();
+  private readonly revealListeners = new Set<(id: string) => void>();
   /** The place that the person was last taken to. */
   current: string | null = null;
   content: View | null = null;
@@ -34,7 +35,14 @@ export class Anchors {
 
   has = (id: string) => this.places.has(id);
 
+  /** Calls back whenever the person is sent to a place, for what waits to be drawn there. */
+  onReveal(listener: (id: string) => void): () => void {
+    this.revealListeners.add(listener);
+    return () => void this.revealListeners.delete(listener);
+  }
+
   reveal(id: string): void {
+    for (const listener of this.revealListeners) listener(id);
     if (this.content) this.places.get(id)?.measureLayout(this.content, (_x, y) => this.scrollTo(y, true));
   }
 

@@ -73,8 +73,18 @@ function QualityTools({ period }: { period: Period }) {
   const { t } = useWords();
   return (
     <Tools>
-      <Tool icon="text-search" word={t('recall.title')} onPress={() => router.push('/recall')} />
-      <Tool icon="ruler-square-compass" word={t('instruments.title')} onPress={() => router.push('/instruments')} />
+      <Tool
+        icon="text-search"
+        word={t('recall.title')}
+        label={t('recall.title')}
+        onPress={() => router.push('/recall')}
+      />
+      <Tool
+        icon="ruler-square-compass"
+        word={t('instruments.title')}
+        label={t('instruments.title')}
+        onPress={() => router.push('/instruments')}
+      />
       <Tool icon="file-pdf-box" word={t('audit.logPdf')} onPress={() => documentService.testLog(period, 'pdf')} />
       <Tool
         icon="file-export-outline"

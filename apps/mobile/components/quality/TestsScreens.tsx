@@ -23,12 +23,13 @@ interface TestRowProps {
 function TestRow({ test, good, children, limits }: TestRowProps) {
   const { t, time } = useWords();
   const attempt = test.attempt > 1 && t('records.testNumber', { number: test.attempt });
+  const facts = [dotted(test.model, test.by.name, attempt), time(test.at)] as const;
   return (
     <RecordRow
       mono
       href={`/task/${taskIdOf(test.unitId, 'production')}`}
       title={test.serial}
-      facts={[dotted(test.model, test.by.name, attempt), time(test.at), limits]}
+      facts={limits === undefined ? facts : [...facts, limits]}
       status={
         <Tag tone={good ? 'good' : 'bad'} icon={good ? 'check-circle' : 'close-octagon'}>
           {children}

@@ -5,7 +5,7 @@ import { Setbacks } from '@/components/sync';
 import { useOpenedUnit, useProfile, useTaskPart, useUnit } from '@/hooks/useRecords';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
-import { Arrival, useTaskSetback } from './Arrivals';
+import { Arrival, ArrivedSetback, useTaskSetback } from './Arrivals';
 import { Attempts } from './Attempts';
 import { STAGE_VIEWS, type Part, type PartProps } from './stages';
 import { TaskActions } from './TaskActions';
@@ -39,7 +39,7 @@ function Task({ unit, stage }: PartProps) {
         pinned={metered && !dense && <TaskMeter {...about} />}
         footer={
           <>
-            {setback.arrived && <Arrival icon="cloud-alert" words={t('sync.badgeRefused')} onShow={setback.place} />}
+            {setback.arrived && <ArrivedSetback entry={setback.arrived} onShow={setback.place} />}
             {holds.arrived && (
               <Arrival
                 icon="hand-back-right"

@@ -56,7 +56,7 @@ export const register = {
   },
   audit: {
     period: 'Period',
-    periods: { month: '30 days', quarter: '90 days', year: '12 months', all: 'All time', dates: 'Choose dates' },
+    periods: { month: '30 days', quarter: '90 days', year: '12 months', all: 'All time', dates: 'Dates' },
     clearDates: 'Clear the dates',
     between: '{{from}} to {{to}}',
     since: 'From {{from}}',

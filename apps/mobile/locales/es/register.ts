@@ -59,7 +59,7 @@ export const register: typeof en = {
   },
   audit: {
     period: 'Período',
-    periods: { month: '30 días', quarter: '90 días', year: '12 meses', all: 'Todo', dates: 'Elegir fechas' },
+    periods: { month: '30 días', quarter: '90 días', year: '12 meses', all: 'Todo', dates: 'Fechas' },
     clearDates: 'Borrar las fechas',
     between: 'Del {{from}} al {{to}}',
     since: 'Desde el {{from}}',
