@@ -168,7 +168,7 @@ const styles = StyleSheet.create({
   card: { borderWidth: 2, padding: SPACE.m, gap: SPACE.s },
   /** The card's own edge shows where the focus is. */
   place: { outlineWidth: 0, outlineStyle: 'solid' },
-  dense: { paddingVertical: SPACE.xs, paddingRight: SPACE.s, gap: SPACE.xs },
+  dense: { paddingVertical: 2, paddingRight: SPACE.s, gap: SPACE.xs },
   under: { gap: SPACE.s },
   beside: {
     flexDirection: 'row',

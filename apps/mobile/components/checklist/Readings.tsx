@@ -62,8 +62,11 @@ export function Readings(props: AnswerProps) {
   const judged = { ...item, value: parsed ?? null };
   const spread = parsed && !isNotApplicable(judged) ? spreadOf(parsed) : null;
   const tooWide = Boolean(parsed && spread && isSpreadTooWide(parsed, item));
+  const mayLeaveBlank = needed < points.length;
+  // A dense row has one line for both the hint and the spread, so the hint stays until there is a spread to show.
+  const hintOnly = dense && mayLeaveBlank && spread === null && !isNotApplicable(judged);
   return (
-    <Stack gap={dense ? 'xs' : 's'}>
+    <Stack gap="s" style={dense && styles.dense}>
       <Row wrap style={styles.points}>
         {points.map((point, index) => {
           const text = texts[index] ?? '';
@@ -72,7 +75,7 @@ export function Readings(props: AnswerProps) {
           return (
             <Stack key={point} gap="xs" style={[styles.point, dense && !isSigned && styles.densePoint]}>
               <Row gap="xs">
-                <Muted>{dotted(point, item.unit)}</Muted>
+                <Muted small={dense}>{dotted(point, item.unit)}</Muted>
                 {outside && <Icon name="alert-octagon" size={16} color={tones.bad.strong} />}
               </Row>
               <Row gap="xs">
@@ -120,14 +123,18 @@ export function Readings(props: AnswerProps) {
       ))}
       <Row>
         <Fill>
-          <Row wrap>
-            <Text variant="titleSmall">{t('checklist.spread')}</Text>
-            <Mono color={tooWide ? tones.bad.strong : undefined}>
-              {spread === null ? '—' : [decimal(spread), item.unit].filter(Boolean).join(' ')}
-            </Mono>
-            {isNotApplicable(judged) && <Muted>{term('answer', 'not_applicable')}</Muted>}
-          </Row>
-          {needed < points.length && <Muted>{t('checklist.readingsNeeded', { needed })}</Muted>}
+          {!hintOnly && (
+            <Row wrap>
+              <Text variant="titleSmall">{t('checklist.spread')}</Text>
+              <Mono size={dense ? 15 : undefined} color={tooWide ? tones.bad.strong : undefined}>
+                {spread === null ? '—' : [decimal(spread), item.unit].filter(Boolean).join(' ')}
+              </Mono>
+              {isNotApplicable(judged) && <Muted>{term('answer', 'not_applicable')}</Muted>}
+            </Row>
+          )}
+          {mayLeaveBlank && (hintOnly || !dense) && (
+            <Muted small={dense}>{t('checklist.readingsNeeded', { needed })}</Muted>
+          )}
         </Fill>
         <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
       </Row>
@@ -137,6 +144,7 @@ export function Readings(props: AnswerProps) {
 }
 
 const styles = StyleSheet.create({
+  dense: { gap: 0 },
   points: { alignItems: 'flex-end' },
   point: { flexGrow: 1, flexBasis: 108, maxWidth: 200 },
   densePoint: { flexBasis: 76, gap: 0 }

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { Fill, IconButton, Row, Stack } from '@/components/common';
 import { FieldNote, Input, VERBATIM, WhichNumber } from '@/components/form';
 import { useFieldAt } from '@/components/navigation';
-import { MONO, TARGET } from '@/constants/theme';
+import { MONO, SPACE, TARGET } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
 import { Judgement } from './Judgement';
 import { NotApplicable } from './Options';
@@ -36,7 +36,7 @@ export function NumberInput({ dense, replaces, ...input }: ComponentProps<typeof
       inputMode="decimal"
       selectTextOnFocus={replaces}
       style={dense ? styles.dense : styles.field}
-      contentStyle={input.placeholder ? undefined : [styles.reading, { fontSize: dense ? 22 : 26 }]}
+      contentStyle={input.placeholder ? undefined : [styles.reading, dense && styles.denseReading]}
     />
   );
 }
@@ -91,5 +91,7 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   field: { height: 60 },
   dense: { height: TARGET.least },
-  reading: { fontFamily: MONO }
+  reading: { fontFamily: MONO, fontSize: 26 },
+  // Five characters fit the narrowest of several readings.
+  denseReading: { fontSize: 21, paddingHorizontal: SPACE.s }
 });

@@ -79,10 +79,10 @@ export const Section = ({ title, aside, children }: { title: string; aside?: Rea
   </Stack>
 );
 
-export function Muted({ children }: { children: ReactNode }) {
+export function Muted({ small, children }: { small?: boolean; children: ReactNode }) {
   const { colors } = useAppTheme();
   return (
-    <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+    <Text variant="bodyMedium" style={[small && styles.small, { color: colors.onSurfaceVariant }]}>
       {children}
     </Text>
   );
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },
+  small: { fontSize: 13, letterSpacing: 0 },
   card: { borderRadius: RADIUS, padding: SPACE.l, gap: SPACE.m },
   cardContent: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
