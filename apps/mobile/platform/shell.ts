@@ -4,6 +4,7 @@ import type { Shell } from './types';
 export const shell: Shell = {
   origin: null,
   start: () => undefined,
+  loadScanner: async () => undefined,
   setLanguage: () => undefined,
   setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   // A phone sends a keyboard's keys only to a field: the scanner types into the search field.

@@ -1,19 +1,29 @@
 import NetInfo from '@react-native-community/netinfo';
-import { prepareZXingModule } from 'barcode-detector/ponyfill';
+import { prepareZXingModule, purgeZXingModule } from 'barcode-detector/ponyfill';
 import type { Shell } from './types';
 
 /** A scanner types far faster than this; a person does not. */
 const SCAN_GAP_MS = 100;
 
+/** The barcode reader would otherwise be fetched from a CDN. */
+const OWN_READER = { locateFile: (file: string) => `/app/${file}` };
+
 export const shell: Shell = {
   origin: location.origin,
   start() {
-    prepareZXingModule({ overrides: { locateFile: (file: string) => `/app/${file}` } });
+    prepareZXingModule({ overrides: OWN_READER });
     // In Chromium NetInfo listens only for a change in the kind of connection.
     for (const event of ['online', 'offline']) addEventListener(event, () => void NetInfo.refresh());
     // Browsers offer this only on HTTPS and localhost.
     void navigator.storage?.persist();
   },
+  loadScanner: () =>
+    prepareZXingModule({ overrides: OWN_READER, fireImmediately: true }).catch((error: unknown) => {
+      // The library would keep the failure until the page is closed. Purging also forgets where the reader is.
+      purgeZXingModule();
+      prepareZXingModule({ overrides: OWN_READER });
+      throw error;
+    }),
   setLanguage: (language) => void (document.documentElement.lang = language),
   // In a browser each date field names its own scheme.
   setAppearance: () => undefined,

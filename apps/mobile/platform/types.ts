@@ -52,6 +52,8 @@ export interface Shell {
   /** The server's address, where the app was served by it. */
   origin: string | null;
   start(): void;
+  /** Rejects if the barcode reader cannot be loaded, which the camera itself would not report. */
+  loadScanner(): Promise<unknown>;
   setLanguage(language: string): void;
   /** Makes what the system draws, such as a date picker or the keyboard, follow the app's theme. */
   setAppearance(appearance: 'system' | 'light' | 'dark'): void;

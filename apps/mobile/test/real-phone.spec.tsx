@@ -8,6 +8,8 @@ import { Appearance, AppState, Platform } from 'react-native';
 import { AppFrame } from '@/components/AppFrame';
 import { Input } from '@/components/form';
 import { DayInput } from '@/components/form/DayInput';
+import { ScanSheet } from '@/components/scan';
+import { shell } from '@/platform/shell';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 import { UNIT, withFake } from './app';
@@ -62,6 +64,17 @@ it("gives an iPhone's number pad a Done button, and a date picker the app's them
   expect(DateTimePicker.mock.lastCall[0].themeVariant).toBe('dark');
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   await act(async () => usePreferences.setState({ appearance: 'system' }));
+});
+
+it('says so when the barcode reader cannot be loaded', async () => {
+  jest.spyOn(shell, 'loadScanner').mockRejectedValue(new Error('404'));
+  render(
+    <AppFrame>
+      <ScanSheet title="Scan" label="Serial" onScan={() => {}} onClose={() => {}} />
+    </AppFrame>
+  );
+  await act(async () => {});
+  expect(screen.getByText('The scanner could not start')).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -1,11 +1,12 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Sheet, type SheetProps } from '@/components/common';
+import { Button, Callout, Sheet, type SheetProps } from '@/components/common';
 import { Input, VERBATIM } from '@/components/form';
 import { CameraDenied } from '@/components/photos';
 import { RADIUS } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import { shell } from '@/platform/shell';
 
 interface ScanProps extends SheetProps {
   label: string;
@@ -16,6 +17,8 @@ function Scanner({ label, onScan, onClose }: ScanProps) {
   const { t } = useWords();
   const [permission] = useCameraPermissions({ request: true });
   const [typed, setTyped] = useState('');
+  const [failed, setFailed] = useState(false);
+  useEffect(() => void shell.loadScanner().catch(() => setFailed(true)), []);
   const done = useRef(false);
   const finish = (text: string) => {
     if (done.current || !text.trim()) return;
@@ -25,12 +28,16 @@ function Scanner({ label, onScan, onClose }: ScanProps) {
   };
   return (
     <>
-      {permission?.granted && (
+      {permission?.granted && !failed && (
         <CameraView
           style={styles.camera}
           barcodeScannerSettings={{ barcodeTypes: ['qr', 'code128', 'code39', 'datamatrix'] }}
+          onMountError={() => setFailed(true)}
           onBarcodeScanned={({ data }) => finish(data)}
         />
+      )}
+      {permission?.granted && failed && (
+        <Callout tone="warn" icon="camera-off-outline" title={t('scan.failed')} body={t('scan.orType')} />
       )}
       {permission?.status === 'denied' && <CameraDenied body={t('scan.orType')} />}
       <Input {...VERBATIM} label={label} value={typed} onChangeText={setTyped} onSubmitEditing={() => finish(typed)} />

@@ -57,6 +57,7 @@ export const common = {
   },
   scan: {
     title: 'Scan a label',
+    failed: 'The scanner could not start',
     orType: 'You can type it instead.',
     right: 'Right oven: {{serial}}',
     use: 'Use this'

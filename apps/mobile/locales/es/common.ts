@@ -59,6 +59,7 @@ export const common: typeof english = {
   },
   scan: {
     title: 'Escanear etiqueta',
+    failed: 'No se pudo iniciar el escáner',
     orType: 'También puede escribirlo.',
     right: 'Horno correcto: {{serial}}',
     use: 'Usar'
