@@ -1,4 +1,5 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, writeFileSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -12,14 +13,16 @@ const folder = mkdtempSync(join(tmpdir(), 'ovens-webkit-'));
 let server, line;
 
 beforeAll(async () => {
-  [server] = await Promise.all([startServer({ WEB_DIR }), browser.launch()]);
+  server = await startServer({ WEB_DIR });
   line = await lineTo(server);
+  await browser.launch(folder);
 });
 afterAll(async () => {
   await browser.screenshot('last').finally(() => browser.quit());
   line?.close();
   await server?.stop();
-  rmSync(folder, { recursive: true });
+  // The browser's processes may still be writing as they end, and what is left there harms nothing.
+  await rm(folder, { recursive: true, maxRetries: 5 }).catch(console.warn);
 });
 
 /** Runs in the page. It gives WebKitGTK the ways of an app on an iPhone's home screen. */
@@ -105,7 +108,7 @@ it('keeps a signed report and its photos through a restart with the server stopp
   await browser.tap('Yes, ');
   await browser.seesButton('4 edits waiting to sync');
 
-  await browser.restart();
+  await browser.restart(`${line.url}/app/`);
   await browser.seesButton('4 edits waiting to sync');
   await browser.screenshot('offline');
   await browser.run(behaveAsIphone);

@@ -28,7 +28,7 @@ async function freePort() {
 function miniBrowser() {
   const paths = readdirSync('/usr/lib').map((folder) => `/usr/lib/${folder}/webkit2gtk-4.1/MiniBrowser`);
   const path = paths.find(existsSync);
-  if (!path) throw new Error("Install Debian's webkit2gtk-driver, xvfb, xauth and dbus-x11");
+  if (!path) throw new Error("Install Debian's webkit2gtk-driver, xvfb, xauth and dbus-daemon");
   return path;
 }
 
@@ -54,11 +54,18 @@ export class WebKit {
   private driver;
   private address;
 
-  async launch() {
+  /** @param home takes whatever the display and the browser write. */
+  async launch(home) {
     const browser = { binary: miniBrowser(), args: ['--automation'] };
     const port = await freePort();
     const command = ['-a', 'dbus-run-session', 'WebKitWebDriver', '--host=127.0.0.1', `--port=${port}`];
-    const env = { ...process.env, LANG: 'C.UTF-8', LANGUAGE: 'en_US', WEBKIT_DISABLE_COMPOSITING_MODE: '1' };
+    const env = {
+      PATH: process.env.PATH,
+      HOME: home,
+      TMPDIR: home,
+      LANG: 'C.UTF-8',
+      WEBKIT_DISABLE_COMPOSITING_MODE: '1'
+    };
     this.driver = spawn('xvfb-run', command, { env, detached: true, stdio: 'ignore' });
     await once(this.driver, 'spawn');
     this.address = `http://127.0.0.1:${port}`;
@@ -69,8 +76,10 @@ export class WebKit {
   }
 
   /** The display, the bus, the driver and the browser are one process group. */
-  quit() {
-    if (this.driver?.pid && this.driver.exitCode === null) process.kill(-this.driver.pid);
+  async quit() {
+    if (!this.driver?.pid || this.driver.exitCode !== null) return;
+    process.kill(-this.driver.pid);
+    await once(this.driver, 'exit');
   }
 
   private async send(method, path, body?) {
@@ -85,7 +94,13 @@ export class WebKit {
 
   run = (inPage, ...args) => this.send('POST', '/execute/sync', { script: `return (${inPage})(...arguments)`, args });
   go = (url) => this.send('POST', '/url', { url });
-  restart = () => this.send('POST', '/refresh', {});
+
+  /** The driver can return from a reload before the old page has gone, so this waits until that has. */
+  async restart(url) {
+    await this.run(() => (globalThis.isOldPage = true));
+    await this.go(url);
+    await eventually('the new page', () => this.run(() => !globalThis.isOldPage));
+  }
 
   find = (selector, words, group = null) => eventually(words, () => this.run(findInPage, selector, words, group));
   seesButton = (words) => this.find('[role=button]', words);
@@ -136,6 +151,9 @@ export class WebKit {
 
   async screenshot(name) {
     if (!process.env.SCREENSHOTS) return;
+    // The driver gives the frame before, and waits for a new one, so something must keep the page drawing.
+    await this.run(() => globalThis.document.body.animate({ opacity: [1, 0.999] }, 5000).id);
+    await pause(600);
     writeFileSync(`${process.env.SCREENSHOTS}/webkit-${name}.png`, await this.send('GET', '/screenshot'), 'base64');
   }
 }
