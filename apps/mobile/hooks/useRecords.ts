@@ -1,7 +1,8 @@
-import { taskIdOf, type Profile, type Stage, type Task } from '@ovens/domain';
+import { taskIdOf, type Profile, type Stage, type Task, type Unit } from '@ovens/domain';
 import type { SyncEngine } from '@ovens/sync';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useIsInFront } from '@/components/navigation/panes';
 import type { Link } from '@/service/link';
 import { useQueue } from '@/store/queue';
 import { useSession } from '@/store/session';
@@ -22,7 +23,15 @@ export function useRecords<T>(select: (view: SyncEngine['view'], engine: SyncEng
   return useSyncExternalStore(engine.subscribe, () => stable(engine));
 }
 
-export const useUnits = () => useRecords((view) => view.list('unit'));
+const listenToNothing = () => () => undefined;
+
+/** A hidden screen catches up when it is shown. Otherwise each would sort thousands of units for a tap on another. */
+export function useUnits(): Unit[] {
+  const engine = useEngine();
+  const subscribe = useIsInFront() ? engine.subscribe : listenToNothing;
+  return useSyncExternalStore(subscribe, () => engine.view.list('unit'));
+}
+
 export const useUnit = (unitId: string) => useRecords((view) => view.unit(unitId));
 
 export const useTaskPart = <T>(unitId: string, stage: Stage, select: (task: Task) => T) =>
