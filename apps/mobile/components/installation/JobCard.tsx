@@ -1,13 +1,4 @@
-import {
-  acceptsAnswers,
-  canBeAssigned,
-  isClosed,
-  isWorkable,
-  jobsAtSite,
-  taskIdOf,
-  type Stage,
-  type Unit
-} from '@ovens/domain';
+import { acceptsAnswers, canBeAssigned, isClosed, isWorkable, taskIdOf, type Stage, type Unit } from '@ovens/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -18,7 +9,8 @@ import { ClashAt } from '@/components/sync';
 import { useAssign } from '@/components/task/TaskMenu';
 import { HoldSheet } from '@/components/unit';
 import { SPACE } from '@/constants/theme';
-import { useEngine, useProfile, useRecords, useTaskPart } from '@/hooks/useRecords';
+import { useJobsAtSite } from '@/hooks/useJobsAtSite';
+import { useEngine, useProfile, useTaskPart } from '@/hooks/useRecords';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useWords } from '@/hooks/useWords';
 import { shell } from '@/platform/shell';
@@ -112,7 +104,7 @@ export function JobCard({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { id } = useProfile();
   const assign = useAssign(unit.id, stage);
   const isOpen = canBeAssigned(unit, stage);
-  const hasNeighbours = useRecords((view) => jobsAtSite(view.list('unit'), unit).length > 1);
+  const hasNeighbours = useJobsAtSite(unit).length > 1;
   const isUnsigned = stage === 'commissioning' && canBeAssigned(unit, 'installation');
   return (
     <>

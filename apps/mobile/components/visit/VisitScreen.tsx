@@ -1,5 +1,4 @@
 import {
-  jobsAtSite,
   jobStageOf,
   SITE_STAGES,
   stateOf,
@@ -34,7 +33,8 @@ import { Setbacks } from '@/components/sync';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import { useDraft } from '@/hooks/useDraft';
 import { useOpenedFiles } from '@/hooks/useOpenedFiles';
-import { useProfile, useRecords, useUnit } from '@/hooks/useRecords';
+import { useJobsAtSite } from '@/hooks/useJobsAtSite';
+import { useProfile, useUnit } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { checksPath, hasWorkIn } from './pages';
 
@@ -97,7 +97,7 @@ function OvenCard({ unit, included, caution, onChange }: OvenCardProps) {
 function Visit({ at }: { at: Unit }) {
   const { t } = useWords();
   const profile = useProfile();
-  const units = useRecords((view) => jobsAtSite(view.list('unit'), at));
+  const units = useJobsAtSite(at);
   const { files } = useOpenedFiles(units.map(({ id }) => id));
   const choices = useDraft<Record<string, boolean>>('visit/choices', () => ({}));
   const cautionOf = (unit: Unit) => whyLeftOut(unit, units, profile);
