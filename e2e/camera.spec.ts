@@ -35,7 +35,7 @@ it('opens a task from a camera scan, offline, asking no other host', async () =>
   expect(tester.page.url()).toContain('production');
 });
 
-it('says loudly that the crate holds the wrong oven', async () => {
+it('says loudly that the crate holds the wrong oven, and lets a mistaken scan be taken back', async () => {
   await factory.server.oven({ serial: 'SN-1' }, 'dispatch');
   const dealer = await factory.phoneOf('dealer', WITH_CAMERA);
   await dealer.tap(/^SN-1/);
@@ -43,6 +43,11 @@ it('says loudly that the crate holds the wrong oven', async () => {
   expect(await dealer.page.getByRole('alert').first().innerText()).toContain(
     'Wrong oven: the label says SN-77, not SN-1'
   );
+  await dealer.tap('That was not an oven’s label');
+  await dealer.choose('OK');
+  await dealer.type('Receiver’s name', 'Receiver');
+  await dealer.confirm('Submit report');
+  await dealer.find('heading', 'Inspected').waitFor();
 });
 
 it('shows how to allow a camera that is denied, and takes typing instead', async () => {

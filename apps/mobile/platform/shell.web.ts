@@ -1,3 +1,4 @@
+import { GS1_SEPARATOR } from '@ovens/domain';
 import NetInfo from '@react-native-community/netinfo';
 import { prepareZXingModule, purgeZXingModule } from 'barcode-detector/ponyfill';
 import type { Shell } from './types';
@@ -34,7 +35,9 @@ export const shell: Shell = {
       if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) return;
       if (event.timeStamp - lastAt > SCAN_GAP_MS) typed = '';
       lastAt = event.timeStamp;
-      if (event.key.length === 1) typed += event.key;
+      // Scanners send the separator between GS1 fields as Ctrl and ].
+      if (event.ctrlKey && event.key === ']') typed += GS1_SEPARATOR;
+      else if (event.key.length === 1) typed += event.key;
       if (event.key !== 'Enter' || !typed) return;
       event.preventDefault();
       event.stopPropagation();

@@ -65,6 +65,24 @@ test('a serial pasted with characters that cannot be seen is the same serial', a
   }
 });
 
+test.each([']Q1OV-7201', '(01)09506000134352(21)OV-7202', 'https://ovens.example/u/OV-7203'])(
+  'a crate whose label scans as %s is that oven',
+  async (scannedSerial) => {
+    const oven = await server.oven({ serial: scannedSerial.slice(-7) }, 'dispatch');
+    const report = { taskId: oven.taskId('shipping'), condition: 'ok', receiverName: 'Receiver', scannedSerial };
+    await ok((await server.as('dealer')).post('/inspections', report));
+    expect((await oven.task('shipping')).inspections).toMatchObject([{ scannedSerial: oven.serial }]);
+  }
+);
+
+test('damage reported on the day that a phone from 1980 marked the oven delivered is on time', async () => {
+  const oven = await server.oven({}, 'dispatch');
+  await ok(oven.edit('shipping', { action: { type: 'deliver' }, doneAt: '1980-01-01T00:00:00.000Z' }));
+  const { id } = await oven.photo('shipping', {}, 'dealer');
+  await ok(oven.inspect({ condition: 'damaged', attachmentIds: [id] }));
+  expect((await oven.task('shipping')).inspections).toMatchObject([{ late: false }]);
+});
+
 test('with limits of 0 to 0, 0 is an answer in range and -1 blocks Pass', async () => {
   const oven = await server.oven({ model: 'Field' });
   await ok(oven.answer('production', 'Manifold', '3.2'));

@@ -2,7 +2,7 @@
 import { isFailing, isNo } from './checklist';
 import { attachmentUrl } from './ids';
 import type { Attachment, ChecklistItem, DamageCase, Inspection, ReportKind, Task, Unit } from './model';
-import { sameName } from './text';
+import { codeOn, labelNames } from './scans';
 
 /** The checks whose answers rule out "ok". */
 export const damageIn = (items: readonly ChecklistItem[]) =>
@@ -17,7 +17,7 @@ export const checksAgainst = (items: readonly ChecklistItem[]) =>
 
 /** The label that was scanned, if it is another oven's. */
 export const wrongSerialOf = (serial: string, scanned: string | null | undefined) =>
-  scanned && !sameName(scanned, serial) ? scanned : null;
+  scanned && !labelNames(scanned, serial) ? codeOn(scanned) : null;
 
 type Citing = Pick<Inspection, 'dealerId' | 'attachmentIds' | 'signatureUrl'>;
 

@@ -2,6 +2,7 @@
 import type { Attempt, ChecklistItem, Inspection, LeftBehind, Shipment, Task, Unit } from './model';
 import { bareTrackingNo } from './search';
 import { digestOf, identityKey, sameName } from './text';
+import { codesOn } from './scans';
 
 type Freight = Pick<Shipment, 'carrier' | 'trackingNo'>;
 
@@ -60,7 +61,8 @@ export const awaitedLoads = (units: readonly Unit[]): Load[] =>
     .filter((group) => group.units.length > 1 && group.units.some(isAwaited))
     .map(loadOf);
 
-export const hasTrackingNo = ({ trackingNo }: Freight, text: string) => sameName(trackingNo, bareTrackingNo(text));
+export const hasTrackingNo = ({ trackingNo }: Freight, text: string) =>
+  codesOn(text).some((code) => sameName(trackingNo, bareTrackingNo(code)));
 
 /** The oven that left last, whose carrier and tracking number the next one on the truck will share. */
 export function lastDispatched(units: readonly Unit[]): Unit | undefined {

@@ -31,7 +31,10 @@ export function Readings(props: AnswerProps) {
   const { t, term, decimal } = useWords();
   const { tones } = useAppTheme();
   const { item, dense } = props;
-  const { field, parsed, error, hint, answerWith, setNotApplicable } = useTypedAnswer(props, item.value ?? '');
+  const { field, parsed, error, hint, tookScan, scanOpener, answerWith, setNotApplicable } = useTypedAnswer(
+    props,
+    item.value ?? ''
+  );
   const points = item.points ?? [];
   const saved = splitReadings(item.value ?? '');
   const typed = splitReadings(field.value);
@@ -48,10 +51,12 @@ export function Readings(props: AnswerProps) {
   const change = (index: number, text: string) => field.onChangeText(withReading(index, text));
   // The readings are saved together, or one that fails would go on the record again with each that followed it.
   const leave = (index: number) => {
+    tookScan();
     if (focused.current === index) focused.current = null;
     setTimeout(() => focused.current === null && field.onBlur(), FOCUS_MOVES_MS);
   };
   const submit = (index: number) => {
+    if (tookScan()) return;
     const endsEarly = !texts[index] && texts.filter(Boolean).length >= needed;
     const next = inputs.current[index + 1];
     if (next && !endsEarly) return next.focus();
@@ -138,6 +143,7 @@ export function Readings(props: AnswerProps) {
         </Fill>
         <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
       </Row>
+      {scanOpener}
       <Judgement item={judged} dense={dense} />
     </Stack>
   );

@@ -54,7 +54,7 @@ export function SignButton({ min, onPress }: { min?: number | null; onPress(): v
 export function Reading(props: AnswerProps) {
   const { typedNumber } = useWords();
   const { item, dense } = props;
-  const { field, parsed, error, hint, answerWith, setNotApplicable } = useTypedAnswer(
+  const { field, parsed, error, hint, scanOpener, answerWith, setNotApplicable } = useTypedAnswer(
     props,
     typedNumber(item.value ?? '')
   );
@@ -82,6 +82,7 @@ export function Reading(props: AnswerProps) {
       </Row>
       <FieldNote error={meaningsOf(field.value) ? null : error} hint={hint} />
       <WhichNumber typed={field.value} unit={item.unit} onChoose={answerWith} />
+      {scanOpener}
       <Judgement item={{ ...item, value: parsed ?? null }} dense={dense} />
     </Stack>
   );

@@ -3,6 +3,7 @@ import { useTyped } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
 import type { AnswerProps } from './types';
 import { useItemTyping } from './typing-stores';
+import { useScansInField } from './useScansInField';
 
 /**
  * An answer that is typed.
@@ -19,7 +20,16 @@ export function useTypedAnswer({ item, sink, moveOn }: AnswerProps, saved: strin
     onChangeText(chosen);
     onBlur();
   };
+  const scans = useScansInField(item);
+  /** Whether what has just been typed was a scanned label, which has then been dealt with. */
+  const tookScan = () => {
+    const instead = scans.take();
+    if (instead !== undefined) answerWith(instead);
+    return instead !== undefined;
+  };
   return {
+    tookScan,
+    scanOpener: scans.opener,
     error,
     hint,
     /** What would be stored. Undefined while the text is not valid. */
@@ -28,9 +38,12 @@ export function useTypedAnswer({ item, sink, moveOn }: AnswerProps, saved: strin
       value: notApplicable ? '' : text,
       placeholder: notApplicable ? term('answer', 'not_applicable') : undefined,
       enterKeyHint: 'next' as const,
-      onChangeText,
-      onBlur,
-      onSubmitEditing: () => parsed !== undefined && moveOn(item.id, parsed)
+      onChangeText(typed: string) {
+        scans.note(text, typed);
+        onChangeText(typed);
+      },
+      onBlur: () => void (tookScan() || onBlur()),
+      onSubmitEditing: () => !tookScan() && parsed !== undefined && moveOn(item.id, parsed)
     },
     answerWith,
     setNotApplicable() {

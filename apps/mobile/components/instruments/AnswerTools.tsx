@@ -1,5 +1,17 @@
 // The ways to answer an item about instruments or a part, other than by typing.
-import { entriesIn, lookUp, parseTaskId, tagsIn, tagsText, type Instant, type ItemUse } from '@ovens/domain';
+import {
+  codeOn,
+  codesOn,
+  entriesIn,
+  lookUp,
+  parseTaskId,
+  partCodesOn,
+  sameTag,
+  tagsIn,
+  tagsText,
+  type Instant,
+  type ItemUse
+} from '@ovens/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AnswerProps } from '@/components/checklist/types';
@@ -62,6 +74,8 @@ function InstrumentTools(props: AnswerProps) {
   const tags = tagsIn(item);
   const stage = parseTaskId(item.taskId)?.stage ?? 'production';
 
+  const tagOn = (scanned: string) =>
+    codesOn(scanned).find((code) => entries.some(({ tag }) => sameTag(tag, code))) ?? codeOn(scanned);
   const picked = (chosen: string[]) => {
     sheet.close();
     if (tagsText(chosen) !== tagsText(tags)) void answer(tagsText(chosen));
@@ -87,7 +101,7 @@ function InstrumentTools(props: AnswerProps) {
         <ScanSheet
           title={t('instruments.scanTitle')}
           label={term('field', 'instrument')}
-          onScan={(scanned) => answer(tagsText([...tags, ...entriesIn(scanned)]), true)}
+          onScan={(scanned) => answer(tagsText([...tags, ...entriesIn(tagOn(scanned))]), true)}
           onClose={sheet.close}
         />
       )}
@@ -104,7 +118,12 @@ function PartTools(props: AnswerProps) {
     <>
       <Scan icon="barcode-scan" label={t('instruments.scanPart')} onPress={() => sheet.show(true)} />
       {sheet.shown && (
-        <ScanSheet title={props.item.label} label={term('field', 'part')} onScan={answer} onClose={sheet.close} />
+        <ScanSheet
+          title={props.item.label}
+          label={term('field', 'part')}
+          onScan={(scanned) => answer(partCodesOn(scanned).join(', '))}
+          onClose={sheet.close}
+        />
       )}
     </>
   );

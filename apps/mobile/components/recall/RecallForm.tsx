@@ -1,3 +1,4 @@
+import { codeOn, readLabel } from '@ovens/domain';
 import type { RecallSearch } from '@ovens/domain';
 import { Button, Muted, Stack, useSheet } from '@/components/common';
 import { Choices, DayRange, SearchField } from '@/components/form';
@@ -55,7 +56,9 @@ export function RecallForm({ asked, onChange, onFind }: RecallFormProps) {
         <ScanSheet
           title={t('instruments.scan')}
           label={label}
-          onScan={(text) => onFind({ ...asked, text })}
+          onScan={(scanned) =>
+            onFind({ ...asked, text: (asked.by === 'part' && readLabel(scanned).lot) || codeOn(scanned) })
+          }
           onClose={scanner.close}
         />
       )}

@@ -1,4 +1,4 @@
-import { sameName, type Stage } from '@ovens/domain';
+import { codeOn, isMistyped, unitsMatching, unitsNear, unitsOnLabel, visible, type Stage } from '@ovens/domain';
 import { SearchField } from '@/components/form';
 import { useEngine } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
@@ -16,7 +16,13 @@ export function SerialSearch({ stage, ...field }: SerialSearchProps) {
   const { view } = useEngine();
   const scanner = useScanToOpen(stage);
   const submit = () => {
-    if (!view.list('unit').some((unit) => sameName(unit.serial, field.value))) return;
+    const text = field.value.trim();
+    const units = view.list('unit');
+    const isLabel = unitsOnLabel(text, units).length > 0 || codeOn(text) !== visible(text);
+    // Text that is part of some oven's details is a search, and its results are already on show.
+    const isSlip = () =>
+      !unitsMatching(units, text).length && unitsNear(text, units).some(({ serial }) => isMistyped(text, serial));
+    if (!isLabel && !isSlip()) return;
     field.onChange('');
     void scanner.open(field.value);
   };

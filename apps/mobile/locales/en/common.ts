@@ -60,6 +60,11 @@ export const common = {
     failed: 'The scanner could not start',
     orType: 'You can type it instead.',
     right: 'Right oven: {{serial}}',
+    which: 'Which oven do you mean?',
+    twins: 'These serial numbers look the same.',
+    otherLayout: 'The scanner seems to be set to another keyboard layout. Read the label yourself.',
+    labelSays: 'The label says {{serial}}',
+    clear: 'That was not an oven’s label',
     use: 'Use this'
   },
   photos: {

@@ -62,6 +62,11 @@ export const common: typeof english = {
     failed: 'No se pudo iniciar el escáner',
     orType: 'También puede escribirlo.',
     right: 'Horno correcto: {{serial}}',
+    which: '¿A qué horno se refiere?',
+    twins: 'Estos números de serie se ven iguales.',
+    otherLayout: 'El lector parece tener otra distribución de teclado. Lea usted la etiqueta.',
+    labelSays: 'La etiqueta dice {{serial}}',
+    clear: 'No era la etiqueta de un horno',
     use: 'Usar'
   },
   photos: {

@@ -13,6 +13,7 @@ import { openDamageCase, recordRepairCheck, repairsAwaited } from './damage-case
 import { changeRecords, changeShipment, deliver, refuseDelivery, showArrival, type Arrival } from './delivery';
 import { blankReport, recordsOfAttempt } from './lifecycle';
 import type { UnitUpdate } from './unit-update';
+import { serialScanned } from '../scans';
 
 type Seen = Pick<Body<'inspect'>, 'refused' | 'scannedSerial'> & { findings?: readonly unknown[] };
 type Shipped = Task | Attempt;
@@ -169,7 +170,7 @@ export function inspect(update: UnitUpdate, { id, body }: Command<'inspect'>): v
     signatureUrl: body.signatureId ? attachmentUrl(body.signatureId) : null,
     crateOpened: kind === 'hidden' && damaged ? true : (body.crateOpened ?? null),
     refused: body.refused ?? false,
-    scannedSerial: body.scannedSerial ?? null,
+    scannedSerial: body.scannedSerial ? serialScanned(body.scannedSerial, update.unit.serial) : null,
     concealed: damaged && kind === 'hidden',
     onBehalf: actor.role !== 'dealer',
     by: stamp.by,
