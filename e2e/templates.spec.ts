@@ -84,7 +84,9 @@ it('imports a list from a spreadsheet, shows its revision, and moves the tests n
   await pick('Door,Door gap,Number,4,2,mm,');
   await admin.sees('Row 2: “Door gap”: the minimum is above the maximum');
   await pick('Door,Door gap,Number,2,4,mm,', 'Electrical,Earth bond resistance,Number,0,0.2,Ω,IEC');
-  await admin.sees('These columns are not read: Standard');
+  await admin.sees('“Standard”, such as “IEC”');
+  await admin.seesNo('Import 2 items');
+  await admin.choose('Leave out');
   await admin.type('Reason for the change (optional)', 'Our own list');
   await admin.tap('Import 2 items');
   await admin.sees('Saved as revision 2');

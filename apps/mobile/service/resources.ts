@@ -63,8 +63,7 @@ export const unitService = {
   search: (q: string, cursor?: string) => get<Page<Unit>>('/units', { q, cursor }),
   choices: () => get<UnitChoices>('/units/choices'),
   history: (id: string, cursor?: string) => get<Page<HistoryLine>>(`/units/${at(id)}/history`, { cursor }),
-  importTable: (part: Blob, preview: boolean) =>
-    api<ImportReport>({ method: 'POST', path: '/units/import', query: { preview: String(preview) }, part })
+  importTable: (part: Blob, query: Query) => api<ImportReport>({ method: 'POST', path: '/units/import', query, part })
 };
 
 export const taskService = { list: (query: Query) => get<Page<TaskRow>>('/tasks', query) };

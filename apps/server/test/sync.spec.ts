@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { daysBefore, readCommand } from '@ovens/domain';
-import { CommandsService } from '../src/commands/commands.service';
 import { Clock } from '../src/shared/clock';
 import { Database } from '../src/shared/database/database';
 import { ok, startServer, until } from './support';
@@ -25,9 +24,7 @@ function cacheOf(changes) {
 async function addUnits(count, prefix) {
   const body = (index) => ({ serial: `${prefix}-${index}`, model: 'Deck 2', customer: 'Café', site: 'Dock St' });
   const commands = Array.from({ length: count }, (_, index) => readCommand('createUnit', {}, body(index), randomUUID));
-  await server.app
-    .get(Database)
-    .write((write) => server.app.get(CommandsService).createUnits(write, server.admin.profile, commands));
+  await server.createUnits(commands);
 }
 
 test('a first pull brings the scope, and the next only what changed', async () => {

@@ -30,6 +30,9 @@ export const LIMITS = {
   findings: 50,
   recipeSteps: 100,
   importRows: 2_000,
+  importColumns: 200,
+  /** An .xlsx once it is unpacked. */
+  workbookBytes: 20 * 1024 * 1024,
   labels: 200,
   ovensInLoadPdf: 200,
   testsInPdfLog: 2_000,

@@ -1,4 +1,15 @@
-import { hasTrackingNo, isAwaited, isStaff, loadsAmong, sameName, taskIdOf, type Load } from '@ovens/domain';
+import {
+  codeOn,
+  hasTrackingNo,
+  isAwaited,
+  isMistyped,
+  isStaff,
+  loadsAmong,
+  taskIdOf,
+  unitsOnLabel,
+  type Load,
+  type Unit
+} from '@ovens/domain';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Button, Callout, Columns, dotted, Muted, Section, Stack, useSheet } from '@/components/common';
@@ -6,6 +17,7 @@ import { Receiver } from '@/components/delivery/Receiver';
 import { Footer, MissingScreen, Place, Screen } from '@/components/navigation';
 import { KeptDraft, type Pad } from '@/components/photos';
 import { ScanSheet } from '@/components/scan/ScanSheet';
+import { WhichOven, type OvensOffered } from '@/components/scan/WhichOven';
 import { useEngine, useProfile, useRecords, useUnits } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { shell } from '@/platform/shell';
@@ -20,18 +32,29 @@ function LabelScanner({ load, receiving }: { load: Load; receiving: Receiving })
   const { t, term } = useWords();
   const sheet = useSheet();
   const [stranger, setStranger] = useState<string | null>(null);
+  const [offered, setOffered] = useState<OvensOffered | null>(null);
 
-  const take = (serial: string) => {
-    const crate = receiving.crates.find(({ unit }) => sameName(unit.serial, serial));
-    setStranger(crate || hasTrackingNo(load, serial) ? null : serial);
+  const checkOff = ({ id, serial }: Unit) => {
+    const crate = receiving.crates.find(({ unit }) => unit.id === id);
     if (!crate) return;
-    const about = { serial: crate.unit.serial };
+    setStranger(null);
+    const about = { serial };
     if (!crate.mark && !isAwaited(crate.unit)) return toast(t('load.hasReport', about));
     // A scan shows that the crate is here, and takes back nothing that was said against it.
     const isFaulty = crate.mark === 'damaged' || crate.mark === 'short';
     if (isFaulty) void receiving.updateReport(crate, (report) => ({ ...report, scannedSerial: serial }));
     else void receiving.mark(crate, 'received', { scannedSerial: serial });
     toast(t('load.checkedOff', about));
+  };
+  const take = (scanned: string) => {
+    const units = receiving.crates.map(({ unit }) => unit);
+    const named = unitsOnLabel(scanned, units);
+    if (named.length > 1) return setOffered({ reason: t('scan.twins'), units: named });
+    if (named[0]) return checkOff(named[0]);
+    // A serial that is one digit away is not offered here, since it is most likely a crate on the wrong truck.
+    const mistyped = units.filter(({ serial }) => isMistyped(scanned, serial));
+    if (mistyped.length) return setOffered({ reason: t('scan.otherLayout'), units: mistyped });
+    setStranger(hasTrackingNo(load, scanned) ? null : codeOn(scanned));
   };
   const latest = useRef(take);
   useEffect(() => void (latest.current = take));
@@ -43,6 +66,7 @@ function LabelScanner({ load, receiving }: { load: Load; receiving: Receiving })
       {stranger && (
         <Callout tone="bad" title={t('load.stranger', { serial: stranger })} body={t('load.strangerBody')} />
       )}
+      {offered && <WhichOven {...offered} onChoose={checkOff} onClose={() => setOffered(null)} />}
       {sheet.shown && (
         <ScanSheet title={t('load.scan')} label={term('field', 'serial')} onScan={take} onClose={sheet.close} />
       )}

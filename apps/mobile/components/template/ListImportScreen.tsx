@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { ImportErrors } from '@/components/admin/ImportErrors';
+import { SheetQuestions } from '@/components/admin/SheetQuestions';
 import { Button, Callout, Card, Columns, dotted, Muted, Section } from '@/components/common';
 import { Input } from '@/components/form';
 import { Footer, MissingScreen, Screen } from '@/components/navigation';
@@ -21,16 +22,16 @@ function ListImport({ variant, basis }: { variant: Variant; basis: Template }) {
   const nameOf = useVariantName();
   const { drafts } = useEngine();
   const [reason, setReason] = useState('');
-  const { picked, choose, confirm } = useTableImport((part) =>
-    templateService.importTable(variant, part, { preview: 'true' })
+  const { picked, answers, choose, confirm } = useTableImport((part, query) =>
+    templateService.importTable(variant, part, { ...query, preview: 'true' })
   );
   const report = picked?.report;
   const sound = report?.errorCount === 0 ? report : undefined;
-  const ready = sound && (sound.changes.length > 0 || sound.revision === 0);
+  const ready = sound && !answers.undecided && (sound.changes.length > 0 || sound.revision === 0);
 
   async function save(): Promise<void> {
-    const done = await confirm((part) =>
-      templateService.importTable(variant, part, { revision: sound?.revision, reason })
+    const done = await confirm((part, query) =>
+      templateService.importTable(variant, part, { ...query, revision: sound?.revision, reason })
     );
     if (!done?.saved) return;
     toast(t('templates.saved', { revision: done.revision }));
@@ -56,14 +57,8 @@ function ListImport({ variant, basis }: { variant: Variant; basis: Template }) {
         <Callout tone="info" title={t('listImport.hasDraft')} />
       )}
       {picked?.problem && <Callout tone="bad" title={picked.problem} />}
+      <SheetQuestions {...answers} />
       {report && !sound && <ImportErrors {...report} />}
-      {report && report.ignoredColumns.length > 0 && (
-        <Callout
-          tone="warn"
-          title={t('listImport.ignored', { columns: report.ignoredColumns.join(', ') })}
-          body={t('listImport.ignoredBody')}
-        />
-      )}
       {!sound && (
         <Card>
           <Text variant="bodyLarge">{t('import.intro')}</Text>

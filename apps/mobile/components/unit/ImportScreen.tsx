@@ -1,6 +1,7 @@
-import type { ImportReport } from '@ovens/domain';
+import { UNIT_FIELDS, type ImportReport } from '@ovens/domain';
 import { Text } from 'react-native-paper';
 import { ImportErrors } from '@/components/admin/ImportErrors';
+import { SheetQuestions } from '@/components/admin/SheetQuestions';
 import { Button, Callout, Card, dotted, Entry, Muted, Section } from '@/components/common';
 import { Footer, goBack, Screen } from '@/components/navigation';
 import { useTableImport } from '@/hooks/useTableImport';
@@ -26,11 +27,29 @@ function Imported({ unitIds }: Pick<ImportReport, 'unitIds'>) {
   );
 }
 
+const DETAILS = UNIT_FIELDS.filter((field) => field !== 'serial');
+
+/** Every field is shown by name, an empty one too, so that a column in the wrong place or left out can be seen. */
+function PreviewRow({ unit }: { unit: ImportReport['preview'][number] }) {
+  const { t, term } = useWords();
+  const shown = { ...unit, fuel: unit.fuel && term('fuel', unit.fuel) };
+  return (
+    <Entry
+      mono
+      title={unit.serial}
+      trailing={<Muted>{dotted(unit.exists && t('import.exists'), t('import.row', { row: unit.row }))}</Muted>}
+      detail={DETAILS.map((field) => `${term('field', field)}: ${shown[field] ?? '—'}`).join('\n')}
+    />
+  );
+}
+
 export function ImportScreen() {
   const { t } = useWords();
-  const { picked, choose, confirm } = useTableImport((part) => unitService.importTable(part, true));
+  const { picked, answers, choose, confirm } = useTableImport((part, query) =>
+    unitService.importTable(part, { ...query, preview: 'true' })
+  );
   const report = picked?.report;
-  const ready = report && !report.errors.length && report.created > 0;
+  const ready = report && !report.errors.length && report.created > 0 && !answers.undecided;
   if (report?.saved) return <Imported unitIds={report.unitIds} />;
 
   return (
@@ -46,36 +65,32 @@ export function ImportScreen() {
               grow
               mode="filled"
               label={t('import.confirm', { count: report.created })}
-              onPress={() => confirm((part) => unitService.importTable(part, false))}
+              onPress={() => confirm(unitService.importTable)}
             />
           )}
         </Footer>
       }
     >
-      {!report && (
+      {!answers.notes && (
         <Card>
           <Text variant="bodyLarge">{t('import.intro')}</Text>
           <Muted>{t('import.columns')}</Muted>
         </Card>
       )}
       {picked?.problem && <Callout tone="bad" title={picked.problem} />}
+      <SheetQuestions {...answers} />
       {report?.errors.length ? (
         <ImportErrors {...report} />
       ) : (
-        report && (
+        report &&
+        !answers.undecided && (
           <Callout tone="good" title={t('import.summary', { created: report.created, unchanged: report.unchanged })} />
         )
       )}
       {report && report.preview.length > 0 && (
         <Section title={t('templates.preview')}>
-          {report.preview.map(({ row, serial, model, customer, site, exists }) => (
-            <Entry
-              key={row}
-              mono
-              title={serial}
-              trailing={<Muted>{t('import.row', { row })}</Muted>}
-              detail={dotted(exists && t('import.exists'), model, customer, site)}
-            />
+          {report.preview.map((unit) => (
+            <PreviewRow key={unit.row} unit={unit} />
           ))}
         </Section>
       )}

@@ -141,8 +141,6 @@ export const admin = {
     example: 'Export the present list',
     replaces: 'The file replaces the whole list, as a new revision.',
     changes: 'What will change',
-    ignored: 'These columns are not read: {{columns}}',
-    ignoredBody: 'If one holds limits or other settings, head it as an export does.',
     hasDraft: 'Your unsaved draft of this list is not part of the import. It is kept.',
     confirm_one: 'Import {{count}} item',
     confirm_other: 'Import {{count}} items'

@@ -67,7 +67,7 @@ export const units = {
   import: {
     title: 'Import units',
     intro:
-      'Save your spreadsheet as CSV UTF-8. You see a preview first, and nothing is saved unless every row is right.',
+      'Choose a spreadsheet, saved as .xlsx or CSV. You see a preview first, and nothing is saved unless every row is right.',
     columns:
       'Columns: Serial number, Model, Customer name, Site. Optional: Dealer ID, Fuel, Site contact, Contact phone.',
     choose: 'Choose a file',
@@ -78,6 +78,30 @@ export const units = {
     done_other: '{{count}} units imported',
     errors_one: 'Fix {{count}} error, then choose the file again',
     errors_other: 'Fix {{count}} errors, then choose the file again',
+    unclear: 'What are these columns?',
+    undecided_one: 'Say what {{count}} column holds, or leave it out',
+    undecided_other: 'Say what {{count}} columns hold, or leave them out',
+    column: '“{{heading}}”',
+    columnWith: '“{{heading}}”, such as “{{sample}}”',
+    leaveOut: 'Leave out',
+    readAs: 'The text was read as {{alphabet}}. Check the accents and other letters in the preview.',
+    otherAlphabet: 'Read in another alphabet',
+    encodings: {
+      'utf-8': 'UTF-8',
+      'utf-16': 'UTF-16',
+      'windows-1252': 'Western European',
+      macintosh: 'Western European (Mac)',
+      'windows-1250': 'Central European',
+      'windows-1251': 'Cyrillic',
+      'windows-1253': 'Greek',
+      'windows-1254': 'Turkish',
+      'windows-1255': 'Hebrew',
+      'windows-1256': 'Arabic',
+      shift_jis: 'Japanese',
+      'euc-kr': 'Korean',
+      gb18030: 'Simplified Chinese',
+      big5: 'Traditional Chinese'
+    },
     firstErrors: 'These are the first {{max}}.',
     row: 'Row {{row}}',
     exists: 'Already here'

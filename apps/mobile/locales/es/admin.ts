@@ -146,8 +146,6 @@ export const admin: typeof english = {
     example: 'Exportar la lista actual',
     replaces: 'El archivo sustituye toda la lista, como una revisión nueva.',
     changes: 'Qué cambiará',
-    ignored: 'Estas columnas no se leen: {{columns}}',
-    ignoredBody: 'Si alguna contiene límites u otros ajustes, póngale el encabezado de una exportación.',
     hasDraft: 'Su borrador sin guardar de esta lista no forma parte de la importación. Se conserva.',
     confirm_one: 'Importar {{count}} punto',
     confirm_other: 'Importar {{count}} puntos'

@@ -68,7 +68,8 @@ export const units: typeof english = {
   },
   import: {
     title: 'Importar unidades',
-    intro: 'Guarde su hoja como CSV UTF-8. Primero verá una vista previa y no se guarda nada si alguna fila está mal.',
+    intro:
+      'Elija una hoja de cálculo guardada como .xlsx o CSV. Primero verá una vista previa y no se guarda nada si alguna fila está mal.',
     columns:
       'Columnas: Número de serie, Modelo, Cliente, Dirección. Opcionales: ID de distribuidor, Combustible, Contacto en el sitio, Teléfono de contacto.',
     choose: 'Elegir archivo',
@@ -79,6 +80,30 @@ export const units: typeof english = {
     done_other: '{{count}} unidades importadas',
     errors_one: 'Corrija {{count}} error y elija el archivo de nuevo',
     errors_other: 'Corrija {{count}} errores y elija el archivo de nuevo',
+    unclear: '¿Qué son estas columnas?',
+    undecided_one: 'Indique qué contiene {{count}} columna, u omítala',
+    undecided_other: 'Indique qué contienen {{count}} columnas, u omítalas',
+    column: '«{{heading}}»',
+    columnWith: '«{{heading}}», por ejemplo «{{sample}}»',
+    leaveOut: 'Omitir',
+    readAs: 'Alfabeto con el que se leyó el texto: {{alphabet}}. Revise los acentos y demás letras en la vista previa.',
+    otherAlphabet: 'Leer con otro alfabeto',
+    encodings: {
+      'utf-8': 'UTF-8',
+      'utf-16': 'UTF-16',
+      'windows-1252': 'Europeo occidental',
+      macintosh: 'Europeo occidental (Mac)',
+      'windows-1250': 'Centroeuropeo',
+      'windows-1251': 'Cirílico',
+      'windows-1253': 'Griego',
+      'windows-1254': 'Turco',
+      'windows-1255': 'Hebreo',
+      'windows-1256': 'Árabe',
+      shift_jis: 'Japonés',
+      'euc-kr': 'Coreano',
+      gb18030: 'Chino simplificado',
+      big5: 'Chino tradicional'
+    },
     firstErrors: 'Estos son los primeros {{max}}.',
     row: 'Fila {{row}}',
     exists: 'Ya existe'

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import {
   authorize,
   creates,
-  execute,
   isJudged,
   isUnitCommand,
   packChanges,
@@ -126,22 +125,6 @@ export class CommandsService {
       }
       return moved;
     });
-  }
-
-  /**
-   * Makes many units, under new ids, within the caller's own write. The first refusal is thrown, which undoes them all.
-   * Several units give one notification between them, and reads get their turn meanwhile.
-   */
-  async createUnits(write: Write, actor: Actor, commands: Command<'createUnit'>[]): Promise<void> {
-    const context = await fullContext(write.db, actor, this.clock.now());
-    for (const [index, command] of commands.entries()) {
-      const { refusal, ...effects } = execute(null, command, context);
-      if (refusal) throw refusal;
-      const code = commands.length > 1 ? 'imported' : undefined;
-      const notices = index > 0 ? [] : effects.notices.map((notice) => ({ ...notice, code: code ?? notice.code }));
-      await this.writer.save(write, null, { ...effects, notices }, context);
-      if (index % 10 === 9) await new Promise(setImmediate);
-    }
   }
 
   private targetOf(write: Write, actor: Actor, command: Command, upload?: Upload): Promise<Target> {

@@ -38,7 +38,7 @@ async function receive(request: FastifyRequest, scratch: FileHandle): Promise<Fo
   const fields = new Map<string, unknown>();
   let file: ReceivedFile | undefined;
   // The parser would wait for ever for a sender who hung up while the request was waiting its turn.
-  if (request.raw.destroyed) throw refuse('malformed');
+  if (request.isMultipart() && request.raw.destroyed) throw refuse('malformed');
   try {
     for await (const part of request.isMultipart() ? request.parts() : []) {
       if (part.type === 'field') {

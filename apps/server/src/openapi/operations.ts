@@ -62,7 +62,7 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'GET /units': { summary: 'Units, newest first, or by any part of the serial', query: domain.unitsQuery },
   'POST /units': { summary: 'Add a unit and its Production task' },
   'GET /units/choices': { summary: 'The models and dealer IDs in use' },
-  'POST /units/import': { summary: 'Import units from CSV, all or nothing', query: domain.importQuery },
+  'POST /units/import': { summary: 'Import units from .xlsx or CSV, all or nothing', query: domain.importQuery },
   'GET /units/export.csv': { summary: 'Every unit', gives: 'text/csv' },
   'GET /units/labels.pdf': { ...pdf('QR labels'), query: domain.labelsQuery },
   'GET /units/recall.csv': {

@@ -5,6 +5,7 @@ import {
   LIMITS,
   PHOTO_RULES,
   term,
+  unambiguous,
   type ItemField,
   type ItemKind,
   type ItemUse,
@@ -13,7 +14,7 @@ import {
 } from '@ovens/domain';
 import type { CsvCell } from '../common/csv';
 import { byHeading, byName } from './names';
-import type { Columns } from './read-table';
+import type { Columns } from './header';
 
 /** There is no column for the key. A spreadsheet would mangle it, and a copied row would take it along. */
 export type CheckField = ItemField | 'failing';
@@ -75,7 +76,9 @@ function durationCell(seconds: number): string {
 }
 
 const yesOrNo = (flag: boolean | null | undefined) => FLAGS[flag ? 'true' : 'false'][0];
-const numberCell = (number: number | null | undefined): CsvCell => ({ number: number ?? null });
+const numberCell = (number: number | null | undefined): CsvCell => ({
+  number: number == null ? null : unambiguous(number)
+});
 const labelsCell = (options: { label: string }[] | undefined | null) =>
   options?.map(({ label }) => label).join('\n') ?? null;
 
@@ -106,6 +109,7 @@ export const CHECK_HEADINGS = FIELDS.map((field) => term('field', field));
 export const cellsOf = (item: TemplateItem): CsvCell[] => FIELDS.map((field) => CELLS[field](item));
 
 export const CHECK_COLUMNS: Columns<CheckField> = {
+  fields: FIELDS,
   required: ['label', 'kind'],
   fieldHeaded: byHeading(FIELDS, {
     section: ['Heading', 'Group'],

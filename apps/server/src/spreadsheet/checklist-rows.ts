@@ -4,6 +4,7 @@ import {
   isSameWording,
   isSiteStage,
   KIND_SETTINGS,
+  meaningsOf,
   parseDecimal,
   sameName,
   takesSetting,
@@ -18,7 +19,7 @@ import {
 } from '@ovens/domain';
 import { findTimeUnit, SECONDS_IN, WORDS, type CheckField } from './checklist-columns';
 import type { Table, TableRow } from './read-table';
-import { addErrors, slipped } from './row-errors';
+import { addErrors } from './row-errors';
 
 type Item = TemplateInput['items'][number];
 type Cells = TableRow<CheckField>['values'];
@@ -57,24 +58,28 @@ function foreignSettings(cells: Cells, kind: ItemKind): Reason[] {
     .map((field) => ({ code: 'csv_other_kind', params: { field, kind: cells.kind ?? kind } }));
 }
 
-const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+const LIMIT_FIELDS = ['min', 'max', 'maxSpread', 'leastPoints'] as const;
 
-/** A file with another separator than the comma may come from a country where 1.200 is twelve hundred. */
-function ambiguousLimits(cells: Cells): Reason[] {
-  return (['min', 'max', 'maxSpread'] as const).flatMap((field): Reason[] => {
-    const value = cells[field] ?? '';
-    const params = { field, value, whole: value.replace(/[.,]/, ''), decimal: `${value}0` };
-    return THOUSANDS_OR_DECIMAL.test(value) ? [{ code: 'ambiguous_number', params }] : [];
-  });
+/** A spreadsheet writes a very small limit as 1E-05, although nobody typed it so. */
+const withoutExponent = (cell?: string) =>
+  cell && /^[+-]?\d([.,]\d+)?E[+-]?\d{1,2}$/i.test(cell) ? Number(cell.replace(',', '.')) : cell;
+
+/** A workbook says which cells are numbers. In a text file, 1.200 may be twelve hundred whatever its separator. */
+function limitsIn({ values, numbers }: TableRow<CheckField>, problems: Reason[]) {
+  const limits: Partial<Record<CheckField, string | number>> = {};
+  for (const field of LIMIT_FIELDS) {
+    const value = numbers[field] ?? withoutExponent(values[field]);
+    const meanings = typeof value === 'string' && meaningsOf(value);
+    if (meanings) problems.push({ code: 'csv_ambiguous_number', params: { field, value, ...meanings } });
+    limits[field] = value;
+  }
+  return limits;
 }
 
-function readItem(
-  { values: cells, stray }: TableRow<CheckField>,
-  delimiter: string,
-  stage: TemplateStage
-): Item | Reason[] {
-  if (stray) return [slipped(stray)];
-  const problems = delimiter === ',' ? [] : ambiguousLimits(cells);
+function readItem(row: TableRow<CheckField>, stage: TemplateStage): Item | Reason[] {
+  if (row.problems.length) return row.problems;
+  const cells = row.values;
+  const problems: Reason[] = [];
   function wordIn<T>(field: keyof typeof WORDS, words: { find(name: string): T | undefined; listed: string }) {
     const cell = cells[field];
     const word = cell ? words.find(cell) : undefined;
@@ -86,6 +91,7 @@ function readItem(
   const use = wordIn('use', WORDS.use);
   const sent = {
     ...cells,
+    ...limitsIn(row, problems),
     kind,
     use,
     photo: photo === 'none' ? null : photo,
@@ -111,16 +117,12 @@ function readItem(
 }
 
 /** A row that is worded like an item in force takes its key, so the check keeps its chart and its history. */
-export function readItems(
-  { rows, delimiter }: Table<CheckField>,
-  stage: TemplateStage,
-  inForce: readonly TemplateItem[]
-) {
+export function readItems({ rows }: Table<CheckField>, stage: TemplateStage, inForce: readonly TemplateItem[]) {
   const faults: RowErrors = { errors: [], errorCount: 0 };
   const items: Item[] = [];
   const unclaimed = new Set(inForce);
   for (const row of rows) {
-    const read = readItem(row, delimiter, stage);
+    const read = readItem(row, stage);
     if (Array.isArray(read)) {
       addErrors(faults, row.row, read);
       continue;

@@ -21,7 +21,7 @@ export class ChecklistSheetController {
     const variant = variantOf(stage, query);
     const { bytes } = (await readForm(request)).file;
     return query.preview === 'true'
-      ? this.sheets.preview(variant, bytes)
+      ? this.sheets.preview(variant, bytes, query)
       : this.sheets.import(sender, variant, bytes, query);
   }
 

@@ -8,6 +8,7 @@ import {
   saveOver,
   templateIdOf,
   type ListImportReport,
+  type SheetOptions,
   type Template,
   type Variant
 } from '@ovens/domain';
@@ -23,7 +24,7 @@ import { cellsOf, CHECK_COLUMNS, CHECK_HEADINGS, type CheckField } from './check
 import { readItems } from './checklist-rows';
 import { readTable, type Table } from './read-table';
 
-export interface ImportOptions {
+export interface ImportOptions extends SheetOptions {
   /** The revision that the preview was made against. */
   revision?: number;
   reason?: string | null;
@@ -49,14 +50,13 @@ export class ChecklistSheetService {
     if (!basis) throw notFound();
     const exists = basis.id === templateIdOf(variant);
     const { items, errors, errorCount } = readItems(table, variant.stage, basis.items);
-    const { ignoredColumns } = table;
     const revision = exists ? basis.revision : 0;
     const report: ListImportReport = {
       saved: false,
       revision,
       items: [],
       changes: [],
-      ignoredColumns,
+      ...table.notes,
       errors,
       errorCount
     };
@@ -68,20 +68,20 @@ export class ChecklistSheetService {
     return { report: { ...report, items: next.items, changes }, next: changes.length || !exists ? next : undefined };
   }
 
-  async preview(variant: Variant, file: Buffer): Promise<ListImportReport> {
-    return (await this.plan(this.database.reader, variant, await readTable(file, CHECK_COLUMNS))).report;
+  async preview(variant: Variant, file: Buffer, options: SheetOptions): Promise<ListImportReport> {
+    return (await this.plan(this.database.reader, variant, await readTable(file, CHECK_COLUMNS, options))).report;
   }
 
   async import(
     sender: Sender,
     variant: Variant,
     file: Buffer,
-    { revision, reason }: ImportOptions
+    { revision, reason, columns, encoding }: ImportOptions
   ): Promise<ListImportReport> {
-    const table = await readTable(file, CHECK_COLUMNS);
+    const table = await readTable(file, CHECK_COLUMNS, { columns, encoding });
     return this.receipts.once(
       sender,
-      ['importChecklist', variant, hash('sha256', file), revision, reason],
+      ['importChecklist', variant, hash('sha256', file), revision, reason, columns, encoding],
       async (write) => {
         const { report, next } = await this.plan(write.db, variant, table, revision);
         if (!next) return report;

@@ -25,7 +25,10 @@ it('reads back every starter list as it is, and makes no revision of it', async 
       changes: [],
       errors: [],
       errorCount: 0,
-      ignoredColumns: []
+      ignoredColumns: [],
+      unclear: [],
+      freeFields: [],
+      encoding: 'utf-8'
     });
   }
 });
@@ -111,7 +114,7 @@ it('names each error by its row, and saves nothing', async () => {
     '5: Required must be one of: Yes, No',
     '5: An item of the kind “Yes/No” takes no “Maximum”. Empty that cell, or change the kind',
     '6: “C”: the minimum is above the maximum',
-    '7: Minimum: “1,200” could be 1200 or 1.200. Type one of those',
+    '7: Minimum: “1,200” could be 1200 or 1.20. Write one of those, or save the file as .xlsx',
     '8: “Yellow” is listed as failing, but is not among the options',
     '9: Least duration needs a number and its unit, such as 90 s, 5 min or 2 h',
     '10: The special use “Instrument IDs” does not fit this kind of item in Production',
@@ -124,10 +127,11 @@ it('names each error by its row, and saves nothing', async () => {
 it('does not guess at 1.200 in a file that may use points for thousands', async () => {
   const preview = (file) => ok(send(file, { preview: 'true' }));
   expect(messages(await preview('Label;Kind;Min\nHipot;Number;1.200'))).toEqual([
-    '2: Minimum: “1.200” could be 1200 or 1.2000. Type one of those'
+    '2: Minimum: “1.200” could be 1200 or 1.20. Write one of those, or save the file as .xlsx'
   ]);
   expect((await preview('Label;Kind;Min\nGap;Number;1.2000')).items).toMatchObject([{ min: 1.2 }]);
-  expect((await preview('Label,Kind,Min\nGap,Number,1.125')).items).toMatchObject([{ min: 1.125 }]);
+  expect((await preview('Label,Kind,Min\nGap,Number,1.125')).errors).toMatchObject([{ code: 'csv_ambiguous_number' }]);
+  expect((await preview('Label,Kind,Min\nLeak,Number,1.5E-05')).items).toMatchObject([{ min: 0.000015 }]);
 });
 
 it('asks a new unit’s row for a fuel once its model has had one, in the factory or in the file', async () => {

@@ -1,20 +1,21 @@
 import { FUELS, LANGUAGES, LIMITS, term, UNIT_FIELDS } from '@ovens/domain';
 import { byHeading, byName } from './names';
-import type { Columns } from './read-table';
+import type { Columns } from './header';
 
 export type Field = (typeof UNIT_FIELDS)[number];
 
 /** Headings that people use beside a field's name and its label in each language. */
 const ALSO: Partial<Record<Field, string[]>> = {
   serial: ['Serial no', 'S/N', 'Serie'],
-  fuel: ['Fuel type'],
+  fuel: ['Fuel type', 'Gas type', 'Tipo de gas'],
   site: ['Site address', 'Address'],
   contactName: ['Contact', 'Contacto'],
   contactPhone: ['Phone', 'Teléfono'],
-  dealerId: ['Dealer', 'Distribuidor']
+  dealerId: ['Dealer', 'Dealer code', 'Distribuidor', 'Código de distribuidor']
 };
 
 export const UNIT_COLUMNS: Columns<Field> = {
+  fields: UNIT_FIELDS,
   required: ['serial', 'model', 'customer', 'site'],
   fieldHeaded: byHeading(UNIT_FIELDS, ALSO),
   mostRows: LIMITS.importRows

@@ -9,11 +9,12 @@ import {
   type Body,
   type ImportReport,
   type Reason,
+  type SheetNotes,
   type Unit
 } from '@ovens/domain';
 import { fuelNamed, type Field } from './columns';
 import type { TableRow } from './read-table';
-import { addErrors, slipped } from './row-errors';
+import { addErrors } from './row-errors';
 
 const PREVIEW_ROWS = 20;
 
@@ -34,8 +35,8 @@ export interface CheckedRow {
   problems: Reason[];
 }
 
-export function checkRow({ row, values, stray }: TableRow<Field>): CheckedRow {
-  if (stray) return { row, body: undefined, problems: [slipped(stray)] };
+export function checkRow({ row, values, problems }: TableRow<Field>): CheckedRow {
+  if (problems.length) return { row, body: undefined, problems };
   const { value, issues } = check(createUnitSchema, {
     ...values,
     ...(values.fuel && { fuel: fuelNamed(values.fuel) })
@@ -77,13 +78,18 @@ function mangling(body: Body<'createUnit'>, known: ReadonlyMap<string, Known>): 
   });
 }
 
+function fieldsOf(body: Body<'createUnit'>): Known {
+  const { serial, model, customer, site, fuel = null, contactName = null, contactPhone = null, dealerId = null } = body;
+  return { serial, model, fuel, customer, site, contactName, contactPhone, dealerId };
+}
+
 /** What an import would do, given the units that exist already, by `identityKey` of their serials. */
 export function planImport(
   rows: CheckedRow[],
   known: ReadonlyMap<string, Known>,
   hadFuelBefore: (model: string) => boolean
 ) {
-  const report: ImportReport = {
+  const report: Omit<ImportReport, keyof SheetNotes> = {
     saved: false,
     created: 0,
     unchanged: 0,
@@ -117,11 +123,10 @@ export function planImport(
     const found = body ? problemsOf(row, body) : problems;
     addErrors(report, row, found);
     if (!body || found.length) continue;
-    const { serial, model, customer, site } = body;
-    const exists = known.has(identityKey(serial));
+    const exists = known.has(identityKey(body.serial));
     if (exists) report.unchanged++;
     else report.created = additions.push(body);
-    if (report.preview.length < PREVIEW_ROWS) report.preview.push({ row, serial, model, customer, site, exists });
+    if (report.preview.length < PREVIEW_ROWS) report.preview.push({ row, ...fieldsOf(body), exists });
   }
   return { report, additions };
 }

@@ -1,26 +1,14 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
-import { LIMITS, refuse, term, type Term } from '@ovens/domain';
-import { CsvError, parse, type Info } from 'csv-parse';
+import { Refusal, refuse, visible, type Reason, type SheetNotes, type SheetOptions, type Term } from '@ovens/domain';
 import { cellText } from '../common/csv';
-
-const DELIMITERS = [',', ';', '\t', '|'];
-/** How many rows of titles may stand above the header. */
-const TITLE_ROWS = 30;
-const SLICE_BYTES = 8 * 1024;
-
-/** What one kind of sheet holds. */
-export interface Columns<Field> {
-  required: readonly Field[];
-  fieldHeaded(heading: string): Field | undefined;
-  mostRows: number;
-}
+import { Turns } from '../shared/limits/turns';
+import { faultOfHeader, findHeader, questionsAbout, type Columns, type Header } from './header';
+import type { Cell, Line } from './sheet';
+import { textSheets } from './text-sheets';
+import { isWorkbook, workbookSheets } from './workbook-sheets';
 
 export interface Table<Field extends string> {
   rows: TableRow<Field>[];
-  delimiter: string;
-  /** The headings that name no field. */
-  ignoredColumns: string[];
+  notes: SheetNotes;
 }
 
 export interface TableRow<Field extends string> {
@@ -28,97 +16,86 @@ export interface TableRow<Field extends string> {
   row: number;
   /** One value for each column that the file has. */
   values: Partial<Record<Field, string>>;
-  /** Text beyond the last column, which means that the row has slipped. */
-  stray: string | undefined;
+  /** The cells that a workbook holds as numbers. */
+  numbers: Partial<Record<Field, number>>;
+  /** Why the row cannot be trusted to say what its author meant. */
+  problems: Reason[];
 }
 
-type Line = { row: number; cells: string[] };
+const SAMPLE_LENGTH = 60;
+const sampleOf = (text: string) => text.slice(0, SAMPLE_LENGTH);
 
-function decode(file: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(file);
-  } catch {
-    throw refuse('csv_encoding');
+/** What a formula that failed leaves in its cell, in the languages of spreadsheets: #N/A, #¡REF!, #WERT!, Err:502, ####. */
+const FORMULA_ERROR = /^(#(N\/[ABD]|NV|[¡¿]?[\p{Lu}/0]{3,}[!?]|#{2,})|Err:\d{3})$/u;
+
+/** What stands in for bytes that are no letter in the file's encoding. */
+const UNDECODED = '\ufffd';
+
+function damageTo({ text, damage }: Cell, field: string): Reason[] {
+  if (FORMULA_ERROR.test(text)) return [{ code: 'csv_formula_error', params: { field, value: text } }];
+  if (text.includes(UNDECODED)) return [{ code: 'csv_lost_letter', params: { field, value: sampleOf(text) } }];
+  if (damage === 'date') return [{ code: 'csv_date', params: { field, value: text } }];
+  return text === '"' ? [{ code: 'csv_lone_quote' }] : [];
+}
+
+function rowOf<Field extends string>({ row, cells }: Line, { columns }: Header<Field>): TableRow<Field> {
+  const read: TableRow<Field> = { row, values: {}, numbers: {}, problems: [] };
+  for (const [index, { field }] of columns.entries()) {
+    if (!field) continue;
+    const cell = cells[index] ?? { text: '' };
+    read.values[field] = visible(cell.text) && cellText(cell.text);
+    if (cell.number !== undefined) read.numbers[field] = cell.number;
+    read.problems.push(...damageTo(cell, field));
   }
+  if (cells.some(({ damage }) => damage === 'quote')) return { ...read, problems: [{ code: 'csv_lone_quote' }] };
+  const stray = cells.slice(columns.length).find(({ text }) => text);
+  if (stray) read.problems.push({ code: 'csv_extra_cells', params: { value: sampleOf(stray.text) } });
+  return read;
 }
 
-/** Other requests get their turn between slices. */
-async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    yield bytes.subarray(start, start + SLICE_BYTES);
-    await setImmediate();
+async function linesUnder<Field>({ sheet, row, columns }: Header<Field>, kind: Columns<Field>): Promise<Line[]> {
+  const isHeaderAgain = ({ cells }: Line) =>
+    columns.every(({ heading, field }, index) => {
+      const text = cells[index]?.text ?? '';
+      return !field || text === heading || kind.fieldHeaded(text) === field;
+    });
+  const hasFields = columns.some(({ field }) => field);
+  const lines: Line[] = [];
+  for await (const line of sheet.lines()) {
+    if (line.row <= row || (hasFields && isHeaderAgain(line))) continue;
+    if (lines.push(line) > kind.mostRows) throw refuse('csv_too_many_rows', { max: kind.mostRows });
   }
+  return lines;
 }
 
-/** The rows that hold anything. A cell of several lines is still one row, and an empty row keeps its number. */
-async function* linesOf(bytes: Buffer, delimiter: string): AsyncGenerator<Line> {
-  const parser = parse({
-    delimiter,
-    info: true,
-    trim: delimiter !== '\t',
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    skip_empty_lines: true
+async function tableOf<Field extends Term<'field'>>(file: Buffer, kind: Columns<Field>, options: SheetOptions) {
+  const { sheets, encoding } = isWorkbook(file)
+    ? { sheets: await workbookSheets(file), encoding: null }
+    : await textSheets(file, options.encoding);
+  const header = await findHeader(sheets, kind, options.columns ?? {});
+  const fault = faultOfHeader(header ?? { columns: [], missing: [...kind.required] });
+  if (!header) throw new Refusal(422, fault ?? { code: 'csv_no_rows' });
+
+  const lines = await linesUnder(header, kind);
+  const samples = header.columns.map((_column, index) => {
+    const text = lines.find(({ cells }) => cells[index]?.text)?.cells[index]?.text;
+    return text && sampleOf(text);
   });
-  const records = Readable.from(slicesOf(bytes)).pipe(parser) as AsyncIterable<{ record: string[]; info: Info }>;
-  for await (const { record, info } of records) {
-    const cells = record.map((cell) => cell.trim());
-    if (cells.some(Boolean)) yield { row: info.records + info.empty_lines, cells };
-  }
+  const ignoredColumns = header.columns.flatMap(({ heading, field }, index) =>
+    !field && samples[index] ? heading : []
+  );
+  const notes: SheetNotes = { ignoredColumns, encoding, ...questionsAbout(header, kind, samples) };
+  if (fault) throw new Refusal(422, fault, { sheet: notes });
+  if (!lines.length) throw refuse('csv_no_rows');
+  return { rows: lines.map((line) => rowOf(line, header)), notes };
 }
 
-/** The header is the first row that names every required column, and it tells which separator the file uses. */
-async function findHeader<Field extends Term<'field'>>(bytes: Buffer, { required, fieldHeaded }: Columns<Field>) {
-  let missing = required;
-  let broken: CsvError | undefined;
-  for (const delimiter of DELIMITERS) {
-    try {
-      for await (const { row, cells } of linesOf(bytes, delimiter)) {
-        const fields = cells.map(fieldHeaded);
-        const absent = required.filter((field) => !fields.includes(field));
-        if (!absent.length) return { delimiter, row, fields, headings: cells };
-        if (absent.length < missing.length) missing = absent;
-        if (row > TITLE_ROWS) break;
-      }
-    } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
-      broken ??= error;
-    }
-  }
-  if (broken && missing === required) throw broken;
-  throw refuse('csv_header', { columns: missing.map((field) => term('field', field)).join(', ') });
-}
-
-async function tableOf<Field extends Term<'field'>>(bytes: Buffer, columns: Columns<Field>): Promise<Table<Field>> {
-  const { fieldHeaded, mostRows } = columns;
-  const { delimiter, row: headerRow, fields, headings } = await findHeader(bytes, columns);
-  const twice = fields.find((field, index) => field && fields.indexOf(field) < index);
-  if (twice) throw refuse('csv_column_twice', { field: twice });
-
-  const rows: TableRow<Field>[] = [];
-  for await (const { row, cells } of linesOf(bytes, delimiter)) {
-    const headerAgain = fields.every((field, index) => !field || fieldHeaded(cells[index] ?? '') === field);
-    if (row <= headerRow || headerAgain) continue;
-    if (rows.length === mostRows) throw refuse('csv_too_many_rows', { max: mostRows });
-    const values: TableRow<Field>['values'] = {};
-    for (const [index, field] of fields.entries()) if (field) values[field] = cellText(cells[index] ?? '');
-    rows.push({ row, values, stray: cells.slice(fields.length).find(Boolean) });
-  }
-  if (!rows.length) throw refuse('csv_no_rows');
-  return { rows, delimiter, ignoredColumns: headings.filter((heading, index) => heading && !fields[index]) };
-}
+/** One file is read at a time, which bounds the memory that imports take. */
+const reading = new Turns({ atOnce: 1, eachWaiting: 8, patienceMs: 60_000 });
 
 /** Reads a sheet as spreadsheets save it, or refuses it with the cause. */
-export async function readTable<Field extends Term<'field'>>(
-  file: Uint8Array,
-  columns: Columns<Field>
-): Promise<Table<Field>> {
-  // Excel neither shows nor numbers a first line that names the separator.
-  const text = decode(file).replace(/^sep=.\r?\n/i, '');
-  try {
-    return await tableOf(Buffer.from(text), columns);
-  } catch (error) {
-    throw error instanceof CsvError ? refuse('csv_unreadable', { detail: error.message.slice(0, LIMITS.line) }) : error;
-  }
-}
+export const readTable = <Field extends Term<'field'>>(
+  file: Buffer,
+  kind: Columns<Field>,
+  options: SheetOptions = {}
+): Promise<Table<Field>> => reading.take('admins', () => tableOf(file, kind, options));

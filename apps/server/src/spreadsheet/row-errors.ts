@@ -8,5 +8,3 @@ export function addErrors(report: RowErrors, row: number, reasons: readonly Reas
     if (report.errors.length < MOST_ERRORS) report.errors.push({ ...reason, row, message: say(reason) });
   }
 }
-
-export const slipped = (stray: string): Reason => ({ code: 'csv_extra_cells', params: { value: stray.slice(0, 60) } });

@@ -1,5 +1,5 @@
 import { Controller, Get, HttpCode, Post, Req } from '@nestjs/common';
-import { importQuery } from '@ovens/domain';
+import { importQuery, type SheetOptions } from '@ovens/domain';
 import type { FastifyRequest } from 'fastify';
 import { readForm } from '../common/multipart';
 import { From, ValidQuery, type Sender } from '../common/caller';
@@ -13,11 +13,13 @@ export class SpreadsheetController {
   @HttpCode(200)
   async import(
     @From() sender: Sender,
-    @ValidQuery(importQuery) { preview }: { preview?: string },
+    @ValidQuery(importQuery) { preview, ...options }: SheetOptions & { preview?: string },
     @Req() request: FastifyRequest
   ) {
     const { bytes } = (await readForm(request)).file;
-    return preview === 'true' ? this.spreadsheet.preview(bytes) : this.spreadsheet.import(sender, bytes);
+    return preview === 'true'
+      ? this.spreadsheet.preview(bytes, options)
+      : this.spreadsheet.import(sender, bytes, options);
   }
 
   @Get('export.csv')

@@ -1,6 +1,7 @@
 import { UNIT_FIELDS } from '@ovens/domain';
 import { parse } from 'csv-parse/sync';
 import { ok, startServer } from '../../test/support';
+import { Database } from '../shared/database/database';
 
 let server;
 beforeEach(async () => (server = await startServer()));
@@ -35,6 +36,10 @@ it('previews without saving, imports, and changes nothing the second time', asyn
     model: 'Deck 2',
     customer: 'Café Núñez, Ltd',
     site: 'Dock St',
+    fuel: 'natural',
+    contactName: null,
+    contactPhone: null,
+    dealerId: null,
     exists: false
   });
   expect(await serials()).toEqual([]);
@@ -107,6 +112,55 @@ it('takes a large file once from rival requests, in order, with one notification
   ]);
   const rows = parse(await exported(), { bom: true, columns: true });
   expect(rows.map(({ serial }) => serial)).toEqual(Array.from({ length: 250 }, (_, n) => `SN-${n}`));
+});
+
+/** Runs `meanwhile` to its end after the first write of an import, and before its next. */
+function duringImport(meanwhile) {
+  const database = server.app.get(Database);
+  const write = database.write.bind(database);
+  jest.spyOn(database, 'write').mockImplementationOnce(async (work) => {
+    await write(work);
+    await meanwhile();
+  });
+}
+
+it('lets others save while it is under way, and shows none of its units until it shows all', async () => {
+  const oven = await server.oven({ serial: 'OTHER' });
+  let seen;
+  duringImport(async () => {
+    await ok(oven.answer('production', 'Oven temperature', '255'));
+    seen = [await serials(), await server.admin.all('/units?q=SN-'), await server.admin.all('/tasks?q=SN-')];
+  });
+  expect(await ok(send(many(50)))).toMatchObject({ saved: true, created: 50 });
+  expect(seen).toEqual([['OTHER'], [], []]);
+  expect(await server.admin.all('/units?q=SN-')).toHaveLength(50);
+  expect((await ok(server.admin.get('/dashboard'))).stages[0]).toMatchObject({ pending: 50, in_progress: 1 });
+});
+
+it.each([
+  ['one of its serials is taken', () => server.oven({ serial: 'SN-49', dealerId: null })],
+  [
+    'a checklist changes',
+    () => ok(server.admin.put('/templates/production', { items: [{ label: 'New', kind: 'bool', required: true }] }))
+  ]
+])('leaves nothing behind if %s meanwhile', async (_what, meanwhile) => {
+  duringImport(meanwhile);
+  expect(await send(many(50))).toMatchObject({ status: 409, body: { code: 'csv_overtaken' } });
+  const ids = (await server.admin.all('/units')).map(({ id }) => ({ unitId: id }));
+  expect(ids.length).toBeLessThan(2);
+  for (const table of ['serialTails', 'detailTails']) {
+    expect(await server.app.get(Database).reader.selectFrom(table).select('unitId').distinct().execute()).toEqual(ids);
+  }
+});
+
+it('reads a column as the request says, and names those that it leaves out', async () => {
+  const file = 'serial,model,customer,site,Burns,Notes\nA,Deck 2,Café,Dock St,Propane,Rush';
+  expect((await ok(send(file, '?preview=true'))).ignoredColumns).toEqual(['Burns', 'Notes']);
+  expect((await send(file, '?columns=Burns')).body.code).toBe('invalid');
+  expect((await ok(send(file, `?columns=${encodeURIComponent('{"Burns":"fuel"}')}`))).ignoredColumns).toEqual([
+    'Notes'
+  ]);
+  expect(await server.admin.all('/units')).toMatchObject([{ fuel: 'propane' }]);
 });
 
 it('gives a repeated key the first reply', async () => {

@@ -110,8 +110,9 @@ test('serials and dealer IDs that 1.0.0 told apart by what cannot be seen are fo
       const keys = { serialKey: serial.toLowerCase(), dealerKey: dealerId.toLowerCase() };
       await db.updateTable('units').set(keys).where('id', '=', id).execute();
     }
-    await db.updateTable('users').set({ dealerId: 'twin\u200b' }).where('role', '=', 'dealer').execute();
-    return db.selectFrom('users').select('id').where('role', '=', 'dealer').executeTakeFirstOrThrow();
+    const user = await db.selectFrom('users').select('id').where('role', '!=', 'admin').executeTakeFirstOrThrow();
+    await db.updateTable('users').set({ role: 'dealer', dealerId: 'twin\u200b' }).where('id', '=', user.id).execute();
+    return user;
   });
   const { admin } = await startProcess(env);
   const found = await admin.all('/units?serial=ov-7');

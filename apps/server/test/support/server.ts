@@ -1,8 +1,11 @@
 import { createApp } from '../../src/app';
+import { fullContext } from '../../src/commands/context';
+import { createUnits } from '../../src/commands/unit-batch';
 import { Config } from '../../src/config/config';
 import { Client, ok } from './client';
 import { Oven } from './oven';
 import { emptyStorage } from './storage';
+import { Database } from '../../src/shared/database/database';
 
 export const PASSWORD = 'test-password';
 export const ADMIN = { email: 'admin@test.example', password: PASSWORD };
@@ -80,6 +83,13 @@ export class TestServer {
     const { id, serial } = await ok(this.admin.post('/units', { ...unit, ...fields }));
     const oven = new Oven(this, id, serial);
     return step ? oven.upTo(step) : oven;
+  }
+
+  /** Makes many units as an import does, from their commands. */
+  async createUnits(commands) {
+    const database = this.app.get(Database);
+    const context = await fullContext(database.reader, this.admin.profile, new Date().toISOString());
+    await createUnits(database, context, commands, (saveAll) => database.write(saveAll));
   }
 
   private async enrol(name, account) {

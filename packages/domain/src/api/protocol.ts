@@ -18,6 +18,7 @@ import type {
   User
 } from '../model';
 import type { TemplateClash } from '../templates/merge';
+import type { SheetNotes } from './reports';
 
 export interface Page<T> {
   items: T[];
@@ -56,6 +57,8 @@ export interface ErrorBody extends Reason {
   fields?: string[];
   /** What two admins both changed in a template. */
   clashes?: TemplateClash[];
+  /** For a spreadsheet whose header will not do: what its sender can say about its columns. */
+  sheet?: SheetNotes;
   /** For a queued write: the records that it was judged on, as they stand. */
   changes?: Change[];
 }

@@ -1,6 +1,8 @@
-import type { Day, Instant, Person, TemplateItem } from '../model';
-import type { Reason } from '../messages';
+import type { Day, Instant, Person, TemplateItem, Unit } from '../model';
+import type { SheetEncoding } from '../input/sheets';
+import type { Reason, Term } from '../messages';
 import type { TemplateChange } from '../templates/revisions';
+import type { UNIT_FIELDS } from '../workflow/units';
 
 /** Days in the factory's zone, both included. */
 export interface Period {
@@ -76,25 +78,38 @@ export interface RowErrors {
   errorCount: number;
 }
 
+export interface ColumnQuestions {
+  /** The columns whose headings do not settle what they hold, each with its first value. */
+  unclear: { heading: string; sample: string }[];
+  /** The fields that such a column can be. */
+  freeFields: Term<'field'>[];
+}
+
+/** How a spreadsheet was read. */
+export interface SheetNotes extends ColumnQuestions {
+  /** The headings of the columns that hold something and are not read. */
+  ignoredColumns: string[];
+  /** Null for a workbook. */
+  encoding: SheetEncoding | null;
+}
+
 /** `POST /templates/:stage/import`. Nothing is saved while `errors` has any, in a preview, or if nothing would change. */
-export interface ListImportReport extends RowErrors {
+export interface ListImportReport extends RowErrors, SheetNotes {
   saved: boolean;
   /** The variant's revision that is in force after this request. It is 0 while the variant does not exist. */
   revision: number;
   /** The list as it would be saved, and how it differs from the one that such an oven gets now. */
   items: TemplateItem[];
   changes: TemplateChange[];
-  /** The headings that name no field. What is under them is not read. */
-  ignoredColumns: string[];
 }
 
 /** `POST /units/import`. Nothing is saved while `errors` has any, or in a preview. */
-export interface ImportReport extends RowErrors {
+export interface ImportReport extends RowErrors, SheetNotes {
   saved: boolean;
   created: number;
   unchanged: number;
   /** The first rows, as they would be saved. */
-  preview: { row: number; serial: string; model: string; customer: string; site: string; exists: boolean }[];
+  preview: ({ row: number; exists: boolean } & Pick<Unit, (typeof UNIT_FIELDS)[number]>)[];
   /** The new units in the file's order, once they are saved. */
   unitIds: string[];
 }

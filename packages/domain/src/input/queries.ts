@@ -13,6 +13,7 @@ import {
   text,
   whole
 } from './fields';
+import { sheetOptions } from './sheets';
 
 const page = { cursor: text(1000), limit: whole(1, LIMITS.pageMax).default(LIMITS.pageDefault) };
 
@@ -59,7 +60,7 @@ export const maintenanceQuery = form({ ...page, unitId: reference() });
 export const recipesQuery = form({ ...page, q: text(), unitId: reference() });
 export const pullQuery = form({ cursor: text(1000) });
 export const imageQuery = form({ size: choice(['thumb']) });
-export const importQuery = form({ preview: choice(['true', 'false']) });
+export const importQuery = form({ preview: choice(['true', 'false']), ...sheetOptions });
 
 const variant = { model: optionalText(LIMITS.code), fuel: optionalChoice(FUELS) };
 export const variantQuery = form(variant);

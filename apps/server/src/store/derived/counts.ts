@@ -40,23 +40,33 @@ export function countsMovedBy(before: Unit | undefined, after: Unit | undefined)
   return [...moves.values()].filter(({ total }) => total !== 0);
 }
 
+async function addToCounts(db: Db, moves: Iterable<Count>): Promise<void> {
+  for (const move of moves) {
+    const current = await db
+      .selectFrom('counts')
+      .select('total')
+      .where('dealerKey', '=', move.dealerKey)
+      .where('stage', '=', move.stage)
+      .where('status', '=', move.status)
+      .executeTakeFirst();
+    const total = (current?.total ?? 0) + move.total;
+    await db
+      .replaceInto('counts')
+      .values({ ...move, total })
+      .execute();
+  }
+}
+
 /** The dashboard's counts, for the factory and for each dealer. */
 export const counts: Derivation = {
   tables: ['counts'],
-  async follow(db, before, after) {
-    for (const move of countsMovedBy(before?.unit, after?.unit)) {
-      const current = await db
-        .selectFrom('counts')
-        .select('total')
-        .where('dealerKey', '=', move.dealerKey)
-        .where('stage', '=', move.stage)
-        .where('status', '=', move.status)
-        .executeTakeFirst();
-      const total = (current?.total ?? 0) + move.total;
-      await db
-        .replaceInto('counts')
-        .values({ ...move, total })
-        .execute();
+  follow: (db, before, after) => addToCounts(db, countsMovedBy(before?.unit, after?.unit)),
+  followNew(db, files) {
+    const sums = new Map<string, Count>();
+    for (const move of files.flatMap(({ unit }) => countsMovedBy(undefined, unit))) {
+      const key = `${move.stage} ${move.status} ${move.dealerKey}`;
+      sums.set(key, { ...move, total: move.total + (sums.get(key)?.total ?? 0) });
     }
+    return addToCounts(db, sums.values());
   }
 };

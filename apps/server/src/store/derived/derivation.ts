@@ -9,4 +9,6 @@ export interface Derivation {
    * hold only the tasks that a command needed, and a record that did not change is the same object in both.
    */
   follow(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void>;
+  /** The same as following each of these new units, for tables where that would be the same few rows again and again. */
+  followNew?(db: Db, files: UnitFile[]): Promise<void>;
 }

@@ -13,6 +13,11 @@ export const fuels: Derivation = {
     if (was === is) return;
     if (was) await addToTally(db, { kind: 'fuelled', key: was, label: '', total: -1 });
     if (is) await addToTally(db, { kind: 'fuelled', key: is, label: '', total: 1 });
+  },
+  async followNew(db, files) {
+    const totals = new Map<string, number>();
+    for (const key of files.map(fuelledModelOf)) if (key) totals.set(key, (totals.get(key) ?? 0) + 1);
+    for (const [key, total] of totals) await addToTally(db, { kind: 'fuelled', key, label: '', total });
   }
 };
 

@@ -12,11 +12,26 @@ import { quality } from './quality';
 import { detailTails, serialTails } from './tails';
 import { traces } from './traces';
 
-const DERIVATIONS: Derivation[] = [serialTails, detailTails, counts, fuels, quality, claims, loads, traces, copies];
+const SEARCH: Derivation[] = [serialTails, detailTails];
+const OTHERS: Derivation[] = [counts, fuels, quality, claims, loads, traces, copies];
+const DERIVATIONS = [...SEARCH, ...OTHERS];
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {
   for (const derivation of DERIVATIONS) await derivation.follow(db, before, after);
+}
+
+/** Takes out of the search index a unit that an import put there ahead, and then did not save. */
+export async function unindex(db: Db, file: UnitFile): Promise<void> {
+  for (const derivation of SEARCH) await derivation.follow(db, file, null);
+}
+
+/** Follows new units that are in the search index already. */
+export async function followNewUnits(db: Db, files: UnitFile[]): Promise<void> {
+  for (const derivation of OTHERS) {
+    if (derivation.followNew) await derivation.followNew(db, files);
+    else for (const file of files) await derivation.follow(db, null, file);
+  }
 }
 
 /** Works out every derived table and column again, by following each stored unit as if it had just been made. */

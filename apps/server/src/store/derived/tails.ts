@@ -1,6 +1,7 @@
 // The tables that a search by any part of a text reads.
+import { setImmediate } from 'node:timers/promises';
 import { SEARCH_FIELDS, searchedText, type SearchField, type Unit } from '@ovens/domain';
-import type { Schema } from '../../shared/database/schema';
+import type { Db, Schema } from '../../shared/database/schema';
 import { cutToTail } from '../unit-lists.repository';
 import { dealerKeyOf } from '../units.repository';
 import type { Derivation } from './derivation';
@@ -56,3 +57,51 @@ export const detailTails: Derivation = {
     if (added.length) await db.insertInto('detailTails').values(added).execute();
   }
 };
+
+const ROWS_A_WRITE = 1000;
+const UNITS_A_TURN = 25;
+/** Bounds the memory that very long addresses take. */
+const MOST_ROWS_HELD = 100_000;
+
+type Tails = Schema['serialTails'][];
+type Insert = (db: Db) => Promise<unknown>;
+
+function* insertsOf(field: SearchField, byStart: Map<string, Tails>): Generator<Insert> {
+  const rows = [...byStart.keys()].sort().flatMap((start) => byStart.get(start) ?? []);
+  const place = SEARCH_FIELDS.indexOf(field);
+  for (let first = 0; first < rows.length; first += ROWS_A_WRITE) {
+    const some = rows.slice(first, first + ROWS_A_WRITE);
+    yield field === 'serial'
+      ? (db) => db.insertInto('serialTails').values(some).execute()
+      : (db) =>
+          db
+            .insertInto('detailTails')
+            .values(some.map((row) => ({ ...row, field: place })))
+            .execute();
+  }
+}
+
+/**
+ * The rows of many new units, as statements that are each short enough to be a write of its own. Tails that start alike
+ * go in together. Unit by unit, every write would touch pages all over the index, and take several times as long.
+ */
+export async function* tailInserts(units: Unit[]): AsyncGenerator<Insert> {
+  for (const field of SEARCH_FIELDS) {
+    const byStart = new Map<string, Tails>();
+    let held = 0;
+    for (const [index, unit] of units.entries()) {
+      for (const row of tailsOf(unit, field)) {
+        const start = row.tail.slice(0, 3);
+        const alike = byStart.get(start) ?? [];
+        alike.push(row);
+        byStart.set(start, alike);
+        held++;
+      }
+      if (index % UNITS_A_TURN === 0) await setImmediate();
+      if (held < MOST_ROWS_HELD && index < units.length - 1) continue;
+      yield* insertsOf(field, byStart);
+      byStart.clear();
+      held = 0;
+    }
+  }
+}

@@ -147,7 +147,20 @@ export const refusal = {
   claim_lacks: 'The claim letter needs this first: {{field}}',
   needs_reinspection: 'The repair needs a fresh inspection before the hold is released',
   csv_unreadable: 'The file could not be read as CSV: {{detail}}',
-  csv_encoding: 'The file is not UTF-8 text. Save it as “CSV UTF-8”',
+  csv_encoding: 'This kind of file cannot be read. Save it as .xlsx or as CSV',
+  csv_too_wide: 'A row is too long. A file can have at most {{max}} columns, and every quote must be closed',
+  csv_formula_error: '{{field}} holds “{{value}}”, which a formula left when it failed. Type the value',
+  csv_date:
+    '{{field}} was turned into the date {{value}} by a spreadsheet. Format the column as text and type it again',
+  csv_lost_letter:
+    '{{field}} “{{value}}” has a letter that could not be read. Type it again, and save the file as .xlsx',
+  csv_lone_quote: 'A cell holds only a quotation mark, which can swallow the rows after it. Type the value in full',
+  csv_ambiguous_number:
+    '{{field}}: “{{value}}” could be {{whole}} or {{decimal}}. Write one of those, or save the file as .xlsx',
+  csv_overtaken: 'Units or checklists changed during the import, so nothing was saved. Import the file again',
+  workbook_unreadable: 'The workbook could not be read. Save it again as .xlsx, or as CSV',
+  workbook_too_large: 'The workbook is too large to read: at most {{max}} MB unpacked. Copy the list into a new one',
+  workbook_several_lists: 'Several sheets hold a list: {{names}}. Hide or remove all but one',
   csv_header: 'No header row has these columns: {{columns}}',
   csv_column_twice: 'Two columns are headed “{{field}}”. Remove one',
   csv_no_rows: 'The file has a header row but nothing under it',

@@ -151,7 +151,22 @@ export const refusal: typeof english = {
   claim_lacks: 'La carta de reclamación necesita antes este dato: {{field}}',
   needs_reinspection: 'La reparación necesita una nueva inspección antes de liberar la unidad',
   csv_unreadable: 'No se pudo leer el archivo como CSV: {{detail}}',
-  csv_encoding: 'El archivo no es texto UTF-8. Guárdelo como «CSV UTF-8»',
+  csv_encoding: 'No se puede leer este tipo de archivo. Guárdelo como .xlsx o como CSV',
+  csv_too_wide: 'Una fila es demasiado larga. Un archivo admite {{max}} columnas, y todas las comillas deben cerrarse',
+  csv_formula_error: '{{field}} contiene «{{value}}», el error de una fórmula. Escriba el valor',
+  csv_date:
+    'La hoja de cálculo convirtió {{field}} en la fecha {{value}}. Dé formato de texto a la columna y escríbalo de nuevo',
+  csv_lost_letter:
+    '{{field}} «{{value}}» tiene una letra que no se pudo leer. Escríbala de nuevo y guarde el archivo como .xlsx',
+  csv_lone_quote:
+    'Una celda contiene solo unas comillas, que pueden absorber las filas siguientes. Escriba el valor completo',
+  csv_ambiguous_number:
+    '{{field}}: «{{value}}» puede ser {{whole}} o {{decimal}}. Escriba uno de los dos, o guarde el archivo como .xlsx',
+  csv_overtaken:
+    'Las unidades o las listas cambiaron durante la importación y no se guardó nada. Importe el archivo de nuevo',
+  workbook_unreadable: 'No se pudo leer el libro. Guárdelo de nuevo como .xlsx, o como CSV',
+  workbook_too_large: 'El libro es demasiado grande: {{max}} MB descomprimido como máximo. Copie la lista en uno nuevo',
+  workbook_several_lists: 'Varias hojas contienen una lista: {{names}}. Oculte o elimine todas menos una',
   csv_header: 'Ninguna fila de encabezado tiene estas columnas: {{columns}}',
   csv_column_twice: 'Hay dos columnas con el encabezado «{{field}}». Quite una',
   csv_no_rows: 'El archivo tiene encabezado, pero nada debajo',
