@@ -21,8 +21,8 @@ export function Judgement({ item, dense }: { item: ChecklistItem; dense?: boolea
   const look = fault ? FAILS : PASSES;
   if (!dense) {
     return (
-      <Row aria-live="polite" style={styles.line}>
-        <Fill>
+      <Row aria-live="polite" wrap="close" style={styles.line}>
+        <Fill style={styles.limits}>
           <Muted>{bounds}</Muted>
         </Fill>
         {verdict && <Tag {...look}>{verdict}</Tag>}
@@ -45,7 +45,8 @@ export function Judgement({ item, dense }: { item: ChecklistItem; dense?: boolea
 
 const styles = StyleSheet.create({
   // Room for two lines, because a tag can make the limits wrap.
-  line: { minHeight: 40, marginBottom: -4 },
+  line: { minHeight: 40, marginBottom: -4, alignContent: 'center' },
+  limits: { minWidth: '42%' },
   small: { fontSize: 13, lineHeight: 18, letterSpacing: 0 },
   bounds: { flex: 1 },
   verdict: { fontWeight: '700' }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Bar, Button, dotted, Fill, IconButton, Mono, Row } from '@/components/common';
 import { useAnchors } from '@/components/navigation';
-import { BAR_FONT_SCALE, SPACE, TARGET } from '@/constants/theme';
+import { BAR_FONT_SCALE, SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 
@@ -18,6 +18,7 @@ interface MeterProps {
 /** Live progress, and a jump to the next clash or else to each thing missing or failing in turn. */
 export function Meter({ items, photos, clashes = [] }: MeterProps) {
   const { t } = useWords();
+  const { tones } = useAppTheme();
   const anchors = useAnchors();
   const { largeText } = useWindowSize();
   const progress = progressOf(items);
@@ -34,8 +35,13 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
   };
   const onward = { icon: 'arrow-down', label: t('checklist.next'), onPress: jump } as const;
   const [clash] = clashes;
+  const toClash = {
+    icon: 'account-multiple',
+    label: t('checklist.notApplied', { count: clashes.length }),
+    onPress: () => clash && anchors.reveal(clash)
+  } as const;
   return (
-    <Row gap="m" wrap={largeText} style={styles.meter}>
+    <Row gap="m" style={styles.meter}>
       <Fill
         role="progressbar"
         aria-label={t('checklist.progress')}
@@ -60,15 +66,12 @@ export function Meter({ items, photos, clashes = [] }: MeterProps) {
           height={8}
         />
       </Fill>
-      {clash && (
-        <Button
-          mode="text"
-          tone="bad"
-          icon="account-multiple"
-          label={t('checklist.notApplied', { count: clashes.length })}
-          onPress={() => anchors.reveal(clash)}
-        />
-      )}
+      {clash &&
+        (largeText ? (
+          <IconButton {...toClash} color={tones.bad.strong} />
+        ) : (
+          <Button mode="text" tone="bad" {...toClash} />
+        ))}
       {next && !clash && (largeText ? <IconButton {...onward} /> : <Button mode="text" {...onward} />)}
     </Row>
   );

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   level: { alignItems: 'stretch' },
   pair: { alignItems: 'flex-start' },
-  pairLabel: { flexGrow: 1, flexBasis: '45%' },
+  pairLabel: { flexGrow: 1, flexBasis: '55%' },
   pairValue: { maxWidth: '100%' },
   heading: { marginTop: SPACE.s, paddingHorizontal: SPACE.xs },
   title: { flexGrow: 1, flexBasis: '55%', fontWeight: '700' }

@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   // A queue's five filters fill one line of a 360 dp phone, and the eight of Units two.
   tight: { flexGrow: 1, paddingHorizontal: SPACE.xs },
   tightLabel: { fontSize: 13, letterSpacing: 0 },
-  bare: { flexGrow: 1, flexBasis: '40%', minHeight: TARGET.main },
+  bare: { flexGrow: 1, minWidth: '47%', minHeight: TARGET.main },
   label: { flexShrink: 1, fontSize: 15 },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m }
 });

@@ -48,7 +48,7 @@ export function RecordRow({ id, href, onPress, title, mono, facts, status, chose
     </Text>
   );
   const tags = (
-    <Row wrap gap="xs" style={wide ? styles.tagColumn : styles.name}>
+    <Row wrap gap="xs" style={wide ? [styles.tagColumn, facts.length < 3 && styles.longColumn] : styles.name}>
       {children}
       {status}
       {!wide && Boolean(third) && cell(third, [quiet, styles.third])}
@@ -120,7 +120,8 @@ const styles = StyleSheet.create({
   facts: { justifyContent: 'space-between' },
   // Wide enough for any age, so that the tags before it line up from row to row.
   third: { minWidth: 60, paddingLeft: SPACE.xs, textAlign: 'right' },
-  shortColumn: { flex: 1, minWidth: 0 },
+  // “Commissioning” fits, and is not broken in two.
+  shortColumn: { flex: 1, minWidth: 104 },
   middleColumn: { flex: 1.45, minWidth: 0 },
   longColumn: { flex: 1.95, minWidth: 0 },
   tagColumn: { flex: 1.6, minWidth: 0, justifyContent: 'flex-end' }
