@@ -79,3 +79,21 @@ it('lets a tester set the fuel that a gas oven lacks', async () => {
   expect(world.server.store.get('task', 'u1~production').template.id).toBe('production-propane');
   expect(screen.queryByText('No fuel is set')).toBeNull();
 });
+
+it('marks an item as about the site, and says why a leak check cannot be', async () => {
+  await world.admin('PUT', '/templates/installation', { items: [yesNo('Kitchen', 'Hood')] });
+  await world.open('admin', '/templates/installation');
+  await world.sync();
+  await screen.findByText('Add item');
+  await press('Hood');
+  await press('About the site');
+  await type('Label', 'No leaks');
+  await press('Done');
+  expect(screen.getAllByText(/“No leaks” must be answered for each oven/)).not.toEqual([]);
+  await type('Label', 'Hood');
+  await press('Done');
+  await press('Save');
+  expect((await world.admin('GET', '/templates/installation')).items).toMatchObject([
+    { label: 'Hood', aboutSite: true }
+  ]);
+});

@@ -10,9 +10,10 @@ import { actionIntent, useTaskSink } from '@/components/task/edits';
 import { ReasonSheet } from '@/components/task/ReasonSheet';
 import { TaskNotes } from '@/components/task/TaskChecklist';
 import { TaskSummary } from '@/components/task/TaskSummary';
+import { valuesOf } from '@/components/task/VerdictSheet';
 import { DamageCases, Holds } from '@/components/unit';
 import { SPACE } from '@/constants/theme';
-import { useEngine } from '@/hooks/useRecords';
+import { useEngine, useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import type { Page } from './pages';
 
@@ -65,13 +66,18 @@ export function OvenBody({ page, oven, stage, dense }: BodyProps & { oven: Oven;
   const { t } = useWords();
   const { unit } = oven.file;
   const sink = useTaskSink({ unitId: unit.id, stage });
+  const engine = useEngine();
+  const { id: userId } = useProfile();
   const isOpen = acceptsAnswers(oven.task);
+  const resume = () =>
+    engine.submit(actionIntent(oven.task, { type: 'resume' }, valuesOf({ ...oven, step: 'resume' }, userId)));
   return (
     <>
       <TaskSummary unit={unit} stage={stage}>
         <Setbacks lane={unit.id} taskId={oven.task.id} />
         <Holds unit={{ ...unit, holds: unit.holds.filter(({ quiet }) => !quiet) }} />
       </TaskSummary>
+      {oven.task.status === 'rejected' && <Button mode="filled" label={t('actions.resume')} onPress={resume} />}
       {isOpen && stage === 'installation' && (
         <Card style={styles.tools}>
           <Tools>

@@ -144,3 +144,14 @@ it('asks a new unit’s row for a fuel once its model has had one, in the factor
     { row: 4, code: 'fuel_required' }
   ]);
 });
+
+it('reads which checks are about the site, and names a row that cannot be', async () => {
+  const preview = (stage, ...rows) =>
+    ok(send(['Label,Kind,About the site', ...rows].join('\n'), { preview: 'true' }, `/templates/${stage}/import`));
+  const { items } = await preview('installation', 'Hood,Yes or No,Yes', 'Level,Yes or No,');
+  expect(items.map(({ aboutSite }) => aboutSite)).toEqual([true, undefined]);
+  expect((await preview('installation', 'Volts,Number,Yes')).errors).toMatchObject([
+    { row: 2, code: 'not_about_site' }
+  ]);
+  expect((await preview('crating', 'Lid,Yes or No,Yes')).errors).toMatchObject([{ row: 2, code: 'no_site_in_stage' }]);
+});
