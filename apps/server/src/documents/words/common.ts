@@ -19,7 +19,7 @@ const en = {
 };
 
 const es: typeof en = {
-  printed: (time, zone) => `Impreso el ${time}. Todas las horas son de la zona horaria ${zone}.`,
+  printed: (time, zone) => `Impreso el ${time} · Todas las horas son de la zona horaria ${zone}`,
   received: (time) => `recibido ${time}`,
   page: (page, pages) => `Página ${page} de ${pages}`,
   unreadable: 'No se pudo leer la imagen',
