@@ -134,6 +134,13 @@ describe('pictures', () => {
     expect(decoding).not.toHaveBeenCalled();
   });
 
+  test('a large one is written without the pass that would hold all of it in memory', async () => {
+    const bytes = await photo('#8899aa', 2_400, 1_800);
+    const encoding = jest.spyOn(sharp.prototype, 'jpeg');
+    await ok(tester.upload({ taskId }, bytes));
+    expect(encoding.mock.calls[0][0]).toMatchObject({ optimiseCoding: false });
+  });
+
   test('the server’s own lack of memory or disk is never blamed on the photo', async () => {
     const bytes = await photo();
     jest.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(new Error('VipsJpeg: Insufficient memory (case 4)'));

@@ -13,6 +13,8 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 /** The longer side, in pixels, of what is kept. */
 const [FULL, THUMBNAIL] = [4096, 320];
 
+/** Optimising a JPEG holds all of it in memory, and each thread then keeps that memory: 90 MB for a full-size one. */
+const MOST_OPTIMISED_PIXELS = 4_000_000;
 const DECODING_SECONDS = 60;
 /** A PDF that has begun cannot be refused any more, so its pictures wait longer than an upload does. */
 const PRINT_PATIENCE_MS = 120_000;
@@ -60,10 +62,13 @@ async function remake(bytes: Buffer, name: string): Promise<Picture> {
   const mostPixels = mostPixelsFor(metadata);
   if (width * height > mostPixels) throw invalidField('file', 'too_many_pixels', { name, max: mostPixels / 1e6 });
 
+  const optimiseCoding = width * height <= MOST_OPTIMISED_PIXELS;
   const upright = within(sharp(bytes, { autoOrient: true, failOn: 'error' }), FULL).timeout({
     seconds: DECODING_SECONDS
   });
-  const full = await (format === 'png' ? onWhite(upright).png() : onWhite(upright).jpeg({ quality: 85 }))
+  const full = await (
+    format === 'png' ? onWhite(upright).png() : onWhite(upright).jpeg({ quality: 85, optimiseCoding })
+  )
     .toBuffer()
     .catch(refuse);
   const thumbnail = await onWhite(within(sharp(full), THUMBNAIL))
