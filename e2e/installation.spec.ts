@@ -234,7 +234,7 @@ it('opens an installation on its first question on a small phone, and fits the s
   );
   const technician = await factory.phoneOf('technician', { viewport: { width: 360, height: 640 } });
   await technician.tab('Jobs');
-  await technician.tap(new RegExp(`^SN-1.*${(await oven.unit()).site}`));
+  await technician.tap(/^SN-1/);
   const answer = await technician.find('radio', 'Yes').boundingBox();
   expect(answer.y + answer.height).toBeLessThan((await technician.find('button', 'Mark complete').boundingBox()).y);
 

@@ -39,12 +39,13 @@ async function kitchen() {
   return { ovens, technician, commissioning, goOnTo };
 }
 
-async function signAndSync(technician, ovens) {
+async function signAndSync(technician, ovens, onThankYou?) {
   await technician.type('Customer’s name', 'Chef');
   await technician.draw();
   await technician.tap('Submit sign-off');
   await technician.sees('Thank you, Chef');
   await technician.seesNo('Another bakery');
+  await onThankYou?.();
   await technician.tap('Done');
   await technician.seesButton(/^SN-9/);
   for (const oven of ovens) await ok(oven.inspect());
@@ -86,7 +87,15 @@ it('approves two ovens under one signature, once, and not the third that leaks, 
   await technician.sees('Supply voltage');
   await technician.tap('Close');
 
-  const [first, leaking, third] = await signAndSync(technician, ovens);
+  const [first, leaking, third] = await signAndSync(technician, ovens, async () => {
+    await technician.tap('Share the receipt');
+    const receipt = technician.page.getByRole('dialog');
+    await receipt.locator('img').waitFor({ state: 'attached' });
+    expect(await receipt.innerText()).toMatch(/SN-1.*Test bake came out evenly: No.*SN-3.*Chef/s);
+    expect(await receipt.innerText()).not.toContain('SN-2');
+    expect((await technician.download('Share')).subarray(1, 4).toString()).toBe('PNG');
+    await technician.tap('Close');
+  });
   expect([first, leaking, third].map((tasks) => tasks.map(({ status }) => status).join())).toEqual([
     'approved,approved',
     'in_progress,in_progress',

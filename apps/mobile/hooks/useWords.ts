@@ -40,6 +40,7 @@ function wordsFor(t: TFunction, language: Language) {
     format({ dateStyle: 'medium', timeStyle: 'short' }),
     format({ dateStyle: 'medium', timeZone: 'UTC' })
   ];
+  const weekday = format({ weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' });
   const clock = format({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
   const separator = (1.5).toLocaleString(locale).charAt(1);
   /** Keeps every digit of a decimal string. */
@@ -62,6 +63,8 @@ function wordsFor(t: TFunction, language: Language) {
     time: (at: Instant) => dateTime.format(new Date(at)).replace(/\s(?=[AP]M$)/, '\u00a0'),
     clock: (at: Instant) => clock.format(new Date(at)),
     day: (day: Day) => date.format(new Date(`${day}T00:00:00Z`)),
+    /** A day that is near, so that its name matters more than its year. */
+    weekday: (day: Day) => weekday.format(new Date(`${day}T00:00:00Z`)),
     age: (since: Instant) =>
       Date.now() - Date.parse(since) < 60_000
         ? t('common.justNow')

@@ -11,7 +11,7 @@ export const documents: Documents = {
     await shareAsync(file.uri, { mimeType });
   },
   forgetShared() {
-    for (const file of Paths.cache.list()) if (/\.(pdf|csv)$/.test(file.name)) file.delete();
+    for (const file of Paths.cache.list()) if (/\.(pdf|csv|png)$/.test(file.name)) file.delete();
   },
   async pickTable() {
     const [picked] = (await getDocumentAsync()).assets ?? [];

@@ -15,6 +15,7 @@ export const photoFiles: PhotoFiles = {
     writeWhole(fileAt(path), bytes);
     return bytes.length;
   },
+  write: async (path, bytes) => writeWhole(fileAt(path), new Uint8Array(bytes)),
   async list(folder) {
     const directory = new Directory(Paths.document, 'photos', folder);
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];

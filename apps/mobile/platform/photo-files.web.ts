@@ -12,6 +12,7 @@ export const photoFiles: PhotoFiles = {
     await write('photos', (store) => [store.put(bytes, path)]);
     return bytes.byteLength;
   },
+  write: (path, bytes) => write('photos', (store) => [store.put(bytes, path)]),
   list: async (folder) => (await read('photos', (store) => store.getAllKeys(under(`${folder}/`)))).map(String),
   async uriOf(path) {
     const bytes = await bytesAt(path);

@@ -13,6 +13,7 @@ export interface Secrets {
 export interface PhotoFiles extends FileStore {
   /** Copies an image to a path under the app's documents, and resolves with its size in bytes. */
   keep(path: string, uri: string): Promise<number>;
+  write(path: string, bytes: ArrayBuffer): Promise<void>;
   /** The path of each file in a folder. */
   list(folder: string): Promise<string[]>;
   /** An address that `Image` can show, or null if the file is gone. */

@@ -1,6 +1,7 @@
 import { namespaceOf, NoReply, type Owner, type SyncEngine } from '@ovens/sync';
 import { photoFiles } from '@/platform/photo-files';
 import { storage } from '@/platform/storage';
+import { dropCarriedPhotos } from './carried-photos';
 import { openEngine } from './link';
 
 /** Deletes a person's photos, but for those that an unsent edit or a draft of theirs names. */
@@ -19,4 +20,5 @@ export async function clearLeftovers(owner: Owner, running?: SyncEngine): Promis
   const engine = running ?? (await openEngine(owner, () => Promise.reject(new NoReply('offline'))));
   await engine.keepOnlyUnsent().finally(() => running ?? engine.close());
   await removeUnusedPhotos(namespaceOf(owner));
+  await dropCarriedPhotos(namespaceOf(owner));
 }

@@ -1,4 +1,4 @@
-import { stateOf, STAGES } from '@ovens/domain';
+import { stateOf, STAGES, tripsAmong } from '@ovens/domain';
 import { emailOf, PEOPLE } from '../src/demo/cast';
 import { seedDemo } from '../src/demo/seed';
 import { ok, startServer } from './support';
@@ -30,6 +30,10 @@ test('the demo factory has a login for every role, and ovens in every state', as
     );
     expect(units.flatMap(({ holds }) => holds.map(({ source }) => source)).sort()).toEqual(['damage', 'staff']);
     expect(units.every(({ updatedAt }) => updatedAt < new Date().toISOString())).toBe(true);
+    const trips = tripsAmong(units).filter(({ day }) => day);
+    expect(new Set(trips.map(({ day }) => day)).size).toBe(5);
+    expect(trips.filter(({ jobs }) => jobs.length === 3)).toHaveLength(1);
+    expect(trips.filter(({ isReturn }) => isReturn)).toHaveLength(1);
     expect((await admin.all('/units?part=DEMO-LOT-2')).length).toBeGreaterThan(5);
     expect((await ok(admin.get('/recipes?q=neapol'))).items).toMatchObject([{ title: 'Neapolitan bake' }]);
   } finally {

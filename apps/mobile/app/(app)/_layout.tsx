@@ -8,6 +8,7 @@ import { usePinChecks } from '@/hooks/usePinChecks';
 import { usePush } from '@/hooks/usePush';
 import { useLink, useProfile } from '@/hooks/useRecords';
 import { useReturnToPhoto } from '@/hooks/useReturnToPhoto';
+import { useReturnVisitPhotos } from '@/hooks/useReturnVisitPhotos';
 
 const screens = (...names: string[]) => names.map((name) => <Stack.Screen key={name} name={name} />);
 
@@ -17,6 +18,7 @@ export default function AppStack() {
   usePush();
   usePinChecks();
   useReturnToPhoto();
+  useReturnVisitPhotos();
   if (!profile.role) return <AwaitingApproval />;
   // A new user finds the tablet on the same screen, drawn afresh, with nothing left that the last one typed.
   const screenLayout = ({ children }: { children: ReactElement }) => (

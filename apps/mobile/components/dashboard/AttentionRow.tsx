@@ -1,4 +1,4 @@
-import { taskIdOf, type Attention, type AttentionReason, type Place } from '@ovens/domain';
+import { sayOpenItem, taskIdOf, type Attention, type AttentionReason, type Place } from '@ovens/domain';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -27,6 +27,7 @@ const REASON_LOOK: Record<AttentionReason, { tone: Tone; icon: IconName }> = {
 
 function open(place: Place) {
   if ('instrumentId' in place) return router.push(`/instruments?id=${place.instrumentId}`);
+  if ('returnTo' in place) return router.push(`/return/${place.returnTo}`);
   const { unitId, stage } = place;
   router.push(stage ? `/task/${taskIdOf(unitId, stage)}` : `/unit/${unitId}`);
 }
@@ -40,9 +41,9 @@ function sayWait({ since, daysLeft }: Attention, { t, age }: Words): string {
 
 export function AttentionRow({ attention, lines = 1 }: { attention: Attention; lines?: number }) {
   const words = useWords();
-  const { t, detail } = words;
+  const { t, detail, language } = words;
   const { tones, colors, card } = useAppTheme();
-  const { reason, subject, others, place } = attention;
+  const { reason, subject, others, openItem, place } = attention;
   const { tone, icon } = REASON_LOOK[reason];
   const quiet = { color: colors.onSurfaceVariant };
   return (
@@ -63,7 +64,7 @@ export function AttentionRow({ attention, lines = 1 }: { attention: Attention; l
           </Text>
         </Row>
         <Text variant="bodyMedium" numberOfLines={lines} style={quiet}>
-          <Mono size={14}>{subject}</Mono> {detail(attention)}
+          <Mono size={14}>{subject}</Mono> {openItem ? sayOpenItem(openItem, language) : detail(attention)}
         </Text>
       </Fill>
     </Touch>

@@ -1,5 +1,6 @@
 import { isClosed, isWorkable, recipeFits, SITE_STAGES, type Stage, type Task, type Unit } from '@ovens/domain';
 import { Button, Callout, Card, dotted, Fact, Muted, Section, Tag } from '@/components/common';
+import { CustomerCopy } from '@/components/copy';
 import { PhotoStrip, photosOf } from '@/components/photos';
 import { RecipeCard } from '@/components/recipe/RecipeCard';
 import { OpenItems } from '@/components/unit';
@@ -51,6 +52,7 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
               label={t('documents.certificate')}
               onPress={() => documentService.certificate(unit)}
             />
+            {current && <CustomerCopy unitIds={[unit.id]} />}
           </Card>
         </Section>
       )}

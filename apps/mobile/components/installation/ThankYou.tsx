@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button, dotted, Entry, Icon, Stack } from '@/components/common';
+import { CustomerCopy } from '@/components/copy';
 import { Footer, Screen } from '@/components/navigation';
 import { Setbacks, WaitingTag } from '@/components/sync';
 import { SPACE, useAppTheme } from '@/constants/theme';
@@ -45,6 +46,7 @@ export function ThankYou({ ovens, onDone }: { ovens: readonly Oven[]; onDone(): 
           />
         ))}
       </Stack>
+      <CustomerCopy unitIds={signed.map(({ task }) => task.unitId)} />
       {ovens.map(({ task }) => (
         <Setbacks key={task.id} lane={task.unitId} />
       ))}

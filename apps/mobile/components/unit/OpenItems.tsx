@@ -1,9 +1,18 @@
-import { openItemSchema, type OpenItem, type Stage, type Unit } from '@ovens/domain';
+import {
+  canCorrect,
+  correctOpenItemSchema,
+  mayCall,
+  openItemSchema,
+  sayOpenItem,
+  type OpenItem,
+  type Stage,
+  type Unit
+} from '@ovens/domain';
 import { Text } from 'react-native-paper';
-import { Button, Card, dotted, Muted, Section, Tag, useSheet } from '@/components/common';
+import { Button, Card, dotted, Muted, Row, Section, Tag, useSheet } from '@/components/common';
 import { Field, FormSheet, NoteSheet } from '@/components/form';
 import { attachIntents, discardPhotos, PhotosField, PhotoStrip } from '@/components/photos';
-import { useEngine } from '@/hooks/useRecords';
+import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
@@ -15,9 +24,43 @@ const ItemPhotos = ({ unitId, ids }: { unitId: string; ids: readonly string[] })
   <PhotoStrip photos={useUnitPhotos(unitId, ids)} />
 );
 
+function CorrectButton({ unitId, item }: { unitId: string; item: OpenItem }) {
+  const { t } = useWords();
+  const { role } = useProfile();
+  const save = useSave();
+  const sheet = useSheet();
+  const isOpenToChange = useRecords((view, engine) => {
+    const file = view.file(unitId);
+    return engine.isOpened(unitId) && file && canCorrect(file, item);
+  });
+  if (!mayCall(role, 'PATCH /units/:id/open-items/:itemId')) return null;
+  return (
+    <>
+      {isOpenToChange && (
+        <Button grow icon="pencil-outline" label={t('openItems.correct')} onPress={() => sheet.show(true)} />
+      )}
+      {sheet.shown && (
+        <FormSheet
+          title={t('openItems.correct')}
+          action={t('common.save')}
+          schema={correctOpenItemSchema}
+          initial={{ text: item.text }}
+          draftKey={`correct/${unitId}/${item.id}`}
+          onSubmit={async (_all, { changes: { text }, was }) =>
+            text && save({ type: 'correctOpenItem', id: item.id, unitId, body: { text, was } })
+          }
+          onClose={sheet.close}
+        >
+          <Field name="text" multiline />
+        </FormSheet>
+      )}
+    </>
+  );
+}
+
 /** Points left open at the site. With `addTo`, one can be added, with its photos on that stage's task. */
-export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
-  const { t, time } = useWords();
+export function OpenItems({ unit, addTo, title }: { unit: Unit; addTo?: Stage; title?: string }) {
+  const { t, time, language } = useWords();
   const engine = useEngine();
   const save = useSave();
   const adding = useSheet();
@@ -34,10 +77,11 @@ export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
   };
   const { shown } = closing;
   return (
-    <Section title={t('openItems.title')}>
+    <Section title={title ?? t('openItems.title')}>
       {unit.openItems.map((item) => (
         <Card key={item.id}>
-          <Text variant="titleMedium">{item.itemId ? t('openItems.answeredNo', { label: item.text }) : item.text}</Text>
+          <Text variant="titleMedium">{sayOpenItem(item, language)}</Text>
+          {item.comment && <Text variant="bodyLarge">{item.comment}</Text>}
           <Muted>{dotted(item.by.name, time(item.doneAt))}</Muted>
           <ItemPhotos unitId={unit.id} ids={item.attachmentIds} />
           {item.closed ? (
@@ -45,7 +89,10 @@ export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
               {t('openItems.closedBy', { name: item.closed.by.name, note: item.closed.note })}
             </Tag>
           ) : (
-            <Button label={t('openItems.close')} onPress={() => closing.show(item)} />
+            <Row wrap>
+              <CorrectButton unitId={unit.id} item={item} />
+              <Button grow icon="check" label={t('openItems.close')} onPress={() => closing.show(item)} />
+            </Row>
           )}
         </Card>
       ))}
@@ -69,7 +116,7 @@ export function OpenItems({ unit, addTo }: { unit: Unit; addTo?: Stage }) {
       {shown && (
         <NoteSheet
           title={t('openItems.close')}
-          intro={shown.text}
+          intro={sayOpenItem(shown, language)}
           action={t('openItems.close')}
           draftKey={`close/${unit.id}/${shown.id}`}
           onSubmit={(note) => save({ type: 'closeOpenItem', id: shown.id, unitId: unit.id, body: { note } })}

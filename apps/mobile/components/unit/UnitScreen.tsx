@@ -1,7 +1,21 @@
-import { canSendBack, isAdmin, isStaff, type Unit } from '@ovens/domain';
+import { canSendBack, canWork, isAdmin, isStaff, SITE_STAGES, type Unit } from '@ovens/domain';
 import { router } from 'expo-router';
-import { Button, Card, Columns, dotted, Fact, IconButton, Row, Section, Stack, useSheet } from '@/components/common';
+import {
+  Button,
+  Card,
+  Columns,
+  dotted,
+  Entry,
+  Fact,
+  IconButton,
+  Row,
+  Section,
+  Stack,
+  useSheet
+} from '@/components/common';
+import { CustomerCopy } from '@/components/copy';
 import { NoteSheet } from '@/components/form';
+import { WarrantyLine } from '@/components/installation/WarrantyLine';
 import { MaintenanceLog } from '@/components/maintenance/MaintenanceLog';
 import { MissingScreen, Screen, useRecordId } from '@/components/navigation';
 import { UnitRecipes } from '@/components/recipe/UnitRecipes';
@@ -28,8 +42,33 @@ function Details({ unit }: { unit: Unit }) {
         ))}
         <Fact label={term('field', 'contactName')}>{dotted(unit.contactName, unit.contactPhone)}</Fact>
         <Fact label={term('field', 'trackingNo')}>{unit.delivery?.trackingNo}</Fact>
+        {unit.stages.commissioning?.status === 'approved' && <WarrantyLine endsOn={unit.warrantyEndsOn} />}
       </Card>
     </Section>
+  );
+}
+
+/** For technicians and admins: what is owed to the customer once they have signed. */
+function AfterSigning({ unit }: { unit: Unit }) {
+  const { t, day } = useWords();
+  const profile = useProfile();
+  const { id, stages, returnVisit: visit } = unit;
+  const isSigned = SITE_STAGES.some((stage) => stages[stage]?.status === 'approved');
+  if (!canWork(profile, 'commissioning') || !isSigned) return null;
+  return (
+    <>
+      {visit && (
+        <Entry
+          icon="calendar-clock"
+          title={t('returnVisit.title')}
+          detail={dotted(t('jobs.due', { day: day(visit.returnBy) }), visit.assigneeName ?? t('jobs.unassigned'))}
+          onPress={() => router.push(`/return/${id}`)}
+        />
+      )}
+      <Section title={t('copy.title')}>
+        <CustomerCopy unitIds={[id]} />
+      </Section>
+    </>
   );
 }
 
@@ -99,6 +138,7 @@ export function UnitScreen() {
         <Stack>
           <DamageCases unit={unit} />
           <Documents unit={unit} />
+          <AfterSigning unit={unit} />
           <Timeline unit={unit} />
           {staff && <StopButtons unit={unit} />}
         </Stack>

@@ -5,6 +5,7 @@ import { claim } from './claim';
 import { common } from './common';
 import { delivery } from './delivery';
 import { installation } from './installation';
+import { jobs } from './jobs';
 import { load } from './load';
 import { register } from './register';
 import { sync } from './sync';
@@ -20,6 +21,7 @@ export const en = {
   ...common,
   ...delivery,
   ...installation,
+  ...jobs,
   ...load,
   ...register,
   ...sync,

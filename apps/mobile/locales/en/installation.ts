@@ -1,15 +1,4 @@
 export const installation = {
-  jobs: {
-    title: 'My jobs',
-    mine: 'Mine',
-    awaiting_handover: 'Awaiting handover',
-    stopped: 'Stopped',
-    unassigned: 'Unassigned',
-    incoming: 'Incoming',
-    others: 'With others',
-    none: 'No jobs. An oven shows here once it is dispatched.',
-    notReady: 'Not ready offline'
-  },
   job: {
     openMaps: 'Open in maps',
     call: 'Call the site',
@@ -34,8 +23,8 @@ export const installation = {
     none: 'None',
     add: 'Add an open item',
     intro: 'It is printed on the handover, and stays on the unit until someone closes it.',
-    answeredNo: 'No: {{label}}',
     close: 'Close this item',
+    correct: 'Correct this item',
     closedBy: 'Closed by {{name}}: {{note}}'
   },
   handover: {

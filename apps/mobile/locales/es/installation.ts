@@ -1,17 +1,6 @@
 import type { installation as english } from '../en/installation';
 
 export const installation: typeof english = {
-  jobs: {
-    title: 'Mis trabajos',
-    mine: 'Míos',
-    awaiting_handover: 'Por entregar',
-    stopped: 'Detenidos',
-    unassigned: 'Sin asignar',
-    incoming: 'En camino',
-    others: 'De otras personas',
-    none: 'No hay trabajos. Un horno aparece aquí al despacharse.',
-    notReady: 'No disponible sin conexión'
-  },
   job: {
     openMaps: 'Abrir en mapas',
     call: 'Llamar al sitio',
@@ -35,9 +24,9 @@ export const installation: typeof english = {
     title: 'Pendientes',
     none: 'Ninguno',
     add: 'Añadir un pendiente',
-    intro: 'Se imprime en el acta y queda en la unidad hasta que alguien lo cierre.',
-    answeredNo: 'No: {{label}}',
+    intro: 'Se imprime en el certificado y queda en la unidad hasta que alguien lo cierre.',
     close: 'Cerrar este pendiente',
+    correct: 'Corregir este pendiente',
     closedBy: 'Cerrado por {{name}}: {{note}}'
   },
   handover: {

@@ -1,4 +1,4 @@
-import type { Actor, Day, FactorySettings, Instant, Instrument, ReportedNews, Stage, Unit } from '../model';
+import type { Actor, Day, FactorySettings, Instant, Instrument, OpenItem, ReportedNews, Stage, Unit } from '../model';
 
 /** What a phone holds, already cut to its reader's scope. A reason about another kind of record adds it here. */
 export interface HeldRecords {
@@ -14,8 +14,8 @@ export interface Reader {
   settings: FactorySettings;
 }
 
-/** Where a concern is dealt with: a stage's task, the unit's own page, or an entry of the instrument register. */
-export type Place = { unitId: string; stage?: Stage } | { instrumentId: string };
+/** Where a concern is dealt with: a stage's task, the unit's own page, its return visit, or an entry of the instrument register. */
+export type Place = { unitId: string; stage?: Stage } | { returnTo: string } | { instrumentId: string };
 
 /** One thing that is waiting for someone. */
 export interface Concern {
@@ -29,6 +29,8 @@ export interface Concern {
   /** What people said about it, or else whose oven it is. Show it through `sayDetail`. */
   detail: string | null;
   news?: ReportedNews;
+  /** The open item that `detail` names. Show it through `sayOpenItem`, or a check's No would read as a Yes. */
+  openItem?: OpenItem;
   /** How many more of its kind the oven has. */
   others?: number;
   place: Place;

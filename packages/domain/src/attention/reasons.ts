@@ -4,11 +4,21 @@ import { claimDeadlines, lastStepOf, type ClaimDeadline } from '../claims';
 import { awaitsReinspection } from '../damage';
 import { stillOpen } from '../jobs';
 import { isLeftBehind } from '../loads';
-import { SITE_STAGES, STAGES, type Actor, type DamageCase, type Day, type Hold, type Stage, type Unit } from '../model';
+import {
+  SITE_STAGES,
+  STAGES,
+  type Actor,
+  type DamageCase,
+  type Day,
+  type Hold,
+  type OpenItem,
+  type Stage,
+  type Unit
+} from '../model';
 import { instrumentsDue } from '../register';
 import { canPlan } from '../workflow/planning';
 import { countedStatus } from '../workflow/standing';
-import type { Concern, Reader, ReasonRule } from './concern';
+import type { Concern, Place, Reader, ReasonRule } from './concern';
 
 /** A job is usually signed for on the visit that completes it, so until then it is not a concern. */
 const DAYS_TO_SIGN = 1;
@@ -18,7 +28,7 @@ const DAYS_MISSED = 7;
 const DAYS_TO_PREPARE = 45;
 const DAYS_TO_CHASE = 7;
 
-type OfUnit = Omit<Concern, 'id' | 'subject' | 'place'> & { stage?: Stage };
+type OfUnit = Omit<Concern, 'id' | 'subject' | 'place'> & { stage?: Stage; place?: Place };
 
 /** A reason that gives an oven at most one row. */
 const eachUnit =
@@ -33,7 +43,7 @@ const eachUnit =
         id: unit.id,
         subject: unit.serial,
         detail: concern.detail ?? unit.customer,
-        place: { unitId: unit.id, stage }
+        place: concern.place ?? { unitId: unit.id, stage }
       };
     });
 
@@ -116,20 +126,26 @@ function unsignedJob(unit: Unit, { actor, now }: Reader): OfUnit | undefined {
   return found && (found.detail !== null || found.since < daysBefore(now, DAYS_TO_SIGN)) ? found : undefined;
 }
 
+const aboutOpenItems = (oldest: OpenItem, others: OpenItem[]) => ({
+  detail: oldest.text,
+  openItem: oldest,
+  others: others.length
+});
+
 function openItems(unit: Unit, { actor }: Reader): OfUnit | undefined {
   const [oldest, ...others] = stillOpen(unit);
   if (!oldest || unit.returnVisit) return undefined;
   const begun = SITE_STAGES.filter((stage) => countedStatus(unit, stage));
   const stages = begun.length ? begun : SITE_STAGES;
   if (!stages.some((stage) => dealsWith(actor, unit, stage))) return undefined;
-  return { since: oldest.doneAt, detail: oldest.text, others: others.length };
+  return { since: oldest.doneAt, ...aboutOpenItems(oldest, others) };
 }
 
 function returnVisit(unit: Unit, { actor }: Reader): OfUnit | undefined {
   const [oldest, ...others] = stillOpen(unit);
   const visit = unit.returnVisit;
   if (!oldest || !visit || !canPlan(actor, visit)) return undefined;
-  return { since: visit.since, dueOn: visit.returnBy, detail: oldest.text, others: others.length };
+  return { since: visit.since, dueOn: visit.returnBy, ...aboutOpenItems(oldest, others), place: { returnTo: unit.id } };
 }
 
 function unsentCopy({ customerCopy: copy }: Unit, { actor, now }: Reader): OfUnit | undefined {

@@ -2,16 +2,9 @@ import { tasksIn } from '../access';
 import type { Command } from '../api/commands';
 import { isOpenPoint } from '../checklist';
 import { withoutClash } from '../merge';
-import {
-  isSiteStage,
-  type ChecklistItem,
-  type OpenItem,
-  type Stage,
-  type Statement,
-  type Task,
-  type UnitFile
-} from '../model';
+import { isSiteStage, type ChecklistItem, type OpenItem, type Stage, type Task, type UnitFile } from '../model';
 import { notFound, refuse } from '../refusal';
+import { wasShownAs } from './statement';
 import type { UnitUpdate } from './unit-update';
 
 /** At the site, an optional No is an open item for as long as it is No. */
@@ -81,12 +74,10 @@ export function closeOpenItem(update: UnitUpdate, { id, body: { note } }: Comman
 export function canCorrect(file: UnitFile, item: OpenItem): boolean {
   const isSigned = tasksIn(file)
     .flatMap((task) => [task, ...task.attempts])
-    .some(({ handover }) => handover && handover.receivedAt >= item.at && wasShownIn(handover.statement, item));
+    .flatMap(({ handover }) => (handover && handover.receivedAt >= item.at ? handover.statement.openItems : []))
+    .some((shown) => wasShownAs(item, shown));
   return !item.closed && !item.itemId && !isSigned;
 }
-
-const wasShownIn = ({ openItems }: Statement, { text, formerTexts = [] }: OpenItem) =>
-  [text, ...formerTexts].some((wording) => openItems.includes(wording));
 
 export function correctOpenItem(update: UnitUpdate, { id, body: { text, was } }: Command<'correctOpenItem'>): void {
   const { openItems } = update.unit;

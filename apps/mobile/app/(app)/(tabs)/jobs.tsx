@@ -1,1 +1,1 @@
-export { JobsScreen as default } from '@/components/installation/JobsScreen';
+export { JobsScreen as default } from '@/components/jobs/JobsScreen';
