@@ -1,4 +1,15 @@
-import { isMistyped, labelNames, partCodesOn, unitsNear, unitsOnLabel, wrongSerialOf } from '.';
+import {
+  check,
+  editUnitSchema,
+  isMistyped,
+  labelNames,
+  partCodesOn,
+  recallQuery,
+  shipmentSchema,
+  unitsNear,
+  unitsOnLabel,
+  wrongSerialOf
+} from '.';
 
 const unitsOf = (...serials) => serials.map((serial) => ({ serial }));
 
@@ -42,4 +53,10 @@ it.each(['OVß501', "OV'501", 'OV)(à&', 'ЩМ-501'])('offers the oven that a sc
 it('offers the nearest serials for a slip, and none for another kind of label', () => {
   expect(unitsNear('0V-501', unitsOf('OV-501', 'OV-502'))).toEqual(unitsOf('OV-501'));
   expect(unitsNear('1Z999AA10123456784', unitsOf('OV-501', '999'))).toEqual([]);
+});
+
+it('drops a scanner’s prefix from a code that is scanned into a form', () => {
+  expect(check(editUnitSchema, { serial: ']Q1OV-7201' }).value.serial).toBe('OV-7201');
+  expect(check(shipmentSchema, { trackingNo: ']C01Z999AA1' }).value.trackingNo).toBe('1Z999AA1');
+  expect(check(recallQuery, { part: ']C0L7' }).value.part).toBe('L7');
 });

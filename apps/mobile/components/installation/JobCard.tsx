@@ -1,4 +1,13 @@
-import { acceptsAnswers, canBeAssigned, isClosed, isWorkable, taskIdOf, type Stage, type Unit } from '@ovens/domain';
+import {
+  acceptsAnswers,
+  canBeAssigned,
+  isClosed,
+  isWorkable,
+  serialScanned,
+  taskIdOf,
+  type Stage,
+  type Unit
+} from '@ovens/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -81,7 +90,12 @@ export function UncratingTools({ unit, stage }: { unit: Unit; stage: Stage }) {
       {scans && <JobTool name="scanPlate" onPress={() => sheet.show('scan')} />}
       {uncrating && <JobTool name="damageFound" onPress={() => sheet.show('damage')} />}
       {sheet.shown === 'scan' && (
-        <ScanSheet title={t('job.scanPlate')} label={term('field', 'serial')} onScan={record} onClose={sheet.close} />
+        <ScanSheet
+          title={t('job.scanPlate')}
+          label={term('field', 'serial')}
+          onScan={(scanned) => record(serialScanned(scanned, unit.serial))}
+          onClose={sheet.close}
+        />
       )}
       {sheet.shown === 'damage' && (
         <HoldSheet unitId={unit.id} stage={stage} title={t('job.damageFound')} onClose={sheet.close} />

@@ -29,11 +29,7 @@ export function InboxScreen() {
       items={items}
       keyOf={({ id }) => id}
       renderItem={({ item }) => (
-        <Entry
-          title={sayNotice(item, language)}
-          detail={detail(item)}
-          onPress={() => router.push(placeOf(item))}
-        >
+        <Entry title={sayNotice(item, language)} detail={detail(item)} onPress={() => router.push(placeOf(item))}>
           {!readBefore.has(item.id) && (
             <Tag tone="info" icon="circle-medium">
               {t('inbox.new')}

@@ -1,8 +1,15 @@
 import { hash, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import { Injectable, type StreamableFile } from '@nestjs/common';
-import { refuse, UNIT_FIELDS, type Body, type Command, type ImportReport, type SheetOptions } from '@ovens/domain';
+import {
+  refuse,
+  UNIT_FIELDS,
+  type Body,
+  type Command,
+  type ImportReport,
+  type SheetOptions,
+  type Template
+} from '@ovens/domain';
 import { fullContext } from '../commands/context';
 import { Receipts } from '../commands/receipts';
 import { createUnits } from '../commands/unit-batch';
@@ -39,6 +46,13 @@ function commandsFor(additions: Body<'createUnit'>[]): Command<'createUnit'>[] {
   });
 }
 
+/** Sorted, because MySQL gives the templates in no fixed order. */
+const revisionsIn = (templates: readonly Template[]) =>
+  templates
+    .map(({ id, revision }) => `${id} ${revision}`)
+    .sort()
+    .join();
+
 const planOn = async (db: Db, rows: CheckedRow[]) =>
   planImport(rows, await unitsBySerialKey(db, keysToLookUp(rows)), await readFuelledModels(db));
 
@@ -72,7 +86,7 @@ export class SpreadsheetService {
         const isAsPlanned =
           additions.length === commands.length &&
           additions.every((body, index) => body === commands[index]?.body) &&
-          isDeepStrictEqual(await liveTemplates(write.db), context.templates);
+          revisionsIn(await liveTemplates(write.db)) === revisionsIn(context.templates);
         if (!isAsPlanned) throw refuse('csv_overtaken', undefined, 409);
         await saveAll(write);
         return { ...report, ...notes, saved: true, unitIds: commands.map(({ id }) => id) };

@@ -5,6 +5,7 @@ import { ID_PATTERN } from '../ids';
 import { LIMITS } from '../limits';
 import type { Params, Reason, RefusalCode } from '../messages';
 import { parseDecimal, unambiguous, type Parsed } from './decimal';
+import { readLabel } from '../scans';
 import { visible } from '../text';
 
 /** A yup message that is a code, so that the server and the app word it alike. */
@@ -31,6 +32,9 @@ export const requiredText = (max?: number) => text(max).required(REQUIRED);
 
 /** For a code: `.transform(withoutInvisible)` stores only what can be seen of it. */
 export const withoutInvisible = (value: unknown) => (typeof value === 'string' ? visible(value) : value);
+
+/** For a code that may be scanned into its field: it also drops the prefix that a scanner adds. */
+export const asOnLabel = (value: unknown) => (typeof value === 'string' ? readLabel(value).text : value);
 
 const lowered = (value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value);
 const blankToNull = (value: unknown) => (value === '' ? null : value);

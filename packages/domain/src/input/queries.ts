@@ -1,14 +1,15 @@
 import { LIMITS } from '../limits';
 import { FUELS, STAGES, STATUSES } from '../model';
 import {
+  asOnLabel,
   because,
-  REQUIRED,
   choice,
   day,
   form,
   optionalChoice,
   optionalText,
   reference,
+  REQUIRED,
   requiredText,
   text,
   whole
@@ -28,10 +29,12 @@ const period = {
 
 /** A search is by one thing, so that no filter is silently left out of a recall. */
 const searchedAlone = (...others: string[]) =>
-  text().test({
-    message: because('one_search'),
-    test: (value, { parent }) => !value || others.every((other) => !parent[other])
-  });
+  text()
+    .transform(asOnLabel)
+    .test({
+      message: because('one_search'),
+      test: (value, { parent }) => !value || others.every((other) => !parent[other])
+    });
 
 const recall = {
   ...period,

@@ -15,9 +15,11 @@ import {
   SEVERITIES,
   STAGES
 } from '../model';
+import { readLabel } from '../scans';
 import { bareTrackingNo } from '../search';
 import { parseAmount, type Parsed } from './decimal';
 import {
+  asOnLabel,
   choice,
   day,
   decimal,
@@ -63,7 +65,7 @@ const unitExtras = {
   contactPhone: optionalText(LIMITS.code)
 };
 const unitBasics = <T extends Schema>(field: (max?: number) => T) => ({
-  serial: field(LIMITS.code).transform(withoutInvisible),
+  serial: field(LIMITS.code).transform(asOnLabel),
   model: field(LIMITS.code).transform(withoutInvisible),
   customer: field(),
   site: field(LIMITS.paragraph)
@@ -75,7 +77,7 @@ export const fuelSchema = form({ ...write, fuel: choice(FUELS).required(REQUIRED
 const code =
   (pattern: RegExp, problem: 'tracking_format' | 'currency_format') =>
   (typed: string): Parsed<string> => {
-    const value = bareTrackingNo(typed);
+    const value = bareTrackingNo(readLabel(typed).text);
     return pattern.test(value) ? { value: value.toUpperCase() } : { problem: { code: problem } };
   };
 

@@ -3,6 +3,7 @@ import type { InferType } from 'yup';
 import { daysBetween } from '../calendar';
 import { attachmentUrl } from '../ids';
 import {
+  asOnLabel,
   because,
   day,
   flag,
@@ -12,8 +13,7 @@ import {
   REQUIRED,
   requiredText,
   valuesSeen,
-  whole,
-  withoutInvisible
+  whole
 } from '../input/fields';
 import { LIMITS } from '../limits';
 import { mergeFields } from '../merge';
@@ -26,7 +26,7 @@ import { LIST_SEPARATOR, sameTag, tagKey } from './tags';
 export const DUE_SOON_DAYS = 30;
 
 const tag = keptText(LIMITS.code)
-  .transform(withoutInvisible)
+  .transform(asOnLabel)
   .test({
     message: because('tag_format'),
     test: (typed) => !typed || (tagKey(typed) !== '' && !LIST_SEPARATOR.test(typed))
