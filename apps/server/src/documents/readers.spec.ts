@@ -56,7 +56,7 @@ beforeAll(async () => {
     'Diario de pruebas': '/quality/log.pdf?from=2027-03-01&to=2027-03-31',
     'Informe de inspección de entrega': `/inspections/${id}/report.pdf`,
     'Informe de la carga': `/loads/${loadIdOf('D-1', { carrier: 'Freight Co', trackingNo: 'TRK1234' })}/report.pdf`,
-    'Expediente de pruebas del transporte': `/units/${oven.id}/evidence.pdf`,
+    'Dosier de pruebas del transporte': `/units/${oven.id}/evidence.pdf`,
     'Reclamación al transportista': `/inspections/${id}/claim.pdf`,
     'Certificado de entrega': `/units/${installed.id}/certificate.pdf`,
     'Gas natural': `/units/labels.pdf?ids=${Array(8).fill(oven.id)}`

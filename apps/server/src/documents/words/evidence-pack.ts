@@ -14,7 +14,7 @@ const en = {
 };
 
 const es: typeof en = {
-  title: 'Expediente de pruebas del transporte',
+  title: 'Dosier de pruebas del transporte',
   released: 'Liberado de la prueba final',
   passedBy: 'Aprobado por',
   crated: 'Embalado',
