@@ -28,9 +28,9 @@ export function SectionList({ items: all }: { items: readonly ChecklistItem[] })
             style={[styles.section, { backgroundColor: card }]}
             onPress={() => anchors.reveal(sectionPlaceOf(items))}
           >
+            <Text variant="titleSmall">{title ?? t('checklist.untitled')}</Text>
             <Row gap="xs">
               <Fill>
-                <Text variant="titleSmall">{title ?? t('checklist.untitled')}</Text>
                 <Muted>{dotted(`${done} / ${total}`, failing > 0 && t('checklist.failing', { count: failing }))}</Muted>
               </Fill>
               {tone !== 'info' && (
