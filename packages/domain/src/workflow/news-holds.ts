@@ -4,7 +4,7 @@ import { stageIn, type Command, type NewsReport } from '../api/commands';
 import { blankItems } from '../checklist';
 import { taskIdOf } from '../ids';
 import { sayNews } from '../messages';
-import type { Access, BadNews, ChecklistItem, Hold, Person, Stage, Task, Unit } from '../model';
+import type { Access, Attempt, BadNews, ChecklistItem, Hold, Person, Stage, Task, Unit } from '../model';
 import { digestOf } from '../text';
 import { answerNews, badNewsIn, hasLanded, type ItemFinder } from './bad-news';
 import { announceHold, everHeld, liftHold, placeHold } from './holds';
@@ -115,6 +115,11 @@ export function holdRefusedNews(update: UnitUpdate, command: Command): void {
 export function holdDroppedAnswer(update: UnitUpdate, { stage, attempt }: Task, item: ChecklistItem): void {
   const news = answerNews({ stage, attempt, doneAt: update.stamp.at }, item, item.value ?? '');
   holdFor(update, news, item.doneBy ?? update.stamp.by, false);
+}
+
+/** A change of checklist has made a retest easier than the test that was failed. */
+export function holdEasedFail(update: UnitUpdate, { stage, attempt }: Task, { reason, category, by }: Attempt): void {
+  holdFor(update, { kind: 'fail', stage, attempt, doneAt: update.stamp.at, reason, category }, by, false);
 }
 
 const isLanded = (update: UnitUpdate, { source, news, by }: Hold) =>

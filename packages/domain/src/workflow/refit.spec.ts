@@ -66,6 +66,47 @@ it.each([
   expect(oven.unit.holds.map(({ reason }) => reason)).toEqual(holds);
 });
 
+describe('a change of fuel in a retest', () => {
+  function retested(answers, reasons) {
+    const oven = new Oven({ fuel: 'natural' });
+    for (const [label, value] of answers) oven.answer('production', 'production', label, value);
+    for (const reason of reasons) {
+      oven.act('production', 'production', 'fail', reason);
+      oven.act('production', 'production', 'retest');
+    }
+    return oven;
+  }
+  const holdsOn = (oven) => oven.unit.holds.map(({ reason }) => reason);
+
+  it('holds the unit for a check that failed two attempts ago', () => {
+    const oven = retested([['Carbon monoxide', '900']], ['Sooty flame', 'Wrong fuel']);
+    edit(oven, { fuel: 'electric' });
+    expect(holdsOn(oven)).toContainEqual(expect.stringMatching(/Carbon monoxide.*900/));
+  });
+
+  it('holds the unit if the failed reading would now pass, and keeps it held when that reading is given again', () => {
+    const oven = retested([['Manifold pressure', '10']], ['Regulator is out']);
+    edit(oven, { fuel: 'propane' });
+    oven.fill('production', 'production');
+    oven.answer('production', 'production', 'Manifold pressure', '10');
+    expect(holdsOn(oven)).toEqual([expect.stringContaining('Regulator is out')]);
+    expect(oven.act('production', 'production', 'pass').body.code).toBe('on_hold');
+  });
+
+  it('holds a unit that failed with only a reason, if any check is dropped', () => {
+    const oven = retested([], ['Smells of gas']);
+    edit(oven, { fuel: 'electric' });
+    expect(holdsOn(oven)).toEqual([expect.stringContaining('Smells of gas')]);
+  });
+
+  it('does not hold the unit for a Fail that a Pass has answered', () => {
+    const oven = retested([['Carbon monoxide', '900']], ['Sooty flame']).upTo('pass');
+    oven.must('admin', 'sendBack', { id: 'u1' }, { note: 'Converted' });
+    edit(oven, { fuel: 'electric' });
+    expect(holdsOn(oven)).toEqual([]);
+  });
+});
+
 it('holds the unit for CO 900 through natural, electric and natural again', () => {
   const oven = new Oven({ fuel: 'natural' });
   oven.answer('production', 'production', 'Carbon monoxide', '900');

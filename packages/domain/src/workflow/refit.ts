@@ -1,11 +1,11 @@
 // Moving an open test to another checklist.
-import { blankItems, carriesOver, isFailing, isOutOfRange } from '../checklist';
-import type { ChecklistItem, Task, Template, TemplateItem, UnitFile } from '../model';
+import { blankItem, blankItems, carriesOver, isFailing, isOutOfRange, wouldFail } from '../checklist';
+import type { Attempt, ChecklistItem, Task, Template, TemplateItem, UnitFile } from '../model';
 import { isSameQuestion, questionKeyOf } from '../templates/keys';
 import { closestTemplate } from '../templates/templates';
 import type { Context } from './context';
 import { referenceTo } from './lifecycle';
-import { holdDroppedAnswer } from './news-holds';
+import { holdDroppedAnswer, holdEasedFail } from './news-holds';
 import { UnitUpdate, type Effects } from './unit-update';
 
 const listFor = ({ unit: { model, fuel } }: UnitFile, templates: readonly Template[]) =>
@@ -44,18 +44,37 @@ function moveTest(update: UnitUpdate, template: Template): void {
   }
 }
 
+/** The Fails that no Pass has yet answered. */
+const openFails = ({ attempts }: Task) =>
+  attempts
+    .slice(attempts.findLastIndex(({ outcome }) => outcome === 'pass') + 1)
+    .filter(({ outcome }) => outcome === 'fail');
+
+/** Otherwise an oven that failed a gas check could be given another fuel, and pass its retest on an easier list. */
+function holdIfEscaped(update: UnitUpdate, task: Task, fail: Attempt, { items: next }: Template): void {
+  const askedIn = (items: readonly TemplateItem[], check: TemplateItem) =>
+    items.find((item) => isSameQuestion(item, check));
+  const failing = fail.items.filter(isFailing);
+  // A Fail with no failing answer may be about any check.
+  let isEased = !failing.length && task.items.some((check) => !askedIn(next, check));
+  for (const failed of failing) {
+    // The retest is on the newest revision, which may have reworded the check.
+    const before = askedIn(task.items, failed) ?? task.items.find(({ key }) => key === failed.key);
+    const after = askedIn(next, failed) ?? (before && askedIn(next, before));
+    const failsOn = (check: TemplateItem) => wouldFail(blankItem(failed.id, task.id, check), failed.value);
+    if (before && !after) holdDroppedAnswer(update, task, failed);
+    else if (after && !failsOn(after)) isEased = true;
+  }
+  if (isEased) holdEasedFail(update, task, fail);
+}
+
 /** Follows a change of model or fuel. */
 export function refitTest(update: UnitUpdate): void {
   const template = listFor(update, update.context.templates);
   const task = update.task('production');
   if (!template || template.id === task.template?.id) return;
   moveTest(update, template);
-  // Otherwise an oven that failed a gas check could be called electric, and pass its retest without that check.
-  const isAskedIn = (items: readonly TemplateItem[], failed: ChecklistItem) =>
-    items.some((item) => isSameQuestion(item, failed));
-  for (const failed of task.attempts.at(-1)?.items.filter(isFailing) ?? []) {
-    if (isAskedIn(task.items, failed) && !isAskedIn(template.items, failed)) holdDroppedAnswer(update, task, failed);
-  }
+  for (const fail of openFails(task)) holdIfEscaped(update, task, fail, template);
 }
 
 /** A hold for bad news shows that the test has been begun on a phone. */
