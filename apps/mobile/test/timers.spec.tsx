@@ -44,3 +44,14 @@ it('stays awake while it times with no signal, and warns before a stop that woul
   await press('Yes, stop it');
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
+
+it('warns before a stop that a colleague’s timer, started with no signal, shows short here', async () => {
+  await bench();
+  const { items, version } = await world.admin('GET', '/tasks/u1~production');
+  const answers = [{ itemId: items.find(({ kind }) => kind === 'timer').id, value: `${new Date().toISOString()}?/..` }];
+  await world.admin('PATCH', '/tasks/u1~production', { version, answers });
+  await world.sync();
+  await press('Stop');
+  expect(screen.getByText('Stop too soon?')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Started on another device/, { includeHiddenElements: true })).toHaveLength(2);
+});

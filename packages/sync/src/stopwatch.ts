@@ -14,12 +14,20 @@ interface Count {
   began: number;
   /** The latest that it can have begun, by the server's clock. Null until the server has been heard since. */
   beganBy: number | null;
+  /** Another device started the timer, so this count lacks whatever ran before it. */
+  adopted?: boolean;
 }
+
+/**
+ * What an uncertain start means on this device. `undated`: time asleep or closed is lost until the next contact.
+ * `dated`: only other devices count it short. `adopted`: this is one of those.
+ */
+export type Uncertainty = 'undated' | 'dated' | 'adopted';
 
 interface Stored {
   now: number;
   wallToServer: number;
-  counts: Record<Instant, { counted: number; beganBy: number | null }>;
+  counts: Record<Instant, Omit<Count, 'began'> & { counted: number }>;
 }
 
 const KEY = 'stopwatch';
@@ -55,9 +63,9 @@ export class Stopwatch {
     if (!text) return;
     const { now, wallToServer, counts }: Stored = JSON.parse(text);
     const steady = this.clocks.steady();
-    for (const [startedAt, { counted, beganBy }] of Object.entries(counts)) {
+    for (const [startedAt, { counted, ...count }] of Object.entries(counts)) {
       const isAbandoned = now - Date.parse(startedAt) >= LIMITS.timerSeconds * 1000;
-      if (!isAbandoned) this.counts.set(startedAt, { began: steady - counted, beganBy });
+      if (!isAbandoned) this.counts.set(startedAt, { ...count, began: steady - counted });
     }
     if (this.hasHeard) return this.dateCounts();
     this.steadyToServer = now - steady;
@@ -66,8 +74,8 @@ export class Stopwatch {
 
   save(): Promise<void> {
     const stored: Stored = { now: this.earliestNow(), wallToServer: this.wallToServer, counts: {} };
-    for (const [startedAt, { began, beganBy }] of this.counts) {
-      stored.counts[startedAt] = { counted: this.clocks.steady() - began, beganBy };
+    for (const [startedAt, { began, ...count }] of this.counts) {
+      stored.counts[startedAt] = { ...count, counted: this.clocks.steady() - began };
     }
     return this.storage.setMany([[KEY, JSON.stringify(stored)]]);
   }
@@ -115,7 +123,7 @@ export class Stopwatch {
   /** Begins to count a colleague's timer whose start is uncertain. Returns whether it is new, and so worth saving. */
   adopt({ startedAt, uncertain }: Start): boolean {
     if (!uncertain || this.counts.has(startedAt)) return false;
-    this.counts.set(startedAt, { began: this.clocks.steady(), beganBy: null });
+    this.counts.set(startedAt, { began: this.clocks.steady(), beganBy: null, adopted: true });
     if (this.knowsTheTime()) this.dateCounts();
     return true;
   }
@@ -133,6 +141,14 @@ export class Stopwatch {
 
   /** Whether the next contact may add time that the device has slept through. */
   isOwedTime = (start: Start) => this.beganBy(start) !== null && this.isBehindWall();
+
+  /** Null for a start that every device can count from. */
+  uncertaintyOf({ startedAt, uncertain }: Start): Uncertainty | null {
+    if (!uncertain) return null;
+    const count = this.counts.get(startedAt);
+    if (!count || count.adopted) return 'adopted';
+    return count.beganBy === null ? 'undated' : 'dated';
+  }
 
   forget(startedAt: Instant): void {
     this.counts.delete(startedAt);

@@ -116,6 +116,20 @@ it('gains nothing from a clock that is set back to hide a sleep, and put right a
   expect([phone.watch.secondsSince(start), colleague.watch.secondsSince(start)]).toEqual([41, 10]);
 });
 
+it('says what a start with no signal means on each device, also after a restart', async () => {
+  const [phone, colleague] = [device(), device()];
+  expect(phone.watch.uncertaintyOf(phone.watch.start())).toBeNull();
+  phone.sleep(HOUR);
+  const start = phone.watch.start();
+  expect(phone.watch.uncertaintyOf(start)).toBe('undated');
+  for (const each of [phone, colleague]) {
+    each.contact();
+    each.watch.adopt(start);
+    await each.restart(0);
+  }
+  expect([phone, colleague].map(({ watch }) => watch.uncertaintyOf(start))).toEqual(['dated', 'adopted']);
+});
+
 it('never shows more than has passed, nor less than the app ran through, whatever is done to the clock', async () => {
   for (let seed = 1; seed <= 500; seed++) {
     const { pick } = dice(seed);

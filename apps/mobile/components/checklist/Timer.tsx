@@ -61,6 +61,7 @@ export function Timer(props: AnswerProps) {
   const seconds = useSecondsRunning(item.value) ?? timing?.seconds ?? 0;
   const short = isTooShort(seconds, item);
   const isOwedTime = running !== null && stopwatch.isOwedTime(running);
+  const uncertainty = running && stopwatch.uncertaintyOf(running);
 
   useEffect(() => {
     if (stoppedFrom) stopwatch.forget(stoppedFrom);
@@ -109,7 +110,7 @@ export function Timer(props: AnswerProps) {
       </Row>
       <Judgement item={item} dense={dense} />
       {isOwedTime && <Muted>{t('timer.inDoubt')}</Muted>}
-      {running?.uncertain && !isOwedTime && <Muted>{t('timer.uncertain')}</Muted>}
+      {uncertainty && <Muted>{t(`timer.uncertain.${uncertainty}`)}</Muted>}
       {asking.shown && (
         <ConfirmSheet
           title={t(asking.shown === 'stop' ? 'timer.stopTitle' : 'timer.discardTitle')}
@@ -119,6 +120,9 @@ export function Timer(props: AnswerProps) {
           onClose={asking.close}
         >
           {asking.shown === 'stop' && isOwedTime && <Callout tone="warn" title={t('timer.stopInDoubt')} />}
+          {asking.shown === 'stop' && uncertainty === 'adopted' && (
+            <Callout tone="warn" title={t('timer.uncertain.adopted')} />
+          )}
         </ConfirmSheet>
       )}
     </Stack>

@@ -113,7 +113,13 @@ export const task = {
     confirm: { stop: 'Yes, stop it', again: 'Yes, start again', na: 'Yes, it does not apply' },
     inDoubt: 'Time while this device slept or the app was closed is added once there is signal.',
     stopInDoubt: 'It may have run for longer than it shows. Find signal before you stop it, and that time is added.',
-    uncertain: 'Started with no signal. Keep the app open, and stop it on the device that started it.',
+    uncertain: {
+      undated:
+        'Started with no signal. Until there is signal, it counts only while this app is open. Stop it on this device.',
+      dated: 'Started with no signal, so stop it on this device. Any other shows less time.',
+      adopted:
+        'Started on another device with no signal, so it has run for longer than it shows here. Stop it on that device.'
+    },
     untimed: 'Not timed',
     running: 'Timer {{time}}',
     ready: 'Timer done: {{time}}'

@@ -115,7 +115,13 @@ export const task: typeof english = {
     confirm: { stop: 'Sí, detener', again: 'Sí, empezar de nuevo', na: 'Sí, no aplica' },
     inDoubt: 'El tiempo con el dispositivo en reposo o la app cerrada se suma cuando haya señal.',
     stopInDoubt: 'Puede llevar más tiempo del que muestra. Busque señal antes de detenerlo y ese tiempo se sumará.',
-    uncertain: 'Iniciado sin señal. Mantenga la app abierta y deténgalo en el dispositivo donde se inició.',
+    uncertain: {
+      undated:
+        'Iniciado sin señal. Hasta que haya señal, solo cuenta con esta app abierta. Deténgalo en este dispositivo.',
+      dated: 'Iniciado sin señal: deténgalo en este dispositivo. Cualquier otro muestra menos tiempo.',
+      adopted:
+        'Iniciado sin señal en otro dispositivo, así que lleva más tiempo del que se ve aquí. Deténgalo en ese dispositivo.'
+    },
     untimed: 'Sin cronometrar',
     running: 'Cronómetro {{time}}',
     ready: 'Tiempo cumplido: {{time}}'

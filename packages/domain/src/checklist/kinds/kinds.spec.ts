@@ -147,6 +147,24 @@ describe('a timed step', () => {
     expect(give('Soak', `${minutesOn(10)}/PT300S`).body.code).toBe('impossible_time');
   });
 
+  it.each([300, -300])('is judged by its length alone if a clock that was %d minutes out dated it', (minutes) => {
+    const { oven, give, blockers } = bench();
+    const start = `${minutesOn(minutes)}?`;
+    expect(give('Soak', `${start}/..`)).toBeNull();
+    oven.now = minutesOn(4);
+    expect(give('Soak', `${start}/PT300S`).body.code).toBe('impossible_time');
+    oven.now = minutesOn(5);
+    expect(give('Soak', `${start}/PT300S`)).toBeNull();
+    expect(blockers()).toEqual([]);
+  });
+
+  it('cannot have a certain start called uncertain when it is stopped', () => {
+    const { oven, give } = bench();
+    oven.now = minutesOn(20);
+    give('Soak', `${minutesOn(20)}/..`);
+    expect(give('Soak', `${minutesOn(20)}?/PT300S`).body.code).toBe('impossible_time');
+  });
+
   it('cannot be made up by whoever entered the oven or failed it, unless their write says that it waited', () => {
     const { oven, give, item } = bench();
     const earlier = `${minutesOn(-240)}/PT14400S`;

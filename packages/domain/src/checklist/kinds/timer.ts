@@ -61,8 +61,11 @@ export function canBeTrue(value: string, replaced: string | null, { earliest, la
   const start = Date.parse(timing.startedAt);
   const running = timingOf(replaced);
   if (running?.seconds === null && timing.seconds !== null && start < Date.parse(running.startedAt)) return false;
-  if (earliest && start < Date.parse(earliest) - CLOCKS_MAY_DIFFER_MS) return false;
-  return start + (timing.seconds ?? 0) * 1000 <= Date.parse(latest) + CLOCKS_MAY_DIFFER_MS;
+  const notBefore = earliest ? Date.parse(earliest) - CLOCKS_MAY_DIFFER_MS : -Infinity;
+  const notAfter = Date.parse(latest) + CLOCKS_MAY_DIFFER_MS - (timing.seconds ?? 0) * 1000;
+  // Only the length of an uncertain timing is judged. Otherwise a wrong clock would cost a step that was truly timed.
+  const isUndated = timing.uncertain && (running?.seconds !== null || running.uncertain);
+  return isUndated ? notBefore <= notAfter : notBefore <= start && start <= notAfter;
 }
 
 const secondsIn = (value: string) => timingOf(value)?.seconds ?? null;
