@@ -86,3 +86,38 @@ it('passes a list with one doubtful answer only if the raw values allow it', () 
   }
   expect(passed).toBeGreaterThan(0);
 });
+
+it('passes no oven without a fuel if its model has had one, however the model and fuel are changed', () => {
+  const outcomes = { passed: 0, stopped: 0 };
+  for (let seed = 1; seed <= 100; seed++) {
+    const { pick } = dice(seed);
+    const oven = new Oven({ model: pick(['Deck 2', 'Wood 1']) }, templates);
+    const fuelled = new Set();
+    const known = { hasHadFuel: (model) => fuelled.has(model) };
+    const run = (who, type, body, id = 'u1') => oven.run(who, type, { id }, body, known);
+    const act = (type) =>
+      run(
+        'production',
+        'editTask',
+        { version: oven.task('production').version, action: { type, reason: 'x' } },
+        'u1~production'
+      );
+    const steps = [
+      () => fuelled.add('Deck 2'),
+      () => run('production', 'setFuel', { fuel: 'natural' }),
+      () => run('admin', 'editUnit', { fuel: pick([null, null, 'electric']) }),
+      () => run('admin', 'editUnit', { model: pick(['Deck 2', 'Wood 1']) }),
+      () => act('fail') ?? act('retest')
+    ];
+    for (let step = 0; step < 4; step++) pick(steps)();
+    oven.now = WORK_TIME;
+    for (const item of oven.task('production').items) {
+      if (item.photo) oven.photo('production', 'production', { itemId: item.id });
+      oven.edit('production', 'production', { answers: [{ itemId: item.id, value: GOOD[item.key][0] }] });
+    }
+    const lacksFuel = !oven.unit.fuel && fuelled.has(oven.unit.model);
+    expect([seed, act('pass')?.body.code]).toEqual([seed, lacksFuel ? 'fuel_unknown' : undefined]);
+    outcomes[lacksFuel ? 'stopped' : 'passed']++;
+  }
+  expect(Math.min(outcomes.passed, outcomes.stopped)).toBeGreaterThan(5);
+});
