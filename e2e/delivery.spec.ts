@@ -95,7 +95,7 @@ it('delivers one damaged report with three photos through a reload offline and a
   await dealer.page.reload();
   expect(await dealer.valueOf('Place')).toBe('Left panel');
   await dealer.tap('Add a signature (optional)');
-  await dealer.draw();
+  await dealer.draw(undefined, { withThumb: true });
   await dealer.confirm('Submit report');
   await dealer.seesButton(/^SN-1.*Waiting to sync/);
   await dealer.seesButton('5 edits waiting to sync');

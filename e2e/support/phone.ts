@@ -168,14 +168,18 @@ export class Phone {
       [0.5, 0.35],
       [0.65, 0.65],
       [0.9, 0.4]
-    ]
+    ],
+    { withThumb = false } = {}
   ) {
     const pad = this.page.getByRole('img', named('Signature pad'));
     await pad.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const { x, y, width, height } = await pad.boundingBox();
     const input = await this.page.context().newCDPSession(this.page);
+    // A thumb that holds the phone by its edge touches the screen first.
+    const resting = withThumb ? [{ id: 1, x: 1, y: y + height / 2 }] : [];
+    if (withThumb) await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: resting });
     for (const [index, [across, down]] of points.entries()) {
-      const touchPoints = [{ x: x + across * width, y: y + down * height }];
+      const touchPoints = [...resting, { id: 0, x: x + across * width, y: y + down * height }];
       await input.send('Input.dispatchTouchEvent', { type: index ? 'touchMove' : 'touchStart', touchPoints });
     }
     // Lifted at speed, the finger would fling, and Chromium spends the next tap on stopping a fling.

@@ -1,23 +1,30 @@
 // A browser has pointers and a canvas of its own. The phone's libraries would be a tenth of the first load.
-import type { PointerEvent, ReactNode } from 'react';
+import { useRef, type PointerEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PenProps, PictureOf } from './types';
 
 export const GestureRoot = ({ children }: { children: ReactNode }) => <View style={styles.root}>{children}</View>;
 
 export function Pen({ onPoint, onLift, children }: PenProps) {
+  // The first touch on the pad draws. The browser's primary touch may be a thumb that holds the edge of the screen.
+  const drawing = useRef<number>(null);
   const move = ({ currentTarget, pointerId, clientX, clientY }: PointerEvent) => {
-    if (!currentTarget.hasPointerCapture(pointerId)) return;
+    if (pointerId !== drawing.current) return;
     const { left, top } = currentTarget.getBoundingClientRect();
     onPoint({ x: clientX - left, y: clientY - top });
   };
   const press = (event: PointerEvent) => {
     // A palm that comes down beside the finger must not draw.
-    if (!event.isPrimary || event.button !== 0) return;
+    if (drawing.current !== null || event.button !== 0) return;
+    drawing.current = event.pointerId;
     event.currentTarget.setPointerCapture(event.pointerId);
     move(event);
   };
-  const lift = ({ isPrimary }: PointerEvent) => isPrimary && onLift();
+  const lift = ({ pointerId }: PointerEvent) => {
+    if (pointerId !== drawing.current) return;
+    drawing.current = null;
+    onLift();
+  };
   return (
     <div style={PAD} onPointerDown={press} onPointerMove={move} onPointerUp={lift} onPointerCancel={lift}>
       {children}
