@@ -6,6 +6,7 @@ import { putBackFiles } from '../backup/put-back';
 import { restore } from '../backup/restore';
 import { assertExists, withStorage } from '../backup/storage';
 import { StartError, type Config } from '../config/config';
+import { CommitInDoubt } from '../shared/database/engine';
 
 const ACCOUNTS = {
   present: 'Accounts, roles, passwords and sessions were not restored: they stay as they were a moment ago.',
@@ -14,11 +15,22 @@ const ACCOUNTS = {
     'Deactivate again anyone who has left since, and redo later changes of role and password.'
 };
 
-/** A full disk or a service that is away is the operator's to put right, so it is told without a stack. */
-const failure = (outcome: string) => (error: Error) => {
-  const reasons = [error, error.cause as Error | undefined].flatMap((each) => each?.message || []);
-  throw new StartError(`${reasons.join(': ')}\n${outcome}`);
+const IN_DOUBT = {
+  restore:
+    'The link broke during the last step, so the data is either wholly restored or as it was. Run this again to be sure.\n' +
+    'Any data that was here is in the backup that this run named …-before-restore. Check the accounts afterwards.',
+  move:
+    'The link broke during the last step, so the factory is either wholly moved or not at all. Run this again.\n' +
+    'If it then says that the database is not empty, the move is done: start the servers with these settings.'
 };
+
+/** A full disk or a service that is away is the operator's to put right, so it is told without a stack. */
+const failure =
+  (outcome: string, inDoubt = outcome) =>
+  (error: Error) => {
+    const reasons = [error, error.cause as Error | undefined].flatMap((each) => each?.message || []);
+    throw new StartError(`${reasons.join(': ')}\n${error instanceof CommitInDoubt ? inDoubt : outcome}`);
+  };
 
 const countOf = ({ files }: CopiedFiles) => `${Object.keys(files).length} files`;
 
@@ -50,7 +62,7 @@ export async function backupCommand(config: Config, parent = config.backupDir): 
 
 export async function restoreCommand(config: Config, folder: string): Promise<void> {
   const { manifest, replaced, accounts } = await restore(resolve(folder), config).catch(
-    failure('Nothing was restored.')
+    failure('Nothing was restored.', IN_DOUBT.restore)
   );
   console.log(`Restored the database and ${countOf(manifest)} as of ${manifest.takenAt}`);
   if (replaced?.as === 'backup') console.log(`The data that was here is backed up in ${replaced.folder}`);
@@ -68,7 +80,7 @@ export async function restoreFilesCommand(config: Config, folder: string): Promi
 }
 
 export async function moveCommand(config: Config): Promise<void> {
-  const copied = await move(config).catch(failure('Nothing was moved.'));
+  const copied = await move(config).catch(failure('Nothing was moved.', IN_DOUBT.move));
   console.log(`Copied and checked the database and ${countOf(copied)}.`);
   console.log(`Start the servers with these settings. Never again start one on the SQLite file in ${config.dataDir}`);
   reportMissing(copied);

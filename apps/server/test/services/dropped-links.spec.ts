@@ -9,6 +9,8 @@ let env, link, before;
 /** A table's rows are read as a stream, which mysql2 does not tell of a lost connection. */
 const READING = /select \* from `tasks`/;
 const WRITING = /delete from `tasks`/;
+/** The whole query, so that a row which holds the word is not taken for it. */
+const COMMITTING = /^[^]{5,7}commit$/;
 
 beforeAll(async () => {
   const small = folderStorage();
@@ -30,6 +32,8 @@ async function onceFree(...args) {
 test('a move that loses MySQL fails, and can be run again', async () => {
   link.when(READING, () => link.break());
   expect(await onceFree('move')).toEqual(refusal('Nothing was moved'));
+  link.when(WRITING, () => link.when(COMMITTING, () => link.break()));
+  expect(await onceFree('move')).toEqual(refusal('either wholly moved or not at all'));
   expect(await onceFree('move')).toMatchObject({ status: 0 });
 });
 
@@ -44,5 +48,7 @@ test('a restore that loses MySQL fails and changes nothing', async () => {
   const backup = await backUp(env);
   link.when(WRITING, () => link.when(READING, () => link.break()));
   expect(await onceFree('restore', backup)).toEqual(refusal('Nothing was restored'));
+  link.when(WRITING, () => link.when(COMMITTING, () => link.break()));
+  expect(await onceFree('restore', backup)).toEqual(refusal('either wholly restored or as it was'));
   expect(await everythingIn(await startProcess(env))).toEqual(before);
 });

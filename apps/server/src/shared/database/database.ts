@@ -2,7 +2,7 @@ import type { Stage, TaskPatch } from '@ovens/domain';
 import { Mutex } from 'async-mutex';
 import { CompiledQuery } from 'kysely';
 import type { Config } from '../../config/config';
-import { DatabaseAway, type Engine } from './engine';
+import { CommitInDoubt, DatabaseAway, type Engine } from './engine';
 import type { Db } from './schema';
 
 export interface SharedPatch {
@@ -137,7 +137,9 @@ export class Database {
         await db.executeQuery(RELEASE);
       }
       if (seq !== state.seq) await db.updateTable('state').set({ seq }).where('id', '=', 1).execute();
-      await db.executeQuery(COMMIT);
+      await db.executeQuery(COMMIT).catch((error: unknown) => {
+        throw error instanceof DatabaseAway ? new CommitInDoubt(error) : error;
+      });
       return { outcomes, topics, patches };
     } catch (error) {
       await db.executeQuery(ROLLBACK).catch(() => {});

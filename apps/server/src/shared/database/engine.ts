@@ -9,6 +9,9 @@ export class DatabaseAway extends Error {
   }
 }
 
+/** The link was lost after the commit was sent, so the write has been saved either whole or not at all. */
+export class CommitInDoubt extends DatabaseAway {}
+
 /** All that differs between SQLite and MySQL once the tables exist. */
 export interface Engine {
   name: 'sqlite' | 'mysql';
