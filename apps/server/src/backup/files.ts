@@ -52,10 +52,12 @@ async function forEachKey(keys: string[], work: (key: string) => Promise<void>):
   }
 }
 
-export async function absentFrom(store: FileStore, keys: string[]): Promise<string[]> {
+/** The files that the store lacks. One whose digest is `known` is read, and counts as absent if it is damaged. */
+export async function absentFrom(store: FileStore, keys: string[], known: Digests = {}): Promise<string[]> {
   const absent: string[] = [];
   await forEachKey(keys, async (key) => {
-    if (!(await store.has(key))) absent.push(key);
+    const isThere = known[key] ? (await digestOf(store, key)) === known[key] : await store.has(key);
+    if (!isThere) absent.push(key);
   });
   return absent.sort();
 }

@@ -113,6 +113,8 @@ describe('on SQLite and a folder', () => {
 
     const [, second] = /run the command: restore-files (.+)/.exec(output);
     expect(await succeed(env, 'restore-files', second)).toContain('Put back 2 files');
+    writeFileSync(filePathIn(env.DATA_DIR, Object.keys(files)[0]), '');
+    expect(await succeed(env, 'restore-files', second)).toContain('Put back 1 files');
     expect(manifestOf(await backUp(env, temporaryFolder())).files).toEqual(files);
   });
 
