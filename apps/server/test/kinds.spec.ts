@@ -21,7 +21,7 @@ it('takes every kind of answer, and puts it in the record, the charts and the sp
   const oven = await server.oven({ fuel: 'natural' });
   await oven.fill('production');
   const give = (label, value) => oven.answer('production', label, value);
-  await ok(give('Leak hold', `${START}/PT20S`));
+  await ok(give('Leak hold', `${START}?/PT20S`));
   await ok(give('Heat-up', `${START}/..`));
   setMinute(1);
   expect((await give('Heat-up', `${START}/PT14400S`)).body.code).toBe('impossible_time');
@@ -38,6 +38,7 @@ it('takes every kind of answer, and puts it in the record, the charts and the sp
   const { text } = await readPdf(pdf);
   for (const phrase of [
     'Starter limits',
+    'Timer started with no signal',
     '20 s FAIL: stopped too soon',
     '31 min 30 s at least 3 min',
     'Not applicable',

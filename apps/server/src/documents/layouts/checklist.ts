@@ -117,7 +117,8 @@ export function testTable(items: readonly ChecklistItem[], printing: Printing): 
     });
     const stamp: Cell = item.doneAt ? [item.doneBy?.name, muted(time(item.doneAt))] : [];
     const timing = item.kind === 'timer' && timingOf(item.value);
-    const started = timing && muted(words.timerStarted(time(timing.startedAt)));
+    const started =
+      timing && muted(words[timing.uncertain ? 'timerStartedUnsure' : 'timerStarted'](time(timing.startedAt)));
     return {
       cells: [
         [...checkCell(item, printing), started, ...replaced],
