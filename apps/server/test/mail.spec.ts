@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { refuse } from '@ovens/domain';
 import { CopyMailer } from '../src/documents/mail/copy-mailer';
 import { Clock } from '../src/shared/clock';
+import { FileStore } from '../src/shared/files/file-store';
 import { Mailer } from '../src/shared/mail/mailer';
 import { ok, signature, startServer } from './support';
 import { readPdf } from './support/pdf';
@@ -137,6 +139,18 @@ describe('the customer’s copy', () => {
     const unlucky = await signed();
     for (const minutes of [0, 1, 5, 15, 60, 180, 480, 720]) await after(minutes);
     expect(await copyOf(unlucky)).toMatchObject({ status: 'failed', tries: 8 });
+  });
+
+  test('waits while the file store is away, and does not go without its signature', async () => {
+    const away = refuse('unavailable', { part: 'file store' }, 503);
+    const reading = jest.spyOn(server.app.get(FileStore), 'get').mockRejectedValue(away);
+    const oven = await signed();
+    await sendDue();
+    const whileAway = [office.letters.length, (await server.admin.get(`/units/${oven.id}/certificate.pdf`)).status];
+    reading.mockRestore();
+    expect(whileAway).toEqual([0, 503]);
+    await after(1);
+    expect([office.letters.length, (await copyOf(oven)).status]).toEqual([1, 'sent']);
   });
 
   test('that one server is stalled on is sent by the other, and the first then sends nothing', async () => {

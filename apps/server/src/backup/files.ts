@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { StartError } from '../config/config';
 import type { Db } from '../shared/database/schema';
 import { thumbnailKeyOf } from '../store/photos';
-import type { FileStore } from '../shared/files/file-store';
+import { isLostFile, type FileStore } from '../shared/files/file-store';
 
 /** The SHA-256 of each file, by key. */
 export type Digests = Record<string, string>;
@@ -22,8 +22,8 @@ export async function fileKeysIn(db: Db): Promise<string[]> {
 }
 
 const readIfThere = (store: FileStore, key: string) =>
-  store.get(key).catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT' || (error.cause as Error | undefined)?.name === 'NoSuchKey') return undefined;
+  store.get(key).catch((error: unknown) => {
+    if (isLostFile(error)) return undefined;
     throw error;
   });
 

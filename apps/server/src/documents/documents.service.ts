@@ -13,9 +13,10 @@ import {
   type Stage,
   type UnitFile
 } from '@ovens/domain';
-import { FileStore } from '../shared/files/file-store';
+import { FileStore, isLostFile } from '../shared/files/file-store';
 import { forPrint } from '../shared/files/images';
 import { download } from '../common/download';
+import { refusalFor } from '../common/refusal.filter';
 import { readSettings } from '../store/settings.repository';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
@@ -155,11 +156,15 @@ export class DocumentsService {
     );
   }
 
-  /** One lost photo must not cost the whole record, which says that it is missing. */
+  /**
+   * One lost photo must not cost the whole record, which says that it is missing. Trouble that will pass refuses the
+   * document, or a customer's one copy could be mailed without its signature.
+   */
   private readonly loadImage: ImageLoader = async (attachmentId, pixels) => {
     try {
       return await forPrint(await readPhoto(this.database.reader, this.files, attachmentId), pixels);
     } catch (error) {
+      if (refusalFor(error).status === 503 && !isLostFile(error)) throw error;
       this.log.error({ attachmentId, error: String(error) }, 'a photo could not be read for a PDF');
       return null;
     }

@@ -8,3 +8,9 @@ export abstract class FileStore {
   /** Throws unless the store can be used. */
   abstract check(): Promise<void>;
 }
+
+/** Whether `get` failed because the store does not have the file, rather than because the store is away. */
+export function isLostFile(error: unknown): boolean {
+  const { code, cause } = error as NodeJS.ErrnoException;
+  return code === 'ENOENT' || (cause instanceof Object && 'name' in cause && cause.name === 'NoSuchKey');
+}

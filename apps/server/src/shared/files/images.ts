@@ -16,7 +16,7 @@ const [FULL, THUMBNAIL] = [4096, 320];
 /** Optimising a JPEG holds all of it in memory, and each thread then keeps that memory: 90 MB for a full-size one. */
 const MOST_OPTIMISED_PIXELS = 4_000_000;
 const DECODING_SECONDS = 60;
-/** A PDF that has begun cannot be refused any more, so its pictures wait longer than an upload does. */
+/** Refusing a PDF that has begun wastes its pages, so its pictures wait longer than an upload does. */
 const PRINT_PATIENCE_MS = 120_000;
 /** These are the server's trouble and not the file's, so the phone must keep the photo and send it again. */
 const OUR_FAULT = /insufficient memory|out of memory|timeout/i;
