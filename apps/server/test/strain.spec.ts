@@ -54,6 +54,15 @@ describe('a request with too much in it', () => {
     expect((await oven.unit()).holds).toMatchObject([{ news: { answer: { itemId: item.id } } }]);
   });
 
+  test('a failing answer holds the oven wherever it stands in a list that is too long, unless it was corrected', async () => {
+    const phone = await TaskOnPhone.open(server, oven, 'production');
+    const [failed, corrected] = phone.task.items.filter(({ kind, required }) => kind === 'bool' && required);
+    const earlier = times(LIMITS.answersPerEdit, () => phone.answerTo(failed, 'true'));
+    const last = [phone.answerTo(failed, 'false'), phone.answerTo(corrected, 'true')];
+    expect((await phone.send([phone.answerTo(corrected, 'false'), ...earlier, ...last])).status).toBe(422);
+    expect((await oven.unit()).holds).toMatchObject([{ news: { answer: { itemId: failed.id } } }]);
+  });
+
   test('every route that reads JSON refuses it, however it is nested', async () => {
     const deep = `{"answers":${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
     const wide = JSON.stringify(Object.fromEntries(times(LIMITS.jsonValues + 1, (index) => [`k${index}`, 0])));

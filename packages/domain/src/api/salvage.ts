@@ -20,22 +20,45 @@ const validEntries = <S extends AnySchema>(schema: S, sent: unknown, max: number
 
 const wordsIn = (sent: unknown) => (typeof sent === 'string' ? sent.trim().slice(0, LIMITS.notes) : null);
 
+const instantSchema = fields.instant();
+
 const whenIn = ({ attempt, doneAt }: Sent) => ({
   attempt: ifValid(fields.whole(1), attempt),
-  doneAt: ifValid(fields.instant(), doneAt)
+  doneAt: ifValid(instantSchema, doneAt)
 });
 
+type SentAnswer = Sent & { itemId: string };
+
 /** A reading sent as a JSON number, or a No sent as `false`, says plainly what was found. */
-function answerIn(sent: Sent): Answer[] {
-  const { itemId, value, superseded } = sent;
-  const isPlain = ['string', 'number', 'boolean'].includes(typeof value);
-  if (typeof itemId !== 'string' || (!isPlain && value !== null)) return [];
-  return [
-    { itemId, value: isPlain ? String(value) : null, doneAt: whenIn(sent).doneAt, superseded: superseded === true }
-  ];
+const isAnswer = (sent: unknown): sent is SentAnswer =>
+  isFields(sent) &&
+  typeof sent.itemId === 'string' &&
+  (sent.value === null || ['string', 'number', 'boolean'].includes(typeof sent.value));
+
+const answerIn = ({ itemId, value, doneAt, superseded }: SentAnswer): Answer => ({
+  itemId,
+  value: value === null ? null : String(value),
+  doneAt: ifValid(instantSchema, doneAt),
+  superseded: superseded === true
+});
+
+/** Room for a whole checklist, and for as many items that have left it. */
+const MOST_ITEMS = 2 * LIMITS.templateItems;
+
+/** Reading each answer of a list that is too long would keep other people waiting, and only the last for an item counts. */
+function lastWordsIn(answers: unknown[]): SentAnswer[] {
+  const byItem = new Map<string, SentAnswer>();
+  for (const answer of answers) {
+    if (!isAnswer(answer)) continue;
+    if (byItem.size < MOST_ITEMS || byItem.has(answer.itemId)) byItem.set(answer.itemId, answer);
+  }
+  return [...byItem.values()];
 }
 
-const answersIn = ({ answers }: Sent) => entriesOf(answers, LIMITS.answersPerEdit).map(fieldsOf).flatMap(answerIn);
+function answersIn({ answers }: Sent): Answer[] {
+  if (!Array.isArray(answers)) return [];
+  return (answers.length > LIMITS.answersPerEdit ? lastWordsIn(answers) : answers.filter(isAnswer)).map(answerIn);
+}
 
 function taskEditIn(id: string, unitId: string, sent: Sent): Command<'editTask'> {
   const answers = answersIn(sent);
