@@ -58,17 +58,22 @@ export const readMarkOf = (db: Db, userId: string) =>
   db.selectFrom('inboxes').select(['readUpTo', 'readAt']).where('userId', '=', userId).executeTakeFirst();
 
 const unreadOf = (db: Db, userId: string) =>
-  db.selectFrom('notifications').select('id').where('userId', '=', userId).where('unread', '=', 1);
+  db.selectFrom('notifications').select('place').where('userId', '=', userId).where('unread', '=', 1);
 
 /** One statement, since every other save waits for it. Each row takes a counter value of its own. */
-async function markRows(write: Write, userId: string, rows: { id: string }[], readAt: Instant): Promise<void> {
+async function markRows(write: Write, userId: string, rows: { place: number }[], readAt: Instant): Promise<void> {
   if (!rows.length) return;
-  const ids = rows.map(({ id }) => id);
-  const seqs = ids.map((id) => sql`when ${id} then ${write.nextSeq()}`);
+  const places = rows.map(({ place }) => place);
+  const seqs = places.map((place) => sql`when ${place} then ${write.nextSeq()}`);
   await write.db
     .updateTable('notifications')
-    .set({ unread: 0, seq: sql`case id ${sql.join(seqs, sql` `)} end`, doc: sql`json_set(doc, '$.readAt', ${readAt})` })
-    .where('id', 'in', ids)
+    .set({
+      unread: 0,
+      seq: sql`case place ${sql.join(seqs, sql` `)} end`,
+      doc: sql`json_set(doc, '$.readAt', ${readAt})`
+    })
+    .where('userId', '=', userId)
+    .where('place', 'in', places)
     .execute();
   write.poke(topic.user(userId));
 }
