@@ -1,6 +1,7 @@
 // No one request takes the factory down. Each test counts or holds back the heavy work, and none times it.
 import { open } from 'node:fs/promises';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { LIMITS } from '@ovens/domain';
 import bcrypt from 'bcrypt';
 import sharp from 'sharp';
@@ -35,6 +36,12 @@ function holdBack(object, method, then = object[method]) {
     return then.apply(this, args);
   });
   return { release, calls: () => spy.mock.calls.length };
+}
+
+async function fileHandleMethods() {
+  const handle = await open(__filename);
+  await handle.close();
+  return Object.getPrototypeOf(handle);
 }
 
 async function expectOthersServed(photoUrl) {
@@ -155,11 +162,26 @@ describe('pictures', () => {
     jest.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(new Error('VipsJpeg: Insufficient memory (case 4)'));
     expect((await tester.upload({ taskId }, bytes)).status).toBe(503);
 
-    const handle = await open(__filename);
-    await handle.close();
     const full = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
-    jest.spyOn(Object.getPrototypeOf(handle), 'appendFile').mockRejectedValueOnce(full);
+    jest.spyOn(await fileHandleMethods(), 'appendFile').mockRejectedValueOnce(full);
     expect((await tester.upload({ taskId }, bytes)).status).toBe(507);
+
+    const broken = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'fdatasync' });
+    jest.spyOn(await fileHandleMethods(), 'datasync').mockRejectedValueOnce(broken);
+    expect((await tester.upload({ taskId }, Buffer.alloc(2 ** 20))).status).toBe(507);
+  });
+
+  test('uploads reach the disk one chunk at a time, and are flushed after each megabyte', async () => {
+    const bytes = Buffer.concat([await photo(), Buffer.alloc(2 * 2 ** 20)]);
+    const writing = holdBack(await fileHandleMethods(), 'appendFile');
+    const flushing = jest.spyOn(await fileHandleMethods(), 'datasync');
+    const sent = times(3, () => tester.upload({ taskId }, bytes));
+    await until(() => uploads.running === 3 && writing.calls() > 0, 'the uploads to arrive');
+    await ok(server.anonymous.get('/health'));
+    const atOnce = writing.calls();
+    writing.release();
+    await Promise.all(sent.map(ok));
+    expect([atOnce, flushing.mock.calls.length]).toEqual([1, 6]);
   });
 });
 
@@ -224,4 +246,19 @@ describe('a connection on which nothing moves', () => {
     await until(() => downloads.running + downloads.waiting === 0, 'their turns to end');
     stalled.forEach((download) => download.destroy());
   });
+});
+
+test('downloads that were asked for on one connection give their turns back when it closes', async () => {
+  const { url } = await oven.photo('production');
+  const reading = holdBack(server.app.get(FileStore), 'get');
+  const { hostname, port } = new URL(server.url);
+  const connection = connect(Number(port), hostname);
+  connection.write(
+    `GET ${url} HTTP/1.1\r\nHost: ${hostname}\r\nAuthorization: Bearer ${tester.token}\r\n\r\n`.repeat(6)
+  );
+  await until(() => downloads.running === 4 && downloads.waiting === 2, 'the downloads to queue');
+  connection.destroy();
+  await until(() => downloads.running + downloads.waiting === 0, 'their turns to end');
+  reading.release();
+  await ok(tester.get(url));
 });

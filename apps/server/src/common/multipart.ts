@@ -3,6 +3,7 @@ import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { invalidField, LIMITS, Refusal, refuse } from '@ovens/domain';
+import { Mutex } from 'async-mutex';
 import type { FastifyRequest } from 'fastify';
 import type { ReceivedFile } from '../shared/files/images';
 import { HEAVY_WORK } from '../shared/limits/heavy-work';
@@ -25,6 +26,19 @@ async function withScratchFile<T>(work: (scratch: FileHandle) => Promise<T>): Pr
   }
 }
 
+const MOST_UNFLUSHED_BYTES = 2 ** 20;
+const spooling = new Mutex();
+
+/**
+ * All uploads together write one chunk at a time, so that they take one thread and a small part of each turn of the event
+ * loop. They are flushed as they go: otherwise the system writes hundreds of megabytes at once, and commits wait for it.
+ */
+const append = (scratch: FileHandle, size: number, chunk: Buffer) =>
+  spooling.runExclusive(async () => {
+    await scratch.appendFile(chunk);
+    if ((size % MOST_UNFLUSHED_BYTES) + chunk.length >= MOST_UNFLUSHED_BYTES) await scratch.datasync();
+  });
+
 async function readBack(scratch: FileHandle, size: number): Promise<Buffer> {
   const { buffer, bytesRead } = await scratch.read(Buffer.allocUnsafe(size), 0, size, 0);
   if (bytesRead !== size) throw new Error('An upload could not be read back whole');
@@ -32,7 +46,8 @@ async function readBack(scratch: FileHandle, size: number): Promise<Buffer> {
 }
 
 /** A full disk is not the sender's fault. Calling their form malformed would make the phone give up on the photo. */
-const isDiskError = (error: unknown) => error instanceof Object && 'syscall' in error && error.syscall === 'write';
+const isDiskError = (error: unknown) =>
+  error instanceof Object && 'syscall' in error && (error.syscall === 'write' || error.syscall === 'fdatasync');
 
 async function receive(request: FastifyRequest, scratch: FileHandle): Promise<Form> {
   const fields = new Map<string, unknown>();
@@ -48,7 +63,7 @@ async function receive(request: FastifyRequest, scratch: FileHandle): Promise<Fo
       const name = (part.filename || 'file').slice(0, LIMITS.line);
       let size = 0;
       for await (const chunk of part.file) {
-        await scratch.appendFile(chunk);
+        await append(scratch, size, chunk);
         size += chunk.length;
       }
       if (part.file.truncated) throw refuse('file_too_large', { name, max: megabytes(LIMITS.fileBytes) }, 413);

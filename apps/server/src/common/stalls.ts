@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream/promises';
 import type { FastifyReply } from 'fastify';
@@ -14,12 +15,20 @@ export function dropIfStalled(this: ServerResponse): void {
   if (!this.req.complete || this.socket?.writableLength) this.destroy();
 }
 
+/** A reply that is queued behind another on its connection is never told that the connection has closed. */
+async function sentOrCutOff(response: ServerResponse): Promise<void> {
+  const { socket } = response.req;
+  if (socket.destroyed) return;
+  const over = new AbortController();
+  await Promise.race([finished(response), once(socket, 'close', { signal: over.signal })]).finally(() => over.abort());
+}
+
 /** Waits for a turn to send a large file. The turn lasts until the reply has gone, or its connection has. */
 export function waitForDownload(userId: string, reply: FastifyReply): Promise<void> {
   return new Promise((resolve, reject) => {
     const untilSent = () => {
       resolve();
-      return finished(reply.raw);
+      return sentOrCutOff(reply.raw);
     };
     HEAVY_WORK.downloads.take(userId, untilSent).catch(reject);
   });
