@@ -17,7 +17,7 @@ export * from './loads';
 export * from './merge';
 export * from './messages';
 export * from './model';
-export { addAmounts, amountText } from './money';
+export { addAmounts, amountText, editableAmount } from './money';
 export * from './near-serials';
 export * from './packing';
 export * from './quality';

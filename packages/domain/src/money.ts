@@ -16,6 +16,14 @@ export function amountText(amount: string, currency: string | null): string {
   return decimals ? `${whole}.${decimals}` : `${whole}`;
 }
 
+/** An amount as its field starts with it. A field takes two decimals, so a dinar's third zero would be refused. */
+export const editableAmount = (amount: string, currency: string | null) =>
+  amountText(amount, currency).replace(/(\.\d\d)0+$/, '$1');
+
+/** Whether two amounts differ at most in the zeros that end their decimals. */
+export const isSameAmount = (a: string | null, b: string | null) =>
+  a !== null && b !== null && amountText(a, null) === amountText(b, null);
+
 /** The exact sum of two amounts in one currency. */
 export function addAmounts(a: string, b: string): string {
   const decimals = Math.max(...[a, b].map((amount) => amount.split('.')[1]?.length ?? 0));

@@ -1,5 +1,5 @@
 import {
-  amountText,
+  editableAmount,
   canWork,
   claimSchema,
   DEALER_CLAIM_FIELDS,
@@ -57,12 +57,12 @@ interface ClaimFormProps extends SheetProps {
 }
 
 function ClaimForm({ unit, damage, fields, children, ...sheet }: ClaimFormProps) {
-  const { t, typedNumber } = useWords();
+  const { t, decimal } = useWords();
   const save = useSave();
   const shown = (field: ClaimField) => {
     const value = damage[field] ?? '';
     const isSum = field === 'amount' || field === 'recovered';
-    return value && isSum ? typedNumber(amountText(value, damage.currency ?? null)) : value;
+    return value && isSum ? decimal(editableAmount(value, damage.currency ?? null)) : value;
   };
   const submit = async (_all: unknown, { changes, was }: Submitted<Body<'recordClaim'>, unknown>) => {
     if (!Object.keys(changes).length) return;

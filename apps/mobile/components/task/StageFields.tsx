@@ -1,4 +1,4 @@
-import { amountText, canWork, isClosed, parseAmount, paymentStatusOf, type Unit } from '@ovens/domain';
+import { canWork, editableAmount, isClosed, parseAmount, paymentStatusOf, type Unit } from '@ovens/domain';
 import { Card, dotted, Fact, Section, Tag } from '@/components/common';
 import { VERBATIM } from '@/components/form';
 import { LastFreight } from '@/components/load/LastFreight';
@@ -56,7 +56,7 @@ export function ShipmentFields({ unit }: { unit: Unit }) {
 }
 
 export function PaymentFields({ unit }: { unit: Unit }) {
-  const { t, term, typedNumber, time } = useWords();
+  const { t, term, decimal, time } = useWords();
   const task = useTaskPart(unit.id, 'accounting', (all) => ({ payment: all.payment, locked: isClosed(all) }));
   if (!task?.payment) return null;
   const { invoiceNo, amount, currency, reviewedAt } = task.payment;
@@ -71,7 +71,7 @@ export function PaymentFields({ unit }: { unit: Unit }) {
           {...about}
           parse={parseAmount}
           field="amount"
-          saved={amount && typedNumber(amountText(amount, currency))}
+          saved={amount && decimal(editableAmount(amount, currency))}
         />
         <StageField {...about} {...CODE} field="currency" saved={currency} placeholder="USD" />
         <Fact label={t('payment.reviewed')}>{reviewedAt && time(reviewedAt)}</Fact>

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { LIMITS } from '../limits';
 import type { Reason } from '../messages';
 import { visible } from '../text';
@@ -35,7 +36,8 @@ const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
  * A stored number goes through this before it is put in a field or sent again.
  */
 export function unambiguous(known: string | number): string {
-  const text = String(known);
+  // String() would write a very small limit as 1e-7, which is not a number that can be typed.
+  const text = typeof known === 'number' && Number.isFinite(known) ? new Big(known).toFixed() : String(known);
   if (!THOUSANDS_OR_DECIMAL.test(text)) return text;
   return text.endsWith('0') ? text.slice(0, -1) : `${text}0`;
 }

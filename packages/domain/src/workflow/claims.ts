@@ -3,9 +3,9 @@ import type { Command } from '../api/commands';
 import { assertNotFuture, latestDayAt } from '../calendar';
 import { CLAIM_FIELDS, CLAIM_STEPS, DEALER_CLAIM_FIELDS, type ClaimField, type ClaimStep } from '../claims';
 import { LIMITS } from '../limits';
-import { mergeFields } from '../merge';
+import { asText, mergeFields } from '../merge';
 import type { DamageCase, Day } from '../model';
-import { assertMoney } from '../money';
+import { assertMoney, isSameAmount } from '../money';
 import { conflict, forbidden, invalidField, refuse } from '../refusal';
 import { visibleCase } from './damage-cases';
 import { changeDamageCase } from './holds';
@@ -57,6 +57,13 @@ function logClaim(update: UnitUpdate, before: DamageCase, changes: ClaimChanges)
   if (!steps.length) update.log('claim_recorded', { ...line, detail: changes.claimReference ?? null });
 }
 
+/** A form shows 8450 as 8450.00. Taken as text, that would be another sum than the one that stands, and would clash. */
+function withSumsAsStored(was: Record<string, unknown>, damage: DamageCase): Record<string, unknown> {
+  const asStored = (field: 'amount' | 'recovered') =>
+    isSameAmount(asText(was[field]), damage[field] ?? null) ? damage[field] : was[field];
+  return { ...was, amount: asStored('amount'), recovered: asStored('recovered') };
+}
+
 export function recordClaim(update: UnitUpdate, { id, body }: Command<'recordClaim'>): void {
   const { doneAt, reckonedAt, was, ...claim } = body;
   const { actor, now, provisional } = update.context;
@@ -67,7 +74,7 @@ export function recordClaim(update: UnitUpdate, { id, body }: Command<'recordCla
   if (writesFactorys && !canWork(actor, 'shipping')) throw forbidden();
   if (!damage.damaged) throw refuse('nothing_to_claim');
 
-  const { merged, clashed } = mergeFields(damage, claim, was);
+  const { merged, clashed } = mergeFields(damage, claim, was && withSumsAsStored(was, damage));
   const clash = clashed.length ? conflict(damage.claimBy ?? damage.by, { fields: clashed }) : null;
   // A sum, its currency and its day are one statement. Half of it beside a colleague's half would be nobody's.
   const isTied = (field: string) => NEEDS.some((pair) => pair.some((name) => name === field));

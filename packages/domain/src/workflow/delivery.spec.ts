@@ -251,6 +251,14 @@ describe('a claim', () => {
     }
   });
 
+  it('takes a correction from a form that showed the sum with its cents, but not from one that showed another', () => {
+    const oven = withCase();
+    claim(oven, { amount: '8450', currency: 'USD' });
+    expect(claim(oven, { amount: '9000.5', was: { amount: '8450.00' } })).toBeNull();
+    expect(claim(oven, { amount: '70', was: { amount: '9000.05' } }).status).toBe(409);
+    expect(oven.unit.damageCases[0].amount).toBe('9000.5');
+  });
+
   it('never puts one person’s amount beside another’s currency', () => {
     const oven = withCase();
     claim(oven, { ...SUM, currency: 'MXN' }, 'admin');
