@@ -128,6 +128,21 @@ test('serials and dealer IDs that 1.0.0 told apart by what cannot be seen are fo
   expect(third.body.code).toBe('serial_taken');
 });
 
+test('a byte order mark, which 1.0.0 took for a space, hides no serial and shows a dealer no other oven', async () => {
+  const { env, held, finished } = await factoryOf100();
+  await inDatabase(env, async ({ engine: { writer: db } }) => {
+    await changeDoc(db, 'units', held, (unit) => Object.assign(unit, { serial: 'OV\ufeff7', dealerId: 'D\ufeff9' }));
+    await db.updateTable('units').set({ serialKey: 'ov 7', dealerKey: 'd 9' }).where('id', '=', held).execute();
+    await changeDoc(db, 'units', finished, (unit) => (unit.dealerId = 'D9'));
+    await db.updateTable('units').set({ dealerKey: 'd9' }).where('id', '=', finished).execute();
+  });
+  const { admin } = await startProcess(env);
+  const dealerOf = async (id) => (await ok(admin.get(`/units/${id}`))).dealerId;
+  expect([await dealerOf(held), await dealerOf(finished)]).toEqual(['D 9', 'D9']);
+  const twin = await admin.post('/units', { serial: 'OV7', model: 'M', customer: 'C', site: 'S' });
+  expect(twin.body.code).toBe('serial_taken');
+});
+
 test('it comes to the same when it is cut short again and again, as MySQL cannot undo it', async () => {
   const factory = await factoryOf100();
   const cuts = await inDatabase(factory.env, async ({ engine }) => {

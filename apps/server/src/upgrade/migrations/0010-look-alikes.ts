@@ -7,6 +7,13 @@ import { findUnit } from '../../store/units.repository';
 import type { Ddl } from '../ddl';
 import { allOrNothing, rewriteDocs } from '../rewrite';
 
+/** Such a key is the same under both rules, so its unit need not be read. */
+const PLAIN_CODE = /^[!-~]*$/;
+
+/** 1.0.0 took this one invisible character for a space. Dropped, it would make the dealer "D 1" into the dealer "D1". */
+const BYTE_ORDER_MARK = '\ufeff';
+const spacedOut = (dealerId: string) => dealerId.replaceAll(BYTE_ORDER_MARK, ' ');
+
 async function tellAdmins(db: Db, about: Pick<Notification, 'code' | 'params' | 'unitId'>): Promise<void> {
   const message = sayNotice(about);
   const createdAt = new Date().toISOString();
@@ -27,10 +34,11 @@ async function rekeySerials(db: Db): Promise<void> {
   const units = await db.selectFrom('units').select(['id', 'serialKey']).orderBy('place').execute();
   const taken = new Set(units.map(({ serialKey }) => serialKey));
   for (const { id, serialKey: oldKey } of units) {
-    const serialKey = identityKey(oldKey);
+    if (PLAIN_CODE.test(oldKey)) continue;
+    const serial = (await findUnit(db, id))?.serial ?? oldKey;
+    const serialKey = identityKey(serial);
     if (serialKey === oldKey) continue;
     if (taken.has(serialKey)) {
-      const serial = (await findUnit(db, id))?.serial ?? oldKey;
       await tellAdmins(db, { code: 'serial_look_alike', params: { serial }, unitId: id });
     } else {
       taken.add(serialKey);
@@ -61,24 +69,33 @@ async function nameTwins(db: Db): Promise<Map<string, string>> {
   const names = new Map<string, string>();
   for (const [oldKey, { dealerId, unitId }] of dealers) {
     if (identityKey(oldKey) === oldKey) continue;
-    let name = dealerId;
+    const spelled = spacedOut(dealerId);
+    let name = spelled;
     for (let copy = 2; taken.has(identityKey(name)); copy++) {
       const suffix = ` (${copy})`;
-      name = visible(dealerId).slice(0, LIMITS.code - suffix.length) + suffix;
+      name = visible(spelled).slice(0, LIMITS.code - suffix.length) + suffix;
     }
     taken.add(identityKey(name));
-    if (name === dealerId) continue;
+    if (name === spelled) continue;
     names.set(oldKey, name);
     await tellAdmins(db, { code: 'dealer_look_alike', params: { from: dealerId, to: name }, unitId });
   }
   return names;
 }
 
+async function mayHaveMarks(db: Db): Promise<boolean> {
+  const marked = `%${BYTE_ORDER_MARK}%`;
+  const user = await db.selectFrom('users').select('id').where('dealerId', 'like', marked).limit(1).executeTakeFirst();
+  const unit = await db.selectFrom('units').select('id').where('doc', 'like', marked).limit(1).executeTakeFirst();
+  return Boolean(user ?? unit);
+}
+
 /** A dealer ID decides who sees an oven. Left alone, two that look alike would see each other's customers. */
 async function separateDealers(db: Db): Promise<void> {
   const names = await nameTwins(db);
-  if (!names.size) return;
-  const renamed = (dealerId: unknown) => (typeof dealerId === 'string' && names.get(spellingKey(dealerId))) || dealerId;
+  if (!names.size && !(await mayHaveMarks(db))) return;
+  const newNameOf = (dealerId: string) => names.get(spellingKey(dealerId)) ?? spacedOut(dealerId);
+  const renamed = (dealerId: unknown) => (typeof dealerId === 'string' ? newNameOf(dealerId) : dealerId);
   const withNewNames = (doc: string) =>
     JSON.stringify(JSON.parse(doc), (field, value: unknown) => {
       if (field === 'formerDealerIds' && Array.isArray(value)) return value.map(renamed);
@@ -86,8 +103,8 @@ async function separateDealers(db: Db): Promise<void> {
     });
 
   for (const { id, dealerId } of await db.selectFrom('users').select(['id', 'dealerId']).execute()) {
-    const name = names.get(spellingKey(dealerId ?? ''));
-    if (name) await db.updateTable('users').set({ dealerId: name }).where('id', '=', id).execute();
+    const name = dealerId && newNameOf(dealerId);
+    if (name !== dealerId) await db.updateTable('users').set({ dealerId: name }).where('id', '=', id).execute();
   }
   for (const table of ['units', 'tasks'] as const) {
     await rewriteDocs(db, table, (record) => {
