@@ -37,6 +37,12 @@ test.each([
   expect((await server.admin.get(url)).headers.get('content-type')).toBe(type);
 });
 
+test('a transparent PNG, which a native app sends as it is, is stored on white', async () => {
+  const { url } = await ok(upload(await canvas(40, 30, '#00000000').png().toBuffer(), 'plan.png'));
+  const { isOpaque, channels } = await sharp(await ok(server.admin.get(url))).stats();
+  expect([isOpaque, ...channels.map(({ min }) => min)]).toEqual([true, 255, 255, 255]);
+});
+
 test('the fields may come before the file or after it', async () => {
   const form = new FormData();
   form.set('taskId', oven.taskId('production'));
