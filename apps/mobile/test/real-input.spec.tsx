@@ -49,6 +49,20 @@ it('saves no reading that has two meanings until one is tapped', async () => {
   expect(await answers()).toEqual(['1250', ';1.2550', null]);
 });
 
+it('asks about a reading that 1.0.0 saved with two meanings, and does not show it as in range', async () => {
+  const { store } = world.server;
+  const task = store.get('task', 'u1~production');
+  const [reading, ...others] = task.items;
+  const items = [{ ...reading, value: '1.250', doneAt: task.updatedAt }, ...others];
+  store.put('task', task.id, { ...task, items, version: task.version + 1 });
+  await world.sync();
+  expect(await screen.findByText('1250 ppm')).toBeOnTheScreen();
+  expect(screen.queryByText('In range')).toBeNull();
+  await press(screen.getByText('1.25 ppm'));
+  expect(await answers()).toEqual(['1.25', null, null]);
+  expect([screen.queryByText('1250 ppm'), screen.getAllByText('In range').length]).toEqual([null, 1]);
+});
+
 it('takes a label that is scanned into a reading as a scan, and keeps the reading', async () => {
   await scanInto('Carbon monoxide', '120.5');
   await scanInto('Carbon monoxide', ']Q1OV-7201');

@@ -52,13 +52,15 @@ export function SignButton({ min, onPress }: { min?: number | null; onPress(): v
 
 /** A reading, judged as it is typed. */
 export function Reading(props: AnswerProps) {
-  const { typedNumber } = useWords();
+  const { decimal } = useWords();
   const { item, dense } = props;
   const { field, parsed, error, hint, scanOpener, answerWith, setNotApplicable } = useTypedAnswer(
     props,
-    typedNumber(item.value ?? '')
+    decimal(item.value ?? '')
   );
   const ref = useFieldAt(item.id);
+  // This is also true of a saved reading, if 1.0.0 took it without asking.
+  const isInDoubt = meaningsOf(field.value) !== null;
   const flipSign = () => {
     field.onChangeText(withOtherSign(field.value));
     if (parsed) field.onBlur();
@@ -80,10 +82,10 @@ export function Reading(props: AnswerProps) {
         <SignButton min={item.min} onPress={flipSign} />
         <NotApplicable item={item} dense={dense} onChoose={setNotApplicable} />
       </Row>
-      <FieldNote error={meaningsOf(field.value) ? null : error} hint={hint} />
+      <FieldNote error={isInDoubt ? null : error} hint={hint} />
       <WhichNumber typed={field.value} unit={item.unit} onChoose={answerWith} />
       {scanOpener}
-      <Judgement item={{ ...item, value: parsed ?? null }} dense={dense} />
+      <Judgement item={{ ...item, value: isInDoubt ? null : (parsed ?? null) }} dense={dense} />
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { itemIdOf } from '../ids';
-import type { Parsed } from '../input/decimal';
+import { meaningsOf, type Parsed } from '../input/decimal';
 import type { Attachment, ChecklistItem, TemplateItem } from '../model';
 import type { Obstacle } from '../refusal';
 import { digestOf, spellingKey, visible } from '../text';
@@ -34,6 +34,10 @@ export function isUnfinished(item: AnsweredQuestion): boolean {
   const value = judged(item);
   return value !== null && !ITEM_KIND_RULES[item.kind].isWhole(value, item);
 }
+
+/** Only 1.0.0 stored a reading such as 1.250. It was judged as 1.25, and its author may have meant 1250. */
+export const hasTwoMeanings = ({ kind, value }: AnsweredQuestion) =>
+  kind === 'number' && value !== null && meaningsOf(value) !== null;
 
 export const isAnswered = (item: AnsweredQuestion) => item.value !== null && !isUnfinished(item);
 
@@ -72,7 +76,7 @@ export function carriesOver(old: ChecklistItem, next: TemplateItem): boolean {
   if (old.kind !== next.kind || old.unit !== next.unit || !samePoints) return false;
   if (isNotApplicable(old)) return next.allowNa === true;
   const { value, problem } = parseAnswer(next, old.value);
-  // A stored number has a decimal point, so its meaning is not in doubt.
+  // A reading with two meanings is kept, since the gate asks about it.
   return value === old.value || problem?.code === 'ambiguous_number';
 }
 
@@ -125,6 +129,11 @@ export function gapsIn(item: ChecklistItem, photos: readonly Photo[]): Obstacle[
   if (lacksPhoto(item, photos)) gaps.push({ code: 'item_needs_photo', ...about });
   return gaps;
 }
+
+export const doubtIn = (item: ChecklistItem): Obstacle[] =>
+  hasTwoMeanings(item)
+    ? [{ code: 'item_two_meanings', params: { label: item.label, value: item.value ?? '' }, itemId: item.id }]
+    : [];
 
 export function faultIn(item: ChecklistItem): Obstacle[] {
   if (!isFailing(item)) return [];

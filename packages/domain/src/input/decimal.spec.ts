@@ -1,4 +1,14 @@
-import { carriesOver, check, createRecipeSchema, meaningsOf, parseAmount, parseDecimal, unambiguous } from '..';
+import {
+  carriesOver,
+  check,
+  createRecipeSchema,
+  editableAmount,
+  meaningsOf,
+  parseAmount,
+  parseDecimal,
+  unambiguous
+} from '..';
+import { checklistBlockers } from '../workflow/gate';
 import { Oven } from '../../test/factory';
 
 it.each([
@@ -51,6 +61,9 @@ it('has no doubt about a JSON number, or one that is stored', () => {
   expect(carriesOver({ ...item, value: '3.125' }, item)).toBe(true);
 });
 
+it('reads a very small limit back as its field shows it', () =>
+  expect(parseDecimal(unambiguous(0.0000001), 'min')).toEqual({ value: '0.0000001' }));
+
 it('keeps money as the decimal string typed', () => {
   for (const typed of ['8450,75', '8,450.75', '8.450,75']) expect(parseAmount(typed)).toEqual({ value: '8450.75' });
   expect(parseAmount('9007199254740993.10')).toEqual({ value: '9007199254740993.10' });
@@ -61,4 +74,42 @@ it('keeps money as the decimal string typed', () => {
 it('suggests no amount that it would then refuse', () => {
   expect(parseAmount('8,450').problem).toMatchObject({ params: { whole: '8450', decimal: '8.45' } });
   expect(parseAmount('8.455').problem).toEqual({ code: 'ambiguous_amount', params: { value: '8.455', whole: '8455' } });
+});
+
+it.each([
+  ['1250.5', 'KWD', '1250.50'],
+  ['8.45', 'BHD', '8.45'],
+  ['1250', 'JPY', '1250'],
+  ['1250.5', 'USD', '1250.50']
+])('shows %s %s in its field as %s, and takes that back', (amount, currency, shown) => {
+  expect(editableAmount(amount, currency)).toBe(shown);
+  expect(parseAmount(shown)).toEqual({ value: shown });
+});
+
+describe('a reading that 1.0.0 stored with two meanings', () => {
+  function tested(value) {
+    const oven = new Oven();
+    oven.fill('production', 'production');
+    const item = Object.assign(oven.item('production', 'Oven temperature'), { value, min: null, max: 400 });
+    return { oven, item };
+  }
+
+  it('blocks Pass until its author says which, and is not asked about again', () => {
+    const { oven, item } = tested('1.255');
+    expect(oven.act('production', 'production', 'pass').body.code).toBe('item_two_meanings');
+    const answers = [{ itemId: item.id, value: meaningsOf(item.value).decimal, was: item.value }];
+    expect(oven.edit('production', 'production', { answers })).toBeNull();
+    expect(oven.act('production', 'production', 'pass')).toBeNull();
+  });
+
+  it('fails the oven once it turns out to be the larger', () => {
+    const { oven } = tested('1.250');
+    oven.answer('production', 'production', 'Oven temperature', '1250');
+    expect(oven.act('production', 'production', 'pass').body.code).toBe('item_out_of_range');
+  });
+
+  it('does not block a sealed checklist, which takes no answers', () => {
+    const task = tested('1.250').oven.task('production');
+    expect(checklistBlockers({ ...task, sealed: { doneAt: task.updatedAt } })).toEqual([]);
+  });
 });

@@ -1,4 +1,4 @@
-import { faultIn, gapsIn } from '../checklist';
+import { doubtIn, faultIn, gapsIn } from '../checklist';
 import { STAGE_RULES, STAGES, type Hold, type Stage, type Task, type Unit } from '../model';
 import type { Obstacle } from '../refusal';
 import { instrumentBlockers, type AtRegister } from '../register/calibration';
@@ -14,8 +14,9 @@ export const missing = (field: string): Obstacle => ({ code: 'required', params:
 export const holdBlockers = (holds: readonly Hold[]): Obstacle[] =>
   holds.map(({ reason, news }) => ({ code: 'on_hold', params: { reason }, ...(news && { news }) }));
 
-export const checklistBlockers = ({ items, attachments }: Task): Obstacle[] =>
-  items.flatMap((item) => [...faultIn(item), ...gapsIn(item, attachments)]);
+/** A sealed checklist takes no answers, so a question about one of its readings could never be settled. */
+export const checklistBlockers = ({ items, attachments, sealed }: Task): Obstacle[] =>
+  items.flatMap((item) => [...faultIn(item), ...(sealed ? [] : doubtIn(item)), ...gapsIn(item, attachments)]);
 
 export const shipmentGaps = ({ shipment }: Task): Obstacle[] =>
   (['carrier', 'trackingNo'] as const).filter((field) => shipment && !shipment[field]).map(missing);

@@ -107,6 +107,7 @@ export const refusal = {
   item_failing_option: 'Failing answer: {{label}}',
   item_too_short: 'Stopped too soon: {{label}}',
   item_unfinished: 'Begun but not finished: {{label}}',
+  item_two_meanings: '“{{value}}” could be two numbers. Say which: {{label}}',
   item_needs_photo: 'Photo needed: {{label}}',
   instrument_unknown: 'Not in the instrument register: {{tag}}',
   instrument_overdue: 'Calibration overdue: {{tag}} was due on {{dueOn}}',

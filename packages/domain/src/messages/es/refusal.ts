@@ -110,6 +110,7 @@ export const refusal: typeof english = {
   item_failing_option: 'Respuesta que falla: {{label}}',
   item_too_short: 'Detenido antes de tiempo: {{label}}',
   item_unfinished: 'Empezado y sin terminar: {{label}}',
+  item_two_meanings: '«{{value}}» puede ser dos números. Indique cuál: {{label}}',
   item_needs_photo: 'Falta la foto: {{label}}',
   instrument_unknown: 'No está en el registro de instrumentos: {{tag}}',
   instrument_overdue: 'Calibración vencida: {{tag}} venció el {{dueOn}}',
