@@ -1,4 +1,12 @@
-const server = { ...require('./apps/server/jest.config'), rootDir: 'apps/server' };
+const { testPathIgnorePatterns, ...everyServerTest } = require('./apps/server/jest.config');
+
+/** These are slow, and do the same on any database. `npm test` runs them. */
+const SAME_ON_MYSQL = '/(bytes|labels|scripts|pdf-renderer|read-table)\\.spec\\.ts$';
+const server = {
+  ...everyServerTest,
+  rootDir: 'apps/server',
+  testPathIgnorePatterns: [...testPathIgnorePatterns, SAME_ON_MYSQL]
+};
 const asProcess = { ...require('./apps/server/jest.process.config'), rootDir: 'apps/server' };
 const suite = (name) => ({ ...asProcess, displayName: name, testMatch: [`<rootDir>/test/${name}/*.spec.ts`] });
 
