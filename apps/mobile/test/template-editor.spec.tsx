@@ -81,7 +81,7 @@ it('lets a tester set the fuel that a gas oven lacks', async () => {
 });
 
 it('marks an item as about the site, and says why a leak check cannot be', async () => {
-  await world.admin('PUT', '/templates/installation', { items: [yesNo('Kitchen', 'Hood')] });
+  await world.admin('PUT', '/templates/installation', { items: [yesNo('Kitchen', 'Hood'), yesNo('Oven', 'Level')] });
   await world.open('admin', '/templates/installation');
   await world.sync();
   await screen.findByText('Add item');
@@ -94,6 +94,7 @@ it('marks an item as about the site, and says why a leak check cannot be', async
   await press('Done');
   await press('Save');
   expect((await world.admin('GET', '/templates/installation')).items).toMatchObject([
-    { label: 'Hood', aboutSite: true }
+    { label: 'Hood', aboutSite: true },
+    { label: 'Level' }
   ]);
 });

@@ -74,6 +74,7 @@ describe('a site', () => {
 
 describe('an item about the site', () => {
   const item = { label: 'Hood draws', kind: 'bool', required: true, aboutSite: true };
+  const own = { label: 'Oven is level', kind: 'bool', required: true };
 
   it.each([
     { kind: 'number' },
@@ -83,6 +84,10 @@ describe('an item about the site', () => {
     { kind: 'text', use: 'part' },
     { label: 'Every joint is leak-free' },
     { label: 'Sin fugas de gas' },
+    { label: 'Connections show no bubbles under soapy water' },
+    { label: 'Gas line passed its pressure-drop test' },
+    { label: 'Supply matches the rating plate' },
+    { label: 'Uniones probadas con agua jabonosa' },
     { section: 'Gas leak' },
     { label: 'Fuel matches the data plate' }
   ])('cannot be %j', (change) => {
@@ -90,8 +95,16 @@ describe('an item about the site', () => {
     expect(isAboutSite({ ...item, ...change })).toBe(false);
   });
 
+  it('cannot be all that a list requires, in whatever language that is worded', () => {
+    const save = (...items) => reviseTemplate(undefined, { stage: 'commissioning' }, { items }, NOW);
+    const leak = { ...item, label: 'Gasleitung ist dicht' };
+    expect(() => save(item, leak, { ...own, required: false })).toThrow('Keep at least one for each oven');
+    expect(save(item, own).items).toHaveLength(2);
+  });
+
   it('belongs only to a checklist that is worked at the site', () => {
-    expect(reviseTemplate(undefined, { stage: 'installation' }, { items: [item] }, NOW).items[0].aboutSite).toBe(true);
+    const items = [item, own];
+    expect(reviseTemplate(undefined, { stage: 'installation' }, { items }, NOW).items[0].aboutSite).toBe(true);
     expect(() => reviseTemplate(undefined, { stage: 'crating' }, { items: [item] }, NOW)).toThrow(
       'Crating is not done there'
     );

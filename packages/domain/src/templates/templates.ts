@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { asksNothingOfOven } from '../checklist';
 import { form, group, list, optionalText, REQUIRED, whole } from '../input/fields';
 import { parse } from '../input/validate';
 import { LIMITS } from '../limits';
@@ -92,6 +93,7 @@ export function reviseTemplate(
     const params = { label: items[misplaced]?.label ?? '', stage };
     throw invalid({ field: `items[${misplaced}].aboutSite`, code: 'no_site_in_stage', params });
   }
+  if (asksNothingOfOven(items)) throw invalid({ field: 'items', code: 'needs_oven_item' });
   return {
     id: templateIdOf(variant),
     stage,

@@ -37,6 +37,8 @@ export const refusal = {
   other_model: 'The model of {{serial}} is {{model}}. Leave this empty, or use that model',
   not_about_site:
     '“{{label}}” must be answered for each oven. Readings, timed steps, leak checks, the data plate, parts, instruments and required photos cannot be about the site',
+  needs_oven_item:
+    'Every required item is about the site, so an oven could pass with nobody looking at it. Keep at least one for each oven',
   no_site_in_stage: '“{{label}}” cannot be about the site, because {{stage}} is not done there',
   min_above_max: '“{{label}}”: the minimum is above the maximum',
   duplicate_key: '“{{label}}” has the same key as another item',

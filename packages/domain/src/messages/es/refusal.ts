@@ -39,6 +39,8 @@ export const refusal: typeof english = {
   other_model: 'El modelo de {{serial}} es {{model}}. Deje esto vacío o use ese modelo',
   not_about_site:
     '«{{label}}» debe responderse para cada horno. Las lecturas, los pasos cronometrados, las pruebas de fugas, la placa, las piezas, los instrumentos y las fotos obligatorias no pueden ser del sitio',
+  needs_oven_item:
+    'Todos los puntos obligatorios son del sitio, así que un horno podría aprobarse sin que nadie lo mire. Deje al menos uno para cada horno',
   no_site_in_stage: '«{{label}}» no puede ser del sitio, porque {{stage}} no se hace allí',
   min_above_max: '«{{label}}»: el mínimo es mayor que el máximo',
   duplicate_key: '«{{label}}» tiene la misma clave que otro punto',
