@@ -1,4 +1,4 @@
-import { jobOf, needsAttention, tripsAmong, unitFromFormat1, viewUnit, warrantyEnd } from '.';
+import { jobOf, needsAttention, tripsAmong, unitFromFormat1, viewUnit, warrantyEnd, warrantyInForce } from '.';
 import { NOW, Oven, people } from '../test/factory';
 import { starterSettings } from './templates/starter';
 
@@ -52,6 +52,7 @@ describe('the warranty', () => {
     [12, 15, '2027-02-10', '2028-02-10'],
     [12, 15, '2027-09-10', '2028-04-30'],
     [12, null, '2027-09-10', '2028-09-10'],
+    [12, 15, '2020-01-01', '2028-01-31'],
     [null, 1, '2027-02-10', '2027-02-28'],
     [null, null, '2027-02-10', null]
   ])('of %p months from sign-off and %p from dispatch, signed on %s, ends on %p', (months, fromDispatch, day, end) => {
@@ -213,5 +214,28 @@ describe('a mistyped open item', () => {
     const oven = readyToSign();
     oven.answer('technician', 'commissioning', 'Test bake', 'false');
     expect(correct(oven, oven.unit.openItems[0].id, 'Fine').body.code).toBe('open_item_answered');
+  });
+});
+
+describe('what a signature left on an oven', () => {
+  const MAILING = { ...TERMS, sendsMail: true };
+
+  test('does not follow it to another customer after a send-back', () => {
+    const oven = signOff(readyToSign(), { customerEmail: 'chef@kitchen.example' }, MAILING);
+    expect([oven.unit.customerCopy.status, warrantyInForce(oven.unit)]).toEqual(['waiting', '2028-01-06']);
+    oven.must('admin', 'sendBack', UNIT, { note: 'Wrong size' });
+    expect([oven.unit.customerCopy, warrantyInForce(oven.unit)]).toEqual([undefined, null]);
+  });
+
+  test.each([
+    ['sent', undefined],
+    ['waiting', 'waiting'],
+    ['failed', 'failed']
+  ])('at installation, a copy that is %s, is %s after a sign-off with no address', (status, after) => {
+    const oven = new Oven().upTo('complete');
+    oven.sign('installation', { customerEmail: 'chef@kitchen.example' });
+    oven.file = { ...oven.file, unit: { ...oven.unit, customerCopy: { ...oven.unit.customerCopy, status } } };
+    oven.fill('technician', 'commissioning');
+    expect(signOff(oven, {}, MAILING).unit.customerCopy?.status).toBe(after);
   });
 });

@@ -12,9 +12,13 @@ export const WARRANTY_SETTINGS = {
 export function warrantyEnd(unit: Pick<Unit, 'delivery'>, settings: FactorySettings, signedAt: Instant): Day | null {
   const after = (start: Instant | null | undefined, months: number | null) =>
     start && months ? [monthsAfter(dayOf(start, settings.timeZone), months)] : [];
-  const ends = [
-    ...after(signedAt, settings.warrantyMonths),
-    ...after(unit.delivery?.dispatchedAt, settings.warrantyMonthsFromDispatch)
-  ];
+  const dispatchedAt = unit.delivery?.dispatchedAt;
+  // A phone whose clock has been reset would otherwise have its customer sign for a warranty that ended years ago.
+  const start = dispatchedAt && dispatchedAt > signedAt ? dispatchedAt : signedAt;
+  const ends = [...after(start, settings.warrantyMonths), ...after(dispatchedAt, settings.warrantyMonthsFromDispatch)];
   return ends.sort()[0] ?? null;
 }
+
+/** An oven that was sent back keeps its old day for the superseded certificate, but has no warranty until it is signed off. */
+export const warrantyInForce = ({ stages, warrantyEndsOn }: Pick<Unit, 'stages' | 'warrantyEndsOn'>): Day | null =>
+  stages.commissioning?.status === 'approved' ? (warrantyEndsOn ?? null) : null;

@@ -1,4 +1,4 @@
-import { statedOpenItems, type FactorySettings, type Handover, type Unit } from '@ovens/domain';
+import { statedOpenItems, warrantyInForce, type FactorySettings, type Handover, type Unit } from '@ovens/domain';
 import type { Ref } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { dotted } from '@/components/common';
@@ -18,7 +18,7 @@ function OvenPart({ unit, handover: { statement, digest } }: SignedOven) {
   const { t, term, day, language } = useWords();
   const openItems = statedOpenItems(statement, unit.openItems, language);
   const stages = statement.checklists.map(({ stage }) => term('stage', stage));
-  const warrantyEndsOn = statement.warrantyEndsOn ?? unit.warrantyEndsOn;
+  const warrantyEndsOn = statement.warrantyEndsOn ?? warrantyInForce(unit);
   return (
     <View style={styles.part}>
       <Text style={styles.serial}>{statement.serial}</Text>

@@ -18,9 +18,11 @@ export const signingStepOf = ({ task }: Oven) => (STAGE_RULES[task.stage].signed
 function firstSigning([oven]: readonly Oven[]): Signing {
   const alsoSigns = oven && STAGE_RULES[oven.task.stage].alsoSigns;
   const earlier = alsoSigns && oven.file.tasks[alsoSigns]?.handover;
+  const copy = earlier && oven.file.unit.customerCopy;
   return {
     customerName: earlier?.customerName ?? '',
     customerRole: earlier?.customerRole ?? '',
+    customerEmail: copy && copy.status !== 'failed' ? copy.email : '',
     how: 'screen',
     mark: null
   };

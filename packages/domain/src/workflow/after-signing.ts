@@ -26,4 +26,6 @@ export function afterSigning(update: UnitUpdate, signing: Signing): void {
   const { id, customerEmail: email, language, groupId, groupSize, warrantyShown } = signing;
   if (update.unit.stages.commissioning?.status === 'approved') fixWarranty(update, warrantyShown);
   if (email) requestCopy(update, { id, email, language, groupId, groupSize });
+  // What went after an earlier signature lacked this one, so the app must not say that the certificate was emailed.
+  else if (update.unit.customerCopy?.status === 'sent') update.changeUnit({ customerCopy: undefined });
 }

@@ -113,6 +113,8 @@ export function sendBack(update: UnitUpdate, note: string): void {
       attempt: task.attempt + 1
     });
   }
+  // The oven may go to another customer, who must not be shown this one's address or have their certificate sent to it.
+  if (update.unit.customerCopy) update.changeUnit({ customerCopy: undefined });
   endShipmentCases(update, note);
   reopenTest(update, note);
   update.annotate('production', { assigneeId: null, assigneeName: null, createdAt: update.stamp.at });

@@ -1,4 +1,4 @@
-import type { Unit } from '@ovens/domain';
+import { warrantyInForce, type Unit } from '@ovens/domain';
 import type { Letter } from '../../shared/mail/mailer';
 import type { Printing } from '../layouts/printing';
 import { CERTIFICATE } from '../words/certificate';
@@ -12,8 +12,10 @@ export interface Certified {
 export function copyLetter(ovens: Certified[], printing: Printing): Omit<Letter, 'from' | 'to'> {
   const words = printing.words(COPY_LETTER);
   const { companyName, servicePhone } = printing.settings;
-  const lineOf = ({ unit: { serial, model, warrantyEndsOn } }: Certified) =>
-    [serial, model, warrantyEndsOn && words.warranty(printing.date(warrantyEndsOn))].filter(Boolean).join(' · ');
+  const lineOf = ({ unit }: Certified) => {
+    const endsOn = warrantyInForce(unit);
+    return [unit.serial, unit.model, endsOn && words.warranty(printing.date(endsOn))].filter(Boolean).join(' · ');
+  };
   const paragraphs = [
     words.opening(ovens.length),
     ovens.map(lineOf).join('\n'),
