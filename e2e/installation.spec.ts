@@ -186,6 +186,7 @@ it('keeps the button of a certificate that a send-back superseded', async () => 
   const technician = await factory.phoneOf('technician');
   await technician.openTask('Commissioning', 'SN-1');
   await technician.sees(/^Signature taken by technician/);
+  expect(await technician.page.locator('body').innerText()).toMatch(/Signed by.*Maps.*Gas leak/s);
   await ok(factory.server.admin.post(`/units/${oven.id}/send-back`, { note: 'Recall' }));
   await technician.sees('Superseded: the oven was sent back to test');
   expect((await readPdf(await technician.download('Handover certificate (PDF)'))).text).toContain('Superseded');
@@ -227,7 +228,7 @@ it('stops and resumes a job, blocks it on a scan of the wrong plate, and holds t
   expect((await oven.task('installation')).attachments.map(({ id }) => id)).toEqual(attachmentIds);
 });
 
-it('opens an installation on its first question on a small phone, and fits the signature pad in landscape', async () => {
+it('opens an installation on its first question on a small phone, and fits the signature pad in landscape and on a tablet', async () => {
   const oven = await factory.server.oven(
     { serial: 'SN-1', contactName: 'Kitchen', contactPhone: '555 0100' },
     'deliver'
@@ -243,7 +244,17 @@ it('opens an installation on its first question on a small phone, and fits the s
   await technician.page.setViewportSize({ width: 740, height: 360 });
   await technician.confirm('Handover');
   await technician.draw();
-  const pad = await technician.find('img', 'Signature pad').boundingBox();
-  expect(pad.y).toBeGreaterThan(64);
-  expect(pad.y + pad.height).toBeLessThan((await technician.find('button', 'Submit handover').boundingBox()).y);
+  const expectPadInView = async () => {
+    const pad = await technician.find('img', 'Signature pad').boundingBox();
+    expect(pad.y).toBeGreaterThan(64);
+    expect(pad.y + pad.height).toBeLessThan((await technician.find('button', 'Submit handover').boundingBox()).y);
+  };
+  await expectPadInView();
+
+  await technician.page.setViewportSize({ width: 1280, height: 800 });
+  await technician.page.reload();
+  await technician.synced();
+  await expectPadInView();
+  expect(await technician.page.getByRole('tab').count()).toBe(0);
+  expect(await technician.find('button', 'Everything is synced').isDisabled()).toBe(true);
 });

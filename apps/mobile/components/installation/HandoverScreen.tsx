@@ -1,17 +1,19 @@
-import { parseTaskId, type Action } from '@ovens/domain';
+import { parseTaskId, type Action, type Obstacle } from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
-import { Button, Callout, dotted, useSheet } from '@/components/common';
+import { Button, Callout, Columns, dotted, Stack, useSheet } from '@/components/common';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
 import { KeptDraft, type Pad } from '@/components/photos';
 import { actionIntent } from '@/components/task/edits';
 import { ReasonSheet } from '@/components/task/ReasonSheet';
 import { useReturnToQueue } from '@/components/task/useReturnToQueue';
 import { useOpenedFiles } from '@/hooks/useOpenedFiles';
+import { useEngine } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 import { SignatureCard } from './SignatureCard';
-import { keyOf, type Oven } from './signing';
+import { draftKeyFor, keyOf, type Oven } from './signing';
 import { StatementView } from './StatementView';
 import { SubmitSignature } from './SubmitSignature';
 import { ThankYou } from './ThankYou';
@@ -32,7 +34,10 @@ function Handover({ first, ovens, site }: HandoverProps) {
   const unsigned = useSheet();
   const pad = useRef<Pad>(null);
   const [submitted, setSubmitted] = useState(false);
-  const form = useSigning(ovens, site ? `handover/site/${site}` : `handover/${keyOf(first.task)}`, pad);
+  const { wide } = useWindowSize();
+  const { drafts } = useEngine();
+  const [draftKey] = useState(() => (site ? draftKeyFor(site, ovens, drafts) : `handover/${keyOf(first.task)}`));
+  const form = useSigning(ovens, draftKey, pad);
   const { draft, signing, shown, stopped } = form;
 
   const leave = () => {
@@ -46,12 +51,16 @@ function Handover({ first, ovens, site }: HandoverProps) {
     leave();
   };
 
+  // A hold's reason is the factory's own note, and may name another customer.
+  const withoutNotes = (blocker: Obstacle) => (blocker.code === 'on_hold' ? t('visit.cautions.held') : reason(blocker));
+
   if (submitted || (!form.isSending && ovens.every(({ task }) => task.handover))) {
     return <ThankYou ovens={ovens} onDone={leave} />;
   }
   return (
     <Screen
-      narrow
+      narrow={!wide}
+      forCustomer
       title={t(`actions.${signingStepOf(first)}`)}
       subtitle={t('handover.turn')}
       footer={
@@ -73,12 +82,18 @@ function Handover({ first, ovens, site }: HandoverProps) {
         <Callout
           key={task.id}
           tone="bad"
-          title={dotted(ovens.length > 1 && t('signing.without', { serial: task.serial }), reason(blocker))}
+          title={dotted(ovens.length > 1 && t('signing.without', { serial: task.serial }), withoutNotes(blocker))}
         />
       ))}
-      <StatementView ovens={shown} />
-      <SignatureCard form={form} pad={pad} />
-      <Button icon="pen-off" label={t('actions.unsigned')} onPress={() => unsigned.show(true)} />
+      <Columns>
+        <Stack>
+          <StatementView ovens={shown} />
+        </Stack>
+        <Stack>
+          <SignatureCard form={form} pad={pad} />
+          <Button icon="pen-off" label={t('actions.unsigned')} onPress={() => unsigned.show(true)} />
+        </Stack>
+      </Columns>
       {unsigned.shown && (
         <ReasonSheet unitId={unitId} stage={stage} type="unsigned" onAct={leaveUnsigned} onClose={unsigned.close} />
       )}

@@ -23,9 +23,10 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
   // A send-back freezes the handover. The unit's certificate is that one, marked superseded, until there is another.
   const signedSince = SITE_STAGES.some((site) => unit.stages[site]?.status === 'approved');
   const handover = current ?? (signedSince ? null : frozen);
+  const openItems = <OpenItems unit={unit} addTo={open ? stage : undefined} />;
   return (
     <>
-      <OpenItems unit={unit} addTo={open ? stage : undefined} />
+      {!current && openItems}
       {unsigned.map(({ category, reason, by, doneAt }, index) => (
         <Callout
           key={index}
@@ -56,9 +57,19 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
           </Card>
         </Section>
       )}
+      {current && openItems}
     </>
   );
 }
+
+const useIsSigned = (unit: Unit, stage: Stage) => useTaskPart(unit.id, stage, ({ handover }) => Boolean(handover));
+
+/** Once a job is signed for, who signed and what is left open come before its checks. */
+export const SignedJobRecords = ({ unit, stage }: { unit: Unit; stage: Stage }) =>
+  useIsSigned(unit, stage) && <JobRecords unit={unit} stage={stage} />;
+
+export const UnsignedJobRecords = ({ unit, stage }: { unit: Unit; stage: Stage }) =>
+  !useIsSigned(unit, stage) && <JobRecords unit={unit} stage={stage} />;
 
 export function TestBake({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { t } = useWords();

@@ -17,6 +17,7 @@ export function ThankYou({ ovens, onDone }: { ovens: readonly Oven[]; onDone(): 
   return (
     <Screen
       narrow
+      forCustomer
       title={t('actions.handover')}
       footer={
         <Footer>

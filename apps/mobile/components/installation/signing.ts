@@ -10,6 +10,7 @@ import {
   type Task,
   type UnitFile
 } from '@ovens/domain';
+import type { SyncEngine } from '@ovens/sync';
 import type { Strokes } from '@/components/photos';
 import type { KeptPhoto } from '@/service/photos';
 
@@ -44,6 +45,17 @@ export interface Signing {
 }
 
 export const keyOf = ({ id, attempt }: Task) => `${id}/${attempt}`;
+
+const SITE_DRAFT = 'handover/site/';
+
+/**
+ * Where a visit's signature is kept. A site's id changes when the office corrects its address, so a mark that was put
+ * under any of these ovens is looked for first.
+ */
+export function draftKeyFor(siteId: string, ovens: readonly Oven[], drafts: SyncEngine['drafts']): string {
+  const isTheirs = (key: string) => ovens.some(({ task }) => drafts.get<Signing>(key)?.mark?.covers?.[keyOf(task)]);
+  return drafts.keys(SITE_DRAFT).find(isTheirs) ?? SITE_DRAFT + siteId;
+}
 
 function coveredBy({ covers, digest }: Mark, { file, task }: Oven, language: Language): Covered | undefined {
   if (!digest) return covers?.[keyOf(task)];

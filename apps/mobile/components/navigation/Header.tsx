@@ -23,13 +23,14 @@ interface CountedProps {
   count: number | string;
   tone: Tone;
   busy?: boolean;
+  disabled?: boolean;
   onPress(): void;
 }
 
-function Counted({ icon, label, count, tone, busy, onPress }: CountedProps) {
+function Counted({ icon, label, count, tone, busy, disabled, onPress }: CountedProps) {
   const { strong, onStrong } = useAppTheme().tones[tone];
   return (
-    <Touch aria-label={label} onPress={onPress} style={styles.counted}>
+    <Touch aria-label={label} disabled={disabled} onPress={onPress} style={styles.counted}>
       {busy ? <ActivityIndicator aria-hidden color={strong} /> : <Icon name={icon} />}
       {count !== 0 && (
         <Text
@@ -53,7 +54,7 @@ function useLastSynced(): string {
   return t('sync.lastSynced', { time: today ? clock(syncedAt) : time(syncedAt) });
 }
 
-function SyncBadge() {
+function SyncBadge({ disabled }: { disabled?: boolean }) {
   const { t } = useWords();
   const count = useQueue((queue) => queue.queued);
   const refused = useQueue((queue) => queue.notApplied.length > 0);
@@ -72,6 +73,7 @@ function SyncBadge() {
       count={count || (refused ? '!' : 0)}
       tone={refused ? 'bad' : 'warn'}
       busy={slow}
+      disabled={disabled}
       onPress={() => router.navigate('/sync')}
     />
   );
@@ -115,9 +117,11 @@ export interface HeaderProps {
   /** A search field or a meter, for a screen that is wide enough to have it beside the title. */
   middle?: ReactNode;
   actions?: ReactNode;
+  /** A customer holds the device. The badge then does not open the queue, which has other customers' names. */
+  forCustomer?: boolean;
 }
 
-export function Header({ title, subtitle, mono, root, middle, actions }: HeaderProps) {
+export function Header({ title, subtitle, mono, root, middle, actions, forCustomer }: HeaderProps) {
   const { t } = useWords();
   const { colors } = useAppTheme();
   const leave = useLeave();
@@ -157,7 +161,7 @@ export function Header({ title, subtitle, mono, root, middle, actions }: HeaderP
         {middle && <Fill style={styles.middle}>{middle}</Fill>}
         {actions}
         {root && <InboxBell />}
-        {!besideList && <SyncBadge />}
+        {!besideList && <SyncBadge disabled={forCustomer} />}
       </Appbar.Header>
       {warned && <StaleBanner height={scale * HEIGHT.banner} />}
     </>

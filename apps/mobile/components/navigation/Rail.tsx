@@ -60,9 +60,11 @@ function Rail() {
   );
 }
 
-/** From tablet width, puts Material's navigation rail beside every screen. */
+/** From tablet width, puts Material's navigation rail beside every screen but the one that a customer holds. */
 export function WithRail({ children }: { children: ReactNode }) {
-  const { hasRail } = useWindowSize();
+  const segments: string[] = useSegments();
+  // Its tabs lead to other customers' names.
+  const hasRail = useWindowSize().hasRail && !segments.includes('handover');
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.window}>

@@ -2,7 +2,7 @@ import type { Stage, Unit } from '@ovens/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common';
 import { Inspections } from '@/components/delivery/Inspections';
-import { JobCard, JobRecords, TestBake } from '@/components/installation';
+import { JobCard, SignedJobRecords, TestBake, UnsignedJobRecords } from '@/components/installation';
 import { DamageCases, PastDamageCases } from '@/components/unit';
 import { useWords } from '@/hooks/useWords';
 import type { en } from '@/locales/en';
@@ -57,14 +57,14 @@ export const STAGE_VIEWS: Record<Stage, StageView> = {
     closedBy: 'dispatched'
   },
   installation: {
-    above: [JobCard, DamageCases],
-    below: [JobRecords],
+    above: [SignedJobRecords, JobCard, DamageCases],
+    below: [UnsignedJobRecords],
     records: 'visit',
     closedBy: 'completed'
   },
   commissioning: {
-    above: [JobCard, DamageCases],
-    below: [JobRecords, TestBake],
+    above: [SignedJobRecords, JobCard, DamageCases],
+    below: [UnsignedJobRecords, TestBake],
     records: 'visit',
     closedBy: 'signedOff'
   }

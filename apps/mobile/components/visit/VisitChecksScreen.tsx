@@ -7,7 +7,7 @@ import {
   type SiteCheck,
   type Stage
 } from '@ovens/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { Meter } from '@/components/checklist';
 import { Button, Empty } from '@/components/common';
 import { TypingScope } from '@/components/form';
@@ -121,6 +121,8 @@ export function VisitChecksScreen() {
   } = useLocalSearchParams<{ id: string; stage: string; ovens?: string }>();
   const stage = SITE_STAGES.find((known) => known === named);
   const { files, searching } = useOpenedFiles(ovenIds.split(',').filter(Boolean));
+  // An address that names no ovens must not answer for all of them, so the technician chooses first.
+  if (!ovenIds) return <Redirect href={`/visit/${id}`} />;
   if (!stage || searching) return <MissingScreen title={t('visit.title')} searching={Boolean(stage)} />;
   const ovens = files.flatMap((file) => {
     const task = file.tasks[stage];

@@ -94,15 +94,26 @@ function OvenCard({ unit, included, caution, onChange }: OvenCardProps) {
   );
 }
 
+/** A tick or its removal, with the caution that was shown beside it. */
+interface Choice {
+  included: boolean;
+  caution: LeftOutReason | null;
+}
+
 function Visit({ at }: { at: Unit }) {
   const { t } = useWords();
   const profile = useProfile();
   const units = useJobsAtSite(at);
   const { files } = useOpenedFiles(units.map(({ id }) => id));
-  const choices = useDraft<Record<string, boolean>>('visit/choices', () => ({}));
+  const choices = useDraft<Record<string, Choice>>('visit/choices', () => ({}));
   const cautionOf = (unit: Unit) => whyLeftOut(unit, units, profile);
-  const isIncluded = (unit: Unit) => choices.value[unit.id] ?? !cautionOf(unit);
-  const choose = ({ id }: Unit, included: boolean) => void choices.update((now) => ({ ...now, [id]: included }));
+  const isIncluded = (unit: Unit) => {
+    const [choice, caution] = [choices.value[unit.id], cautionOf(unit)];
+    // A tick from last week must not bring in an oven that has since been held, or given to a colleague.
+    return choice ? choice.included && (!caution || caution === choice.caution) : !caution;
+  };
+  const choose = (unit: Unit, included: boolean) =>
+    void choices.update((now) => ({ ...now, [unit.id]: { included, caution: cautionOf(unit) } }));
 
   const included = files.filter(({ unit }) => isIncluded(unit));
   const countIn = (stage: Stage) => included.filter((file) => hasWorkIn(file, stage)).length;
