@@ -41,7 +41,7 @@ function byDay(all: Trip[], today: Day, { t, weekday }: Words): Group[] {
 
 function byTechnician(trips: Trip[], { t }: Words): Group[] {
   const names = distinct(trips.map(({ assigneeName }) => assigneeName)).sort((a, b) => a.localeCompare(b));
-  return [...names, null].map((name) => ({
+  return [null, ...names].map((name) => ({
     title: name ?? t('jobs.unassigned'),
     trips: trips.filter(({ assigneeName }) => assigneeName === name),
     says: 'person'

@@ -90,7 +90,7 @@ export function VisitVerdict({ stage, ovens, main, onShow, onCompleted }: VisitV
       .join('\n');
     return <Entry key={oven.task.id} icon="lock-outline" title={oven.task.serial} detail={detail} onPress={show} />;
   });
-  const isBlocked = main && judge().ready.length === 0;
+  const isBlocked = judge().ready.length === 0;
   return (
     <>
       <Button
