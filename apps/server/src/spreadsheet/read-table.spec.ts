@@ -3,11 +3,14 @@ import { join } from 'node:path';
 import { LIMITS } from '@ovens/domain';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { CHECK_COLUMNS } from './checklist-columns';
 import { readItems } from './checklist-rows';
 import { UNIT_COLUMNS } from './columns';
 import { checkRow, planImport } from './import-plan';
 import { readTable } from './read-table';
+
+jest.mock('jschardet', () => ({ chardet: { detect: jest.fn(jest.requireActual('jschardet').chardet.detect) } }));
 
 const HEADER = 'serial,model,customer,site';
 const ROW = '000418,Deck 2,"Café Núñez, Ltd",Dock St';
@@ -77,6 +80,15 @@ it.each(['units.xlsx', 'units-windows-1252.csv', 'units-utf-16.txt'])('reads %s 
     [4, '000418', 'Deck 24"', 'Café Núñez, Ltd', '12 Dock St\nLeeds', 'Propane', 'D-1'],
     [5, 'OV-7102', 'Deck 2', 'Müller’s Bäckerei', 'Straße 1', 'Natural gas', '4711']
   ]);
+});
+
+it('leaves UTF-8 out of the slow search for an encoding, but not UTF-16 with no mark', async () => {
+  const detecting = jest.mocked(chardet.detect).mockClear();
+  const text = `${HEADER}\n${'A,Deck,Bakery,Dock St\n'.repeat(5)}`;
+  await read(text + ROW);
+  expect(detecting).not.toHaveBeenCalled();
+  expect(await read(Buffer.from(text, 'utf16le'))).toHaveLength(5);
+  expect(detecting).toHaveBeenCalledTimes(1);
 });
 
 it.each([

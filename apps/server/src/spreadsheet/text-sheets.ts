@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS, refuse, type SheetEncoding } from '@ovens/domain';
@@ -29,9 +30,11 @@ const DETECTED: Record<string, SheetEncoding> = {
 };
 
 async function detectEncoding(file: Buffer): Promise<SheetEncoding> {
+  // The detector keeps everyone waiting for a tenth of a second. Zero bytes are a sign of UTF-16 with no mark.
+  if (isUtf8(file) && !file.includes(0)) return 'utf-8';
   const { chardet } = await import('jschardet');
   const options = { includeEncodings: Object.keys(DETECTED), compatNames: false, maxBytes: BYTES_JUDGED };
-  const encoding = file.length ? DETECTED[chardet.detect(file, options).encoding ?? ''] : 'utf-8';
+  const encoding = DETECTED[chardet.detect(file, options).encoding ?? ''];
   if (!encoding) throw refuse('csv_encoding');
   return encoding;
 }
