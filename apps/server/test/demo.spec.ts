@@ -1,6 +1,7 @@
 import { stateOf, STAGES, tripsAmong } from '@ovens/domain';
 import { emailOf, PEOPLE } from '../src/demo/cast';
 import { seedDemo } from '../src/demo/seed';
+import { SIGHTS } from '../src/demo/tour';
 import { ok, startServer } from './support';
 
 test('the demo factory has a login for every role, and ovens in every state', async () => {
@@ -34,7 +35,19 @@ test('the demo factory has a login for every role, and ovens in every state', as
     expect(new Set(trips.map(({ day }) => day)).size).toBe(5);
     expect(trips.filter(({ jobs }) => jobs.length === 3)).toHaveLength(1);
     expect(trips.filter(({ isReturn }) => isReturn)).toHaveLength(1);
-    expect((await admin.all('/units?part=DEMO-LOT-2')).length).toBeGreaterThan(5);
+
+    const oven = (serial) => units.find((unit) => unit.serial === serial);
+    const recalled = await admin.all(`/units?part=${SIGHTS.lot}`);
+    expect(new Set(recalled.map(({ delivery }) => delivery?.status ?? 'crating'))).toEqual(
+      new Set(['crating', 'queued', 'dispatched'])
+    );
+    expect(stateOf(oven(SIGHTS.untested), 'production')).toBe('pending');
+    expect(units.filter(({ delivery }) => delivery?.trackingNo === SIGHTS.load)).toHaveLength(4);
+    expect(oven(SIGHTS.undecidedDamage).damageCases).toMatchObject([{ decision: null }]);
+    expect(oven(SIGHTS.filedClaim).damageCases).toMatchObject([{ filedOn: expect.any(String) }]);
+    const { items: instruments } = await ok(admin.get('/instruments'));
+    const overdue = instruments.filter(({ dueOn }) => dueOn < new Date().toISOString().slice(0, 10));
+    expect(overdue).toMatchObject([{ tag: SIGHTS.overdueInstrument }]);
     expect((await ok(admin.get('/recipes?q=neapol'))).items).toMatchObject([{ title: 'Neapolitan bake' }]);
   } finally {
     await server.stop();
