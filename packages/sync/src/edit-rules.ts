@@ -123,6 +123,7 @@ const EDIT_RULES: { [T in CommandType]: EditRule<T> } = {
   detach: { photos: (_state, { id }) => [id] },
   inspect: { photos: (_state, { body }) => [...photoIdsIn(body), body.signatureId ?? ''], timed: always },
   markLeftBehind: { timed: always },
+  correctFreight: {},
   decideDamage: {},
   recordClaim: {
     timed: always,

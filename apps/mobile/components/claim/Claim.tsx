@@ -11,6 +11,7 @@ import {
 import { Text } from 'react-native-paper';
 import { Button, Callout, Card, dotted, Fact, Fill, Icon, Muted, Pair, Row, Tag, useSheet } from '@/components/common';
 import type { IconName } from '@/constants/states';
+import { CorrectFreight } from '@/components/load/CorrectFreight';
 import { useAppTheme, type Tone } from '@/constants/theme';
 import { useEngine, useProfile, useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -118,6 +119,12 @@ export function Claim({ unit, damage }: { unit: Unit; damage: DamageCase }) {
         <Button grow label={t('damage.recordClaim')} onPress={() => sheet.show('claim')} />
         {isFactory && <Button grow label={t('claim.outcome')} onPress={() => sheet.show('outcome')} />}
       </Row>
+      <CorrectFreight
+        unitId={unit.id}
+        attempt={damage.attempt}
+        carrier={damage.carrier}
+        trackingNo={damage.trackingNo}
+      />
       {isFactory && <ClaimSupport unit={unit} damage={damage} />}
       {isFactory && <Letter unit={unit} damage={damage} />}
       {sheet.shown === 'claim' && <ClaimSheet unit={unit} damage={damage} onClose={sheet.close} />}

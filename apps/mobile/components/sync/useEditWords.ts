@@ -91,6 +91,7 @@ export function useEditWords() {
       body.receiverName
     ],
     markLeftBehind: ({ body }) => [t('edits.markLeftBehind'), body.receiverName],
+    correctFreight: ({ body }) => [t('edits.correctFreight'), body.carrier, body.trackingNo, body.note],
     decideDamage: ({ body }) => [t('edits.decideDamage'), term('decision', body.decision), body.note],
     recordClaim: (command) => [t('edits.recordClaim'), ...written(command)],
     handover: ({ body }) => [t('edits.handover'), body.customerName, body.customerRole],

@@ -1,6 +1,7 @@
 import { canWork, editableAmount, isClosed, parseAmount, paymentStatusOf, type Unit } from '@ovens/domain';
 import { Card, dotted, Fact, Section, Tag } from '@/components/common';
 import { VERBATIM } from '@/components/form';
+import { CorrectFreight } from '@/components/load/CorrectFreight';
 import { LastFreight } from '@/components/load/LastFreight';
 import { useProfile, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
@@ -50,6 +51,9 @@ export function ShipmentFields({ unit }: { unit: Unit }) {
           {leftBehind.map(({ receiverName, doneAt }) => dotted(time(doneAt), receiverName)).join('\n')}
         </Fact>
         <Fact label={t('shipment.delivered')}>{deliveredAt && time(deliveredAt)}</Fact>
+        {task.locked && (
+          <CorrectFreight unitId={unit.id} attempt={task.attempt} carrier={carrier} trackingNo={trackingNo} />
+        )}
       </Card>
     </Section>
   );

@@ -65,6 +65,7 @@ export const sync = {
     sendBack: 'Send back to test',
     hold: 'Hold',
     releaseHold: 'Hold released',
+    correctFreight: 'Shipment corrected',
     markLeftBehind: 'Not on the truck',
     addOpenItem: 'Open item',
     correctOpenItem: 'Open item corrected',

@@ -127,6 +127,9 @@ export const task = {
   shipment: {
     title: 'Shipment',
     to: 'Deliver to',
+    correct: 'Correct carrier or tracking',
+    correctIntro:
+      'For a typing mistake. This oven’s reports and claims will name the new shipment, and its history keeps the old one with your note. Correct each oven of a load.',
     dispatched: 'Dispatched',
     delivered: 'Delivered'
   },

@@ -66,6 +66,7 @@ export const sync: typeof english = {
     sendBack: 'Devolver a pruebas',
     hold: 'Retención',
     releaseHold: 'Retención liberada',
+    correctFreight: 'Envío corregido',
     markLeftBehind: 'No venía en el camión',
     addOpenItem: 'Pendiente',
     correctOpenItem: 'Pendiente corregido',

@@ -129,6 +129,9 @@ export const task: typeof english = {
   shipment: {
     title: 'Envío',
     to: 'Entregar en',
+    correct: 'Corregir transportista o seguimiento',
+    correctIntro:
+      'Para un error al escribir. Los informes y reclamaciones de este horno nombrarán el nuevo envío, y su historial conserva el anterior con su nota. Corrija cada horno de una carga.',
     dispatched: 'Despachado',
     delivered: 'Entregado'
   },

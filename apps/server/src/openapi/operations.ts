@@ -106,6 +106,9 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
 
   'POST /inspections': { summary: 'File a delivery inspection' },
   'GET /inspections/:id/report.pdf': pdf('The inspection report'),
+  'POST /tasks/:id/freight-correction': {
+    summary: 'Correct a mistyped carrier or tracking number, also in its claims'
+  },
   'POST /tasks/:id/left-behind': { summary: 'Record that an oven was not on the truck that brought its load' },
   'GET /loads/:id/report.pdf': pdf('One load: each oven, the signature and the exceptions'),
   'POST /inspections/:id/decision': { summary: 'Accept, repair or return a damaged oven' },

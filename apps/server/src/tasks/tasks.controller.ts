@@ -66,6 +66,11 @@ export class TasksController {
     return this.commands.run(sender, command);
   }
 
+  @Post('tasks/:id/freight-correction')
+  correctFreight(@From() sender: Sender, @AsCommand('correctFreight') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
   @Post('handovers')
   sign(@From() sender: Sender, @AsCommand('handover') command: Command) {
     return this.commands.run(sender, command);

@@ -83,6 +83,12 @@ export const COMMANDS = {
     changes: 'unit',
     pathNames: 'task'
   },
+  correctFreight: {
+    route: 'POST /tasks/:id/freight-correction',
+    schema: input.correctFreightSchema,
+    changes: 'unit',
+    pathNames: 'task'
+  },
   decideDamage: { route: 'POST /inspections/:id/decision', schema: input.decisionSchema, changes: 'unit' },
   recordClaim: { route: 'PATCH /inspections/:id/claim', schema: input.claimSchema, changes: 'unit' },
   handover: { route: 'POST /handovers', schema: input.handoverSchema, changes: 'unit', creates: true },

@@ -81,6 +81,7 @@ export const ROUTES = {
   'POST /inspections': DELIVERY,
   'GET /inspections/:id/report.pdf': DELIVERY,
   'POST /tasks/:id/left-behind': DELIVERY,
+  'POST /tasks/:id/freight-correction': ADMIN,
   'GET /loads/:id/report.pdf': DELIVERY,
   'POST /inspections/:id/decision': ADMIN,
   'PATCH /inspections/:id/claim': DELIVERY,

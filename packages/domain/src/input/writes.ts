@@ -81,9 +81,19 @@ const code =
     return pattern.test(value) ? { value: value.toUpperCase() } : { problem: { code: problem } };
   };
 
-export const shipmentSchema = group({
-  carrier: optionalText(),
-  trackingNo: parsedText(code(/^[A-Za-z0-9]{4,40}$/, 'tracking_format'))
+const trackingNo = parsedText(code(/^[A-Za-z0-9]{4,40}$/, 'tracking_format'));
+export const shipmentSchema = group({ carrier: optionalText(), trackingNo });
+
+export const correctFreightSchema = form({
+  ...write,
+  attempt,
+  /** The carrier and tracking number that are wrong, exactly as the record has them. */
+  mistyped: group({ carrier: exactText().required(REQUIRED), trackingNo: exactText().required(REQUIRED) }).required(
+    REQUIRED
+  ),
+  carrier: requiredText(),
+  trackingNo: trackingNo.required(REQUIRED),
+  note: requiredText(LIMITS.paragraph)
 });
 
 const money = { amount: parsedText(parseAmount), currency: parsedText(code(/^[A-Za-z]{3}$/, 'currency_format')) };

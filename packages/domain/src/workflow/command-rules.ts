@@ -8,6 +8,7 @@ import { cratedAt, leftAt } from './believed-time';
 import { recordClaim } from './claims';
 import { mailCopy } from './customer-copy';
 import { decideDamage } from './damage-cases';
+import { correctFreight } from './freight';
 import { handover } from './handover';
 import { hold, releaseHold, sendBack } from './holds';
 import { inspect } from './inspections';
@@ -118,6 +119,7 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
     stepBefore: sinceDispatch
   },
   markLeftBehind: { apply: onDelivery(markLeftBehind), result: theTask, stepBefore: sinceDispatch },
+  correctFreight: { apply: onDelivery(correctFreight), result: theTask },
   decideDamage: { apply: decideDamage, result: theDamageCase, stepBefore: sinceCreation },
   recordClaim: { apply: recordClaim, result: theDamageCase, stepBefore: sinceCreation },
   handover: { apply: onTask(handover), result: ({ task }) => task?.handover }

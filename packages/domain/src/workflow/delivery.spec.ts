@@ -340,3 +340,45 @@ it('gives a case and a checklist of 1.0.0 what they lack', () => {
   const { attachments, inspections, inspectionItems } = task;
   expect(taskFromFormat1(oldTask)).toMatchObject({ attachments, inspections, inspectionItems });
 });
+
+describe('a mistyped carrier or tracking number', () => {
+  const mistyped = { carrier: 'Freight Co', trackingNo: 'TRK1234' };
+  const right = { carrier: 'Freight Co', trackingNo: 'TRK1243' };
+  const correct = (oven, who = 'admin', body = {}) =>
+    oven.run(who, 'correctFreight', { id: 'u1~shipping' }, { mistyped, ...right, note: 'Digits swapped', ...body });
+
+  test('is corrected after delivery by an admin alone, on the shipment and its claim, and on record', () => {
+    const oven = dispatched();
+    damage(oven);
+    expect(correct(oven, 'shipping').status).toBe(403);
+    expect(correct(oven, 'admin', { note: '' }).status).toBe(422);
+    expect(correct(oven, 'admin', { trackingNo: '' }).status).toBe(422);
+    expect(correct(oven, 'admin', { mistyped: undefined }).status).toBe(422);
+    expect(correct(oven, 'admin', mistyped).body.code).toBe('freight_unchanged');
+    expect(correct(oven)).toBeNull();
+    expect(oven.unit).toMatchObject({ delivery: right, damageCases: [right] });
+    expect(oven.task('shipping')).toMatchObject({ status: 'approved', shipment: right });
+    expect(oven.events.at(-1)).toMatchObject({
+      params: { from: 'Freight Co TRK1234', to: 'Freight Co TRK1243' },
+      detail: 'Digits swapped'
+    });
+    expect(correct(oven, 'admin', { trackingNo: 'TRK9999' }).body.code).toBe('freight_changed');
+  });
+
+  test('is corrected on the claim of an oven that has been sent back since', () => {
+    const oven = dispatched();
+    damage(oven);
+    oven.must('admin', 'decideDamage', { id: 'case' }, { decision: 'return', note: 'Bent frame' });
+    expect(correct(oven, 'admin', { attempt: 1 })).toBeNull();
+    expect(oven.unit.damageCases).toMatchObject([right]);
+    expect(oven.task('shipping').attempts).toMatchObject([{ shipment: right }]);
+  });
+
+  test('is corrected for the truck that an oven was refused from, and not for its next one', () => {
+    const oven = dispatched();
+    damage(oven, { refused: true });
+    expect(oven.edit('shipping', 'shipping', { shipment: { trackingNo: 'NEXT1' } })).toBeNull();
+    expect(correct(oven)).toBeNull();
+    expect(oven.unit).toMatchObject({ delivery: { trackingNo: 'NEXT1' }, damageCases: [right] });
+  });
+});

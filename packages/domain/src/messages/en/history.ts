@@ -6,6 +6,7 @@ export const history = {
   answer_changed: '{{label}}: {{answer}} (was {{from}})',
   commented: 'Commented on “{{label}}”',
   notes_changed: 'Changed the {{stage}} notes',
+  freight_corrected: 'Corrected the shipment from {{from}} to {{to}}',
   shipment_changed: 'Set the carrier and tracking number',
   payment_changed: 'Changed the invoice details',
   photo_added: 'Added a photo in {{stage}}',

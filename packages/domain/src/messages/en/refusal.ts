@@ -125,6 +125,9 @@ export const refusal = {
   stage_undone: '{{stage}} is not done',
   payment_not_verified: 'Payment not verified',
   start_first: 'Tap Start first',
+  freight_unchanged: 'Change the carrier or the tracking number first',
+  freight_changed:
+    'Someone has changed this carrier or tracking number meanwhile. Check it, and correct it again if need be',
   not_dispatched: 'The oven has not been dispatched',
   already_dispatched: 'The oven has already been dispatched',
   not_complete: 'Mark the installation complete first',

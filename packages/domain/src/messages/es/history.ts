@@ -8,6 +8,7 @@ export const history: typeof english = {
   answer_changed: '{{label}}: {{answer}} (antes {{from}})',
   commented: 'Comentó «{{label}}»',
   notes_changed: 'Cambió las notas de {{stage}}',
+  freight_corrected: 'Corrigió el envío de {{from}} a {{to}}',
   shipment_changed: 'Indicó el transportista y el seguimiento',
   payment_changed: 'Cambió los datos de la factura',
   photo_added: 'Añadió una foto en {{stage}}',

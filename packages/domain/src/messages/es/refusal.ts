@@ -129,6 +129,9 @@ export const refusal: typeof english = {
   stage_undone: 'Falta terminar: {{stage}}',
   payment_not_verified: 'Pago no verificado',
   start_first: 'Primero pulse Empezar',
+  freight_unchanged: 'Cambie primero el transportista o el número de seguimiento',
+  freight_changed:
+    'Alguien cambió este transportista o número de seguimiento mientras tanto. Revíselo y corríjalo de nuevo si hace falta',
   not_dispatched: 'El horno no se ha despachado',
   already_dispatched: 'El horno ya se despachó',
   not_complete: 'Primero marque la instalación como terminada',
