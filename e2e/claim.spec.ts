@@ -30,9 +30,16 @@ it('takes damage found after handover from the admin’s queue to a paid claim, 
   await admin.tap('Save');
   await admin.sees('Acknowledgement due');
   await admin.addPhotos(admin.item('Invoice or repair quote'));
+  await admin.tap('Correct carrier or tracking', admin.item('Freight claim'));
+  await admin.type('Tracking number', 'trk-4321');
+  await admin.type('Note', 'Misread the bill of lading');
+  await admin.tap('Save');
+  await admin.page.getByRole('dialog').waitFor({ state: 'detached' });
   await admin.synced();
   const letter = await readPdf(await admin.download('Claim letter (PDF)'));
   expect(letter.text).toMatch(/demand payment of 1,250\.75 USD.*In support of the amount/);
+  expect(letter.text).toContain('TRK4321');
+  expect(letter.text).not.toContain('TRK1234');
 
   await admin.tap('Record the outcome');
   await pickToday(admin, 'Date paid');

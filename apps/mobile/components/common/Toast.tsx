@@ -11,13 +11,15 @@ const ABOVE_FOOTER = 96;
 
 /**
  * A short message that lets taps through, so that it never blocks a button.
- * An open sheet covers the app's toast, so each sheet draws one of its own.
+ * An open sheet covers the app's toast, so each sheet draws one of its own, at the top. Lower down it would hide the
+ * button that the person is about to press.
  */
 export function Toast({ overSheet = false }: { overSheet?: boolean }) {
   const { message, shownAt } = useToast();
   const [mountedAt] = useState(Date.now);
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const edge = overSheet ? { top: insets.top + SPACE.s } : { bottom: insets.bottom + ABOVE_FOOTER };
 
   useEffect(() => {
     if (!message || overSheet) return;
@@ -27,7 +29,7 @@ export function Toast({ overSheet = false }: { overSheet?: boolean }) {
   }, [message, shownAt, overSheet]);
 
   return (
-    <View role="status" style={[styles.place, { bottom: insets.bottom + ABOVE_FOOTER }]}>
+    <View role="status" style={[styles.place, edge]}>
       {message && shownAt >= mountedAt && (
         <Text
           variant="bodyLarge"

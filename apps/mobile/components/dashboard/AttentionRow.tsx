@@ -44,7 +44,8 @@ export function AttentionRow({ attention, lines = 1 }: { attention: Attention; l
   const { t, detail, language } = words;
   const { tones, colors, card } = useAppTheme();
   const { reason, subject, others, openItem, place } = attention;
-  const { tone, icon } = REASON_LOOK[reason];
+  const { tone: usualTone, icon } = REASON_LOOK[reason];
+  const tone = (attention.daysLeft ?? 0) < 0 ? 'bad' : usualTone;
   const quiet = { color: colors.onSurfaceVariant };
   return (
     <Touch

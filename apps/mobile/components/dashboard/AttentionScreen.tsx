@@ -7,19 +7,21 @@ import { useWords } from '@/hooks/useWords';
 import { AttentionRow } from './AttentionRow';
 import { useAttention } from './useAttention';
 
-/** For a shorter list, or one with fewer rows to a reason, filters would take more room than they save. */
-const FILTERS_FROM = { rows: 12, rowsPerReason: 3 };
+/** Filters are worth their room in a long list where one reason, such as a recall's holds, buries the others. */
+const FILTERS_FROM = { rows: 12, rowsOfOneReason: 5 };
 
 export function AttentionScreen() {
   const { t, count } = useWords();
   const all = useAttention();
   const [chosen, choose] = useState<AttentionReason | null>(null);
   const reasons = [...new Set(all.map(({ reason }) => reason))];
+  const rowsOf = (only: AttentionReason | null) => all.filter(({ reason }) => !only || reason === only);
   const filtered =
-    reasons.length > 1 && all.length >= Math.max(FILTERS_FROM.rows, FILTERS_FROM.rowsPerReason * reasons.length);
+    reasons.length > 1 &&
+    all.length >= FILTERS_FROM.rows &&
+    reasons.some((reason) => rowsOf(reason).length >= FILTERS_FROM.rowsOfOneReason);
   // Once the last row of the chosen reason has been dealt with, the list shows them all again.
   const filter = reasons.find((reason) => filtered && reason === chosen) ?? null;
-  const rowsOf = (only: AttentionReason | null) => all.filter(({ reason }) => !only || reason === only);
   const options = [null, ...reasons].map((value) => ({
     value,
     label: `${t(value ? `attention.reasons.${value}` : 'attention.all')} ${count(rowsOf(value).length)}`

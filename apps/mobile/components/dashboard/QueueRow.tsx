@@ -1,6 +1,8 @@
-import { isSiteStage, stateOf, type QueuedOven } from '@ovens/domain';
+import { isSiteStage, paymentAwaited, stateOf, type QueuedOven } from '@ovens/domain';
 import { dotted, StateTag } from '@/components/common';
+import { PaymentTag } from '@/components/queue/PaymentTag';
 import { UnitRow } from '@/components/unit';
+import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 
 /**
@@ -10,6 +12,7 @@ import { useWords } from '@/hooks/useWords';
 export function QueueRow({ unit, stage, since, namesStage }: QueuedOven & { namesStage: boolean }) {
   const { term } = useWords();
   const state = stateOf(unit, stage);
+  const payment = paymentAwaited(useProfile(), unit, stage);
   const oven = dotted(unit.model, unit.fuel && term('fuel', unit.fuel));
   // A test is chosen by the kind of oven, a job by its address, and the rest by whose oven it is.
   const subject = stage === 'production' ? oven : isSiteStage(stage) ? unit.site : unit.customer;
@@ -26,6 +29,7 @@ export function QueueRow({ unit, stage, since, namesStage }: QueuedOven & { name
       to={isOnlyHeld ? `/unit/${unit.id}` : undefined}
     >
       {state !== 'pending' && <StateTag state={state} />}
+      {payment && payment !== 'verified' && <PaymentTag status={payment} />}
     </UnitRow>
   );
 }

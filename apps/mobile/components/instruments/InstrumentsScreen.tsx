@@ -34,7 +34,7 @@ export function InstrumentsScreen() {
         <RecordRow
           mono
           title={item.tag}
-          facts={[item.name, t('instruments.due', { day: day(item.dueOn) })]}
+          facts={[item.name, null, t('instruments.due', { day: day(item.dueOn) })]}
           status={<InstrumentTag instrument={item} />}
           onPress={() => setOpenId(item.id)}
         >

@@ -1,8 +1,7 @@
 import {
   isDispatched,
   isHeld,
-  paymentStatusOf,
-  seesPaymentStatus,
+  paymentAwaited,
   STAGE_RULES,
   stateFor,
   stateOf,
@@ -37,8 +36,7 @@ export function QueueRow({ unit, stage }: { unit: Unit; stage: Stage }) {
   const standing = unit.stages[stage];
   if (!standing) return null;
 
-  const waitsForPayment = STAGE_RULES[stage].waitsForPayment && seesPaymentStatus(profile) && !isDispatched(unit);
-  const payment = waitsForPayment ? paymentStatusOf(unit) : null;
+  const payment = paymentAwaited(profile, unit, stage);
   const factOf = (name: FactName) => {
     if (name === 'shipment') return payment ? t(`payment.${payment}`) : unit.delivery?.trackingNo;
     return name === 'fuel' ? unit.fuel && term('fuel', unit.fuel) : unit[name];

@@ -14,7 +14,9 @@ import { useRecall, type RecalledOven } from './useRecall';
 function OvenRow({ unit, state }: RecalledOven) {
   const { t, term } = useWords();
   const stage = currentStageOf(unit) ?? 'production';
-  const where = dotted(term('stage', stage), term('state', stateOf(unit, stage)));
+  const where = unit.finishedAt
+    ? t('rows.finished')
+    : dotted(term('stage', stage), term('state', stateOf(unit, stage)));
   const otherHold = state === 'free' && unit.holds.length > 0;
   return (
     <RecordRow

@@ -1,8 +1,9 @@
 import { canWork, editableAmount, isClosed, parseAmount, paymentStatusOf, type Unit } from '@ovens/domain';
-import { Card, dotted, Fact, Section, Tag } from '@/components/common';
+import { Card, dotted, Fact, Section } from '@/components/common';
 import { VERBATIM } from '@/components/form';
 import { CorrectFreight } from '@/components/load/CorrectFreight';
 import { LastFreight } from '@/components/load/LastFreight';
+import { PaymentTag } from '@/components/queue/PaymentTag';
 import { useProfile, useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { TaskInput, type TaskInputProps } from './TaskInput';
@@ -13,17 +14,6 @@ function StageField({ locked, ...input }: TaskInputProps & { locked: boolean }) 
 }
 
 const CODE = { ...VERBATIM, autoCapitalize: 'characters' } as const;
-const PAYMENT_LOOK = {
-  pending: { tone: 'warn', icon: 'cash-clock' },
-  verified: { tone: 'good', icon: 'cash-check' },
-  rejected: { tone: 'bad', icon: 'cash-remove' }
-} as const;
-
-function PaymentTag({ unit }: { unit: Unit }) {
-  const { t } = useWords();
-  const status = paymentStatusOf(unit);
-  return <Tag {...PAYMENT_LOOK[status]}>{t(`payment.${status}`)}</Tag>;
-}
 
 export function ShipmentFields({ unit }: { unit: Unit }) {
   const { t, time } = useWords();
@@ -40,7 +30,7 @@ export function ShipmentFields({ unit }: { unit: Unit }) {
   return (
     <Section title={t('shipment.title')}>
       <Card>
-        {staff && <PaymentTag unit={unit} />}
+        {staff && <PaymentTag status={paymentStatusOf(unit)} />}
         <Fact label={t('shipment.to')}>{unit.site}</Fact>
         <StageField {...about} field="carrier" saved={carrier} />
         <StageField {...about} {...CODE} field="trackingNo" saved={trackingNo} />
@@ -68,7 +58,7 @@ export function PaymentFields({ unit }: { unit: Unit }) {
   return (
     <Section title={t('payment.title')}>
       <Card>
-        <PaymentTag unit={unit} />
+        <PaymentTag status={paymentStatusOf(unit)} />
         <Fact label={term('field', 'dealerId')}>{unit.dealerId}</Fact>
         <StageField {...about} {...VERBATIM} field="invoiceNo" saved={invoiceNo} />
         <StageField

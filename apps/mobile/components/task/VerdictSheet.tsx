@@ -1,4 +1,5 @@
 import {
+  amountText,
   colleagueEntries,
   digestOfValues,
   fieldValuesOf,
@@ -36,7 +37,7 @@ export const valuesOf = ({ step, file, task }: Review<Step>, readerId: string) =
   valuesCovered(file.unit, task, readerId, isAction(step) ? step : 'handover');
 
 function Summary({ file: { unit }, task }: Review) {
-  const { t, term, time } = useWords();
+  const { t, term, time, decimal } = useWords();
   const { id: userId } = useProfile();
   const { fieldName, fieldValue } = useEditWords();
   const line = useUnitLine();
@@ -44,6 +45,8 @@ function Summary({ file: { unit }, task }: Review) {
   const last = task.attempts.at(-1);
   const isOwn = (field: string) =>
     Object.entries(task.fieldsBy).every(([name, by]) => name !== field || by.id === userId);
+  const said = (field: string, value: string) =>
+    field === 'amount' ? decimal(amountText(value, task.payment?.currency ?? null)) : fieldValue(field, value);
   return (
     <Card>
       <Mono>{unit.serial}</Mono>
@@ -56,7 +59,7 @@ function Summary({ file: { unit }, task }: Review) {
       </Muted>
       {Object.entries(fieldValuesOf(task)).map(([field, value]) => (
         <Fact key={field} label={fieldName(field)}>
-          {value && isOwn(field) ? fieldValue(field, value) : null}
+          {value && isOwn(field) ? said(field, value) : null}
         </Fact>
       ))}
       {last && (

@@ -28,7 +28,7 @@ export const load = {
     outcome: 'Each oven that came gets its own report. Reports cannot be changed once they are submitted.',
     willHold: 'The factory is told, and puts on hold: {{serials}}',
     unmarked: 'Not checked, so still awaited: {{serials}}',
-    noChecklist: 'A tick answers none of an oven’s checks. Its report will say so.',
+    noChecklist: 'A ticked oven is reported as received, with no checklist filled in.',
     confirm: 'Yes, submit them',
     saved: '{{trackingNo}}: reports saved',
     pdf: 'Load report (PDF)',

@@ -28,7 +28,7 @@ export const load = {
     outcome: 'Cada horno que llegó tiene su propio informe. Un informe enviado no se puede cambiar.',
     willHold: 'Se avisa a la fábrica, que retiene: {{serials}}',
     unmarked: 'Sin revisar, y aún por llegar: {{serials}}',
-    noChecklist: 'Marcar un horno no responde ningún punto de su lista. Su informe lo indicará.',
+    noChecklist: 'Un horno marcado consta como recibido, sin la lista de revisión rellenada.',
     confirm: 'Sí, enviarlos',
     saved: '{{trackingNo}}: informes guardados',
     pdf: 'Informe de la carga (PDF)',

@@ -1,4 +1,4 @@
-import { CLAIM_SETTINGS, myQueue, needsAttention, unitFromFormat1, viewUnit } from '..';
+import { CLAIM_SETTINGS, myQueue, paymentAwaited, needsAttention, unitFromFormat1, viewUnit } from '..';
 import { NOW, Oven, people } from '../../test/factory';
 
 const SETTINGS = { ...CLAIM_SETTINGS, companyName: '', timeZone: 'UTC' };
@@ -130,6 +130,17 @@ it('has an oven in My queue once', () => {
   expect(stagesIn('technician', job)).toEqual(['installation']);
   job.fill('technician', 'commissioning');
   expect(stagesIn('technician', job)).toEqual(['commissioning']);
+});
+
+it('puts an oven that can leave ahead of an older one on the road, and says which waits for its payment', () => {
+  const onTheRoad = new Oven().upTo('dispatch');
+  const crated = Object.assign(new Oven(), { now: '2027-01-08T09:00:00.000Z' }).upTo('confirm');
+  const queue = myQueue([onTheRoad.unit, crated.unit], people.shipping);
+  expect(queue.map(({ unit, stage }) => [unit, paymentAwaited(people.shipping, unit, stage)])).toEqual([
+    [crated.unit, 'pending'],
+    [onTheRoad.unit, null]
+  ]);
+  expect(paymentAwaited(people.dealer, crated.unit, 'shipping')).toBeNull();
 });
 
 it('tells admins and testers of a calibration that is due soon', () => {
