@@ -8,7 +8,7 @@ export const admin = {
     users: 'Invite people and set roles',
     templates: 'The checklist of each stage',
     factory: 'Factory settings',
-    factoryDetail: 'Company name, claim deadline, time zone',
+    factoryDetail: 'Company name, claims, warranty, paper, time zone',
     factorySaved: 'Factory settings saved',
     companyHint: 'Printed on documents.',
     paper: { a4: 'A4', letter: 'Letter' },

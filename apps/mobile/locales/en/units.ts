@@ -69,7 +69,7 @@ export const units = {
     intro:
       'Choose a spreadsheet, saved as .xlsx or CSV. You see a preview first, and nothing is saved unless every row is right.',
     columns:
-      'Columns: Serial number, Model, Customer name, Site. Optional: Dealer ID, Fuel, Site contact, Contact phone.',
+      'Columns: Serial number, Model, Customer name, Site, and Fuel if the model has one. Optional: Dealer ID, Site contact, Contact phone.',
     choose: 'Choose a file',
     summary: 'New units: {{created}}. Already here: {{unchanged}}.',
     confirm_one: 'Import {{count}} unit',

@@ -10,7 +10,7 @@ export const admin: typeof english = {
     users: 'Invitar personas y asignar funciones',
     templates: 'La lista de cada etapa',
     factory: 'Ajustes de la fábrica',
-    factoryDetail: 'Empresa, plazo de reclamación, zona horaria',
+    factoryDetail: 'Empresa, reclamaciones, garantía, papel, zona horaria',
     factorySaved: 'Ajustes de la fábrica guardados',
     companyHint: 'Se imprime en los documentos.',
     paper: { a4: 'A4', letter: 'Carta' },

@@ -71,7 +71,7 @@ export const units: typeof english = {
     intro:
       'Elija una hoja de cálculo guardada como .xlsx o CSV. Primero verá una vista previa y no se guarda nada si alguna fila está mal.',
     columns:
-      'Columnas: Número de serie, Modelo, Cliente, Dirección. Opcionales: ID de distribuidor, Combustible, Contacto en el sitio, Teléfono de contacto.',
+      'Columnas: Número de serie, Modelo, Cliente, Dirección y, si el modelo lo tiene, Combustible. Opcionales: ID de distribuidor, Contacto en el sitio, Teléfono de contacto.',
     choose: 'Elegir archivo',
     summary: 'Unidades nuevas: {{created}}. Ya existentes: {{unchanged}}.',
     confirm_one: 'Importar {{count}} unidad',
