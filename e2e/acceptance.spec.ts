@@ -47,7 +47,8 @@ it('check 3: Pass below 100% is blocked with a message', async () => {
   await tester.answer('Data plate', 'Yes');
   await tester.tap(/^Pass/);
   await tester.sees('Pass is blocked');
-  await tester.tap(/^Not answered: Oven temperature/);
+  await tester.sees(/^Not answered \(\d+\)$/);
+  await tester.tap(/^Oven temperature/);
   await until(async () => (await tester.item('Oven temperature').boundingBox()).y < 200, 'the jump to the item');
   expect((await unit.task('production')).status).toBe('in_progress');
 });

@@ -36,7 +36,7 @@ it('wants a checklist finished once it is begun, and files a report without one 
   await dealer.answer('Every piece', 'Yes');
   await dealer.choose('OK');
   await dealer.tap('Submit report');
-  await dealer.tap(/^Not answered: Serial number matches/);
+  await dealer.tap(/^Serial number matches/);
 
   await dealer.tap('Back');
   await dealer.tap(/^SN-1/);

@@ -1,7 +1,7 @@
 import { assertResettable, canAdminister, editUserSchema, ROLES, type Invitation, type User } from '@ovens/domain';
 import { useFormikContext } from 'formik';
 import { useRef } from 'react';
-import { Button, Callout, ConfirmSheet, Sheet, useSheet } from '@/components/common';
+import { Button, Callout, ConfirmSheet, Row, SheetBody, SheetFrame, useSheet } from '@/components/common';
 import { Field, Form, FormDraftNotice, FormProblem, ToggleField, VERBATIM } from '@/components/form';
 import { useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
@@ -42,12 +42,15 @@ function Actions({ user, otherAdmins, onIntent }: ActionsProps) {
   return (
     <>
       <FormDraftNotice />
-      <Button
-        mode="filled"
-        label={t('common.save')}
-        onPress={() => (user.active && !values.active ? asking.show('deactivate') : submit(false))}
-      />
-      <Button tone="bad" label={resetLabel} onPress={askToReset} />
+      <Row wrap>
+        <Button grow tone="bad" label={resetLabel} onPress={askToReset} />
+        <Button
+          grow
+          mode="filled"
+          label={t('common.save')}
+          onPress={() => (user.active && !values.active ? asking.show('deactivate') : submit(false))}
+        />
+      </Row>
       {asking.shown === 'deactivate' && (
         <ConfirmSheet
           title={t('users.deactivateTitle', { name: user.name })}
@@ -108,26 +111,32 @@ export function UserSheet({ user, users, onCode, onClose }: UserSheetProps) {
     if (makesCode.current || readdressed) onCode(await userService.reset(id, keyOf(saved.email)));
     onClose();
   };
+  const footer = (scrolls: boolean) => (
+    <>
+      <FormProblem orField={scrolls} />
+      <Actions
+        user={user}
+        otherAdmins={users.filter((other) => other.id !== id && canAdminister(other)).length}
+        onIntent={(intent) => void (makesCode.current = intent)}
+      />
+    </>
+  );
   return (
-    <Sheet title={email} onClose={onClose}>
+    <SheetFrame title={email} onClose={onClose}>
       <Form
         schema={editUserSchema}
         initial={{ email, name, role, dealerId: dealerId ?? '', active }}
         draftKey={`user/${id}`}
         onSubmit={(_all, form) => submit(form)}
       >
-        {user.invited && <Field name="email" {...VERBATIM} inputMode="email" hint={t('users.emailHint')} />}
-        <Field name="name" />
-        <RoleFields />
-        <ToggleField name="active" label={t('users.active')} hint={t('users.activeHint')} />
-        <FormProblem />
-        <Actions
-          user={user}
-          otherAdmins={users.filter((other) => other.id !== id && canAdminister(other)).length}
-          onIntent={(intent) => void (makesCode.current = intent)}
-        />
+        <SheetBody footer={footer}>
+          {user.invited && <Field name="email" {...VERBATIM} inputMode="email" hint={t('users.emailHint')} />}
+          <Field name="name" />
+          <RoleFields />
+          <ToggleField name="active" label={t('users.active')} hint={t('users.activeHint')} />
+        </SheetBody>
       </Form>
       {sheet}
-    </Sheet>
+    </SheetFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { Refusal, type Obstacle } from '@ovens/domain';
-import { dotted, Entry, Sheet, useSheet } from '@/components/common';
+import { dotted, Entry, Section, Sheet, useSheet } from '@/components/common';
 import { useSaveTyping, type Refused } from '@/components/form';
 import { useAnchors } from '@/components/navigation';
 import { placeOf } from '@/components/sync';
@@ -21,6 +21,9 @@ export type Blocker = Obstacle & {
 
 export const blockersIn = ({ body }: Refusal): Blocker[] => body.blockers ?? body.issues ?? [body];
 
+/** An unanswered check is listed by its label alone, under one heading for them all. */
+type Listed = Refused & { unanswered?: boolean };
+
 type Guarded = () => Promise<Blocker[] | void> | Blocker[] | void;
 
 /** A blocked action stays tappable. It names each blocker, goes to the first, and each one leads to its place. */
@@ -28,15 +31,17 @@ export function useBlockers() {
   const { t, reason } = useWords();
   const anchors = useAnchors();
   const saveTyping = useSaveTyping();
-  const sheet = useSheet<{ action: string; blockers: Refused[] }>();
+  const sheet = useSheet<{ action: string; blockers: Listed[] }>();
 
-  const worded = (obstacle: Blocker): Refused => {
+  const worded = (obstacle: Blocker): Listed => {
     const id = obstacle.place ?? obstacle.itemId ?? obstacle.field ?? String(obstacle.params?.field ?? 'top');
     // An entry that was refused for anything but a clash is listed at the top, since its row may have gone.
     const atTop = obstacle.code === 'own_input_refused' && !clashedPlaces().includes(id);
-    return { id: atTop ? 'top' : id, message: dotted(obstacle.about, reason(obstacle)) };
+    const unanswered = obstacle.code === 'item_unanswered';
+    const words = unanswered ? String(obstacle.params?.label) : reason(obstacle);
+    return { id: atTop ? 'top' : id, message: dotted(obstacle.about, words), unanswered };
   };
-  const block = (action: string, blockers: Refused[]) => {
+  const block = (action: string, blockers: Listed[]) => {
     if (blockers[0]) anchors.reveal(blockers[0].id);
     sheet.show({ action, blockers });
   };
@@ -58,18 +63,22 @@ export function useBlockers() {
     sheet.close();
     anchors.reveal(id);
   };
+  const row = ({ id, message, unanswered }: Listed, index: number) => (
+    <Entry
+      key={index}
+      icon={unanswered ? undefined : 'alert-circle-outline'}
+      title={message}
+      onPress={anchors.has(id) ? go(id) : undefined}
+    />
+  );
+  const listed = sheet.shown?.blockers ?? [];
+  const gaps = listed.filter(({ unanswered }) => unanswered);
   return {
     guard,
     sheet: sheet.shown && (
       <Sheet title={t('task.blocked', { action: sheet.shown.action })} onClose={sheet.close}>
-        {sheet.shown.blockers.map(({ id, message }, index) => (
-          <Entry
-            key={index}
-            icon="alert-circle-outline"
-            title={message}
-            onPress={anchors.has(id) ? go(id) : undefined}
-          />
-        ))}
+        {listed.filter(({ unanswered }) => !unanswered).map(row)}
+        {gaps.length > 0 && <Section title={t('task.unanswered', { total: gaps.length })}>{gaps.map(row)}</Section>}
       </Sheet>
     )
   };

@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_FONT_SCALE, SPACE, WIDTH, useAppTheme } from '@/constants/theme';
+import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { IconButton } from './Button';
@@ -17,8 +18,50 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** In a lower window, such as a phone on its side, a footer and the keyboard would leave no room for a field. */
+const FIXED_FOOTER_FROM = 500;
+
+interface SheetBodyProps {
+  /** The main button, which stays in view. It is told whether some of the rest is scrolled out of view. */
+  footer?(scrolls: boolean): ReactNode;
+  children?: ReactNode;
+}
+
+export function SheetBody({ footer, children }: SheetBodyProps) {
+  const { colors } = useAppTheme();
+  const isFixed = useWindowSize().height >= FIXED_FOOTER_FROM;
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  const scrolls = needed > room + 1;
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setNeeded(height)}
+        contentContainerStyle={[styles.content, footer && isFixed && styles.aboveFooter]}
+      >
+        {children}
+        {!isFixed && footer?.(scrolls)}
+      </ScrollView>
+      {footer && isFixed && (
+        <View style={[styles.footer, { borderColor: scrolls ? colors.outlineVariant : colors.background }]}>
+          {footer(scrolls)}
+        </View>
+      )}
+    </>
+  );
+}
+
 /** A bottom sheet, within reach of one hand. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export const Sheet = ({ title, onClose, ...body }: SheetProps & SheetBodyProps) => (
+  <SheetFrame title={title} onClose={onClose}>
+    <SheetBody {...body} />
+  </SheetFrame>
+);
+
+/** For a sheet whose `SheetBody` needs a form around it. On a phone, no context reaches in from outside the sheet. */
+export function SheetFrame({ title, onClose, children }: SheetProps) {
   const { t } = useWords();
   const { colors, dark } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -46,9 +89,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {children}
         </View>
       </KeyboardAvoidingView>
       <Toast overSheet />
@@ -77,5 +118,7 @@ const styles = StyleSheet.create({
   },
   head: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.s },
   title: { flex: 1, minWidth: 0, fontWeight: '600' },
-  content: { padding: SPACE.l, paddingTop: SPACE.s, gap: SPACE.m }
+  content: { padding: SPACE.l, paddingTop: SPACE.s, gap: SPACE.m },
+  aboveFooter: { paddingBottom: SPACE.xs },
+  footer: { padding: SPACE.l, paddingTop: SPACE.s, gap: SPACE.s, borderTopWidth: 1 }
 });

@@ -118,10 +118,14 @@ export function Form<V extends Values, S extends AnySchema>({
   );
 }
 
-/** A failure that belongs to no one field. */
-export function FormProblem() {
+/**
+ * A failure that belongs to no one field.
+ * @param orField also says a field's error, where the field may be out of view and the button would seem to do nothing.
+ */
+export function FormProblem({ orField = false }: { orField?: boolean }) {
   const { status, errors, submitCount } = useFormikContext<{ form: string }>();
-  const problem = (status as string | undefined) ?? (submitCount > 0 ? errors.form : undefined);
+  const error = errors.form ?? (orField ? Object.values(errors)[0] : undefined);
+  const problem = (status as string | undefined) ?? (submitCount > 0 ? error : undefined);
   return problem ? <Callout tone="bad" title={problem} /> : null;
 }
 

@@ -1,7 +1,7 @@
 import { noteSchema } from '@ovens/domain';
 import type { ComponentProps, ReactNode } from 'react';
 import type { AnySchema } from 'yup';
-import { Muted, Sheet } from '@/components/common';
+import { Muted, SheetBody, SheetFrame } from '@/components/common';
 import type { Tone } from '@/constants/theme';
 import { Field } from './Fields';
 import { Form, FormProblem, SubmitButton } from './Form';
@@ -21,16 +21,22 @@ type FormSheetProps<V extends Record<string, unknown>, S extends AnySchema> = Fr
 /** A short form in a bottom sheet, which closes once it has been submitted. */
 export function FormSheet<V extends Record<string, unknown>, S extends AnySchema>(props: FormSheetProps<V, S>) {
   const { title, intro, action, tone, caption, onClose, onSubmit, children, after, ...form } = props;
+  const footer = (scrolls: boolean) => (
+    <>
+      <FormProblem orField={scrolls} />
+      <SubmitButton label={action} tone={tone} caption={caption} />
+    </>
+  );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <SheetFrame title={title} onClose={onClose}>
       <Form {...form} onSubmit={(...submitted) => onSubmit(...submitted).then(onClose)}>
-        {intro && <Muted>{intro}</Muted>}
-        {children}
-        <FormProblem />
-        <SubmitButton label={action} tone={tone} caption={caption} />
+        <SheetBody footer={footer}>
+          {intro && <Muted>{intro}</Muted>}
+          {children}
+          {after}
+        </SheetBody>
       </Form>
-      {after}
-    </Sheet>
+    </SheetFrame>
   );
 }
 

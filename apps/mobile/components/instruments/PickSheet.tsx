@@ -34,8 +34,13 @@ export function PickSheet({ tags, onPicked }: PickProps) {
     ...strangers.map((tag) => ({ tag, instrument: undefined })),
     ...offered.map((instrument) => ({ tag: instrument.tag, instrument }))
   ];
+  const done = () => onPicked(picked);
   return (
-    <Sheet title={t('instruments.pickTitle')} onClose={() => onPicked(picked)}>
+    <Sheet
+      title={t('instruments.pickTitle')}
+      onClose={done}
+      footer={() => <Button mode="filled" label={t('common.done')} onPress={done} />}
+    >
       {rows.length >= SEARCH_FROM && (
         <SearchField label={t('instruments.search')} value={search} onChange={setSearch} />
       )}
@@ -63,7 +68,6 @@ export function PickSheet({ tags, onPicked }: PickProps) {
             </Fill>
           </Touch>
         ))}
-      <Button mode="filled" label={t('common.done')} onPress={() => onPicked(picked)} />
     </Sheet>
   );
 }

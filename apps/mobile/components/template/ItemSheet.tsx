@@ -8,7 +8,7 @@ import {
 } from '@ovens/domain';
 import { useFormikContext } from 'formik';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Button, Callout, ConfirmSheet, Row, Sheet, useSheet } from '@/components/common';
+import { Button, ConfirmSheet, Row, SheetBody, SheetFrame, useSheet } from '@/components/common';
 import { ChoiceField, Field, Form, FormProblem, SubmitButton, KnownValueField, ToggleField } from '@/components/form';
 import { useWords } from '@/hooks/useWords';
 import { inputOf, valuesOfItem, type EditedItem } from './itemValues';
@@ -28,13 +28,6 @@ interface ItemSheetProps {
   onSave(item: EditedItem, step: ItemStep): Promise<unknown>;
   onClose(): void;
   after?: ReactNode;
-}
-
-/** The field at fault may be a screen above the button, which would then seem to do nothing. */
-function Faults() {
-  const { errors, submitCount } = useFormikContext();
-  const [first, ...others] = Object.values(errors).map(String);
-  return submitCount > 0 && first ? <Callout tone="bad" title={first} body={others.join('\n')} /> : null;
 }
 
 function Steps({ onStep, onTyped }: { onStep(step: ItemStep): void; onTyped(typed: boolean): void }) {
@@ -63,8 +56,14 @@ export function ItemSheet({ stage, item, sections, draftKey, onSave, onClose, af
     { value: null, label: t('common.none') },
     ...PHOTO_RULES.map((value) => ({ value, label: t(`photoRules.${value}`) }))
   ];
+  const footer = (scrolls: boolean) => (
+    <>
+      <FormProblem orField={scrolls} />
+      <SubmitButton label={t('common.done')} />
+    </>
+  );
   return (
-    <Sheet
+    <SheetFrame
       title={t(item.label ? 'templates.editItem' : 'templates.addItem')}
       onClose={typed && !draftKey ? () => closing.show(true) : onClose}
     >
@@ -75,27 +74,26 @@ export function ItemSheet({ stage, item, sections, draftKey, onSave, onClose, af
         toInput={(values) => inputOf(values, initial, item, stage)}
         onSubmit={(edited) => onSave(edited, step.current)}
       >
-        <Field name="label" />
-        <KnownValueField name="section" known={sections} />
-        <ChoiceField
-          name="kind"
-          label={term('field', 'kind')}
-          options={ITEM_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
-        />
-        <KindFields stage={stage} />
-        <ToggleField name="required" label={t('templates.required')} />
-        <ToggleField name="allowNa" label={t('templates.allowNa')} hint={t('templates.allowNaHint')} />
-        {isSiteStage(stage) && (
-          <ToggleField name="aboutSite" label={term('field', 'aboutSite')} hint={t('templates.aboutSiteHint')} />
-        )}
-        <ChoiceField<PhotoRule | null> name="photo" label={t('photos.photo')} options={photoRules} />
-        <Field name="help" multiline />
-        <Faults />
-        <FormProblem />
-        <SubmitButton label={t('common.done')} />
-        <Steps onStep={(next) => (step.current = next)} onTyped={setTyped} />
+        <SheetBody footer={footer}>
+          <Field name="label" />
+          <KnownValueField name="section" known={sections} />
+          <ChoiceField
+            name="kind"
+            label={term('field', 'kind')}
+            options={ITEM_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+          />
+          <KindFields stage={stage} />
+          <ToggleField name="required" label={t('templates.required')} />
+          <ToggleField name="allowNa" label={t('templates.allowNa')} hint={t('templates.allowNaHint')} />
+          {isSiteStage(stage) && (
+            <ToggleField name="aboutSite" label={term('field', 'aboutSite')} hint={t('templates.aboutSiteHint')} />
+          )}
+          <ChoiceField<PhotoRule | null> name="photo" label={t('photos.photo')} options={photoRules} />
+          <Field name="help" multiline />
+          <Steps onStep={(next) => (step.current = next)} onTyped={setTyped} />
+          {after}
+        </SheetBody>
       </Form>
-      {after}
       {closing.shown && (
         <ConfirmSheet
           title={t('templates.dropTypingTitle')}
@@ -105,6 +103,6 @@ export function ItemSheet({ stage, item, sections, draftKey, onSave, onClose, af
           onClose={closing.close}
         />
       )}
-    </Sheet>
+    </SheetFrame>
   );
 }

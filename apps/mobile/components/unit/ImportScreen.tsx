@@ -29,16 +29,24 @@ function Imported({ unitIds }: Pick<ImportReport, 'unitIds'>) {
 
 const DETAILS = UNIT_FIELDS.filter((field) => field !== 'serial');
 
-/** Every field is shown by name, an empty one too, so that a column in the wrong place or left out can be seen. */
-function PreviewRow({ unit }: { unit: ImportReport['preview'][number] }) {
+interface PreviewRowProps {
+  unit: ImportReport['preview'][number];
+  /** Names every field, an empty one too, so that a column in the wrong place or left out can be seen. */
+  named: boolean;
+}
+
+function PreviewRow({ unit, named }: PreviewRowProps) {
   const { t, term } = useWords();
   const shown = { ...unit, fuel: unit.fuel && term('fuel', unit.fuel) };
+  const detail = named
+    ? DETAILS.map((field) => `${term('field', field)}: ${shown[field] ?? '—'}`).join('\n')
+    : dotted(...DETAILS.map((field) => shown[field]));
   return (
     <Entry
       mono
       title={unit.serial}
       trailing={<Muted>{dotted(unit.exists && t('import.exists'), t('import.row', { row: unit.row }))}</Muted>}
-      detail={DETAILS.map((field) => `${term('field', field)}: ${shown[field] ?? '—'}`).join('\n')}
+      detail={detail}
     />
   );
 }
@@ -89,8 +97,8 @@ export function ImportScreen() {
       )}
       {report && report.preview.length > 0 && (
         <Section title={t('templates.preview')}>
-          {report.preview.map((unit) => (
-            <PreviewRow key={unit.row} unit={unit} />
+          {report.preview.map((unit, index) => (
+            <PreviewRow key={unit.row} unit={unit} named={index === 0} />
           ))}
         </Section>
       )}

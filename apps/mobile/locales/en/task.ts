@@ -2,6 +2,7 @@ export const task = {
   task: {
     title: 'Task',
     blocked: '{{action}} is blocked',
+    unanswered: 'Not answered ({{total}})',
     saved: '{{serial}}: saved ({{action}})',
     assignee: 'Assigned to',
     unassigned: 'Nobody',

@@ -4,6 +4,7 @@ export const task: typeof english = {
   task: {
     title: 'Tarea',
     blocked: '{{action}}: aún no es posible',
+    unanswered: 'Sin responder ({{total}})',
     saved: '{{serial}}: guardado ({{action}})',
     assignee: 'Asignado a',
     unassigned: 'Nadie',

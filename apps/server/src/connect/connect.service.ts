@@ -21,9 +21,11 @@ export class ConnectService {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Connect a phone</title>
 <style>
-  body { font: 1.1rem/1.5 system-ui, sans-serif; color: #1c1b1f; background: #fff; text-align: center; }
+  :root { color-scheme: light dark; }
+  body { font: 1.1rem/1.5 system-ui, sans-serif; text-align: center; }
   main { max-width: 26rem; margin: 2rem auto; padding: 0 1rem; overflow-wrap: anywhere; }
-  svg { width: 16rem; max-width: 100%; margin: 1rem; }
+  /* A camera needs dark squares with a light margin, in either theme. */
+  svg { box-sizing: border-box; width: 19rem; max-width: 100%; padding: 2rem; border-radius: 12px; background: #fff; }
 </style>
 <main>
   <h1>Connect a phone</h1>
