@@ -28,7 +28,7 @@ export const jobs: typeof english = {
     saved: '{{customer}}: planificado'
   },
   returnVisit: {
-    title: 'Visita de regreso',
+    title: 'Regreso',
     done: 'No queda nada pendiente en {{serial}}'
   },
   copy: {

@@ -91,7 +91,7 @@ export const task: typeof english = {
     spread: 'Diferencia',
     readingsNeeded: 'Rellene al menos {{needed}}. Deje en blanco lo que este horno no tenga.',
     sections: 'Secciones',
-    untitled: 'Comprobaciones',
+    untitled: 'Puntos',
     starterLimits: 'Límites iniciales',
     failedLastTime: 'Estas comprobaciones fallaron',
     addDetail: 'Añadir comentario o foto',
