@@ -170,7 +170,7 @@ it('check 11: "neapol" finds the recipe "Neapolitan bake"', async () => {
   await technician.sees('Sourdough');
   await technician.type('Search title, model or unit', 'neapol');
   await technician.seesNo('Sourdough');
-  for (const words of ['Neapolitan bake', '1.5 min', '2. Launch']) await technician.sees(words);
+  for (const words of ['Neapolitan bake', '1.5 min', /^2\.\s*Launch$/]) await technician.sees(words);
   expect(await factory.server.admin.all('/recipes?q=neapol')).toHaveLength(1);
 });
 
