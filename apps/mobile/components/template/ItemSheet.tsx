@@ -56,9 +56,10 @@ export function ItemSheet({ stage, item, sections, draftKey, onSave, onClose, af
     { value: null, label: t('common.none') },
     ...PHOTO_RULES.map((value) => ({ value, label: t(`photoRules.${value}`) }))
   ];
-  const footer = (scrolls: boolean) => (
+  // A switch has no place for an error of its own, so the first error always stands beside Done.
+  const footer = () => (
     <>
-      <FormProblem orField={scrolls} />
+      <FormProblem orField />
       <SubmitButton label={t('common.done')} />
     </>
   );
