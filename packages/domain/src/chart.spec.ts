@@ -1,4 +1,10 @@
-import { MOST_CHART_POINTS, scaleOf, seriesOf } from './chart';
+import { MOST_CHART_POINTS, Plot, scaleOf } from './chart';
+
+function seriesOf(readings) {
+  const plot = new Plot();
+  for (const each of readings) plot.add(each);
+  return plot.series();
+}
 
 const reading = (value, min = 3.2, max = 3.8, model = 'Deck') => ({
   at: '2027-01-06T09:00:00.000Z',

@@ -11,32 +11,50 @@ function thinned<T>(points: readonly T[]): readonly T[] {
   return points.filter((_point, index) => step <= 1 || Math.floor(index / step) !== Math.floor((index + 1) / step));
 }
 
-/** One series for each set of limits, the one most lately used first. The readings come oldest first. */
-export function seriesOf(readings: readonly Plotted[]): ReadingSeries[] {
-  const groups = new Map<string, Plotted[]>();
-  for (const reading of readings) {
-    const limits = JSON.stringify([reading.min, reading.max, reading.unit]);
-    const group = groups.get(limits) ?? [];
-    group.push(reading);
-    groups.delete(limits);
-    groups.set(limits, group);
-  }
-  return [...groups.values()].reverse().map((group) => {
-    const { min = null, max = null, unit = null } = group[0] ?? {};
-    const outside = group.filter(({ outOfRange }) => outOfRange);
-    const drawn = new Set([...thinned(outside), ...thinned(group.filter(({ outOfRange }) => !outOfRange))]);
-    return {
+/** The readings that had one set of limits. */
+interface Group extends Pick<Plotted, 'min' | 'max' | 'unit'> {
+  models: Set<string>;
+  /** `place` counts the chart's readings. */
+  points: Record<'inside' | 'outside', (ChartPoint & { place: number })[]>;
+  lastPlace: number;
+}
+
+/** Takes the readings one at a time, oldest first, so that a server can do other work among ten years of them. */
+export class Plot {
+  private readonly groups = new Map<string, Group>();
+  private added = 0;
+
+  add({ min, max, unit, model, at, value, outOfRange }: Plotted): void {
+    const [limits, place] = [JSON.stringify([min, max, unit]), this.added++];
+    const group = this.groups.get(limits) ?? {
       min,
       max,
       unit,
-      models: [...new Set(group.map(({ model }) => model))].sort(),
-      total: group.length,
-      outOfRange: outside.length,
-      points: group
-        .filter((reading) => drawn.has(reading))
-        .map(({ at, value, outOfRange }) => ({ at, value, outOfRange }))
+      models: new Set(),
+      points: { inside: [], outside: [] },
+      lastPlace: place
     };
-  });
+    group.models.add(model);
+    group.points[outOfRange ? 'outside' : 'inside'].push({ at, value, outOfRange, place });
+    group.lastPlace = place;
+    this.groups.set(limits, group);
+  }
+
+  /** One for each set of limits, the one most lately used first. */
+  series(): ReadingSeries[] {
+    const groups = [...this.groups.values()].sort((a, b) => b.lastPlace - a.lastPlace);
+    return groups.map(({ min, max, unit, models, points: { inside, outside } }) => ({
+      min,
+      max,
+      unit,
+      models: [...models].sort(),
+      total: inside.length + outside.length,
+      outOfRange: outside.length,
+      points: [...thinned(outside), ...thinned(inside)]
+        .sort((a, b) => a.place - b.place)
+        .map(({ at, value, outOfRange }) => ({ at, value, outOfRange }))
+    }));
+  }
 }
 
 /** How far beyond the limits and the usual readings the scale may stretch, in multiples of their span. */

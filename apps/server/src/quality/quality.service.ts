@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   identityKey,
-  seriesOf,
+  Plot,
   tagKey,
   weekOf,
   type CarrierDamage,
@@ -19,7 +19,7 @@ import { TESTS_A_MILLISECOND } from '../shared/database/quality-tables';
 import { findReadings, findTests, readingsIn, type Mark, type Slice } from './quality.repository';
 import { claimTotals } from '../store/derived/claims';
 import { talliesOf } from '../store/derived/tallies';
-import { qualitySummary, spanOf } from '../store/test-log.repository';
+import { qualitySummary, slicesOf, spanOf } from '../store/test-log.repository';
 
 export interface AttemptsQuery extends PageQuery, Period {
   week?: Day;
@@ -44,8 +44,9 @@ function paged<Row extends { seq: number }, T>(rows: Row[], limit: number, read:
 export class QualityService {
   constructor(private readonly database: Database) {}
 
+  /** It takes no snapshot, which on SQLite would keep every other read waiting while a long period is counted. */
   summary(period: Period = {}): Promise<QualitySummary> {
-    return this.database.snapshot((db) => qualitySummary(db, period));
+    return qualitySummary(this.database.reader, period);
   }
 
   async attempts({ week, model, failedKey, instrument, ...page }: AttemptsQuery): Promise<Page<TestedUnit>> {
@@ -70,18 +71,23 @@ export class QualityService {
 
   async chart({ key, model, ...period }: ChartQuery): Promise<{ series: ReadingSeries[] }> {
     const { reader } = this.database;
-    const rows = await readingsIn(reader, key, model && identityKey(model), await spanOf(reader, period));
     const models = new Map((await talliesOf(reader, 'model').execute()).map((tally) => [tally.key, tally.label]));
-    const readings = rows.map(({ seq, modelKey, value, min, max, unit, outOfRange }) => ({
-      at: new Date(Math.floor(seq / TESTS_A_MILLISECOND)).toISOString(),
-      model: models.get(modelKey) ?? modelKey,
-      value: Number(value),
-      min,
-      max,
-      unit,
-      outOfRange: outOfRange === 1
-    }));
-    return { series: seriesOf(readings) };
+    const plot = new Plot();
+    for await (const slice of slicesOf(reader, await spanOf(reader, period))) {
+      const rows = await readingsIn(reader, key, model && identityKey(model), slice);
+      for (const { seq, modelKey, value, min, max, unit, outOfRange } of rows) {
+        plot.add({
+          at: new Date(Math.floor(seq / TESTS_A_MILLISECOND)).toISOString(),
+          model: models.get(modelKey) ?? modelKey,
+          value: Number(value),
+          min,
+          max,
+          unit,
+          outOfRange: outOfRange === 1
+        });
+      }
+    }
+    return { series: plot.series() };
   }
 
   async carriers(): Promise<CarrierDamage> {

@@ -1,6 +1,8 @@
 import { parse } from 'csv-parse/sync';
 import { ok, startServer } from '../../test/support';
 import { Clock } from '../shared/clock';
+import { Database } from '../shared/database/database';
+import { slicesOf, spanOf } from '../store/test-log.repository';
 
 let server;
 let now;
@@ -89,6 +91,28 @@ it('gives the last 12 weeks that had tests, and the 10 checks that failed most',
   const { byWeek, mostFailed } = await summary();
   expect([byWeek.length, byWeek[0].week, byWeek[11].week]).toEqual([12, '2026-01-19', '2026-06-22']);
   expect(mostFailed.map(({ failures }) => failures)).toEqual([13, 12, 11, 10, 9, 8, 7, 6, 5, 4]);
+});
+
+it('counts a long period in slices, and leaves out no test between them', async () => {
+  await tested('SN-1', 'fail', { door: 'false' });
+  const database = server.app.get(Database);
+  await database.write(async ({ db }) => {
+    for (const table of ['tests', 'testMarks', 'readings']) {
+      const [row] = await db.selectFrom(table).selectAll().execute();
+      const copies = Array.from({ length: 2_499 }, (_, index) => ({ ...row, seq: row.seq + 1 + index }));
+      await db.insertInto(table).values(copies).execute();
+    }
+  });
+
+  const slices = [];
+  for await (const slice of slicesOf(database.reader, await spanOf(database.reader, {}))) slices.push(slice);
+  expect(slices).toHaveLength(3);
+  expect(await ok(server.admin.get('/quality?from=2027-01-01'))).toMatchObject({
+    byWeek: [{ tested: 2_500, passedFirstTime: 0 }],
+    byModel: [{ tested: 2_500 }],
+    mostFailed: [{ key: 'door', failures: 2_500 }]
+  });
+  expect((await ok(server.admin.get('/quality/chart?key=draft'))).series).toMatchObject([{ total: 2_500 }]);
 });
 
 it('finds ovens by a whole instrument ID, however the list was typed', async () => {

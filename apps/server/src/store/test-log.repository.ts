@@ -1,6 +1,8 @@
 // The tests of one period, for the quality figures and the test log.
+import { setImmediate } from 'node:timers/promises';
 import {
   addDays,
+  inNumberOrder,
   QUALITY_SUMMARY,
   startOf,
   type Attempt,
@@ -42,51 +44,79 @@ export async function countTests(db: Db, span: Span): Promise<number> {
   return Number((await counted.executeTakeFirst())?.total ?? 0);
 }
 
-type Counted = Pick<Tally, 'key' | 'total' | 'hits'>;
+/** Few enough that other requests, which get their turn between slices, hardly notice a report over years. */
+const TESTS_A_SLICE = 1_000;
 
-async function firstTestsBy(db: Db, span: Span, column: 'firstWeek' | 'firstModelKey'): Promise<Counted[]> {
-  const rows = await testsIn(db, span)
-    .where(sql`${sql.ref(column)} is not null`.$castTo<boolean>())
+/** A span in parts, oldest first. */
+export async function* slicesOf(db: Db, { first, end }: Span): AsyncGenerator<Span> {
+  for (let next = first; next < end; await setImmediate()) {
+    const beyond = testsIn(db, { first: next, end }).select('seq').orderBy('seq').limit(1).offset(TESTS_A_SLICE);
+    const slice = { first: next, end: (await beyond.executeTakeFirst())?.seq ?? end };
+    yield slice;
+    next = slice.end;
+  }
+}
+
+/** By a tally's key. */
+type Counts = Map<string, Pick<Tally, 'total' | 'hits'>>;
+
+function addTo(counts: Counts, key: string | null, total: unknown, hits: unknown): void {
+  if (key === null) return;
+  const known = counts.get(key) ?? { total: 0, hits: 0 };
+  counts.set(key, { total: known.total + Number(total), hits: known.hits + Number(hits) });
+}
+
+const firstTestsIn = (db: Db, span: Span) =>
+  testsIn(db, span)
     .select(({ fn }) => [
-      `${column} as key`,
+      'firstWeek',
+      'firstModelKey',
       fn.countAll().as('total'),
       sql`sum(doc ->> '$.result' = 'pass')`.as('hits')
     ])
-    .groupBy(column)
+    .groupBy(['firstModelKey', 'firstWeek'])
     .execute();
-  return rows.map(({ key, total, hits }) => ({ key: key ?? '', total: Number(total), hits: Number(hits) }));
-}
 
-async function failuresIn(db: Db, { first, end }: Span): Promise<Counted[]> {
-  const rows = await db
+/** Naming the checks lets the database go straight to each one's failures in the span. */
+const failuresIn = (db: Db, { first, end }: Span) =>
+  db
     .selectFrom('testMarks')
     .select(({ fn }) => ['mark', fn.countAll().as('total')])
     .where('kind', '=', 'failed')
+    .where('mark', 'in', db.selectFrom('tallies').select('key').where('tallies.kind', '=', 'failed'))
     .where('seq', '>=', first)
     .where('seq', '<', end)
     .groupBy('mark')
     .execute();
-  return rows.map(({ mark, total }) => ({ key: mark, total: Number(total), hits: 0 }));
+
+async function countsIn(db: Db, span: Span): Promise<Record<'week' | 'model' | 'failed', Counts>> {
+  const counts = { week: new Map(), model: new Map(), failed: new Map() };
+  for await (const slice of slicesOf(db, span)) {
+    for (const { firstWeek, firstModelKey, total, hits } of await firstTestsIn(db, slice)) {
+      addTo(counts.week, firstWeek, total, hits);
+      addTo(counts.model, firstModelKey, total, hits);
+    }
+    for (const { mark, total } of await failuresIn(db, slice)) addTo(counts.failed, mark, total, 0);
+  }
+  return counts;
 }
 
 const yieldIn = ({ total, hits }: Tally): Yield => ({ tested: total, passedFirstTime: hits });
-const byLabel = (a: Tally, b: Tally) => a.label.localeCompare(b.label, 'en', { numeric: true });
+const byLabel = (a: Tally, b: Tally) => inNumberOrder(a.label, b.label);
 
 /** With no period, it reads the running counts alone, and gives only the latest weeks. */
 export async function qualitySummary(db: Db, period: Period): Promise<QualitySummary> {
-  const span = period.from || period.to ? await spanOf(db, period) : null;
-  async function tallied(kind: Tally['kind'], count: (span: Span) => Promise<Counted[]>): Promise<Tally[]> {
+  const counts = period.from || period.to ? await countsIn(db, await spanOf(db, period)) : null;
+  async function tallied(kind: 'week' | 'model' | 'failed'): Promise<Tally[]> {
     const overall = await talliesOf(db, kind).orderBy('key').execute();
-    if (!span) return overall;
-    const counted = new Map((await count(span)).map((row) => [row.key, row]));
+    if (!counts) return overall;
+    const counted = counts[kind];
     return overall.flatMap((tally) => (counted.has(tally.key) ? { ...tally, ...counted.get(tally.key) } : []));
   }
-  const weeks = await tallied('week', (within) => firstTestsBy(db, within, 'firstWeek'));
-  const models = await tallied('model', (within) => firstTestsBy(db, within, 'firstModelKey'));
-  const failed = await tallied('failed', (within) => failuresIn(db, within));
+  const [weeks, models, failed] = [await tallied('week'), await tallied('model'), await tallied('failed')];
   const readings = await talliesOf(db, 'reading').execute();
   return {
-    byWeek: (span ? weeks : weeks.slice(-QUALITY_SUMMARY.weeks)).map((tally) => ({
+    byWeek: (counts ? weeks : weeks.slice(-QUALITY_SUMMARY.weeks)).map((tally) => ({
       week: tally.key,
       ...yieldIn(tally)
     })),
@@ -109,7 +139,7 @@ const TESTS_A_PAGE = 20;
 
 /** Every verdict of the span with its frozen record, oldest first. */
 export async function* loggedTests(db: Db, { first, end }: Span): AsyncGenerator<LoggedTest[]> {
-  for (let next: number | undefined = first; next !== undefined; await new Promise(setImmediate)) {
+  for (let next: number | undefined = first; next !== undefined; await setImmediate()) {
     const rows: { seq: number; doc: string }[] = await testsIn(db, { first: next, end })
       .select(['seq', 'doc'])
       .orderBy('seq')
