@@ -1,3 +1,4 @@
+import { RecipesService } from '../src/recipes/recipes.service';
 import { ok, startServer } from './support';
 
 let server;
@@ -52,6 +53,23 @@ test('recipes are found by title, model or serial, and listed for a unit with it
   for (const query of ['q=dm-', 'q=DOM', `unitId=${twin.id}`])
     expect(await titles(query)).toEqual(['Crème brûlée', 'Neapolitan bake']);
   expect(await titles('q=creme')).toEqual(['Crème brûlée']);
+});
+
+test('the list of recipes is read once, and again after each kind of change', async () => {
+  const firstListed = async () => (await server.app.get(RecipesService).list({ limit: 1 })).items[0];
+  const titles = async () => (await server.admin.all('/recipes?q=loaf&limit=1')).map(({ title }) => title);
+  const add = (title) => ok(server.admin.post('/recipes', { title, tempC: 230, minutes: 40 }));
+  const [first, second] = [await add('Loaf B'), await add('Loaf C')];
+  expect(await titles()).toEqual(['Loaf B', 'Loaf C']);
+  expect(await firstListed()).toBe(await firstListed());
+
+  await ok(server.admin.patch(`/recipes/${second.id}`, { title: 'Loaf A' }));
+  expect(await titles()).toEqual(['Loaf A', 'Loaf B']);
+  await ok(server.admin.delete(`/recipes/${first.id}`));
+  expect(await titles()).toEqual(['Loaf A']);
+  await ok(server.admin.delete(`/recipes/${second.id}`));
+  await add('Loaf D');
+  expect(await titles()).toEqual(['Loaf D']);
 });
 
 test('a template revision changes no existing task, and a stale one is refused', async () => {

@@ -2,7 +2,8 @@ import Sqlite from 'better-sqlite3';
 import { sqliteFileIn } from '../src/shared/database/sqlite';
 import { ok, startServer } from './support';
 
-const GROWING = /^(units|tasks|serialTails|detailTails|history|notifications|receipts|removals|parts|maintenance)$/;
+const GROWING =
+  /^(units|tasks|serialTails|detailTails|history|notifications|receipts|removals|parts|maintenance|traces|tests|testMarks|readings)$/;
 
 /** Cost is read from the plan, not from a clock: no scan of a table that grows, and no sort of a whole list. */
 test('queues, search, tasks, the dashboard, answers and pulls each use an index', async () => {
@@ -28,6 +29,11 @@ test('queues, search, tasks, the dashboard, answers and pulls each use an index'
     for (const path of [...lists, '/dashboard', `/tasks/${oven.taskId('shipping')}`, `/units/${oven.id}/history`])
       await ok(client.get(path));
   }
+  const gauge = await ok(server.admin.post('/instruments', { tag: 'OLD-1', name: 'Gauge', dueOn: '2099-01-01' }));
+  await ok(server.admin.patch(`/instruments/${gauge.id}`, { tag: 'NEW-1' }));
+  await ok((await server.as('dealer')).get('/units?instrument=NEW-1'));
+  for (const path of ['/units/choices', '/recipes?q=sn', '/quality?from=2020-01-01', '/quality/chart?key=draft'])
+    await ok(server.admin.get(path));
   const queries = [...new Set(prepare.mock.calls.map(([text]) => text))].filter((text) =>
     /^(select|update|delete)/.test(text)
   );

@@ -1,7 +1,7 @@
 // A load is the ovens of one dealer that travel with the same carrier and tracking number.
 import type { Attempt, ChecklistItem, Inspection, LeftBehind, Shipment, Task, Unit } from './model';
 import { bareTrackingNo } from './search';
-import { digestOf, identityKey, sameName } from './text';
+import { digestOf, identityKey, inNumberOrder, sameName } from './text';
 import { codesOn } from './scans';
 
 type Freight = Pick<Shipment, 'carrier' | 'trackingNo'>;
@@ -19,8 +19,7 @@ const keyOf = (dealerId: string | null, { carrier, trackingNo }: Freight) =>
 /** Every device works out the same id, so a load needs no record of its own and no connection. */
 export const loadIdOf = (dealerId: string | null, freight: Freight) => digestOf(keyOf(dealerId, freight)).slice(0, 32);
 
-export const bySerial = (a: Pick<Unit, 'serial'>, b: Pick<Unit, 'serial'>) =>
-  a.serial.localeCompare(b.serial, 'en', { numeric: true });
+export const bySerial = (a: Pick<Unit, 'serial'>, b: Pick<Unit, 'serial'>) => inNumberOrder(a.serial, b.serial);
 
 /** It has left the factory, and nobody has received or refused it in a report. */
 export const isAwaited = ({ delivery }: Pick<Unit, 'delivery'>) =>

@@ -1,4 +1,14 @@
-import { check, createUnitSchema, matches, sameName, sameTag, shipmentSchema } from '.';
+import {
+  check,
+  createUnitSchema,
+  identityKey,
+  matches,
+  sameName,
+  sameTag,
+  searchKey,
+  shipmentSchema,
+  sortKey
+} from '.';
 
 it('takes a model pasted with a no-break space for the same model', () => {
   expect(sameName('Deck\u00a02', ' deck 2')).toBe(true);
@@ -25,6 +35,15 @@ it.each([
   ['m²', 'm2'],
   ['\u200b', '']
 ])('tells %j from %j', (one, other) => expect(sameName(one, other)).toBe(false));
+
+it('gives plain text the same keys by the quick way as by the full one', () => {
+  const plain = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
+  const texts = plain.flatMap((first) => plain.map((second) => `a${first}${second}Z`));
+  // A space at the end makes no difference to a key, but takes the full way.
+  for (const keyOf of [identityKey, sortKey, searchKey]) {
+    expect(texts.filter((text) => keyOf(text) !== keyOf(`${text} `))).toEqual([]);
+  }
+});
 
 it('finds Cyrillic and Greek names in any case', () => {
   expect([matches('Пекарня Ёлка', 'пекарня елка'), matches('ΑΡΤΟΠΟΙΕΙΟ', 'αρτο')]).toEqual([true, true]);

@@ -33,20 +33,29 @@ const plainForm = (text: string) =>
     .replace(/[“”]/g, '"')
     .replace(/ {2,}/g, ' ');
 
+/** Text without any of this needs only its case folded. That is most text, and a search folds thousands at each key. */
+const NEEDS_FOLDING = /[^ -~]|^ | $| {2}/;
+
+const keyBy = (fold: (text: string) => string) => (text: string) =>
+  NEEDS_FOLDING.test(text) ? fold(text) : text.toLowerCase();
+
 /** The form in which codes and names are compared. Two texts that look the same, in any case, have the same key. */
-export const identityKey = (text: string) => inLatin(plainForm(text));
+export const identityKey = keyBy((text) => inLatin(plainForm(text)));
 
 export const sameName = (a: string | null | undefined, b: string | null | undefined) =>
   identityKey(a ?? '') === identityKey(b ?? '');
 
 /** Orders text in its own alphabet, ignoring case and accents. */
-export const sortKey = (text: string) => removeAccents(plainForm(text));
+export const sortKey = keyBy((text) => removeAccents(plainForm(text)));
 
 /** The form in which text is searched: ignoring case and accents. */
-export const searchKey = (text: string) => inLatin(sortKey(text));
+export const searchKey = keyBy((text) => inLatin(sortKey(text)));
 
 export const matches = (text: string | null | undefined, query: string) =>
   searchKey(text ?? '').includes(searchKey(query));
+
+/** Puts SN-9 before SN-10. `localeCompare` would make a collator for each comparison, which is many times slower. */
+export const inNumberOrder = new Intl.Collator('en', { numeric: true }).compare;
 
 /** SHA-256, in hex, of a value as JSON with sorted keys. */
 export const digestOf = (value: unknown) => bytesToHex(sha256(stringify(value)));

@@ -5,6 +5,7 @@ import {
   canSeeUnit,
   forbidden,
   maintenanceQuery,
+  fitsAnyOf,
   matches,
   mayCall,
   notFound,
@@ -12,8 +13,7 @@ import {
   parse,
   placeInLog,
   readNotificationsSchema,
-  recipeFits,
-  recipeMatches,
+  recipeSearch,
   recipesQuery,
   rowOf,
   tasksQuery,
@@ -123,10 +123,8 @@ export const readRoutes: Handlers = {
     const { q = '', unitId, ...page } = parse(recipesQuery, call.query);
     const unit = unitId && unitOf(call, unitId);
     const named = call.store.list('unit').filter(({ serial }) => matches(serial, q));
-    const found = call.store
-      .list('recipe')
-      .filter((recipe) => (!unit || recipeFits(recipe, unit)) && recipeMatches(recipe, q, named));
-    return pageOf(found, page);
+    const found = call.store.list('recipe').filter(recipeSearch(q, named));
+    return pageOf(unit ? found.filter(fitsAnyOf([unit])) : found, page);
   },
   'GET /notifications': (call) => pageOf(inbox(call).reverse(), parse(pageQuery, call.query)),
   'POST /notifications/read': (call) => {

@@ -1,10 +1,11 @@
-import { isClosed, isWorkable, recipeFits, SITE_STAGES, type Stage, type Task, type Unit } from '@ovens/domain';
+import { isClosed, isWorkable, SITE_STAGES, type Stage, type Task, type Unit } from '@ovens/domain';
 import { Button, Callout, Card, dotted, Fact, Muted, Section, Tag } from '@/components/common';
 import { CustomerCopy } from '@/components/copy';
 import { PhotoStrip, photosOf } from '@/components/photos';
 import { RecipeCard } from '@/components/recipe/RecipeCard';
+import { useRecipesOf } from '@/components/recipe/useRecipes';
 import { OpenItems } from '@/components/unit';
-import { useRecords, useTaskPart } from '@/hooks/useRecords';
+import { useTaskPart } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { documentService } from '@/service/resources';
 
@@ -74,7 +75,7 @@ export const UnsignedJobRecords = ({ unit, stage }: { unit: Unit; stage: Stage }
 export function TestBake({ unit, stage }: { unit: Unit; stage: Stage }) {
   const { t } = useWords();
   const open = useTaskPart(unit.id, stage, isOpen);
-  const recipes = useRecords((view) => view.list('recipe').filter((recipe) => recipeFits(recipe, unit)));
+  const recipes = useRecipesOf(unit);
   if (!open) return null;
   return (
     <Section title={t('job.testBake')}>

@@ -1,4 +1,4 @@
-import { isAdmin, matches, recipeMatches, sameName, type Recipe } from '@ovens/domain';
+import { isAdmin, matches, recipeSearch, sameName, type Recipe } from '@ovens/domain';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,13 +8,14 @@ import { ListDetail, ListScreen, RecordRow } from '@/components/navigation';
 import { NoMatch } from '@/components/scan';
 import { WaitingTag } from '@/components/sync';
 import { SPACE } from '@/constants/theme';
-import { useProfile, useRecords, useUnits } from '@/hooks/useRecords';
+import { useProfile, useUnits } from '@/hooks/useRecords';
 import { useRemote } from '@/hooks/useRemote';
 import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
 import { unitService } from '@/service/resources';
 import { Steps } from './RecipeCard';
 import { RecipeScreen } from './RecipeScreen';
+import { useRecipes } from './useRecipes';
 import { useRecipeWords } from './useRecipeWords';
 
 function RecipeRow({ recipe }: { recipe: Recipe }) {
@@ -27,9 +28,9 @@ function RecipeRow({ recipe }: { recipe: Recipe }) {
 }
 
 function RecipeList() {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const admin = isAdmin(useProfile());
-  const all = useRecords((view) => view.list('recipe'));
+  const all = useRecipes();
   const units = useUnits();
   const [query, setQuery] = useState('');
   const text = query.trim();
@@ -40,18 +41,11 @@ function RecipeList() {
     () => (text ? [...units, ...(older.data?.items ?? [])].filter((unit) => matches(unit.serial, text)) : []),
     [older.data, text, units]
   );
-  const recipes = useMemo(
-    () =>
-      all
-        .filter((recipe) => recipeMatches(recipe, text, named))
-        .sort((a, b) => a.title.localeCompare(b.title, language)),
-    [all, language, named, text]
-  );
-
-  const namesModel = named.length > 0 || units.some(({ model }) => sameName(model, text));
+  const recipes = useMemo(() => (text ? all.filter(recipeSearch(text, named)) : all), [all, named, text]);
+  const namesModel = () => named.length > 0 || units.some(({ model }) => sameName(model, text));
   const onlyMatch = text && recipes.length === 1 ? recipes[0] : undefined;
   const empty =
-    text && !namesModel ? (
+    text && !recipes.length && !namesModel() ? (
       <NoMatch query={text} message={t('recipes.noMatch', { text })} phoneOnly={older.isError} />
     ) : (
       <Empty icon="book-open-outline" message={t(text ? 'recipes.none' : 'recipes.noneYet')} />

@@ -1,8 +1,8 @@
-import { recipeFits, type Recipe, type Unit } from '@ovens/domain';
+import { type Recipe, type Unit } from '@ovens/domain';
 import { router } from 'expo-router';
 import { Card, dotted, Entry, Muted, Section } from '@/components/common';
-import { useRecords } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
+import { useRecipesOf } from './useRecipes';
 import { useRecipeWords } from './useRecipeWords';
 
 function RecipeEntry({ recipe }: { recipe: Recipe }) {
@@ -12,13 +12,8 @@ function RecipeEntry({ recipe }: { recipe: Recipe }) {
 }
 
 export function UnitRecipes({ unit }: { unit: Unit }) {
-  const { t, language } = useWords();
-  const recipes = useRecords((view) =>
-    view
-      .list('recipe')
-      .filter((recipe) => recipeFits(recipe, unit))
-      .sort((a, b) => a.title.localeCompare(b.title, language))
-  );
+  const { t } = useWords();
+  const recipes = useRecipesOf(unit);
   return (
     <Section title={t('tabs.recipes')}>
       {recipes.map((recipe) => (

@@ -16,7 +16,6 @@ export async function recalledUnits(
     .select('unitId')
     .distinct()
     .where('kind', '=', kind)
-    .where('key', 'in', keys)
     .where('unitId', '>', after)
     .orderBy('unitId')
     .limit(limit + 1);
@@ -24,13 +23,13 @@ export async function recalledUnits(
   if (from) found = found.where((eb) => eb('lastDay', 'is', null).or('lastDay', '>=', from));
   if (to) found = found.where('firstDay', '<=', to);
   if (dealerKey !== null) {
-    found = found.where('unitId', 'in', db.selectFrom('units').select('id').where('dealerKey', '=', dealerKey));
+    found = found.where(({ exists, selectFrom }) =>
+      exists(selectFrom('units').select('id').whereRef('id', '=', 'unitId').where('dealerKey', '=', dealerKey))
+    );
   }
-  const rows = await db
-    .selectFrom(found.as('found'))
-    .innerJoin('units', 'units.id', 'found.unitId')
-    .select(['unitId', 'doc'])
-    .orderBy('unitId')
-    .execute();
-  return pageOf(rows, limit, ({ unitId }) => [unitId]);
+  // Asked for several tags at once, the database would sort all their traces for each page.
+  const ids: string[] = [];
+  for (const key of keys) ids.push(...(await found.where('key', '=', key).execute()).map(({ unitId }) => unitId));
+  const units = db.selectFrom('units').select(['id', 'doc']).where('id', 'in', ids).orderBy('id');
+  return pageOf(ids.length ? await units.limit(limit + 1).execute() : [], limit, ({ id }) => [id]);
 }

@@ -1,10 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Recipe, Unit } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { decode, stored } from '../shared/database/docs';
 import type { Db, Stored } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 import { recordRemoval } from './removals.repository';
-import { tailsMatching } from './unit-lists.repository';
+import { tailsMatching, type TailCursor } from './unit-lists.repository';
 
 export async function findRecipe(db: Db, id: string): Promise<Stored<Recipe> | null> {
   const row = await db.selectFrom('recipes').select(['seq', 'doc']).where('id', '=', id).executeTakeFirst();
@@ -19,14 +20,36 @@ export async function recipesOf(db: Db, unitId: string): Promise<Recipe[]> {
   return rows.map(({ doc }) => decode<Recipe>(doc));
 }
 
-/** Enough of the units whose serial has this text to find their recipes: one of each model, and any with its own. */
-export async function unitsStandingFor(db: Db, text: string): Promise<Pick<Unit, 'id' | 'model'>[]> {
-  const matching = tailsMatching(db, text, null).innerJoin('units', 'units.id', 'serialTails.unitId');
-  const perModel = matching.select((eb) => [eb.fn.min('units.id').as('id'), 'modelKey as model']).groupBy('modelKey');
-  const withOwn = matching
-    .select(['units.id', 'modelKey as model'])
-    .where('units.id', 'in', db.selectFrom('recipes').select('recipes.unitId').$castTo<{ unitId: string }>());
-  return [...(await perModel.execute()), ...(await withOwn.execute())];
+/** Any change to the recipes changes this: a save takes a higher `seq`, and a deletion lowers the count. */
+export async function recipesStamp(db: Db): Promise<string> {
+  const recipes = db.selectFrom('recipes');
+  const { newest, count } = await db
+    .selectNoFrom([
+      recipes.select(({ fn }) => fn.max('seq').as('seq')).as('newest'),
+      recipes.select(({ fn }) => fn.countAll().as('rows')).as('count')
+    ])
+    .executeTakeFirstOrThrow();
+  return `${newest} ${count}`;
+}
+
+const UNITS_A_TURN = 500;
+
+/** The units whose serial has this text. That can be every unit, so other requests get their turn between pages. */
+export async function unitsWithSerial(db: Db, text: string): Promise<Pick<Unit, 'id' | 'model'>[]> {
+  const found: Pick<Unit, 'id' | 'model'>[] = [];
+  for (let after: TailCursor | undefined; ; await setImmediate()) {
+    const page = await tailsMatching(db, text, null, after)
+      .innerJoin('units', 'units.id', 'serialTails.unitId')
+      .select(['tail', 'units.id', 'modelKey as model'])
+      .orderBy('tail')
+      .orderBy('serialTails.unitId')
+      .limit(UNITS_A_TURN)
+      .execute();
+    found.push(...page);
+    const last = page[UNITS_A_TURN - 1];
+    if (!last) return found;
+    after = [last.tail, last.id];
+  }
 }
 
 export async function saveRecipe(write: Write, id: string, recipe: Recipe | null): Promise<void> {

@@ -82,13 +82,19 @@ export async function searchUnitIds(db: Db, text: string, dealerKey: string | nu
   return rows.map(({ unitId }) => unitId);
 }
 
-/** The oldest unit with each value of a column. */
+/** The oldest unit with each value of a column. It jumps from value to value, where grouping would read every unit. */
 export async function firstUnitOfEach(db: Db, column: 'modelKey' | 'dealerKey'): Promise<Unit[]> {
-  const firsts = db
+  const firsts: Unit[] = [];
+  const inOrder = db
     .selectFrom('units')
-    .select((eb) => eb.fn.min('place').as('first'))
-    .groupBy(column)
-    .as('firsts');
-  const rows = await db.selectFrom(firsts).innerJoin('units', 'place', 'first').select('doc').execute();
-  return rows.map(({ doc }) => decode<Unit>(doc));
+    .select([`${column} as value`, 'doc'])
+    .orderBy(column)
+    .orderBy('place')
+    .limit(1);
+  for (let after = ''; ;) {
+    const row = await inOrder.where(column, '>', after).executeTakeFirst();
+    if (!row?.value) return firsts;
+    firsts.push(decode<Unit>(row.doc));
+    after = row.value;
+  }
 }

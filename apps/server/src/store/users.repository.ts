@@ -62,7 +62,9 @@ async function rememberAccess(db: Db, before: Account, after: Access): Promise<v
 }
 
 export const countOtherAdmins = async (db: Db, id: string) =>
-  (await allUsers(db)).filter((user) => user.id !== id && canAdminister(user)).length;
+  (await db.selectFrom('users').selectAll().where('role', '=', 'admin').execute())
+    .map(userOf)
+    .filter((user) => user.id !== id && canAdminister(user)).length;
 
 /** `seq` moves only when other staff would see a difference. */
 export async function saveAccount(

@@ -2,7 +2,7 @@ import { mergeFields, valuesOf } from '../merge';
 import type { RecipeCommand } from '../api';
 import type { Recipe, Unit } from '../model';
 import { assertVersion, invalidField, lastEditorOf, notFound, refuse } from '../refusal';
-import { matches, sameName } from '../text';
+import { identityKey, sameName, searchKey } from '../text';
 import { revisedBy, type Context } from '../workflow/context';
 import { authorize } from '../workflow/execute';
 import { assertSeen } from '../workflow/seen';
@@ -58,12 +58,21 @@ export function executeRecipe(recipe: Recipe | null, command: RecipeCommand, con
   return outcomeOfEdit(recipe, withOvenModel(edited, newModel, context), merge);
 }
 
-/** A unit's own recipes, its model's, and those for every oven. */
-export function recipeFits(recipe: Recipe, unit: Pick<Unit, 'id' | 'model'>): boolean {
-  if (recipe.unitId) return recipe.unitId === unit.id;
-  return recipe.model === null || sameName(recipe.model, unit.model);
+type Oven = Pick<Unit, 'id' | 'model'>;
+
+/** Gives a test for the recipes of these ovens: their own, their models', and those for every oven. */
+export function fitsAnyOf(units: readonly Oven[]): (recipe: Recipe) => boolean {
+  const ids = new Set(units.map(({ id }) => id));
+  const models = new Set([...new Set(units.map(({ model }) => model))].map(identityKey));
+  return ({ unitId, model }) => {
+    if (unitId) return ids.has(unitId);
+    return model === null ? units.length > 0 : models.has(identityKey(model));
+  };
 }
 
-/** @param units those whose serial matches the query. */
-export const recipeMatches = (recipe: Recipe, query: string, units: readonly Pick<Unit, 'id' | 'model'>[]) =>
-  matches(recipe.title, query) || matches(recipe.model, query) || units.some((unit) => recipeFits(recipe, unit));
+/** Gives a test for the recipes that a search finds. `units` are those whose serial matches the query. */
+export function recipeSearch(query: string, units: readonly Oven[]): (recipe: Recipe) => boolean {
+  const [sought, fits] = [searchKey(query), fitsAnyOf(units)];
+  const hasText = (text: string | null) => searchKey(text ?? '').includes(sought);
+  return (recipe) => hasText(recipe.title) || hasText(recipe.model) || fits(recipe);
+}

@@ -19,6 +19,7 @@ import { LIMITS } from '../limits';
 import { mergeFields } from '../merge';
 import type { Day, Instrument, InstrumentEntry } from '../model';
 import { assertVersion, conflict, invalidField, lastEditorOf, refuse } from '../refusal';
+import { inNumberOrder } from '../text';
 import { revisedBy, type Context } from '../workflow/context';
 import { LIST_SEPARATOR, sameTag, tagKey } from './tags';
 
@@ -86,7 +87,7 @@ export function editInstrument(instrument: Instrument, edit: InstrumentEdit, kee
 export const withCertificate = (instrument: Instrument, photoId: string, keeper: Keeper): Instrument =>
   revised(instrument, { certificate: { id: photoId, url: attachmentUrl(photoId), addedAt: keeper.now } }, keeper);
 
-export const byTag = (a: { tag: string }, b: { tag: string }) => a.tag.localeCompare(b.tag, 'en', { numeric: true });
+export const byTag = (a: { tag: string }, b: { tag: string }) => inNumberOrder(a.tag, b.tag);
 
 export const isDueSoon = ({ retired, dueOn }: InstrumentEntry, today: Day) =>
   !retired && daysBetween(today, dueOn) <= DUE_SOON_DAYS;

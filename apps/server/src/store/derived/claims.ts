@@ -18,14 +18,22 @@ export const claims: Derivation = {
 
 /** By the carrier's `identityKey`, one total for each currency. */
 export async function claimTotals(db: Db): Promise<Map<string, ClaimTotal[]>> {
+  const sums = new Map<string, ClaimTotal & { carrierKey: string }>();
+  const rows = db.selectFrom('claims').select(['carrierKey', 'currency', 'claimed', 'recovered']);
+  for (const row of await rows.execute()) {
+    const key = `${row.currency} ${row.carrierKey}`;
+    const { claimed = '0', recovered = '0' } = sums.get(key) ?? {};
+    sums.set(key, {
+      ...row,
+      claimed: addAmounts(claimed, row.claimed),
+      recovered: addAmounts(recovered, row.recovered)
+    });
+  }
   const byCarrier = new Map<string, ClaimTotal[]>();
-  for (const row of await db.selectFrom('claims').selectAll().orderBy('currency').execute()) {
-    const { carrierKey, currency } = row;
-    const totals = byCarrier.get(carrierKey) ?? [];
-    const sum = (field: 'claimed' | 'recovered') =>
-      amountText(addAmounts(totals.find((total) => total.currency === currency)?.[field] ?? '0', row[field]), currency);
-    const others = totals.filter((total) => total.currency !== currency);
-    byCarrier.set(carrierKey, [...others, { currency, claimed: sum('claimed'), recovered: sum('recovered') }]);
+  const byCurrency = [...sums.values()].sort((a, b) => a.currency.localeCompare(b.currency, 'en'));
+  for (const { carrierKey, currency, claimed, recovered } of byCurrency) {
+    const total = { currency, claimed: amountText(claimed, currency), recovered: amountText(recovered, currency) };
+    byCarrier.set(carrierKey, [...(byCarrier.get(carrierKey) ?? []), total]);
   }
   return byCarrier;
 }
