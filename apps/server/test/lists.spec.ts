@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { matches, readCommand } from '@ovens/domain';
+import { matches } from '@ovens/domain';
 import { ok, startServer } from './support';
 
 const ODD = ['AAAA', 'ABAB-AB', 'Ñandú-7', 'nandu-7', '50%_OFF', 'A B', '🔥-1', '北京-1'];
@@ -25,12 +24,8 @@ const SEARCHES = [
 ];
 
 let server;
-const createAll = (serials) => {
-  const commands = serials.map((serial) =>
-    readCommand('createUnit', {}, { serial, model: 'Deck 2', customer: 'C', site: 'S' }, randomUUID)
-  );
-  return server.createUnits(commands);
-};
+const createAll = (serials) =>
+  server.createUnits(serials.map((serial) => ({ serial, model: 'Deck 2', customer: 'C', site: 'S' })));
 const serialsAt = async (path) => (await server.admin.all(path)).map(({ serial }) => serial);
 
 beforeAll(async () => {

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { daysBefore, readCommand } from '@ovens/domain';
+import { daysBefore } from '@ovens/domain';
 import { Clock } from '../src/shared/clock';
 import { Database } from '../src/shared/database/database';
 import { ok, startServer, until } from './support';
@@ -23,8 +22,7 @@ function cacheOf(changes) {
 
 async function addUnits(count, prefix) {
   const body = (index) => ({ serial: `${prefix}-${index}`, model: 'Deck 2', customer: 'Café', site: 'Dock St' });
-  const commands = Array.from({ length: count }, (_, index) => readCommand('createUnit', {}, body(index), randomUUID));
-  await server.createUnits(commands);
+  await server.createUnits(Array.from({ length: count }, (_, index) => body(index)));
 }
 
 test('a first pull brings the scope, and the next only what changed', async () => {

@@ -6,7 +6,9 @@ import { identityKey, searchKey } from './text';
 export const SEARCH_FIELDS = ['serial', 'customer', 'site', 'model', 'trackingNo'] as const;
 export type SearchField = (typeof SEARCH_FIELDS)[number];
 
-export const searchedText = (unit: Unit, field: SearchField): string =>
+export type Searched = Pick<Unit, Exclude<SearchField, 'trackingNo'>> & Partial<Pick<Unit, 'delivery'>>;
+
+export const searchedText = (unit: Searched, field: SearchField): string =>
   searchKey(field === 'trackingNo' ? (unit.delivery?.trackingNo ?? '') : unit[field]);
 
 /** Tracking numbers are stored without the spaces and dashes that carriers print them with. */

@@ -1,9 +1,10 @@
 import { Global, Module } from '@nestjs/common';
 import { CommandsService } from './commands.service';
+import { Imports } from './imports';
 import { Receipts } from './receipts';
 import { UnitWriter } from './unit-writer';
 
-const providers = [CommandsService, Receipts, UnitWriter];
+const providers = [CommandsService, Imports, Receipts, UnitWriter];
 
 @Global()
 @Module({ providers, exports: providers })

@@ -1,78 +1,88 @@
-// Making many units at once, all or nothing, while other people go on saving.
-import { setImmediate } from 'node:timers/promises';
-import { execute, type Command, type Context, type Notice, type UnitFile } from '@ovens/domain';
+// Turning an accepted import's rows into units, in writes so short that other people go on saving.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { execute, type Context, type Notice } from '@ovens/domain';
 import type { Database, Write } from '../shared/database/database';
 import { topic } from '../shared/events/topics';
-import { followNewUnits, unindex } from '../store/derived';
+import { followNewUnits } from '../store/derived';
 import { tailInserts } from '../store/derived/tails';
-import { insertNewUnits, rowsOfNewUnit, type NewUnitRows } from '../store/new-units.repository';
+import { importedId, rowsLeft, takeRows, type Import, type ImportRow } from '../store/imports.repository';
+import { insertNewUnits } from '../store/new-units.repository';
 import { deliverNotices } from '../store/notifications.repository';
-import { dealerKeyOf, findUnit } from '../store/units.repository';
+import { fullContext } from './context';
 
-/** So few take a moment of the processor, or of the turn to write, that nobody else notices. */
-const UNITS_A_TURN = 20;
+export const UNITS_A_WRITE = 5;
+export const ROWS_A_WRITE = 100;
 
-function* inTurns<T>(all: T[]): Generator<T[]> {
-  for (let start = 0; start < all.length; start += UNITS_A_TURN) yield all.slice(start, start + UNITS_A_TURN);
+/** The pause lets a save that has arrived meanwhile have a commit of its own, rather than wait for the next slice too. */
+export async function writeSlice<T>(database: Database, work: (write: Write) => Promise<T>): Promise<T> {
+  const result = await database.write(work);
+  await sleep(1);
+  return result;
 }
 
-interface NewUnit {
-  file: UnitFile;
-  rows: NewUnitRows;
-  notices: Notice[];
-}
-
-function judge(command: Command<'createUnit'>, context: Context): NewUnit {
-  const { refusal, file, events, notices } = execute(null, command, context);
-  if (refusal) throw refusal;
-  if (!file) throw new Error('Creating a unit gave no unit');
-  return { file, rows: rowsOfNewUnit(file, events), notices };
-}
-
-/** Several units give one notification between them. */
-async function save(write: Write, units: NewUnit[], { actor, now }: Context): Promise<void> {
-  const files = units.map(({ file }) => file);
-  await insertNewUnits(
-    write,
-    units.map(({ rows }) => rows)
-  );
-  await followNewUnits(write.db, files);
-  const notices = (units[0]?.notices ?? []).map((notice): Notice => {
-    return units.length > 1 ? { ...notice, code: 'imported' } : notice;
-  });
-  await deliverNotices(write, notices, actor, now);
-  const dealerKeys = new Set(files.flatMap(({ unit }) => dealerKeyOf(unit) ?? []));
-  write.poke(topic.staff, topic.stage('production'), ...[...dealerKeys].map(topic.dealer));
+async function everyRowLeft({ reader }: Database, importId: string): Promise<ImportRow[]> {
+  const rows: ImportRow[] = [];
+  for (let from = 0; ;) {
+    const some = await rowsLeft(reader, importId, ROWS_A_WRITE, from);
+    const last = some.at(-1);
+    if (!last) return rows;
+    rows.push(...some);
+    from = last.position + 1;
+    await sleep(1);
+  }
 }
 
 /**
- * Nearly all the work is done before the one write that everyone else must wait for. The rules are run outside any
- * write. The search index, which is most of the rows, goes in ahead in many short writes: a search gives only units that
- * exist, so those rows find nothing until their units are saved, and they do no harm if the server dies meanwhile.
- * @param commit makes that one write. It checks that the serials are still free, and then calls the function given.
+ * The search index is most of what an import writes, and goes in several times faster in its own order than unit by
+ * unit. A search gives only units that exist, so these rows find nothing until their units are made.
  */
-export async function createUnits<T>(
-  database: Database,
-  context: Context,
-  commands: Command<'createUnit'>[],
-  commit: (saveAll: (write: Write) => Promise<void>) => Promise<T>
-): Promise<T> {
-  const units: NewUnit[] = [];
-  for (const some of inTurns(commands)) {
-    units.push(...some.map((command) => judge(command, context)));
-    await setImmediate();
+async function indexAhead(database: Database, importId: string): Promise<void> {
+  const rows = await everyRowLeft(database, importId);
+  const units = rows.map(({ position, body }) => ({ ...body, id: importedId(importId, position) }));
+  for await (const insert of tailInserts(units)) {
+    const isNeeded = await writeSlice(database, async ({ db }) => {
+      // Another server that has begun to make the units has indexed them all, and one may have been renamed since.
+      const [first] = await rowsLeft(db, importId, 1);
+      if (first?.position !== rows[0]?.position) return false;
+      await insert(db);
+      return true;
+    });
+    if (!isNeeded) return;
   }
+}
 
-  const files = units.map(({ file }) => file);
-  try {
-    for await (const insert of tailInserts(files.map(({ unit }) => unit))) await database.write(({ db }) => insert(db));
-    return await commit((write) => save(write, units, context));
-  } finally {
-    const isSaved = files[0] && (await findUnit(database.reader, files[0].unit.id));
-    for (const some of inTurns(isSaved ? [] : files)) {
-      await database.write(async ({ db }) => {
-        for (const file of some) await unindex(db, file);
-      });
-    }
+function judge(importId: string, { position, body }: ImportRow, context: Context) {
+  const id = importedId(importId, position);
+  const { refusal, file, events, notices } = execute(null, { type: 'createUnit', id, unitId: id, body }, context);
+  if (refusal || !file) throw new Error(`Row ${position} of an accepted import gave no unit`, { cause: refusal });
+  return { file, events, notices };
+}
+
+/** Says whether the import is whole now. */
+async function makeNextUnits(write: Write, { id, actor, begunAt, count, dealerKeys }: Import): Promise<boolean> {
+  const { db } = write;
+  const { rows, areLast } = await takeRows(db, id, UNITS_A_WRITE);
+  if (!rows.length) return true;
+  // Fuels were checked before the import was accepted. A model that has got its first one since must not stop it now.
+  const context = { ...(await fullContext(db, actor, begunAt)), hasHadFuel: () => false };
+  const made = rows.map((row) => judge(id, row, context));
+  await insertNewUnits(write, made);
+  await followNewUnits(
+    db,
+    made.map(({ file }) => file)
+  );
+
+  if (rows[0]?.position === 0) {
+    // Several units give one notification between them.
+    const notices = (made[0]?.notices ?? []).map((one): Notice => (count > 1 ? { ...one, code: 'imported' } : one));
+    await deliverNotices(write, notices, actor, begunAt);
   }
+  if (areLast) write.poke(topic.staff, topic.stage('production'), ...dealerKeys.map(topic.dealer));
+  return areLast;
+}
+
+/** It goes on from wherever the import was left, and several servers may do so at once. */
+export async function makeUnits(database: Database, accepted: Import): Promise<void> {
+  await indexAhead(database, accepted.id);
+  for (let isWhole = false; !isWhole;) isWhole = await writeSlice(database, (write) => makeNextUnits(write, accepted));
 }

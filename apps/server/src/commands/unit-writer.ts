@@ -26,7 +26,7 @@ import { recordRemoval } from '../store/removals.repository';
 import { markHeld, saveTask } from '../store/tasks.repository';
 import { appendHistory } from '../store/history.repository';
 import { findPart, insertPart } from '../store/parts.repository';
-import { dealerKeyOf, deleteUnit, findUnitBySerial, saveUnit, type StoredFile } from '../store/units.repository';
+import { dealerKeyOf, deleteUnit, isSerialTaken, saveUnit, type StoredFile } from '../store/units.repository';
 
 export interface Saved {
   /** The new counter value of each record that was written, by id. */
@@ -67,7 +67,7 @@ export class UnitWriter {
     const seqs: Saved['seqs'] = {};
     if (unit !== before?.unit) {
       const renamed = !before || !sameName(before.unit.serial, unit.serial);
-      if (renamed && (await findUnitBySerial(write.db, unit.serial))) throw serialTaken(unit.serial);
+      if (renamed && (await isSerialTaken(write.db, unit.serial))) throw serialTaken(unit.serial);
       seqs[unit.id] = await saveUnit(write, before?.unit, unit);
       write.poke(topic.staff, ...dealer);
     }

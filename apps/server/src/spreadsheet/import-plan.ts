@@ -12,11 +12,13 @@ import {
   type SheetNotes,
   type Unit
 } from '@ovens/domain';
+import { mapInSlices, oneByOne } from '../shared/limits/slices';
 import { fuelNamed, type Field } from './columns';
 import type { TableRow } from './read-table';
 import { addErrors } from './row-errors';
 
 const PREVIEW_ROWS = 20;
+const ROWS_A_TURN = 50;
 
 /** What Excel makes of a long run of digits. The digits are gone for good. "12E3" is not of this form. */
 const SCIENTIFIC = /^\d([.,]\d+)?E\+\d+$/i;
@@ -62,8 +64,10 @@ function paddedForms(serial: string): string[] {
 }
 
 /** The serial keys whose units `planImport` needs. */
-export const keysToLookUp = (rows: CheckedRow[]): string[] =>
-  rows.flatMap(({ body }) => (body ? [identityKey(body.serial), ...paddedForms(body.serial)] : []));
+export async function keysToLookUp(rows: CheckedRow[]): Promise<string[]> {
+  const keysOf = ({ body }: CheckedRow) => (body ? [identityKey(body.serial), ...paddedForms(body.serial)] : []);
+  return (await mapInSlices(rows, ROWS_A_TURN, keysOf)).flat();
+}
 
 /** Signs that a spreadsheet has changed what would be a new unit. */
 function mangling(body: Body<'createUnit'>, known: ReadonlyMap<string, Known>): Reason[] {
@@ -84,7 +88,7 @@ function fieldsOf(body: Body<'createUnit'>): Known {
 }
 
 /** What an import would do, given the units that exist already, by `identityKey` of their serials. */
-export function planImport(
+export async function planImport(
   rows: CheckedRow[],
   known: ReadonlyMap<string, Known>,
   hadFuelBefore: (model: string) => boolean
@@ -100,7 +104,9 @@ export function planImport(
   };
   const additions: Body<'createUnit'>[] = [];
   const firstRows = new Map<string, number>();
-  const fuelledInFile = new Set(rows.flatMap(({ body }) => (body?.fuel ? [identityKey(body.model)] : [])));
+  const fuelledInFile = new Set(
+    await mapInSlices(rows, ROWS_A_TURN, ({ body }) => body?.fuel && identityKey(body.model))
+  );
   const hasHadFuel = (model: string) => hadFuelBefore(model) || fuelledInFile.has(identityKey(model));
 
   function problemsOf(row: number, body: Body<'createUnit'>): Reason[] {
@@ -119,7 +125,7 @@ export function planImport(
     return (unit ? differences(body, unit) : []).map((field) => ({ code: 'csv_differs', params: { serial, field } }));
   }
 
-  for (const { row, body, problems } of rows) {
+  for await (const { row, body, problems } of oneByOne(rows, ROWS_A_TURN)) {
     const found = body ? problemsOf(row, body) : problems;
     addErrors(report, row, found);
     if (!body || found.length) continue;

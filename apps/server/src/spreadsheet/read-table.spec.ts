@@ -18,7 +18,7 @@ const read = async (text, options?) => (await readTable(Buffer.from(text), UNIT_
 /** LibreOffice Calc saved these. */
 const saved = (name) => readFileSync(join(__dirname, '../../test/fixtures/sheets', name));
 const errorsIn = async (file) =>
-  planImport((await read(file)).map(checkRow), new Map(), () => false).report.errors.map(
+  (await planImport((await read(file)).map(checkRow), new Map(), () => false)).report.errors.map(
     ({ row, code }) => `${row} ${code}`
   );
 

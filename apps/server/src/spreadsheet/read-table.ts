@@ -1,5 +1,6 @@
 import { Refusal, refuse, visible, type Reason, type SheetNotes, type SheetOptions, type Term } from '@ovens/domain';
 import { cellText } from '../common/csv';
+import { mapInSlices } from '../shared/limits/slices';
 import { Turns } from '../shared/limits/turns';
 import { faultOfHeader, findHeader, questionsAbout, type Columns, type Header } from './header';
 import type { Cell, Line } from './sheet';
@@ -22,6 +23,7 @@ export interface TableRow<Field extends string> {
   problems: Reason[];
 }
 
+const ROWS_A_TURN = 50;
 const SAMPLE_LENGTH = 60;
 const sampleOf = (text: string) => text.slice(0, SAMPLE_LENGTH);
 
@@ -87,7 +89,7 @@ async function tableOf<Field extends Term<'field'>>(file: Buffer, kind: Columns<
   const notes: SheetNotes = { ignoredColumns, encoding, ...questionsAbout(header, kind, samples) };
   if (fault) throw new Refusal(422, fault, { sheet: notes });
   if (!lines.length) throw refuse('csv_no_rows');
-  return { rows: lines.map((line) => rowOf(line, header)), notes };
+  return { rows: await mapInSlices(lines, ROWS_A_TURN, (line) => rowOf(line, header)), notes };
 }
 
 /** One file is read at a time, which bounds the memory that imports take. */

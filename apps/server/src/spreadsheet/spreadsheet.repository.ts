@@ -1,18 +1,16 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Page, Unit } from '@ovens/domain';
 import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import type { Db } from '../shared/database/schema';
+import { inSlices } from '../shared/limits/slices';
 
-const KEYS_A_QUERY = 200;
+const KEYS_A_QUERY = 100;
 
 /** The units that have these serial keys, by key. Other requests get their turn between queries. */
 export async function unitsBySerialKey(db: Db, keys: string[]): Promise<Map<string, Unit>> {
   const found = new Map<string, Unit>();
-  for (let start = 0; start < keys.length; start += KEYS_A_QUERY) {
-    const some = keys.slice(start, start + KEYS_A_QUERY);
+  for await (const some of inSlices(keys, KEYS_A_QUERY)) {
     const rows = await db.selectFrom('units').select(['serialKey', 'doc']).where('serialKey', 'in', some).execute();
     for (const { serialKey, doc } of rows) found.set(serialKey, JSON.parse(doc) as Unit);
-    await setImmediate();
   }
   return found;
 }

@@ -1,96 +1,92 @@
-import { hash, randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { hash } from 'node:crypto';
 import { Injectable, type StreamableFile } from '@nestjs/common';
-import {
-  refuse,
-  UNIT_FIELDS,
-  type Body,
-  type Command,
-  type ImportReport,
-  type SheetOptions,
-  type Template
-} from '@ovens/domain';
-import { fullContext } from '../commands/context';
+import { Refusal, UNIT_FIELDS, type ImportReport, type SheetNotes, type SheetOptions } from '@ovens/domain';
+import { Imports } from '../commands/imports';
 import { Receipts } from '../commands/receipts';
-import { createUnits } from '../commands/unit-batch';
 import type { Sender } from '../common/caller';
 import { csvFile, pagesOf, type CsvCell } from '../common/csv';
 import { download } from '../common/download';
-import { Clock } from '../shared/clock';
-import { Database } from '../shared/database/database';
+import { Database, readState } from '../shared/database/database';
 import type { Db } from '../shared/database/schema';
+import { mapInSlices } from '../shared/limits/slices';
+import { Turns } from '../shared/limits/turns';
 import { readFuelledModels } from '../store/derived/fuels';
-import { liveTemplates } from '../store/templates.repository';
 import { UNIT_COLUMNS } from './columns';
 import { checkRow, keysToLookUp, planImport, type CheckedRow } from './import-plan';
 import { readTable } from './read-table';
 import { oldestUnits, unitsBySerialKey } from './spreadsheet.repository';
 
-const ROWS_A_TURN = 50;
+const ROWS_A_TURN = 10;
+/** How often an import is planned, if rivals keep taking its serials. */
+const ATTEMPTS = 3;
 
-async function checkRows(file: Buffer, options: SheetOptions) {
+interface CheckedFile {
+  rows: CheckedRow[];
+  notes: SheetNotes;
+}
+
+async function checkFile(file: Buffer, options: SheetOptions): Promise<CheckedFile> {
   const { rows, notes } = await readTable(file, UNIT_COLUMNS, options);
-  const checked: CheckedRow[] = [];
-  for (const row of rows) {
-    if (checked.push(checkRow(row)) % ROWS_A_TURN === 0) await setImmediate();
-  }
-  return { rows: checked, notes };
+  return { rows: await mapInSlices(rows, ROWS_A_TURN, checkRow), notes };
 }
-
-/** Units made at one instant are listed by id, so these sort in the file's order. */
-function commandsFor(additions: Body<'createUnit'>[]): Command<'createUnit'>[] {
-  const batch = randomUUID();
-  return additions.map((body, index) => {
-    const id = `${batch}-${String(index).padStart(5, '0')}`;
-    return { type: 'createUnit', id, unitId: id, body };
-  });
-}
-
-/** Sorted, because MySQL gives the templates in no fixed order. */
-const revisionsIn = (templates: readonly Template[]) =>
-  templates
-    .map(({ id, revision }) => `${id} ${revision}`)
-    .sort()
-    .join();
 
 const planOn = async (db: Db, rows: CheckedRow[]) =>
-  planImport(rows, await unitsBySerialKey(db, keysToLookUp(rows)), await readFuelledModels(db));
+  planImport(rows, await unitsBySerialKey(db, await keysToLookUp(rows)), await readFuelledModels(db));
+
+const isOvertaken = (error: unknown) => error instanceof Refusal && error.body.code === 'csv_overtaken';
 
 @Injectable()
 export class SpreadsheetService {
+  /** Two imports at once would only overtake each other. */
+  private readonly importing = new Turns({ atOnce: 1, eachWaiting: 8, patienceMs: 60_000 });
+
   constructor(
     private readonly database: Database,
     private readonly receipts: Receipts,
-    private readonly clock: Clock
+    private readonly imports: Imports
   ) {}
 
   async preview(file: Buffer, options: SheetOptions): Promise<ImportReport> {
-    const { rows, notes } = await checkRows(file, options);
+    const { rows, notes } = await checkFile(file, options);
     return { ...(await planOn(this.database.reader, rows)).report, ...notes };
   }
 
-  /** The plan is made again inside the write, so that a rival import or a new checklist cannot slip in between. */
   async import(sender: Sender, file: Buffer, options: SheetOptions): Promise<ImportReport> {
-    const { rows, notes } = await checkRows(file, options);
-    const { reader } = this.database;
-    const planned = await planOn(reader, rows);
-    const commands = commandsFor(planned.report.errorCount ? [] : planned.additions);
-    const context = await fullContext(reader, sender.actor, this.clock.now());
+    const checked = await checkFile(file, options);
     const request = ['import', hash('sha256', file), options];
+    return this.importing.take('admins', async () => {
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await this.tryImport(sender, request, checked);
+        } catch (error) {
+          if (!isOvertaken(error) || attempt === ATTEMPTS) throw error;
+        }
+      }
+    });
+  }
 
-    return createUnits(this.database, context, commands, (saveAll) =>
-      this.receipts.once(sender, request, async (write) => {
-        const { report, additions } = await planOn(write.db, rows);
-        if (report.errorCount) return { ...report, ...notes };
-        if (!additions.length) return { ...report, ...notes, saved: true };
-        const isAsPlanned =
-          additions.length === commands.length &&
-          additions.every((body, index) => body === commands[index]?.body) &&
-          revisionsIn(await liveTemplates(write.db)) === revisionsIn(context.templates);
-        if (!isAsPlanned) throw refuse('csv_overtaken', undefined, 409);
-        await saveAll(write);
-        return { ...report, ...notes, saved: true, unitIds: commands.map(({ id }) => id) };
-      })
+  private async tryImport(sender: Sender, request: unknown, { rows, notes }: CheckedFile): Promise<ImportReport> {
+    const { reader } = this.database;
+    await this.imports.finishAll();
+    const { seq: checkedAt } = await readState(reader);
+    const { report, additions } = await planOn(reader, rows);
+    if (report.errorCount || !additions.length) {
+      const reply = await this.receipts.once(sender, request, async () => ({
+        ...report,
+        ...notes,
+        saved: !report.errorCount
+      }));
+      // That may be the receipt of a copy of this request, which another server has accepted meanwhile.
+      await this.imports.finishAll();
+      return reply;
+    }
+    return this.imports.run({ actor: sender.actor, additions, checkedAt }, (accept) =>
+      this.receipts.once(sender, request, async (write) => ({
+        ...report,
+        ...notes,
+        saved: true,
+        unitIds: await accept(write)
+      }))
     );
   }
 

@@ -1,6 +1,16 @@
-import { UNIT_FIELDS } from '@ovens/domain';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { daysBefore, taskIdOf, UNIT_FIELDS } from '@ovens/domain';
 import { parse } from 'csv-parse/sync';
 import { ok, startServer } from '../../test/support';
+import { takeBackup } from '../backup/backup';
+import { withStorage } from '../backup/storage';
+import { Imports } from '../commands/imports';
+import { Receipts } from '../commands/receipts';
+import { UNITS_A_WRITE } from '../commands/unit-batch';
+import { Config } from '../config/config';
+import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
 
 let server;
@@ -114,43 +124,153 @@ it('takes a large file once from rival requests, in order, with one notification
   expect(rows.map(({ serial }) => serial)).toEqual(Array.from({ length: 250 }, (_, n) => `SN-${n}`));
 });
 
-/** Runs `meanwhile` to its end after the first write of an import, and before its next. */
-function duringImport(meanwhile) {
-  const database = server.app.get(Database);
-  const write = database.write.bind(database);
-  jest.spyOn(database, 'write').mockImplementationOnce(async (work) => {
-    await write(work);
-    await meanwhile();
-  });
-}
+describe('an import that is under way', () => {
+  const database = () => server.app.get(Database);
+  const rowsIn = (table) => database().reader.selectFrom(table).selectAll().execute();
+  const leftovers = async () => [...(await rowsIn('imports')), ...(await rowsIn('importRows'))];
+  const ALL = Array.from({ length: 50 }, (_, n) => `SN-${n}`);
+  const MOMENTS = {
+    drafted: async () => (await rowsIn('importRows')).length > 0,
+    accepted: async () => (await rowsIn('imports')).some(({ state }) => state === 'accepted'),
+    indexing: async () => (await rowsIn('serialTails')).length > 0,
+    making: async () => (await rowsIn('units')).some(({ doc }) => doc.includes('"SN-0"'))
+  };
 
-it('lets others save while it is under way, and shows none of its units until it shows all', async () => {
-  const oven = await server.oven({ serial: 'OTHER' });
-  let seen;
-  duringImport(async () => {
-    await ok(oven.answer('production', 'Oven temperature', '255'));
-    seen = [await serials(), await server.admin.all('/units?q=SN-'), await server.admin.all('/tasks?q=SN-')];
-  });
-  expect(await ok(send(many(50)))).toMatchObject({ saved: true, created: 50 });
-  expect(seen).toEqual([['OTHER'], [], []]);
-  expect(await server.admin.all('/units?q=SN-')).toHaveLength(50);
-  expect((await ok(server.admin.get('/dashboard'))).stages[0]).toMatchObject({ pending: 50, in_progress: 1 });
-});
-
-it.each([
-  ['one of its serials is taken', () => server.oven({ serial: 'SN-49', dealerId: null })],
-  [
-    'a checklist changes',
-    () => ok(server.admin.put('/templates/production', { items: [{ label: 'New', kind: 'bool', required: true }] }))
-  ]
-])('leaves nothing behind if %s meanwhile', async (_what, meanwhile) => {
-  duringImport(meanwhile);
-  expect(await send(many(50))).toMatchObject({ status: 409, body: { code: 'csv_overtaken' } });
-  const ids = (await server.admin.all('/units')).map(({ id }) => ({ unitId: id }));
-  expect(ids.length).toBeLessThan(2);
-  for (const table of ['serialTails', 'detailTails']) {
-    expect(await server.app.get(Database).reader.selectFrom(table).select('unitId').distinct().execute()).toEqual(ids);
+  /** Runs `meanwhile` to its end after the import's write that brings this moment, and before its next. */
+  function when(moment, meanwhile) {
+    const write = database().write.bind(database());
+    const spy = jest.spyOn(database(), 'write').mockImplementation(async (work) => {
+      const result = await write(work);
+      if (await MOMENTS[moment]()) {
+        spy.mockRestore();
+        await meanwhile();
+      }
+      return result;
+    });
   }
+
+  /** No later write reaches the disk, as after a kill. */
+  const die = () => {
+    jest.spyOn(database(), 'write').mockRejectedValue(new Error('Killed'));
+    throw new Error('Killed');
+  };
+
+  async function expectWhole(more = 0) {
+    expect(await serials()).toEqual(expect.arrayContaining(ALL));
+    expect(await server.admin.all('/units?q=SN-')).toHaveLength(50);
+    expect((await ok(server.admin.get('/dashboard'))).stages[0].pending).toBe(50 + more);
+    expect(await leftovers()).toEqual([]);
+  }
+
+  it('makes a few units in each write, and lets others save in between', async () => {
+    const oven = await server.oven({ serial: 'OTHER' });
+    let made;
+    when('making', async () => {
+      await ok(oven.answer('production', 'Oven temperature', '255'));
+      made = await serials();
+    });
+    expect(await ok(send(many(50)))).toMatchObject({ saved: true, created: 50 });
+    expect(made).toEqual(['OTHER', ...ALL.slice(0, UNITS_A_WRITE)]);
+    await expectWhole();
+  });
+
+  it('is planned again if one of its serials is taken before it is accepted', async () => {
+    when('drafted', () => server.oven({ serial: 'SN-49', customer: 'Another', dealerId: null }));
+    expect(await ok(send(many(50)))).toMatchObject({ saved: false, errors: [{ row: 51, code: 'csv_differs' }] });
+    expect([await serials(), await leftovers()]).toEqual([['SN-49'], []]);
+  });
+
+  it('gives up, with nothing saved, if that keeps happening', async () => {
+    const receipts = server.app.get(Receipts);
+    const once = receipts.once.bind(receipts);
+    let taken = 0;
+    jest.spyOn(receipts, 'once').mockImplementation(async (...given) => {
+      await server.oven({ serial: `SN-${taken++}`, dealerId: null });
+      return once(...given);
+    });
+    expect(await send(many(50))).toMatchObject({ status: 409, body: { code: 'csv_overtaken' } });
+    expect([(await serials()).sort(), await leftovers()]).toEqual([ALL.slice(0, 3), []]);
+  });
+
+  it('keeps its serials from a new unit and from an edit once it is accepted', async () => {
+    const { id } = await server.oven({ serial: 'OTHER' });
+    let replies;
+    when('accepted', async () => {
+      replies = [
+        await server.admin.post('/units', { serial: 'sn-49', model: 'Deck 2', customer: 'C', site: 'S' }),
+        await server.admin.patch(`/units/${id}`, { serial: 'SN-48' })
+      ];
+    });
+    await ok(send(many(50)));
+    expect(replies.map(({ body }) => body.code)).toEqual(['serial_taken', 'serial_taken']);
+    await expectWhole(1);
+  });
+
+  it('goes on to its end when a checklist is saved and its model gets a first fuel', async () => {
+    when('making', async () => {
+      await ok(server.admin.put('/templates/production', { items: [{ label: 'New', kind: 'bool', required: true }] }));
+      await server.oven({ serial: 'OTHER', model: 'Deck 2', fuel: 'propane' });
+    });
+    const { unitIds } = await ok(send(many(50)));
+    const { items } = await ok(server.admin.get(`/tasks/${taskIdOf(unitIds[49], 'production')}`));
+    expect(items).toMatchObject([{ label: 'New' }]);
+    await expectWhole(1);
+  });
+
+  it.each(['accepted', 'indexing', 'making'])(
+    'is finished at the next start after a crash while %s',
+    async (moment) => {
+      const tester = await server.as('production');
+      const headers = { 'idempotency-key': 'cut-short' };
+      when(moment, die);
+      expect((await send(many(50), '', headers)).status).toBe(500);
+      await server.restart();
+      await expectWhole();
+      expect(await ok(send(many(50), '', headers))).toMatchObject({ saved: true, created: 50 });
+      expect(await tester.all('/notifications')).toHaveLength(1);
+    }
+  );
+
+  it('counts for nothing after a crash before it is accepted, and is cleared away a day later', async () => {
+    when('drafted', die);
+    await send(many(50));
+    await server.restart();
+    expect(await serials()).toEqual([]);
+    await server.oven({ serial: 'SN-1' });
+    jest.spyOn(server.app.get(Clock), 'now').mockReturnValue(daysBefore(new Date().toISOString(), -2));
+    await server.app.get(Imports).finishAll();
+    expect([await serials(), await leftovers()]).toEqual([['SN-1'], []]);
+  });
+
+  it('is finished by a second server, after which the first puts no stale text in the search', async () => {
+    const second = await startServer(server.env);
+    let rival;
+    when('indexing', async () => {
+      rival = await ok(send(many(50), '', {}, second.admin));
+      const [{ id }] = await second.admin.all('/units?serial=SN-49');
+      await ok(second.admin.patch(`/units/${id}`, { customer: 'Renamed' }));
+    });
+    expect(await ok(send(many(50)))).toMatchObject({ created: 50 });
+    await second.stop();
+    expect(rival).toMatchObject({ created: 0, unchanged: 50 });
+    expect((await rowsIn('detailTails')).filter(({ tail }) => tail === 'cafe')).toHaveLength(49);
+    await expectWhole();
+  });
+
+  it('is whole in a factory that is restored from a backup taken meanwhile', async () => {
+    const parent = await mkdtemp(join(tmpdir(), 'oven-import-'));
+    let backup;
+    when('making', async () => {
+      backup = await withStorage(new Config(server.env), (source) => takeBackup(source, parent));
+    });
+    await ok(send(many(50)));
+    await server.stop();
+    server = await startServer({ DATA_DIR: backup.folder });
+    await expectWhole();
+    await server.stop();
+    await rm(parent, { recursive: true });
+    server = await startServer();
+  });
 });
 
 it('reads a column as the request says, and names those that it leaves out', async () => {

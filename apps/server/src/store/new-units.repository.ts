@@ -1,5 +1,4 @@
-// Saving many new units with few statements. Their rows are worked out first, outside the write.
-import { setImmediate } from 'node:timers/promises';
+// Saving several new units with one statement for each table.
 import { identityKey, packTask, tasksIn, type HistoryEvent, type UnitFile } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { saveChecklists } from './checklists.repository';
@@ -7,43 +6,35 @@ import { historyDocOf } from './history-doc';
 import { taskColumns } from './tasks.repository';
 import { unitColumns } from './units.repository';
 
-const UNITS_A_STATEMENT = 200;
+interface NewUnit {
+  file: UnitFile;
+  events: HistoryEvent[];
+}
 
-export function rowsOfNewUnit(file: UnitFile, events: HistoryEvent[]) {
+/** A unit's records get numbers that follow each other, so that a phone's pull brings them together. */
+function rowsOf({ nextSeq }: Write, { file, events }: NewUnit) {
   const { unit } = file;
   const tasks = tasksIn(file).map((task) => ({ task, packed: packTask(task) }));
+  const serialKey = identityKey(unit.serial);
   return {
-    unit: { id: unit.id, serialKey: identityKey(unit.serial), ...unitColumns(unit), doc: JSON.stringify(unit) },
+    units: [{ id: unit.id, serialKey, ...unitColumns(unit), seq: nextSeq(), doc: JSON.stringify(unit) }],
     tasks: tasks.map(({ task, packed }) => {
       const { id, unitId, stage } = task;
-      return { id, unitId, stage, ...taskColumns(unit, task), doc: JSON.stringify(packed.task) };
+      return { id, unitId, stage, ...taskColumns(unit, task), seq: nextSeq(), doc: JSON.stringify(packed.task) };
     }),
-    checklists: tasks.flatMap(({ packed }) => packed.checklists),
-    history: events.map((event) => ({ unitId: event.unitId, doc: historyDocOf(event) }))
+    history: events.map((event) => ({ unitId: event.unitId, seq: nextSeq(), doc: historyDocOf(event) })),
+    checklists: tasks.flatMap(({ packed }) => packed.checklists)
   };
 }
 
-export type NewUnitRows = ReturnType<typeof rowsOfNewUnit>;
-
-export async function insertNewUnits(write: Write, all: NewUnitRows[]): Promise<void> {
-  const { db } = write;
+export async function insertNewUnits(write: Write, units: NewUnit[]): Promise<void> {
+  const all = units.map((unit) => rowsOf(write, unit));
   const checklists = new Map(all.flatMap((rows) => rows.checklists).map((checklist) => [checklist.id, checklist]));
-  await saveChecklists(db, [...checklists.values()]);
-
-  const numbered = <Row>(row: Row) => ({ ...row, seq: write.nextSeq() });
-  for (let start = 0; start < all.length; start += UNITS_A_STATEMENT) {
-    // A unit's records get numbers that follow each other, so that a phone's pull brings them together.
-    const some = all.slice(start, start + UNITS_A_STATEMENT).map(({ unit, tasks, history }) => ({
-      units: [numbered(unit)],
-      tasks: tasks.map(numbered),
-      history: history.map(numbered)
-    }));
-    for (const table of ['units', 'tasks', 'history'] as const) {
-      await db
-        .insertInto(table)
-        .values(some.map((rows) => rows[table]).flat())
-        .execute();
-    }
-    await setImmediate();
+  await saveChecklists(write.db, [...checklists.values()]);
+  for (const table of ['units', 'tasks', 'history'] as const) {
+    await write.db
+      .insertInto(table)
+      .values(all.map((rows) => rows[table]).flat())
+      .execute();
   }
 }

@@ -14,6 +14,7 @@ import type { Write } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
 import type { Db, Stored } from '../shared/database/schema';
 import { unpackRows } from './checklists.repository';
+import { isReserved } from './imports.repository';
 import { discardFiles, photosOfUnit } from './parts.repository';
 
 /** A unit's records, with the change counter's value for each, by id. */
@@ -21,7 +22,7 @@ export interface StoredFile extends UnitFile {
   seqs: Record<string, number>;
 }
 
-export const dealerKeyOf = (unit: Pick<Unit, 'dealerId'> | undefined) =>
+export const dealerKeyOf = (unit: Partial<Pick<Unit, 'dealerId'>> | undefined) =>
   unit?.dealerId ? identityKey(unit.dealerId) : null;
 
 type Row = { seq: number; doc: string };
@@ -71,13 +72,14 @@ export async function findUnit(db: Db, id: string): Promise<Unit | null> {
   return row ? decode<Unit>(row.doc) : null;
 }
 
-export async function findUnitBySerial(db: Db, serial: string): Promise<Unit | null> {
-  const row = await db
+/** By a unit, or by an accepted import that is about to make one. */
+export async function isSerialTaken(db: Db, serial: string): Promise<boolean> {
+  const unit = await db
     .selectFrom('units')
-    .select('doc')
+    .select('id')
     .where('serialKey', '=', identityKey(serial))
     .executeTakeFirst();
-  return row ? decode<Unit>(row.doc) : null;
+  return unit !== undefined || isReserved(db, serial);
 }
 
 /** What lists, scope and sync need of a unit, beside its document. */

@@ -1,11 +1,10 @@
 import { createApp } from '../../src/app';
-import { fullContext } from '../../src/commands/context';
-import { createUnits } from '../../src/commands/unit-batch';
+import { Imports } from '../../src/commands/imports';
 import { Config } from '../../src/config/config';
 import { Client, ok } from './client';
 import { Oven } from './oven';
 import { emptyStorage } from './storage';
-import { Database } from '../../src/shared/database/database';
+import { Database, readState } from '../../src/shared/database/database';
 
 export const PASSWORD = 'test-password';
 export const ADMIN = { email: 'admin@test.example', password: PASSWORD };
@@ -85,11 +84,11 @@ export class TestServer {
     return step ? oven.upTo(step) : oven;
   }
 
-  /** Makes many units as an import does, from their commands. */
-  async createUnits(commands) {
+  /** Makes many units as an import does, from their fields. */
+  async createUnits(bodies) {
     const database = this.app.get(Database);
-    const context = await fullContext(database.reader, this.admin.profile, new Date().toISOString());
-    await createUnits(database, context, commands, (saveAll) => database.write(saveAll));
+    const batch = { actor: this.admin.profile, additions: bodies, checkedAt: (await readState(database.reader)).seq };
+    await this.app.get(Imports).run(batch, (accept) => database.write(accept));
   }
 
   private async enrol(name, account) {

@@ -131,6 +131,10 @@ export interface Schema extends QualityTables {
   loads: { loadId: string; unitId: string };
   /** The certificates that are yet to be mailed. Rows with one `mailId` go in one mail, once one of them is due. */
   copiesDue: { unitId: string; mailId: string; dueAt: string };
+  /** The imports that are under way. A `doc` is an `Import`. */
+  imports: { id: string; state: 'draft' | 'accepted' | 'dropped'; begunAt: string; doc: string };
+  /** The units that they have yet to make. A `doc` is the body of a `createUnit`. */
+  importRows: { importId: string; position: number; serialKey: string; doc: string };
   recipes: { id: string; unitId: string | null; seq: number; doc: string };
   maintenance: { id: string; unitId: string; place: string; seq: number; doc: string };
 }

@@ -21,11 +21,6 @@ export async function followUnit(db: Db, before: UnitFile | null, after: UnitFil
   for (const derivation of DERIVATIONS) await derivation.follow(db, before, after);
 }
 
-/** Takes out of the search index a unit that an import put there ahead, and then did not save. */
-export async function unindex(db: Db, file: UnitFile): Promise<void> {
-  for (const derivation of SEARCH) await derivation.follow(db, file, null);
-}
-
 /** Follows new units that are in the search index already. */
 export async function followNewUnits(db: Db, files: UnitFile[]): Promise<void> {
   for (const derivation of OTHERS) {

@@ -1,12 +1,14 @@
 // The tables that a search by any part of a text reads.
-import { setImmediate } from 'node:timers/promises';
-import { SEARCH_FIELDS, searchedText, type SearchField, type Unit } from '@ovens/domain';
+import { SEARCH_FIELDS, searchedText, type Searched, type SearchField, type Unit } from '@ovens/domain';
 import type { Db, Schema } from '../../shared/database/schema';
+import { inSlices } from '../../shared/limits/slices';
 import { cutToTail } from '../unit-lists.repository';
 import { dealerKeyOf } from '../units.repository';
 import type { Derivation } from './derivation';
 
-function tailsOf(unit: Unit, field: SearchField): Schema['serialTails'][] {
+type Indexed = Searched & Pick<Unit, 'id'> & Partial<Pick<Unit, 'dealerId'>>;
+
+function tailsOf(unit: Indexed, field: SearchField): Schema['serialTails'][] {
   const text = searchedText(unit, field);
   const dealerKey = dealerKeyOf(unit);
   const tails = [...text.matchAll(/./gsu)].map(({ index }) => {
@@ -58,7 +60,7 @@ export const detailTails: Derivation = {
   }
 };
 
-const ROWS_A_WRITE = 1000;
+const ROWS_A_WRITE = 200;
 const UNITS_A_TURN = 25;
 /** Bounds the memory that very long addresses take. */
 const MOST_ROWS_HELD = 100_000;
@@ -66,42 +68,44 @@ const MOST_ROWS_HELD = 100_000;
 type Tails = Schema['serialTails'][];
 type Insert = (db: Db) => Promise<unknown>;
 
+/** It replaces, because an import that was cut short may have put the same rows in already. */
+function insertOf(field: SearchField, rows: Tails): Insert {
+  if (field === 'serial') return (db) => db.replaceInto('serialTails').values(rows).execute();
+  const details = rows.map((row) => ({ ...row, field: SEARCH_FIELDS.indexOf(field) }));
+  return (db) => db.replaceInto('detailTails').values(details).execute();
+}
+
 function* insertsOf(field: SearchField, byStart: Map<string, Tails>): Generator<Insert> {
-  const rows = [...byStart.keys()].sort().flatMap((start) => byStart.get(start) ?? []);
-  const place = SEARCH_FIELDS.indexOf(field);
-  for (let first = 0; first < rows.length; first += ROWS_A_WRITE) {
-    const some = rows.slice(first, first + ROWS_A_WRITE);
-    yield field === 'serial'
-      ? (db) => db.insertInto('serialTails').values(some).execute()
-      : (db) =>
-          db
-            .insertInto('detailTails')
-            .values(some.map((row) => ({ ...row, field: place })))
-            .execute();
+  const rows: Tails = [];
+  for (const start of [...byStart.keys()].sort()) {
+    for (const row of byStart.get(start) ?? []) {
+      if (rows.push(row) === ROWS_A_WRITE) yield insertOf(field, rows.splice(0));
+    }
   }
+  if (rows.length) yield insertOf(field, rows);
 }
 
 /**
  * The rows of many new units, as statements that are each short enough to be a write of its own. Tails that start alike
  * go in together. Unit by unit, every write would touch pages all over the index, and take several times as long.
  */
-export async function* tailInserts(units: Unit[]): AsyncGenerator<Insert> {
+export async function* tailInserts(units: Indexed[]): AsyncGenerator<Insert> {
   for (const field of SEARCH_FIELDS) {
     const byStart = new Map<string, Tails>();
     let held = 0;
-    for (const [index, unit] of units.entries()) {
-      for (const row of tailsOf(unit, field)) {
+    for await (const some of inSlices(units, UNITS_A_TURN)) {
+      for (const row of some.flatMap((unit) => tailsOf(unit, field))) {
         const start = row.tail.slice(0, 3);
         const alike = byStart.get(start) ?? [];
         alike.push(row);
         byStart.set(start, alike);
         held++;
       }
-      if (index % UNITS_A_TURN === 0) await setImmediate();
-      if (held < MOST_ROWS_HELD && index < units.length - 1) continue;
+      if (held < MOST_ROWS_HELD) continue;
       yield* insertsOf(field, byStart);
       byStart.clear();
       held = 0;
     }
+    yield* insertsOf(field, byStart);
   }
 }

@@ -10,6 +10,7 @@ import { loads } from './0008-loads';
 import { pruning } from './0009-pruning';
 import { lookAlikes } from './0010-look-alikes';
 import { copies } from './0011-copies';
+import { imports } from './0012-imports';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -23,5 +24,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0008-loads': loads,
   '0009-pruning': pruning,
   '0010-look-alikes': lookAlikes,
-  '0011-copies': copies
+  '0011-copies': copies,
+  '0012-imports': imports
 };

@@ -163,7 +163,7 @@ export const refusal = {
   csv_lone_quote: 'A cell holds only a quotation mark, which can swallow the rows after it. Type the value in full',
   csv_ambiguous_number:
     '{{field}}: “{{value}}” could be {{whole}} or {{decimal}}. Write one of those, or save the file as .xlsx',
-  csv_overtaken: 'Units or checklists changed during the import, so nothing was saved. Import the file again',
+  csv_overtaken: 'Others kept adding units during the import, so nothing was saved. Import the file again',
   workbook_unreadable: 'The workbook could not be read. Save it again as .xlsx, or as CSV',
   workbook_too_large: 'The workbook is too large to read: at most {{max}} MB unpacked. Copy the list into a new one',
   workbook_several_lists: 'Several sheets hold a list: {{names}}. Hide or remove all but one',

@@ -169,7 +169,7 @@ export const refusal: typeof english = {
   csv_ambiguous_number:
     '{{field}}: «{{value}}» puede ser {{whole}} o {{decimal}}. Escriba uno de los dos, o guarde el archivo como .xlsx',
   csv_overtaken:
-    'Las unidades o las listas cambiaron durante la importación y no se guardó nada. Importe el archivo de nuevo',
+    'Otras personas siguieron añadiendo unidades durante la importación y no se guardó nada. Importe el archivo de nuevo',
   workbook_unreadable: 'No se pudo leer el libro. Guárdelo de nuevo como .xlsx, o como CSV',
   workbook_too_large: 'El libro es demasiado grande: {{max}} MB descomprimido como máximo. Copie la lista en uno nuevo',
   workbook_several_lists: 'Varias hojas contienen una lista: {{names}}. Oculte o elimine todas menos una',
