@@ -5,7 +5,7 @@ module.exports = {
   ...require('../../jest.node'),
   displayName: 'server',
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(process|slow|services|package)/'],
-  moduleNameMapper: { '^\\./(worker|workbook)-file$': '<rootDir>/test/support/workers.ts' },
+  moduleNameMapper: { '^\\./worker-file$': '<rootDir>/test/support/workers.ts' },
   transform: {
     '\\.ts$': ['@swc/jest', require('./swc.json')],
     '/node_modules/.+\\.js$': ['@swc/jest', { jsc: { target: 'es2022' } }]

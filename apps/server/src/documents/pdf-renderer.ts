@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { HEAVY_WORK } from '../shared/limits/heavy-work';
 import { Log } from '../shared/log';
 import type { Content, ImageLoader } from './content';
 import { Press } from './press';
@@ -48,7 +49,15 @@ export class PdfRenderer implements OnApplicationShutdown {
         log
       ),
       large: new Press(
-        { waiting: 6, eachWaiting: 2, waitSeconds: 120, seconds: 180, megabytes: 192, niceness: 10 },
+        {
+          waiting: 6,
+          eachWaiting: 2,
+          waitSeconds: 120,
+          seconds: 180,
+          megabytes: 192,
+          niceness: 10,
+          room: HEAVY_WORK.largest
+        },
         log
       )
     };

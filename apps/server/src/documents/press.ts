@@ -1,7 +1,7 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import { on, once } from 'node:events';
-import { constants, getPriority, setPriority } from 'node:os';
+import { on } from 'node:events';
 import { refuse } from '@ovens/domain';
+import type { Room } from '../shared/limits/room';
+import { SideProcess } from '../shared/limits/side-process';
 import { busy, Turns } from '../shared/limits/turns';
 import type { Log } from '../shared/log';
 import type { Content, ImageLoader } from './content';
@@ -18,6 +18,8 @@ export interface PressLimits {
   megabytes: number;
   /** How far below the server the process runs, in steps of `nice`. */
   niceness: number;
+  /** Where it takes turns with other work that needs as much memory. */
+  room?: Room;
 }
 
 const IDLE_MS = 15_000;
@@ -26,32 +28,39 @@ const IDLE_MS = 15_000;
  * Draws one document at a time in a process of its own, which lives only while it is needed. A document that outgrows
  * its memory or time ends that process and nothing else, and the next gets a new one.
  */
-export class Press {
+export class Press extends SideProcess {
   private readonly turns: Turns;
-  private child: ChildProcess | undefined;
-  private idle: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly limits: PressLimits,
     private readonly log: Log
   ) {
+    super({
+      file: workerFile,
+      options: {
+        execArgv: [`--max-old-space-size=${limits.megabytes}`, '--max-semi-space-size=4'],
+        stdio: ['ignore', 'ignore', 'pipe', 'ipc']
+      },
+      niceness: limits.niceness,
+      idleMs: IDLE_MS,
+      onStart(child) {
+        child.stderr?.on('data', (text: Buffer) => log.error({ error: String(text) }, 'the PDF process reported'));
+        child.on('error', ({ stack }) => log.error({ error: { stack } }, 'the PDF process failed'));
+      }
+    });
     this.turns = new Turns({ atOnce: 1, eachWaiting: limits.eachWaiting, patienceMs: limits.waitSeconds * 1000 });
   }
 
   /** Runs `work` in its turn, or rejects with `busy`. */
   async inTurn<T>(userId: string, work: () => Promise<T>): Promise<T> {
-    if (this.turns.waiting >= this.limits.waiting) throw busy();
-    clearTimeout(this.idle);
-    try {
-      return await this.turns.take(userId, work);
-    } finally {
-      if (!this.turns.running) this.idle = setTimeout(() => void this.stop(), IDLE_MS).unref();
-    }
+    const { waiting, waitSeconds, room } = this.limits;
+    if (this.turns.waiting >= waiting) throw busy();
+    return this.turns.take(userId, room ? () => room.occupy('documents', this, work, waitSeconds * 1000) : work);
   }
 
   /** The file's bytes as they are made. Call it only within `inTurn`. */
   async *draw(content: Content, load: ImageLoader): AsyncGenerator<Uint8Array> {
-    const child = (this.child ??= this.start());
+    const child = this.wake();
     const send = (order: Order) => child.send(order, () => undefined);
     const deadline = setTimeout(() => child.kill('SIGKILL'), this.limits.seconds * 1000);
     let isDone = false;
@@ -71,30 +80,8 @@ export class Press {
       throw refuse('pdf_too_heavy');
     } finally {
       clearTimeout(deadline);
-      if (!isDone) await this.stop();
+      if (isDone) this.rest();
+      else await this.stop();
     }
-  }
-
-  async stop(): Promise<void> {
-    const { child } = this;
-    clearTimeout(this.idle);
-    this.child = undefined;
-    if (child?.kill('SIGKILL')) await once(child, 'exit');
-  }
-
-  private start(): ChildProcess {
-    const { megabytes, niceness } = this.limits;
-    const child = fork(workerFile(), {
-      execArgv: [`--max-old-space-size=${megabytes}`, '--max-semi-space-size=4'],
-      serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'pipe', 'ipc']
-    });
-    child.stderr?.on('data', (text: Buffer) => this.log.error({ error: String(text) }, 'the PDF process reported'));
-    child.on('error', ({ stack }) => this.log.error({ error: { stack } }, 'the PDF process failed'));
-    child.on('exit', () => {
-      if (this.child === child) this.child = undefined;
-    });
-    if (child.pid) setPriority(child.pid, Math.min(getPriority() + niceness, constants.priority.PRIORITY_LOW));
-    return child;
   }
 }

@@ -3,14 +3,14 @@ import { join } from 'node:path';
 import { LIMITS } from '@ovens/domain';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import { CHECK_COLUMNS } from './checklist-columns';
 import { readItems } from './checklist-rows';
 import { UNIT_COLUMNS } from './columns';
 import { checkRow, planImport } from './import-plan';
 import { readTable } from './read-table';
+import { askThread } from './thread';
 
-jest.mock('jschardet', () => ({ chardet: { detect: jest.fn(jest.requireActual('jschardet').chardet.detect) } }));
+jest.mock('./thread', () => ({ askThread: jest.fn(jest.requireActual('./thread').askThread) }));
 
 const HEADER = 'serial,model,customer,site';
 const ROW = '000418,Deck 2,"Café Núñez, Ltd",Dock St';
@@ -82,8 +82,17 @@ it.each(['units.xlsx', 'units-windows-1252.csv', 'units-utf-16.txt'])('reads %s 
   ]);
 });
 
+it.each(['utf-8', 'utf-16', 'gb18030'])(
+  'keeps whole the letters of a long %s file that fall between two slices',
+  async (encoding) => {
+    const customer = '京😀'.repeat(30);
+    const rows = await read(iconv.encode(`${HEADER}\n${`AB,M,${customer},S\n`.repeat(900)}`, encoding), { encoding });
+    expect(rows.map(({ values }) => values.customer)).toEqual(Array(900).fill(customer));
+  }
+);
+
 it('leaves UTF-8 out of the slow search for an encoding, but not UTF-16 with no mark', async () => {
-  const detecting = jest.mocked(chardet.detect).mockClear();
+  const detecting = jest.mocked(askThread).mockClear();
   const text = `${HEADER}\n${'A,Deck,Bakery,Dock St\n'.repeat(5)}`;
   await read(text + ROW);
   expect(detecting).not.toHaveBeenCalled();

@@ -4,11 +4,15 @@ import { setImmediate } from 'node:timers/promises';
 import { LIMITS, refuse, type SheetEncoding } from '@ovens/domain';
 import { CsvError, parse, type Info } from 'csv-parse';
 import iconv from 'iconv-lite';
+import type { EncodingJob } from './encoding.worker';
 import type { Cell, Line, Sheet } from './sheet';
+import { askThread } from './thread';
+import { encodingWorkerFile } from './worker-file';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SLICE_BYTES = 8 * 1024;
-/** More than an ordinary file of the most rows has. Judging all of a huge one would keep other requests waiting. */
+/** How much is parsed, and how much is decoded, before other requests get their turn. */
+const [PARSED_BYTES, DECODED_BYTES] = [1024, 32 * 1024];
+/** More than an ordinary file of the most rows has. */
 const BYTES_JUDGED = 1024 * 1024;
 const MOST_BYTES_IN_A_ROW = 256 * 1024;
 
@@ -30,21 +34,32 @@ const DETECTED: Record<string, SheetEncoding> = {
 };
 
 async function detectEncoding(file: Buffer): Promise<SheetEncoding> {
-  // The detector keeps everyone waiting for a tenth of a second. Zero bytes are a sign of UTF-16 with no mark.
+  // Zero bytes are a sign of UTF-16 with no mark.
   if (isUtf8(file) && !file.includes(0)) return 'utf-8';
-  const { chardet } = await import('jschardet');
-  const options = { includeEncodings: Object.keys(DETECTED), compatNames: false, maxBytes: BYTES_JUDGED };
-  const encoding = DETECTED[chardet.detect(file, options).encoding ?? ''];
+  const job: EncodingJob = { sample: file.subarray(0, BYTES_JUDGED), candidates: Object.keys(DETECTED) };
+  const encoding = DETECTED[await askThread<string>(encodingWorkerFile(), job)];
   if (!encoding) throw refuse('csv_encoding');
   return encoding;
 }
 
-/** Other requests get their turn between slices. */
-async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    yield bytes.subarray(start, start + SLICE_BYTES);
+async function* slicesOf(bytes: Buffer, size: number): AsyncGenerator<Buffer> {
+  for (let start = 0; start < bytes.length; start += size) {
+    yield bytes.subarray(start, start + size);
     await setImmediate();
   }
+}
+
+/** The file in UTF-8, decoded only as far as it is read. */
+async function* decoded(file: Buffer, encoding: SheetEncoding): AsyncGenerator<Buffer> {
+  const decoder = iconv.getDecoder(encoding);
+  let isFirst = true;
+  for await (const slice of slicesOf(file, DECODED_BYTES)) {
+    const text = decoder.write(slice);
+    // Excel neither shows nor numbers a first line that names the separator.
+    yield* slicesOf(Buffer.from(isFirst ? text.replace(/^sep=.\r?\n/i, '') : text), PARSED_BYTES);
+    isFirst = false;
+  }
+  yield Buffer.from(decoder.end() ?? '');
 }
 
 /** Two cells that each hold a lone quote are read as one quoted cell, from the separator after one to that before the other. */
@@ -57,7 +72,7 @@ function cellOf(raw: string, delimiter: string): Cell {
 const tooWide = () => refuse('csv_too_wide', { max: LIMITS.importColumns });
 
 /** A cell of several lines is still one row, and an empty row keeps its number. */
-async function* linesOf(bytes: Buffer, delimiter: string): AsyncGenerator<Line> {
+async function* linesOf(bytes: AsyncIterable<Buffer>, delimiter: string): AsyncGenerator<Line> {
   const parser = parse({
     delimiter,
     info: true,
@@ -70,7 +85,7 @@ async function* linesOf(bytes: Buffer, delimiter: string): AsyncGenerator<Line> 
     ignore_last_delimiters: LIMITS.importColumns + 1,
     max_record_size: MOST_BYTES_IN_A_ROW
   });
-  const records = Readable.from(slicesOf(bytes)).pipe(parser) as AsyncIterable<{ record: string[]; info: Info }>;
+  const records = Readable.from(bytes).pipe(parser) as AsyncIterable<{ record: string[]; info: Info }>;
   try {
     for await (const { record, info } of records) {
       const [beyond = ''] = record.splice(LIMITS.importColumns);
@@ -88,7 +103,6 @@ async function* linesOf(bytes: Buffer, delimiter: string): AsyncGenerator<Line> 
 /** A text file as one sheet for each separator that it may have. Its header will tell which is right. */
 export async function textSheets(file: Buffer, named?: SheetEncoding) {
   const encoding = named ?? (await detectEncoding(file));
-  // Excel neither shows nor numbers a first line that names the separator.
-  const bytes = Buffer.from(iconv.decode(file, encoding).replace(/^sep=.\r?\n/i, ''));
-  return { encoding, sheets: DELIMITERS.map((delimiter): Sheet => ({ lines: () => linesOf(bytes, delimiter) })) };
+  const sheetOf = (delimiter: string): Sheet => ({ lines: () => linesOf(decoded(file, encoding), delimiter) });
+  return { encoding, sheets: DELIMITERS.map(sheetOf) };
 }

@@ -3,6 +3,7 @@ import { renameSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { buildSync } from 'esbuild';
 
+const external = Object.keys(require('../../../../package.json').dependencies);
 const fresh = new Set();
 
 function bundled(source) {
@@ -11,11 +12,13 @@ function bundled(source) {
   // Renamed into place, because test files run side by side.
   const outfile = `${built}.${process.pid}`;
   const entryPoints = [join(__dirname, '../../src', source)];
-  buildSync({ entryPoints, outfile, bundle: true, platform: 'node', format: 'esm', packages: 'external' });
+  buildSync({ entryPoints, outfile, bundle: true, platform: 'node', format: 'esm', external });
   renameSync(outfile, built);
   fresh.add(source);
   return built;
 }
 
 export const workerFile = () => bundled('documents/render/pdf.worker.ts');
+export const pictureWorkerFile = () => bundled('shared/files/picture.worker.ts');
+export const encodingWorkerFile = () => bundled('spreadsheet/encoding.worker.ts');
 export const workbookWorkerFile = () => bundled('spreadsheet/workbook.worker.ts');
