@@ -24,13 +24,28 @@ it.each([
   '010950600013435210L7\u001d21OV-7201',
   'https://ovens.example/units/OV-7201/',
   ']Q1HTTPS://OVENS.EXAMPLE/find?serial=OV%2D7201',
-  'https://id.example/01/09506000134352/10/L7/21/OV-7201?11=270106'
+  'https://id.example/01/09506000134352/10/L7/21/OV-7201?11=270106',
+  'https://id.example/01/09506000134352/21/OV-7201?next=/21/OV-720',
+  'https://ovens.example/units/OV-7201?lang=es',
+  'https://ovens.example/units/OV-7201/?ref=OV-720&id=7201',
+  'https://ovens.example/units/OV-7201#7201',
+  'https://ovens.example/units/OV-7201?from=/01/09506000134352/21/OV-720',
+  'https://ovens.example/deck2/find?lot=L7&SN=OV-7201&copy=7201#L7',
+  'https://ovens.example/v2/find?v=7201&id=OV-7201',
+  'https://ovens.example/find?oven=OV-7201&utm_source=L7',
+  'https://ovens.example/find?OV-7201',
+  'https://ovens.example/#OV-7201',
+  'https://ovens.example/app/#/units/OV-7201?tab=7201'
 ])('takes %j for that oven, and for no other', (scanned) => {
   expect(unitsOnLabel(scanned, unitsOf('OV-720', 'OV-7201', '7201', 'L7'))).toEqual(unitsOf('OV-7201'));
   expect([wrongSerialOf('OV-7201', scanned), wrongSerialOf('OV-7202', scanned)?.toUpperCase()]).toEqual([
     null,
     'OV-7201'
   ]);
+});
+
+it('reads a serial of letters alone from an address with a query and a fragment', () => {
+  expect(labelNames('https://ovens.example/units/ALPHA?lang=es&v=2#manual', 'ALPHA')).toBe(true);
 });
 
 it('reads no GS1 field into a plain serial, and prefers a serial that is the whole label', () => {

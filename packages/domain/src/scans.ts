@@ -38,12 +38,40 @@ function decoded(part: string | undefined): string | undefined {
   }
 }
 
-/** GS1's own addresses name their fields after the product's number. Any other ends in its serial. */
+const SERIAL_KEY = /^(serial[-_]?(no|number)?|sn)$/i;
+const ID_KEY = /^(id|code|unit|s)$/i;
+/** What a link carries for its own sake, such as its language or where it was printed. */
+const LINK_KEY = /^(utm_.*|lang|locale|ref|src|source|v)$/i;
+
+/** A page's name seldom has a digit, unless it is a version or a file. */
+const looksLikeSerial = (part: string | undefined) =>
+  /\d/.test(part ?? '') && !/^v\d+$|\.(html?|php)$/i.test(part ?? '');
+const lastPartOf = (path: string) => path.split(/[/=]/).findLast(Boolean);
+
+/**
+ * GS1's own addresses name their fields after the product's number. In any other, the serial is the value that is
+ * called so, or else the end of the path. The rest of the query and the fragment count only where the path names no
+ * oven, or `/units/OV-1?copy=2` would be read as oven 2.
+ */
 function addressFields(address: string): Omit<Label, 'text'> {
-  if (!/\/01\/\d{8,14}\//.test(address)) return { serial: decoded(address.split(/[/=#?]/).findLast(Boolean)) };
-  const field = (number: string) =>
-    decoded(new RegExp(`/01/\\d+(?:/[^/]+/[^/]+)*/${number}/([^/?#]+)`).exec(address)?.[1]);
-  return { serial: field('21'), lot: field('10') };
+  const [, path = '', query = '', fragment = '', fragmentQuery = ''] =
+    /^https?:\/\/[^/?#]*([^?#]*)\??([^#]*)#?([^?]*)\??(.*)/i.exec(address) ?? [];
+  if (/\/01\/\d{8,14}\//.test(path)) {
+    const field = (number: string) =>
+      decoded(new RegExp(`/01/\\d+(?:/[^/]+/[^/]+)*/${number}/([^/]+)`).exec(path)?.[1]);
+    return { serial: field('21'), lot: field('10') };
+  }
+  const pairs = `${query}&${fragmentQuery}`.split('&').map((pair) => pair.split('='));
+  const valueOf = (key: RegExp) => pairs.find(([name = '', value]) => value && key.test(name))?.[1];
+  const otherValues = pairs.flatMap((pair) => (LINK_KEY.test(pair[0] ?? '') ? [] : pair.slice(-1)));
+  const [end, fragmentEnd] = [lastPartOf(path), lastPartOf(fragment)];
+  const serial =
+    valueOf(SERIAL_KEY) ??
+    [end].find(looksLikeSerial) ??
+    valueOf(ID_KEY) ??
+    [fragmentEnd, ...otherValues].find(looksLikeSerial) ??
+    (fragment.startsWith('/') ? fragmentEnd : (end ?? fragmentEnd));
+  return { serial: decoded(serial) };
 }
 
 export function readLabel(scanned: string): Label {
