@@ -15,9 +15,13 @@ it('drops a tick that a colleague’s report made needless', () => {
   expect(isNeedless(crate('dispatched', { condition: 'ok' }))).toBe(false);
 });
 
-it.each([{ photos: [{ id: 'photo' }] }, { answers: [{ itemId: 'crate', value: 'false' }] }, { notes: 'Wet corner' }])(
-  'keeps a draft that has no condition yet, although a colleague has reported: %j',
-  (detail) => expect(isNeedless(crate('verified', detail))).toBe(false)
+it.each([
+  { photos: [{ id: 'photo' }] },
+  { answers: [{ itemId: 'crate', value: 'false' }] },
+  { notes: 'Wet corner' },
+  { strokes: [[{ x: 1, y: 1 }]] }
+])('keeps a draft that has no condition yet, although a colleague has reported: %j', (detail) =>
+  expect(isNeedless(crate('verified', detail))).toBe(false)
 );
 
 it('shows an awaited oven’s draft of hidden damage, so that a tick cannot make it an OK', () => {

@@ -7,6 +7,7 @@ import {
   type Command,
   type ErrorBody,
   type Instant,
+  type Point,
   type UploadFile,
   type Values
 } from '@ovens/domain';
@@ -32,6 +33,11 @@ export interface Edit {
   /** Edits that must go first, although they hold nothing else back: photos, mostly. */
   needs: string[];
   file?: UploadFile;
+  /**
+   * For a report that was overtaken as a draft: the signature as it was drawn. Only a screen can make a picture of it,
+   * so `uploadId` keeps that picture's place in the queue, ahead of the report.
+   */
+  drawn?: { strokes: Point[][]; uploadId: string };
   /** It is half-typed text that is no value. It is kept to be read, and takes back no earlier value. */
   unreadable?: true;
   /** The typing that it was made from, as its id and its text. */

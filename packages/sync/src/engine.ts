@@ -19,6 +19,7 @@ import { notAppliedIn, type NotApplied, type Unapplied } from './not-applied';
 import { Outbox } from './outbox';
 import type { Device, Owner } from './ports';
 import { fetchUnit, pull } from './puller';
+import { ReasonDrafts } from './reason-drafts';
 import * as recourse from './recourse';
 import { Replica } from './replica';
 import type { Interruption, Trouble } from './replies';
@@ -72,6 +73,7 @@ export class SyncEngine {
   readonly drafts: Drafts;
   readonly typing: Typing;
   readonly reports: ReportDrafts;
+  readonly reasons: ReasonDrafts;
   status: SyncStatus;
   private readonly replica: Replica;
   private readonly sender: Sender;
@@ -87,9 +89,11 @@ export class SyncEngine {
     this.drafts = new Drafts(this.replica);
     this.typing = new Typing(this.replica, this.drafts);
     this.reports = new ReportDrafts(this.replica, this.drafts);
+    this.reasons = new ReasonDrafts(this.replica, this.drafts);
     this.replica.afterChanges = async (pulled) => {
       await this.typing.keepOvertaken(pulled);
       await this.reports.keepOvertaken(pulled);
+      await this.reasons.keepOvertaken(pulled);
       await discardMoot(this.replica);
     };
     this.view = this.replica.view;
@@ -193,8 +197,9 @@ export class SyncEngine {
   /** Rises whenever the server sends changes, which is when anything read from it may be out of date. */
   arrivals = () => this.replica.cache.arrivals;
   tidy = async () => {
-    const { replica, typing, reports } = this;
-    const spentKeys = await replica.turn(() => tidy(replica, [...typing.unitIds(), ...reports.unitIds()]));
+    const { replica, typing, reports, reasons } = this;
+    const typedOn = () => [...typing.unitIds(), ...reports.unitIds(), ...reasons.unitIds()];
+    const spentKeys = await replica.turn(() => tidy(replica, typedOn()));
     await releaseReceipts(replica, spentKeys);
   };
   /** For a sign-out: leaves on the device only the person's unsent edits, photos and drafts. */

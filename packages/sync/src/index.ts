@@ -6,6 +6,7 @@ export { clearShelfOfFormat1, NewerFormat, shelvesOfFormat1 } from './formats';
 export type { NotApplied, Unapplied } from './not-applied';
 export * from './photos';
 export * from './ports';
+export { reasonKeyOf } from './reason-drafts';
 export { isErrorBody, type Trouble } from './replies';
 export * from './report';
 export { Scheduler } from './scheduler';

@@ -12,10 +12,12 @@ import {
   type ChecklistItem
 } from '@ovens/domain';
 import type { Drafts } from './drafts';
-import type { Edit } from './edit';
-import { attachIntent } from './photos';
+import { laneOf, type Edit } from './edit';
+import { withBody } from './guards';
+import { attachIntent, type KeptPhoto } from './photos';
 import type { Replica } from './replica';
 import { bodyOf, itemsOf, REPORT_PREFIX, reportKeyOf, reportTypingKeyOf, type Report, type Shipped } from './report';
+import { leaveRequest } from './set-aside';
 import { editFor, type Intent } from './submit';
 
 type Place = Shipped & { unitId: string };
@@ -66,8 +68,8 @@ export class ReportDrafts {
   }
 
   /**
-   * Moves each draft whose shipment has gone to "Not applied", with its photos. Nobody submitted it, so it is not sent,
-   * but damage in it is bad news and holds the oven. Call this in a turn.
+   * Moves each draft whose shipment has gone to "Not applied", with its photos and signature. Nobody submitted it,
+   * so it is not sent, but damage in it is bad news and holds the oven. Call this in a turn.
    * @param pulled only a pull shows that a task is gone. At any other time, another tab may be reloading the cache.
    */
   async keepOvertaken(pulled: boolean): Promise<void> {
@@ -79,13 +81,41 @@ export class ReportDrafts {
       if (!report || (!task && !pulled)) continue;
       // The draft may be for a shipment whose dispatch is still on its way to this cache, so only a later one ends it.
       if (!task || task.attempt > place.attempt) {
-        if (!(await this.wasSubmitted(place, report))) await this.setAside(place, report);
+        if (!(await this.wasSubmitted(place, report))) await this.setAside(place, this.withSigner(report));
         for (const key of [...this.typingKeys(place), reportKeyOf(place)]) await this.drafts.setInTurn(key, undefined);
       } else if (!report.about && task.inspectionItems) {
         const about = { serial: task.serial, items: task.inspectionItems };
         await this.drafts.setInTurn(reportKeyOf(place), { ...report, about });
       }
     }
+  }
+
+  /** Gives an overtaken report the picture of its drawn signature, so that both go when it is tried again. */
+  sign(editId: string, picture: KeptPhoto): Promise<void> {
+    const { replica } = this;
+    const { outbox, view } = replica;
+    return replica.turn(async () => {
+      const edit = outbox.get(editId);
+      if (!edit?.drawn || edit.command.type !== 'inspect') return;
+      const { command, drawn, title, setback } = edit;
+      const { taskId: id, attempt = 1 } = command.body;
+      const unitId = laneOf(edit);
+      const intent = attachIntent({ id, unitId, attempt }, { ...picture, purpose: 'signature' });
+      const upload = editFor(replica, { ...intent, title }, view.state(unitId));
+      await leaveRequest(replica, edit);
+      await outbox.put([{ ...upload, id: drawn.uploadId, needs: [], setback }]);
+      const signed = withBody(command, { signatureId: picture.id });
+      await outbox.put([{ ...edit, command: signed, needs: [...edit.needs, drawn.uploadId], drawn: undefined }]);
+    });
+  }
+
+  private withSigner(report: Report): Report {
+    const ofLoad = report.signedIn
+      ? this.drafts.get<Pick<Report, 'receiverName' | 'strokes'>>(report.signedIn)
+      : undefined;
+    if (!ofLoad) return report;
+    const strokes = report.strokes.length ? report.strokes : ofLoad.strokes;
+    return { ...report, receiverName: report.receiverName || ofLoad.receiverName, strokes };
   }
 
   private async wasSubmitted(place: Place, { id }: Report): Promise<boolean> {
@@ -134,6 +164,8 @@ export class ReportDrafts {
       const kept = outbox.lane(unitId).find(({ command }) => command.id === photo.id);
       needs.push((kept ?? (await keep(attachIntent(place, photo)))).id);
     }
+    const { strokes } = report;
+    const drawn = strokes.length ? { strokes, uploadId: outbox.nextId(at, device.newId()) } : undefined;
     // A report with no photo is usually an unfinished form and no news, but this one can never be finished.
     const isNews = damaged || mismatchesIn(items).length > 0;
     const seen = { ...body, condition: condition ?? 'ok', doneAt: at };
@@ -141,6 +173,7 @@ export class ReportDrafts {
       { type: 'inspect', id: report.id, unitId, body },
       {
         needs,
+        drawn,
         questions: blank.map(({ id, label, kind, unit }) => ({ id, label, kind, unit })),
         news: isNews ? damageNews(report.id, attempt, seen, items, serial) : undefined
       }

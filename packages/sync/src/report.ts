@@ -32,6 +32,8 @@ export interface Report {
   notes: string;
   receiverName: string;
   strokes: Point[][];
+  /** For an oven of a load: the key of the draft that has the receiver's name and signature for them all. */
+  signedIn?: string;
   /** The oven and its blank checklist, so that the draft can be read after both have left the phone. */
   about?: { serial: string; items: ChecklistItem[] };
 }
@@ -60,8 +62,10 @@ export const blankReport = (id: string, task: Task, kind: ReportKind): Report =>
 });
 
 /** Whether it holds anything that a tap or a scan would not give again. */
-export const hasDetail = ({ answers, photos, findings, notes }: Report) =>
-  answers.length > 0 || photos.length > 0 || notes.trim() !== '' || findings.some(({ place }) => place.trim());
+export const hasDetail = ({ answers, photos, strokes, findings, notes }: Report) =>
+  [answers, photos, strokes].some(({ length }) => length > 0) ||
+  notes.trim() !== '' ||
+  findings.some(({ place }) => place.trim());
 
 /** The checklist with the report's answers. An answer to an item that has gone since is left out. */
 export function itemsOf({ inspectionItems = [] }: Pick<Task, 'inspectionItems'>, answers: Answer[], stamp: Stamp) {

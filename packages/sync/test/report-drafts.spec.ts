@@ -91,3 +91,32 @@ it('leaves a draft alone while its shipment stands, even once a colleague has re
   await dealer.sync();
   expect([dealer.engine.reports.get(task).condition, dealer.unapplied]).toEqual(['damaged', []]);
 });
+
+const strokes = [
+  [
+    { x: 10, y: 10 },
+    { x: 300, y: 200 }
+  ]
+];
+
+it.each([
+  ['its own', { receiverName: 'Receiver', strokes }],
+  ['its load’s', { signedIn: 'load/1' }]
+])('keeps %s drawn signature with an overtaken report, and files the two together', async (_whose, signer) => {
+  const { dealer, begin, change, stored } = await dock();
+  await dealer.engine.drafts.set('load/1', { receiverName: 'Receiver', strokes });
+  await begin({ condition: 'ok', ...signer });
+  await change('sendBack', { note: 'Recall' });
+  await dealer.sync();
+  await dealer.start();
+  const [{ edit }] = dealer.unapplied;
+  expect(edit.drawn.strokes).toEqual(strokes);
+
+  dealer.files.add('mark');
+  await dealer.engine.reports.sign(edit.id, { id: 'mark', path: 'mark', name: 'signature.png' });
+  await dealer.thenSync(dealer.engine.retry({ lane: 'u1' }));
+  expect(dealer.unapplied).toEqual([]);
+  expect(stored('shipping').attempts[0].inspections).toMatchObject([
+    { receiverName: 'Receiver', signatureUrl: expect.stringContaining('mark') }
+  ]);
+});

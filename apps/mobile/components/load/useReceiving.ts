@@ -46,7 +46,8 @@ export function useReceiving(load: Load) {
   const engine = useEngine();
   const save = useSave();
   const toastOnFailure = useToastOnFailure();
-  const draft = useDraft(`load/${load.id}`, blankReceipt);
+  const receiptKey = `load/${load.id}`;
+  const draft = useDraft(receiptKey, blankReceipt);
   // The engine has each change at once but announces it only once it is stored, which is too late for a caret.
   const [, redraw] = useReducer((changes: number) => changes + 1, 0);
 
@@ -77,7 +78,7 @@ export function useReceiving(load: Load) {
   const mark = (crate: Crate, chosen: Exclude<Mark, 'missing'> | null, changes?: Partial<Report>) =>
     Promise.all([
       setMissing(crate, false),
-      updateReport(crate, (report) => ({ ...marked(report, chosen), ...changes }))
+      updateReport(crate, (report) => ({ ...marked(report, chosen), ...changes, signedIn: receiptKey }))
     ]);
 
   function check(): SoundReceipt | Blocker[] {

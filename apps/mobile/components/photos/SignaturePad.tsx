@@ -41,7 +41,8 @@ export function SignaturePad({
   ref
 }: {
   strokes: Strokes;
-  onChange(strokes: Strokes): void;
+  /** Without it, the signature is only shown. */
+  onChange?(strokes: Strokes): void;
   ref: Ref<Pad>;
 }) {
   const { t } = useWords();
@@ -69,42 +70,49 @@ export function SignaturePad({
     const draw = ({ x, y }: Point) =>
       setDrawing((stroke.current = [...stroke.current, { x: within(x, WIDTH), y: within(y, HEIGHT) }]));
     const lift = () => {
-      if (stroke.current.length) onChange([...strokes, stroke.current]);
+      if (stroke.current.length) onChange?.([...strokes, stroke.current]);
       setDrawing((stroke.current = []));
     };
     return { onPoint: draw, onLift: lift };
   }, [onChange, scale, strokes]);
 
+  const drawn = (
+    <View
+      role="img"
+      aria-label={t(onChange ? 'signature.pad' : 'signing.title')}
+      collapsable={false}
+      style={styles.frame}
+    >
+      <View
+        ref={paper}
+        collapsable={false}
+        style={styles.paper}
+        onLayout={({ nativeEvent }) => setScale(WIDTH / (nativeEvent.layout.width || WIDTH))}
+      >
+        <Svg
+          width={WIDTH / scale}
+          height={HEIGHT / scale}
+          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+          style={StyleSheet.absoluteFill}
+        >
+          <Path
+            d={path}
+            fill="none"
+            stroke={SIGNATURE.ink}
+            strokeWidth={THICKNESS}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </View>
+      {/* The line is outside the captured view. Otherwise the server would count it as ink. */}
+      <View style={styles.rule} />
+    </View>
+  );
+  if (!onChange) return <View style={styles.kept}>{drawn}</View>;
   return (
     <Stack gap="xs" style={[styles.pad, { maxWidth: (room * WIDTH) / HEIGHT }]}>
-      <Pen {...pen}>
-        <View role="img" aria-label={t('signature.pad')} collapsable={false} style={styles.frame}>
-          <View
-            ref={paper}
-            collapsable={false}
-            style={styles.paper}
-            onLayout={({ nativeEvent }) => setScale(WIDTH / (nativeEvent.layout.width || WIDTH))}
-          >
-            <Svg
-              width={WIDTH / scale}
-              height={HEIGHT / scale}
-              viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-              style={StyleSheet.absoluteFill}
-            >
-              <Path
-                d={path}
-                fill="none"
-                stroke={SIGNATURE.ink}
-                strokeWidth={THICKNESS}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </Svg>
-          </View>
-          {/* The line is outside the captured view. Otherwise the server would count it as ink. */}
-          <View style={styles.rule} />
-        </View>
-      </Pen>
+      <Pen {...pen}>{drawn}</Pen>
       <Row wrap style={styles.tools}>
         <Button mode="text" icon="undo" label={t('signature.undo')} onPress={() => onChange(strokes.slice(0, -1))} />
         <Button mode="text" icon="eraser" label={t('common.clear')} onPress={() => onChange([])} />
@@ -115,6 +123,7 @@ export function SignaturePad({
 
 const styles = StyleSheet.create({
   pad: { width: '100%', alignSelf: 'center' },
+  kept: { maxWidth: WIDTH / 2 },
   frame: { borderWidth: 1, borderColor: SIGNATURE.rule, borderRadius: RADIUS, overflow: 'hidden' },
   paper: { aspectRatio: WIDTH / HEIGHT, backgroundColor: SIGNATURE.paper },
   rule: {

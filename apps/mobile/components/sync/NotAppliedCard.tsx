@@ -1,9 +1,9 @@
 import type { NotApplied, Unapplied } from '@ovens/sync';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 import { Button, Callout, Card, ConfirmSheet, dotted, Entry, Row, useSheet } from '@/components/common';
 import { useAnchors } from '@/components/navigation';
-import { PhotoStrip, photosOf } from '@/components/photos';
+import { isSigned, PhotoStrip, photosOf, SignaturePad, type Pad } from '@/components/photos';
 import { useLink } from '@/hooks/useRecords';
 import { useWords, type Words } from '@/hooks/useWords';
 import { ClashChoice, isClashOn, placeOf } from './Clash';
@@ -52,7 +52,7 @@ function EditLines({ entries, taskId }: { entries: readonly Unapplied[]; taskId?
   );
 }
 
-function Group({ entries, taskId }: { entries: Unapplied[]; taskId?: string }) {
+function Group({ entries, taskId, children }: { entries: Unapplied[]; taskId?: string; children: ReactNode }) {
   const words = useWords();
   const { t } = words;
   const { engine } = useLink();
@@ -65,6 +65,7 @@ function Group({ entries, taskId }: { entries: Unapplied[]; taskId?: string }) {
     <Card>
       <Text variant="titleMedium">{whyNot(first, words)}</Text>
       <EditLines entries={entries} taskId={taskId} />
+      {children}
       {first.state === 'clash' ? (
         <ClashChoice entry={first} />
       ) : (
@@ -110,7 +111,14 @@ export function NotAppliedCard({ work, named, taskId }: NotAppliedCardProps) {
   const onRows = work.entries.filter((entry) => isClashOn(taskId, entry));
   const others = work.entries.filter((entry) => !onRows.includes(entry));
   const retried = others.filter((entry) => !needsDecision(entry));
+  const [pads] = useState(() => new Map<string, Pad | null>());
+  const signatureOf = ({ edit: { id, drawn } }: Unapplied) =>
+    drawn && <SignaturePad key={id} ref={(pad) => void pads.set(id, pad)} strokes={drawn.strokes} />;
   const send = (how: (work: NotApplied) => Promise<unknown>) => async () => {
+    for (const { edit } of retried) {
+      const picture = edit.drawn && isSigned(edit.drawn.strokes) && (await pads.get(edit.id)?.capture());
+      if (picture) await engine.reports.sign(edit.id, picture);
+    }
     await how(work);
     void sync();
   };
@@ -134,7 +142,9 @@ export function NotAppliedCard({ work, named, taskId }: NotAppliedCardProps) {
         />
       ))}
       {byReason(others, words).map((entries) => (
-        <Group key={entries[0]?.edit.id} entries={entries} taskId={taskId} />
+        <Group key={entries[0]?.edit.id} entries={entries} taskId={taskId}>
+          {entries.map(signatureOf)}
+        </Group>
       ))}
       {retried.length > 0 && (
         <Button mode="filled" label={t(isConflict ? 'sync.reapply' : 'common.retry')} onPress={send(engine.retry)} />

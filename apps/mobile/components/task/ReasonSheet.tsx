@@ -8,9 +8,12 @@ import {
   type Action,
   type Category
 } from '@ovens/domain';
+import { reasonKeyOf } from '@ovens/sync';
+import { useEffect } from 'react';
 import { Callout } from '@/components/common';
 import { ChoiceField, Field, FormSheet } from '@/components/form';
 import { useEngine, useProfile } from '@/hooks/useRecords';
+import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useWords } from '@/hooks/useWords';
 import { STEP_VIEWS, type AskingAction } from './steps';
 import type { TaskProps } from './edits';
@@ -31,9 +34,15 @@ export function ReasonSheet({
 }: TaskProps & { type: AskingAction; onAct(action: Action): Promise<unknown>; onClose(): void }) {
   const { t, term, answer } = useWords();
   const { name } = useProfile();
-  const { view } = useEngine();
+  const { view, reasons } = useEngine();
+  const toastOnFailure = useToastOnFailure();
+  const taskId = taskIdOf(unitId, stage);
+  useEffect(() => {
+    void toastOnFailure(() => reasons.open(taskId, type));
+    return () => void toastOnFailure(() => reasons.close(taskId, type));
+  }, [reasons, taskId, toastOnFailure, type]);
   const isTest = type === 'fail' || type === 'retest';
-  const failing = isTest ? (view.task(taskIdOf(unitId, stage))?.items.filter(isFailing) ?? []) : [];
+  const failing = isTest ? (view.task(taskId)?.items.filter(isFailing) ?? []) : [];
   const categories = categoriesOf(type);
   const { needs } = ACTION_RULES[type];
 
@@ -50,7 +59,7 @@ export function ReasonSheet({
       tone={STEP_VIEWS[type].tone}
       schema={type === 'retest' ? reworkSchema : schema}
       initial={{ reason: '', category: null as Category | null }}
-      draftKey={`why/${taskIdOf(unitId, stage)}/${type}`}
+      draftKey={reasonKeyOf(taskId, type)}
       onSubmit={({ reason }, { values }) => submit(reason, values.category)}
       onClose={onClose}
     >

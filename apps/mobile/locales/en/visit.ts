@@ -11,6 +11,7 @@ export const visit = {
     ovens_other: '{{count}} ovens',
     allDone: 'Every oven here is signed off.',
     noneHere: 'No oven of this visit is at this stage. Go back to see where each one stands.',
+    givenAway: '{{serial}} is now another customer’s, and has left this visit',
     site: 'The site',
     stuck: 'Blocked',
     once: 'Answer these once',
@@ -26,6 +27,9 @@ export const visit = {
     more_other: 'and {{count}} more'
   },
   signing: {
+    title: 'Signature',
+    notNow: 'The order has changed, so this cannot be signed for now.',
+    refused: 'Your technician is shown why after Done. The signature is kept.',
     seeChecks_one: 'See its check',
     seeChecks_other: 'See all {{count}} checks',
     leftOpen: 'Left open',

@@ -13,6 +13,7 @@ export const visit: typeof english = {
     ovens_other: '{{count}} hornos',
     allDone: 'Todos los hornos de este sitio están firmados.',
     noneHere: 'Ningún horno de esta visita está en esta etapa. Vuelva atrás para ver cómo va cada uno.',
+    givenAway: '{{serial}} es ahora de otro cliente y ha salido de esta visita',
     site: 'El sitio',
     stuck: 'Bloqueado',
     once: 'Responda una sola vez',
@@ -28,6 +29,9 @@ export const visit: typeof english = {
     more_other: 'y {{count}} más'
   },
   signing: {
+    title: 'Firma',
+    notNow: 'El pedido ha cambiado, así que ahora no se puede firmar.',
+    refused: 'Su técnico verá el motivo al terminar. La firma se conserva.',
     seeChecks_one: 'Ver su comprobación',
     seeChecks_other: 'Ver las {{count}} comprobaciones',
     leftOpen: 'Queda pendiente',
