@@ -59,15 +59,15 @@ export function withFake() {
 
 export const UNIT = { id: 'u1', serial: 'SN-1', model: 'Deck 2', customer: 'Café', site: 'Dock St', dealerId: 'D-1' };
 
-/** Adds unit `u1` and takes it to dispatch. */
-export async function dispatch({ admin }) {
-  await admin('POST', '/units', UNIT);
-  const { items } = await admin('GET', '/tasks/u1~production');
+/** Adds a unit and takes it to dispatch. */
+export async function dispatch({ admin }, unit = UNIT) {
+  await admin('POST', '/units', unit);
+  const { items } = await admin('GET', `/tasks/${unit.id}~production`);
   const answers = items
     .filter(({ required }) => required)
     .map(({ id, kind, min }) => ({ itemId: id, value: kind === 'bool' ? 'true' : String(min) }));
   const patch = (stage, type, fields = {}, version = 1) =>
-    admin('PATCH', `/tasks/u1~${stage}`, { version, ...fields, action: { type } });
+    admin('PATCH', `/tasks/${unit.id}~${stage}`, { version, ...fields, action: { type } });
   await patch('production', 'pass', { answers });
   await patch('crating', 'start');
   await patch('crating', 'confirm', {}, 2);

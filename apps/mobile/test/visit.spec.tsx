@@ -1,6 +1,8 @@
+import { customerIdOf } from '@ovens/domain';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { draftKeyFor } from '@/components/installation/signing';
-import { dispatch, withFake } from './app';
+import { draftKeyFor, draftKeyOfOven } from '@/components/installation/signing';
+import { dispatch, UNIT, withFake } from './app';
 
 const world = withFake();
 const press = (words) => act(async () => fireEvent.press(screen.getAllByText(words).at(-1)));
@@ -41,6 +43,7 @@ it('tells the customer that an oven is held, and not why', async () => {
   await world.open('technician', '/handover/u1~commissioning');
   await world.sync();
   expect(await screen.findByText('On hold')).toBeOnTheScreen();
+  await press('Submit sign-off');
   expect(screen.queryByText(/bakery/)).toBeNull();
 });
 
@@ -49,4 +52,65 @@ it('finds a visit’s signature again after the site’s address was corrected, 
   const drafts = { keys: () => Object.keys(kept), get: (key) => kept[key] };
   const keyFor = (id) => draftKeyFor('new', [{ task: { id, attempt: 1 } }], drafts);
   expect(['u1~commissioning', 'u2~commissioning'].map(keyFor)).toEqual(['handover/site/old', 'handover/site/new']);
+});
+
+it('keeps a signature that one customer began from the next who has the oven', () => {
+  const draft = { customerId: customerIdOf({ customer: 'Café' }), mark: { covers: { 'u1~commissioning/1': {} } } };
+  const kept = { 'handover/site/old': draft, 'handover/u1~commissioning/1': draft };
+  const drafts = { keys: () => ['handover/site/old'], get: (key) => kept[key] };
+  const draftsOf = (customer) => {
+    const oven = { file: { unit: { customer } }, task: { id: 'u1~commissioning', attempt: 1 } };
+    return [draftKeyFor('new', [oven], drafts), draftKeyOfOven(oven, drafts)].map(drafts.get);
+  };
+  expect([draftsOf('CAFE'), draftsOf('Bakery')]).toEqual([
+    [draft, draft],
+    [undefined, undefined]
+  ]);
+});
+
+describe('with a second oven', () => {
+  const SECOND = { ...UNIT, id: 'u2', serial: 'SN-2' };
+  const giveAway = async (unitId) => {
+    const { version } = await world.admin('GET', `/units/${unitId}`);
+    await world.admin('PATCH', `/units/${unitId}`, { version, customer: 'Bakery' });
+    await world.sync();
+  };
+  beforeEach(async () => {
+    await dispatch(world);
+    await dispatch(world, SECOND);
+  });
+
+  it('keeps a message about it from the customer, and shows it once they hand the phone back', async () => {
+    await world.open('technician', '/handover/u1~commissioning');
+    await world.sync();
+    await world.admin('PATCH', '/tasks/u2~shipping', { version: 2, action: { type: 'deliver' } });
+    await world.sync();
+    expect(screen.queryByText(/SN-2/)).toBeNull();
+    await act(async () => router.replace('/settings'));
+    expect(screen.getByText('SN-2 is in the Installation queue')).toBeOnTheScreen();
+  });
+
+  it('answers no more for the first once it is another customer’s', async () => {
+    await world.open('technician', '/visit/u1/installation?ovens=u1,u2');
+    await world.sync();
+    await giveAway('u1');
+    expect(screen.getByText('SN-1 is now another customer’s, and has left this visit')).toBeOnTheScreen();
+    await act(async () => fireEvent.press(screen.getAllByText('Yes')[0]));
+    await world.sync();
+    const statusOf = async (id) => (await world.admin('GET', `/tasks/${id}~installation`)).status;
+    for (const id of ['u1', 'u2'])
+      await world.admin('PATCH', `/tasks/${id}~shipping`, { version: 2, action: { type: 'deliver' } });
+    await world.sync();
+    expect([await statusOf('u1'), await statusOf('u2')]).toEqual(['pending', 'in_progress']);
+  });
+
+  it('never shows the customer an oven that has become another’s', async () => {
+    await world.open('technician', '/handover/u1~commissioning,u2~commissioning?site=s');
+    await world.sync();
+    await giveAway('u1');
+    expect(screen.queryByText(/Bakery|Deck 2 · SN-1/)).toBeNull();
+    expect(screen.getByText('Deck 2 · SN-2')).toBeOnTheScreen();
+    await giveAway('u2');
+    expect(screen.queryByText(/Bakery|Sign here/)).toBeNull();
+  });
 });

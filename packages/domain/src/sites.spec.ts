@@ -1,9 +1,11 @@
 import {
   check,
+  forCustomer,
   isAboutSite,
   jobsAtSite,
   ownChecks,
   reviseTemplate,
+  say,
   siteChecks,
   sitesAmong,
   templateItemSchema,
@@ -174,4 +176,17 @@ describe('an answer for a whole site', () => {
     expect(forSite(oven, 'leak-free', 'true').body.code).toBe('not_about_site');
     expect(forSite(oven, 'Supply voltage', '230').body.code).toBe('not_about_site');
   });
+});
+
+it('tells a customer neither a hold’s reason nor another oven’s label', () => {
+  const obstacles = [
+    { code: 'on_hold', params: { reason: 'As on SN-9' }, news: { kind: 'fail', reason: 'As on SN-9' } },
+    { code: 'wrong_oven', params: { scanned: 'SN-9', serial: 'SN-1' } },
+    { code: 'item_failed', params: { label: 'Level' } }
+  ];
+  expect(obstacles.map((obstacle) => say(forCustomer(obstacle)))).toEqual([
+    'On hold',
+    'The data plate has not been confirmed',
+    'Answered No: Level'
+  ]);
 });

@@ -1,6 +1,8 @@
 // A site is one customer's kitchen at one address. Its ovens are installed in one visit.
 import { bySerial, isLeftBehind } from './loads';
 import { SITE_STAGES, type Actor, type Unit } from './model';
+import type { RefusalCode } from './messages';
+import type { Obstacle } from './refusal';
 import { digestOf, searchKey } from './text';
 import { jobStageOf } from './workflow/standing';
 
@@ -12,6 +14,8 @@ export interface Site extends Addressed {
   units: Unit[];
 }
 
+const CUSTOMER_CODES: Partial<Record<RefusalCode, RefusalCode>> = { on_hold: 'held', wrong_oven: 'plate_unconfirmed' };
+
 /** Two people type one address with other capitals, accents, commas and line breaks. Anything more is another address. */
 const plain = (text: string) =>
   searchKey(text)
@@ -21,6 +25,24 @@ const plain = (text: string) =>
 const keyOf = ({ customer, site }: Addressed) => JSON.stringify([plain(customer), plain(site)]);
 
 export const sameSite = (a: Addressed, b: Addressed) => keyOf(a) === keyOf(b);
+
+/** The same on every device, and unlike the name it can stand in an address without telling anyone who is meant. */
+export const customerIdOf = ({ customer }: Pick<Unit, 'customer'>) => digestOf(plain(customer)).slice(0, 16);
+
+/**
+ * Sorts a visit's ovens by whether they are still the customer's for whom it was begun. One that the office has given
+ * to another leaves the visit. A corrected address is no reason to leave, since it is corrected one oven at a time.
+ */
+export function ownedAmong<File extends { unit: Unit }>(files: readonly File[], customerId: string | undefined) {
+  const owned = files.filter(({ unit }) => customerIdOf(unit) === customerId);
+  return { owned, givenAway: files.filter((file) => !owned.includes(file)) };
+}
+
+/** A hold's reason is the factory's own note, and a wrong label is another oven's. A customer is told neither. */
+export function forCustomer<Told extends Obstacle>(obstacle: Told): Told {
+  const code = CUSTOMER_CODES[obstacle.code];
+  return code ? { ...obstacle, code, params: undefined, news: undefined } : obstacle;
+}
 
 /** These ovens, site by site. Every device works out the same id, so a site needs no record and no connection. */
 export function sitesAmong(units: readonly Unit[]): Site[] {

@@ -26,8 +26,11 @@ type Listed = Refused & { unanswered?: boolean };
 
 type Guarded = () => Promise<Blocker[] | void> | Blocker[] | void;
 
-/** A blocked action stays tappable. It names each blocker, goes to the first, and each one leads to its place. */
-export function useBlockers() {
+/**
+ * A blocked action stays tappable. It names each blocker, goes to the first, and each one leads to its place.
+ * @param told leaves out of a blocker what this screen's reader may not know.
+ */
+export function useBlockers(told = (blocker: Blocker) => blocker) {
   const { t, reason } = useWords();
   const anchors = useAnchors();
   const saveTyping = useSaveTyping();
@@ -38,7 +41,7 @@ export function useBlockers() {
     // An entry that was refused for anything but a clash is listed at the top, since its row may have gone.
     const atTop = obstacle.code === 'own_input_refused' && !clashedPlaces().includes(id);
     const unanswered = obstacle.code === 'item_unanswered';
-    const words = unanswered ? String(obstacle.params?.label) : reason(obstacle);
+    const words = unanswered ? String(obstacle.params?.label) : reason(told(obstacle));
     return { id: atTop ? 'top' : id, message: dotted(obstacle.about, words), unanswered };
   };
   const block = (action: string, blockers: Listed[]) => {

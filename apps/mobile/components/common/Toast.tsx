@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, WIDTH, useAppTheme } from '@/constants/theme';
-import { useToast } from '@/store/toast';
+import { shownMessage, useToast } from '@/store/toast';
 
 const LEAST_MS = 3_000;
 const MS_A_LETTER = 50;
@@ -15,7 +15,8 @@ const ABOVE_FOOTER = 96;
  * button that the person is about to press.
  */
 export function Toast({ overSheet = false }: { overSheet?: boolean }) {
-  const { message, shownAt } = useToast();
+  const message = useToast(shownMessage);
+  const shownAt = useToast((toast) => toast.shownAt);
   const [mountedAt] = useState(Date.now);
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();

@@ -1,19 +1,20 @@
-import { parseTaskId, type Action, type Obstacle } from '@ovens/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { forCustomer, parseTaskId, type Action, type UnitFile } from '@ovens/domain';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
-import { Button, Callout, Columns, dotted, Stack, useSheet } from '@/components/common';
+import { Button, Callout, Columns, dotted, Empty, Stack, useSheet } from '@/components/common';
 import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
 import { KeptDraft, type Pad } from '@/components/photos';
 import { actionIntent } from '@/components/task/edits';
 import { ReasonSheet } from '@/components/task/ReasonSheet';
 import { useReturnToQueue } from '@/components/task/useReturnToQueue';
-import { useOpenedFiles } from '@/hooks/useOpenedFiles';
 import { useEngine } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
+import { useVisitFiles } from '@/hooks/useVisitFiles';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
+import { handToCustomer } from '@/store/toast';
 import { SignatureCard } from './SignatureCard';
-import { draftKeyFor, keyOf, type Oven } from './signing';
+import { draftKeyFor, draftKeyOfOven, keyOf, type Oven } from './signing';
 import { StatementView } from './StatementView';
 import { SubmitSignature } from './SubmitSignature';
 import { ThankYou } from './ThankYou';
@@ -22,11 +23,13 @@ import { signingStepOf, useSigning } from './useSigning';
 interface HandoverProps {
   first: Oven;
   ovens: Oven[];
+  /** Those that have become another customer's since the screen was opened. */
+  givenAway: UnitFile[];
   /** The id of the site, if the technician came from a visit to it. */
   site?: string;
 }
 
-function Handover({ first, ovens, site }: HandoverProps) {
+function Handover({ first, ovens, givenAway, site }: HandoverProps) {
   const { t, reason } = useWords();
   const save = useSave();
   const { unitId, stage } = first.task;
@@ -36,7 +39,7 @@ function Handover({ first, ovens, site }: HandoverProps) {
   const [submitted, setSubmitted] = useState(false);
   const { wide } = useWindowSize();
   const { drafts } = useEngine();
-  const [draftKey] = useState(() => (site ? draftKeyFor(site, ovens, drafts) : `handover/${keyOf(first.task)}`));
+  const [draftKey] = useState(() => (site ? draftKeyFor(site, ovens, drafts) : draftKeyOfOven(first, drafts)));
   const form = useSigning(ovens, draftKey, pad);
   const { draft, signing, shown, stopped } = form;
 
@@ -51,17 +54,15 @@ function Handover({ first, ovens, site }: HandoverProps) {
     leave();
   };
 
-  // A hold's reason is the factory's own note, and may name another customer.
-  const withoutNotes = (blocker: Obstacle) => (blocker.code === 'on_hold' ? t('visit.cautions.held') : reason(blocker));
-
+  const title = t(`actions.${signingStepOf(first)}`);
   if (submitted || (!form.isSending && ovens.every(({ task }) => task.handover))) {
-    return <ThankYou ovens={ovens} onDone={leave} />;
+    return <ThankYou title={title} ovens={ovens} onDone={leave} />;
   }
   return (
     <Screen
       narrow={!wide}
       forCustomer
-      title={t(`actions.${signingStepOf(first)}`)}
+      title={title}
       subtitle={t('handover.turn')}
       footer={
         <Footer>
@@ -78,11 +79,17 @@ function Handover({ first, ovens, site }: HandoverProps) {
         </Footer>
       }
     >
+      {givenAway.map(({ unit: { id, serial } }) => (
+        <Callout key={id} tone="warn" title={t('signing.without', { serial })} />
+      ))}
       {stopped.map(({ oven: { task }, blocker }) => (
         <Callout
           key={task.id}
           tone="bad"
-          title={dotted(ovens.length > 1 && t('signing.without', { serial: task.serial }), withoutNotes(blocker))}
+          title={dotted(
+            ovens.length > 1 && t('signing.without', { serial: task.serial }),
+            reason(forCustomer(blocker))
+          )}
         />
       ))}
       <Columns>
@@ -106,13 +113,21 @@ export function HandoverScreen() {
   const { t } = useWords();
   const { id, site } = useLocalSearchParams<{ id: string; site?: string }>();
   const named = id.split(',').flatMap((taskId) => parseTaskId(taskId) ?? []);
-  const { files, searching } = useOpenedFiles(named.map(({ unitId }) => unitId));
+  const { owned, givenAway, searching } = useVisitFiles(named.map(({ unitId }) => unitId));
+  useFocusEffect(handToCustomer);
   const ovens = named.flatMap(({ unitId, stage }) => {
-    const file = files.find(({ unit }) => unit.id === unitId);
+    const file = owned.find(({ unit }) => unit.id === unitId);
     const task = file?.tasks[stage];
     return file && task ? [{ file, task }] : [];
   });
   const [first] = ovens;
-  if (!first || searching) return <MissingScreen title={t('actions.handover')} searching={searching} />;
-  return <Handover key={site ?? keyOf(first.task)} first={first} ovens={ovens} site={site} />;
+  if (!first && givenAway.length > 0) {
+    return (
+      <Screen forCustomer title={t('signing.title')}>
+        <Empty icon="pen-off" message={`${t('signing.notNow')} ${t('signing.handBack')}`} />
+      </Screen>
+    );
+  }
+  if (!first || searching) return <MissingScreen title={t('signing.title')} searching={searching} />;
+  return <Handover key={site ?? keyOf(first.task)} first={first} ovens={ovens} givenAway={givenAway} site={site} />;
 }

@@ -1,4 +1,4 @@
-import { digestOfValues, type Values } from '@ovens/domain';
+import { digestOfValues, forCustomer, type Values } from '@ovens/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useBlockers } from '@/components/checklist';
 import { Button, useSheet } from '@/components/common';
@@ -23,7 +23,7 @@ export function SubmitSignature({ form: { shown, missing, submit }, onSubmitted 
   const engine = useEngine();
   const { id: userId } = useProfile();
   const { seen = '' } = useLocalSearchParams<{ seen?: string }>();
-  const { guard, sheet } = useBlockers();
+  const { guard, sheet } = useBlockers(forCustomer);
   const verdict = useSheet<Review[]>();
   const label = t(
     shown.some((oven) => signingStepOf(oven) === 'handover') ? 'handover.submit' : 'handover.submitSignOff'

@@ -1,24 +1,29 @@
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button, dotted, Entry, Icon, Stack } from '@/components/common';
+import { Button, Callout, dotted, Entry, Icon, Stack } from '@/components/common';
 import { CustomerCopy } from '@/components/copy';
 import { Footer, Screen } from '@/components/navigation';
-import { Setbacks, WaitingTag } from '@/components/sync';
+import { WaitingTag } from '@/components/sync';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import { useWords } from '@/hooks/useWords';
+import { useQueue } from '@/store/queue';
 import type { Oven } from './signing';
 
 /** The phone is still in the customer's hands, so this shows their own ovens and nobody else's. */
-export function ThankYou({ ovens, onDone }: { ovens: readonly Oven[]; onDone(): void }) {
+export function ThankYou({ title, ovens, onDone }: { title: string; ovens: readonly Oven[]; onDone(): void }) {
   const { t } = useWords();
   const { tones } = useAppTheme();
   const signed = ovens.filter(({ task }) => task.handover);
+  // The card that says why would show the factory's own notes, so it waits on the screen that Done leads to.
+  const isRefused = useQueue(({ notApplied }) =>
+    notApplied.some(({ lane }) => ovens.some(({ task }) => task.unitId === lane && !task.handover))
+  );
   const name = signed[0]?.task.handover?.customerName;
   return (
     <Screen
       narrow
       forCustomer
-      title={t('actions.handover')}
+      title={title}
       footer={
         <Footer>
           <Button grow mode="filled" label={t('common.done')} onPress={onDone} />
@@ -47,10 +52,8 @@ export function ThankYou({ ovens, onDone }: { ovens: readonly Oven[]; onDone(): 
           />
         ))}
       </Stack>
+      {isRefused && <Callout tone="bad" icon="cloud-alert" title={t('sync.notApplied')} body={t('signing.refused')} />}
       <CustomerCopy unitIds={signed.map(({ task }) => task.unitId)} />
-      {ovens.map(({ task }) => (
-        <Setbacks key={task.id} lane={task.unitId} />
-      ))}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  customerIdOf,
   offerFor,
   statementInFormat1,
   voidReasons,
@@ -37,6 +38,8 @@ export interface Mark {
 
 /** A handover while it is being filled in. Nothing of it leaves the phone until it is submitted. */
 export interface Signing {
+  /** The `customerIdOf` the ovens when it was begun. A draft that 1.0.0 kept has none. */
+  customerId?: string;
   customerName: string;
   customerRole: string;
   customerEmail?: string;
@@ -48,12 +51,29 @@ export const keyOf = ({ id, attempt }: Task) => `${id}/${attempt}`;
 
 const SITE_DRAFT = 'handover/site/';
 
+type Drafts = SyncEngine['drafts'];
+
+/** One customer's name, address and mark must not be shown to the next who has the oven, nor be taken for theirs. */
+function isAnotherCustomers(draft: Signing | undefined, { file }: Oven): boolean {
+  return draft?.customerId !== undefined && draft.customerId !== customerIdOf(file.unit);
+}
+
+/** Where the signature for one oven alone is kept. */
+export function draftKeyOfOven(oven: Oven, drafts: Drafts): string {
+  const usual = `handover/${keyOf(oven.task)}`;
+  const apart = `${usual}/${customerIdOf(oven.file.unit)}`;
+  return drafts.get(apart) || isAnotherCustomers(drafts.get<Signing>(usual), oven) ? apart : usual;
+}
+
 /**
  * Where a visit's signature is kept. A site's id changes when the office corrects its address, so a mark that was put
  * under any of these ovens is looked for first.
  */
-export function draftKeyFor(siteId: string, ovens: readonly Oven[], drafts: SyncEngine['drafts']): string {
-  const isTheirs = (key: string) => ovens.some(({ task }) => drafts.get<Signing>(key)?.mark?.covers?.[keyOf(task)]);
+export function draftKeyFor(siteId: string, ovens: readonly Oven[], drafts: Drafts): string {
+  const isTheirs = (key: string) => {
+    const draft = drafts.get<Signing>(key);
+    return ovens.some((oven) => draft?.mark?.covers?.[keyOf(oven.task)] && !isAnotherCustomers(draft, oven));
+  };
   return drafts.keys(SITE_DRAFT).find(isTheirs) ?? SITE_DRAFT + siteId;
 }
 

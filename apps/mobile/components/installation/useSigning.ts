@@ -1,4 +1,4 @@
-import { check, fields, Refusal, STAGE_RULES, type Obstacle, type Values } from '@ovens/domain';
+import { check, customerIdOf, fields, Refusal, STAGE_RULES, type Obstacle, type Values } from '@ovens/domain';
 import { useState, type RefObject } from 'react';
 import { blockersIn, type Blocker } from '@/components/checklist';
 import { attachIntents, discardPhotos, isSigned, type Pad } from '@/components/photos';
@@ -17,9 +17,12 @@ export const signingStepOf = ({ task }: Oven) => (STAGE_RULES[task.stage].signed
 
 function firstSigning([oven]: readonly Oven[]): Signing {
   const alsoSigns = oven && STAGE_RULES[oven.task.stage].alsoSigns;
-  const earlier = alsoSigns && oven.file.tasks[alsoSigns]?.handover;
-  const copy = earlier && oven.file.unit.customerCopy;
+  const customerId = oven && customerIdOf(oven.file.unit);
+  const handover = alsoSigns && oven.file.tasks[alsoSigns]?.handover;
+  const earlier = handover && customerIdOf(handover.statement) === customerId ? handover : undefined;
+  const copy = earlier && oven?.file.unit.customerCopy;
   return {
+    customerId,
     customerName: earlier?.customerName ?? '',
     customerRole: earlier?.customerRole ?? '',
     customerEmail: copy && copy.status !== 'failed' ? copy.email : '',

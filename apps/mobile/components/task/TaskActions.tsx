@@ -1,5 +1,6 @@
 import {
   awaitsReinspection,
+  customerIdOf,
   digestOfValues,
   isAction,
   isFirstReport,
@@ -121,9 +122,10 @@ export function TaskActions(props: TaskProps) {
     });
 
   const confirm = async (review: Review) => {
-    const { step, task } = review;
+    const { step, file, task } = review;
+    const seen = digestOfValues(valuesOf(review, profile.id));
     if (isAction(step)) await guard(t(`actions.${step}`), () => act(review, { type: step }));
-    else router.push(`/handover/${task.id}?seen=${digestOfValues(valuesOf(review, profile.id))}`);
+    else router.push(`/handover/${task.id}?customer=${customerIdOf(file.unit)}&seen=${seen}`);
     verdict.close();
   };
   const reviewAgain = (review: Review) => {

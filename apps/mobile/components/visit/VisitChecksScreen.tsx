@@ -5,17 +5,19 @@ import {
   type Obstacle,
   type OvenCheck,
   type SiteCheck,
-  type Stage
+  type Stage,
+  type Unit,
+  type UnitFile
 } from '@ovens/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { Meter } from '@/components/checklist';
-import { Button, Empty } from '@/components/common';
+import { Button, Callout, Empty } from '@/components/common';
 import { TypingScope } from '@/components/form';
 import type { Oven } from '@/components/installation/signing';
 import { Footer, MissingScreen, Screen } from '@/components/navigation';
 import { WIDTH } from '@/constants/theme';
-import { useOpenedFiles } from '@/hooks/useOpenedFiles';
 import { useProfile } from '@/hooks/useRecords';
+import { useVisitFiles } from '@/hooks/useVisitFiles';
 import { useWindowSize } from '@/hooks/useWindowSize';
 import { useWords } from '@/hooks/useWords';
 import { OvenBody, SiteBody } from './PageBody';
@@ -42,22 +44,30 @@ function useNoteOn(openOvens: number) {
   };
 }
 
+function GivenAway({ files }: { files: UnitFile[] }) {
+  const { t } = useWords();
+  return files.map(({ unit: { id, serial } }) => (
+    <Callout key={id} tone="warn" title={t('visit.givenAway', { serial })} />
+  ));
+}
+
 interface ChecksProps {
   anchorId: string;
   stage: Stage;
-  /** The ids of all the visit's ovens, with commas between. */
-  ovenIds: string;
+  /** All the visit's ovens. */
+  units: Unit[];
   /** Those of them that are at this stage. */
   ovens: Oven[];
+  givenAway: UnitFile[];
 }
 
-function Checks({ anchorId, stage, ovenIds, ovens }: ChecksProps) {
+function Checks({ anchorId, stage, units, ovens, givenAway }: ChecksProps) {
   const { t, term } = useWords();
   const { id: userId } = useProfile();
   const { page: pageId } = useLocalSearchParams<{ page?: string }>();
   const { wide, contentWidth } = useWindowSize();
   const tabsBeside = wide && contentWidth >= WIDTH.form + WIDTH.aside;
-  const sink = useSiteSink(anchorId, stage, ovenIds);
+  const sink = useSiteSink(anchorId, stage, units.map(({ id }) => id).join());
   const tasks = ovens.map(({ task }) => task);
   const checks = siteChecks(tasks, userId);
   const pages = pagesOf(stage, ovens, checks, useNoteOn(tasks.filter(acceptsAnswers).length));
@@ -69,7 +79,7 @@ function Checks({ anchorId, stage, ovenIds, ovens }: ChecksProps) {
     const isShared = checks.some((check) => check.ovens.some(({ item }) => item.id === blocker?.itemId));
     turnTo({ id: isShared ? SITE_PAGE : task.unitId });
   };
-  const commission = () => router.replace(checksPath(anchorId, 'commissioning', ovenIds.split(',')));
+  const commission = () => router.replace(checksPath(anchorId, 'commissioning', units));
   const next = pages[pages.indexOf(page) + 1];
   const nameOf = ({ oven }: typeof page) => oven?.task.serial ?? t('visit.site');
   const tabs = <PageTabs pages={pages} current={page} upright={tabsBeside} onChoose={turnTo} />;
@@ -101,6 +111,7 @@ function Checks({ anchorId, stage, ovenIds, ovens }: ChecksProps) {
           </Footer>
         }
       >
+        <GivenAway files={givenAway} />
         {page.oven ? (
           <OvenBody page={page} oven={page.oven} stage={stage} dense={wide} />
         ) : (
@@ -120,17 +131,21 @@ export function VisitChecksScreen() {
     ovens: ovenIds = ''
   } = useLocalSearchParams<{ id: string; stage: string; ovens?: string }>();
   const stage = SITE_STAGES.find((known) => known === named);
-  const { files, searching } = useOpenedFiles(ovenIds.split(',').filter(Boolean));
+  const { owned, givenAway, searching } = useVisitFiles(ovenIds.split(',').filter(Boolean));
   // An address that names no ovens must not answer for all of them, so the technician chooses first.
   if (!ovenIds) return <Redirect href={`/visit/${id}`} />;
   if (!stage || searching) return <MissingScreen title={t('visit.title')} searching={Boolean(stage)} />;
-  const ovens = files.flatMap((file) => {
+  const ovens = owned.flatMap((file) => {
     const task = file.tasks[stage];
     return task && isAtStage(file, stage) ? [{ file, task }] : [];
   });
-  if (ovens.length) return <Checks key={stage} anchorId={id} stage={stage} ovenIds={ovenIds} ovens={ovens} />;
+  if (ovens.length) {
+    const units = owned.map(({ unit }) => unit);
+    return <Checks key={stage} anchorId={id} stage={stage} units={units} ovens={ovens} givenAway={givenAway} />;
+  }
   return (
     <Screen title={t('visit.title')}>
+      <GivenAway files={givenAway} />
       <Empty icon="check-circle-outline" message={t('visit.noneHere')} />
     </Screen>
   );

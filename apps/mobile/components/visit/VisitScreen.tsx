@@ -1,4 +1,5 @@
 import {
+  customerIdOf,
   jobStageOf,
   SITE_STAGES,
   stateOf,
@@ -9,6 +10,7 @@ import {
   type Unit
 } from '@ovens/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -100,7 +102,10 @@ interface Choice {
   caution: LeftOutReason | null;
 }
 
-function Visit({ at }: { at: Unit }) {
+function Visit({ anchor }: { anchor: Unit }) {
+  // If the oven that the address names is given to another customer, the technician is still in the same kitchen.
+  const [opened] = useState(anchor);
+  const at = customerIdOf(anchor) === customerIdOf(opened) ? anchor : opened;
   const { t } = useWords();
   const profile = useProfile();
   const units = useJobsAtSite(at);
@@ -123,7 +128,7 @@ function Visit({ at }: { at: Unit }) {
       checksPath(
         at.id,
         stage,
-        included.map(({ unit }) => unit.id)
+        included.map(({ unit }) => unit)
       )
     );
   return (
@@ -178,8 +183,8 @@ function Visit({ at }: { at: Unit }) {
 export function VisitScreen() {
   const { t } = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const at = useUnit(id);
-  return at ? <Visit at={at} /> : <MissingScreen title={t('visit.title')} />;
+  const anchor = useUnit(id);
+  return anchor ? <Visit key={id} anchor={anchor} /> : <MissingScreen title={t('visit.title')} />;
 }
 
 const styles = StyleSheet.create({

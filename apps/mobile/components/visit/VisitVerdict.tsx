@@ -1,4 +1,12 @@
-import { digestOfValues, Refusal, sitesAmong, STAGE_RULES, type Obstacle, type Stage } from '@ovens/domain';
+import {
+  customerIdOf,
+  digestOfValues,
+  Refusal,
+  sitesAmong,
+  STAGE_RULES,
+  type Obstacle,
+  type Stage
+} from '@ovens/domain';
 import { router } from 'expo-router';
 import { blockersIn, useBlockers, type Blocker } from '@/components/checklist';
 import { Button, Entry, Section, Sheet, useSheet } from '@/components/common';
@@ -72,7 +80,9 @@ export function VisitVerdict({ stage, ovens, main, onShow, onCompleted }: VisitV
   function showCustomer(ready: readonly Review[]) {
     const seen = ready.map((review) => digestOfValues(valuesOf(review, userId)));
     const [site] = sitesAmong(ready.map(({ file }) => file.unit));
-    router.push(`/handover/${ready.map(({ task }) => task.id).join()}?site=${site?.id}&seen=${seen.join()}`);
+    if (!site) return;
+    const taskIds = ready.map(({ task }) => task.id).join();
+    router.push(`/handover/${taskIds}?site=${site.id}&customer=${customerIdOf(site)}&seen=${seen.join()}`);
   }
 
   const begin = (before?: readonly Review[]) => guard(label, () => verdict.show(judge(before)));

@@ -1,4 +1,5 @@
 import {
+  customerIdOf,
   isWorkable,
   ownChecks,
   STAGE_RULES,
@@ -6,6 +7,7 @@ import {
   type ChecklistItem,
   type SiteCheck,
   type Stage,
+  type Unit,
   type UnitFile
 } from '@ovens/domain';
 import type { Oven } from '@/components/installation/signing';
@@ -23,10 +25,12 @@ export interface Page {
 
 /**
  * The address names the ovens, so one that is dispatched meanwhile, or is given this address, cannot slip into a visit
- * that has begun.
+ * that has begun. It names their customer, so one that is given to another cannot stay in it.
  */
-export const checksPath = (anchorId: string, stage: Stage, unitIds: readonly string[]) =>
-  `/visit/${anchorId}/${stage}?ovens=${unitIds.join()}` as const;
+export function checksPath(anchorId: string, stage: Stage, units: readonly Unit[]) {
+  const customer = units[0] ? customerIdOf(units[0]) : '';
+  return `/visit/${anchorId}/${stage}?ovens=${units.map(({ id }) => id).join()}&customer=${customer}` as const;
+}
 
 export const isAtStage = ({ tasks }: UnitFile, stage: Stage) => {
   const task = tasks[stage];

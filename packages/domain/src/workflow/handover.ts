@@ -1,6 +1,7 @@
 import type { Body, Command } from '../api/commands';
 import { STAGE_RULES, type Handover, type OpenItem, type Stage, type Task, type UnitFile } from '../model';
 import { assertClear, invalidField, refuse, type Obstacle } from '../refusal';
+import { customerIdOf } from '../sites';
 import { digestOf } from '../text';
 import { closed } from './actions';
 import { afterSigning } from './after-signing';
@@ -101,6 +102,10 @@ export function handover(update: UnitUpdate, stage: Stage, { id, body }: Command
     };
     approve(update, closing.stage, { handover: record });
     update.log('signed', { stage: closing.stage, detail: customerName });
+  }
+  // The signature stands, since the change may be a corrected spelling. Only the office can tell.
+  if (customerIdOf(signed.statement) !== customerIdOf(update.unit)) {
+    update.notify('customer_differs', { roles: ['admin'], detail: signed.statement.customer });
   }
   // A caller who says nothing of what was shown is given the warranty that the settings make.
   afterSigning(update, { ...body, id, warrantyShown: body.shown && signed.statement.warrantyEndsOn });

@@ -33,6 +33,16 @@ describe('a signature', () => {
     expect(oven.notices.at(-1)).toMatchObject({ code: 'signature_void', roles: ['admin'] });
   });
 
+  it.each([
+    ['Bakery', ['Café']],
+    ['CAFE', []]
+  ])('tells admins who signed if the oven has since gone to another customer: %s', (customer, told) => {
+    const { oven, sign } = shownToCustomer();
+    oven.must('admin', 'editUnit', { id: 'u1' }, { customer });
+    expect(sign()).toBeNull();
+    expect(oven.notices.filter(({ code }) => code === 'customer_differs').map(({ detail }) => detail)).toEqual(told);
+  });
+
   it('is void after an answer changed', () => {
     const { oven, sign } = shownToCustomer();
     oven.answer('admin', 'commissioning', 'Test bake', 'true');
