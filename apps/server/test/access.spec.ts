@@ -43,6 +43,7 @@ const RULES: [string[], string][] = [
   [['admin'], 'POST /units, PATCH /units/:id, DELETE /units/:id, GET /units/choices, POST /units/:id/send-back'],
   [['admin'], 'POST /units/import, GET /units/export.csv, GET /units/labels.pdf'],
   [['admin'], 'POST /holds/:id/release, POST /inspections/:id/decision, POST /tasks/:id/freight-correction'],
+  [['admin'], 'POST /units/:id/warranty-correction'],
   [['production', 'admin'], 'POST /units/:id/fuel'],
   [['admin'], 'GET /templates/:stage/revisions, GET /templates/:stage/revisions/:revision'],
   [['admin'], 'GET /templates/:stage/export.csv, POST /templates/:stage/import'],

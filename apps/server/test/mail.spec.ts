@@ -86,6 +86,15 @@ describe('the customer’s copy', () => {
     expect(text).toMatch(new RegExp(`${oven.serial}.*Warranty until.*555 0100`, 'i'));
   });
 
+  test('has a corrected warranty, with the day that was signed for and the reason', async () => {
+    const oven = await signed();
+    const correction = { warrantyEndsOn: '2099-03-04', reason: 'The phone’s clock was wrong' };
+    await ok(server.admin.post(`/units/${oven.id}/warranty-correction`, correction));
+    await sendDue();
+    const { text } = await readPdf(pdfsIn(office.letters[0])[0]);
+    expect(text).toMatch(/Warranty until.*2099.*Warranty corrected on.*last day was.*became.*2099.*clock was wrong/i);
+  });
+
   test('is one mail for a visit, in the customer’s language, and does not wait for ever for a refused oven', async () => {
     const visit = { groupId: randomUUID(), groupSize: 2, language: 'es' };
     const first = await signed(visit);

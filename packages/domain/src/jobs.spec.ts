@@ -1,5 +1,6 @@
 import { jobOf, needsAttention, tripsAmong, unitFromFormat1, viewUnit, warrantyEnd, warrantyInForce } from '.';
 import { NOW, Oven, people } from '../test/factory';
+import { signedStatement } from '../test/signing';
 import { starterSettings } from './templates/starter';
 
 const SETTINGS = starterSettings('UTC');
@@ -83,6 +84,46 @@ describe('the warranty', () => {
     signOff(oven, {}, TERMS);
     oven.must('admin', 'editUnit', UNIT, { site: 'Quay St' }, { settings: { ...TERMS, warrantyMonths: 3 } });
     expect(oven.unit.warrantyEndsOn).toBe('2028-01-06');
+  });
+});
+
+describe('a correction of the warranty', () => {
+  const correctTo = (oven, warrantyEndsOn, body = {}, who = 'admin') =>
+    oven.run(who, 'correctWarranty', UNIT, { warrantyEndsOn, reason: 'Wrong clock', ...body });
+
+  test('is added to the record and its history, and leaves the signed statement as it was', () => {
+    const oven = readyToSign();
+    const wrongClock = { settings: TERMS, now: '2027-03-01T10:00:00.000Z' };
+    signOff(oven, signedStatement(oven.file, 'commissioning', 'en', wrongClock), TERMS);
+    expect(oven.events).toContainEqual(
+      expect.objectContaining({ code: 'warranty_differs', params: { day: '2028-01-06' } })
+    );
+    const signed = structuredClone(oven.task('commissioning').handover);
+
+    expect([correctTo(oven, '2028-01-05'), correctTo(oven, '2028-01-06', { reason: 'A day out' })]).toEqual([
+      null,
+      null
+    ]);
+    expect(oven.task('commissioning').handover).toEqual(signed);
+    expect(oven.unit.warrantyCorrections).toMatchObject([
+      { from: '2028-03-01', to: '2028-01-05', reason: 'Wrong clock', by: { id: 'admin' } },
+      { from: '2028-01-05', to: '2028-01-06', reason: 'A day out' }
+    ]);
+    expect(oven.events.at(-1)).toMatchObject({ code: 'warranty_corrected', detail: 'A day out' });
+    const dealers = viewUnit(people.dealer, oven.unit);
+    expect([dealers.warrantyEndsOn, dealers.warrantyCorrections]).toEqual(['2028-01-06', undefined]);
+  });
+
+  test('needs an admin, a sign-off, a reason and another day after the dispatch, and never overwrites unseen', () => {
+    const oven = readyToSign();
+    expect(correctTo(oven, '2028-02-01').body.code).toBe('not_signed_off');
+    signOff(oven, {}, TERMS);
+    expect(correctTo(oven, '2028-02-01', {}, 'technician').status).toBe(403);
+    expect(correctTo(oven, '2028-02-01', { reason: ' ' }).body.code).toBe('required');
+    expect(correctTo(oven, '2028-01-06').body.code).toBe('warranty_unchanged');
+    expect(correctTo(oven, '2027-01-05').body.code).toBe('before_dispatch');
+    expect(correctTo(oven, '2028-02-01', { was: { warrantyEndsOn: '2028-03-01' } }).status).toBe(409);
+    expect([oven.unit.warrantyEndsOn, oven.unit.warrantyCorrections]).toEqual(['2028-01-06', undefined]);
   });
 });
 

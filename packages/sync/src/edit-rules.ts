@@ -102,6 +102,10 @@ const EDIT_RULES: { [T in CommandType]: EditRule<T> } = {
     standing: ({ file }) => valuesIn(file?.unit.returnVisit, ['returnBy', 'assigneeId'])
   },
   mailCopy: { atSite: true },
+  correctWarranty: {
+    writes: ({ body }) => given(body, ['warrantyEndsOn']),
+    standing: ({ file }) => valuesIn(file?.unit, ['warrantyEndsOn'])
+  },
   answer: {
     writes: ({ body }) =>
       Object.fromEntries(body.answers.flatMap(({ itemId, value }) => (value === undefined ? [] : [[itemId, value]]))),

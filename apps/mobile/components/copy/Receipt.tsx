@@ -18,12 +18,16 @@ function OvenPart({ unit, handover: { statement, digest } }: SignedOven) {
   const { t, term, day, language } = useWords();
   const openItems = statedOpenItems(statement, unit.openItems, language);
   const stages = statement.checklists.map(({ stage }) => term('stage', stage));
-  const warrantyEndsOn = statement.warrantyEndsOn ?? warrantyInForce(unit);
+  const inForce = warrantyInForce(unit);
+  const warrantyEndsOn = statement.warrantyEndsOn ?? inForce;
   return (
     <View style={styles.part}>
       <Text style={styles.serial}>{statement.serial}</Text>
       <Text style={styles.body}>{dotted(statement.model, ...stages)}</Text>
       {warrantyEndsOn && <Text style={styles.strong}>{t('receipt.warranty', { day: day(warrantyEndsOn) })}</Text>}
+      {inForce && inForce !== warrantyEndsOn && (
+        <Text style={styles.strong}>{t('receipt.corrected', { day: day(inForce) })}</Text>
+      )}
       {statement.trained && <Text style={styles.body}>{`${t('handover.trained')}: ${statement.trained}`}</Text>}
       <Text style={openItems.length ? styles.strong : styles.body}>
         {`${t('openItems.title')}: ${openItems.length ? '' : t('openItems.none')}`}

@@ -32,6 +32,7 @@ export function useEditWords() {
     date: day,
     visitOn: day,
     returnBy: day,
+    warrantyEndsOn: day,
     ...Object.fromEntries(CLAIM_STEPS.map((step) => [step, day])),
     recovered: decimal,
     amount: decimal,
@@ -81,6 +82,7 @@ export function useEditWords() {
     planVisit: (command) => [t('edits.planVisit'), ...written(command)],
     planReturn: (command) => [t('edits.planReturn'), ...written(command)],
     mailCopy: ({ body }) => [t('edits.mailCopy'), body.customerEmail],
+    correctWarranty: (command) => [...written(command), command.body.reason],
     inspect: ({ body }, edit) => [
       t('edits.inspect'),
       // A draft that was overtaken may have no condition yet.

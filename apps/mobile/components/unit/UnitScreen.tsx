@@ -15,7 +15,6 @@ import {
 } from '@/components/common';
 import { CustomerCopy } from '@/components/copy';
 import { NoteSheet } from '@/components/form';
-import { WarrantyLine } from '@/components/installation/WarrantyLine';
 import { MaintenanceLog } from '@/components/maintenance/MaintenanceLog';
 import { MissingScreen, Screen, useRecordId } from '@/components/navigation';
 import { UnitRecipes } from '@/components/recipe/UnitRecipes';
@@ -29,6 +28,7 @@ import { History } from './History';
 import { Holds, HoldSheet } from './Holds';
 import { OpenItems } from './OpenItems';
 import { Timeline } from './Timeline';
+import { Warranty } from './Warranty';
 
 function Details({ unit }: { unit: Unit }) {
   const { t, term } = useWords();
@@ -42,7 +42,7 @@ function Details({ unit }: { unit: Unit }) {
         ))}
         <Fact label={term('field', 'contactName')}>{dotted(unit.contactName, unit.contactPhone)}</Fact>
         <Fact label={term('field', 'trackingNo')}>{unit.delivery?.trackingNo}</Fact>
-        {unit.stages.commissioning?.status === 'approved' && <WarrantyLine endsOn={unit.warrantyEndsOn} />}
+        <Warranty unit={unit} />
       </Card>
     </Section>
   );

@@ -54,6 +54,7 @@ export const jobs = {
     title: 'Handover receipt',
     file: 'receipt',
     warranty: 'Warranty until {{day}}',
+    corrected: 'Corrected since: until {{day}}',
     service: 'For service, call {{phone}}',
     record: 'Record {{digest}}',
     technician: 'Technician: {{name}}',
@@ -62,6 +63,10 @@ export const jobs = {
   },
   warranty: {
     title: 'Warranty',
+    correct: 'Correct the warranty',
+    correctIntro:
+      'What the customer signed stays on record. The certificate shows the new day, with your name and reason.',
+    corrected: 'Corrected from {{from}}',
     hint: 'It ends at the earlier of the two, and is fixed at signing. With both empty, none is printed.'
   }
 };

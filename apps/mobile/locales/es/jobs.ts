@@ -56,6 +56,7 @@ export const jobs: typeof english = {
     title: 'Comprobante de entrega',
     file: 'comprobante',
     warranty: 'Garantía hasta el {{day}}',
+    corrected: 'Corregida después: hasta el {{day}}',
     service: 'Servicio técnico: {{phone}}',
     record: 'Registro {{digest}}',
     technician: 'Técnico: {{name}}',
@@ -64,6 +65,10 @@ export const jobs: typeof english = {
   },
   warranty: {
     title: 'Garantía',
+    correct: 'Corregir la garantía',
+    correctIntro:
+      'Lo que firmó el cliente se conserva. El certificado muestra el nuevo día, con su nombre y su motivo.',
+    corrected: 'Corregida; antes {{from}}',
     hint: 'Termina en el primero de los dos plazos, y se fija al firmar. Con ambos vacíos, no se imprime ninguna.'
   }
 };

@@ -88,6 +88,7 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'PATCH /units/:id/visit': { summary: 'Set the day and the technician of a job' },
   'PATCH /units/:id/return-visit': { summary: 'Set the due day and the owner of a return visit' },
   'POST /units/:id/customer-copy': { summary: 'Email the certificate to the customer' },
+  'POST /units/:id/warranty-correction': { summary: 'Correct the last day of a warranty, with a reason' },
 
   'GET /tasks': { summary: 'A queue, oldest first', query: domain.tasksQuery },
   'GET /tasks/:id': { summary: 'A task, with its checklist, photos and attempts' },

@@ -98,6 +98,11 @@ export class UnitsController {
     return this.commands.run(sender, command);
   }
 
+  @Post('units/:id/warranty-correction')
+  correctWarranty(@From() sender: Sender, @AsCommand('correctWarranty') command: Command) {
+    return this.commands.run(sender, command);
+  }
+
   @Post('units/:id/customer-copy')
   mailCopy(@From() sender: Sender, @AsCommand('mailCopy') command: Command) {
     return this.commands.run(sender, command);

@@ -178,6 +178,7 @@ export const UNIT: FieldViews<Unit> = {
   returnVisit: staff(undefined),
   plannedBy: staff(undefined),
   warrantyEndsOn: everyone,
+  warrantyCorrections: staff(undefined),
   customerCopy: installers,
   tested: everyone,
   finishedAt: everyone,

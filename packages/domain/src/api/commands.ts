@@ -71,6 +71,12 @@ export const COMMANDS = {
     pathNames: 'unit',
     creates: true
   },
+  correctWarranty: {
+    route: 'POST /units/:id/warranty-correction',
+    schema: input.correctWarrantySchema,
+    changes: 'unit',
+    pathNames: 'unit'
+  },
   answer: { route: 'PATCH /tasks/:id/items', schema: input.answerSchema, changes: 'unit', pathNames: 'task' },
   editTask: { route: 'PATCH /tasks/:id', schema: input.editTaskSchema, changes: 'unit', pathNames: 'task' },
   assign: { route: 'POST /tasks/:id/assign', schema: input.assignSchema, changes: 'unit', pathNames: 'task' },

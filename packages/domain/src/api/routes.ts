@@ -62,6 +62,7 @@ export const ROUTES = {
   'PATCH /units/:id/visit': FIELD,
   'PATCH /units/:id/return-visit': FIELD,
   'POST /units/:id/customer-copy': FIELD,
+  'POST /units/:id/warranty-correction': ADMIN,
 
   'GET /tasks': ROLES,
   'GET /tasks/:id': ROLES,

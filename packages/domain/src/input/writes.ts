@@ -307,6 +307,13 @@ export const mailCopySchema = form({
   replaces: id().nullable()
 });
 
+export const correctWarrantySchema = form({
+  ...write,
+  was: valuesSeen(),
+  warrantyEndsOn: day().required(REQUIRED),
+  reason: requiredText(LIMITS.paragraph)
+});
+
 const maintenanceExtras = { technicianId: id().nullable(), parts: optionalText(LIMITS.notes) };
 
 export const createMaintenanceSchema = form({

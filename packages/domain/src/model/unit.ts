@@ -145,6 +145,13 @@ export interface CustomerCopy extends Stamp {
   problem: string | null;
 }
 
+/** An admin's change to the warranty's last day. The statement keeps the day that the customer signed for. */
+export interface WarrantyCorrection extends Stamp {
+  from: Day | null;
+  to: Day;
+  reason: string;
+}
+
 /** What a unit says of its shipment. */
 export interface Delivery {
   status: DeliveryStatus;
@@ -185,8 +192,10 @@ export interface Unit {
   returnVisit?: ReturnVisit;
   /** Who last set the day or the person of either visit. */
   plannedBy?: Person;
-  /** Fixed at sign-off. Null if the factory gave none. */
+  /** Fixed at sign-off, unless it has been corrected since. Null if the factory gave none. */
   warrantyEndsOn?: Day | null;
+  /** Those since its last sign-off, oldest first. */
+  warrantyCorrections?: WarrantyCorrection[];
   /** Only for technicians and admins. */
   customerCopy?: CustomerCopy;
   /** It has had a verdict: it cannot be deleted, and its serial, model and fuel are locked. */

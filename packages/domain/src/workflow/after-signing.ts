@@ -16,9 +16,11 @@ interface Signing extends Pick<Body<'handover'>, 'customerEmail' | 'language' | 
 function fixWarranty(update: UnitUpdate, shown: Day | null | undefined): void {
   const byTheSettings = warrantyEnd(update.unit, update.context.settings, timeAtSite(update));
   const warrantyEndsOn = shown === undefined ? byTheSettings : shown;
-  update.changeUnit({ warrantyEndsOn });
+  update.changeUnit({ warrantyEndsOn, warrantyCorrections: undefined });
   if (warrantyEndsOn) update.log('warranty_fixed', { params: { day: warrantyEndsOn } });
-  if (warrantyEndsOn !== byTheSettings) update.notify('warranty_differs', { roles: ['admin'] });
+  if (warrantyEndsOn === byTheSettings) return;
+  update.notify('warranty_differs', { roles: ['admin'] });
+  if (byTheSettings) update.log('warranty_differs', { params: { day: byTheSettings } });
 }
 
 /** What follows once a signature has closed its tasks. */

@@ -20,6 +20,7 @@ import { planReturn, planVisit } from './planning';
 import { editTask } from './task-edits';
 import type { UnitUpdate } from './unit-update';
 import { editUnit, setFuel } from './units';
+import { correctWarranty } from './warranty-correction';
 
 /** What a command left, for its reply. `task` is the one that it names. */
 interface Aftermath extends UnitFile {
@@ -96,6 +97,7 @@ export const UNIT_COMMAND_RULES: { [T in ChangeType]: CommandRule<T> } = {
   planVisit: { apply: planVisit, result: theUnit },
   planReturn: { apply: planReturn, result: theUnit },
   mailCopy: { apply: mailCopy, result: ({ unit }) => unit.customerCopy },
+  correctWarranty: { apply: correctWarranty, result: theUnit },
   answer: { apply: onTask(answer), result: theTask, staysOnTask: always },
   editTask: {
     apply: onTask(editTask),

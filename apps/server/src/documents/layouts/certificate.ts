@@ -102,6 +102,7 @@ export function certificate(file: UnitFile, printing: Printing): Report {
   const commissioned = work('commissioning')?.handover?.signedAt;
   // An oven that was sent back has its old warranty until it is signed off again.
   const warrantyEndsOn = commissioned && file.unit.warrantyEndsOn;
+  const corrections = (commissioned && file.unit.warrantyCorrections) || [];
   const signedLists = SITE_STAGES.map((stage) => (work(stage)?.handover ? work(stage)?.template : null));
   const badge = sentBack ? ({ text: words.superseded, tone: 'bad' } as const) : undefined;
   return printing.report(words.title, statement.serial, badge, [
@@ -113,6 +114,13 @@ export function certificate(file: UnitFile, printing: Printing): Report {
       fact(words.commissioned, dayOf(commissioned) ?? { text: words.notSignedOff, tone: 'warn' }),
       fact(words.warrantyUntil, printing.dateIfAny(warrantyEndsOn)),
       fact(words.service, printing.settings.servicePhone)
+    ),
+    ...corrections.map(({ from, to, reason, by, at }) =>
+      note(
+        'warn',
+        words.warrantyCorrected(printing.day(at), by.name),
+        `${words.warrantyChange(from && printing.date(from), printing.date(to))} ${reason}`
+      )
     ),
     starterNote(
       signedLists.find((template) => template?.starter),

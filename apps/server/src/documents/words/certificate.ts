@@ -6,6 +6,9 @@ const en = {
   installed: 'Installed',
   commissioned: 'Commissioned',
   warrantyUntil: 'Warranty until',
+  warrantyCorrected: (day: string, name: string) => `Warranty corrected on ${day} by ${name}`,
+  warrantyChange: (from: string | null, to: string) =>
+    `Its last day was ${from ?? 'not set'}, and became ${to}. Reason:`,
   service: 'For service, call',
   notSignedOff: 'Not yet signed off',
   checklistOf: (stage: string) => `${stage} checklist`,
@@ -35,6 +38,9 @@ const es: typeof en = {
   installed: 'Instalado',
   commissioned: 'Puesto en marcha',
   warrantyUntil: 'Garantía hasta el',
+  warrantyCorrected: (day, name) => `Garantía corregida el ${day} por ${name}`,
+  warrantyChange: (from, to) =>
+    `Su último día ${from ? `era el ${from}` : 'no constaba'}, y pasó a ser el ${to}. Motivo:`,
   service: 'Servicio técnico',
   notSignedOff: 'Aún sin firmar',
   checklistOf: (stage) => `Lista de ${stage.toLowerCase()}`,

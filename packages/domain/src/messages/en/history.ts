@@ -49,7 +49,9 @@ export const history = {
   copy_sent: 'Had the certificate emailed to the customer',
   copy_failed: 'Asked for the certificate to be emailed, and it could not be sent',
   copy_unsure: 'Asked for the certificate to be emailed, and the mail server did not confirm it',
-  warranty_fixed: 'Fixed the end of the warranty: {{day}}',
+  warranty_corrected: 'Corrected the end of the warranty from {{from}} to {{to}}',
+  warranty_differs: 'By the factory’s own clock and settings, the warranty would end on {{day}}',
+  warranty_fixed: 'Set the end of the warranty: {{day}}',
   news_landed: 'A hold lifted itself, because its news is now on the task',
   signature_void: 'Took a signature for {{stage}} that no longer matches the record'
 };

@@ -32,7 +32,7 @@ export const notice = {
   copy_failed: '{{serial}}: the certificate could not be emailed to the customer',
   copy_unsure: '{{serial}}: the certificate may not have reached the customer',
   customer_differs: '{{serial}} was signed for by another customer than the one it now has',
-  warranty_differs: '{{serial}}: the customer signed for another warranty than the factory’s settings give',
+  warranty_differs: '{{serial}}: the customer signed for another warranty than the factory gives. Check it on the unit',
   gate_refused: '{{serial}}: a hold stopped {{stage}}',
   signature_void: '{{serial}}: the record changed after the customer signed, so a new signature is needed'
 };

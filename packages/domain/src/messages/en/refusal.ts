@@ -142,6 +142,8 @@ export const refusal = {
   not_ok_findings: 'The condition cannot be OK when damage is listed or the delivery is refused',
   wrong_oven: 'Wrong oven: the label says {{scanned}}, not {{serial}}',
   record_changed: 'The record changed after it was shown to the customer. Show it again and ask for a new signature',
+  not_signed_off: 'This oven has no warranty until it is signed off',
+  warranty_unchanged: 'The warranty already ends on that day',
   no_job: 'This oven has no installation to plan. It has not been dispatched, or is already signed off',
   no_return_visit: 'This oven has no return visit. Its open items are closed, or it is not signed off',
   open_item_signed: 'The customer has signed for this open item as it reads. Close it and add another',

@@ -186,6 +186,7 @@ export const term = {
     claimAnswerDays: 'Days for the carrier to answer',
     warrantyMonths: 'Months from sign-off',
     warrantyMonthsFromDispatch: 'Months from dispatch',
+    warrantyEndsOn: 'Last day of warranty',
     servicePhone: 'Service phone number',
     customerEmail: 'Customer’s email',
     assigneeId: 'Technician',

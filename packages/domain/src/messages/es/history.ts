@@ -51,6 +51,8 @@ export const history: typeof english = {
   copy_sent: 'Hizo enviar el certificado al cliente por correo',
   copy_failed: 'Pidió enviar el certificado por correo, y no se pudo enviar',
   copy_unsure: 'Pidió enviar el certificado por correo, y el servidor de correo no lo confirmó',
+  warranty_corrected: 'Corrigió el fin de la garantía de {{from}} a {{to}}',
+  warranty_differs: 'Según el reloj y los ajustes de la fábrica, la garantía terminaría el {{day}}',
   warranty_fixed: 'Fijó el fin de la garantía: {{day}}',
   news_landed: 'Una retención se levantó sola, porque su aviso ya consta en la tarea',
   signature_void: 'Recogió una firma para {{stage}} que ya no coincide con el registro'

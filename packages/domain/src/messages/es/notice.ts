@@ -34,7 +34,7 @@ export const notice: typeof english = {
   copy_failed: '{{serial}}: no se pudo enviar el certificado al cliente',
   copy_unsure: '{{serial}}: puede que el certificado no haya llegado al cliente',
   customer_differs: '{{serial}}: firmó un cliente distinto del que tiene ahora',
-  warranty_differs: '{{serial}}: el cliente firmó una garantía distinta de la que dan los ajustes de la fábrica',
+  warranty_differs: '{{serial}}: el cliente firmó una garantía distinta de la que da la fábrica. Revísela en la unidad',
   gate_refused: '{{serial}}: una retención detuvo {{stage}}',
   signature_void: '{{serial}}: el registro cambió después de la firma del cliente; hace falta una nueva'
 };

@@ -146,6 +146,8 @@ export const refusal: typeof english = {
   not_ok_findings: 'El estado no puede ser correcto si hay daños o se rechaza la entrega',
   wrong_oven: 'Horno equivocado: la etiqueta dice {{scanned}}, no {{serial}}',
   record_changed: 'El registro cambió después de mostrarse al cliente. Muéstrelo otra vez y pida una nueva firma',
+  not_signed_off: 'Este horno no tiene garantía hasta su firma final',
+  warranty_unchanged: 'La garantía ya termina ese día',
   no_job: 'Este horno no tiene una instalación que planificar. No se ha despachado, o ya está firmado',
   no_return_visit: 'Este horno no tiene visita de regreso. Sus pendientes están cerrados, o aún no está firmado',
   open_item_signed: 'El cliente firmó este pendiente tal como está. Ciérrelo y añada otro',

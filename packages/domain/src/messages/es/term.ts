@@ -188,6 +188,7 @@ export const term: typeof english = {
     claimAnswerDays: 'Días del transportista para responder',
     warrantyMonths: 'Meses desde la firma final',
     warrantyMonthsFromDispatch: 'Meses desde el despacho',
+    warrantyEndsOn: 'Último día de garantía',
     servicePhone: 'Teléfono de servicio técnico',
     customerEmail: 'Correo del cliente',
     assigneeId: 'Técnico',
