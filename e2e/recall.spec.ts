@@ -40,6 +40,9 @@ it('finds a lot that was scanned at the bench, and holds each oven once through 
   await admin.sees('2 of 2 held');
   expect(await holds()).toEqual([1, 1, 0]);
 
+  await admin.go('/');
+  await admin.tap(/^Recall · 2 ovens.*The valves stick open/);
+  await admin.sees('SN-2');
   await admin.tap('Release 2 ovens');
   await admin.type('Note', 'Valves replaced');
   await admin.tap('Yes, release them');

@@ -10,6 +10,7 @@ import { useWords, type Words } from '@/hooks/useWords';
 const REASON_LOOK: Record<AttentionReason, { tone: Tone; icon: IconName }> = {
   stopped: { tone: 'bad', icon: 'close-octagon' },
   damage: { tone: 'bad', icon: 'package-variant-remove' },
+  recall: { tone: 'bad', icon: 'hand-back-right' },
   held: { tone: 'bad', icon: 'hand-back-right' },
   failed: { tone: 'bad', icon: 'gauge' },
   payment: { tone: 'bad', icon: 'cash-remove' },
@@ -28,6 +29,7 @@ const REASON_LOOK: Record<AttentionReason, { tone: Tone; icon: IconName }> = {
 function open(place: Place) {
   if ('instrumentId' in place) return router.push(`/instruments?id=${place.instrumentId}`);
   if ('returnTo' in place) return router.push(`/return/${place.returnTo}`);
+  if ('recallId' in place) return router.push(`/recalled/${place.recallId}`);
   const { unitId, stage } = place;
   router.push(stage ? `/task/${taskIdOf(unitId, stage)}` : `/unit/${unitId}`);
 }
@@ -43,7 +45,7 @@ export function AttentionRow({ attention, lines = 1 }: { attention: Attention; l
   const words = useWords();
   const { t, detail, language } = words;
   const { tones, colors, card } = useAppTheme();
-  const { reason, subject, others, openItem, place } = attention;
+  const { reason, subject, others, ovens, openItem, place } = attention;
   const { tone: usualTone, icon } = REASON_LOOK[reason];
   const tone = (attention.daysLeft ?? 0) < 0 ? 'bad' : usualTone;
   const quiet = { color: colors.onSurfaceVariant };
@@ -58,14 +60,23 @@ export function AttentionRow({ attention, lines = 1 }: { attention: Attention; l
       <Fill>
         <Row wrap="close">
           <Text variant="titleSmall" style={styles.reason}>
-            {dotted(t(`attention.reasons.${reason}`), Boolean(others) && t('attention.others', { count: others }))}
+            {dotted(
+              t(`attention.reasons.${reason}`),
+              Boolean(ovens) && t('visit.ovens', { count: ovens }),
+              Boolean(others) && t('attention.others', { count: others })
+            )}
           </Text>
           <Text variant="labelLarge" style={{ color: tones[tone].strong }}>
             {sayWait(attention, words)}
           </Text>
         </Row>
         <Text variant="bodyMedium" numberOfLines={lines} style={quiet}>
-          <Mono size={14}>{subject}</Mono> {openItem ? sayOpenItem(openItem, language) : detail(attention)}
+          {subject !== '' && (
+            <>
+              <Mono size={14}>{subject}</Mono>{' '}
+            </>
+          )}
+          {openItem ? sayOpenItem(openItem, language) : detail(attention)}
         </Text>
       </Fill>
     </Touch>

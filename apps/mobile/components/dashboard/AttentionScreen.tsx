@@ -7,7 +7,7 @@ import { useWords } from '@/hooks/useWords';
 import { AttentionRow } from './AttentionRow';
 import { useAttention } from './useAttention';
 
-/** Filters are worth their room in a long list where one reason, such as a recall's holds, buries the others. */
+/** Filters are worth their room in a long list where one reason, such as overdue claims, buries the others. */
 const FILTERS_FROM = { rows: 12, rowsOfOneReason: 5 };
 
 export function AttentionScreen() {

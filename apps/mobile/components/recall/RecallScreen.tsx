@@ -1,15 +1,16 @@
-import { currentStageOf, stateOf } from '@ovens/domain';
+import { bySerial, currentStageOf, holdOfGroup, stateOf } from '@ovens/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, Empty, Heading, IconButton, RemoteState, Stack, Tag } from '@/components/common';
+import { Callout, dotted, Empty, Heading, IconButton, RemoteState, Stack, Tag } from '@/components/common';
 import { ListScreen, RecordRow } from '@/components/navigation';
 import { SPACE, WIDTH } from '@/constants/theme';
+import { useUnits } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import { documentService } from '@/service/resources';
 import { RecallActions, RecallProgress } from './RecallActions';
 import { RecallForm, searchOf, type Asked } from './RecallForm';
-import { useRecall, type RecalledOven } from './useRecall';
+import { useRecall, useRecallSearch, type RecalledOven } from './useRecall';
 
 function OvenRow({ unit, state }: RecalledOven) {
   const { t, term } = useWords();
@@ -47,8 +48,8 @@ export function RecallScreen() {
   const { instrument } = useLocalSearchParams<{ instrument?: string }>();
   const [asked, setAsked] = useState<Asked>({ by: instrument ? 'instrument' : 'part', text: instrument ?? '' });
   const [search, setSearch] = useState(() => searchOf(asked));
-  const recall = useRecall(search);
-  const { query, ovens, held, waiting } = recall;
+  const { query, recall } = useRecallSearch(search);
+  const { ovens, held, waiting } = recall;
   const subject = search?.part ?? search?.instrument;
 
   // The list goes as soon as the form changes, so that nobody holds the ovens of an earlier search.
@@ -92,6 +93,29 @@ export function RecallScreen() {
           {t('recall.found', { count: ovens.length, subject })}
         </Heading>
       )}
+    </ListScreen>
+  );
+}
+
+/** The ovens that one recall holds now. It reads the phone's own records, so any member of staff opens it, even offline. */
+export function RecalledScreen() {
+  const { t } = useWords();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const held = useUnits().filter((unit) => holdOfGroup(unit, id));
+  const recall = useRecall(id, held.sort(bySerial));
+  const { ovens, reason } = recall;
+  return (
+    <ListScreen
+      dense
+      title={t('recall.title')}
+      subtitle={t('visit.ovens', { count: ovens.length })}
+      items={ovens}
+      keyOf={({ unit }) => unit.id}
+      renderItem={({ item }) => <OvenRow {...item} />}
+      empty={<Empty icon="check-circle-outline" message={t('recall.allReleased')} />}
+      footer={<RecallActions recall={recall} />}
+    >
+      {reason && <Callout tone="bad" icon="hand-back-right" title={t('holds.reason', { reason })} />}
     </ListScreen>
   );
 }

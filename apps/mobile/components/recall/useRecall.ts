@@ -15,19 +15,22 @@ export interface RecalledOven {
 
 const NONE: Unit[] = [];
 
-/**
- * The ovens that a search finds, and how far holding them has got. The holds go through the queue, one for each oven,
- * so they outlast a restart and a loss of signal.
- */
-export function useRecall(search: RecallSearch | null) {
-  const engine = useEngine();
-  const groupId = search ? groupIdOf(search) : '';
+/** The ovens that a search finds, as a recall. */
+export function useRecallSearch(search: RecallSearch | null) {
   const query = useQuery({
     queryKey: ['recall', search],
     queryFn: () => recallService.find(search ?? {}),
     enabled: search !== null
   });
-  const found = query.data ?? NONE;
+  return { query, recall: useRecall(search ? groupIdOf(search) : '', query.data ?? NONE) };
+}
+
+/**
+ * How far holding these ovens has got. The holds go through the queue, one for each oven, so they outlast a restart and
+ * a loss of signal.
+ */
+export function useRecall(groupId: string, found: readonly Unit[]) {
+  const engine = useEngine();
   // The phone's own copy follows every hold and release, so the list need not be fetched again for each.
   const units = useRecords((view) => found.map((unit) => view.unit(unit.id) ?? unit));
   const states = useRecords(() =>
@@ -43,7 +46,6 @@ export function useRecall(search: RecallSearch | null) {
   const holds = held.flatMap((unit) => holdOfGroup(unit, groupId) ?? []);
 
   return {
-    query,
     groupId,
     ovens,
     free: free.length,

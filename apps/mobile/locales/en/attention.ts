@@ -14,6 +14,7 @@ export const attention = {
     reasons: {
       stopped: 'Job stopped',
       damage: 'Damage undecided',
+      recall: 'Recall',
       held: 'On hold',
       leftBehind: 'Not on the truck',
       failed: 'Test failed',

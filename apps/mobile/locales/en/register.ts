@@ -26,6 +26,7 @@ export const register = {
     own: 'Your own: not in the register'
   },
   recall: {
+    allReleased: 'This recall holds no ovens.',
     title: 'Recall',
     detail: 'Find and hold every oven with a part or an instrument',
     by: 'Search by',

@@ -16,6 +16,7 @@ export const attention: typeof english = {
     reasons: {
       stopped: 'Trabajo detenido',
       damage: 'Daño sin decidir',
+      recall: 'Retirada',
       held: 'Retenida',
       leftBehind: 'No venía en el camión',
       failed: 'Prueba fallida',

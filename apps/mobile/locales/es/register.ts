@@ -28,6 +28,7 @@ export const register: typeof en = {
     own: 'Propio: no está en el registro'
   },
   recall: {
+    allReleased: 'Ya no queda ningún horno retenido por este motivo.',
     title: 'Retirada',
     detail: 'Buscar y retener todos los hornos con una pieza o un instrumento',
     by: 'Buscar por',

@@ -152,3 +152,14 @@ it('tells admins and testers of a calibration that is due soon', () => {
   expect(ROLES.filter((who) => rowsFor(who).length)).toEqual(['admin', 'production']);
   expect(rowsFor('admin')).toMatchObject([{ subject: 'T-1', daysLeft: 10, place: { instrumentId: 'i1' } }]);
 });
+
+it('lists a recall once, with all its ovens, for those whose work it stops, and any other hold apart', () => {
+  const ovens = [new Oven(), new Oven().upTo('pass'), new Oven().upTo('pass')];
+  for (const oven of ovens) oven.must('admin', 'hold', { id: 'u1' }, { reason: 'Bad valves', groupId: 'lot-4' });
+  ovens[0].must('admin', 'hold', { id: 'u1' }, { reason: 'Scratched' });
+  const units = ovens.map(({ unit }) => unit);
+  const recall = { reason: 'recall', ovens: 3, detail: 'Bad valves', place: { recallId: 'lot-4' } };
+  expect(listFor('admin', units)).toMatchObject([recall, { reason: 'held', detail: 'Scratched', others: 0 }]);
+  expect(listFor('crating', units)).toMatchObject([recall]);
+  expect([listFor('technician', units), listFor('dealer', units)]).toEqual([[], []]);
+});

@@ -14,8 +14,9 @@ export interface Reader {
   settings: FactorySettings;
 }
 
-/** Where a concern is dealt with: a stage's task, the unit's own page, its return visit, or an entry of the instrument register. */
-export type Place = { unitId: string; stage?: Stage } | { returnTo: string } | { instrumentId: string };
+/** Where a concern is dealt with: a stage's task, the unit's own page, its return visit, a recall's ovens, or an entry of the instrument register. */
+export type Place =
+  { unitId: string; stage?: Stage } | { returnTo: string } | { recallId: string } | { instrumentId: string };
 
 /** One thing that is waiting for someone. */
 export interface Concern {
@@ -31,6 +32,8 @@ export interface Concern {
   news?: ReportedNews;
   /** The open item that `detail` names. Show it through `sayOpenItem`, or a check's No would read as a Yes. */
   openItem?: OpenItem;
+  /** For a recall, how many ovens it holds. */
+  ovens?: number;
   /** How many more of its kind the oven has. */
   others?: number;
   place: Place;

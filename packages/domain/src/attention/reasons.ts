@@ -75,14 +75,33 @@ const aboutDamage = (damage: DamageCase, count: number): OfUnit => ({
 });
 
 /** An admin releases holds. Anyone else is concerned only if a hold stops work that is theirs. */
+function mindsHolds(actor: Actor, unit: Unit): boolean {
+  const stopsWork = (stage: Stage) =>
+    (countedStatus(unit, stage) ?? 'approved') !== 'approved' && dealsWith(actor, unit, stage);
+  return isAdmin(actor) || STAGES.some(stopsWork);
+}
+
+/** A recall is one row, however many ovens it holds, or it would bury everything else. */
+const recalls: ReasonRule['find'] = ({ units }, { actor }) => {
+  const found = new Map<string, Concern>();
+  const minded = new Set<string>();
+  for (const unit of units) {
+    for (const { groupId, doneAt, reason } of unit.holds) {
+      if (!groupId) continue;
+      const known = found.get(groupId);
+      const first = known && known.since <= doneAt ? known : { subject: '', since: doneAt, detail: reason };
+      found.set(groupId, { ...first, id: groupId, ovens: (known?.ovens ?? 0) + 1, place: { recallId: groupId } });
+      if (mindsHolds(actor, unit)) minded.add(groupId);
+    }
+  }
+  return [...found.values()].filter(({ id }) => minded.has(id));
+};
+
 function held(unit: Unit, { actor }: Reader): OfUnit | undefined {
   const listedAsDamage = ({ id }: Hold) =>
     handlesFreight(actor, unit) && unit.damageCases.some((damage) => damage.holdId === id && isUndecided(damage));
-  const [oldest, ...others] = unit.holds.filter((hold) => !listedAsDamage(hold));
-  if (!oldest) return undefined;
-  const stopsWork = (stage: Stage) =>
-    (countedStatus(unit, stage) ?? 'approved') !== 'approved' && dealsWith(actor, unit, stage);
-  if (!isAdmin(actor) && !STAGES.some(stopsWork)) return undefined;
+  const [oldest, ...others] = unit.holds.filter((hold) => !hold.groupId && !listedAsDamage(hold));
+  if (!oldest || !mindsHolds(actor, unit)) return undefined;
   return { since: oldest.doneAt, detail: oldest.reason, news: oldest.news, others: others.length };
 }
 
@@ -171,6 +190,7 @@ const calibrationsDue: ReasonRule['find'] = ({ instruments }, { actor, today }) 
 export const ATTENTION_REASONS = {
   stopped: { rank: 10, find: rejectedIn(...SITE_STAGES) },
   damage: { rank: 20, find: eachUnit(undecidedDamage) },
+  recall: { rank: 25, find: recalls },
   held: { rank: 30, find: eachUnit(held) },
   leftBehind: { rank: 35, find: eachUnit(leftBehind) },
   failed: { rank: 40, find: rejectedIn('production') },

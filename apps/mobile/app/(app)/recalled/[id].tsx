@@ -1,0 +1,1 @@
+export { RecalledScreen as default } from '@/components/recall/RecallScreen';
