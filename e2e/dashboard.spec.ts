@@ -21,8 +21,8 @@ it('leads with what needs attention, offline too, and opens where it is dealt wi
   await tester.synced();
   await tester.goOffline();
   await tester.page.reload();
-  expect(await isOnFirstScreen(tester, /^Test failed/)).toBe(true);
-  await tester.tap(/^Test failed.*SN-1 Burner lifts/);
+  expect(await isOnFirstScreen(tester, /^Test rejected/)).toBe(true);
+  await tester.tap(/^Test rejected.*SN-1 Burner lifts/);
   await tester.seesButton(/^Retest/);
 });
 
@@ -31,9 +31,9 @@ it('cuts a long list, and shows all of it by reason', async () => {
   await fail(await factory.server.oven({ serial: 'SN-12' }), 'Burner lifts');
   const admin = await factory.phoneOf('admin', SMALL);
   await admin.seesButton('See all 12');
-  expect(await admin.page.getByRole('button', { name: /^(On hold|Test failed)/ }).count()).toBe(3);
+  expect(await admin.page.getByRole('button', { name: /^(On hold|Test rejected)/ }).count()).toBe(3);
   await admin.tap('See all 12');
-  await admin.choose('Test failed 1');
+  await admin.choose('Test rejected 1');
   await admin.seesNo('Recall 4');
   await admin.choose('All 12');
   await admin.tap(/^On hold.*Recall 4/);

@@ -56,7 +56,7 @@ it('brings a whole day with no signal in, once, when the delivery has been recor
   const history = await factory.server.admin.all(`/units/${oven.id}/history`);
   expect(history.filter(({ code }) => code === 'signed')).toHaveLength(2);
   await technician.tap(/^SN-1 Approved/);
-  const { text } = await readPdf(await technician.download('Handover certificate (PDF)'));
+  const { text } = await readPdf(await technician.download('Customer certificate (PDF)'));
   for (const words of ['Łódź', 'Пекарня', '北京烤坊', 'Иванова', '250']) expect(text).toContain(words);
 });
 
@@ -174,7 +174,7 @@ describe('the signature', () => {
     await technician.tap('No signature today');
     await technician.choose('Nobody to sign');
     await technician.tap('Record it');
-    await technician.tap(/^SN-1 Awaiting handover/);
+    await technician.tap(/^SN-1 Awaiting signature/);
     await technician.sees('No signature today');
     await technician.synced();
     expect((await oven.task('installation')).unsigned).toMatchObject([{ category: 'nobody_to_sign' }]);
@@ -189,7 +189,7 @@ it('keeps the button of a certificate that a send-back superseded', async () => 
   expect(await technician.page.locator('body').innerText()).toMatch(/Signed by.*Maps.*Gas leak/s);
   await ok(factory.server.admin.post(`/units/${oven.id}/send-back`, { note: 'Recall' }));
   await technician.sees('Superseded: the oven was sent back to test');
-  expect((await readPdf(await technician.download('Handover certificate (PDF)'))).text).toContain('Superseded');
+  expect((await readPdf(await technician.download('Customer certificate (PDF)'))).text).toContain('Superseded');
 });
 
 it('stops and resumes a job, blocks it on a scan of the wrong plate, and holds the oven for damage on uncrating', async () => {

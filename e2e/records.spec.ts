@@ -117,7 +117,7 @@ it('keeps the report and the superseded certificate on a unit that was sent back
   const admin = await factory.phoneOf('admin');
   await admin.go(`/unit/${oven.id}`);
   const textOf = async (button) => (await readPdf(await admin.download(button))).text;
-  expect(await textOf(/^Handover certificate \(PDF\) Superseded/)).toContain('Superseded');
+  expect(await textOf(/^Customer certificate \(PDF\) Superseded/)).toContain('Superseded');
   expect(await textOf(/^Report \(PDF\)/)).toContain('SN-1');
 });
 

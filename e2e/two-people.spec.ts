@@ -282,7 +282,7 @@ describe('a late phone', () => {
     await ok(factory.server.admin.patch(`/users/${profile.id}`, { role: 'crating' }));
     await ana.goOnline();
     await isHeld(oven);
-    await ben.sees(/^On hold: Ana failed the oven in Production.*Gas leak/);
+    await ben.sees(/^On hold: Ana rejected the oven in Production.*Gas leak/);
   });
 
   it('that was held goes through with one tap after the release, on the same signature', async () => {

@@ -103,7 +103,7 @@ describe('the customer’s copy', () => {
     const second = await signed(visit);
     await sendDue();
     expect(office.letters.map((letter) => pdfsIn(letter).length)).toEqual([2]);
-    expect(office.letters[0].raw).toContain(`Certificados de entrega: ${first.serial}, ${second.serial}`);
+    expect(office.letters[0].raw).toContain(`Certificados del cliente: ${first.serial}, ${second.serial}`);
 
     const alone = await signed({ groupId: randomUUID(), groupSize: 2 });
     await after(16);

@@ -17,7 +17,7 @@ export const attention = {
       recall: 'Recall',
       held: 'On hold',
       leftBehind: 'Not on the truck',
-      failed: 'Test failed',
+      failed: 'Test rejected',
       payment: 'Payment rejected',
       unsigned: 'Job not signed',
       carrier: 'Tell the carrier',

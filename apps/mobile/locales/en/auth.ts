@@ -1,7 +1,7 @@
 export const auth = {
   auth: {
     product: 'Oven Production',
-    tagline: 'From test bench to signed handover.',
+    tagline: 'From test bench to sign-off.',
     signIn: 'Sign in',
     signOut: 'Sign out',
     signOutAnyway: 'Sign out anyway',

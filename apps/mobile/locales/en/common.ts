@@ -100,7 +100,7 @@ export const common = {
     testRecord: 'Test record (PDF)',
     report: 'Report (PDF)',
     evidence: 'Evidence pack (PDF)',
-    certificate: 'Handover certificate (PDF)',
+    certificate: 'Customer certificate (PDF)',
     label: 'QR label (PDF)'
   }
 };

@@ -22,7 +22,7 @@ export const installation = {
     title: 'Open items',
     none: 'None',
     add: 'Add an open item',
-    intro: 'It is printed on the handover, and stays on the unit until someone closes it.',
+    intro: 'It is printed on the certificate, and stays on the unit until someone closes it.',
     close: 'Close this item',
     correct: 'Correct this item',
     closedBy: 'Closed by {{name}}: {{note}}'

@@ -51,7 +51,7 @@ export const jobs = {
     askFirst: 'Ask the customer before you send it again.'
   },
   receipt: {
-    title: 'Handover receipt',
+    title: 'Customer receipt',
     file: 'receipt',
     warranty: 'Warranty until {{day}}',
     corrected: 'Corrected since: until {{day}}',
@@ -59,7 +59,7 @@ export const jobs = {
     record: 'Record {{digest}}',
     technician: 'Technician: {{name}}',
     noSignature: 'The signature is on the certificate.',
-    note: 'The handover certificate has the full checks and readings.'
+    note: 'The customer certificate has the full checks and readings.'
   },
   warranty: {
     title: 'Warranty',

@@ -78,7 +78,7 @@ export const sync = {
     inspect: 'Delivery report',
     decideDamage: 'Damage decision',
     recordClaim: 'Freight claim',
-    handover: 'Signed handover',
+    handover: 'Customer’s signature',
     createMaintenance: 'Maintenance entry',
     editMaintenance: 'Maintenance entry changed',
     deleteMaintenance: 'Maintenance entry deleted',

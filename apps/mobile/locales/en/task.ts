@@ -42,7 +42,7 @@ export const task = {
     commission: 'Go to commissioning'
   },
   why: {
-    fail: 'The oven stays in Production until it passes a retest.',
+    fail: 'The test is then Rejected, and the oven stays in Production until it passes a retest.',
     retest: 'The checklist starts blank, with the last readings alongside.',
     reject: 'The oven cannot be dispatched until the payment is verified.',
     reopen: 'The payment goes back to pending.',
@@ -158,7 +158,8 @@ export const task = {
     dispatch: 'The oven is recorded as having left. This cannot be undone.',
     deliver: 'The oven is recorded as delivered now, and its installation opens. This cannot be undone.',
     complete: 'The checklist is locked, and commissioning opens.',
-    handover: 'The customer is shown this record next, and signs for it.',
+    handover:
+      'The customer is shown this record next, and signs for the installation alone. Commissioning still needs its Sign-off.',
     signOff: 'The customer is shown this record next, and signs for it.'
   },
   confirms: {

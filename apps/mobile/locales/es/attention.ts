@@ -19,7 +19,7 @@ export const attention: typeof english = {
       recall: 'Retirada',
       held: 'Retenida',
       leftBehind: 'No venía en el camión',
-      failed: 'Prueba fallida',
+      failed: 'Prueba rechazada',
       payment: 'Pago rechazado',
       unsigned: 'Trabajo sin firma',
       carrier: 'Avisar al transportista',

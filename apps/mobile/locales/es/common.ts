@@ -102,7 +102,7 @@ export const common: typeof english = {
     testRecord: 'Registro de pruebas (PDF)',
     report: 'Informe (PDF)',
     evidence: 'Dosier de pruebas (PDF)',
-    certificate: 'Certificado de entrega (PDF)',
+    certificate: 'Certificado del cliente (PDF)',
     label: 'Etiqueta QR (PDF)'
   }
 };

@@ -37,7 +37,7 @@ export const installation: typeof english = {
     how: 'Forma de firma',
     screen: 'Firmar aquí',
     paper: 'Firmado en papel',
-    submit: 'Enviar la entrega',
+    submit: 'Enviar el traspaso',
     submitSignOff: 'Enviar la firma final',
     signedBy: 'Firmado por',
     changed: 'ahora {{theirs}} (el cliente vio {{mine}})',

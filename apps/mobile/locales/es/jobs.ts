@@ -53,7 +53,7 @@ export const jobs: typeof english = {
     askFirst: 'Pregunte al cliente antes de enviarlo de nuevo.'
   },
   receipt: {
-    title: 'Comprobante de entrega',
+    title: 'Comprobante del cliente',
     file: 'comprobante',
     warranty: 'Garantía hasta el {{day}}',
     corrected: 'Corregida después: hasta el {{day}}',
@@ -61,7 +61,7 @@ export const jobs: typeof english = {
     record: 'Registro {{digest}}',
     technician: 'Técnico: {{name}}',
     noSignature: 'La firma está en el certificado.',
-    note: 'El certificado de entrega contiene todas las comprobaciones y lecturas.'
+    note: 'El certificado del cliente contiene todas las comprobaciones y lecturas.'
   },
   warranty: {
     title: 'Garantía',

@@ -79,7 +79,7 @@ export const sync: typeof english = {
     inspect: 'Informe de entrega',
     decideDamage: 'Decisión sobre daños',
     recordClaim: 'Reclamación',
-    handover: 'Entrega firmada',
+    handover: 'Firma del cliente',
     createMaintenance: 'Entrada de mantenimiento',
     editMaintenance: 'Entrada de mantenimiento modificada',
     deleteMaintenance: 'Entrada de mantenimiento eliminada',

@@ -39,12 +39,12 @@ export const task: typeof english = {
     stop: 'No puedo seguir',
     resume: 'Reanudar',
     unsigned: 'Hoy no hay firma',
-    handover: 'Entrega',
+    handover: 'Traspaso',
     signOff: 'Firma final',
     commission: 'Ir a puesta en marcha'
   },
   why: {
-    fail: 'El horno se queda en Producción hasta que pase una nueva prueba.',
+    fail: 'La prueba queda rechazada, y el horno se queda en Producción hasta que pase una nueva prueba.',
     retest: 'La lista empieza en blanco, con las últimas lecturas al lado.',
     reject: 'El horno no se puede despachar hasta verificar el pago.',
     reopen: 'El pago vuelve a quedar pendiente.',
@@ -160,7 +160,8 @@ export const task: typeof english = {
     dispatch: 'Queda registrado que el horno salió. No se puede deshacer.',
     deliver: 'El horno queda como entregado ahora y se abre su instalación. No se puede deshacer.',
     complete: 'La lista se bloquea y se abre la puesta en marcha.',
-    handover: 'A continuación el cliente verá este registro y lo firmará.',
+    handover:
+      'A continuación el cliente verá este registro y firmará solo la instalación. A la puesta en marcha le faltará su firma final.',
     signOff: 'A continuación el cliente verá este registro y lo firmará.'
   },
   confirms: {

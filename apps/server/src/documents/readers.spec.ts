@@ -58,7 +58,7 @@ beforeAll(async () => {
     'Informe de la carga': `/loads/${loadIdOf('D-1', { carrier: 'Freight Co', trackingNo: 'TRK1234' })}/report.pdf`,
     'Dosier de pruebas del transporte': `/units/${oven.id}/evidence.pdf`,
     'Reclamación al transportista': `/inspections/${id}/claim.pdf`,
-    'Certificado de entrega': `/units/${installed.id}/certificate.pdf`,
+    'Certificado del cliente': `/units/${installed.id}/certificate.pdf`,
     'Gas natural': `/units/labels.pdf?ids=${Array(8).fill(oven.id)}`
   };
 });
@@ -91,7 +91,7 @@ it('writes dates, readings and sums as the reader’s country does', async () =>
 });
 
 it('leaves what was signed as it was', async () => {
-  const text = await textOf('Certificado de entrega', 'es');
+  const text = await textOf('Certificado del cliente', 'es');
   for (const kept of [signed.statement.declaration, signed.digest]) expect(text).toContain(kept);
 });
 

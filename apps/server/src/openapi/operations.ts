@@ -77,7 +77,7 @@ export const OPERATIONS: Record<domain.Route, Operation> = {
   'GET /units/:id/history': { summary: 'Who did what, newest first', query: pageQuery },
   'GET /units/:id/test-record.pdf': pdf('Every test attempt'),
   'GET /units/:id/evidence.pdf': pdf('The evidence for a freight claim'),
-  'GET /units/:id/certificate.pdf': pdf('The handover certificate'),
+  'GET /units/:id/certificate.pdf': pdf('The customer certificate'),
   'POST /units/:id/fuel': { summary: 'Set a missing fuel, and move the open test to its checklist' },
   'POST /units/:id/send-back': { summary: 'Send a unit back to test' },
   'POST /units/:id/holds': { summary: 'Put a unit on hold' },

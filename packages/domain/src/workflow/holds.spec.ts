@@ -48,7 +48,7 @@ describe('bad news that comes too late', () => {
     oven.act('tester2', 'production', 'fail', 'Overheats');
     expect(oven.unit.holds).toMatchObject([
       { reason: expect.stringMatching(/300 °C$/) },
-      { reason: expect.stringMatching(/Fail: Overheats$/) }
+      { reason: expect.stringMatching(/Reason: Overheats$/) }
     ]);
     for (const { id } of oven.unit.holds) oven.release(id);
     send('300');

@@ -1,5 +1,5 @@
 const en = {
-  title: 'Handover certificate',
+  title: 'Customer certificate',
   superseded: 'Superseded',
   sentBack: (day: string) => `The oven was sent back to test on ${day}.`,
   shipped: 'Shipped',
@@ -31,7 +31,7 @@ const en = {
 };
 
 const es: typeof en = {
-  title: 'Certificado de entrega',
+  title: 'Certificado del cliente',
   superseded: 'Sin vigencia',
   sentBack: (day) => `El horno se devolvió a pruebas el ${day}.`,
   shipped: 'Enviado',

@@ -15,7 +15,7 @@ const en = {
   verdictAt: 'Verdict at',
   whySentBack: 'Why it was sent back to test',
   rework: 'Rework before this attempt',
-  whyFailed: 'Why it failed',
+  whyFailed: 'Why it was rejected',
   remark: 'Remark',
   category: (category: string) => `Defect category: ${category}`,
   addedLater: 'Added after the verdict'
@@ -38,7 +38,7 @@ const es: typeof en = {
   verdictAt: 'Fecha del veredicto',
   whySentBack: 'Por qué se devolvió a pruebas',
   rework: 'Corregido antes de este intento',
-  whyFailed: 'Por qué falló',
+  whyFailed: 'Por qué se rechazó',
   remark: 'Observación',
   category: (category) => `Categoría del defecto: ${category}`,
   addedLater: 'Añadida después del veredicto'

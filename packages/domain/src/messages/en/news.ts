@@ -1,7 +1,7 @@
 /** Why bad news holds a unit. */
 export const news = {
   answer: '{{name}} found a failure in {{stage}}. {{what}}',
-  fail: '{{name}} failed the oven in {{stage}}. Fail: {{what}}',
+  fail: '{{name}} rejected the oven in {{stage}}. Reason: {{what}}',
   stop: '{{name}} stopped {{stage}}. Could not proceed: {{what}}',
   damage: {
     arrival: 'Damaged on delivery',

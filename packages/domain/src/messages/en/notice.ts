@@ -6,7 +6,7 @@ export const notice = {
   dealer_look_alike:
     'Dealer ID {{from}} looked the same as another, so it is now {{to}}. If they are one dealer, correct its users and units',
   task_assigned: '{{serial}}: {{stage}} is assigned to you',
-  failed: '{{serial}} failed its production test',
+  failed: '{{serial}} was rejected in its production test',
   payment_verified: '{{serial}}: payment verified',
   payment_rejected: '{{serial}}: payment rejected',
   payment_reopened: '{{serial}}: payment reopened',

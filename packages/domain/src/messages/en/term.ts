@@ -27,7 +27,7 @@ export const term = {
     awaiting_inspection: 'Awaiting inspection',
     inspected: 'Inspected',
     refused: 'Delivery refused',
-    awaiting_handover: 'Awaiting handover',
+    awaiting_handover: 'Awaiting signature',
     incoming: 'Incoming',
     stopped: 'Stopped',
     not_reached: 'Not reached'

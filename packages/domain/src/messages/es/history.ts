@@ -16,7 +16,7 @@ export const history: typeof english = {
   assigned: 'Asignó {{stage}} a {{name}}',
   unassigned: 'Dejó {{stage}} sin asignar',
   pass: 'Aprobó la prueba de producción',
-  fail: 'Rechazó la prueba de producción',
+  fail: 'Rechazó el horno en la prueba de producción',
   retest: 'Empezó a repetir la prueba',
   start: 'Empezó el embalaje',
   confirm: 'Confirmó el embalaje',

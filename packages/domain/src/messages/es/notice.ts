@@ -8,7 +8,7 @@ export const notice: typeof english = {
   dealer_look_alike:
     'El ID de distribuidor {{from}} se veía igual que otro y ahora es {{to}}. Si son el mismo distribuidor, corrija sus usuarios y unidades',
   task_assigned: '{{serial}}: se le asignó {{stage}}',
-  failed: '{{serial}} no pasó la prueba de producción',
+  failed: '{{serial}} fue rechazado en la prueba de producción',
   payment_verified: '{{serial}}: pago verificado',
   payment_rejected: '{{serial}}: pago rechazado',
   payment_reopened: '{{serial}}: pago reabierto',

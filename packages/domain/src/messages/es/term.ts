@@ -29,7 +29,7 @@ export const term: typeof english = {
     awaiting_inspection: 'Por inspeccionar',
     inspected: 'Inspeccionado',
     refused: 'Entrega rechazada',
-    awaiting_handover: 'Por entregar',
+    awaiting_handover: 'Falta la firma',
     incoming: 'En camino',
     stopped: 'Detenido',
     not_reached: 'Aún no'
