@@ -1,6 +1,6 @@
 import { isStaff, myQueue, stagesOf, type Profile, type Unit } from '@ovens/domain';
 import { useMemo } from 'react';
-import { Callout, Columns, Empty, Heading, IconButton, Muted } from '@/components/common';
+import { Callout, Columns, dotted, Empty, Heading, IconButton, Muted } from '@/components/common';
 import { deliveryLines } from '@/components/delivery/deliveryLines';
 import { ExportDeliveries } from '@/components/delivery/ExportDeliveries';
 import { linesOf, ListDetail, ListScreen, type Line } from '@/components/navigation';
@@ -49,7 +49,8 @@ function Dashboard() {
       root
       dense
       title={t('tabs.index')}
-      subtitle={`${profile.name} · ${term('role', profile.role ?? 'admin')}`}
+      // Beside a phone's buttons there is room for the name alone.
+      subtitle={dotted(profile.name, wide && term('role', profile.role ?? 'admin'))}
       actions={
         <>
           {!staff && <ExportDeliveries />}

@@ -46,6 +46,7 @@ export function Screen({ narrow, aside, children, ...frame }: ScreenProps) {
             <View
               ref={(content) => void (anchors.content = content)}
               collapsable={false}
+              onLayout={({ nativeEvent }) => anchors.noteLayout(nativeEvent.layout.width)}
               style={[narrow ? page.narrow : page.full, styles.content, { paddingBottom: bottom + SPACE.xl }]}
             >
               {children}

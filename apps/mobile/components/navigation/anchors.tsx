@@ -5,6 +5,11 @@ export interface Focusable {
   focus(): void;
 }
 
+/** Measuring every place is too slow to do while the screen scrolls, so it waits for this long a rest. */
+const REST_MS = 120;
+/** After a rotation the rows take their new shape in more than one layout. */
+const RESHAPING_MS = 600;
+
 /** Lets any part of a screen scroll to a named place in it, and put the focus there. */
 export class Anchors {
   private readonly places = new Map<string, View>();
@@ -16,6 +21,11 @@ export class Anchors {
   content: View | null = null;
   /** The part of the content that is in view. */
   private inView = { top: 0, height: 0 };
+  /** The first place that begins in view, and how far down. Nothing is kept while the screen is at its top. */
+  private bookmark: { id: string; below: number } | null = null;
+  private resting?: ReturnType<typeof setTimeout>;
+  private width = 0;
+  private reshapedAt = 0;
   scrollTo: (y: number, animated: boolean) => void = () => undefined;
 
   set(id: string, view: View | null): void {
@@ -31,6 +41,36 @@ export class Anchors {
 
   noteView(change: Partial<Anchors['inView']>): void {
     this.inView = { ...this.inView, ...change };
+    if (change.top === undefined) return;
+    clearTimeout(this.resting);
+    this.resting = setTimeout(() => this.setBookmark(), REST_MS);
+  }
+
+  private setBookmark(): void {
+    const { content, inView } = this;
+    content?.measure((_x, _y, width) => {
+      // The scroll came from a change of width that has yet to be reported, and not from the person.
+      if (Math.abs(width - this.width) > 1) return;
+      this.bookmark = null;
+      if (inView.top <= 0) return;
+      for (const [id, place] of this.places) {
+        place.measureLayout(content, (_left, y) => {
+          const below = y - inView.top;
+          if (below >= 0 && below < (this.bookmark?.below ?? inView.height)) this.bookmark = { id, below };
+        });
+      }
+    });
+  }
+
+  /** Rows are taller on a narrow screen, so after a change of width the same offset would show other rows. */
+  noteLayout(width: number): void {
+    // A screen that another covers has no width.
+    if (!width) return;
+    if (Math.abs(width - this.width) > 1) [this.width, this.reshapedAt] = [width, Date.now()];
+    const { bookmark, content } = this;
+    if (!bookmark || !content || Date.now() - this.reshapedAt > RESHAPING_MS) return;
+    clearTimeout(this.resting);
+    this.places.get(bookmark.id)?.measureLayout(content, (_x, y) => this.scrollTo(y, false));
   }
 
   has = (id: string) => this.places.has(id);
