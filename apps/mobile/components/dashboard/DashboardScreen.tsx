@@ -19,6 +19,9 @@ import { useAttention } from './useAttention';
 /** Few enough that the stages and My queue are still on a phone's first screen, and on a wide one as many as stand beside them. */
 const MOST_ATTENTION = { narrow: 3, wide: 5 };
 
+/** A fourth button in a phone's app bar would cut the dealer's name short. */
+const EXPORT_LINE: Line = { key: 'export', draw: () => <ExportDeliveries inList /> };
+
 function queueLines(units: readonly Unit[], profile: Profile): Line[] {
   const namesStage = stagesOf(profile).length > 1;
   return myQueue(units, profile).map((queued) => ({
@@ -38,10 +41,11 @@ function Dashboard() {
   const attention = useAttention();
   const scanner = useScanToOpen();
   const staff = isStaff(profile);
-  const lines = useMemo(
-    () => (staff ? queueLines(units, profile) : deliveryLines(units, words, true)),
-    [profile, staff, units, words]
-  );
+  const lines = useMemo(() => {
+    if (staff) return queueLines(units, profile);
+    const deliveries = deliveryLines(units, words, true);
+    return wide || !deliveries.length ? deliveries : [...deliveries, EXPORT_LINE];
+  }, [profile, staff, units, wide, words]);
   const most = wide && counts.length > 2 ? MOST_ATTENTION.wide : MOST_ATTENTION.narrow;
 
   return (
@@ -53,7 +57,7 @@ function Dashboard() {
       subtitle={dotted(profile.name, wide && term('role', profile.role ?? 'admin'))}
       actions={
         <>
-          {!staff && <ExportDeliveries />}
+          {!staff && wide && <ExportDeliveries />}
           <IconButton icon="qrcode-scan" label={t('scan.title')} onPress={scanner.scan} />
         </>
       }

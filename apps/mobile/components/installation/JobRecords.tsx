@@ -38,7 +38,7 @@ export function JobRecords({ unit, stage }: { unit: Unit; stage: Stage }) {
         />
       ))}
       {handover && (
-        <Section title={t('actions.handover')}>
+        <Section title={t('signing.title')}>
           <Card>
             {!current && (
               <Tag tone="bad" icon="keyboard-return">

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button, Callout, dotted, Entry, Icon, Stack } from '@/components/common';
@@ -14,7 +15,7 @@ export function ThankYou({ title, ovens, onDone }: { title: string; ovens: reado
   const { t } = useWords();
   const { tones } = useAppTheme();
   const signed = ovens.filter(({ task }) => task.handover);
-  // The card that says why would show the factory's own notes, so it waits on the screen that Done leads to.
+  // The card that says why would show the factory's own notes, so it waits under Sync, where Done then leads.
   const isRefused = useQueue(({ notApplied }) =>
     notApplied.some(({ lane }) => ovens.some(({ task }) => task.unitId === lane && !task.handover))
   );
@@ -26,7 +27,12 @@ export function ThankYou({ title, ovens, onDone }: { title: string; ovens: reado
       title={title}
       footer={
         <Footer>
-          <Button grow mode="filled" label={t('common.done')} onPress={onDone} />
+          <Button
+            grow
+            mode="filled"
+            label={t('common.done')}
+            onPress={isRefused ? () => router.replace('/sync') : onDone}
+          />
         </Footer>
       }
     >
@@ -52,7 +58,14 @@ export function ThankYou({ title, ovens, onDone }: { title: string; ovens: reado
           />
         ))}
       </Stack>
-      {isRefused && <Callout tone="bad" icon="cloud-alert" title={t('sync.notApplied')} body={t('signing.refused')} />}
+      {isRefused && (
+        <Callout
+          tone="bad"
+          icon="cloud-alert"
+          title={t('sync.notApplied')}
+          body={`${t('signing.refused')} ${t('signing.handBack')}`}
+        />
+      )}
       <CustomerCopy unitIds={signed.map(({ task }) => task.unitId)} />
     </Screen>
   );

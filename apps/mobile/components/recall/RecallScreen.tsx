@@ -12,7 +12,8 @@ import { RecallActions, RecallProgress } from './RecallActions';
 import { RecallForm, searchOf, type Asked } from './RecallForm';
 import { useRecall, useRecallSearch, type RecalledOven } from './useRecall';
 
-function OvenRow({ unit, state }: RecalledOven) {
+/** @param allHeld the list has only ovens that the recall holds, so a row need not say so. */
+function OvenRow({ unit, state, allHeld }: RecalledOven & { allHeld?: boolean }) {
   const { t, term } = useWords();
   const stage = currentStageOf(unit) ?? 'production';
   const where = unit.finishedAt
@@ -34,7 +35,7 @@ function OvenRow({ unit, state }: RecalledOven) {
           {t('recall.waiting')}
         </Tag>
       )}
-      {(state === 'held' || otherHold) && (
+      {((state === 'held' && !allHeld) || otherHold) && (
         <Tag tone="bad" icon="hand-back-right">
           {t(otherHold ? 'recall.otherHold' : 'holds.held')}
         </Tag>
@@ -111,7 +112,7 @@ export function RecalledScreen() {
       subtitle={t('visit.ovens', { count: ovens.length })}
       items={ovens}
       keyOf={({ unit }) => unit.id}
-      renderItem={({ item }) => <OvenRow {...item} />}
+      renderItem={({ item }) => <OvenRow {...item} allHeld />}
       empty={<Empty icon="check-circle-outline" message={t('recall.allReleased')} />}
       footer={<RecallActions recall={recall} />}
     >

@@ -86,7 +86,9 @@ export function VisitVerdict({ stage, ovens, main, onShow, onCompleted }: VisitV
   }
 
   const begin = (before?: readonly Review[]) => guard(label, () => verdict.show(judge(before)));
-  const { ready = [], stopped = [] } = verdict.shown ?? {};
+  const { ready: reviewed = [], stopped = [] } = verdict.shown ?? {};
+  // An oven can leave the visit while the sheet is open.
+  const ready = reviewed.filter(({ task }) => ovens.some((oven) => oven.task.id === task.id));
   const notReady = stopped.map((oven) => {
     // A fault says more than the questions that were left blank because of it.
     const isGap = ({ code }: Obstacle) => Number(code === 'item_unanswered' || code === 'item_needs_photo');

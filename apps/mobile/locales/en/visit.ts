@@ -29,7 +29,7 @@ export const visit = {
   signing: {
     title: 'Signature',
     notNow: 'The order has changed, so this cannot be signed for now.',
-    refused: 'Your technician is shown why after Done. The signature is kept.',
+    refused: 'Your signature is kept.',
     seeChecks_one: 'See its check',
     seeChecks_other: 'See all {{count}} checks',
     leftOpen: 'Left open',

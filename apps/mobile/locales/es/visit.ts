@@ -31,7 +31,7 @@ export const visit: typeof english = {
   signing: {
     title: 'Firma',
     notNow: 'El pedido ha cambiado, así que ahora no se puede firmar.',
-    refused: 'Su técnico verá el motivo al terminar. La firma se conserva.',
+    refused: 'Su firma se conserva.',
     seeChecks_one: 'Ver su comprobación',
     seeChecks_other: 'Ver las {{count}} comprobaciones',
     leftOpen: 'Queda pendiente',
