@@ -42,7 +42,8 @@ test('the demo factory has a login for every role, and ovens in every state', as
       new Set(['crating', 'queued', 'dispatched'])
     );
     expect(stateOf(oven(SIGHTS.untested), 'production')).toBe('pending');
-    expect(units.filter(({ delivery }) => delivery?.trackingNo === SIGHTS.load)).toHaveLength(4);
+    const load = units.flatMap(({ delivery }) => (delivery?.trackingNo === SIGHTS.load ? delivery.dispatchedAt : []));
+    expect(load).toEqual(Array(4).fill(load[0]));
     expect(oven(SIGHTS.undecidedDamage).damageCases).toMatchObject([{ decision: null }]);
     expect(oven(SIGHTS.filedClaim).damageCases).toMatchObject([{ filedOn: expect.any(String) }]);
     const { items: instruments } = await ok(admin.get('/instruments'));
