@@ -57,7 +57,8 @@ export class Cache {
 
   constructor(
     private readonly shelf: Shelf,
-    private readonly onChange: (kind: RecordKind, id: string) => void
+    private readonly onChange: (kind: RecordKind, id: string) => void,
+    private readonly onOpened: (unitId: string) => void
   ) {}
 
   async open(scope: string, appVersion?: string): Promise<void> {
@@ -84,7 +85,9 @@ export class Cache {
   }
 
   list<K extends RecordKind>(kind: K): Records[K][] {
-    return [...this.table(kind).values()].flatMap(({ record }) => (record ? [record] : []));
+    const records: Records[K][] = [];
+    for (const { record } of this.table(kind).values()) if (record) records.push(record);
+    return records;
   }
 
   /** A task counts as missing if storage was too full for a checklist that it names. */
@@ -118,7 +121,7 @@ export class Cache {
     for (const [key, entry] of stored) this.take(...partsOf(key), entry);
     for (const id of fresh) {
       this.opened.add(id);
-      this.onChange('unit', id);
+      this.onOpened(id);
     }
   }
 

@@ -60,7 +60,11 @@ export class Replica {
   ) {
     this.profile = owner.profile;
     this.shelf = new Shelf(device, namespaceOf(owner));
-    this.cache = new Cache(this.shelf, (kind, id) => this.view.recordChanged(kind, id));
+    this.cache = new Cache(
+      this.shelf,
+      (kind, id) => this.view.recordChanged(kind, id),
+      (unitId) => this.view.laneChanged(unitId)
+    );
     this.outbox = new Outbox(this.shelf, this.keep, (lane) => this.view.laneChanged(lane));
     this.view = new View(this.cache, this.outbox, this.context);
   }

@@ -22,6 +22,12 @@ import { replay, type LaneState, type Replayed } from './replay';
 
 type Listed = Exclude<RecordKind, 'task' | 'checklist' | 'dashboard'>;
 
+/** A record that the queue shows otherwise than the cache has it. Without a record, the queue has deleted it. */
+type Edited = [id: string, record: unknown];
+
+const isSameList = (a: readonly unknown[], b: readonly unknown[]) =>
+  a.length === b.length && a.every((entry, index) => entry === b[index]);
+
 /**
  * What the screens show: confirmed records with the queue replayed on top. Whatever has not changed is the same
  * object from one call to the next.
@@ -32,6 +38,8 @@ export class View {
   private readonly derivations = new Map<string, unknown>();
   private readonly lists = new Map<RecordKind, unknown>();
   private readonly staleLists = new Set<RecordKind>();
+  /** The edited records that each list was made with. A list has no entry here once the cache has changed under it. */
+  private readonly listedEdits = new Map<RecordKind, Edited[]>();
 
   constructor(
     private readonly cache: Cache,
@@ -47,6 +55,7 @@ export class View {
 
   recordChanged(kind: RecordKind, id: string): void {
     this.staleLists.add(kind);
+    this.listedEdits.delete(kind);
     if (kind === 'unit' || kind === 'task' || kind === 'recipe') this.laneChanged(parseTaskId(id)?.unitId ?? id);
     else if (kind === 'maintenance' || kind === 'template' || kind === 'instrument')
       this.outbox.laneIds().forEach((lane) => this.laneChanged(lane));
@@ -116,23 +125,32 @@ export class View {
     return this.lists.get(kind) as T;
   }
 
-  private edited(kind: Listed): [id: string, record: unknown][] {
-    return this.outbox.laneIds().flatMap((lane): [string, unknown][] => {
+  private edited(kind: Listed): Edited[] {
+    const inLanes = this.outbox.laneIds().flatMap((lane): Edited[] => {
       if (kind === 'unit') return [[lane, this.file(lane)?.unit]];
       if (kind === 'recipe') return [[lane, this.state(lane).recipe]];
       return kind === 'maintenance' ? Object.entries(this.state(lane).entries) : [];
     });
+    return inLanes.filter(([id, record]) => (record ?? undefined) !== this.cache.get(kind, id));
   }
 
+  /** A lane changes with each answer, a colleague's too, and that must not cost a pass over every unit and recipe. */
   list<K extends Listed>(kind: K): Records[K][] {
     return this.memo<Records[K][]>(kind, (old) => {
-      const records = new Map<string, unknown>(
-        this.cache.list(kind).map((record) => ['id' in record ? record.id : kind, record])
-      );
-      for (const [id, record] of this.edited(kind)) records.set(id, record);
-      const next = [...records.values()].filter(Boolean) as Records[K][];
-      return old?.length === next.length && old.every((record, index) => record === next[index]) ? old : next;
+      const [edited, listed] = [this.edited(kind), this.listedEdits.get(kind)];
+      this.listedEdits.set(kind, edited);
+      if (old && listed && isSameList(listed.flat(), edited.flat())) return old;
+      const next = this.withEdits(kind, edited);
+      return old && isSameList(old, next) ? old : next;
     });
+  }
+
+  private withEdits<K extends Listed>(kind: K, edited: Edited[]): Records[K][] {
+    const confirmed = this.cache.list(kind);
+    if (!edited.length) return confirmed;
+    const records = new Map<string, unknown>(confirmed.map((record) => ['id' in record ? record.id : kind, record]));
+    for (const [id, record] of edited) records.set(id, record);
+    return [...records.values()].filter(Boolean) as Records[K][];
   }
 
   /** The server's counts, moved by the edits that it has not seen yet. */
