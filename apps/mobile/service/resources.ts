@@ -40,13 +40,8 @@ export const accountService = {
 /** A repeat of a request under its key gets the first reply. */
 const keyed = (key: string) => ({ [HEADERS.idempotencyKey]: key });
 
-async function allUsers(cursor?: string): Promise<User[]> {
-  const { items, nextCursor } = await get<Page<User>>('/users', { cursor, limit: LIMITS.pageMax });
-  return nextCursor ? [...items, ...(await allUsers(nextCursor))] : items;
-}
-
 export const userService = {
-  all: () => allUsers(),
+  page: (cursor?: string) => get<Page<User>>('/users', { cursor, limit: LIMITS.pageMax }),
   invite: (body: object, key: string) => api<Invitation>({ method: 'POST', path: '/users', body, headers: keyed(key) }),
   update: (id: string, body: object) => api<User>({ method: 'PATCH', path: `/users/${at(id)}`, body }),
   reset: (id: string, key: string) =>

@@ -1,9 +1,9 @@
 import { matches, type Invitation, type User } from '@ovens/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Empty, RemoteState, Tag, useSheet } from '@/components/common';
 import { SearchField } from '@/components/form';
 import { ListScreen, RecordRow } from '@/components/navigation';
-import { useRemote } from '@/hooks/useRemote';
+import { usePaged } from '@/hooks/usePaged';
 import { useWords } from '@/hooks/useWords';
 import { userService } from '@/service/resources';
 import { CodeSheet } from './CodeSheet';
@@ -43,8 +43,9 @@ function UserRow({ user, onPress }: { user: User; onPress(): void }) {
 export function UsersScreen() {
   const { t } = useWords();
   const [search, setSearch] = useState('');
-  const query = useRemote(['users'], userService.all);
-  const users = query.data ?? [];
+  const { items: users, more, query } = usePaged(['users'], userService.page);
+  // The search and the sheets need everyone, but the first page is shown without waiting for the others.
+  useEffect(more);
   const inviting = useSheet();
   const editing = useSheet<string>();
   const code = useSheet<Invitation>();
@@ -58,7 +59,10 @@ export function UsersScreen() {
       items={users.filter(({ name, email }) => matches(`${name} ${email}`, search))}
       keyOf={({ id }) => id}
       renderItem={({ item }) => <UserRow user={item} onPress={() => editing.show(item.id)} />}
-      empty={query.isSuccess && <Empty icon="account-search-outline" message={t('users.noMatch', { search })} />}
+      empty={
+        query.isSuccess &&
+        !query.hasNextPage && <Empty icon="account-search-outline" message={t('users.noMatch', { search })} />
+      }
       end={<RemoteState query={query} />}
       footer={
         <>
