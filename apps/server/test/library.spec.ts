@@ -1,4 +1,7 @@
 import { RecipesService } from '../src/recipes/recipes.service';
+import { Database } from '../src/shared/database/database';
+import { liveTemplates } from '../src/store/templates.repository';
+import { usersNamedBy } from '../src/store/users.repository';
 import { ok, startServer } from './support';
 
 let server;
@@ -70,6 +73,21 @@ test('the list of recipes is read once, and again after each kind of change', as
   await ok(server.admin.delete(`/recipes/${second.id}`));
   await add('Loaf D');
   expect(await titles()).toEqual(['Loaf D']);
+});
+
+test('a checklist is decoded once, however many commands read it', async () => {
+  const { reader } = server.app.get(Database);
+  const [before, after] = [await liveTemplates(reader), await liveTemplates(reader)];
+  expect(after.length).toBeGreaterThan(0);
+  expect(after.filter((template) => !before.includes(template))).toEqual([]);
+});
+
+test('a notice reads only the users whom it names, with their dealer in any spelling', async () => {
+  const dealer = await server.as('lower', { role: 'dealer', dealerId: 'd-77' });
+  await server.as('other', { role: 'dealer', dealerId: 'D-78' });
+  const named = async (notice) =>
+    (await usersNamedBy(server.app.get(Database).reader, { roles: [], userIds: [], ...notice })).map(({ id }) => id);
+  expect([await named({ dealerId: 'D-77' }), await named({ dealerId: null })]).toEqual([[dealer.profile.id], []]);
 });
 
 test('a template revision changes no existing task, and a stale one is refused', async () => {

@@ -2,25 +2,26 @@ import { randomUUID } from 'node:crypto';
 import { addressNotice, LIMITS, type Actor, type Instant, type Notice } from '@ovens/domain';
 import { sql } from 'kysely';
 import type { Write } from '../shared/database/database';
-import type { Db } from '../shared/database/schema';
+import type { Db, Schema } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 import { recordRemoval } from './removals.repository';
-import { activeUsers } from './users.repository';
+import { usersNamedBy } from './users.repository';
+
+const ROWS_AN_INSERT = 50;
 
 export async function deliverNotices(write: Write, notices: Notice[], from: Actor, now: Instant): Promise<void> {
-  if (!notices.length) return;
-  const readers = await activeUsers(write.db);
   for (const notice of notices) {
-    for (const reader of readers) {
+    const rows: Schema['notifications'][] = [];
+    for (const reader of await usersNamedBy(write.db, notice)) {
       const id = randomUUID();
       const notification = addressNotice(notice, from, reader, id, now);
       if (!notification) continue;
       const seq = write.nextSeq();
       const doc = JSON.stringify(notification);
-      const row = { id, userId: reader.id, unitId: notice.unitId, place: seq, unread: 1, seq, doc };
-      await write.db.insertInto('notifications').values(row).execute();
+      rows.push({ id, userId: reader.id, unitId: notice.unitId, place: seq, unread: 1, seq, doc });
       write.poke(topic.user(reader.id));
     }
+    while (rows.length) await write.db.insertInto('notifications').values(rows.splice(0, ROWS_AN_INSERT)).execute();
   }
 }
 

@@ -5,10 +5,14 @@ import type { Db } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 import { recordRemoval } from './removals.repository';
 
+/** Nearly every step of an oven reads all the lists. They are known by their whole text, so none can be out of date. */
+let lastDecoded = new Map<string, Template>();
+
 /** The newest revision of every variant. */
 export async function liveTemplates(db: Db): Promise<Template[]> {
   const rows = await db.selectFrom('templates').select('doc').where('live', '=', 1).execute();
-  return rows.map(({ doc }) => decode<Template>(doc));
+  lastDecoded = new Map(rows.map(({ doc }) => [doc, lastDecoded.get(doc) ?? decode<Template>(doc)]));
+  return [...lastDecoded.values()];
 }
 
 /** More than any phone can have missed. */

@@ -3,8 +3,10 @@ import {
   colleagueOf,
   digestOf,
   formerAccessAfter,
+  sameName,
   scopeKeyOf,
   type Access,
+  type Notice,
   type Profile,
   type User
 } from '@ovens/domain';
@@ -48,8 +50,23 @@ export const usersAfter = async (db: Db, email: string, limit: number) =>
     userOf
   );
 
-export const activeUsers = (db: Db) =>
-  db.selectFrom('users').select(['id', 'name', 'role', 'dealerId']).where('active', '=', 1).execute();
+/** The active users whom a notice could be for. `addressNotice` has the last word. */
+export async function usersNamedBy(db: Db, { roles, userIds, dealerId }: Notice) {
+  const dealers = dealerId ? await db.selectFrom('users').select('dealerId').distinct().execute() : [];
+  const spellings = dealers.map((dealer) => dealer.dealerId).filter((spelling) => sameName(spelling, dealerId));
+  return db
+    .selectFrom('users')
+    .select(['id', 'name', 'role', 'dealerId'])
+    .where('active', '=', 1)
+    .where((eb) =>
+      eb.or([
+        ...roles.map((role) => eb('role', '=', role)),
+        ...userIds.map((id) => eb('id', '=', id)),
+        ...spellings.map((spelling) => eb('dealerId', '=', spelling))
+      ])
+    )
+    .execute();
+}
 
 export async function formerAccessOf(db: Db, userId: string): Promise<Access[]> {
   const row = await db.selectFrom('formerAccess').select('doc').where('userId', '=', userId).executeTakeFirst();
