@@ -10,9 +10,15 @@ const ICON_FILE = /\/MaterialCommunityIcons\.(ttf|json)$/;
 const COLOUR_INDEX = /material-color-utilities[\\/]index\.js$/;
 const COLOUR_PARTS_USED = /^\.\/(hct\/|palettes\/tonal_palette|utils\/string_utils)/;
 
+const STOCK_LIST = /\/(FlatList|SectionList|VirtualizedList)$/;
+
 function isUnusedOnWeb(name, importer) {
   // Only the phone's keyboard handling needs it.
   if (name === 'react-native-reanimated') return true;
+  // The app's lists are FlashLists. React Native's own come in only through its index and `Animated`.
+  if (STOCK_LIST.test(name) && importer.includes('react-native-web')) return true;
+  // The app reads JPEGs with this package, and writes none.
+  if (name === './lib/encoder' && importer.includes('jpeg-js')) return true;
   // This package can only be imported whole, and the theme uses a tenth of it.
   return COLOUR_INDEX.test(importer) && name.startsWith('./') && !COLOUR_PARTS_USED.test(name);
 }
