@@ -79,15 +79,25 @@ describe('an inbox with thousands unread', () => {
     expect((await tester.all('/notifications?limit=200')).filter(({ readAt }) => readAt)).toHaveLength(3_000);
   });
 
-  test('leaves only a few hundred removals when its reader changes role', async () => {
-    const { profile } = await server.as('production');
+  test('is taken back by a change of role with a mark and a few hundred removals, and pruned that day', async () => {
+    const tester = await server.as('production');
+    const { id } = tester.profile;
     await server.oven();
-    await fillInbox(profile.id, 1_000);
-    await ok(server.admin.patch(`/users/${profile.id}`, { role: 'crating' }));
+    await fillInbox(id, 1_000);
+    for (const role of ['crating', 'production']) await ok(server.admin.patch(`/users/${id}`, { role }));
     expect([(await rowsOf('notifications')).length, (await rowsOf('removals')).length]).toEqual([
-      0,
+      1_000,
       LIVE_NOTIFICATIONS
     ]);
+
+    const { serial } = await server.oven();
+    for (const read of [{ ids: ['copy-998'] }, {}]) await ok(tester.post('/notifications/read', read));
+    const pulled = (await tester.pull()).changes.filter(({ kind, record }) => kind === 'notification' && record);
+    const theNewOne = [{ message: expect.stringContaining(serial) }];
+    expect(pulled.map(({ record }) => record)).toMatchObject(theNewOne);
+    expect(await tester.all('/notifications')).toMatchObject(theNewOne);
+    await pruneOnDay(0);
+    expect(await rowsOf('notifications')).toHaveLength(1);
   });
 });
 

@@ -6,7 +6,7 @@ import { pageOf, readCursor, type PageQuery } from '../common/paging';
 import { Clock } from '../shared/clock';
 import { Database } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
-import { inboxOf, markRead, readMarkOf } from '../store/notifications.repository';
+import { inboxOf, markRead, marksOf } from '../store/notifications.repository';
 
 @Injectable()
 export class NotificationsService {
@@ -20,7 +20,7 @@ export class NotificationsService {
     const [before] = readCursor(cursor, 'number') ?? [Number.MAX_SAFE_INTEGER];
     const rows = await inboxOf(this.database.reader, actor.id, before, limit + 1);
     const { items, nextCursor } = pageOf(rows, limit, ({ place }) => [place]);
-    const mark = await readMarkOf(this.database.reader, actor.id);
+    const mark = await marksOf(this.database.reader, actor.id);
     const notifications = items.map(({ place, doc }) => {
       const notification = decode<Notification>(doc);
       const isUnderMark = mark && place <= mark.readUpTo && !notification.readAt;

@@ -1,6 +1,6 @@
 import { daysBefore } from '@ovens/domain';
 import { sql } from 'kysely';
-import { readMarkOf } from '../store/notifications.repository';
+import { marksOf } from '../store/notifications.repository';
 import { BATCH_ROWS, KEPT_DAYS, type Chore, type Round } from './round';
 
 export async function* pruneRemovals({ database, oldUpTo }: Round): Chore {
@@ -18,15 +18,15 @@ export async function* pruneRemovals({ database, oldUpTo }: Round): Chore {
   }
 }
 
-/** Phones let go of notifications long before this, so they are not told. Unread ones stay. */
+/** Phones let go of notifications long before this, so they are not told. Unread ones stay, unless taken back. */
 export async function* pruneInbox({ database, oldUpTo }: Round, userId: string): Chore {
   const { reader } = database;
-  const readUpTo = (await readMarkOf(reader, userId))?.readUpTo ?? 0;
+  const { readUpTo = 0, clearedUpTo } = (await marksOf(reader, userId)) ?? {};
   const own = reader.selectFrom('notifications').select(['id', 'place', 'unread']).where('userId', '=', userId);
   for (let after = 0; ;) {
     const rows = await own
       .where('place', '>', after)
-      .where('place', '<=', oldUpTo)
+      .where('place', '<=', Math.max(oldUpTo, clearedUpTo ?? 0))
       .orderBy('place')
       .limit(BATCH_ROWS)
       .execute();

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Write } from '../shared/database/database';
 import type { Db, Schema } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
-import { recordRemoval } from './removals.repository';
+import { recordRemoval, recordRemovals } from './removals.repository';
 import { usersNamedBy } from './users.repository';
 
 const ROWS_AN_INSERT = 50;
@@ -25,13 +25,20 @@ export async function deliverNotices(write: Write, notices: Notice[], from: Acto
   }
 }
 
+export const marksOf = (db: Db, userId: string) =>
+  db.selectFrom('inboxes').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+/** The `place` up to which a person's notifications have been taken back, although their rows may still be there. */
+const clearedUpTo = async (db: Db, userId: string) => (await marksOf(db, userId))?.clearedUpTo ?? 0;
+
 /** Newest first. */
-export const inboxOf = (db: Db, userId: string, before: number, limit: number) =>
+export const inboxOf = async (db: Db, userId: string, before: number, limit: number) =>
   db
     .selectFrom('notifications')
     .select(['place', 'doc'])
     .where('userId', '=', userId)
     .where('place', '<', before)
+    .where('place', '>', await clearedUpTo(db, userId))
     .orderBy('place', 'desc')
     .limit(limit)
     .execute();
@@ -52,52 +59,73 @@ export async function liveInboxStart(db: Db, userId: string): Promise<number> {
     .limit(1)
     .offset(LIVE_NOTIFICATIONS)
     .executeTakeFirst();
-  return newestOfTheRest?.place ?? 0;
+  return Math.max(newestOfTheRest?.place ?? 0, await clearedUpTo(db, userId));
 }
 
-export const readMarkOf = (db: Db, userId: string) =>
-  db.selectFrom('inboxes').select(['readUpTo', 'readAt']).where('userId', '=', userId).executeTakeFirst();
+/** Each row is compared with every `when` of its statement, so a longer one would take longer for each. */
+const ROWS_A_STATEMENT = 25;
 
-const unreadOf = (db: Db, userId: string) =>
-  db.selectFrom('notifications').select('place').where('userId', '=', userId).where('unread', '=', 1);
-
-/** One statement, since every other save waits for it. Each row takes a counter value of its own. */
+/** Each row takes a counter value of its own. */
 async function markRows(write: Write, userId: string, rows: { place: number }[], readAt: Instant): Promise<void> {
-  if (!rows.length) return;
-  const places = rows.map(({ place }) => place);
-  const seqs = places.map((place) => sql`when ${place} then ${write.nextSeq()}`);
-  await write.db
-    .updateTable('notifications')
-    .set({
-      unread: 0,
-      seq: sql`case place ${sql.join(seqs, sql` `)} end`,
-      doc: sql`json_set(doc, '$.readAt', ${readAt})`
-    })
-    .where('userId', '=', userId)
-    .where('place', 'in', places)
-    .execute();
-  write.poke(topic.user(userId));
+  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
+    const places = rows.slice(start, start + ROWS_A_STATEMENT).map(({ place }) => place);
+    const seqs = places.map((place) => sql`when ${place} then ${write.nextSeq()}`);
+    await write.db
+      .updateTable('notifications')
+      .set({
+        unread: 0,
+        seq: sql`case place ${sql.join(seqs, sql` `)} end`,
+        doc: sql`json_set(doc, '$.readAt', ${readAt})`
+      })
+      .where('userId', '=', userId)
+      .where('place', 'in', places)
+      .execute();
+    write.poke(topic.user(userId));
+  }
 }
 
 /** With no ids, the live ones are marked each by itself, and however many came before them by one mark. */
 export async function markRead(write: Write, userId: string, ids: string[] | undefined, readAt: Instant) {
   const { db } = write;
   if (ids?.length === 0) return;
-  if (ids) return markRows(write, userId, await unreadOf(db, userId).where('id', 'in', ids).execute(), readAt);
-  const start = await liveInboxStart(db, userId);
-  await markRows(write, userId, await unreadOf(db, userId).where('place', '>', start).execute(), readAt);
-  if (start <= ((await readMarkOf(db, userId))?.readUpTo ?? 0)) return;
-  await db.deleteFrom('inboxes').where('userId', '=', userId).execute();
-  await db.insertInto('inboxes').values({ userId, readUpTo: start, readAt }).execute();
+  const marks = await marksOf(db, userId);
+  const start = ids ? (marks?.clearedUpTo ?? 0) : await liveInboxStart(db, userId);
+  const unread = db.selectFrom('notifications').select('place').where('userId', '=', userId).where('unread', '=', 1);
+  const rows = await (ids ? unread.where('id', 'in', ids) : unread.where('place', '>', start)).execute();
+  await markRows(
+    write,
+    userId,
+    rows.filter(({ place }) => place > start),
+    readAt
+  );
+  if (ids || start <= (marks?.readUpTo ?? 0)) return;
+  await db
+    .replaceInto('inboxes')
+    .values({ userId, readUpTo: start, readAt, clearedUpTo: marks?.clearedUpTo })
+    .execute();
 }
 
-/** Takes back all of one person's notifications. Only the live ones can be on a phone, so only they leave a removal. */
-export async function emptyInbox(write: Write, userId: string): Promise<void> {
+/**
+ * Takes back all of one person's notifications with one mark, and leaves their rows to pruning. Only the live ones can
+ * be on a phone, so only they leave a removal.
+ */
+export async function emptyInbox(write: Write, userId: string, now: Instant): Promise<void> {
   const { db } = write;
-  const own = db.selectFrom('notifications').select('id').where('userId', '=', userId);
-  const live = await own.orderBy('place', 'desc').limit(LIVE_NOTIFICATIONS).execute();
-  await db.deleteFrom('notifications').where('userId', '=', userId).execute();
-  for (const { id } of live) await recordRemoval(write, topic.user(userId), 'notification', id);
+  const start = await liveInboxStart(db, userId);
+  const live = await db
+    .selectFrom('notifications')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('place', '>', start)
+    .execute();
+  const upTo = write.seq();
+  await db.replaceInto('inboxes').values({ userId, readUpTo: upTo, readAt: now, clearedUpTo: upTo }).execute();
+  await recordRemovals(
+    write,
+    topic.user(userId),
+    'notification',
+    live.map(({ id }) => id)
+  );
 }
 
 /** Takes back the notifications about one unit, except from readers who may keep them. */

@@ -104,7 +104,7 @@ export class UsersService {
         pushToken
       });
       if (!active) await this.sessions.endAll(write, id, 'deactivated');
-      if (scopeKeyOf(saved) !== scopeKeyOf(account)) await emptyInbox(write, id);
+      if (scopeKeyOf(saved) !== scopeKeyOf(account)) await emptyInbox(write, id, new Date().toISOString());
       return userOf(saved);
     });
   }

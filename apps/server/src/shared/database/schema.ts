@@ -84,8 +84,10 @@ export interface Schema extends QualityTables {
     seq: number;
     doc: string;
   };
-  /** Notifications up to this `place` count as read, whatever their rows say. */
-  inboxes: { userId: string; readUpTo: number; readAt: string };
+  /** Whatever their rows say, notifications up to the one `place` count as read, and up to the other as deleted. */
+  inboxes: { userId: string; readUpTo: number; readAt: string; clearedUpTo: number | null };
+  /** The files whose loss the operator has accepted. */
+  lostFiles: { fileKey: string; acceptedAt: string };
   /** The files of photos that no record names any more. They are deleted once no backup can still be copying them. */
   discardedFiles: { fileKey: string; discardedAt: string };
   /** One row, from the first pruning on. */

@@ -11,6 +11,7 @@ import { pruning } from './0009-pruning';
 import { lookAlikes } from './0010-look-alikes';
 import { copies } from './0011-copies';
 import { imports } from './0012-imports';
+import { letGo } from './0013-let-go';
 
 /** In order. One that has been released never changes. */
 export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
@@ -25,5 +26,6 @@ export const MIGRATIONS: Record<string, (ddl: Ddl) => Promise<void>> = {
   '0009-pruning': pruning,
   '0010-look-alikes': lookAlikes,
   '0011-copies': copies,
-  '0012-imports': imports
+  '0012-imports': imports,
+  '0013-let-go': letGo
 };
