@@ -37,6 +37,11 @@ const SUBCOMMANDS: Record<string, Subcommand> = {
     summary: 'Put back, from a backup, photos that the server has lost. The server may be running',
     run: async (env, backup = '') => (await import('./cli/data')).restoreFilesCommand(new Config(env), backup)
   },
+  'accept-loss': {
+    takes: '<backup>',
+    summary: 'Record that the photos which this backup names as missing are gone for good',
+    run: async (env, backup = '') => (await import('./cli/data')).acceptLossCommand(new Config(env), backup)
+  },
   move: {
     summary: 'Copy the SQLite factory in DATA_DIR to DATABASE_URL and S3_*',
     run: async (env) => (await import('./cli/data')).moveCommand(new Config(env))

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { takeBackup } from '../backup/backup';
 import type { CopiedFiles } from '../backup/files';
+import { acceptLosses, unaccepted } from '../backup/losses';
 import { move } from '../backup/move';
 import { putBackFiles } from '../backup/put-back';
 import { restore } from '../backup/restore';
@@ -45,8 +46,13 @@ function lostFiles(keys: string[], advice: string): string[] {
 }
 
 /** The rest is worth having, so the command finishes. It fails all the same, so that someone looks. */
-function reportMissing({ missing }: CopiedFiles, more: string[] = []): void {
-  const lines = [...lostFiles(missing, 'If another backup has them, run the command: restore-files <backup>'), ...more];
+async function reportMissing(config: Config, { missing }: CopiedFiles, backup = '<backup>', more: string[] = []) {
+  const unknown = await unaccepted(config, missing);
+  if (unknown.length < missing.length) console.log(`${missing.length - unknown.length} files were accepted as lost.`);
+  const advice =
+    'If another backup has them, run the command: restore-files <backup>\n' +
+    `If they are gone for good, run the command: accept-loss ${backup}`;
+  const lines = [...lostFiles(unknown, advice), ...more];
   if (lines.length) throw new StartError(lines.join('\n'));
 }
 
@@ -57,7 +63,7 @@ export async function backupCommand(config: Config, parent = config.backupDir): 
   );
   console.log(`Backed up the database and ${countOf(backup)} to ${backup.folder}`);
   const advice = `This backup has them from the one before. To put them back, run the command: restore-files ${backup.folder}`;
-  reportMissing(backup, lostFiles(backup.rescued, advice));
+  await reportMissing(config, backup, backup.folder, lostFiles(backup.rescued, advice));
 }
 
 export async function restoreCommand(config: Config, folder: string): Promise<void> {
@@ -69,19 +75,25 @@ export async function restoreCommand(config: Config, folder: string): Promise<vo
   if (replaced?.as === 'file') console.log(`The database that was here, damaged or newer, is in ${replaced.folder}`);
   console.log(ACCOUNTS[accounts]);
   console.log('Start the server. Each phone will offer to send again what it sent after the backup.');
-  reportMissing(manifest);
+  await reportMissing(config, manifest);
 }
 
 export async function restoreFilesCommand(config: Config, folder: string): Promise<void> {
   assertExists(config);
   const copied = await putBackFiles(resolve(folder), config).catch(failure('Not every file was put back.'));
   console.log(`Put back ${countOf(copied)}.`);
-  reportMissing(copied);
+  await reportMissing(config, copied);
+}
+
+export async function acceptLossCommand(config: Config, folder: string): Promise<void> {
+  assertExists(config);
+  const keys = await acceptLosses(resolve(folder), config).catch(failure('Not every loss was accepted.'));
+  console.log([`Accepted the loss of ${keys.length} files.`, ...keys.map((key) => `  ${key}`)].join('\n'));
 }
 
 export async function moveCommand(config: Config): Promise<void> {
   const copied = await move(config).catch(failure('Nothing was moved.', IN_DOUBT.move));
   console.log(`Copied and checked the database and ${countOf(copied)}.`);
   console.log(`Start the servers with these settings. Never again start one on the SQLite file in ${config.dataDir}`);
-  reportMissing(copied);
+  await reportMissing(config, copied);
 }

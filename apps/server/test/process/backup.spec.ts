@@ -118,6 +118,22 @@ describe('on SQLite and a folder', () => {
     expect(manifestOf(await backUp(env, temporaryFolder())).files).toEqual(files);
   });
 
+  test('a file that is gone for good fails each backup until its loss is accepted, and a new loss fails again', async () => {
+    const env = { DATA_DIR: copyOf(backup) };
+    const [first, second] = Object.keys(manifestOf(backup).files);
+    rmSync(filePathIn(env.DATA_DIR, first));
+    const failed = await command(env, 'backup', temporaryFolder());
+    const [, named] = /run the command: accept-loss (.+)/.exec(failed.output);
+    expect(failed.status).toBe(1);
+    expect(await succeed(env, 'accept-loss', named)).toContain(`Accepted the loss of 1 files.\n  ${first}`);
+    expect(await succeed(env, 'backup', temporaryFolder())).toContain('1 files were accepted as lost');
+
+    rmSync(filePathIn(env.DATA_DIR, second));
+    expect(await succeed(env, 'accept-loss', named)).toContain('Accepted the loss of 0 files');
+    const { status, output } = await command(env, 'backup', temporaryFolder());
+    expect([status, output.includes(first), output.includes(second)]).toEqual([1, false, true]);
+  });
+
   test('backups go to the data folder by default, for its owner alone', () => {
     expect(backup).toBe(join(server.env.DATA_DIR, 'backups', basename(backup)));
     expect(statSync(backup).mode & 0o077).toBe(0);
