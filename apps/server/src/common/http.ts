@@ -42,9 +42,10 @@ export const httpAdapter = ({ trustProxy, stallMs }: Config) =>
 function readBodies(fastify: FastifyInstance): void {
   const parseJson = fastify.getDefaultJsonParser('error', 'error');
   fastify.removeAllContentTypeParsers();
-  fastify.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) =>
-    bytes.length ? parseJson(request, cutLongLists(bytes).toString(), done) : done(null, undefined)
-  );
+  fastify.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (bytes.length) void cutLongLists(bytes).then((json) => parseJson(request, json.toString(), done), done);
+    else done(null, undefined);
+  });
   fastify.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes.length ? bytes : undefined)
   );

@@ -1,8 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '@ovens/domain';
 
 const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,[]{}');
 /** A count of commas that never reaches the limit. */
 const NOT_A_LIST = -(2 ** 30);
+const BYTES_A_TURN = 32 * 1024;
 
 function endOfString(json: Buffer, start: number): number {
   let at = start + 1;
@@ -15,7 +17,7 @@ function endOfString(json: Buffer, start: number): number {
  * large, and the fields around the list can still be searched for bad news. Parsing all of it would keep everyone
  * waiting ten times as long.
  */
-export function cutLongLists(json: Buffer, most: number = LIMITS.jsonValues): Buffer {
+export async function cutLongLists(json: Buffer, most: number = LIMITS.jsonValues): Promise<Buffer> {
   if (json.length < 2 * most) return json;
   const kept: Buffer[] = [];
   const outerCommas: number[] = [];
@@ -23,7 +25,11 @@ export function cutLongLists(json: Buffer, most: number = LIMITS.jsonValues): Bu
   let keptFrom = 0;
   /** The depth of the list whose tail is being left out, or 0. */
   let cutDepth = 0;
-  for (let at = 0; at < json.length; at++) {
+  for (let at = 0, turnEnd = BYTES_A_TURN; at < json.length; at++) {
+    if (at > turnEnd) {
+      await setImmediate();
+      turnEnd = at + BYTES_A_TURN;
+    }
     const byte = json[at];
     if (byte === QUOTE) {
       at = endOfString(json, at);
