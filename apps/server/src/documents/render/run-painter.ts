@@ -1,9 +1,12 @@
 import type { Face } from './faces';
 import { HIDDEN_WIDTH, registerHidden, registerPlain } from './fonts';
-import { pathOf, shape } from './harfbuzz';
+import { pathOf, shape, type Glyph } from './harfbuzz';
 import type { Run } from './runs';
 
 const ON_BASELINE = { lineBreak: false, baseline: 'alphabetic' } as const;
+
+/** Text that changes script at every letter has the same few runs again and again. Longer runs seldom repeat. */
+const LONGEST_REMEMBERED = 3;
 
 const isShaped = ({ face, text, rightToLeft }: Run) => face.shaped || rightToLeft || /\p{M}/u.test(text);
 
@@ -15,14 +18,14 @@ export class RunPainter {
   private readonly outlines = new Map<string, { name: string; form: PDFKit.PDFKitReference }>();
   private readonly registered = new Set<string>();
 
+  private readonly shapes = new Map<string, Glyph[]>();
+
   constructor(private readonly pdf: PDFKit.PDFDocument) {}
 
   width(run: Run, size: number): number {
-    const { face, text, rightToLeft } = run;
+    const { face, text } = run;
     if (!isShaped(run)) return this.use(face, size, 'plain').widthOfString(text);
-    return (
-      (shape(face.file, text, rightToLeft).reduce((sum, { advance }) => sum + advance, 0) * size) / face.font.unitsPerEm
-    );
+    return (this.glyphsOf(run).reduce((sum, { advance }) => sum + advance, 0) * size) / face.font.unitsPerEm;
   }
 
   /** Says how wide the run was. */
@@ -35,8 +38,16 @@ export class RunPainter {
     return width;
   }
 
-  private drawOutlines({ face, text, rightToLeft }: Run, size: number, x: number, baseline: number): void {
-    const placed = shape(face.file, text, rightToLeft).map((glyph) => {
+  private glyphsOf({ face, text, rightToLeft }: Run): Glyph[] {
+    const key = `${face.font.postscriptName} ${rightToLeft} ${text}`;
+    const glyphs = this.shapes.get(key) ?? shape(face.file, text, rightToLeft);
+    if (text.length <= LONGEST_REMEMBERED) this.shapes.set(key, glyphs);
+    return glyphs;
+  }
+
+  private drawOutlines(run: Run, size: number, x: number, baseline: number): void {
+    const { face } = run;
+    const placed = this.glyphsOf(run).map((glyph) => {
       const { name, form } = this.outline(face.file, glyph.id);
       this.pdf.page.xobjects[name] = form;
       return `q 1 0 0 1 ${glyph.x} ${glyph.y} cm /${name} Do Q`;
