@@ -2,6 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { execute, type Context, type Notice } from '@ovens/domain';
 import type { Database, Write } from '../shared/database/database';
+import type { Db } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 import { followNewUnits } from '../store/derived';
 import { tailInserts } from '../store/derived/tails';
@@ -58,13 +59,35 @@ function judge(importId: string, { position, body }: ImportRow, context: Context
   return { file, events, notices };
 }
 
+async function liveRevisions(db: Db): Promise<string> {
+  const rows = await db.selectFrom('templates').select('seq').where('live', '=', 1).orderBy('seq').execute();
+  return rows.map(({ seq }) => seq).join();
+}
+
+type ContextReader = (db: Db) => Promise<Context>;
+
+/** Reading the checklists costs more than making a few units, so they are read again only when one has changed. */
+function contextReader({ actor, begunAt }: Import): ContextReader {
+  let last: { revisions: string; context: Context } | undefined;
+  return async (db) => {
+    const revisions = await liveRevisions(db);
+    if (revisions === last?.revisions) return last.context;
+    // Fuels were checked before the import was accepted. A model that has got its first one since must not stop it now.
+    last = { revisions, context: { ...(await fullContext(db, actor, begunAt)), hasHadFuel: () => false } };
+    return last.context;
+  };
+}
+
 /** Says whether the import is whole now. */
-async function makeNextUnits(write: Write, { id, actor, begunAt, count, dealerKeys }: Import): Promise<boolean> {
+async function makeNextUnits(
+  write: Write,
+  { id, actor, begunAt, count, dealerKeys }: Import,
+  contextIn: ContextReader
+): Promise<boolean> {
   const { db } = write;
   const { rows, areLast } = await takeRows(db, id, UNITS_A_WRITE);
   if (!rows.length) return true;
-  // Fuels were checked before the import was accepted. A model that has got its first one since must not stop it now.
-  const context = { ...(await fullContext(db, actor, begunAt)), hasHadFuel: () => false };
+  const context = await contextIn(db);
   const made = rows.map((row) => judge(id, row, context));
   await insertNewUnits(write, made);
   await followNewUnits(
@@ -84,5 +107,8 @@ async function makeNextUnits(write: Write, { id, actor, begunAt, count, dealerKe
 /** It goes on from wherever the import was left, and several servers may do so at once. */
 export async function makeUnits(database: Database, accepted: Import): Promise<void> {
   await indexAhead(database, accepted.id);
-  for (let isWhole = false; !isWhole;) isWhole = await writeSlice(database, (write) => makeNextUnits(write, accepted));
+  const contextIn = contextReader(accepted);
+  for (let isWhole = false; !isWhole;) {
+    isWhole = await writeSlice(database, (write) => makeNextUnits(write, accepted, contextIn));
+  }
 }
