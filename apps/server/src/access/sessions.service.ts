@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { daysBefore, type Profile, type Session, type SessionEnding } from '@ovens/domain';
-import { sql } from 'kysely';
 import type { SignedIn } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
-import type { Schema } from '../shared/database/schema';
+import { prepared, type Given } from '../shared/database/prepared';
+import type { Db, Schema } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 import { Secrets } from '../shared/secrets';
 import { profileOf, type Account } from '../store/users.repository';
@@ -19,6 +19,17 @@ export interface Ended {
 }
 
 type SessionRow = Pick<Account, keyof Profile> & Omit<Schema['sessions'], 'id' | 'userId'> & { sessionId: string };
+
+const sessionsWithUsers = (db: Db) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['sessions.id as sessionId', 'expiresAt', 'endedBecause'])
+    .select(['users.id', 'email', 'name', 'role', 'dealerId', 'active', 'pushToken']);
+
+const sessionRows = prepared((db, given: Given<{ sessionId: string }>) =>
+  sessionsWithUsers(db).where('sessions.id', '=', given('sessionId'))
+);
 
 function stateOf(row: SessionRow): SignedIn | Ended {
   if (row.endedBecause) return { because: row.endedBecause };
@@ -53,13 +64,13 @@ export class SessionsService {
 
   async fromToken(token: string): Promise<SignedIn | Ended> {
     const sessionId = this.sessionIdIn(token);
-    const [row] = sessionId ? await this.rowsOf([sessionId]) : [];
+    const [row] = sessionId ? await sessionRows(this.database.reader, { sessionId }) : [];
     return row ? stateOf(row) : {};
   }
 
   /** The profile of each of these sessions that is still open, by session id. */
   async profilesOf(sessionIds: string[]): Promise<Map<string, Profile>> {
-    const rows = await this.rowsOf(sessionIds);
+    const rows = await sessionsWithUsers(this.database.reader).where('sessions.id', 'in', sessionIds).execute();
     const open = rows.map(stateOf).filter((state) => 'profile' in state);
     return new Map(open.map(({ sessionId, profile }) => [sessionId, profile]));
   }
@@ -88,14 +99,5 @@ export class SessionsService {
     } catch {
       return undefined;
     }
-  }
-
-  /** Every request runs this, and the query builder would take longer than the database does. */
-  private async rowsOf(sessionIds: string[]): Promise<SessionRow[]> {
-    const { rows } = await sql<SessionRow>`select sessions.id as sessionId, expiresAt, endedBecause,
-      users.id, email, name, role, dealerId, active, pushToken
-      from sessions join users on users.id = userId
-      where sessions.id in (${sql.join(sessionIds)})`.execute(this.database.reader);
-    return rows;
   }
 }

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { daysBefore, digestOf, refuse, type Instant } from '@ovens/domain';
 import type { Sender } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
+import { prepared, type Given } from '../shared/database/prepared';
 import type { Schema } from '../shared/database/schema';
 import { Secrets } from '../shared/secrets';
 
@@ -15,6 +16,25 @@ const [IV_BYTES, TAG_BYTES] = [12, 16];
 /** Every answer leaves a receipt, so its digests are cut short: 96 bits for one user's keys, and 72 for a request. */
 const [KEY_CHARACTERS, FINGERPRINT_CHARACTERS] = [16, 12];
 const hashOf = (key: string) => hash('sha256', key, 'base64url').slice(0, KEY_CHARACTERS);
+
+const receiptsWith = prepared((db, given: Given<Key>) =>
+  db
+    .selectFrom('receipts')
+    .select(['fingerprint', 'doc'])
+    .where('userId', '=', given('userId'))
+    .where('keyHash', '=', given('keyHash'))
+);
+
+const insertReceipt = prepared((db, given: Given<Schema['receipts']>) =>
+  db.insertInto('receipts').values({
+    userId: given('userId'),
+    keyHash: given('keyHash'),
+    fingerprint: given('fingerprint'),
+    applied: given('applied'),
+    createdAt: given('createdAt'),
+    doc: given('doc')
+  })
+);
 
 export function assertEpoch({ epoch }: Sender, write: Write): void {
   if (epoch !== undefined && epoch !== write.epoch) throw refuse('restored', undefined, 412);
@@ -41,19 +61,13 @@ export class Receipts {
   }
 
   async read({ db }: Write, ticket: Ticket): Promise<string | undefined> {
-    const receipt = await db
-      .selectFrom('receipts')
-      .select(['fingerprint', 'doc'])
-      .where('userId', '=', ticket.userId)
-      .where('keyHash', '=', ticket.keyHash)
-      .executeTakeFirst();
+    const [receipt] = await receiptsWith(db, ticket);
     if (receipt && receipt.fingerprint !== ticket.fingerprint) throw refuse('key_reused');
     return receipt?.doc;
   }
 
   async save({ db }: Write, ticket: Ticket, doc: string, applied = true): Promise<void> {
-    const row = { ...ticket, applied: Number(applied), createdAt: new Date().toISOString(), doc };
-    await db.insertInto('receipts').values(row).execute();
+    await insertReceipt(db, { ...ticket, applied: Number(applied), createdAt: new Date().toISOString(), doc });
   }
 
   /** A write that is not one of the domain's commands. A repeat gets the first reply, and `work` does not run. */

@@ -23,7 +23,7 @@ import { deleteRecipesOf, recipesOf, saveRecipe } from '../store/recipes.reposit
 import type { Write } from '../shared/database/database';
 import { topic } from '../shared/events/topics';
 import { recordRemoval } from '../store/removals.repository';
-import { markHeld, saveTask } from '../store/tasks.repository';
+import { markHeld, savePatchedTask, saveTask } from '../store/tasks.repository';
 import { appendHistory } from '../store/history.repository';
 import { findPart, insertPart } from '../store/parts.repository';
 import { dealerKeyOf, deleteUnit, isSerialTaken, saveUnit, type StoredFile } from '../store/units.repository';
@@ -78,12 +78,15 @@ export class UnitWriter {
     const patches: TaskPatch[] = [];
     for (const task of changed) {
       const was = before?.tasks[task.stage];
-      const seq = await saveTask(write, was && before?.unit, unit, task);
+      const seq = write.nextSeq();
       seqs[task.id] = seq;
       const patch = was && patchBetween(was, task, { seq, after: before?.seqs[task.id] ?? 0 });
+      const isPatchedAlone = patch && unit === before?.unit;
+      if (isPatchedAlone) await savePatchedTask(write.db, unit, task, seq);
+      else await saveTask(write.db, was && before?.unit, unit, task, seq);
       if (patch) patches.push(patch);
       // A patch alone brings a phone up to date only if nothing else of the unit changed.
-      if (patch && changed.length === 1 && unit === before?.unit) write.share({ stage: task.stage, patch });
+      if (isPatchedAlone && changed.length === 1) write.share({ stage: task.stage, patch });
       else write.poke(topic.stage(task.stage));
       if (canOpen({ role: 'dealer', dealerId: unit.dealerId }, unit, task.stage)) write.poke(...dealer);
     }

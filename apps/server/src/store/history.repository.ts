@@ -1,12 +1,16 @@
 import type { HistoryEvent } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
-import type { Db } from '../shared/database/schema';
+import { prepared, type Given } from '../shared/database/prepared';
+import type { Db, Schema } from '../shared/database/schema';
 import { historyDocOf, historyEventIn } from './history-doc';
+
+const insertLine = prepared((db, given: Given<Schema['history']>) =>
+  db.insertInto('history').values({ unitId: given('unitId'), seq: given('seq'), doc: given('doc') })
+);
 
 export async function appendHistory(write: Write, events: HistoryEvent[]): Promise<void> {
   for (const event of events) {
-    const row = { unitId: event.unitId, seq: write.nextSeq(), doc: historyDocOf(event) };
-    await write.db.insertInto('history').values(row).execute();
+    await insertLine(write.db, { unitId: event.unitId, seq: write.nextSeq(), doc: historyDocOf(event) });
   }
 }
 

@@ -1,11 +1,14 @@
 import type { FactorySettings } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { stored } from '../shared/database/docs';
+import { prepared } from '../shared/database/prepared';
 import type { Db, Stored } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 
+const settingsRows = prepared((db) => db.selectFrom('settings').select(['seq', 'doc']));
+
 export async function storedSettings(db: Db): Promise<Stored<FactorySettings> | undefined> {
-  const row = await db.selectFrom('settings').select(['seq', 'doc']).executeTakeFirst();
+  const [row] = await settingsRows(db);
   return row && stored(row);
 }
 

@@ -10,9 +10,10 @@ import {
   type Unit
 } from '@ovens/domain';
 import { sql } from 'kysely';
-import type { Write } from '../shared/database/database';
-import type { Db } from '../shared/database/schema';
+import { prepared, type Given } from '../shared/database/prepared';
+import type { Db, Schema } from '../shared/database/schema';
 import { saveChecklists, unpackRows } from './checklists.repository';
+import { keepInHand } from './tasks-in-hand';
 import { dealerKeyOf } from './units.repository';
 
 /** A page of one stage's tasks in one status, oldest first: a stretch of an index, whatever the size of the table. */
@@ -56,18 +57,14 @@ export const taskColumns = (unit: Unit, task: Task) => ({
   summary: summaryOf(unit, task)
 });
 
-/**
- * Gives the task's new `seq`.
- * @param before the unit as it was, unless the task is new.
- */
-export async function saveTask(write: Write, before: Unit | undefined, unit: Unit, task: Task): Promise<number> {
-  const { db } = write;
+/** @param before the unit as it was, unless the task is new. */
+export async function saveTask(db: Db, before: Unit | undefined, unit: Unit, task: Task, seq: number): Promise<void> {
   const { id, unitId, stage } = task;
   // A task that moves between queues always changes its unit. Otherwise those columns and their indexes are left alone.
   const columns = before === unit ? { summary: summaryOf(unit, task) } : taskColumns(unit, task);
   const { task: packed, checklists } = packTask(task);
   await saveChecklists(db, checklists);
-  const content = { seq: write.nextSeq(), doc: JSON.stringify(packed) };
+  const content = { seq, doc: JSON.stringify(packed) };
   if (before)
     await db
       .updateTable('tasks')
@@ -79,7 +76,20 @@ export async function saveTask(write: Write, before: Unit | undefined, unit: Uni
       .insertInto('tasks')
       .values({ id, unitId, stage, ...taskColumns(unit, task), ...content })
       .execute();
-  return content.seq;
+}
+
+const updateContent = prepared((db, given: Given<Pick<Schema['tasks'], 'id' | 'seq' | 'summary' | 'doc'>>) =>
+  db
+    .updateTable('tasks')
+    .set({ seq: given('seq'), summary: given('summary'), doc: given('doc') })
+    .where('id', '=', given('id'))
+);
+
+/** For a change that a patch can tell and that left the unit alone. The task has the queue and checklists that it had. */
+export async function savePatchedTask(db: Db, unit: Unit, task: Task, seq: number): Promise<void> {
+  const doc = JSON.stringify(packTask(task).task);
+  await updateContent(db, { id: task.id, seq, summary: summaryOf(unit, task), doc });
+  keepInHand(doc, task);
 }
 
 /** Every row of a held unit says so, those of tasks that were not loaded too. Phones read it from the unit. */

@@ -12,10 +12,12 @@ import {
 } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { decode } from '../shared/database/docs';
+import { prepared, type Given } from '../shared/database/prepared';
 import type { Db, Stored } from '../shared/database/schema';
 import { unpackRows } from './checklists.repository';
 import { isReserved } from './imports.repository';
 import { discardFiles, photosOfUnit } from './parts.repository';
+import { taskInHand } from './tasks-in-hand';
 
 /** A unit's records, with the change counter's value for each, by id. */
 export interface StoredFile extends UnitFile {
@@ -30,34 +32,43 @@ type Row = { seq: number; doc: string };
 export const byStage = (a: Stored<Task>, b: Stored<Task>) =>
   STAGES.indexOf(a.record.stage) - STAGES.indexOf(b.record.stage);
 
-async function fileOf(db: Db, row: Row, taskRows: Row[]): Promise<StoredFile> {
+function fileOf(row: Row, tasks: Stored<Task>[]): StoredFile {
   const unit = decode<Unit>(row.doc);
   const file: StoredFile = { unit, tasks: {}, seqs: { [unit.id]: row.seq } };
-  for (const { seq, record: task } of (await unpackRows(db, taskRows)).sort(byStage)) {
+  for (const { seq, record: task } of tasks.sort(byStage)) {
     file.tasks[task.stage] = task;
     file.seqs[task.id] = seq;
   }
   return file;
 }
 
-const unitRow = (db: Db, id: string) =>
-  db.selectFrom('units').select(['seq', 'doc']).where('id', '=', id).executeTakeFirst();
+const unitRows = prepared((db, given: Given<{ id: string }>) =>
+  db.selectFrom('units').select(['seq', 'doc']).where('id', '=', given('id'))
+);
+
+const unitRowsWithTask = prepared((db, given: Given<{ id: string; taskId: string }>) =>
+  db
+    .selectFrom('units')
+    .leftJoin('tasks', (join) => join.on('tasks.id', '=', given('taskId')))
+    .select(['units.seq', 'units.doc', 'tasks.seq as taskSeq', 'tasks.doc as taskDoc'])
+    .where('units.id', '=', given('id'))
+);
 
 /** A unit with its task for one stage, or with all of its tasks. It checks no access. */
 export async function loadFile(db: Db, id: string, only?: Stage): Promise<StoredFile | null> {
   if (!only) {
-    const row = await unitRow(db, id);
+    const [row] = await unitRows(db, { id });
     if (!row) return null;
-    return fileOf(db, row, await db.selectFrom('tasks').select(['seq', 'doc']).where('unitId', '=', id).execute());
+    const taskRows = await db.selectFrom('tasks').select(['seq', 'doc']).where('unitId', '=', id).execute();
+    return fileOf(row, await unpackRows(db, taskRows));
   }
-  const row = await db
-    .selectFrom('units')
-    .leftJoin('tasks', (join) => join.on('tasks.id', '=', taskIdOf(id, only)))
-    .select(['units.seq', 'units.doc', 'tasks.seq as taskSeq', 'tasks.doc as taskDoc'])
-    .where('units.id', '=', id)
-    .executeTakeFirst();
+  const taskId = taskIdOf(id, only);
+  const [row] = await unitRowsWithTask(db, { id, taskId });
   if (!row) return null;
-  return fileOf(db, row, row.taskDoc === null ? [] : [{ seq: row.taskSeq ?? 0, doc: row.taskDoc }]);
+  const { taskSeq: seq, taskDoc: doc } = row;
+  if (seq === null || doc === null) return fileOf(row, []);
+  const record = taskInHand(taskId, doc);
+  return fileOf(row, record ? [{ seq, record }] : await unpackRows(db, [{ seq, doc }]));
 }
 
 export async function loadFileOfTask(db: Db, taskId: string): Promise<{ unit: Unit; task: Task } | null> {
@@ -68,7 +79,7 @@ export async function loadFileOfTask(db: Db, taskId: string): Promise<{ unit: Un
 }
 
 export async function findUnit(db: Db, id: string): Promise<Unit | null> {
-  const row = await unitRow(db, id);
+  const [row] = await unitRows(db, { id });
   return row ? decode<Unit>(row.doc) : null;
 }
 

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { CompiledQuery } from 'kysely';
 import type { Config } from '../../config/config';
 import { CommitInDoubt, DatabaseAway, type Engine } from './engine';
+import { prepared, type Given } from './prepared';
 import type { Db } from './schema';
 
 export interface SharedPatch {
@@ -37,6 +38,10 @@ const UNDO = CompiledQuery.raw('rollback to savepoint job');
 const RELEASE = CompiledQuery.raw('release savepoint job');
 const COMMIT = CompiledQuery.raw('commit');
 const ROLLBACK = CompiledQuery.raw('rollback');
+
+const saveCounter = prepared((db, given: Given<{ seq: number }>) =>
+  db.updateTable('state').set('seq', given('seq')).where('id', '=', 1)
+);
 
 /** The change counter and the epoch, as committed. */
 export const readState = (db: Db) => db.selectFrom('state').select(['seq', 'epoch']).executeTakeFirstOrThrow();
@@ -136,7 +141,7 @@ export class Database {
         }
         await db.executeQuery(RELEASE);
       }
-      if (seq !== state.seq) await db.updateTable('state').set({ seq }).where('id', '=', 1).execute();
+      if (seq !== state.seq) await saveCounter(db, { seq });
       await db.executeQuery(COMMIT).catch((error: unknown) => {
         throw error instanceof DatabaseAway ? new CommitInDoubt(error) : error;
       });
