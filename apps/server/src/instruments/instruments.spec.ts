@@ -189,7 +189,7 @@ it('gives the figures, chart and log of a period', async () => {
   const { text } = await readPdf(await ok(server.admin.get(`/quality/log.pdf?${period}`)));
   for (const words of [
     'First-pass yield 50%',
-    '3, of which 1 failed',
+    '3, of which 1 rejected',
     'T-1 Meter T-1 2027-06-30 3 2027-03-09 In date'
   ]) {
     expect(text).toContain(words);
