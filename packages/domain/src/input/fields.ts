@@ -92,13 +92,19 @@ export const day = () =>
   });
 
 const INSTANT = /^[12]\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:?\d\d)$/;
-const isInstant = (value: unknown): value is string =>
-  typeof value === 'string' && INSTANT.test(value) && isDate(value);
+
+/** In the form that is stored, which is also the one that the app sends. */
+const isCleanInstant = (value: string) => INSTANT.test(value) && new Date(value).toJSON() === value;
+
+function cleanInstant(value: unknown): unknown {
+  if (typeof value !== 'string' || isCleanInstant(value)) return value;
+  return INSTANT.test(value) && isDate(value) ? parseISO(value).toISOString() : value;
+}
 
 export const instant = () =>
   text()
-    .transform((value: unknown) => (isInstant(value) ? parseISO(value).toISOString() : value))
-    .test({ message: because('invalid'), test: (value) => value == null || isInstant(value) });
+    .transform(cleanInstant)
+    .test({ message: because('invalid'), test: (value) => value == null || isCleanInstant(value) });
 
 export const lowerCaseText = () => requiredText().transform(withoutInvisible).transform(lowered);
 export const email = () => lowerCaseText().email(because('not_an_email'));

@@ -51,20 +51,32 @@ function hasFieldsOf(item: TemplateItem, other: TemplateItem): boolean {
   return true;
 }
 
+const isSameQuestion = (item: TemplateItem, other: TemplateItem | undefined) =>
+  item === other || (other !== undefined && hasFieldsOf(item, other) && hasFieldsOf(other, item));
+
 /** Whether two lists have the very same questions, whatever their answers. */
 export const askTheSame = (items: readonly TemplateItem[], others: readonly TemplateItem[]) =>
-  items.length === others.length &&
-  items.every((item, index) => {
-    const other = others[index];
-    return item === other || (other !== undefined && hasFieldsOf(item, other) && hasFieldsOf(other, item));
-  });
+  items.length === others.length && items.every((item, index) => isSameQuestion(item, others[index]));
 
 /** Hashing a checklist costs more than saving an answer does, and a factory has few of them in use. */
 const known: Checklist[] = [];
 const MOST_KNOWN = 200;
 
+/** The question that each item was last found to ask. An answer leaves the other items the objects that they were. */
+const lastFound = new WeakMap<TemplateItem, TemplateItem>();
+
+function asks(item: TemplateItem, question: TemplateItem | undefined): boolean {
+  if (!question) return false;
+  if (lastFound.get(item) === question) return true;
+  const isSame = isSameQuestion(item, question);
+  if (isSame) lastFound.set(item, question);
+  return isSame;
+}
+
 export function checklistOf(items: readonly ChecklistItem[]): Checklist {
-  const found = known.find((checklist) => askTheSame(checklist.items, items));
+  const found = known.find(
+    ({ items: questions }) => questions.length === items.length && items.every((item, at) => asks(item, questions[at]))
+  );
   if (found) return found;
   const questions = items.map(questionOf);
   const checklist = { id: digestOf(questions).slice(0, 24), items: questions };
