@@ -2,8 +2,9 @@
 import { renameSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { buildSync } from 'esbuild';
+import { dependencies } from '../../../../package.json';
 
-const external = Object.keys(require('../../../../package.json').dependencies);
+const external = Object.keys(dependencies);
 const fresh = new Set();
 
 function bundled(source) {
@@ -22,3 +23,4 @@ export const workerFile = () => bundled('documents/render/pdf.worker.ts');
 export const pictureWorkerFile = () => bundled('shared/files/picture.worker.ts');
 export const encodingWorkerFile = () => bundled('spreadsheet/encoding.worker.ts');
 export const workbookWorkerFile = () => bundled('spreadsheet/workbook.worker.ts');
+export const checkpointWorkerFile = () => bundled('shared/database/checkpoint.worker.ts');
