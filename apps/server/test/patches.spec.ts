@@ -1,4 +1,5 @@
 import { applyPatch, unpackTask } from '@ovens/domain';
+import { Receipts } from '../src/commands/receipts';
 import { EventStream, POKE } from '../src/events/event-stream';
 import { Database } from '../src/shared/database/database';
 import { AS_APP, ok, patchesIn, queued, startServer, TaskOnPhone, until } from './support';
@@ -137,4 +138,14 @@ test('a reader that falls behind is poked for what it missed, and a long stream 
 
   await until(() => (stream.send(large), stream.readableEnded));
   expect([text.endsWith(POKE), text.length < 2.2e6]).toEqual([true, true]);
+});
+
+test('an answer whose write was undone is not in the task that the next answer gets', async () => {
+  const phone = await begun();
+  const [, lost, next] = phone.task.items.filter(({ kind }) => kind === phone.task.items[0].kind);
+  jest.spyOn(Receipts.prototype, 'save').mockRejectedValueOnce(new Error('The receipt could not be saved'));
+  expect((await phone.send([phone.answerTo(lost, 'true')])).status).toBe(500);
+  await ok(phone.send([phone.answerTo(next, 'true')]));
+  const { items } = await ok(server.admin.get(`/tasks/${phone.task.id}`));
+  expect([lost, next].map(({ id }) => items.find((item) => item.id === id).value)).toEqual([null, 'true']);
 });

@@ -2,10 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 import type { Recipe, Unit } from '@ovens/domain';
 import type { Write } from '../shared/database/database';
 import { decode, stored } from '../shared/database/docs';
+import { prepared, type Given } from '../shared/database/prepared';
 import type { Db, Stored } from '../shared/database/schema';
 import { topic } from '../shared/events/topics';
 import { recordRemoval } from './removals.repository';
-import { tailsMatching, type TailCursor } from './unit-lists.repository';
+import { stretchFor, tailsMatching, type Stretch, type TailCursor } from './unit-lists.repository';
 
 export async function findRecipe(db: Db, id: string): Promise<Stored<Recipe> | null> {
   const row = await db.selectFrom('recipes').select(['seq', 'doc']).where('id', '=', id).executeTakeFirst();
@@ -34,17 +35,17 @@ export async function recipesStamp(db: Db): Promise<string> {
 
 const UNITS_A_TURN = 500;
 
+const modelsIn = prepared((db, given: Given<Stretch>) =>
+  tailsMatching(db, given, false)
+    .innerJoin('units', 'units.id', 'serialTails.unitId')
+    .select(['tail', 'units.id', 'modelKey as model'])
+);
+
 /** The units whose serial has this text. That can be every unit, so other requests get their turn between pages. */
 export async function unitsWithSerial(db: Db, text: string): Promise<Pick<Unit, 'id' | 'model'>[]> {
   const found: Pick<Unit, 'id' | 'model'>[] = [];
   for (let after: TailCursor | undefined; ; await setImmediate()) {
-    const page = await tailsMatching(db, text, null, after)
-      .innerJoin('units', 'units.id', 'serialTails.unitId')
-      .select(['tail', 'units.id', 'modelKey as model'])
-      .orderBy('tail')
-      .orderBy('serialTails.unitId')
-      .limit(UNITS_A_TURN)
-      .execute();
+    const page = await modelsIn(db, stretchFor(text, null, UNITS_A_TURN, after));
     found.push(...page);
     const last = page[UNITS_A_TURN - 1];
     if (!last) return found;

@@ -1,6 +1,7 @@
 import { SEARCH_FIELDS, searchKey, soughtText, type Scope, type SearchField, type Unit } from '@ovens/domain';
 import { LAST_CHARACTER } from '../common/paging';
 import { decode } from '../shared/database/docs';
+import { preparedByScope, type Given } from '../shared/database/prepared';
 import type { Db } from '../shared/database/schema';
 
 /** Whether the scope reaches any unit at all. If so, its `dealerKey` narrows every query. */
@@ -19,28 +20,43 @@ export const newestUnits = (db: Db, dealerKey: string | null, before: string, li
 /** The last row of the page before. */
 export type TailCursor = [tail: string, unitId: string];
 
-/** The stretch of `serialTails` that holds each unit whose serial has this text in it, once. */
-export function tailsMatching(db: Db, text: string, dealerKey: string | null, after?: TailCursor) {
+/** Where a search starts and ends in `serialTails`. */
+export function stretchFor(text: string, dealerKey: string | null, limit: number, after?: TailCursor) {
   const key = searchKey(text);
-  let tails = db
-    .selectFrom('serialTails')
-    .where('tail', '<', key + LAST_CHARACTER)
-    .where('shortest', '<=', key.length);
-  if (dealerKey !== null) tails = tails.where('serialTails.dealerKey', '=', dealerKey);
-  if (!after || after[0] < key) return tails.where('tail', '>=', key);
-  const [tail, unitId] = after;
-  return tails.where('tail', '>=', tail).where((eb) => eb('tail', '>', tail).or('serialTails.unitId', '>', unitId));
+  const [tail, unitId] = after && after[0] >= key ? after : [key, ''];
+  return { tail, unitId, end: key + LAST_CHARACTER, length: key.length, dealerKey, limit };
 }
 
-/** In the order of what follows the match, so a serial that ends with the text comes first. */
-export const searchUnits = (db: Db, text: string, dealerKey: string | null, limit: number, after?: TailCursor) =>
-  tailsMatching(db, text, dealerKey, after)
-    .innerJoin('units', 'units.id', 'serialTails.unitId')
-    .select(['tail', 'serialTails.unitId', 'doc'])
+export type Stretch = ReturnType<typeof stretchFor>;
+
+/**
+ * Each unit whose serial has the text in it, once. They are in the order of what follows the match, so a serial that
+ * ends with the text comes first.
+ */
+export const tailsMatching = (db: Db, given: Given<Stretch>, isDealers: boolean) =>
+  db
+    .selectFrom('serialTails')
+    .$if(isDealers, (query) => query.where('serialTails.dealerKey', '=', given('dealerKey')))
+    .where('tail', '>=', given('tail'))
+    .where('tail', '<', given('end'))
+    .where('shortest', '<=', given('length'))
+    .where((eb) => eb('tail', '>', given('tail')).or('serialTails.unitId', '>', given('unitId')))
     .orderBy('tail')
     .orderBy('serialTails.unitId')
-    .limit(limit)
-    .execute();
+    .limit(given('limit'));
+
+const unitsIn = preparedByScope((db, given: Given<Stretch>, isDealers) =>
+  tailsMatching(db, given, isDealers)
+    .innerJoin('units', 'units.id', 'serialTails.unitId')
+    .select(['tail', 'serialTails.unitId', 'doc'])
+);
+
+const unitIdsIn = preparedByScope((db, given: Given<Stretch>, isDealers) =>
+  tailsMatching(db, given, isDealers).select('unitId')
+);
+
+export const searchUnits = (db: Db, text: string, dealerKey: string | null, limit: number, after?: TailCursor) =>
+  unitsIn(db, stretchFor(text, dealerKey, limit, after));
 
 /** Room for a whole tracking number. Without a limit, a long address would take the square of its length to store. */
 const TAIL_START = /^.{0,40}/su;
@@ -78,7 +94,7 @@ export async function searchUnitsBy(
 }
 
 export async function searchUnitIds(db: Db, text: string, dealerKey: string | null, limit: number): Promise<string[]> {
-  const rows = await tailsMatching(db, text, dealerKey).select('unitId').limit(limit).execute();
+  const rows = await unitIdsIn(db, stretchFor(text, dealerKey, limit));
   return rows.map(({ unitId }) => unitId);
 }
 

@@ -1,5 +1,4 @@
 import type { Stage, TaskPatch } from '@ovens/domain';
-import { Mutex } from 'async-mutex';
 import { CompiledQuery } from 'kysely';
 import type { Config } from '../../config/config';
 import { CommitInDoubt, DatabaseAway, type Engine } from './engine';
@@ -50,7 +49,8 @@ export class Database {
   /** For reading. It sees only what has been committed, so inside `write` or `snapshot` use the handle given there. */
   readonly reader: Db;
   private readonly waiting: Job[] = [];
-  private readonly committing = new Mutex();
+  /** Set from when a write arrives until none is left. */
+  private committing?: Promise<void>;
   private announce: Announce = () => {};
 
   private constructor(readonly engine: Engine) {
@@ -74,7 +74,7 @@ export class Database {
   write<T>(work: (write: Write) => Promise<T>): Promise<T> {
     return new Promise<T>((resolve, reject) => {
       this.waiting.push({ work, resolve, reject });
-      void this.committing.runExclusive(() => this.commitWaiting());
+      this.committing ??= this.commitAll();
     });
   }
 
@@ -83,14 +83,17 @@ export class Database {
   }
 
   async close(): Promise<void> {
-    await this.committing.waitForUnlock();
+    await this.committing;
     await this.reader.destroy();
     await this.engine.writer.destroy();
   }
 
-  /** Every write asks for a turn, and finds nothing to do if an earlier turn took its job along. */
-  private async commitWaiting(): Promise<void> {
-    if (!this.waiting.length) return;
+  private async commitAll(): Promise<void> {
+    while (this.waiting.length) await this.commitNext();
+    this.committing = undefined;
+  }
+
+  private async commitNext(): Promise<void> {
     // Without this pause, requests that have already arrived would each wait for a commit of their own.
     await new Promise(setImmediate);
     const jobs = this.waiting.splice(0, MOST_JOBS);

@@ -40,3 +40,12 @@ export function prepared<Values = void, Row = unknown>(build: (db: Db, given: Gi
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
+
+/** As `prepared`, for a query that is narrowed to one dealer unless its `dealerKey` is null. */
+export function preparedByScope<Values extends { dealerKey: string | null }, Row>(
+  build: (db: Db, given: Given<Values>, isDealers: boolean) => Compilable<Row>
+) {
+  const ofFactory = prepared<Values, Row>((db, given) => build(db, given, false));
+  const ofDealer = prepared<Values, Row>((db, given) => build(db, given, true));
+  return (db: Db, values: Values) => (values.dealerKey === null ? ofFactory : ofDealer)(db, values);
+}

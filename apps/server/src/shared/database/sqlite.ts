@@ -20,6 +20,9 @@ class Dialect extends SqliteDialect {
   }
 }
 
+/** SQLite plans a query again at every run if its limit is a bare parameter. Any expression stops that. */
+const plannedOnce = (sql: string) => sql.replaceAll(' limit ?', ' limit +?');
+
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
@@ -31,7 +34,7 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
       let statement = statements.get(sql);
       if (!statement) {
         if (statements.size === MOST_STATEMENTS) statements.clear();
-        statements.set(sql, (statement = connection.prepare(sql)));
+        statements.set(sql, (statement = connection.prepare(plannedOnce(sql))));
       }
       return statement;
     }

@@ -1,4 +1,5 @@
 import { countedStatus, scopeOf, STAGES, zeroCounts, type Actor, type Dashboard, type Unit } from '@ovens/domain';
+import { prepared, type Given } from '../../shared/database/prepared';
 import type { Db, Schema } from '../../shared/database/schema';
 import { dealerKeyOf } from '../units.repository';
 import type { Derivation } from './derivation';
@@ -6,14 +7,14 @@ import type { Derivation } from './derivation';
 type Count = Schema['counts'];
 const FACTORY = '';
 
+const countsOf = prepared((db, given: Given<{ dealerKey: string }>) =>
+  db.selectFrom('counts').select(['stage', 'status', 'total']).where('dealerKey', '=', given('dealerKey'))
+);
+
 export async function dashboardFor(db: Db, actor: Actor): Promise<Dashboard> {
   const scope = scopeOf(actor);
   const stages = scope.stages.map(zeroCounts);
-  const rows = await db
-    .selectFrom('counts')
-    .select(['stage', 'status', 'total'])
-    .where('dealerKey', '=', scope.dealerKey ?? FACTORY)
-    .execute();
+  const rows = await countsOf(db, { dealerKey: scope.dealerKey ?? FACTORY });
   for (const { stage, status, total } of rows) {
     const row = stages.find((counted) => counted.stage === stage);
     if (row) row[status] = total;
