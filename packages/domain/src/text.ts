@@ -57,5 +57,8 @@ export const matches = (text: string | null | undefined, query: string) =>
 /** Puts SN-9 before SN-10. `localeCompare` would make a collator for each comparison, which is many times slower. */
 export const inNumberOrder = new Intl.Collator('en', { numeric: true }).compare;
 
-/** SHA-256, in hex, of a value as JSON with sorted keys. */
-export const digestOf = (value: unknown) => bytesToHex(sha256(stringify(value)));
+/** JSON with sorted keys, so that equal values give the same text. */
+export const canonicalJson = (value: unknown) => stringify(value);
+
+/** SHA-256, in hex, of a value's `canonicalJson`. */
+export const digestOf = (value: unknown) => bytesToHex(sha256(canonicalJson(value)));

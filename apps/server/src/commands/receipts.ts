@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { daysBefore, digestOf, refuse, type Instant } from '@ovens/domain';
+import { canonicalJson, daysBefore, refuse, type Instant } from '@ovens/domain';
 import type { Sender } from '../common/caller';
 import { Database, type Write } from '../shared/database/database';
 import { prepared, type Given } from '../shared/database/prepared';
@@ -53,10 +53,11 @@ export class Receipts {
 
   ticketFor({ actor, key }: Sender, request: unknown): Ticket | undefined {
     if (!key) return undefined;
+    const digest = hash('sha256', canonicalJson(request));
     return {
       userId: actor.id,
       keyHash: hashOf(key),
-      fingerprint: this.secrets.digest('request', key, digestOf(request)).slice(0, FINGERPRINT_CHARACTERS)
+      fingerprint: this.secrets.digest('request', key, digest).slice(0, FINGERPRINT_CHARACTERS)
     };
   }
 

@@ -5,6 +5,7 @@ import type { Derivation } from './derivation';
 /** What the carrier report reads of the claims that have been filed. */
 export const claims: Derivation = {
   tables: ['claims'],
+  readsNoTask: true,
   async follow(db, before, after) {
     const changed = after?.unit.damageCases.filter((damage) => !before?.unit.damageCases.includes(damage)) ?? [];
     for (const { id, carrier = '', filedOn, amount, currency, recovered } of changed) {

@@ -19,6 +19,7 @@ function dueAtOf({ status, statusAt, tries }: CustomerCopy): Instant {
 /** Which customers' copies the mailer has yet to deal with, and when. */
 export const copies: Derivation = {
   tables: ['copiesDue'],
+  readsNoTask: true,
   async follow(db, before, after) {
     const [was, copy] = [before?.unit.customerCopy, after?.unit.customerCopy];
     if (was === copy) return;

@@ -61,6 +61,7 @@ async function addToCounts(db: Db, moves: Iterable<Count>): Promise<void> {
 /** The dashboard's counts, for the factory and for each dealer. */
 export const counts: Derivation = {
   tables: ['counts'],
+  readsNoTask: true,
   follow: (db, before, after) => addToCounts(db, countsMovedBy(before?.unit, after?.unit)),
   followNew(db, files) {
     const sums = new Map<string, Count>();

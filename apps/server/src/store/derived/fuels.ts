@@ -8,6 +8,7 @@ const fuelledModelOf = (file: UnitFile | null) => (file?.unit.fuel ? identityKey
 /** How many units of each model have a fuel. */
 export const fuels: Derivation = {
   tables: ['tallies'],
+  readsNoTask: true,
   async follow(db, before, after) {
     const [was, is] = [fuelledModelOf(before), fuelledModelOf(after)];
     if (was === is) return;

@@ -15,10 +15,12 @@ import { traces } from './traces';
 const SEARCH: Derivation[] = [serialTails, detailTails];
 const OTHERS: Derivation[] = [counts, fuels, quality, claims, loads, traces, copies];
 const DERIVATIONS = [...SEARCH, ...OTHERS];
+const OF_TASKS = DERIVATIONS.filter(({ readsNoTask }) => !readsNoTask);
 
 /** Keeps every derived table in step with one change to a unit, inside the write's transaction. */
 export async function followUnit(db: Db, before: UnitFile | null, after: UnitFile | null): Promise<void> {
-  for (const derivation of DERIVATIONS) await derivation.follow(db, before, after);
+  const concerned = before?.unit === after?.unit ? OF_TASKS : DERIVATIONS;
+  for (const derivation of concerned) await derivation.follow(db, before, after);
 }
 
 /** Follows new units that are in the search index already. */

@@ -29,6 +29,7 @@ function changed(before: Unit | undefined, after: Unit | undefined, field: Searc
 
 export const serialTails: Derivation = {
   tables: ['serialTails'],
+  readsNoTask: true,
   async follow(db, before, after) {
     if (!changed(before?.unit, after?.unit, 'serial')) return;
     if (before) {
@@ -41,6 +42,7 @@ export const serialTails: Derivation = {
 
 export const detailTails: Derivation = {
   tables: ['detailTails'],
+  readsNoTask: true,
   async follow(db, before, after) {
     const added: Schema['detailTails'][] = [];
     for (const [place, field] of SEARCH_FIELDS.entries()) {
