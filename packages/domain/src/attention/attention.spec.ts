@@ -163,3 +163,10 @@ it('lists a recall once, with all its ovens, for those whose work it stops, and 
   expect(listFor('crating', units)).toMatchObject([recall]);
   expect([listFor('technician', units), listFor('dealer', units)]).toEqual([[], []]);
 });
+
+it('lists a recall for the tester who began it, though its ovens have left Production', () => {
+  const oven = new Oven().upTo('pass');
+  oven.must('production', 'hold', { id: 'u1' }, { reason: 'Bad valves', groupId: 'lot-4' });
+  expect(listFor('production', [oven.unit])).toMatchObject([{ reason: 'recall', ovens: 1 }]);
+  expect(listFor('tester2', [oven.unit])).toEqual([]);
+});

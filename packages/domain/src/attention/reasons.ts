@@ -81,17 +81,17 @@ function mindsHolds(actor: Actor, unit: Unit): boolean {
   return isAdmin(actor) || STAGES.some(stopsWork);
 }
 
-/** A recall is one row, however many ovens it holds, or it would bury everything else. */
+/** A recall is one row, however many ovens it holds, or it would bury everything else. Its author sees it too. */
 const recalls: ReasonRule['find'] = ({ units }, { actor }) => {
   const found = new Map<string, Concern>();
   const minded = new Set<string>();
   for (const unit of units) {
-    for (const { groupId, doneAt, reason } of unit.holds) {
+    for (const { groupId, doneAt, reason, by } of unit.holds) {
       if (!groupId) continue;
       const known = found.get(groupId);
       const first = known && known.since <= doneAt ? known : { subject: '', since: doneAt, detail: reason };
       found.set(groupId, { ...first, id: groupId, ovens: (known?.ovens ?? 0) + 1, place: { recallId: groupId } });
-      if (mindsHolds(actor, unit)) minded.add(groupId);
+      if (by.id === actor.id || mindsHolds(actor, unit)) minded.add(groupId);
     }
   }
   return [...found.values()].filter(({ id }) => minded.has(id));
