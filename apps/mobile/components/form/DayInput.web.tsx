@@ -3,6 +3,9 @@ import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { FieldNote } from './Input';
 import type { DayInputProps } from './types';
 
+/** A browser takes a year that is typed as 28 for the year 0028. */
+const SHORT_YEAR = /^00(?=\d\d-)/;
+
 export function DayInput({ label, value, error, hint, onChange }: DayInputProps) {
   const { card, colors, dark } = useAppTheme();
   const style = {
@@ -24,6 +27,7 @@ export function DayInput({ label, value, error, hint, onChange }: DayInputProps)
         value={value}
         style={style}
         onChange={(event) => onChange(event.target.value)}
+        onBlur={() => SHORT_YEAR.test(value) && onChange(value.replace(SHORT_YEAR, '20'))}
       />
       <FieldNote error={error} hint={hint} />
     </Stack>
