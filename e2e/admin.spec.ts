@@ -48,7 +48,7 @@ it('refuses a duplicate serial with what was typed still there, then edits, labe
   await admin.type('Serial number', ' sn-2006 ');
   await admin.tap('Save');
   await admin.sees('Serial number sn-2006 is already in use');
-  await admin.page.reload();
+  await admin.reload();
   expect(await admin.valueOf('Site')).toBe('Typed');
 
   await admin.go('/units');

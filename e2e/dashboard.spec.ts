@@ -20,7 +20,7 @@ it('leads with what needs attention, offline too, and opens where it is dealt wi
   const tester = await factory.phoneOf('production', SMALL);
   await tester.synced();
   await tester.goOffline();
-  await tester.page.reload();
+  await tester.reload();
   expect(await isOnFirstScreen(tester, /^Test rejected/)).toBe(true);
   await tester.tap(/^Test rejected.*SN-1 Burner lifts/);
   await tester.seesButton(/^Retest/);

@@ -92,14 +92,14 @@ it('delivers one damaged report with three photos through a reload offline and a
   await dealer.tap('Add a photo');
   await dealer.addPhotos(dealer.item('Finding 1'));
 
-  await dealer.page.reload();
+  await dealer.reload();
   expect(await dealer.valueOf('Place')).toBe('Left panel');
   await dealer.tap('Add a signature (optional)');
   await dealer.draw(undefined, { withThumb: true });
   await dealer.confirm('Submit report');
   await dealer.seesButton(/^SN-1.*Waiting to sync/);
   await dealer.seesButton('5 edits waiting to sync');
-  await dealer.page.reload();
+  await dealer.reload();
   let failed = 0;
   let online = false;
   await dealer.page

@@ -52,9 +52,7 @@ it('receives five ovens offline, one dented with two photos, in at most 22 taps 
   await dealer.type('Receiver’s name', 'Receiver');
   await dealer.tap('Add a signature (optional)');
   await dealer.draw();
-  // A reload cuts off a write that the browser has only just begun.
-  await dealer.page.waitForTimeout(1000);
-  await dealer.page.reload();
+  await dealer.reload();
   await dealer.sees('5 of 5 checked');
   expect(await dealer.valueOf('Receiver’s name')).toBe('Receiver');
   await dealer.confirm('Submit reports');
@@ -63,7 +61,7 @@ it('receives five ovens offline, one dented with two photos, in at most 22 taps 
   expect(dealer.taps).toBeLessThanOrEqual(22);
   expect(typed).toHaveBeenCalledTimes(1);
 
-  await dealer.page.reload();
+  await dealer.reload();
   await dealer.goOnline();
   await dealer.synced();
   const filed = await reports();

@@ -47,7 +47,7 @@ it('keeps a refused value in its field with the reason, through a reload, and do
   await tester.fill(items);
   await tester.reading('Oven temperature', '1,250');
   await tester.sees('Which do you mean by “1,250”?');
-  await tester.page.reload();
+  await tester.reload();
   expect(await tester.valueOf(/^Oven temperature/)).toBe('1,250');
   await tester.tap(/^Pass/);
   await tester.sees('Pass is blocked');

@@ -137,7 +137,7 @@ it('finds old ovens with a signal, keeps those that were opened, and says when o
   await technician.go('/units');
   await technician.synced();
   await technician.goOffline();
-  await technician.page.reload();
+  await technician.reload();
   await technician.type(SEARCH, 'mill');
   await technician.seesButton(/^OLD-1/);
   await technician.type(SEARCH, 'OLD-2');

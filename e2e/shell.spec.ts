@@ -48,7 +48,7 @@ it('shows abandoned typing as a draft beside Save, after a restart too, and disc
   await admin.type('Dealer ID', 'D-9');
   await admin.tap('Back');
   await admin.tap('Edit unit');
-  await admin.page.reload();
+  await admin.reload();
   await admin.page
     .getByRole('status')
     .filter({ hasText: 'Your draft, not saved yet' })
@@ -67,7 +67,7 @@ it('has a rail, 14 units in view, and a unit beside its list on a laptop', async
 
   await admin.tap(starting(serial(20)));
   await admin.tap(starting(serial(18)));
-  await admin.page.reload();
+  await admin.reload();
   await admin.find('heading', serial(18)).waitFor();
   await admin.seesButton(starting(serial(20)));
 

@@ -33,7 +33,7 @@ it('says that a kept draft is one, shows what is in force, and discards it', asy
   await admin.tap('Discard');
   await admin.tap('Discard changes');
   await admin.seesNo('Your draft, not saved yet');
-  await admin.page.reload();
+  await admin.reload();
   await admin.seesButton(/^Door gap.*2 – 4 mm/);
   expect(await inForce()).toMatchObject({ revision: 2, items: [GAP, STRAPS] });
 });

@@ -109,7 +109,7 @@ describe('an invite whose reply is lost', () => {
 
   it('gives a new code after a restart', async () => {
     const admin = await inviteUnanswered();
-    await admin.page.reload();
+    await admin.reload();
     await admin.seesButton(/^new@test.example/);
     await admin.tap('Invite a user');
     await admin.tap('Make a new code');

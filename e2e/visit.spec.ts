@@ -73,7 +73,7 @@ it('approves two ovens under one signature, once, and not the third that leaks, 
   await technician.answer('Test bake', 'No');
   await goOnTo('SN-2');
   await technician.answer(LEAK_CHECK, 'No');
-  await technician.page.reload();
+  await technician.reload();
   await technician.find('tab', /^SN-2.*Blocked/).waitFor();
   await goOnTo('SN-3');
   await technician.fill(commissioning.own);

@@ -5,18 +5,32 @@ const isData = ({ pathname }) => !pathname.startsWith('/app/');
 const named = (name) => (typeof name === 'string' ? { name, exact: true } : { name });
 export const starting = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
+/** Runs in the page, and counts its unfinished reads and writes of storage. */
+function watchStorage() {
+  const { transaction } = IDBDatabase.prototype;
+  window.storageAtWork = 0;
+  IDBDatabase.prototype.transaction = function (...given) {
+    const begun = transaction.apply(this, given);
+    window.storageAtWork++;
+    for (const end of ['complete', 'abort']) begun.addEventListener(end, () => window.storageAtWork--);
+    return begun;
+  };
+}
+
 /** One person with a phone. Everything is found as they would find it, by role and by words. */
 export class Phone {
   taps = 0;
   /** Uncaught errors in the page, and requests to any host but the server. */
   faults = [];
   private lastTap;
+  private watching;
 
   constructor(
     public page,
     private server
   ) {
     page.setDefaultTimeout(20_000);
+    this.watching = page.addInitScript(watchStorage);
     page.on('pageerror', (error) => this.faults.push(error.stack));
     page.on('request', (request) => {
       if (/^https?:/.test(request.url()) && !request.url().startsWith(server.url)) this.faults.push(request.url());
@@ -105,7 +119,14 @@ export class Phone {
   seesButton = (name) => this.find('button', name).waitFor();
   synced = () => this.page.getByRole('button', named('Everything is synced')).waitFor({ timeout: 60_000 });
 
-  go = (path) => this.page.goto(`${this.server.url}/app${path}`);
+  /** A draft shows a moment before storage has it. A test is faster than any hand, and would cut that write off. */
+  private async stored() {
+    await this.watching;
+    await until(() => this.page.evaluate(() => !window.storageAtWork), 'the phone’s storage');
+  }
+
+  go = (path) => this.stored().then(() => this.page.goto(`${this.server.url}/app${path}`));
+  reload = () => this.stored().then(() => this.page.reload());
 
   async signIn(email) {
     await this.type('Email', email);

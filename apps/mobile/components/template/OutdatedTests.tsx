@@ -1,5 +1,5 @@
 import type { Template } from '@ovens/domain';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { ConfirmSheet, Entry, useSheet } from '@/components/common';
 import { useIsInFront } from '@/components/navigation';
 import { useWords } from '@/hooks/useWords';
@@ -15,6 +15,8 @@ export function OutdatedTests({ templates }: { templates: readonly Template[] })
   const { data, refetch } = useQuery({
     queryKey: ['outdated-tests', inForce],
     queryFn: templateService.outdatedTests,
+    // A list that was just saved reaches the phone a moment later. The row must not blink out under a finger then.
+    placeholderData: keepPreviousData,
     enabled: useIsInFront()
   });
   if (!data?.count) return null;
