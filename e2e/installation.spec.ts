@@ -22,7 +22,7 @@ async function dayInTheBasement() {
     await technician.fill(items.slice(0, 5));
     await technician.tap('Add a comment or photo', technician.item(items[0].label));
     await technician.addPhotos(technician.item(items[0].label), 5);
-    await technician.page.reload();
+    await technician.reload();
     await technician.fill(items.slice(5));
     if (stage === 'commissioning') break;
     await technician.answer('Protective film', 'No');
@@ -70,7 +70,7 @@ it('approves nothing if the unit was held meanwhile, keeps the work, and sends i
   expect(await statuses(oven)).toEqual(['in_progress', 'pending']);
   expect((await factory.server.admin.all('/notifications')).map(({ code }) => code)).toContain('gate_refused');
 
-  await technician.page.reload();
+  await technician.reload();
   await ok(factory.server.admin.post(`/holds/${hold.id}/release`, { note: 'Not affected' }));
   await technician.tap('Try again');
   await technician.synced();
@@ -152,6 +152,18 @@ describe('the signature', () => {
     await until(async () => (await oven.task('installation')).status === 'approved');
   });
 
+  it('that a new hold refuses keeps the hold’s reason from the customer', async () => {
+    const { oven, technician } = await handover();
+    await technician.draw();
+    await technician.page.route('**/handovers', (route) => oven.hold('As at the bakery').then(() => route.fallback()));
+    await technician.tap('Submit handover');
+    await technician.sees('Your signature is kept.');
+    await technician.seesNo('As at the bakery');
+    await technician.tap('Done');
+    await technician.sees('On hold: As at the bakery');
+    await technician.seesButton('Try again');
+  });
+
   it('can be a photo of a signed paper form, and a blank one is refused at once with no signal', async () => {
     const { oven, technician, refused } = await handover();
     const pick = (buffer) => technician.pickFiles('Library', { name: 'form.png', mimeType: 'image/png', buffer });
@@ -212,7 +224,7 @@ it('stops and resumes a job, blocks it on a scan of the wrong plate, and holds t
   };
   await scan('SN-77');
   await technician.sees('Wrong oven: the label says SN-77, not SN-1');
-  await technician.page.reload();
+  await technician.reload();
   await technician.tap('Mark complete');
   await technician.tap(/^Wrong oven/);
   await scan('SN-1');
@@ -252,7 +264,7 @@ it('opens an installation on its first question on a small phone, and fits the s
   await expectPadInView();
 
   await technician.page.setViewportSize({ width: 1280, height: 800 });
-  await technician.page.reload();
+  await technician.reload();
   await technician.synced();
   await expectPadInView();
   expect(await technician.page.getByRole('tab').count()).toBe(0);

@@ -90,6 +90,41 @@ describe('with a second oven', () => {
     expect(screen.getByText('SN-2 is in the Installation queue')).toBeOnTheScreen();
   });
 
+  describe('and a reason for stopping both', () => {
+    const stopByColleague = async (id) => {
+      const { version } = await world.admin('GET', `/tasks/${id}~installation`);
+      await world.admin('PATCH', `/tasks/${id}~installation`, { version, action: { type: 'stop', reason: 'No key' } });
+      await world.sync();
+    };
+    const heldFor = async () => {
+      await world.sync();
+      return ['u1', 'u2'].map((id) => world.server.store.get('unit', id).holds.map(({ news }) => news.reason));
+    };
+    beforeEach(async () => {
+      for (const id of ['u1', 'u2'])
+        await world.admin('PATCH', `/tasks/${id}~shipping`, { version: 2, action: { type: 'deliver' } });
+      await world.open('technician', '/visit/u1/installation?ovens=u1,u2');
+      await world.sync();
+      await press('Cannot proceed with any');
+      await act(async () => fireEvent.changeText(screen.getByLabelText('Reason'), 'Gas leak'));
+    });
+
+    it('holds each oven as a colleague overtakes the draft', async () => {
+      await act(async () => fireEvent.press(screen.getByLabelText('Close')));
+      await stopByColleague('u2');
+      expect(await heldFor()).toEqual([[], ['Gas leak']]);
+      await stopByColleague('u1');
+      expect(await heldFor()).toEqual([['Gas leak'], ['Gas leak']]);
+    });
+
+    it('holds the oven that a colleague overtook while it was typed, and stops the other', async () => {
+      await stopByColleague('u2');
+      await press('Stop the job');
+      expect(await heldFor()).toEqual([[], ['Gas leak']]);
+      expect((await world.admin('GET', '/tasks/u1~installation')).status).toBe('rejected');
+    });
+  });
+
   it('answers no more for the first once it is another customer’s', async () => {
     await world.open('technician', '/visit/u1/installation?ovens=u1,u2');
     await world.sync();

@@ -13,15 +13,20 @@ import { isVerdict } from './edit';
 import type { Replica } from './replica';
 import { editFor } from './submit';
 
-/** The step that a reason is for, and its oven, in case that has left the phone by the time it is read. */
-interface Asked extends Pick<Task, 'id' | 'unitId' | 'stage' | 'attempt' | 'serial'> {
+/** A task that a reason is for, with enough of its oven in case that has left the phone by the time it is read. */
+type Subject = Pick<Task, 'id' | 'unitId' | 'stage' | 'attempt' | 'serial'>;
+
+/** What the reason under a draft's key was asked for. */
+interface Asked {
+  key: string;
   type: ActionType;
+  subjects: Subject[];
 }
 
 const ASKED = 'asked/';
 
-/** The key under which the app's form keeps the fields `reason` and `category`. */
-export const reasonKeyOf = (taskId: string, type: ActionType) => `why/${taskId}/${type}`;
+/** The key under which the app's form keeps the fields `reason` and `category`, for a task or for a whole site. */
+export const reasonKeyOf = (taskOrSiteId: string, type: ActionType) => `why/${taskOrSiteId}/${type}`;
 
 /**
  * The reasons that a person has typed for a Fail, a Cannot proceed or the like, and not submitted. Once a colleague has
@@ -37,20 +42,19 @@ export class ReasonDrafts {
   ) {}
 
   private all = () => this.drafts.keys(ASKED).flatMap((key) => this.drafts.get<Asked>(key) ?? []);
-  unitIds = () => this.all().map(({ unitId }) => unitId);
+  unitIds = () => this.all().flatMap(({ subjects }) => subjects.map(({ unitId }) => unitId));
 
   /** Call it as a reason's sheet opens. */
-  async open(taskId: string, type: ActionType): Promise<void> {
-    const key = reasonKeyOf(taskId, type);
-    const task = this.replica.view.task(taskId);
+  open(key: string, type: ActionType, taskIds: readonly string[]): Promise<void> {
     this.inHand.add(key);
-    if (!task) return;
-    const { id, unitId, stage, attempt, serial } = task;
-    await this.drafts.set(ASKED + key, { id, unitId, stage, attempt, serial, type } satisfies Asked);
+    const subjects = taskIds
+      .flatMap((id) => this.replica.view.task(id) ?? [])
+      .map(({ id, unitId, stage, attempt, serial }) => ({ id, unitId, stage, attempt, serial }));
+    return this.drafts.set(ASKED + key, { key, type, subjects } satisfies Asked);
   }
 
-  close(taskId: string, type: ActionType): Promise<void> {
-    this.inHand.delete(reasonKeyOf(taskId, type));
+  close(key: string): Promise<void> {
+    this.inHand.delete(key);
     return this.replica.turn(async () => (this.replica.closed ? undefined : this.keepOvertaken(false)));
   }
 
@@ -59,26 +63,33 @@ export class ReasonDrafts {
    * @param pulled only a pull shows that a task is gone. At any other time, another tab may be reloading the cache.
    */
   async keepOvertaken(pulled: boolean): Promise<void> {
-    const { cache, view } = this.replica;
-    const begun = this.all();
-    if (!begun.length || !cache.position.whole) return;
+    const { cache } = this.replica;
+    if (!this.all().length || !cache.position.whole) return;
     await cache.openUnits(this.unitIds());
-    for (const asked of begun) {
-      const key = reasonKeyOf(asked.id, asked.type);
-      if (!pulled && !view.task(asked.id)) continue;
-      const { reason = '', category } =
-        this.drafts.get<{ values: { reason?: string; category?: Category | null } }>(key)?.values ?? {};
-      const action = { type: asked.type, reason: reason.trim(), category };
-      const isOvertaken = !this.isOffered(asked);
-      const isOwnDoing = isOvertaken && this.isOwnDoing(asked, action);
-      if (this.inHand.has(key) && !isOwnDoing) continue;
-      if (isOvertaken && action.reason && !isOwnDoing) await this.setAside(asked, action);
-      if (isOvertaken) await this.drafts.setInTurn(key, undefined);
-      if (isOvertaken || !action.reason) await this.drafts.setInTurn(ASKED + key, undefined);
-    }
+    for (const asked of this.all()) await this.settle(asked, pulled);
   }
 
-  private isOffered({ unitId, stage, type }: Asked): boolean {
+  /** A site's reason is set aside for each oven as that one is overtaken, and stays a draft for the others. */
+  private async settle(asked: Asked, pulled: boolean): Promise<void> {
+    const { key, type, subjects } = asked;
+    const { reason = '', category } =
+      this.drafts.get<{ values: { reason?: string; category?: Category | null } }>(key)?.values ?? {};
+    const action = { type, reason: reason.trim(), category };
+    const isKnown = ({ id }: Subject) => pulled || this.replica.view.task(id) !== undefined;
+    const movedOn = subjects.filter((subject) => isKnown(subject) && !this.isOffered(subject, type));
+    const overtaken = movedOn.filter((subject) => !this.isOwnDoing(subject, action));
+    const left = subjects.filter((subject) => !movedOn.includes(subject));
+    const isInHand = this.inHand.has(key);
+
+    if (isInHand) left.push(...overtaken);
+    else if (action.reason) for (const subject of overtaken) await this.setAside(subject, action);
+
+    if (!left.length) await this.drafts.setInTurn(key, undefined);
+    if (!left.length || (!action.reason && !isInHand)) await this.drafts.setInTurn(ASKED + key, undefined);
+    else if (left.length < subjects.length) await this.drafts.setInTurn(ASKED + key, { ...asked, subjects: left });
+  }
+
+  private isOffered({ unitId, stage }: Subject, type: ActionType): boolean {
     const { view, profile } = this.replica;
     const file = view.file(unitId);
     const task = file?.tasks[stage];
@@ -88,7 +99,7 @@ export class ReasonDrafts {
   }
 
   /** The person has submitted this very reason, or has thought better of it and given another verdict. */
-  private isOwnDoing({ id, unitId }: Asked, { type, reason }: Action): boolean {
+  private isOwnDoing({ id, unitId }: Subject, { type, reason }: Action): boolean {
     const last = this.replica.outbox
       .lane(unitId)
       .findLast(({ subject, command }) => command.type === 'handover' || (subject === id && 'action' in command.body));
@@ -98,7 +109,7 @@ export class ReasonDrafts {
   }
 
   /** It can never be finished now, so a Fail or a Cannot proceed counts as bad news, and holds its oven. */
-  private async setAside({ id, unitId, attempt, serial }: Asked, action: Action): Promise<void> {
+  private async setAside({ id, unitId, attempt, serial }: Subject, action: Action): Promise<void> {
     const { replica } = this;
     const { outbox, view, device } = replica;
     const at = device.now();

@@ -2,14 +2,15 @@ import { reasonKeyOf } from '../src';
 import { factory } from './phone';
 
 const TASK = 'u1~production';
+const KEY = reasonKeyOf(TASK, 'fail');
 
 async function bench() {
   const world = await factory();
   const tester = await world.phone('production');
   await tester.engine.openUnit('u1');
-  await tester.engine.reasons.open(TASK, 'fail');
-  const type = (reason) => tester.engine.drafts.set(reasonKeyOf(TASK, 'fail'), { values: { reason }, opened: {} });
-  const close = () => tester.engine.reasons.close(TASK, 'fail');
+  await tester.engine.reasons.open(KEY, 'fail', [TASK]);
+  const type = (reason) => tester.engine.drafts.set(KEY, { values: { reason }, opened: {} });
+  const close = () => tester.engine.reasons.close(KEY);
   const pass = async (phone) => {
     await phone.fill('production');
     await phone.thenSync(phone.act('production', 'pass'));
@@ -59,7 +60,7 @@ it('keeps a reason as a draft while the test is open, and drops it when its own 
   const { tester, type, close, pass, left } = await bench();
   await type('Door gap');
   await tester.thenSync(close());
-  expect(tester.engine.drafts.get(reasonKeyOf(TASK, 'fail')).values.reason).toBe('Door gap');
+  expect(tester.engine.drafts.get(KEY).values.reason).toBe('Door gap');
   await pass(tester);
   expect(left()).toEqual({ unapplied: [], holds: [], drafts: 0 });
 });

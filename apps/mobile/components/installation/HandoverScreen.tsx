@@ -2,7 +2,7 @@ import { forCustomer, parseTaskId, type Action, type UnitFile } from '@ovens/dom
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Button, Callout, Columns, dotted, Empty, Stack, useSheet } from '@/components/common';
-import { Footer, goBack, MissingScreen, Screen } from '@/components/navigation';
+import { Footer, MissingScreen, Screen } from '@/components/navigation';
 import { KeptDraft, type Pad } from '@/components/photos';
 import { actionIntent } from '@/components/task/edits';
 import { ReasonSheet } from '@/components/task/ReasonSheet';
@@ -32,8 +32,7 @@ interface HandoverProps {
 function Handover({ first, ovens, givenAway, site }: HandoverProps) {
   const { t, reason } = useWords();
   const save = useSave();
-  const { unitId, stage } = first.task;
-  const returnToQueue = useReturnToQueue(stage);
+  const returnToQueue = useReturnToQueue(first.task.stage);
   const unsigned = useSheet();
   const pad = useRef<Pad>(null);
   const [submitted, setSubmitted] = useState(false);
@@ -69,13 +68,7 @@ function Handover({ first, ovens, givenAway, site }: HandoverProps) {
           {draft.resumed && (
             <KeptDraft photos={signing.mark?.paper ? [signing.mark.paper] : []} onDiscard={draft.startOver} />
           )}
-          <SubmitSignature
-            form={form}
-            // The screen before this one says why, and has the signature under Not applied.
-            onSubmitted={(results) =>
-              results.every((result) => result === 'not applied') ? goBack() : setSubmitted(true)
-            }
-          />
+          <SubmitSignature form={form} onSubmitted={() => setSubmitted(true)} />
         </Footer>
       }
     >
@@ -102,7 +95,13 @@ function Handover({ first, ovens, givenAway, site }: HandoverProps) {
         </Stack>
       </Columns>
       {unsigned.shown && (
-        <ReasonSheet unitId={unitId} stage={stage} type="unsigned" onAct={leaveUnsigned} onClose={unsigned.close} />
+        <ReasonSheet
+          tasks={shown.map(({ task }) => task)}
+          siteId={site}
+          type="unsigned"
+          onAct={leaveUnsigned}
+          onClose={unsigned.close}
+        />
       )}
     </Screen>
   );
@@ -128,6 +127,6 @@ export function HandoverScreen() {
       </Screen>
     );
   }
-  if (!first || searching) return <MissingScreen title={t('signing.title')} searching={searching} />;
+  if (!first || searching) return <MissingScreen forCustomer title={t('signing.title')} searching={searching} />;
   return <Handover key={site ?? keyOf(first.task)} first={first} ovens={ovens} givenAway={givenAway} site={site} />;
 }

@@ -5,13 +5,12 @@ import { Button, useSheet } from '@/components/common';
 import { blockersOf } from '@/components/task/steps';
 import { valuesOf, VerdictSheet, type Review } from '@/components/task/VerdictSheet';
 import { useEngine, useProfile } from '@/hooks/useRecords';
-import type { SaveResult } from '@/hooks/useSave';
 import { useWords } from '@/hooks/useWords';
 import { signingStepOf, type SigningForm } from './useSigning';
 
 interface SubmitProps {
   form: SigningForm;
-  onSubmitted(results: (SaveResult | void)[]): void;
+  onSubmitted(): void;
 }
 
 /**
@@ -32,8 +31,8 @@ export function SubmitSignature({ form: { shown, missing, submit }, onSubmitted 
   const send = async (reviews: Review[]) => {
     if (missing.length) return missing;
     const reviewed = new Map<string, Values>(reviews.map((review) => [review.task.id, valuesOf(review, userId)]));
-    const { results, blockers } = await submit(reviewed);
-    if (!blockers.length) onSubmitted(results);
+    const blockers = await submit(reviewed);
+    if (!blockers.length) onSubmitted();
     return blockers;
   };
   const begin = (before: Review[] = []) =>

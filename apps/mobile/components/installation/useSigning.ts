@@ -98,10 +98,10 @@ export function useSigning(ovens: readonly Oven[], draftKey: string, pad: RefObj
           blockers.push(...blockersIn(refusal).map((blocker) => ({ ...blocker, about })));
         })
       );
-      const results = await Promise.all(filings);
+      await Promise.all(filings);
       if (!blockers.length)
         await draft.discard().then(() => discardPhotos({ photos: mark?.paper ? [mark.paper] : [] }));
-      return { results, blockers };
+      return blockers;
     } finally {
       setSending(null);
     }

@@ -19,6 +19,10 @@ interface ScreenProps extends FrameProps {
   aside?: ReactNode;
 }
 
+interface MissingProps extends Pick<FrameProps, 'title' | 'forCustomer'> {
+  searching?: boolean;
+}
+
 /** A page that scrolls, and keeps the field in use above the keyboard. */
 export function Screen({ narrow, aside, children, ...frame }: ScreenProps) {
   const [anchors] = useState(() => new Anchors());
@@ -59,11 +63,11 @@ export function Screen({ narrow, aside, children, ...frame }: ScreenProps) {
 }
 
 /** For a record that is still being looked for, or is not there. */
-export function MissingScreen({ title, searching = false }: { title: string; searching?: boolean }) {
+export function MissingScreen({ searching = false, ...header }: MissingProps) {
   const { t } = useWords();
   const offline = useQueue(isOffline);
   return (
-    <Screen title={title}>
+    <Screen {...header}>
       {searching ? (
         <Loading />
       ) : (

@@ -4,19 +4,18 @@ import {
   fields,
   isFailing,
   LIMITS,
-  taskIdOf,
   type Action,
-  type Category
+  type Category,
+  type Task
 } from '@ovens/domain';
 import { reasonKeyOf } from '@ovens/sync';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Callout } from '@/components/common';
 import { ChoiceField, Field, FormSheet } from '@/components/form';
 import { useEngine, useProfile } from '@/hooks/useRecords';
 import { useToastOnFailure } from '@/hooks/useToastOnFailure';
 import { useWords } from '@/hooks/useWords';
 import { STEP_VIEWS, type AskingAction } from './steps';
-import type { TaskProps } from './edits';
 
 const schema = fields.form({ reason: fields.optionalText(LIMITS.notes) });
 /** A second test with no word of what changed would be no evidence that the fault was put right. */
@@ -24,25 +23,29 @@ const reworkSchema = fields.form({
   reason: fields.optionalText(LIMITS.notes).required(fields.because('required', { field: 'rework' }))
 });
 
+interface ReasonSheetProps {
+  /** One task, or those of a site that are all given the same reason. */
+  tasks: readonly Task[];
+  siteId?: string;
+  type: AskingAction;
+  onAct(action: Action): Promise<unknown>;
+  onClose(): void;
+}
+
 /** Asks for an action's reason. Except for a Fail, picking one of the usual reasons does instead of typing one. */
-export function ReasonSheet({
-  unitId,
-  stage,
-  type,
-  onAct,
-  onClose
-}: TaskProps & { type: AskingAction; onAct(action: Action): Promise<unknown>; onClose(): void }) {
+export function ReasonSheet({ tasks, siteId, type, onAct, onClose }: ReasonSheetProps) {
   const { t, term, answer } = useWords();
   const { name } = useProfile();
   const { view, reasons } = useEngine();
   const toastOnFailure = useToastOnFailure();
-  const taskId = taskIdOf(unitId, stage);
+  const [taskIds] = useState(() => tasks.map(({ id }) => id));
+  const [draftKey] = useState(() => reasonKeyOf(siteId ?? taskIds.join(), type));
   useEffect(() => {
-    void toastOnFailure(() => reasons.open(taskId, type));
-    return () => void toastOnFailure(() => reasons.close(taskId, type));
-  }, [reasons, taskId, toastOnFailure, type]);
+    void toastOnFailure(() => reasons.open(draftKey, type, taskIds));
+    return () => void toastOnFailure(() => reasons.close(draftKey));
+  }, [draftKey, reasons, taskIds, toastOnFailure, type]);
   const isTest = type === 'fail' || type === 'retest';
-  const failing = isTest ? (view.task(taskId)?.items.filter(isFailing) ?? []) : [];
+  const failing = isTest ? taskIds.flatMap((id) => view.task(id)?.items.filter(isFailing) ?? []) : [];
   const categories = categoriesOf(type);
   const { needs } = ACTION_RULES[type];
 
@@ -59,7 +62,7 @@ export function ReasonSheet({
       tone={STEP_VIEWS[type].tone}
       schema={type === 'retest' ? reworkSchema : schema}
       initial={{ reason: '', category: null as Category | null }}
-      draftKey={reasonKeyOf(taskId, type)}
+      draftKey={draftKey}
       onSubmit={({ reason }, { values }) => submit(reason, values.category)}
       onClose={onClose}
     >

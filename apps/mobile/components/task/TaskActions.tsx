@@ -149,7 +149,14 @@ export function TaskActions(props: TaskProps) {
           ))}
         </Footer>
       )}
-      {asked && <ReasonSheet {...props} type={asked.step} onAct={(action) => act(asked, action)} onClose={why.close} />}
+      {asked && (
+        <ReasonSheet
+          tasks={[asked.task]}
+          type={asked.step}
+          onAct={(action) => act(asked, action)}
+          onClose={why.close}
+        />
+      )}
       {reviewed && (
         <VerdictSheet
           reviews={[reviewed]}

@@ -1,4 +1,4 @@
-import { acceptsAnswers, taskIdOf, type Action, type Stage } from '@ovens/domain';
+import { acceptsAnswers, sitesAmong, taskIdOf, type Stage, type Task } from '@ovens/domain';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Checklist, RecordedItems, type DraftSink } from '@/components/checklist';
@@ -17,19 +17,26 @@ import { useEngine, useProfile } from '@/hooks/useRecords';
 import { useWords } from '@/hooks/useWords';
 import type { Page } from './pages';
 
-/** Stops those of these ovens that are still being worked on. The others in the visit go on. */
-function CannotProceed({ ovens, label }: { ovens: readonly Oven[]; label: string }) {
+/**
+ * Stops those of these ovens that were still being worked on when the sheet opened, so one that a colleague finishes
+ * meanwhile is held. The others in the visit go on.
+ */
+function CannotProceed({ ovens, siteId, label }: { ovens: readonly Oven[]; siteId?: string; label: string }) {
   const engine = useEngine();
-  const sheet = useSheet();
+  const { shown: asked, show, close } = useSheet<Task[]>();
   const tasks = ovens.map(({ task }) => task).filter(acceptsAnswers);
-  const [first] = tasks;
-  if (!first) return null;
-  const stop = (action: Action) => Promise.all(tasks.map((task) => engine.submit(actionIntent(task, action))));
+  if (!tasks.length) return null;
   return (
     <>
-      <Button grow tone="bad" label={label} onPress={() => sheet.show(true)} />
-      {sheet.shown && (
-        <ReasonSheet unitId={first.unitId} stage={first.stage} type="stop" onAct={stop} onClose={sheet.close} />
+      <Button grow tone="bad" label={label} onPress={() => show(tasks)} />
+      {asked && (
+        <ReasonSheet
+          tasks={asked}
+          siteId={siteId}
+          type="stop"
+          onAct={(action) => Promise.all(asked.map((task) => engine.submit(actionIntent(task, action))))}
+          onClose={close}
+        />
       )}
     </>
   );
@@ -43,6 +50,7 @@ interface BodyProps {
 export function SiteBody({ page, ovens, sink, dense }: BodyProps & { ovens: readonly Oven[]; sink: DraftSink }) {
   const { t } = useWords();
   const serials = ovens.flatMap(({ task }) => (acceptsAnswers(task) ? task.serial : [])).join(', ');
+  const [site] = sitesAmong(ovens.map(({ file }) => file.unit));
   return (
     <>
       <Callout
@@ -56,7 +64,7 @@ export function SiteBody({ page, ovens, sink, dense }: BodyProps & { ovens: read
         <Setbacks key={task.id} lane={task.unitId} />
       ))}
       <Row>
-        <CannotProceed ovens={ovens} label={t('visit.stopAll')} />
+        <CannotProceed ovens={ovens} siteId={site?.id} label={t('visit.stopAll')} />
       </Row>
     </>
   );
