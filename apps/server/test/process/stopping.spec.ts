@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { Agent, request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { ok, until } from '../support';
@@ -44,6 +45,41 @@ test('SIGTERM cuts an upload that would never end, and still exits cleanly', asy
   const { status } = await server.stop('SIGTERM');
   clearInterval(dripping);
   expect([status, await upload.outcome]).toEqual([0, 'dropped']);
+});
+
+const onLinux = process.platform === 'linux' ? test : test.skip;
+const childrenOf = async (pid) => (await readFile(`/proc/${pid}/task/${pid}/children`, 'utf8')).match(/\d+/g);
+/** A process that has ended has no command line, even before it is reaped. */
+const hasEnded = async (pid) => !(await readFile(`/proc/${pid}/cmdline`, 'utf8').catch(() => ''));
+
+onLinux.each(['SIGTERM', 'SIGKILL'] as const)('%s leaves no picture or PDF process behind', async (signal) => {
+  const server = await startProcess(await ownStorage());
+  const oven = await server.oven();
+  await oven.photo('production');
+  await ok(server.admin.get(`/units/${oven.id}/test-record.pdf`));
+  const children = await childrenOf(server.running.pid);
+  expect(children).toHaveLength(2);
+  await server.stop(signal);
+  for (const child of children) await until(() => hasEnded(child), 'its children to end');
+});
+
+test('an import that is killed part-way is whole at the next start, and its key gets the reply', async () => {
+  const server = await startProcess(await ownStorage());
+  const rows = Array.from({ length: 500 }, (_, n) => `SN-${n},Deck 2,Café,Dock St`);
+  const form = new FormData();
+  form.set('file', new Blob([['serial,model,customer,site', ...rows].join('\n')]), 'units.csv');
+  const send = () => server.admin.post('/units/import', form, { 'idempotency-key': 'cut-short' });
+  const waiting = async () => (await ok(server.admin.get('/dashboard'))).stages[0].pending;
+  const first = send().catch(() => 'cut off');
+  await until(async () => (await waiting()) > 0, 'the first units');
+  await server.stop('SIGKILL');
+  expect(await first).toBe('cut off');
+
+  await server.start();
+  expect(await waiting()).toBe(500);
+  const { created, unitIds } = await ok(send());
+  const found = await server.admin.all('/units?q=SN-&limit=200');
+  expect([created, found.map(({ id }) => id).sort()]).toEqual([500, unitIds]);
 });
 
 test('a stop and a few kills under writes and uploads lose and double nothing', async () => {
