@@ -12,6 +12,9 @@ export interface Program {
   onStart(child: ChildProcess): void;
 }
 
+/** Node would collect garbage and compile on four more threads, and the server would wait for a core behind them. */
+const FEW_THREADS = ['--single-threaded-gc', '--v8-pool-size=1'];
+
 /** A child process that lives only while it is needed, so the memory of its heaviest job goes back to the system. */
 export class SideProcess {
   child: ChildProcess | undefined;
@@ -40,7 +43,8 @@ export class SideProcess {
 
   private start(): ChildProcess {
     const { file, options, niceness, onStart } = this.program;
-    const child = fork(file(), { serialization: 'advanced', ...options });
+    const execArgv = [...FEW_THREADS, ...(options.execArgv ?? [])];
+    const child = fork(file(), { serialization: 'advanced', ...options, execArgv });
     child.on('exit', () => {
       if (this.child === child) this.child = undefined;
     });
