@@ -11,7 +11,7 @@ import { insertNewUnits } from '../store/new-units.repository';
 import { deliverNotices } from '../store/notifications.repository';
 import { fullContext } from './context';
 
-export const UNITS_A_WRITE = 5;
+export const UNITS_A_WRITE = 3;
 export const ROWS_A_WRITE = 100;
 
 /** The pause lets a save that has arrived meanwhile have a commit of its own, rather than wait for the next slice too. */
