@@ -173,6 +173,22 @@ describe('pictures', () => {
     expect(DARKROOMS.large.child).toBeUndefined();
   });
 
+  test('the very largest is decoded with no other picture process, and an ordinary one waits for it', async () => {
+    const { ordinary, large } = DARKROOMS;
+    await oven.photo('production');
+    const decoding = holdBack(large, 'run');
+    for (const darkroom of [ordinary, large]) jest.spyOn(darkroom, 'run').mockResolvedValueOnce({ fault: 'no_room' });
+    const upload = tester.upload({ taskId }, await photo());
+    await until(() => decoding.calls() === 2, 'its last try');
+    const next = oven.photo('production');
+    await until(() => pictures.waiting === 1, 'the ordinary one to queue');
+    expect(ordinary.child).toBeUndefined();
+
+    decoding.release();
+    await Promise.all([ok(upload), next]);
+    expect(large.child).toBeUndefined();
+  });
+
   test('the server’s own lack of memory or disk is never blamed on the photo', async () => {
     const bytes = await photo();
     const decoding = jest.spyOn(Darkroom.prototype, 'run').mockResolvedValue({ fault: 'no_room' });
