@@ -29,6 +29,14 @@ test('the package holds what was built, and brings no workspace, Expo or build t
   expect(unwanted.filter((name) => existsSync(join(modules, name)))).toEqual([]);
 });
 
+test('it holds a built file for each worker', () => {
+  const workersIn = (folder) =>
+    readdirSync(folder, { recursive: true }).flatMap((path) => /\w+\.worker(?=\.[jt]s$)/.exec(path) ?? []);
+  const sources = workersIn(join(ROOT, 'apps/server/src')).sort();
+  expect(sources).toContain('picture.worker');
+  expect(workersIn(join(installed, 'dist/server')).sort()).toEqual(sources);
+});
+
 test('it installs the very versions that were tested, and names no registry', () => {
   const tested = packagesIn(join(ROOT, 'package-lock.json'));
   const paths = Object.keys(packagesIn(join(modules, '.package-lock.json')));
