@@ -22,3 +22,12 @@ test('the log reaches the database with no further commit, and stopping leaves o
   expect(copy.prepare('select count(*) from filler').pluck().get()).toBe(2);
   copy.close();
 });
+
+test('a log that has grown large gives its disk space back', async () => {
+  const folder = temporaryFolder();
+  const { writer } = openSqlite(folder);
+  await sql`create table filler as select zeroblob(40000000) as bytes`.execute(writer);
+  await sql`insert into filler values ('next')`.execute(writer);
+  expect(statSync(`${sqliteFileIn(folder)}-wal`).size).toBe(32 * 2 ** 20);
+  await writer.destroy();
+});

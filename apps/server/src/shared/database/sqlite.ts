@@ -7,6 +7,8 @@ import type { Engine } from './engine';
 import type { Db } from './schema';
 
 const MOST_STATEMENTS = 500;
+/** The write-ahead log grows for as long as a backup reads. Afterwards it is cut back to this. */
+const LOG_BYTES = 32 * 2 ** 20;
 
 export const sqliteFileIn = (dataDir: string) => join(dataDir, 'ovens.db');
 
@@ -64,7 +66,7 @@ export function openSqlite(dataDir: string): Engine {
   keepPrivate(file);
   return {
     name: 'sqlite',
-    writer: connect(file, 'journal_mode = WAL', 'synchronous = FULL'),
+    writer: connect(file, 'journal_mode = WAL', 'synchronous = FULL', `journal_size_limit = ${LOG_BYTES}`),
     reader: connect(file, 'query_only = ON'),
     begin: 'begin immediate',
     lockState: 'select seq, epoch from state'
