@@ -3,6 +3,7 @@ import { refuse } from '@ovens/domain';
 import { CopyMailer } from '../src/documents/mail/copy-mailer';
 import { Clock } from '../src/shared/clock';
 import { FileStore } from '../src/shared/files/file-store';
+import { DARKROOMS } from '../src/shared/files/images';
 import { Mailer } from '../src/shared/mail/mailer';
 import { ok, signature, startServer } from './support';
 import { readPdf } from './support/pdf';
@@ -150,14 +151,16 @@ describe('the customer’s copy', () => {
     expect(await copyOf(unlucky)).toMatchObject({ status: 'failed', tries: 8 });
   });
 
-  test('waits while the file store is away, and does not go without its signature', async () => {
-    const away = refuse('unavailable', { part: 'file store' }, 503);
-    const reading = jest.spyOn(server.app.get(FileStore), 'get').mockRejectedValue(away);
+  test.each([
+    ['the file store', () => jest.spyOn(server.app.get(FileStore), 'get'), refuse('unavailable', {}, 503), 503],
+    ['the picture process', () => jest.spyOn(DARKROOMS.ordinary, 'run'), new Error('It could not run'), 500]
+  ])('waits while %s is away, and does not go without its signature', async (_part, spy, error, status) => {
     const oven = await signed();
+    const reading = spy().mockRejectedValue(error);
     await sendDue();
     const whileAway = [office.letters.length, (await server.admin.get(`/units/${oven.id}/certificate.pdf`)).status];
     reading.mockRestore();
-    expect(whileAway).toEqual([0, 503]);
+    expect(whileAway).toEqual([0, status]);
     await after(1);
     expect([office.letters.length, (await copyOf(oven)).status]).toEqual([1, 'sent']);
   });

@@ -157,16 +157,16 @@ export class DocumentsService {
   }
 
   /**
-   * One lost photo must not cost the whole record, which says that it is missing. Trouble that will pass refuses the
-   * document, or a customer's one copy could be mailed without its signature.
+   * One lost or damaged photo must not cost the whole record, which says that it is missing. Any other trouble refuses
+   * the document, or a customer's one copy could be mailed without its signature.
    */
   private readonly loadImage: ImageLoader = async (attachmentId, pixels) => {
-    try {
-      return await forPrint(await readPhoto(this.database.reader, this.files, attachmentId), pixels);
-    } catch (error) {
-      if (refusalFor(error).status === 503 && !isLostFile(error)) throw error;
-      this.log.error({ attachmentId, error: String(error) }, 'a photo could not be read for a PDF');
-      return null;
-    }
+    const stored = await readPhoto(this.database.reader, this.files, attachmentId).catch((error: unknown) => {
+      if (isLostFile(error) || refusalFor(error).status === 404) return null;
+      throw error;
+    });
+    const image = stored && (await forPrint(stored, pixels));
+    if (!image) this.log.error({ attachmentId, isLost: !stored }, 'a photo could not be read for a PDF');
+    return image;
   };
 }

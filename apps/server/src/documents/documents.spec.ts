@@ -111,7 +111,9 @@ describe('the test record', () => {
   it('says so where a photo cannot be read', async () => {
     const oven = await server.oven();
     await oven.photo('production');
-    jest.spyOn(server.app.get(FileStore), 'get').mockRejectedValueOnce(new Error('gone'));
+    jest
+      .spyOn(server.app.get(FileStore), 'get')
+      .mockRejectedValueOnce(Object.assign(new Error('gone'), { code: 'ENOENT' }));
     expect((await open('admin', `/units/${oven.id}/test-record.pdf`)).text).toContain('The image could not be read');
   });
 

@@ -50,10 +50,11 @@ export async function preparePicture(userId: string, { name, read }: ReceivedFil
   throw outcome.fault === 'no_room' ? busy() : invalidField('file', outcome.fault, { name });
 }
 
-/** A stored image as a JPEG small enough for a document. */
-export async function forPrint(stored: Buffer, side: number): Promise<Buffer> {
+/** A stored image as a JPEG small enough for a document, or null if the file is no longer an image. */
+export async function forPrint(stored: Buffer, side: number): Promise<Buffer | null> {
   const shrink = () => DARKROOMS.ordinary.run('shrink', stored, side);
   const outcome = await HEAVY_WORK.pictures.take('documents', shrink, PRINT_PATIENCE_MS);
   if (!('fault' in outcome)) return outcome;
-  throw outcome.fault === 'no_room' ? busy() : new Error('The stored file is not an image');
+  if (outcome.fault === 'no_room') throw busy();
+  return null;
 }

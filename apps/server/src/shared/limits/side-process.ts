@@ -1,6 +1,7 @@
 import { fork, type ChildProcess, type ForkOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
+import { busy } from './turns';
 
 export interface Program {
   file(): URL;
@@ -49,7 +50,9 @@ export class SideProcess {
       if (this.child === child) this.child = undefined;
     });
     onStart(child);
-    if (child.pid) setPriority(child.pid, Math.min(getPriority() + niceness, constants.priority.PRIORITY_LOW));
+    // The system had no process or file to spare. Such a child never exits, so it must not be kept for the next job.
+    if (!child.pid) throw busy();
+    setPriority(child.pid, Math.min(getPriority() + niceness, constants.priority.PRIORITY_LOW));
     return child;
   }
 }
