@@ -168,3 +168,12 @@ it('refuses a small workbook that unpacks to a huge one, or has a cell far to th
   await expect(read(withRow(' '.repeat(LIMITS.workbookBytes)))).rejects.toThrow('at most 20 MB unpacked');
   await expect(read(withRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'))).rejects.toThrow('200 columns');
 });
+
+it('keeps a character whose two halves of UTF-16 are decoded in different turns', async () => {
+  const site = '🍕'.repeat(900);
+  const rows = Array.from({ length: 20 }, (_, n) => `SN-${n},Deck 2,Cafe,${site}`);
+  for (const padding of ['', ' ']) {
+    const file = iconv.encode([HEADER + padding, ...rows].join('\n'), 'utf-16be', { addBOM: true });
+    expect((await read(file, { encoding: 'utf-16' })).map(({ values }) => values.site)).toEqual(rows.map(() => site));
+  }
+});

@@ -53,13 +53,17 @@ async function* slicesOf(bytes: Buffer, size: number): AsyncGenerator<Buffer> {
 async function* decoded(file: Buffer, encoding: SheetEncoding): AsyncGenerator<Buffer> {
   const decoder = iconv.getDecoder(encoding);
   let isFirst = true;
+  let halfCharacter = '';
   for await (const slice of slicesOf(file, DECODED_BYTES)) {
-    const text = decoder.write(slice);
+    const all: string = halfCharacter + decoder.write(slice);
+    // A slice of UTF-16 can end between the two halves of an emoji or a rare Chinese character.
+    const text = all.replace(/[\ud800-\udbff]$/, '');
+    halfCharacter = all.slice(text.length);
     // Excel neither shows nor numbers a first line that names the separator.
     yield* slicesOf(Buffer.from(isFirst ? text.replace(/^sep=.\r?\n/i, '') : text), PARSED_BYTES);
     isFirst = false;
   }
-  yield Buffer.from(decoder.end() ?? '');
+  yield Buffer.from(halfCharacter + (decoder.end() ?? ''));
 }
 
 /** Two cells that each hold a lone quote are read as one quoted cell, from the separator after one to that before the other. */
