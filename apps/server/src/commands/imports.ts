@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { daysBefore, identityKey, refuse, type Actor, type Body } from '@ovens/domain';
 import { Mutex } from 'async-mutex';
+import { Config } from '../config/config';
 import { Clock } from '../shared/clock';
 import { Database, type Write } from '../shared/database/database';
 import { inSlices } from '../shared/limits/slices';
@@ -20,6 +22,8 @@ import { dealerKeyOf } from '../store/units.repository';
 import { makeUnits, ROWS_A_WRITE, writeSlice } from './unit-batch';
 
 const LOOK_EVERY_MS = 10_000;
+/** How long starting and stopping wait for an import. An ordinary one of the most rows takes less. */
+const PATIENCE_MS = 8_000;
 
 export interface Batch {
   actor: Actor;
@@ -40,28 +44,35 @@ type Accept = (write: Write) => Promise<string[]>;
 @Injectable()
 export class Imports implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly finishing = new Mutex();
+  private readonly patienceMs: number;
+  private readonly stopping = new AbortController();
   private timer?: NodeJS.Timeout;
   private looking?: Promise<void>;
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly log: Log
-  ) {}
+    private readonly log: Log,
+    { stallMs }: Config
+  ) {
+    this.patienceMs = Math.min(PATIENCE_MS, stallMs / 2);
+  }
 
-  /** The server listens only after this, so nobody sees the half of an import that a crash left. */
+  /** The server listens only after this, so the half of an import that a crash left is seldom seen. */
   async onApplicationBootstrap(): Promise<void> {
-    await this.look();
+    await Promise.race([this.look(), sleep(this.patienceMs, undefined, { ref: false })]);
     this.timer = setInterval(() => void this.look(), LOOK_EVERY_MS).unref();
   }
 
+  /** An import that takes longer is left for the next start. */
   async onModuleDestroy(): Promise<void> {
     clearInterval(this.timer);
+    setTimeout(() => this.stopping.abort(), this.patienceMs).unref();
     await this.looking;
   }
 
   /**
-   * Settles once the units exist.
+   * Settles once the units exist, unless the server stops first.
    * @param decide makes the one write, and calls `accept` in it unless the request turns out to be a repeat.
    */
   async run<T>({ actor, additions, checkedAt }: Batch, decide: (accept: Accept) => Promise<T>): Promise<T> {
@@ -97,7 +108,9 @@ export class Imports implements OnApplicationBootstrap, OnModuleDestroy {
   finishAll(): Promise<void> {
     const { database } = this;
     return this.finishing.runExclusive(async () => {
-      for (const accepted of await importsThatAre(database.reader, 'accepted')) await makeUnits(database, accepted);
+      for (const accepted of await importsThatAre(database.reader, 'accepted')) {
+        await makeUnits(database, accepted, this.stopping.signal);
+      }
       for (const { id, begunAt } of await importsThatAre(database.reader, 'draft')) {
         if (begunAt < daysBefore(this.clock.now(), 1)) await database.write(({ db }) => decideDraft(db, id, 'dropped'));
       }

@@ -37,7 +37,7 @@ async function everyRowLeft({ reader }: Database, importId: string): Promise<Imp
  * The search index is most of what an import writes, and goes in several times faster in its own order than unit by
  * unit. A search gives only units that exist, so these rows find nothing until their units are made.
  */
-async function indexAhead(database: Database, importId: string): Promise<void> {
+async function indexAhead(database: Database, importId: string, stop: AbortSignal): Promise<void> {
   const rows = await everyRowLeft(database, importId);
   const units = rows.map(({ position, body }) => ({ ...body, id: importedId(importId, position) }));
   for await (const insert of tailInserts(units)) {
@@ -48,7 +48,7 @@ async function indexAhead(database: Database, importId: string): Promise<void> {
       await insert(db);
       return true;
     });
-    if (!isNeeded) return;
+    if (!isNeeded || stop.aborted) return;
   }
 }
 
@@ -105,10 +105,10 @@ async function makeNextUnits(
 }
 
 /** It goes on from wherever the import was left, and several servers may do so at once. */
-export async function makeUnits(database: Database, accepted: Import): Promise<void> {
-  await indexAhead(database, accepted.id);
+export async function makeUnits(database: Database, accepted: Import, stop: AbortSignal): Promise<void> {
+  await indexAhead(database, accepted.id, stop);
   const contextIn = contextReader(accepted);
-  for (let isWhole = false; !isWhole;) {
+  for (let isWhole = false; !isWhole && !stop.aborted;) {
     isWhole = await writeSlice(database, (write) => makeNextUnits(write, accepted, contextIn));
   }
 }

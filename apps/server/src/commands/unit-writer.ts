@@ -25,6 +25,7 @@ import { topic } from '../shared/events/topics';
 import { recordRemoval } from '../store/removals.repository';
 import { markHeld, savePatchedTask, saveTask } from '../store/tasks.repository';
 import { appendHistory } from '../store/history.repository';
+import { isIdReserved } from '../store/imports.repository';
 import { findPart, insertPart } from '../store/parts.repository';
 import { dealerKeyOf, deleteUnit, isSerialTaken, saveUnit, type StoredFile } from '../store/units.repository';
 
@@ -68,6 +69,7 @@ export class UnitWriter {
     if (unit !== before?.unit) {
       const renamed = !before || !sameName(before.unit.serial, unit.serial);
       if (renamed && (await isSerialTaken(write.db, unit.serial))) throw serialTaken(unit.serial);
+      if (!before && (await isIdReserved(write.db, unit.id))) throw refuse('id_taken');
       seqs[unit.id] = await saveUnit(write, before?.unit, unit);
       write.poke(topic.staff, ...dealer);
     }

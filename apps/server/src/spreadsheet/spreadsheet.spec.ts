@@ -1,9 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { daysBefore, taskIdOf, UNIT_FIELDS } from '@ovens/domain';
 import { parse } from 'csv-parse/sync';
-import { ok, startServer } from '../../test/support';
+import { ok, startServer, until } from '../../test/support';
 import { takeBackup } from '../backup/backup';
 import { withStorage } from '../backup/storage';
 import { Imports } from '../commands/imports';
@@ -204,6 +205,31 @@ describe('an import that is under way', () => {
     await ok(send(many(50)));
     expect(replies.map(({ body }) => body.code)).toEqual(['serial_taken', 'serial_taken']);
     await expectWhole(1);
+  });
+
+  it('keeps the ids of its units from a new unit', async () => {
+    let reply;
+    when('making', async () => {
+      const id = (await rowsIn('units'))[0].id.replace(/\d{5}$/, '00049');
+      reply = await server.admin.post('/units', { id, serial: 'OTHER', model: 'Deck 2', customer: 'C', site: 'S' });
+    });
+    await ok(send(many(50)));
+    expect(reply.body.code).toBe('id_taken');
+    await expectWhole();
+  });
+
+  it('is left for the next start if it outlasts the patience of a server that is stopping', async () => {
+    await server.stop();
+    server = await startServer({ STALL_SECONDS: '2' });
+    when('making', async () => {
+      await server.app.get(Imports).onModuleDestroy();
+      await sleep(1_100);
+    });
+    expect(await ok(send(many(50)))).toMatchObject({ saved: true, created: 50 });
+    expect(await serials()).toHaveLength(UNITS_A_WRITE);
+    await server.restart();
+    await until(async () => !(await leftovers()).length);
+    await expectWhole();
   });
 
   it('goes on to its end when a checklist is saved and its model gets a first fuel', async () => {

@@ -89,6 +89,13 @@ export async function isReserved(db: Db, serial: string): Promise<boolean> {
   return row !== undefined;
 }
 
+/** Whether this is one of the ids that an import under way gives its units. */
+export async function isIdReserved(db: Db, unitId: string): Promise<boolean> {
+  const importId = /^(.+)-\d{5}$/.exec(unitId)?.[1];
+  if (!importId) return false;
+  return (await db.selectFrom('imports').select('id').where('id', '=', importId).executeTakeFirst()) !== undefined;
+}
+
 /** The serial keys of the units that have been written since the counter stood at `seq`. */
 export async function serialKeysSince(db: Db, seq: number): Promise<string[]> {
   const rows = await db.selectFrom('units').select('serialKey').where('seq', '>', seq).execute();
