@@ -30,8 +30,6 @@ export function withFactory({ env = {}, args = [] } = {}) {
       return phone;
     }
   };
-  // With other checks running beside it, a tap is lost now and then. The first failure is still printed.
-  if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
   beforeAll(async () => (browser = await launchChromium(args)));
   beforeEach(async () => (factory.server = await startServer({ WEB_DIR, ...env })));
   afterEach(async () => {
