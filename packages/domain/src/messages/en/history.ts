@@ -14,7 +14,7 @@ export const history = {
   assigned: 'Assigned {{stage}} to {{name}}',
   unassigned: 'Left {{stage}} unassigned',
   pass: 'Passed the production test',
-  fail: 'Rejected the oven in its production test',
+  fail: 'Failed the production test',
   retest: 'Started a retest',
   start: 'Started crating',
   confirm: 'Confirmed the crate',
