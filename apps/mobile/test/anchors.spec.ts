@@ -22,7 +22,7 @@ function checklist() {
     anchors.noteLayout(width);
     return screen.top;
   };
-  return { scroll, rotate };
+  return { anchors, scroll, rotate };
 }
 
 it('keeps the same row at the top through a rotation and back', () => {
@@ -37,4 +37,20 @@ it('leaves a screen that is at its top there', () => {
   jest.runAllTimers();
   scroll(0);
   expect(rotate(900)).toBe(0);
+});
+
+it('keeps a row that it jumped to through a rotation, without measuring the others', () => {
+  const { anchors, rotate } = checklist();
+  const other = { measureLayout: jest.fn() };
+  anchors.set('other', other);
+  anchors.moveTo('row12');
+  expect(rotate(900)).toBe(720);
+  expect(other.measureLayout).not.toHaveBeenCalled();
+});
+
+it('follows a person who scrolls away from a row that it jumped to', () => {
+  const { anchors, scroll, rotate } = checklist();
+  anchors.moveTo('row12');
+  scroll(1450);
+  expect(rotate(900)).toBe(600);
 });

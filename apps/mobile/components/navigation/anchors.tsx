@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { Keyboard, Platform, View, type ViewProps } from 'react-native';
+import { SPACE } from '@/constants/theme';
 
 export interface Focusable {
   focus(): void;
@@ -23,6 +24,8 @@ export class Anchors {
   private inView = { top: 0, height: 0 };
   /** The first place that begins in view, and how far down. Nothing is kept while the screen is at its top. */
   private bookmark: { id: string; below: number } | null = null;
+  /** The place that `moveTo` last jumped to. While it is at the top it is the bookmark, and nothing is measured. */
+  private jump: { id: string; top: number } | null = null;
   private resting?: ReturnType<typeof setTimeout>;
   private width = 0;
   private reshapedAt = 0;
@@ -43,6 +46,12 @@ export class Anchors {
     this.inView = { ...this.inView, ...change };
     if (change.top === undefined) return;
     clearTimeout(this.resting);
+    const { jump } = this;
+    if (jump && Math.abs(jump.top - change.top) <= SPACE.m) {
+      this.bookmark = { id: jump.id, below: 0 };
+      return;
+    }
+    this.jump = null;
     this.resting = setTimeout(() => this.setBookmark(), REST_MS);
   }
 
@@ -95,7 +104,9 @@ export class Anchors {
     if (!place || !this.content) return;
     const { top, height } = this.inView;
     place.measureLayout(this.content, (_x, y, _width, ownHeight) => {
-      if (y < top || y + ownHeight > top + height) this.scrollTo(y, false);
+      if (y >= top && y + ownHeight <= top + height) return;
+      this.jump = { id, top: y };
+      this.scrollTo(y, false);
     });
     if (field) field.focus();
     // The row takes the focus and not its first button, which a second Enter would press.
