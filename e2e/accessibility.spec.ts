@@ -73,7 +73,8 @@ async function problemsOn({ page }, where) {
   // A field's label slides and fades into place.
   await page.waitForTimeout(300);
   if (!(await page.evaluate('window.axe !== undefined'))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate('axe.run()');
+  // Every rule still runs, but axe does not describe each element that passed.
+  const { violations } = await page.evaluate("axe.run({ resultTypes: ['violations'] })");
   const small = await page.evaluate(`
     [...document.querySelectorAll('[role=button], [role=radio], [role=tab], [role=switch]')]
       .filter((control) => control.offsetHeight && !control.ariaDisabled)
