@@ -55,8 +55,8 @@ const isSameQuestion = (item: TemplateItem, other: TemplateItem | undefined) =>
   item === other || (other !== undefined && hasFieldsOf(item, other) && hasFieldsOf(other, item));
 
 /** Whether two lists have the very same questions, whatever their answers. */
-export const askTheSame = (items: readonly TemplateItem[], others: readonly TemplateItem[]) =>
-  items.length === others.length && items.every((item, index) => isSameQuestion(item, others[index]));
+export const askTheSame = (items: readonly TemplateItem[], others: readonly TemplateItem[], isSame = isSameQuestion) =>
+  items.length === others.length && items.every((item, index) => isSame(item, others[index]));
 
 /** Hashing a checklist costs more than saving an answer does, and a factory has few of them in use. */
 const known: Checklist[] = [];
@@ -74,9 +74,7 @@ function asks(item: TemplateItem, question: TemplateItem | undefined): boolean {
 }
 
 export function checklistOf(items: readonly ChecklistItem[]): Checklist {
-  const found = known.find(
-    ({ items: questions }) => questions.length === items.length && items.every((item, at) => asks(item, questions[at]))
-  );
+  const found = known.find((checklist) => askTheSame(items, checklist.items, asks));
   if (found) return found;
   const questions = items.map(questionOf);
   const checklist = { id: digestOf(questions).slice(0, 24), items: questions };
